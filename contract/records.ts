@@ -1,0 +1,132 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 2000;
+export const MIN_WAYPOINTS = 2;
+export const MAX_WAYPOINTS = 2000;
+
+export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+export const timeSchema = z.iso.datetime();
+export const mmsiSchema = z.string().regex(/^\d{9}$/);
+
+export const latLonSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type LatLon = z.infer<typeof latLonSchema>;
+
+/** What every record carries. Deleting only sets the flag, so it can be undone and synced. */
+export const stampSchema = z.object({
+  id: z.string().regex(/^[\w-]{1,80}$/),
+  updatedAt: timeSchema,
+  deleted: z.boolean(),
+});
+export type Stamp = z.infer<typeof stampSchema>;
+
+export const waypointSchema = latLonSchema.extend({ id: z.string(), name: nameSchema });
+export type Waypoint = z.infer<typeof waypointSchema>;
+
+export const routeSchema = stampSchema.extend({
+  name: nameSchema,
+  waypoints: z.array(waypointSchema).min(MIN_WAYPOINTS).max(MAX_WAYPOINTS),
+});
+export type Route = z.infer<typeof routeSchema>;
+
+export const beaconSchema = z.object({ mmsi: mmsiSchema, test: z.boolean() });
+export type Beacon = z.infer<typeof beaconSchema>;
+
+export const markSchema = stampSchema.extend({
+  ...latLonSchema.shape,
+  kind: z.enum(['free', 'harbourEntry', 'distress']),
+  /** Null on a mark that the app made: it is worded when shown. */
+  name: nameSchema.nullable(),
+  symbol: z.string(),
+  note: z.string().max(MAX_NOTE_LENGTH),
+  receivedAt: timeSchema.nullable(),
+  beacon: beaconSchema.nullable(),
+});
+export type Mark = z.infer<typeof markSchema>;
+
+export const consumptionPointSchema = z.object({
+  speedKn: z.number().min(1).max(80),
+  lph: z.number().min(0.1).max(2000),
+});
+export type ConsumptionPoint = z.infer<typeof consumptionPointSchema>;
+
+export const fuelSystemSchema = z.object({
+  tankL: z.number().min(1).max(100_000),
+  displacement: consumptionPointSchema,
+  planing: consumptionPointSchema.nullable(),
+});
+export type FuelSystem = z.infer<typeof fuelSystemSchema>;
+
+export const vesselSchema = stampSchema.extend({
+  name: nameSchema,
+  type: z.enum(['sail', 'motor']),
+  callSign: z
+    .string()
+    .regex(/^[A-Z0-9]{3,10}$/)
+    .nullable(),
+  mmsi: mmsiSchema.nullable(),
+  personsOnBoard: z.number().int().min(1).max(999).nullable(),
+  /** Null until the skipper describes the tank and engine. */
+  fuel: fuelSystemSchema.nullable(),
+});
+export type Vessel = z.infer<typeof vesselSchema>;
+
+/** Apart from the vessel, so that renaming the boat elsewhere cannot bring back an old level. */
+export const tankSchema = stampSchema.extend({
+  levelL: z.number().min(0),
+  calibrationFactor: z.number().positive(),
+  /** Since the tank was last full: what the curve gave before calibration, and the part fills. */
+  calculatedL: z.number().min(0),
+  addedL: z.number().min(0),
+  /** Why that interval cannot calibrate, if it cannot. */
+  flaw: z.enum(['handSet', 'estimatedGap', 'curveChanged']).nullable(),
+  /** The part of the use that was estimated across gaps in the fixes. */
+  estimatedL: z.number().min(0),
+  lastRefuelAt: timeSchema.nullable(),
+});
+export type Tank = z.infer<typeof tankSchema>;
+
+export const trackSchema = stampSchema.extend({
+  /** Null until the skipper names it: it is then shown by its date. */
+  name: nameSchema.nullable(),
+  startedAt: timeSchema,
+  endedAt: timeSchema.nullable(),
+  status: z.enum(['recording', 'saved']),
+});
+export type Track = z.infer<typeof trackSchema>;
+
+export const MANOEUVRES = [
+  'sailsUp',
+  'sailsDown',
+  'reef',
+  'engineOn',
+  'engineOff',
+  'anchor',
+  'moored',
+] as const;
+
+/** What happened, as a code: it is worded when shown. */
+export const logEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('manoeuvre'), manoeuvre: z.enum(MANOEUVRES) }),
+  z.object({
+    type: z.literal('distress'),
+    beacon: beaconSchema.nullable(),
+    at: latLonSchema.nullable(),
+  }),
+]);
+export type LogEvent = z.infer<typeof logEventSchema>;
+
+export const logEntrySchema = stampSchema.extend({
+  trackId: z.string(),
+  t: timeSchema,
+  event: logEventSchema,
+  /** The crew's own words, if any. */
+  text: z.string().max(MAX_NOTE_LENGTH),
+  position: latLonSchema.nullable(),
+  sogKn: z.number().nullable(),
+  cogDeg: z.number().nullable(),
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;

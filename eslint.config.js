@@ -1,0 +1,70 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// A folder may import only what stands after it.
+const LAYERS = [
+  'src/shell',
+  'src/navigation',
+  'src/screens',
+  'src/features',
+  'src/map',
+  'src/ui',
+  'src/hooks',
+  'src/theme',
+  'src/services',
+  'src/i18n',
+  'src/store',
+  'src/lib',
+  'contract',
+];
+const VIEWS = LAYERS.slice(0, LAYERS.indexOf('src/services'));
+const LOGIC = LAYERS.slice(VIEWS.length);
+
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
+  { target: LAYERS, from: ['src/device', 'server'] },
+  { target: 'src/device', from: [...VIEWS, 'src/services', 'src/store'] },
+  { target: 'server', from: 'src' },
+  { target: ['index.ts', 'src', 'contract', 'server'], from: ['dev', 'test', 'bench', 'scripts'] },
+];
+
+const missingInHermes = [
+  { property: 'toSorted', message: 'Hermes lacks it: copy, then sort.' },
+  { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map(
+    (property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' }),
+  ),
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.build/', '**/.expo/', 'dev/public/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['src/**', 'contract/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...missingInHermes],
+      // Hermes's optimiser miscompiles `while (true)` with a return inside.
+      'no-constant-condition': ['error', { checkLoops: 'all' }],
+    },
+  },
+  {
+    // Logic reaches the world only through the device that is handed in.
+    files: LOGIC.map((folder) => `${folder}/**`),
+    rules: {
+      'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'fetch', 'performance'],
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+      'no-restricted-properties': [
+        'error',
+        ...missingInHermes,
+        { object: 'Date', property: 'now', message: 'Use the clock that is handed in.' },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,110 @@
+import type { GatewayAddress } from './settings';
+
+/** Ends a subscription, a timer or a connection. */
+export type Stop = () => void;
+
+export type Clock = {
+  /** UTC milliseconds, for whatever outlives a restart. */
+  now(): number;
+  /** Milliseconds that never jump, for running intervals. */
+  monotonic(): number;
+  /** May pause in the background, so nothing may depend on it alone. */
+  everySecond(tick: () => void): Stop;
+};
+
+/** One reading from a receiver. Unknown is null, never 0. */
+export type Reading = {
+  lat: number;
+  lon: number;
+  sogKn: number | null;
+  cogDeg: number | null;
+  accuracyM: number | null;
+};
+
+export type LocationAccess = 'unasked' | 'granted' | 'denied';
+
+export type PositionSource = {
+  /** Shows the system's prompt. Its outcome reaches the watcher. */
+  request(): Promise<void>;
+  /** Never prompts. Reports the access at once and on each change, and readings while granted. */
+  watch(watcher: {
+    onAccess(access: LocationAccess): void;
+    /** `ageMs` is how long ago it was measured: systems hand over cached and batched readings. */
+    onReading(reading: Reading, ageMs: number): void;
+  }): Stop;
+  /** Opens the system's settings for the app, where there are any. */
+  openSettings: (() => void) | null;
+};
+
+export type GatewayListener = {
+  /** One character for each byte. Chunks may split anywhere. */
+  onData(chunk: string): void;
+  /** The socket failed or was closed by the other side. Called at most once, never after Stop. */
+  onClose(): void;
+};
+
+export type Gateway = { open(address: GatewayAddress, listener: GatewayListener): Stop };
+
+/** Text files under the app's own folder. Paths use "/", and folders appear as needed. */
+export type Files = {
+  /** Resolves once no other tab uses the files. Calls `onWait` first if one does. */
+  lock(onWait: () => void): Promise<void>;
+  /** Null if there is no such file. */
+  read(path: string): Promise<string | null>;
+  exists(path: string): Promise<boolean>;
+  write(path: string, text: string): Promise<void>;
+  /** Creates the file if need be, and costs the same at any length. */
+  append(path: string, text: string): Promise<void>;
+  /** Replaces `to`. Not atomic on phones. */
+  move(from: string, to: string): Promise<void>;
+  /** Does nothing if there is no such file. */
+  remove(path: string): Promise<void>;
+};
+
+export type Tone = 'distress' | 'collision' | 'anchor' | 'warning' | 'waypoint';
+
+export type Sound = {
+  playOnce(tone: Tone): void;
+  /** Repeats one tone until it is called with another, or with null. */
+  repeat(tone: Tone | null): void;
+  /** Reports at once and on each change whether the system would keep an alarm silent. */
+  watchBlocked(listener: (blocked: boolean) => void): Stop;
+};
+
+export type Notifications = {
+  /** Shows the system's prompt, if it has not been answered. */
+  request(): Promise<void>;
+  /** Names the alarm channel in the system's settings. */
+  nameChannel(name: string): void;
+  /** Shows an alarm while the app is out of sight. The same id replaces the earlier text. */
+  show(id: string, text: { title: string; body: string }): void;
+  dismiss(id: string): void;
+};
+
+export type TileLayer = 'base' | 'seamarks' | 'satellite';
+
+export type TileSource = {
+  /** The build's `{z}/{x}/{y}` addresses. Satellite is null without a Mapbox token. */
+  templates: { base: string; seamarks: string; satellite: string | null };
+  credits: Record<TileLayer, { text: string; url: string | null }[]>;
+};
+
+export type Locales = {
+  /** The user's language tags, best first. */
+  preferred(): string[];
+  watch(onChange: () => void): Stop;
+};
+
+/** All that the app knows of the world. The entry point builds it and hands it in. */
+export type Device = {
+  clock: Clock;
+  newId(): string;
+  locales: Locales;
+  position: PositionSource;
+  /** Null in a browser, which cannot open sockets. */
+  gateway: Gateway | null;
+  files: Files;
+  tiles: TileSource;
+  sound: Sound;
+  notifications: Notifications;
+};
