@@ -1,0 +1,32 @@
+import type { Reading } from '../ports';
+
+/** The boat's own position, from RMC, GGA or GLL. Its accuracy is an estimate from HDOP. */
+export type FixMessage = Reading & {
+  kind: 'fix';
+  /** An RMC's own UTC. Only for playing captures: old receivers are 19.6 years off. */
+  receiverTime: number | null;
+};
+
+/** Every AIS type has this one shape. What a type lacks, or sends as unknown, is null. */
+export type AisMessage = {
+  kind: 'ais';
+  /** Sent by the boat's own transponder (VDO). */
+  own: boolean;
+  type: number;
+  /** Nine digits. */
+  mmsi: string;
+  /** Both are known, or neither is. */
+  lat: number | null;
+  lon: number | null;
+  sogKn: number | null;
+  cogDeg: number | null;
+  headingDeg: number | null;
+  navStatus: number | null;
+  shipType: number | null;
+  name: string | null;
+  callSign: string | null;
+  /** The safety broadcast of type 14. */
+  text: string | null;
+};
+
+export type Message = FixMessage | AisMessage;
