@@ -1,0 +1,10 @@
+import { readFileSync } from 'node:fs';
+
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
+/** The lines of a capture file, each with a line ending, as a gateway would send them. */
+export function readCaptureLines(file: string): string[] {
+  // Follows a byte order mark: PowerShell saves redirected output as UTF-16.
+  const text = legacyHookDecode(readFileSync(file), 'utf-8');
+  return text.split(text.includes('\n') ? '\n' : '\r').map((line) => `${line}\n`);
+}
