@@ -1,0 +1,30 @@
+import type { Translation } from '../../keys';
+
+export const common: Translation<'common'> = {
+  save: 'Speichern',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  back: 'Zurück',
+  next: 'Weiter',
+  skip: 'Überspringen',
+  delete: 'Löschen',
+  undo: 'Rückgängig',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  rename: 'Umbenennen',
+  more: 'Weitere Aktionen',
+  moreFor: 'Weitere Aktionen für %{name}',
+  retry: 'Erneut versuchen',
+  loading: 'Wird geladen\u00a0…',
+  name: 'Name',
+  position: 'Position',
+  optional: 'optional',
+  east: 'Ost',
+  west: 'West',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    body: 'Ihre Änderungen sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    keep: 'Weiter bearbeiten',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '../../keys';
+
+export const validation: Translation<'validation'> = {
+  required: 'Füllen Sie dieses Feld aus.',
+  invalid: 'Prüfen Sie diese Eingabe.',
+  tooLong: {
+    one: 'Höchstens %{count} Zeichen ist erlaubt.',
+    other: 'Höchstens %{count} Zeichen sind erlaubt.',
+  },
+  atLeast: 'Geben Sie mindestens %{least} ein.',
+  atMost: 'Geben Sie höchstens %{most} ein.',
+  wholeNumber: 'Geben Sie eine ganze Zahl ein.',
+  notANumber: 'Geben Sie eine Zahl ein, etwa 12 oder 6,5.',
+  ambiguousNumber: 'Tausender oder Dezimalstellen? Schreiben Sie die Zahl wie 1200 oder wie 1,2.',
+  wrongUnit: 'Geben Sie den Wert in der Einheit dieses Felds ein.',
+  notAPosition:
+    'Schreiben Sie die Position wie 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W oder wie 50,76 -1,385.',
+  halfAPosition: 'Geben Sie Breite und Länge ein.',
+  hemispheres: 'Geben Sie die Breite mit N oder S und die Länge mit E oder W an.',
+  signAndLetter: 'Verwenden Sie Vorzeichen oder Himmelsrichtung, nicht beides.',
+  latitudeRange: 'Die Breite kann höchstens 90° betragen.',
+  longitudeRange: 'Die Länge kann höchstens 180° betragen.',
+  minutesRange: 'Minuten und Sekunden müssen kleiner als 60 sein.',
+  eastOrWest: '„O“ steht je nach Sprache für Ost oder West. Was ist gemeint?',
+};

@@ -1,0 +1,1 @@
+export const cockpit = {} as const;

@@ -1,0 +1,29 @@
+import { ais } from './ais';
+import { alarms } from './alarms';
+import { chart } from './chart';
+import { cockpit } from './cockpit';
+import { common } from './common';
+import { firstRun } from './firstRun';
+import { permissions } from './permissions';
+import { routes } from './routes';
+import { settings } from './settings';
+import { shell } from './shell';
+import { units } from './units';
+import { validation } from './validation';
+import { vessel } from './vessel';
+
+export const en = {
+  ais,
+  alarms,
+  chart,
+  cockpit,
+  common,
+  firstRun,
+  permissions,
+  routes,
+  settings,
+  shell,
+  units,
+  validation,
+  vessel,
+};

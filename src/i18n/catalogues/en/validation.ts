@@ -1,0 +1,20 @@
+export const validation = {
+  required: 'Fill in this field.',
+  invalid: 'Check this entry.',
+  tooLong: { one: 'Use at most %{count} character.', other: 'Use at most %{count} characters.' },
+  atLeast: 'Enter at least %{least}.',
+  atMost: 'Enter at most %{most}.',
+  wholeNumber: 'Enter a whole number.',
+  notANumber: 'Enter a number, such as 12 or 6.5.',
+  ambiguousNumber: 'Thousands or decimals? Write it like 1200, or like 1.2.',
+  wrongUnit: 'Enter the figure in the unit that this field shows.',
+  notAPosition:
+    'Write the position like 50°\u00a045.6′\u00a0N 001°\u00a023.1′\u00a0W, or like 50.76 -1.385.',
+  halfAPosition: 'Enter both latitude and longitude.',
+  hemispheres: 'Give the latitude N or S, and the longitude E or W.',
+  signAndLetter: 'Use either a sign or a hemisphere letter, not both.',
+  latitudeRange: 'Latitude cannot be more than 90°.',
+  longitudeRange: 'Longitude cannot be more than 180°.',
+  minutesRange: 'Minutes and seconds must be less than 60.',
+  eastOrWest: '‘O’ is east in some languages and west in others. Which is meant?',
+} as const;

@@ -1,0 +1,30 @@
+import type { Translation } from '../../keys';
+
+export const common: Translation<'common'> = {
+  save: 'Guardar',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  back: 'Atrás',
+  next: 'Continuar',
+  skip: 'Omitir',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  done: 'Listo',
+  edit: 'Editar',
+  rename: 'Cambiar nombre',
+  more: 'Más acciones',
+  moreFor: 'Más acciones para %{name}',
+  retry: 'Reintentar',
+  loading: 'Cargando…',
+  name: 'Nombre',
+  position: 'Posición',
+  optional: 'opcional',
+  east: 'Este',
+  west: 'Oeste',
+  discard: {
+    title: '¿Descartar los cambios?',
+    body: 'Tus cambios aún no se han guardado.',
+    confirm: 'Descartar',
+    keep: 'Seguir editando',
+  },
+};

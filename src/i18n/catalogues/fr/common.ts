@@ -1,0 +1,30 @@
+import type { Translation } from '../../keys';
+
+export const common: Translation<'common'> = {
+  save: 'Enregistrer',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  back: 'Retour',
+  next: 'Continuer',
+  skip: 'Passer',
+  delete: 'Supprimer',
+  undo: 'Annuler',
+  done: 'Terminé',
+  edit: 'Modifier',
+  rename: 'Renommer',
+  more: 'Autres actions',
+  moreFor: 'Autres actions pour %{name}',
+  retry: 'Réessayer',
+  loading: 'Chargement…',
+  name: 'Nom',
+  position: 'Position',
+  optional: 'facultatif',
+  east: 'Est',
+  west: 'Ouest',
+  discard: {
+    title: 'Abandonner les modifications\u00a0?',
+    body: 'Vos modifications ne sont pas enregistrées.',
+    confirm: 'Abandonner',
+    keep: 'Continuer à modifier',
+  },
+};

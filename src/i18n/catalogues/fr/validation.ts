@@ -1,0 +1,25 @@
+import type { Translation } from '../../keys';
+
+export const validation: Translation<'validation'> = {
+  required: 'Remplissez ce champ.',
+  invalid: 'Vérifiez cette saisie.',
+  tooLong: {
+    one: 'Utilisez au plus %{count} caractère.',
+    other: 'Utilisez au plus %{count} caractères.',
+  },
+  atLeast: 'Saisissez au moins %{least}.',
+  atMost: 'Saisissez au plus %{most}.',
+  wholeNumber: 'Saisissez un nombre entier.',
+  notANumber: 'Saisissez un nombre, comme 12 ou 6,5.',
+  ambiguousNumber: 'Milliers ou décimales\u00a0? Écrivez sous la forme 1200 ou 1,2.',
+  wrongUnit: 'Saisissez la valeur dans l’unité indiquée par le champ.',
+  notAPosition:
+    'Écrivez la position sous la forme 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W ou 50,76 -1,385.',
+  halfAPosition: 'Saisissez la latitude et la longitude.',
+  hemispheres: 'Indiquez la latitude avec N ou S et la longitude avec E ou W.',
+  signAndLetter: 'Utilisez le signe ou la lettre de l’hémisphère, pas les deux.',
+  latitudeRange: 'La latitude ne peut pas dépasser 90°.',
+  longitudeRange: 'La longitude ne peut pas dépasser 180°.',
+  minutesRange: 'Les minutes et les secondes doivent être inférieures à 60.',
+  eastOrWest: '«\u00a0O\u00a0» désigne l’est ou l’ouest selon la langue. Lequel voulez-vous\u00a0?',
+};

@@ -1,0 +1,30 @@
+import type { Translation } from '../../keys';
+
+export const common: Translation<'common'> = {
+  save: 'Guardar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  back: 'Voltar',
+  next: 'Continuar',
+  skip: 'Ignorar',
+  delete: 'Eliminar',
+  undo: 'Anular',
+  done: 'Concluído',
+  edit: 'Editar',
+  rename: 'Mudar o nome',
+  more: 'Mais ações',
+  moreFor: 'Mais ações para %{name}',
+  retry: 'Tentar novamente',
+  loading: 'A carregar…',
+  name: 'Nome',
+  position: 'Posição',
+  optional: 'opcional',
+  east: 'Leste',
+  west: 'Oeste',
+  discard: {
+    title: 'Descartar as alterações?',
+    body: 'As suas alterações ainda não foram guardadas.',
+    confirm: 'Descartar',
+    keep: 'Continuar a editar',
+  },
+};

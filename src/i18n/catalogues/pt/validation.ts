@@ -1,0 +1,22 @@
+import type { Translation } from '../../keys';
+
+export const validation: Translation<'validation'> = {
+  required: 'Preencha este campo.',
+  invalid: 'Verifique este valor.',
+  tooLong: { one: 'Use no máximo %{count} carácter.', other: 'Use no máximo %{count} caracteres.' },
+  atLeast: 'Introduza no mínimo %{least}.',
+  atMost: 'Introduza no máximo %{most}.',
+  wholeNumber: 'Introduza um número inteiro.',
+  notANumber: 'Introduza um número, como 12 ou 6,5.',
+  ambiguousNumber: 'Milhares ou decimais? Escreva como 1200 ou como 1,2.',
+  wrongUnit: 'Introduza o valor na unidade indicada no campo.',
+  notAPosition:
+    'Escreva a posição como 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W ou como 50,76 -1,385.',
+  halfAPosition: 'Introduza a latitude e a longitude.',
+  hemispheres: 'Indique a latitude com N ou S e a longitude com E ou W.',
+  signAndLetter: 'Use o sinal ou a letra do hemisfério, mas não ambos.',
+  latitudeRange: 'A latitude não pode exceder 90°.',
+  longitudeRange: 'A longitude não pode exceder 180°.',
+  minutesRange: 'Os minutos e os segundos têm de ser inferiores a 60.',
+  eastOrWest: '«O» é leste ou oeste, consoante a língua. Qual pretende?',
+};

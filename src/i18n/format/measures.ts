@@ -1,0 +1,100 @@
+import { METRES_PER_NM } from '../../lib/measures';
+import type { Language } from '../../lib/settings';
+import type { Translate } from '../keys';
+import { isKnown, NO_BREAK, roundTo, type Numerals } from '../numerals';
+import { UNITS, type Measure, type ShownUnits } from '../units';
+import { quantity, unknownQuantity, type Quantity, type UnitName } from './quantity';
+
+/** Every figure goes in as it is stored, and comes out in the skipper's units. */
+export type MeasureFormat = {
+  speed(speedKn: number | null): Quantity;
+  /** 2.49, 14.3, 178. Lists and pills pass 1 for a calmer 2.5. */
+  distance(distanceNm: number | null, mostDecimals?: 1 | 2): Quantity;
+  /** In metres or feet at close range, otherwise as `distance`. */
+  shortDistance(distanceNm: number | null): Quantity;
+  length(lengthM: number | null): Quantity;
+  volume(volumeL: number | null): Quantity;
+  fuelRate(rateLph: number | null): Quantity;
+  /** Whole minutes however many, as for TCPA. */
+  minutes(minutes: number | null): Quantity;
+  /** Takes 0 to 100. */
+  percent(percent: number | null): Quantity;
+  /** A limit or a field's contents, without trailing zeros: `parse.number` reads it back. */
+  exact(stored: number, measure: Measure): Quantity;
+  /** The symbol alone, for a field or a column head. */
+  unit(measure: Measure): string;
+  toShown(stored: number, measure: Measure): number;
+  toStored(shown: number, measure: Measure): number;
+};
+
+/** A quarter of a mile is about as far as an eye judges in metres. */
+const CLOSE_RANGE_NM = 0.25;
+
+const PERCENT_GAP: Record<Language, string> = {
+  en: '',
+  de: NO_BREAK,
+  es: NO_BREAK,
+  pt: '',
+  fr: NO_BREAK,
+};
+
+function distanceDecimals(size: number, mostDecimals: number): number {
+  // A near miss must not read 0.0.
+  if (roundTo(size, 2) < 0.1) return 2;
+  if (roundTo(size, 2) < 10) return mostDecimals;
+  return roundTo(size, 1) < 100 ? 1 : 0;
+}
+
+export function createMeasureFormat(
+  t: Translate,
+  numerals: Numerals,
+  units: ShownUnits,
+  language: Language,
+): MeasureFormat {
+  const unknown = unknownQuantity(t);
+  const perStored = (measure: Measure): number => UNITS[units[measure]].perStored;
+
+  function rounded(name: UnitName, shown: number, decimals: number): Quantity {
+    return quantity(t, name, roundTo(shown, decimals), numerals.fixed(shown, decimals));
+  }
+
+  function measured(
+    stored: number | null,
+    measure: Measure,
+    decimalsFor: (size: number) => number,
+  ): Quantity {
+    if (!isKnown(stored)) return unknown;
+    const shown = stored * perStored(measure);
+    return rounded(units[measure], shown, decimalsFor(Math.abs(shown)));
+  }
+
+  const distance: MeasureFormat['distance'] = (distanceNm, mostDecimals = 2) =>
+    measured(distanceNm, 'distance', (size) => distanceDecimals(size, mostDecimals));
+  const length: MeasureFormat['length'] = (lengthM) => measured(lengthM, 'length', () => 0);
+
+  return {
+    speed: (speedKn) => measured(speedKn, 'speed', () => 1),
+    distance,
+    shortDistance: (distanceNm) =>
+      isKnown(distanceNm) && Math.abs(distanceNm) < CLOSE_RANGE_NM
+        ? length(distanceNm * METRES_PER_NM)
+        : distance(distanceNm),
+    length,
+    volume: (volumeL) => measured(volumeL, 'volume', (size) => (roundTo(size, 1) < 10 ? 1 : 0)),
+    fuelRate: (rateLph) =>
+      measured(rateLph, 'fuelRate', (size) => (roundTo(size, 1) < 100 ? 1 : 0)),
+    minutes: (minutes) => measured(minutes, 'minutes', () => 0),
+    percent(percent) {
+      if (!isKnown(percent)) return unknown;
+      const share = rounded('percent', percent, 0);
+      return { ...share, text: `${share.value}${PERCENT_GAP[language]}${share.unit}` };
+    },
+    exact(stored, measure) {
+      const shown = stored * perStored(measure);
+      return quantity(t, units[measure], shown, numerals.plain(shown));
+    },
+    unit: (measure) => t(`units.${units[measure]}.symbol`),
+    toShown: (stored, measure) => stored * perStored(measure),
+    toStored: (shown, measure) => shown / perStored(measure),
+  };
+}

@@ -1,0 +1,104 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/measures';
+import type { Translate } from '../keys';
+import type { Locale } from '../locale';
+import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';
+import { quantity, unknownQuantity, type Quantity, type UnitName } from './quantity';
+
+/** "2 h 05" with the unit "min". `parts` has each figure with its own unit. */
+export type Duration = Quantity & { parts: Quantity[] };
+
+/** Times and dates are in the device's time zone. */
+export type TimeFormat = {
+  /** On the 24-hour clock in every region. */
+  time(utcMs: number | null): string;
+  date(utcMs: number | null): string;
+  /** The offset in force at that moment: "UTC+1". */
+  utcOffset(utcMs: number): string;
+  /** Always with units, so that a time to go cannot be read as a time of day. */
+  duration(durationMs: number | null): Duration;
+  /** "12 s ago". */
+  age(ageMs: number | null): string;
+};
+
+/** Passages are reckoned in hours up to two days. */
+const LONGEST_IN_HOURS_MS = 2 * DAY_MS;
+
+const offsetMin = (utcMs: number): number => -new Date(utcMs).getTimezoneOffset();
+
+/** Shifted so that its UTC fields read local time. Null beyond the calendar, as a drifter's ETA. */
+function wallClock(utcMs: number | null): Date | null {
+  if (utcMs === null) return null;
+  const shifted = new Date(utcMs + offsetMin(utcMs) * MINUTE_MS);
+  return isKnown(shifted.getTime()) ? shifted : null;
+}
+
+function createDateWriter({ language, tag }: Locale): (day: Date) => string {
+  // Portugal's own short pattern is all figures, which a mixed crew reads in two ways.
+  const borrowsBrazilian = language === 'pt' && tag !== 'pt-BR';
+  // In UTC, because a formatter keeps the zone that it was made in, and a boat does not.
+  const dates = new Intl.DateTimeFormat(borrowsBrazilian ? 'pt-BR' : tag, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+  return (day) => {
+    const text = dates.format(day).replace(/\s/g, NO_BREAK);
+    if (borrowsBrazilian) return text.replace(/\sde(?=\s)/g, '');
+    return language === 'fr' ? text.replace(/^1(?=\s)/, '1er') : text;
+  };
+}
+
+export function createTimeFormat(t: Translate, locale: Locale): TimeFormat {
+  const writeDate = createDateWriter(locale);
+  const part = (name: UnitName, count: number, digits = 1): Quantity =>
+    quantity(t, name, count, padded(count, digits));
+
+  function durationParts(durationMs: number | null): Quantity[] {
+    if (!isKnown(durationMs)) return [unknownQuantity(t)];
+    const seconds = Math.max(0, Math.round(durationMs / SECOND_MS));
+    if (seconds < 60) return [part('seconds', seconds)];
+    const minutes = Math.round(durationMs / MINUTE_MS);
+    if (minutes < 60) return [part('minutes', minutes)];
+    if (minutes * MINUTE_MS < LONGEST_IN_HOURS_MS) {
+      return [part('hours', Math.floor(minutes / 60)), part('minutes', minutes % 60, 2)];
+    }
+    const hours = Math.round(durationMs / HOUR_MS);
+    return [part('days', Math.floor(hours / 24)), part('hours', hours % 24)];
+  }
+
+  function duration(durationMs: number | null): Duration {
+    const parts = durationParts(durationMs);
+    const last = parts[parts.length - 1];
+    const leading = parts.slice(0, -1).map(({ text }) => text);
+    return {
+      parts,
+      value: [...leading, last.value].join(NO_BREAK),
+      unit: last.unit,
+      text: [...leading, last.text].join(NO_BREAK),
+      spoken: parts.map(({ spoken }) => spoken).join(' '),
+    };
+  }
+
+  return {
+    time(utcMs) {
+      const clock = wallClock(utcMs);
+      return clock
+        ? `${padded(clock.getUTCHours(), 2)}:${padded(clock.getUTCMinutes(), 2)}`
+        : UNKNOWN;
+    },
+    date(utcMs) {
+      const clock = wallClock(utcMs);
+      return clock ? writeDate(clock) : UNKNOWN;
+    },
+    utcOffset(utcMs) {
+      const offset = offsetMin(utcMs);
+      if (offset === 0) return 'UTC';
+      const size = Math.abs(offset);
+      const minutes = size % 60 === 0 ? '' : `:${padded(size % 60, 2)}`;
+      return `UTC${offset > 0 ? '+' : MINUS}${Math.floor(size / 60)}${minutes}`;
+    },
+    duration,
+    age: (ageMs) => (isKnown(ageMs) ? t('units.ago', { duration: duration(ageMs).text }) : UNKNOWN),
+  };
+}

@@ -1,0 +1,96 @@
+import { latLonSchema, type LatLon } from '../../../contract/records';
+import { positionTokens, type Figure, type Letter, type Token } from './positionTokens';
+import { MAX_TYPED_LENGTH, refuse, tidy, type Parsed } from './typed';
+
+type Problem =
+  | 'required'
+  | 'notAPosition'
+  | 'halfAPosition'
+  | 'hemispheres'
+  | 'signAndLetter'
+  | 'minutesRange'
+  | 'latitudeRange'
+  | 'longitudeRange';
+
+/** With an "O" the field must ask: both readings are given, and the language decides nothing. */
+export type ParsedPosition =
+  | Parsed<LatLon, Problem>
+  | { ok: false; problem: 'eastOrWest'; ask: { east: LatLon; west: LatLon } };
+
+/** 50,1,5 is 50.1 and 5, or 50 and 1.5. */
+const AMBIGUOUS_COMMAS = /^\W*\d+,\d+,\d+\W*$/;
+
+const isLetter = (token: Token): token is Letter => typeof token === 'string';
+const isFigure = (token: Token): token is Figure => !isLetter(token);
+const namesLatitude = (letter: Letter): boolean => letter === 'N' || letter === 'S';
+const negated = (deg: number): number => (deg === 0 ? 0 : -deg);
+
+/** How many of the figures make the first coordinate. Not a whole number if nothing tells. */
+function firstHalfLength(tokens: Token[], figures: Figure[]): number {
+  const inner = tokens.slice(tokens.findIndex(isFigure), -1);
+  const atLetter = inner.findIndex(isLetter);
+  if (atLetter > 0) return atLetter;
+  const atDegrees = figures.findIndex(
+    ({ place, sign }, index) => index > 0 && (place === 0 || sign),
+  );
+  return atDegrees > 0 ? atDegrees : figures.length / 2;
+}
+
+function readCoordinate(figures: Figure[], letter?: Letter): Parsed<number, Problem> {
+  const inOrder = figures.every(
+    ({ place, sign, hasDecimals }, index) =>
+      (place ?? index) === index &&
+      (index === 0 || !sign) &&
+      (index === figures.length - 1 || !hasDecimals),
+  );
+  if (!inOrder || figures.length === 0 || figures.length > 3) return refuse('notAPosition');
+  const [{ sign }, ...fractions] = figures;
+  if (sign && letter) return refuse('signAndLetter');
+  if (fractions.some(({ size }) => size >= 60)) return refuse('minutesRange');
+
+  const deg = figures.reduce((sum, { size }, index) => sum + size / 60 ** index, 0);
+  return { ok: true, value: sign === '-' || letter === 'S' || letter === 'W' ? negated(deg) : deg };
+}
+
+function findMissing(figures: Figure[], letters: Letter[]): Problem | null {
+  if (figures.length === 0) return 'notAPosition';
+  if (letters.length >= 2) {
+    return letters.length === 2 && letters.filter(namesLatitude).length === 1
+      ? null
+      : 'hemispheres';
+  }
+  const barePair = figures.length === 2 && figures.every(({ place }) => place === null);
+  if (barePair && letters.length === 0) return null;
+  if (readCoordinate(figures).ok) return 'halfAPosition';
+  // Only decimal degrees are north and east by custom: elsewhere the letters were forgotten.
+  const signsTell = figures.length === 2 || figures.some(({ sign }) => sign);
+  return letters.length === 0 && signsTell ? null : 'hemispheres';
+}
+
+/** Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds, in any language. */
+export function parsePosition(typed: string): ParsedPosition {
+  const text = tidy(typed);
+  if (text === '') return refuse('required');
+  const tokens = text.length <= MAX_TYPED_LENGTH && positionTokens(text);
+  if (!tokens || AMBIGUOUS_COMMAS.test(text)) return refuse('notAPosition');
+
+  const figures = tokens.filter(isFigure);
+  const letters = tokens.filter(isLetter);
+  const missing = findMissing(figures, letters);
+  if (missing) return refuse(missing);
+
+  const split = firstHalfLength(tokens, figures);
+  if (!Number.isInteger(split)) return refuse('notAPosition');
+  const first = readCoordinate(figures.slice(0, split), letters[0]);
+  if (!first.ok) return first;
+  const second = readCoordinate(figures.slice(split), letters[1]);
+  if (!second.ok) return second;
+
+  const longitudeFirst = letters.length > 0 && !namesLatitude(letters[0]);
+  const [lat, lon] = longitudeFirst ? [second.value, first.value] : [first.value, second.value];
+  if (!latLonSchema.shape.lat.safeParse(lat).success) return refuse('latitudeRange');
+  if (!latLonSchema.shape.lon.safeParse(lon).success) return refuse('longitudeRange');
+
+  if (!letters.includes('O')) return { ok: true, value: { lat, lon } };
+  return { ...refuse('eastOrWest'), ask: { east: { lat, lon }, west: { lat, lon: negated(lon) } } };
+}

@@ -1,0 +1,65 @@
+/** "O" is east in German, and west in Spanish, Portuguese and French. */
+export type Letter = 'N' | 'S' | 'E' | 'W' | 'O';
+
+export type Figure = {
+  size: number;
+  sign: string;
+  hasDecimals: boolean;
+  /** 0 for degrees, 1 for minutes and 2 for seconds, where a sign after the figure says so. */
+  place: number | null;
+};
+
+export type Token = Letter | Figure;
+
+const HEMISPHERES: [Letter, RegExp][] = [
+  ['N', /^(N|NORTH|NORD|NORTE)$/],
+  ['S', /^(S|SOUTH|S[UÜ]D|SUR|SUL)$/],
+  ['E', /^(E|EAST|OST|EST|L|L?ESTE)$/],
+  ['W', /^(W|WEST|OESTE|OUEST)$/],
+  ['O', /^O$/],
+];
+
+const PLACE_SIGNS = `°'"`;
+const TOKEN = /(?:([+-]) ?)?(\d{1,3})(?!\d)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/g;
+
+/** Brings the many ways of writing a position to one set of signs. */
+function normalise(text: string): string {
+  const signed = text
+    // Small letters for the signs, as in 50d45m30s and 50o45.5: both halves must have them.
+    .replace(/^(\D*\d+)[do]( ?\d.*[^\d.,]\d+)[do](?= ?\d)/, '$1°$2°')
+    .replace(/(\d)m ?([\d.,]+)s/g, `$1'$2"`)
+    .replace(/(\d)m/g, `$1'`)
+    .toUpperCase()
+    .replace(/^(?:LAT[A-Z]*|BREITE)[.:= ]*(.*)(?:LON[A-Z]*|LNG|LÄNGE)[.:= ]*/, '$1 ')
+    .replace(/[º˚⁰*]|DEG/g, '°')
+    .replace(/[′’‘´`ʹʼ]/g, `'`)
+    .replace(/[″“”ʺ]|''/g, '"')
+    .replace(/·(?=\d)/g, '.')
+    // Charts and pilot books put the minute sign before the decimals: 45'.6
+    .replace(/'([.,]\d+)(?![\d.,]* ?[°\d])/g, `$1'`);
+  // Navigational warnings write 50-45.6N. Without letters, that hyphen could be a minus.
+  return /[A-Z]/.test(signed) ? signed.replace(/([\d°])-(?=\d)| - /g, '$1 ') : signed;
+}
+
+/** Null if anything in the text has no place in a position. */
+export function positionTokens(text: string): Token[] | null {
+  const normal = normalise(text);
+  if (normal.replace(TOKEN, '') !== '' || /(^|[^\d.,])\d{4}/.test(normal)) return null;
+
+  const tokens: Token[] = [];
+  for (const [, sign = '', whole, decimals, placeSign, word] of normal.matchAll(TOKEN)) {
+    if (word) {
+      const hemisphere = HEMISPHERES.find(([, spellings]) => spellings.test(word));
+      if (!hemisphere) return null;
+      tokens.push(hemisphere[0]);
+    } else if (whole) {
+      tokens.push({
+        size: Number(`${whole}.${decimals ?? 0}`),
+        sign,
+        hasDecimals: decimals !== undefined,
+        place: placeSign ? PLACE_SIGNS.indexOf(placeSign) : null,
+      });
+    }
+  }
+  return tokens;
+}
