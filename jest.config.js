@@ -5,7 +5,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/{unit,acceptance,server}/**/*.test.ts'],
       transform: { '\\.[jt]sx?$': '@swc/jest' },
       // These ship only as ES modules.
-      transformIgnorePatterns: ['/node_modules/(?!geodesy/)'],
+      transformIgnorePatterns: ['/node_modules/(?!(geodesy|make-plural)/)'],
     },
   ],
 };
