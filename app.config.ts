@@ -1,0 +1,106 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+import { description, version } from './package.json';
+
+const APP_ID = 'app.alidade.plotter';
+const NAVY = '#0f2438';
+/** What shows before the first screen. It must not dazzle a skipper who starts the app at night. */
+const START_COLOUR = '#000000';
+
+/** Expo's template and the libraries ask for these, and the app uses none of them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  // Push messages.
+  'com.google.android.c2dm.permission.RECEIVE',
+  // Badges on the icon, for each maker's launcher.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** expo-notifications always claims push messages, but alarms are raised on the device. */
+function withoutPush(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+}
+
+export default withoutPush({
+  name: 'Alidade',
+  slug: 'alidade',
+  scheme: 'alidade',
+  description,
+  version,
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: START_COLOUR,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { UIBackgroundModes: ['audio'] },
+    entitlements: {
+      // Most gateways broadcast their UDP.
+      'com.apple.developer.networking.multicast': true,
+      // Lets an alarm through a Focus such as Sleep.
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: NAVY,
+    },
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: START_COLOUR },
+  plugins: [
+    '@maplibre/maplibre-react-native',
+    [
+      'expo-audio',
+      // Its background option adds a media service for lock-screen controls, which alarms lack.
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: NAVY,
+        sounds: ['./assets/sounds/warning.wav'],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: START_COLOUR },
+    ],
+  ],
+});

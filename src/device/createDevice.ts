@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Device } from '../lib/ports';
+import { createClock } from './clock';
+import { createFiles } from './files';
+import { gateway } from './gateway';
+import { locales } from './locales';
+import { createNotifications } from './notifications';
+import { createPosition } from './position';
+import { createSound } from './sound';
+import { createTiles } from './tiles';
+
+/** The real phone, tablet or browser. */
+export function createDevice(): Device {
+  return {
+    clock: createClock(),
+    newId: randomUUID,
+    locales,
+    position: createPosition(),
+    gateway,
+    files: createFiles('alidade'),
+    tiles: createTiles({
+      baseUrl: process.env.EXPO_PUBLIC_BASE_TILES,
+      seamarksUrl: process.env.EXPO_PUBLIC_SEAMARK_TILES,
+      mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+    }),
+    sound: createSound(),
+    notifications: createNotifications(),
+  };
+}

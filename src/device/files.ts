@@ -1,0 +1,34 @@
+import { File, Paths } from 'expo-file-system';
+
+import type { Files } from '../lib/ports';
+
+/** Files in the named folder of the app's documents, which the system never clears. */
+export function createFiles(name: string): Files {
+  function fileAt(path: string): File {
+    return new File(Paths.document, name, path);
+  }
+
+  function writableAt(path: string): File {
+    const file = fileAt(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+
+  return {
+    // A phone runs one copy of the app.
+    lock: () => Promise.resolve(),
+    async read(path) {
+      const file = fileAt(path);
+      // On iOS, `text()` refuses the whole file if a write was torn inside a character.
+      return file.exists ? new TextDecoder().decode(await file.bytes()) : null;
+    },
+    exists: async (path) => fileAt(path).exists,
+    write: async (path, text) => writableAt(path).write(text),
+    append: async (path, text) => writableAt(path).write(text, { append: true }),
+    move: async (from, to) => fileAt(from).move(writableAt(to), { overwrite: true }),
+    async remove(path) {
+      const file = fileAt(path);
+      if (file.exists) file.delete();
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import type { Locales } from '../lib/ports';
+
+export const locales: Locales = {
+  preferred: () => [...navigator.languages],
+  watch(onChange) {
+    window.addEventListener('languagechange', onChange);
+    return () => window.removeEventListener('languagechange', onChange);
+  },
+};

@@ -1,0 +1,33 @@
+import type { Notifications } from '../lib/ports';
+
+/** Safari on phones has no notifications for pages. */
+function permission(): NotificationPermission {
+  return 'Notification' in window ? Notification.permission : 'denied';
+}
+
+export function createNotifications(): Notifications {
+  const shown = new Map<string, Notification>();
+
+  return {
+    async request() {
+      if (permission() === 'default') await Notification.requestPermission();
+    },
+    // Browsers have no channels.
+    nameChannel() {},
+    show(id, { title, body }) {
+      if (!document.hidden || permission() !== 'granted') return;
+      try {
+        const notification = new Notification(title, { body, tag: id, requireInteraction: true });
+        notification.addEventListener('click', () => window.focus());
+        shown.set(id, notification);
+      } catch (error) {
+        // Chrome on Android grants the permission and then refuses pages. The alarm must go on.
+        console.warn(error);
+      }
+    },
+    dismiss(id) {
+      shown.get(id)?.close();
+      shown.delete(id);
+    },
+  };
+}

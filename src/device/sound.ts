@@ -1,0 +1,64 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createStore } from 'zustand/vanilla';
+
+import { SECOND_MS } from '../lib/measures';
+import type { Sound, Tone } from '../lib/ports';
+import { TONE_FILES } from './toneFiles';
+
+export function createSound(): Sound {
+  const players: Partial<Record<Tone, AudioPlayer>> = {};
+  const blocked = createStore(() => false);
+  /** One-off tones that have yet to start. */
+  const owed = new Set<Tone>();
+  let repeating: Tone | null = null;
+
+  void setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    // In the other modes, another app that takes the audio focus pauses or halves the alarm.
+    interruptionMode: 'mixWithOthers',
+  });
+
+  function playerOf(tone: Tone): AudioPlayer {
+    return (players[tone] ??= createAudioPlayer(TONE_FILES[tone]));
+  }
+
+  function start(tone: Tone): void {
+    const player = playerOf(tone);
+    player.loop = tone === repeating;
+    void player.seekTo(0);
+    try {
+      player.play();
+      owed.delete(tone);
+      blocked.setState(false);
+    } catch {
+      // iOS refuses the audio session during a telephone call.
+      blocked.setState(true);
+    }
+  }
+
+  // The system also pauses players by itself, as when a Bluetooth speaker drops out.
+  setInterval(() => {
+    if (repeating && !playerOf(repeating).playing) start(repeating);
+    else if (owed.size === 0) blocked.setState(false);
+    owed.forEach(start);
+  }, SECOND_MS);
+
+  return {
+    playOnce(tone) {
+      if (tone === repeating) return;
+      owed.add(tone);
+      start(tone);
+    },
+    repeat(tone) {
+      if (tone === repeating) return;
+      if (repeating) playerOf(repeating).pause();
+      repeating = tone;
+      if (tone) start(tone);
+    },
+    watchBlocked(listener) {
+      listener(blocked.getState());
+      return blocked.subscribe((isBlocked) => listener(isBlocked));
+    },
+  };
+}

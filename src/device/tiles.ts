@@ -1,0 +1,34 @@
+import type { TileSource } from '../lib/ports';
+
+const OPENSTREETMAP_URL = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
+const OPENSEAMAP_URL = 'https://tiles.openseamap.org/seamark/{z}/{x}/{y}.png';
+const MAPBOX_SATELLITE_URL = 'https://api.mapbox.com/v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90';
+
+const OPENSTREETMAP_CREDIT = {
+  text: '© OpenStreetMap',
+  url: 'https://www.openstreetmap.org/copyright',
+};
+
+/** An empty setting counts as unset, as it does in a `.env` file with its values left blank. */
+type BuildSettings = { baseUrl?: string; seamarksUrl?: string; mapboxToken?: string };
+
+export function createTiles({ baseUrl, seamarksUrl, mapboxToken }: BuildSettings): TileSource {
+  return {
+    templates: {
+      base: baseUrl || OPENSTREETMAP_URL,
+      seamarks: seamarksUrl || OPENSEAMAP_URL,
+      satellite: mapboxToken ? `${MAPBOX_SATELLITE_URL}?access_token=${mapboxToken}` : null,
+    },
+    credits: {
+      base: [OPENSTREETMAP_CREDIT],
+      seamarks: [{ text: '© OpenSeaMap', url: 'https://www.openseamap.org' }],
+      satellite: [
+        { text: '© Mapbox', url: 'https://www.mapbox.com/about/maps' },
+        OPENSTREETMAP_CREDIT,
+        { text: '© Maxar', url: 'https://www.maxar.com' },
+        // Mapbox prescribes this link and its wording.
+        { text: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
+      ],
+    },
+  };
+}
