@@ -20,7 +20,7 @@ export function PageStyle({ theme: { palette, colors } }: Props): ReactNode {
       outline-offset: -2px;
       box-shadow: inset 0 0 0 4px ${colors.surface};
     }
-    input:focus-visible, [role='dialog']:focus-visible { outline: none; box-shadow: none; }
+    input:focus-visible, [role='heading']:focus-visible { outline: none; box-shadow: none; }
   `;
   return <style>{css}</style>;
 }

@@ -10,6 +10,7 @@ export const iconSize = { sm: 18, md: 24, lg: 32 } as const;
 export const widths = {
   /** Longer lines are hard to read. */
   readable: 720,
+  columns: 1080,
   dialog: 480,
   /** A list beside its detail or beside the chart. */
   sidePane: 400,

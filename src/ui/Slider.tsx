@@ -1,0 +1,75 @@
+import PlatformSlider from '@react-native-community/slider';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { clamp } from '../lib/measures';
+import { space, touch, useTheme } from '../theme';
+import { Text } from './Text';
+
+const STEPS_BY_KEY: Record<string, number | undefined> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+type Props = {
+  label: string;
+  value: number;
+  /** The value as it is shown and spoken, with its unit. */
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+};
+
+export function Slider({ label, value, valueText, min, max, step, onChange }: Props): ReactNode {
+  const { colors } = useTheme();
+
+  // The library's web slider follows only the pointer.
+  function stepByKey(event: KeyboardEvent): void {
+    const steps = STEPS_BY_KEY[event.key];
+    if (!steps) return;
+    event.preventDefault();
+    onChange(clamp(value + steps * step, min, max));
+  }
+
+  return (
+    <View>
+      <View style={styles.words}>
+        <Text variant="strong" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="strong" color="muted">
+          {valueText}
+        </Text>
+      </View>
+      <PlatformSlider
+        {...Platform.select({ web: { tabIndex: 0, onKeyDown: stepByKey } as object })}
+        accessibilityLabel={label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        onValueChange={onChange}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.line}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', gap: space.md },
+  label: { flex: 1 },
+  slider: { height: touch.normal },
+});
