@@ -53,11 +53,18 @@ export const consumptionPointSchema = z.object({
 });
 export type ConsumptionPoint = z.infer<typeof consumptionPointSchema>;
 
-export const fuelSystemSchema = z.object({
-  tankL: z.number().min(1).max(100_000),
-  displacement: consumptionPointSchema,
-  planing: consumptionPointSchema.nullable(),
-});
+export const fuelSystemSchema = z
+  .object({
+    tankL: z.number().min(1).max(100_000),
+    displacement: consumptionPointSchema,
+    planing: consumptionPointSchema.nullable(),
+  })
+  .refine(({ displacement, planing }) => !planing || planing.speedKn > displacement.speedKn, {
+    path: ['planing', 'speedKn'],
+  })
+  .refine(({ displacement, planing }) => !planing || planing.lph >= displacement.lph, {
+    path: ['planing', 'lph'],
+  });
 export type FuelSystem = z.infer<typeof fuelSystemSchema>;
 
 export const vesselSchema = stampSchema.extend({
@@ -75,7 +82,7 @@ export const vesselSchema = stampSchema.extend({
 export type Vessel = z.infer<typeof vesselSchema>;
 
 /** Apart from the vessel, so that renaming the boat elsewhere cannot bring back an old level. */
-export const tankSchema = stampSchema.extend({
+export const tankSchema = z.object({
   levelL: z.number().min(0),
   calibrationFactor: z.number().positive(),
   /** Since the tank was last full: what the curve gave before calibration, and the part fills. */
@@ -97,6 +104,16 @@ export const trackSchema = stampSchema.extend({
   status: z.enum(['recording', 'saved']),
 });
 export type Track = z.infer<typeof trackSchema>;
+
+/** UTC milliseconds, latitude, longitude, knots, degrees: a row, as a long trip has 400,000. */
+export const trackPointSchema = z.tuple([
+  z.number(),
+  latLonSchema.shape.lat,
+  latLonSchema.shape.lon,
+  z.number().nullable(),
+  z.number().nullable(),
+]);
+export type TrackPoint = z.infer<typeof trackPointSchema>;
 
 export const MANOEUVRES = [
   'sailsUp',

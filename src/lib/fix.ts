@@ -1,14 +1,31 @@
-import type { Reading } from './ports';
+import { z } from 'zod';
 
-export type FixSource = 'gateway' | 'device';
+import { latLonSchema } from '../../contract/records';
+import type { Clock, Reading } from './ports';
 
-export type Fix = Reading & {
-  source: FixSource;
+/** A fix as it is kept across a restart. */
+export const pastFixSchema = latLonSchema.extend({
+  sogKn: z.number().nullable(),
+  cogDeg: z.number().nullable(),
+  /** From the gateway it is only an estimate, made from HDOP. */
+  accuracyM: z.number().nullable(),
+  source: z.enum(['gateway', 'device']),
   /** UTC by the device's clock, since old receivers report dates 19.6 years off. */
-  t: number;
-  /** The same moment on the monotonic clock. */
-  at: number;
-};
+  t: z.number(),
+});
+export type PastFix = z.infer<typeof pastFixSchema>;
+
+/** `at` is the same moment as `t` on the monotonic clock. */
+export type Fix = PastFix & { at: number };
+
+/** Derived figures are withheld after this long without a fix. */
+export const STALE_FIX_MS = 10_000;
+export const LOST_FIX_MS = 30_000;
+
+/** Places a fix from before a restart on this run's monotonic clock. */
+export function reviveFix(fix: PastFix, clock: Clock): Fix {
+  return { ...fix, at: clock.monotonic() - Math.max(0, clock.now() - fix.t) };
+}
 
 /** Below this speed a receiver's course is noise. */
 export const STEERAGE_KN = 0.3;

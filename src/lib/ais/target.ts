@@ -18,6 +18,7 @@ export type Target = {
   lastSeen: number;
   lost: boolean;
   rangeNm: number | null;
+  bearingDeg: number | null;
   /** Both are null without an own fix, and for a target that is not closing. */
   cpaNm: number | null;
   tcpaMin: number | null;
@@ -25,6 +26,8 @@ export type Target = {
   dangerous: boolean;
   /** A beacon that sends TEST. */
   test: boolean;
+  /** Only for a closing target that is selected or dangerous. */
+  encounter: Encounter | null;
 };
 
 /** Where both boats will be at the closest point of approach. */

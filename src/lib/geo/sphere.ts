@@ -22,6 +22,11 @@ export function destination(from: LatLon, courseDeg: number, runNm: number): Lat
   return { lat, lon };
 }
 
+/** From the endless great circle through `from` and `to`; positive to starboard of it. */
+export function crossTrackNm(point: LatLon, from: LatLon, to: LatLon): number {
+  return spherical(point).crossTrackDistanceTo(spherical(from), spherical(to), EARTH_RADIUS_NM);
+}
+
 export function pathLengthNm(points: readonly LatLon[]): number {
   let totalNm = 0;
   for (let i = 1; i < points.length; i++) totalNm += distanceNm(points[i - 1], points[i]);

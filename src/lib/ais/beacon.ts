@@ -1,0 +1,30 @@
+import type { AisMessage } from '../nmea/messages';
+
+export type BeaconKind = 'sart' | 'mob' | 'epirb';
+
+/** `unstated` is treated as a real emergency. */
+export type BeaconMode = 'active' | 'test' | 'unstated';
+
+const KINDS: Record<string, BeaconKind | undefined> = {
+  '970': 'sart',
+  '972': 'mob',
+  '974': 'epirb',
+};
+const BEACON_MESSAGE_TYPES = new Set([1, 2, 3, 14, 18, 19]);
+const ACTIVE_STATUS = 14;
+const TEST_STATUS = 15;
+
+export function beaconKind(mmsi: string): BeaconKind | null {
+  return KINDS[mmsi.slice(0, 3)] ?? null;
+}
+
+export function isFromBeacon({ mmsi, type }: AisMessage): boolean {
+  return beaconKind(mmsi) !== null && BEACON_MESSAGE_TYPES.has(type);
+}
+
+export function beaconMode({ text, navStatus }: AisMessage, before: BeaconMode): BeaconMode {
+  if (text?.includes('TEST')) return 'test';
+  if (text?.includes('ACTIVE') || navStatus === ACTIVE_STATUS) return 'active';
+  // The test status is also the default one, so it never overrules a beacon that said it is active.
+  return navStatus === TEST_STATUS && before !== 'active' ? 'test' : before;
+}

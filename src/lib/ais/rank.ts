@@ -1,0 +1,30 @@
+import type { Target } from './target';
+
+export const MAX_TARGETS = 5000;
+
+/** Wider than any figure inside a tier: no two places on Earth are this many miles apart. */
+const TIER = 100_000;
+
+/** Beacons, then dangers by TCPA, then closing ships by CPA, then the rest by range. */
+export function rankByDanger(targets: readonly Target[]): Target[] {
+  return targets
+    .map((target) => ({ target, rank: rankOf(target) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ target }) => target);
+}
+
+function rankOf({ kind, test, dangerous, tcpaMin, cpaNm, rangeNm }: Target): number {
+  if (kind === 'beacon') return (test ? TIER : 0) + (rangeNm ?? 0);
+  if (dangerous) return 2 * TIER + (tcpaMin ?? 0);
+  if (kind === 'aid') return 5 * TIER + (rangeNm ?? 0);
+  return cpaNm === null ? 4 * TIER + (rangeNm ?? 0) : 3 * TIER + cpaNm;
+}
+
+/** The targets that can best be spared. */
+export function farthestHarmless(targets: readonly Target[], count: number): Target[] {
+  const reach = ({ position, rangeNm }: Target): number => (position ? (rangeNm ?? 0) : TIER);
+  return targets
+    .filter(({ kind, dangerous }) => kind !== 'beacon' && !dangerous)
+    .sort((a, b) => reach(b) - reach(a))
+    .slice(0, count);
+}

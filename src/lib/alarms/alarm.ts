@@ -1,0 +1,64 @@
+import type { Tone } from '../ports';
+
+export type AlarmCause =
+  | {
+      kind: 'distress';
+      mmsi: string;
+      test: boolean;
+      rangeNm: number | null;
+      bearingDeg: number | null;
+    }
+  | {
+      kind: 'collision';
+      mmsi: string;
+      name: string | null;
+      closeQuarters: boolean;
+      rangeNm: number | null;
+      cpaNm: number | null;
+      tcpaMin: number | null;
+    }
+  | { kind: 'positionLost' }
+  | { kind: 'gatewayLost' }
+  | { kind: 'fuel'; levelL: number };
+
+export type AlarmKind = AlarmCause['kind'];
+
+/** There is one alarm for each kind, or for each target where it has one. */
+export type AlarmSubject = { kind: AlarmKind; mmsi?: string };
+
+export type Alarm = {
+  key: string;
+  cause: AlarmCause;
+  acknowledged: boolean;
+  /** The cause has gone, but nobody has acknowledged the alarm yet. */
+  over: boolean;
+};
+
+/** Most urgent first. */
+export const ALARM_SOUNDS: Record<AlarmKind, { tone: Tone; repeats: boolean }> = {
+  distress: { tone: 'distress', repeats: true },
+  collision: { tone: 'collision', repeats: true },
+  positionLost: { tone: 'warning', repeats: true },
+  gatewayLost: { tone: 'warning', repeats: false },
+  fuel: { tone: 'warning', repeats: false },
+};
+
+const KINDS = Object.keys(ALARM_SOUNDS);
+
+export function alarmKey({ kind, mmsi }: AlarmSubject): string {
+  return mmsi ? `${kind}-${mmsi}` : kind;
+}
+
+/** Figures play no part, so that the banner does not change under a finger on its way to it. */
+export function byUrgency(a: Alarm, b: Alarm): number {
+  return (
+    Number(a.acknowledged) - Number(b.acknowledged) ||
+    Number(a.over) - Number(b.over) ||
+    KINDS.indexOf(a.cause.kind) - KINDS.indexOf(b.cause.kind) ||
+    Number(isCloseQuarters(b)) - Number(isCloseQuarters(a))
+  );
+}
+
+function isCloseQuarters({ cause }: Alarm): boolean {
+  return cause.kind === 'collision' && cause.closeQuarters;
+}

@@ -1,0 +1,53 @@
+import type { FuelSystem, Vessel } from '../../../contract/records';
+import { LOST_FIX_MS, type Fix } from '../fix';
+import { distanceNm } from '../geo/sphere';
+import { HOUR_MS } from '../measures';
+import { curveLph } from './curve';
+
+/** A motor boat does not drift faster than this. */
+const UNDER_POWER_KN = 2;
+/** Without a speed, positions must be this far apart in time before their jitter averages out. */
+const IMPLIED_SPEED_MS = 10_000;
+/** Farther than any yacht goes before its position counts as lost. */
+const LEAP_NM = 0.5;
+
+export type Engine = { type: Vessel['type']; switchedOn: boolean };
+
+/** Litres before calibration. */
+export type Use = { calculatedL: number; estimated: boolean };
+
+const NOTHING: Use = { calculatedL: 0, estimated: false };
+
+export function isRunning({ type, switchedOn }: Engine, sogKn: number | null): boolean {
+  return switchedOn || (type === 'motor' && sogKn !== null && sogKn > UNDER_POWER_KN);
+}
+
+/** The fuel used between two fixes, or null if they are too close together to tell. */
+export function fuelBetween(
+  from: Fix,
+  to: Fix,
+  system: FuelSystem,
+  engine: Engine,
+  recording: boolean,
+): Use | null {
+  const runNm = distanceNm(from, to);
+  // The monotonic clock stands still while a device sleeps.
+  const elapsedMs = runNm > LEAP_NM ? Math.max(to.at - from.at, to.t - from.t) : to.at - from.at;
+  if (elapsedMs <= 0) return NOTHING;
+  const hours = elapsedMs / HOUR_MS;
+  const impliedKn = runNm / hours;
+
+  if (elapsedMs <= LOST_FIX_MS) {
+    if (to.sogKn === null && elapsedMs < IMPLIED_SPEED_MS) return null;
+    const sogKn = to.sogKn ?? impliedKn;
+    return isRunning(engine, sogKn)
+      ? { calculatedL: curveLph(system, sogKn) * hours, estimated: false }
+      : NOTHING;
+  }
+
+  // With no track recording, the device may well have travelled without the boat.
+  const fastestKn = Math.max(from.sogKn ?? 0, impliedKn);
+  if (!recording || !isRunning(engine, fastestKn)) return NOTHING;
+  const speedKn = Math.max(fastestKn, system.displacement.speedKn);
+  return { calculatedL: (curveLph(system, speedKn) * runNm) / speedKn, estimated: true };
+}

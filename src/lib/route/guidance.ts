@@ -1,0 +1,74 @@
+import { reliableCourseDeg, STEERAGE_KN, type Fix } from '../fix';
+import { wrap180 } from '../geo/angles';
+import { bearingDeg, crossTrackNm, distanceNm, pathLengthNm } from '../geo/sphere';
+import { HOUR_MS } from '../measures';
+import { distanceToLegNm, hasLength, legTo, offLegDeg } from './leg';
+import { activeLeg, stepIndex, type Passage } from './passage';
+
+export type Correction = {
+  side: 'port' | 'starboard' | 'onCourse';
+  /** Whole degrees, 0 to 180. */
+  deg: number;
+};
+
+/** `ttgMs` and `eta` (UTC) are null when the boat is all but stopped. */
+export type Run = { distanceNm: number; ttgMs: number | null; eta: number | null };
+
+export type Guidance = {
+  bearingDeg: number | null;
+  correction: Correction | null;
+  /** Positive when the boat is to starboard of the leg. */
+  crossTrackNm: number;
+  toWaypoint: Run;
+  toDestination: Run;
+  /** The boat has cut the turn and will never come abeam of the waypoint. */
+  cutsTurn: boolean;
+};
+
+export function correctionFor(wantedDeg: number, courseDeg: number): Correction {
+  const turnDeg = wrap180(wantedDeg - courseDeg);
+  const deg = Math.round(Math.abs(turnDeg));
+  return { deg, side: deg === 0 ? 'onCourse' : turnDeg < 0 ? 'port' : 'starboard' };
+}
+
+export function guide(passage: Passage, fix: Fix): Guidance {
+  const leg = activeLeg(passage);
+  const wantedDeg = bearingDeg(fix, leg.to);
+  const courseDeg = reliableCourseDeg(fix);
+  const correction =
+    wantedDeg === null || courseDeg === null ? null : correctionFor(wantedDeg, courseDeg);
+  const toWaypointNm = distanceNm(fix, leg.to);
+  return {
+    bearingDeg: wantedDeg,
+    correction,
+    crossTrackNm: hasLength(leg) ? crossTrackNm(fix, leg.from, leg.to) : 0,
+    toWaypoint: run(toWaypointNm, fix),
+    toDestination: run(toWaypointNm + onwardNm(passage), fix),
+    cutsTurn: correction !== null && correction.deg > 90 && isOnNextLeg(passage, fix),
+  };
+}
+
+function run(runNm: number, { sogKn, t }: Fix): Run {
+  if (sogKn === null || sogKn < STEERAGE_KN) return { distanceNm: runNm, ttgMs: null, eta: null };
+  const ttgMs = (runNm / sogKn) * HOUR_MS;
+  return { distanceNm: runNm, ttgMs, eta: t + ttgMs };
+}
+
+// Measured once for each leg, not at each fix: a route may have 2,000 waypoints.
+const onwardLengths = new WeakMap<Passage, number>();
+
+function onwardNm(passage: Passage): number {
+  const lengthNm =
+    onwardLengths.get(passage) ?? pathLengthNm(passage.waypoints.slice(passage.toIndex));
+  onwardLengths.set(passage, lengthNm);
+  return lengthNm;
+}
+
+function isOnNextLeg(passage: Passage, fix: Fix): boolean {
+  const nextIndex = stepIndex(passage, 1);
+  if (nextIndex === null || fix.cogDeg === null) return false;
+  const next = legTo(passage.waypoints, nextIndex);
+  // Where a route doubles back on itself, the two legs are equally near.
+  const nearer = distanceToLegNm(fix, next) < distanceToLegNm(fix, activeLeg(passage)) + 1e-6;
+  return nearer && offLegDeg(fix.cogDeg, next) < 90;
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import {
+  latLonSchema,
+  nameSchema,
+  timeSchema,
+  waypointSchema,
+  type LatLon,
+} from '../../../contract/records';
+import { distanceNm } from '../geo/sphere';
+import type { Reading } from '../ports';
+import { joinIndex } from './join';
+import { hasPassed, neighbourIndex, type Leg } from './leg';
+
+/** Steering straight at a last waypoint ends only this close to it. */
+const ARRIVAL_NM = 0.05;
+
+/** A route being followed, with its own copy of the waypoints. */
+export const passageSchema = z
+  .object({
+    routeId: z.string(),
+    name: nameSchema,
+    waypoints: z.array(waypointSchema).min(1),
+    startedAt: timeSchema,
+    /** The first two wait for a fix: to find the leg, or to see where a chosen waypoint lies. */
+    stage: z.enum(['joining', 'chosen', 'steering', 'arrived']),
+    /** The active waypoint. It means nothing while joining. */
+    toIndex: z.number().int().min(0),
+    /** Set when the boat makes straight for the waypoint from here, not along the route's leg. */
+    directFrom: latLonSchema.nullable(),
+  })
+  .refine(({ toIndex, waypoints }) => toIndex < waypoints.length);
+export type Passage = z.infer<typeof passageSchema>;
+
+export function activeLeg({ waypoints, toIndex, directFrom }: Passage): Leg {
+  return { from: directFrom ?? waypoints[Math.max(0, toIndex - 1)], to: waypoints[toIndex] };
+}
+
+/** The waypoint before or after the active one, if the skipper can step there. */
+export function stepIndex({ waypoints, toIndex, stage }: Passage, step: 1 | -1): number | null {
+  return stage === 'joining' ? null : neighbourIndex(waypoints, toIndex, step);
+}
+
+/** The passage after a fix: the same object if nothing changed. */
+export function follow(passage: Passage, boat: Reading): Passage {
+  switch (passage.stage) {
+    case 'joining':
+      return keepAhead(advance(steerTo(passage, joinIndex(passage.waypoints, boat)), boat), boat);
+    case 'chosen':
+      return keepAhead(steerTo(passage, passage.toIndex), boat);
+    case 'steering': {
+      const advanced = advance(passage, boat);
+      return hasArrived(advanced, boat) ? { ...advanced, stage: 'arrived' } : advanced;
+    }
+    case 'arrived':
+      return passage;
+  }
+}
+
+function steerTo(passage: Passage, toIndex: number): Passage {
+  return { ...passage, stage: 'steering', toIndex, directFrom: null };
+}
+
+/** Leaves behind each waypoint that is abeam, but for the last. */
+function advance(start: Passage, boat: LatLon): Passage {
+  let passage = start;
+  let next = stepIndex(passage, 1);
+  while (next !== null && hasPassed(boat, activeLeg(passage))) {
+    passage = steerTo(passage, next);
+    next = stepIndex(passage, 1);
+  }
+  return passage;
+}
+
+/** A waypoint that is abaft the beam when it is picked has still to be reached. */
+function keepAhead(passage: Passage, { lat, lon }: LatLon): Passage {
+  return hasPassed({ lat, lon }, activeLeg(passage))
+    ? { ...passage, directFrom: { lat, lon } }
+    : passage;
+}
+
+function hasArrived(passage: Passage, boat: LatLon): boolean {
+  if (stepIndex(passage, 1) !== null) return false;
+  const leg = activeLeg(passage);
+  return passage.directFrom ? distanceNm(boat, leg.to) <= ARRIVAL_NM : hasPassed(boat, leg);
+}

@@ -1,0 +1,16 @@
+import type { Stop } from './ports';
+
+export type Listen<T> = (listener: (value: T) => void) => Stop;
+export type Signal<T> = { listen: Listen<T>; emit(value: T): void };
+
+/** For things that happen, as against state that holds. */
+export function createSignal<T = void>(): Signal<T> {
+  const listeners = new Set<(value: T) => void>();
+  return {
+    listen(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}

@@ -1,0 +1,33 @@
+import type { TrackPoint } from '../../../contract/records';
+import type { Fix } from '../fix';
+import { distanceNm } from '../geo/sphere';
+import { METRES_PER_NM, MINUTE_MS } from '../measures';
+
+const POINT_EVERY_MS = 10_000;
+const POINT_EVERY_NM = 20 / METRES_PER_NM;
+/** Nobody knows where the boat went in a longer gap, so no line is drawn across it. */
+const SEGMENT_GAP_MS = 5 * MINUTE_MS;
+
+export function isPointDue(written: Fix | null, fix: Fix): boolean {
+  return (
+    !written || fix.at - written.at >= POINT_EVERY_MS || distanceNm(written, fix) >= POINT_EVERY_NM
+  );
+}
+
+/** Rounded to what a receiver can know, which halves the file. */
+export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix): TrackPoint {
+  const round = (value: number, digits: number): number => Number(value.toFixed(digits));
+  return [
+    Math.round(t),
+    round(lat, 6),
+    round(lon, 6),
+    sogKn && round(sogKn, 1),
+    cogDeg && round(cogDeg, 1) % 360,
+  ];
+}
+
+/** The distance sailed from one point to the next. */
+export function stepNm(from: TrackPoint | null, [t, lat, lon]: TrackPoint): number {
+  if (!from || t - from[0] > SEGMENT_GAP_MS) return 0;
+  return distanceNm({ lat: from[1], lon: from[2] }, { lat, lon });
+}

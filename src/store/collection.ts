@@ -1,0 +1,70 @@
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { Stamp } from '../../contract/records';
+import { isoTime } from '../lib/measures';
+import type { Device } from '../lib/ports';
+import { createSignal, type Listen } from '../lib/signal';
+import type { Disk } from './disk';
+import type { Readable } from './readable';
+
+/** A record before it is stamped. Without an id it is a new one. */
+export type Draft<T extends Stamp> = Omit<T, keyof Stamp> & { id?: string };
+
+export type Collection<T extends Stamp> = {
+  /** The records that are not deleted, oldest first. */
+  state: Readable<{ items: T[] }>;
+  get(id: string): T | undefined;
+  save(draft: Draft<T>): T;
+  remove(id: string): void;
+  /** Undoes `remove`. */
+  restore(id: string): void;
+  /** Each change made on this device. */
+  onEdit: Listen<T>;
+};
+
+export async function openCollection<T extends Stamp>(
+  { clock, newId }: Pick<Device, 'clock' | 'newId'>,
+  disk: Disk,
+  path: string,
+  schema: z.ZodType<T>,
+  writing: 'replace' | 'append' = 'replace',
+): Promise<Collection<T>> {
+  const file = disk.file(path, schema);
+  // In an appended file, a later line supersedes an earlier one with the same id.
+  const records = new Map((await file.read()).map((record) => [record.id, record]));
+  const living = (): { items: T[] } => ({ items: [...records.values()].filter((r) => !r.deleted) });
+  const state = createStore(living);
+  const edits = createSignal<T>();
+
+  function write(draft: Draft<T>, deleted: boolean): T {
+    const id = draft.id ?? newId();
+    const earlier = records.get(id);
+    // Later than the version it replaces, even if the clock was set back.
+    const stamp = Math.max(clock.now(), earlier ? Date.parse(earlier.updatedAt) + 1 : 0);
+    const record = schema.parse({ ...draft, id, updatedAt: isoTime(stamp), deleted });
+    records.set(id, record);
+    if (writing === 'append') file.append(record);
+    else file.replace([...records.values()]);
+    state.setState(living());
+    edits.emit(record);
+    return record;
+  }
+
+  function setDeleted(id: string, deleted: boolean): void {
+    const record = records.get(id);
+    if (record) write(record, deleted);
+  }
+
+  return {
+    state,
+    get(id) {
+      const record = records.get(id);
+      return record?.deleted ? undefined : record;
+    },
+    save: (draft) => write(draft, false),
+    remove: (id) => setDeleted(id, true),
+    restore: (id) => setDeleted(id, false),
+    onEdit: edits.listen,
+  };
+}

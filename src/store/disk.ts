@@ -1,0 +1,56 @@
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { Files } from '../lib/ports';
+import type { Readable } from './readable';
+import { createStoredFile, type FileTrouble, type StoredFile } from './storedFile';
+
+export type DiskState = {
+  /** Some change is held only in memory. */
+  writeFailed: boolean;
+  /** What the user has still to be told. */
+  troubles: { trouble: FileTrouble; path: string }[];
+};
+
+export type Disk = {
+  state: Readable<DiskState>;
+  /** A file is either replaced whole or appended to, never both. */
+  file<T>(path: string, schema: z.ZodType<T>): StoredFile<T>;
+  /** Retries failed writes, and resolves when every file is at rest. */
+  flush(): Promise<void>;
+  dismiss(trouble: FileTrouble): void;
+};
+
+export function createDisk(files: Files): Disk {
+  const state = createStore<DiskState>(() => ({ writeFailed: false, troubles: [] }));
+  const opened = new Map<string, StoredFile<unknown>>();
+  const failing = new Set<string>();
+
+  function open<T>(path: string, schema: z.ZodType<T>): StoredFile<T> {
+    return createStoredFile(files, path, schema, {
+      onTrouble: (trouble) =>
+        state.setState(({ troubles }) => ({ troubles: [...troubles, { trouble, path }] })),
+      onWrite(succeeded) {
+        if (succeeded) failing.delete(path);
+        else failing.add(path);
+        const writeFailed = failing.size > 0;
+        if (writeFailed !== state.getState().writeFailed) state.setState({ writeFailed });
+      },
+    });
+  }
+
+  return {
+    state,
+    file<T>(path: string, schema: z.ZodType<T>) {
+      if (!opened.has(path)) opened.set(path, open(path, schema));
+      return opened.get(path) as StoredFile<T>;
+    },
+    async flush() {
+      await Promise.all([...opened.values()].map((file) => file.flush()));
+    },
+    dismiss: (dismissed) =>
+      state.setState(({ troubles }) => ({
+        troubles: troubles.filter(({ trouble }) => trouble !== dismissed),
+      })),
+  };
+}

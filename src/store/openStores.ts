@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import {
+  latLonSchema,
+  logEntrySchema,
+  markSchema,
+  routeSchema,
+  trackSchema,
+  vesselSchema,
+  type LogEntry,
+  type Mark,
+  type Route,
+  type Track,
+  type Vessel,
+} from '../../contract/records';
+import { pastFixSchema } from '../lib/fix';
+import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
+import type { Device } from '../lib/ports';
+import { passageSchema } from '../lib/route/passage';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../lib/settings';
+import { openCollection, type Collection } from './collection';
+import { createDisk, type Disk } from './disk';
+import { openDocument, type Document } from './document';
+
+const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
+const navigationSchema = z.object({ passage: passageSchema.nullable() });
+const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
+
+export type Stores = {
+  disk: Disk;
+  settings: Document<Settings>;
+  lastFix: Document<z.infer<typeof lastFixSchema>>;
+  navigation: Document<z.infer<typeof navigationSchema>>;
+  harbourMode: Document<z.infer<typeof harbourModeSchema>>;
+  fuelCount: Document<FuelCount>;
+  routes: Collection<Route>;
+  marks: Collection<Mark>;
+  vessels: Collection<Vessel>;
+  tracks: Collection<Track>;
+  logEntries: Collection<LogEntry>;
+};
+
+export async function openStores(device: Device): Promise<Stores> {
+  const disk = createDisk(device.files);
+  return allOf<Stores>({
+    disk,
+    settings: openDocument(disk, 'settings.jsonl', settingsSchema, DEFAULT_SETTINGS),
+    lastFix: openDocument(disk, 'last-fix.jsonl', lastFixSchema, { fix: null }),
+    navigation: openDocument(disk, 'navigation.jsonl', navigationSchema, { passage: null }),
+    harbourMode: openDocument(disk, 'harbour-mode.jsonl', harbourModeSchema, {
+      on: false,
+      origin: null,
+    }),
+    fuelCount: openDocument(disk, 'fuel.jsonl', fuelCountSchema, NO_FUEL_COUNT),
+    routes: openCollection(device, disk, 'routes.jsonl', routeSchema),
+    marks: openCollection(device, disk, 'marks.jsonl', markSchema),
+    vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),
+    tracks: openCollection(device, disk, 'tracks.jsonl', trackSchema),
+    logEntries: openCollection(device, disk, 'log.jsonl', logEntrySchema, 'append'),
+  });
+}
+
+async function allOf<T>(opening: { [K in keyof T]: T[K] | Promise<T[K]> }): Promise<T> {
+  const entries = Object.entries(opening).map(async ([name, store]) => [name, await store]);
+  return Object.fromEntries(await Promise.all(entries));
+}

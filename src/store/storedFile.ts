@@ -1,0 +1,127 @@
+import type { z } from 'zod';
+
+import type { Files } from '../lib/ports';
+import { headerLine, readLines, valueLines } from './lines';
+
+export type FileTrouble = 'damaged' | 'newer' | 'unreadable';
+
+/** A file of JSON lines. Its operations run in the order asked and never reject. */
+export type StoredFile<T> = {
+  exists(): Promise<boolean>;
+  /** Gives what can be read, setting a damaged file aside first. */
+  read(): Promise<T[]>;
+  replace(values: readonly T[]): void;
+  append(value: T): void;
+  /** Tries again to write what is waiting, and resolves when the file is at rest. */
+  flush(): Promise<void>;
+};
+
+type Reports = { onTrouble(trouble: FileTrouble): void; onWrite(succeeded: boolean): void };
+
+export function createStoredFile<T>(
+  files: Files,
+  path: string,
+  schema: z.ZodType<T>,
+  reports: Reports,
+): StoredFile<T> {
+  const draftPath = `${path}.new`;
+  let queue: Promise<unknown> = Promise.resolve();
+  let replacement: readonly T[] | null = null;
+  let additions: T[] = [];
+  let hasHeader = false;
+  // A file that could not be understood must not be written over.
+  let protectedFromWrites = false;
+
+  function inTurn<R>(task: () => Promise<R>): Promise<R> {
+    const result = queue.then(task);
+    queue = result;
+    return result;
+  }
+
+  function writeDraft(values: readonly T[], count?: number): Promise<void> {
+    return files.write(draftPath, headerLine(count) + valueLines(values));
+  }
+
+  async function finishInterruptedWrite(): Promise<void> {
+    const draft = await files.read(draftPath);
+    if (draft === null) return;
+    const complete = draft.startsWith(headerLine(readLines(draft, schema).values.length));
+    if (complete || !(await files.exists(path))) await files.move(draftPath, path);
+    else await files.remove(draftPath);
+  }
+
+  async function setAside(salvaged: T[]): Promise<void> {
+    let backupPath = `${path}.bak`;
+    for (let n = 2; await files.exists(backupPath); n++) backupPath = `${path}.${n}.bak`;
+    await writeDraft(salvaged);
+    await files.move(path, backupPath);
+    await files.move(draftPath, path);
+  }
+
+  async function read(): Promise<T[]> {
+    let values: T[] = [];
+    try {
+      await finishInterruptedWrite();
+      const text = await files.read(path);
+      if (text === null) return values;
+      const contents = readLines(text, schema);
+      values = contents.values;
+      protectedFromWrites = contents.condition === 'newer';
+      if (contents.condition === 'damaged') await setAside(values);
+      if (contents.condition !== 'whole') reports.onTrouble(contents.condition);
+    } catch {
+      protectedFromWrites = true;
+      reports.onTrouble('unreadable');
+    }
+    return values;
+  }
+
+  async function writeWaiting(): Promise<void> {
+    const values = replacement;
+    if (values) {
+      await writeDraft(values, values.length);
+      await files.move(draftPath, path);
+      if (replacement === values) replacement = null;
+    }
+    const batch = additions.slice();
+    if (batch.length > 0) {
+      hasHeader ||= await files.exists(path);
+      await files.append(path, (hasHeader ? '' : headerLine()) + valueLines(batch));
+      additions = additions.slice(batch.length);
+    }
+  }
+
+  function flush(): Promise<void> {
+    return inTurn(async () => {
+      if (!replacement && additions.length === 0) return;
+      if (protectedFromWrites) return reports.onWrite(false);
+      await writeWaiting().then(
+        () => reports.onWrite(true),
+        () => reports.onWrite(false),
+      );
+    });
+  }
+
+  async function exists(): Promise<boolean> {
+    try {
+      return (await files.exists(path)) || (await files.exists(draftPath));
+    } catch {
+      reports.onTrouble('unreadable');
+      return false;
+    }
+  }
+
+  return {
+    exists: () => inTurn(exists),
+    read: () => inTurn(read),
+    replace(values) {
+      replacement = values;
+      void flush();
+    },
+    append(value) {
+      additions.push(value);
+      void flush();
+    },
+    flush,
+  };
+}
