@@ -1,0 +1,10 @@
+import type { Signal } from '../lib/signal';
+
+/** News that is shown in passing and needs no answer. */
+export type Announcement =
+  | { kind: 'waypoint'; name: string }
+  | { kind: 'arrived'; name: string }
+  | { kind: 'harbourModeEnded' }
+  | { kind: 'fuelEstimated'; litres: number };
+
+export type Announcements = Signal<Announcement>;

@@ -1,0 +1,14 @@
+import type { Device } from '../lib/ports';
+import type { Stores } from '../store/openStores';
+import type { Alarms } from './alarms';
+import type { Announcements } from './announcements';
+import type { Pulse } from './pulse';
+
+/** What every service stands on. */
+export type Base = {
+  device: Device;
+  stores: Stores;
+  pulse: Pulse;
+  alarms: Alarms;
+  announcements: Announcements;
+};

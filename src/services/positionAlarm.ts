@@ -1,0 +1,30 @@
+import { LOST_FIX_MS } from '../lib/fix';
+import { MINUTE_MS } from '../lib/measures';
+import type { Base } from './base';
+import type { Position } from './position';
+
+/** A fix this shortly before a restart means that fixes had been coming. */
+const BEFORE_RESTART_MS = 10 * MINUTE_MS;
+
+/** Sounds when the fixes stop while something depends on them. */
+export function startPositionAlarm(
+  { device: { clock }, pulse, alarms }: Base,
+  position: Position,
+  dependsOnFixes: () => boolean,
+): void {
+  const startedAt = clock.monotonic();
+  const earlier = position.state.getState().fix;
+  let lastFixAt = earlier && startedAt - earlier.at < BEFORE_RESTART_MS ? startedAt : null;
+
+  position.onFix((fix) => {
+    lastFixAt = fix.at;
+    alarms.clear({ kind: 'positionLost' });
+  });
+
+  pulse.onBeat(() => {
+    const lost = lastFixAt !== null && clock.monotonic() - lastFixAt >= LOST_FIX_MS;
+    if (lost) lastFixAt = null;
+    if (!dependsOnFixes()) alarms.dismiss({ kind: 'positionLost' });
+    else if (lost) alarms.raise({ kind: 'positionLost' });
+  });
+}

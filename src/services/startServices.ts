@@ -1,0 +1,79 @@
+import type { Device } from '../lib/ports';
+import { createSignal } from '../lib/signal';
+import { openStores, type Stores } from '../store/openStores';
+import { createAlarms } from './alarms';
+import type { Base } from './base';
+import { createFuel, type Fuel } from './fuel';
+import { startFuelWarning } from './fuelWarning';
+import { createHarbourMode, type HarbourMode } from './harbourMode';
+import { createHelm, type Helm } from './helm';
+import { createLogbook, type Logbook } from './logbook';
+import { createLookout, type Lookout } from './lookout';
+import { createPosition, type Position } from './position';
+import { startPositionAlarm } from './positionAlarm';
+import { createPulse } from './pulse';
+import { openRecorder, type Recorder } from './recorder';
+
+const RETRY_WRITES_MS = 10_000;
+
+export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'notifications'> &
+  Pick<Stores, 'disk' | 'settings' | 'routes' | 'marks'> &
+  Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
+    position: Position;
+    recorder: Recorder;
+    logbook: Logbook;
+    helm: Helm;
+    fuel: Fuel;
+    harbourMode: HarbourMode;
+    lookout: Lookout;
+  };
+
+/** Builds all that runs without a screen. Views only subscribe. */
+export async function startServices(device: Device): Promise<Services> {
+  const { clock, newId, tiles, sound, notifications } = device;
+  const stores = await openStores(device);
+  const { disk, settings, routes, marks } = stores;
+  const pulse = createPulse(clock);
+  const alarms = createAlarms(sound);
+  const base: Base = { device, stores, pulse, alarms, announcements: createSignal() };
+
+  const position = createPosition(base);
+  const recorder = await openRecorder(base, position);
+  const logbook = createLogbook(base, position, recorder);
+  const helm = createHelm(base, position, recorder);
+  const fuel = createFuel(base, position, recorder, logbook);
+  const harbourMode = createHarbourMode(base, position);
+  const lookout = createLookout(base, position, logbook);
+
+  startFuelWarning(base, fuel);
+  startPositionAlarm(base, position, () => {
+    const { passage } = helm.state.getState();
+    return settings.state.getState().gatewayOn || (passage !== null && passage.stage !== 'arrived');
+  });
+  pulse.every(RETRY_WRITES_MS, () => {
+    if (disk.state.getState().writeFailed) void disk.flush();
+  });
+  position.start();
+
+  return {
+    clock,
+    newId,
+    tiles,
+    sound,
+    notifications,
+    disk,
+    settings,
+    routes,
+    marks,
+    pulse,
+    alarms,
+    announcements: base.announcements,
+    position,
+    recorder,
+    logbook,
+    helm,
+    fuel,
+    harbourMode,
+    lookout,
+  };
+}
