@@ -1,6 +1,7 @@
 import type { Device } from '../lib/ports';
 import { createSignal } from '../lib/signal';
 import { openStores, type Stores } from '../store/openStores';
+import { startAlarmNotifications } from './alarmNotifications';
 import { createAlarms } from './alarms';
 import type { Base } from './base';
 import { createFuel, type Fuel } from './fuel';
@@ -13,12 +14,14 @@ import { createPosition, type Position } from './position';
 import { startPositionAlarm } from './positionAlarm';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
+import { followWording, type CurrentWording } from './wording';
 
 const RETRY_WRITES_MS = 10_000;
 
 export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'notifications'> &
   Pick<Stores, 'disk' | 'settings' | 'routes' | 'marks'> &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
+    wording: CurrentWording;
     position: Position;
     recorder: Recorder;
     logbook: Logbook;
@@ -37,6 +40,7 @@ export async function startServices(device: Device): Promise<Services> {
   const alarms = createAlarms(sound);
   const base: Base = { device, stores, pulse, alarms, announcements: createSignal() };
 
+  const wording = followWording(base);
   const position = createPosition(base);
   const recorder = await openRecorder(base, position);
   const logbook = createLogbook(base, position, recorder);
@@ -45,6 +49,7 @@ export async function startServices(device: Device): Promise<Services> {
   const harbourMode = createHarbourMode(base, position);
   const lookout = createLookout(base, position, logbook);
 
+  startAlarmNotifications(base, wording);
   startFuelWarning(base, fuel);
   startPositionAlarm(base, position, () => {
     const { passage } = helm.state.getState();
@@ -68,6 +73,7 @@ export async function startServices(device: Device): Promise<Services> {
     pulse,
     alarms,
     announcements: base.announcements,
+    wording,
     position,
     recorder,
     logbook,

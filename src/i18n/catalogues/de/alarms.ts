@@ -1,3 +1,25 @@
 import type { Translation } from '../../keys';
 
-export const alarms: Translation<'alarms'> = {};
+export const alarms: Translation<'alarms'> = {
+  channel: 'Alarme',
+  beacon: {
+    sart: 'AIS-SART %{mmsi}',
+    mob: 'MOB-Sender %{mmsi}',
+    epirb: 'EPIRB %{mmsi}',
+  },
+  distress: 'Seenot: %{beacon}',
+  distressTest: 'Testsignal: %{beacon}',
+  beaconSilent: 'Kein Empfang mehr',
+  collision: 'Kollisionsgefahr: %{name}',
+  closeQuarters: 'Akute Kollisionsgefahr: %{name}',
+  collisionOver: 'Früherer Alarm',
+  cpa: 'CPA\u00a0%{distance}',
+  tcpa: 'TCPA\u00a0%{time}',
+  bearing: 'BRG\u00a0%{bearing}',
+  range: 'Abstand %{distance}',
+  positionLost: 'Position verloren',
+  positionBack: 'Position war verloren und ist wieder da',
+  gatewayLost: 'Gateway getrennt: kein AIS',
+  fuel: 'Kraftstoff knapp',
+  fuelLeft: 'Rest %{volume}',
+};

@@ -1,1 +1,23 @@
-export const alarms = {} as const;
+export const alarms = {
+  channel: 'Alarms',
+  beacon: {
+    sart: 'AIS-SART %{mmsi}',
+    mob: 'MOB beacon %{mmsi}',
+    epirb: 'EPIRB %{mmsi}',
+  },
+  distress: 'Distress: %{beacon}',
+  distressTest: 'Test signal: %{beacon}',
+  beaconSilent: 'No longer received',
+  collision: 'Risk of collision: %{name}',
+  closeQuarters: 'Close quarters: %{name}',
+  collisionOver: 'Earlier alarm',
+  cpa: 'CPA\u00a0%{distance}',
+  tcpa: 'TCPA\u00a0%{time}',
+  bearing: 'BRG\u00a0%{bearing}',
+  range: '%{distance} off',
+  positionLost: 'Position lost',
+  positionBack: 'Position was lost and is back',
+  gatewayLost: 'Gateway lost: no AIS',
+  fuel: 'Low fuel',
+  fuelLeft: '%{volume} left',
+} as const;

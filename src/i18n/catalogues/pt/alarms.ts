@@ -1,3 +1,25 @@
 import type { Translation } from '../../keys';
 
-export const alarms: Translation<'alarms'> = {};
+export const alarms: Translation<'alarms'> = {
+  channel: 'Alarmes',
+  beacon: {
+    sart: 'AIS-SART %{mmsi}',
+    mob: 'Radiobaliza MOB %{mmsi}',
+    epirb: 'EPIRB %{mmsi}',
+  },
+  distress: 'Socorro: %{beacon}',
+  distressTest: 'Sinal de teste: %{beacon}',
+  beaconSilent: 'Deixou de ser recebido',
+  collision: 'Risco de abalroamento: %{name}',
+  closeQuarters: 'Aproximação excessiva: %{name}',
+  collisionOver: 'Alarme anterior',
+  cpa: 'CPA\u00a0%{distance}',
+  tcpa: 'TCPA\u00a0%{time}',
+  bearing: 'BRG\u00a0%{bearing}',
+  range: 'a %{distance}',
+  positionLost: 'Posição perdida',
+  positionBack: 'A posição perdeu-se e foi recuperada',
+  gatewayLost: 'Gateway sem ligação: sem AIS',
+  fuel: 'Nível de combustível baixo',
+  fuelLeft: 'Resta: %{volume}',
+};

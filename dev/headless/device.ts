@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Clock, Device, Stop } from '../../src/lib/ports';
+import { createMemoryFiles } from './files';
+
+const nothing = (): void => {};
+const watchNothing = (): Stop => nothing;
+
+/** A device with no screen, GPS, network or loudspeaker, for running the services in Node. */
+export function createHeadlessDevice(clock: Clock): Device {
+  return {
+    clock,
+    newId: randomUUID,
+    locales: { preferred: () => ['en-GB'], watch: watchNothing },
+    position: { request: async () => {}, watch: watchNothing, openSettings: null },
+    gateway: null,
+    files: createMemoryFiles(),
+    tiles: {
+      templates: { base: '', seamarks: '', satellite: null },
+      credits: { base: [], seamarks: [], satellite: [] },
+    },
+    sound: { playOnce: nothing, repeat: nothing, watchBlocked: watchNothing },
+    notifications: {
+      request: async () => {},
+      nameChannel: nothing,
+      show: nothing,
+      dismiss: nothing,
+    },
+  };
+}
