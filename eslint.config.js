@@ -1,6 +1,8 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const noLiteralText = require('./scripts/noLiteralText');
+
 // A folder may import only what stands after it.
 const LAYERS = [
   'src/shell',
@@ -53,6 +55,12 @@ module.exports = defineConfig([
       // Hermes's optimiser miscompiles `while (true)` with a return inside.
       'no-constant-condition': ['error', { checkLoops: 'all' }],
     },
+  },
+  {
+    files: VIEWS.map((folder) => `${folder}/**`),
+    ignores: ['src/theme/**'],
+    plugins: { wording: { rules: { 'no-literal-text': noLiteralText } } },
+    rules: { 'wording/no-literal-text': 'error' },
   },
   {
     // Logic reaches the world only through the device that is handed in.

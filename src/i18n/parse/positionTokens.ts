@@ -20,7 +20,7 @@ const HEMISPHERES: [Letter, RegExp][] = [
 ];
 
 const PLACE_SIGNS = `°'"`;
-const TOKEN = /(?:([+-]) ?)?(\d{1,3})(?!\d)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/g;
+const TOKEN = /(?:([+-]) ?)?(\d+)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/g;
 
 /** Brings the many ways of writing a position to one set of signs. */
 function normalise(text: string): string {
@@ -44,7 +44,7 @@ function normalise(text: string): string {
 /** Null if anything in the text has no place in a position. */
 export function positionTokens(text: string): Token[] | null {
   const normal = normalise(text);
-  if (normal.replace(TOKEN, '') !== '' || /(^|[^\d.,])\d{4}/.test(normal)) return null;
+  if (normal.replace(TOKEN, '') !== '') return null;
 
   const tokens: Token[] = [];
   for (const [, sign = '', whole, decimals, placeSign, word] of normal.matchAll(TOKEN)) {
@@ -53,6 +53,8 @@ export function positionTokens(text: string): Token[] | null {
       if (!hemisphere) return null;
       tokens.push(hemisphere[0]);
     } else if (whole) {
+      // Degrees and minutes run together, as in 00123.1, would pass for 123.1°.
+      if (whole.length > 3) return null;
       tokens.push({
         size: Number(`${whole}.${decimals ?? 0}`),
         sign,

@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+
+import { latLonSchema } from '../../../contract/records';
+import { parsePosition } from '../../../src/i18n/parse/position';
+import { everyWording, SEEDED } from './support';
+
+const near = (lat, lon) => ({ lat: expect.closeTo(lat, 6), lon: expect.closeTo(lon, 6) });
+
+test.each([
+  '50.76, -1.385',
+  '50.76,-1.385',
+  '50,76 −1,385',
+  '50,76, -1,385',
+  '(+50.76; -1.385)',
+  '50.76° N, 1.385° W',
+  '50.76n1.385w',
+  'Lat: 50.76 Lon: -1.385',
+  '50° 45.6′ N, 001° 23.1′ W',
+  "50°45,6'N 1°23,1'W",
+  '50º45.6’N 1˚23.1´W',
+  "50*45.6'n/1*23.1'w",
+  "50o45.6'N 1o23.1'W",
+  'N50 45.6 W001 23.1',
+  'N 50 45.6 1 23.1 W',
+  '50 45.6 N W 1 23.1',
+  '50 45.6 -1 23.1',
+  '50-45.6N 001-23.1W',
+  "50°45.6'N - 001°23.1'W",
+  "50°45'.6N 1°23'.1W",
+  "50°45',60 N 001°23',10 W",
+  "50°45'·60N 01°23'·10W",
+  '1 23.1 W 50 45.6 N',
+  '50°45\'36"N 1°23\'06"W',
+  "50°45'36''N 1°23'6''W",
+  '50°45′36.0″N\n1°23′06.0”W',
+  '50d45m36sN 1d23m6sW',
+  '50 45 36 nord 1 23 6 ouest',
+])('%s is off Hamstead', (text) => {
+  expect(parsePosition(text)).toEqual({ ok: true, value: near(50.76, -1.385) });
+});
+
+test.each([
+  ['54.5 10.25', 54.5, 10.25],
+  ['54,5,10,25', 54.5, 10.25],
+  ['54 10', 54, 10],
+  ['54 30 Nord 10 15 Ost', 54.5, 10.25],
+  ['25 30 s 32 45 L', -25.5, 32.75],
+  ["-0°30' -0°15'", -0.5, -0.25],
+  ['90 S 180 W', -90, -180],
+])('%s is %d, %d', (text, lat, lon) => {
+  expect(parsePosition(text)).toEqual({ ok: true, value: near(lat, lon) });
+});
+
+test.each(["50°45,6'N 1°23,1'O", 'n 50.76 o 1.385', '1.385o 50.76n'])(
+  '%s asks east or west',
+  (text) => {
+    expect(parsePosition(text)).toEqual({
+      ok: false,
+      problem: 'eastOrWest',
+      ask: { east: near(50.76, 1.385), west: near(50.76, -1.385) },
+    });
+  },
+);
+
+test.each([
+  ['', 'required'],
+  ['Cowes', 'notAPosition'],
+  ['50,1,5', 'notAPosition'],
+  ['5045.60N 00123.10W', 'notAPosition'],
+  ['50.5 30 N 1 W', 'notAPosition'],
+  ['50 45 36 1 N 1 W', 'notAPosition'],
+  ['Lon -1.385 Lat 50.76', 'notAPosition'],
+  ['50.76', 'halfAPosition'],
+  ['50° 45.6', 'halfAPosition'],
+  ['50 45.6 N', 'halfAPosition'],
+  ["50°45.6' 1°23.1'", 'hemispheres'],
+  ['50 45.6 N 1 23.1', 'hemispheres'],
+  ['50 N 1 S', 'hemispheres'],
+  ['50.76 N -1.385 W', 'signAndLetter'],
+  ['50 60 N 1 0 W', 'minutesRange'],
+  ['90 0.1 N 1 0 W', 'latitudeRange'],
+  ['50.76 -181', 'longitudeRange'],
+])('"%s" is refused with %s', (text, problem) => {
+  expect(parsePosition(text)).toEqual({ ok: false, problem });
+});
+
+test.each(['Lat 50.76 Lon - 1.385', '50.76,1385'])('%s never lands east of Greenwich', (text) => {
+  expect(parsePosition(text).value?.lon ?? -1).toBeLessThan(0);
+});
+
+test('a formatted position reads back the same in every language, and never has 60 minutes', () => {
+  // Half of them lie a hair from a whole degree, where rounding carries.
+  const degrees = (most) =>
+    fc.oneof(
+      fc.integer({ min: -most * 1e6, max: most * 1e6 }).map((micro) => micro / 1e6),
+      fc.integer({ min: -most, max: most }).map((whole) => whole * (1 - 1e-9)),
+    );
+  const positions = fc.record({ lat: degrees(90), lon: degrees(180) });
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...everyWording()),
+      positions,
+      fc.constantFrom(1, 2, 3),
+      ({ format, parse }, position, decimals) => {
+        const text = format.position(position, decimals);
+        expect(text).not.toMatch(/60[.,]0+′/);
+        const { value } = parse.position(text);
+        const halfStepDeg = 0.5001 / 60 / 10 ** decimals;
+        expect(Math.abs(value.lat - position.lat)).toBeLessThan(halfStepDeg);
+        expect(Math.abs(value.lon - position.lon)).toBeLessThan(halfStepDeg);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('any text gives a position on the globe or a problem', () => {
+  const pieces = fc.constantFrom(
+    '5',
+    '50',
+    '179',
+    '.5',
+    ',',
+    ' ',
+    ' ',
+    '-',
+    '°',
+    "'",
+    'N',
+    's',
+    'W',
+    'o',
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: pieces }), (text) => {
+      const { ok, value, problem } = parsePosition(text);
+      expect(ok ? latLonSchema.safeParse(value).success : Boolean(problem)).toBe(true);
+    }),
+    SEEDED,
+  );
+});
