@@ -1,7 +1,12 @@
+// Lets this file import the catalogues, which are TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { description, version } from './package.json';
+import { CATALOGUES } from './src/i18n/catalogues';
+import type { Catalogue } from './src/i18n/keys';
 
 const APP_ID = 'app.alidade.plotter';
 const NAVY = '#0f2438';
@@ -35,6 +40,13 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+function permissionTexts({ permissions }: Catalogue): Record<string, string> {
+  return {
+    NSLocationWhenInUseUsageDescription: permissions.location,
+    NSLocalNetworkUsageDescription: permissions.localNetwork,
+  };
+}
+
 /** expo-notifications always claims push messages, but alarms are raised on the device. */
 function withoutPush(config: ExpoConfig): ExpoConfig {
   return withEntitlementsPlist(config, (entitlements) => {
@@ -53,11 +65,17 @@ export default withoutPush({
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   backgroundColor: START_COLOUR,
+  locales: Object.fromEntries(
+    Object.entries(CATALOGUES).map(([language, texts]) => [
+      language,
+      { ios: permissionTexts(texts) },
+    ]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: { ...permissionTexts(CATALOGUES.en), UIBackgroundModes: ['audio'] },
     entitlements: {
       // Most gateways broadcast their UDP.
       'com.apple.developer.networking.multicast': true,
@@ -82,6 +100,7 @@ export default withoutPush({
       // Its background option adds a media service for lock-screen controls, which alarms lack.
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-localization', { supportedLocales: Object.keys(CATALOGUES) }],
     [
       'expo-location',
       {
