@@ -1,11 +1,22 @@
+// These ship only as ES modules.
+const ES_MODULES = 'geodesy|make-plural';
+// These ship untranspiled, for Metro.
+const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre';
+
 module.exports = {
   projects: [
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{unit,acceptance,server}/**/*.test.ts'],
       transform: { '\\.[jt]sx?$': '@swc/jest' },
-      // These ship only as ES modules.
-      transformIgnorePatterns: ['/node_modules/(?!(geodesy|make-plural)/)'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
     },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/|${PHONE_MODULES})`],
+      clearMocks: true,
+    })),
   ],
 };

@@ -25,7 +25,12 @@ export function createFiles(name: string): Files {
     exists: async (path) => fileAt(path).exists,
     write: async (path, text) => writableAt(path).write(text),
     append: async (path, text) => writableAt(path).write(text, { append: true }),
-    move: async (from, to) => fileAt(from).move(writableAt(to), { overwrite: true }),
+    async move(from, to) {
+      const file = fileAt(from);
+      // On iOS, the library deletes the destination before it looks for the source.
+      if (!file.exists) throw new Error(`There is no file ${from} to move.`);
+      await file.move(writableAt(to), { overwrite: true });
+    },
     async remove(path) {
       const file = fileAt(path);
       if (file.exists) file.delete();

@@ -23,11 +23,13 @@ export function createSound(): Sound {
     return (players[tone] ??= createAudioPlayer(TONE_FILES[tone]));
   }
 
-  function start(tone: Tone): void {
-    const player = playerOf(tone);
-    player.loop = tone === repeating;
-    void player.seekTo(0);
+  async function start(tone: Tone): Promise<void> {
     try {
+      const player = playerOf(tone);
+      // A player that has reached its end stays silent until it is rewound.
+      if (player.currentTime > 0) await player.seekTo(0, 0, 0);
+      if (tone !== repeating && !owed.has(tone)) return;
+      player.loop = tone === repeating;
       player.play();
       owed.delete(tone);
       blocked.setState(false);
@@ -39,7 +41,7 @@ export function createSound(): Sound {
 
   // The system also pauses players by itself, as when a Bluetooth speaker drops out.
   setInterval(() => {
-    if (repeating && !playerOf(repeating).playing) start(repeating);
+    if (repeating && !playerOf(repeating).playing) void start(repeating);
     else if (owed.size === 0) blocked.setState(false);
     owed.forEach(start);
   }, SECOND_MS);
@@ -48,13 +50,13 @@ export function createSound(): Sound {
     playOnce(tone) {
       if (tone === repeating) return;
       owed.add(tone);
-      start(tone);
+      void start(tone);
     },
     repeat(tone) {
       if (tone === repeating) return;
       if (repeating) playerOf(repeating).pause();
       repeating = tone;
-      if (tone) start(tone);
+      if (tone) void start(tone);
     },
     watchBlocked(listener) {
       listener(blocked.getState());
