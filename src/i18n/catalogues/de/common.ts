@@ -19,6 +19,7 @@ export const common: Translation<'common'> = {
   name: 'Name',
   position: 'Position',
   optional: 'optional',
+  readAs: 'Gelesen als %{position}',
   east: 'Ost',
   west: 'West',
   discard: {

@@ -17,6 +17,7 @@ export const common = {
   name: 'Name',
   position: 'Position',
   optional: 'optional',
+  readAs: 'Read as %{position}',
   east: 'East',
   west: 'West',
   discard: {

@@ -19,6 +19,7 @@ export const common: Translation<'common'> = {
   name: 'Nombre',
   position: 'Posición',
   optional: 'opcional',
+  readAs: 'Interpretada como %{position}',
   east: 'Este',
   west: 'Oeste',
   discard: {

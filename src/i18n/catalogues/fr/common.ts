@@ -19,6 +19,7 @@ export const common: Translation<'common'> = {
   name: 'Nom',
   position: 'Position',
   optional: 'facultatif',
+  readAs: 'Interprétée comme %{position}',
   east: 'Est',
   west: 'Ouest',
   discard: {

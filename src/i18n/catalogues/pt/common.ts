@@ -19,6 +19,7 @@ export const common: Translation<'common'> = {
   name: 'Nome',
   position: 'Posição',
   optional: 'opcional',
+  readAs: 'Interpretada como %{position}',
   east: 'Leste',
   west: 'Oeste',
   discard: {

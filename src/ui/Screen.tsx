@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '../hooks/useWording';
+import { space, touch, useTheme, widths } from '../theme';
+import { IconButton } from './IconButton';
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { Text } from './Text';
+
+type Props = {
+  title: string;
+  onBack?: () => void;
+  /** Icon buttons at the end of the title line. */
+  actions?: ReactNode;
+  /** Stays in view under the body: the screen's main button. */
+  footer?: ReactNode;
+  /** False where the body scrolls by itself, as a FlatList does. */
+  scroll?: boolean;
+  /** For a body laid out in columns. */
+  wide?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  onBack,
+  actions,
+  footer,
+  scroll = true,
+  wide,
+  children,
+}: Props): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const ground = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  const column = [styles.column, { maxWidth: wide ? widths.columns : widths.readable }];
+
+  return (
+    <View style={[styles.fill, ground]}>
+      <KeyboardAvoider>
+        <View style={[column, styles.header]}>
+          {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+          <Text role="heading" variant="title" style={[styles.fill, !onBack && styles.firstInLine]}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.body]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.body, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: touch.normal + space.lg,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+  firstInLine: { marginLeft: space.md },
+  body: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

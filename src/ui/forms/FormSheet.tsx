@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { useWording } from '../../hooks/useWording';
+import { Button } from '../Button';
+import { Sheet } from '../sheets/Sheet';
+import { DiscardSheet } from './DiscardSheet';
+import { SubmitForm } from './Input';
+import { useUnloadGuard } from './useUnloadGuard';
+
+type Props<Values extends FieldValues> = {
+  title: string;
+  form: UseFormReturn<Values>;
+  /** Gets valid values only. The sheet closes afterwards. */
+  onSave: (values: Values) => void;
+  onClose: () => void;
+  saveLabel?: string;
+  children: ReactNode;
+};
+
+/** A sheet of fields with its save button. It asks before typed text is lost. */
+export function FormSheet<Values extends FieldValues>({
+  title,
+  form,
+  onSave,
+  onClose,
+  saveLabel,
+  children,
+}: Props<Values>): ReactNode {
+  const { t } = useWording();
+  const { isDirty } = useFormState({ control: form.control });
+  const [asking, setAsking] = useState(false);
+  useUnloadGuard(isDirty);
+
+  const submit = form.handleSubmit((values) => {
+    onSave(values);
+    onClose();
+  });
+
+  return (
+    <>
+      <Sheet
+        title={title}
+        onClose={isDirty ? () => setAsking(true) : onClose}
+        footer={<Button label={saveLabel ?? t('common.save')} onPress={submit} />}
+      >
+        <SubmitForm value={submit}>{children}</SubmitForm>
+      </Sheet>
+      {asking && <DiscardSheet onDiscard={onClose} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

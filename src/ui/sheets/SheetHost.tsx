@@ -1,0 +1,35 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Layer } from './Layer';
+import { SheetStack } from './sheetStack';
+import { ShowToast, Toast, type ToastMessage } from './Toast';
+
+type Props = { children: ReactNode };
+
+/**
+ * Sheets and toasts opened by its children cover exactly its area. A system modal would also cover
+ * the alarm banner and the MOB button, and escape the night dimming.
+ */
+export function SheetHost({ children }: Props): ReactNode {
+  const stack = useState<string[]>([]);
+  const [openSheets] = stack;
+  const [toast, setToast] = useState<ToastMessage | null>(null);
+  return (
+    <View style={styles.fill}>
+      <ShowToast value={setToast}>
+        <SheetStack value={stack}>
+          <PortalProvider>
+            <Layer covered={openSheets.length > 0} style={styles.fill}>
+              {children}
+            </Layer>
+          </PortalProvider>
+        </SheetStack>
+      </ShowToast>
+      {toast && <Toast message={toast} onDone={() => setToast(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

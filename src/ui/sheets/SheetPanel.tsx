@@ -1,0 +1,98 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../hooks/useLayout';
+import { useWording } from '../../hooks/useWording';
+import { radius, space, useTheme, widths } from '../../theme';
+import { IconButton } from '../IconButton';
+import { KeyboardAvoider } from '../KeyboardAvoider';
+import { Text } from '../Text';
+import { Layer } from './Layer';
+import { useCovered } from './sheetStack';
+import { useBorrowedFocus } from './useBorrowedFocus';
+import { useDismissKey } from './useDismissKey';
+
+type Props = {
+  title: string;
+  /** Called for the close button, a tap beside the sheet, Escape and Android's back button. */
+  onClose: () => void;
+  /** Stays in view under the scrolling body: the sheet's buttons. */
+  footer?: ReactNode;
+  testID?: string;
+  children?: ReactNode;
+};
+
+export function SheetPanel({ title, onClose, footer, testID, children }: Props): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const atBottom = useLayout().navigation === 'tabBar';
+  const covered = useCovered();
+  const heading = useRef<View>(null);
+  useBorrowedFocus(heading);
+  useDismissKey(!covered, onClose);
+
+  const shape = atBottom
+    ? [styles.bottomSheet, { paddingBottom: insets.bottom }]
+    : [styles.dialog, { marginBottom: insets.bottom + space.md }];
+
+  return (
+    <Layer covered={covered} style={StyleSheet.absoluteFill}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoider>
+        <View
+          style={[styles.place, atBottom && styles.atBottom, { paddingTop: insets.top + space.md }]}
+        >
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            testID={testID}
+            style={[
+              styles.panel,
+              shape,
+              { backgroundColor: colors.background, borderColor: colors.line },
+            ]}
+          >
+            <View style={styles.header}>
+              <View ref={heading} accessible role="heading" tabIndex={-1} style={styles.title}>
+                <Text variant="heading">{title}</Text>
+              </View>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoider>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  atBottom: { justifyContent: 'flex-end' },
+  panel: { flexShrink: 1, width: '100%', overflow: 'hidden' },
+  bottomSheet: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  dialog: { maxWidth: widths.dialog, borderWidth: 1, borderRadius: radius.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1, paddingLeft: space.lg },
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,84 @@
+import { createContext, useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '../../hooks/useWording';
+import { SECOND_MS } from '../../lib/measures';
+import { radius, space, touch, useTheme, widths } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const SHOWN_MS = 4 * SECOND_MS;
+const SHOWN_WITH_UNDO_MS = 10 * SECOND_MS;
+/** Leaves a screen's pinned button free. */
+const LIFT = touch.normal + space.xxl;
+
+export type ToastMessage = { text: string; onUndo?: () => void };
+
+export const ShowToast = createContext<((message: ToastMessage) => void) | null>(null);
+
+/** Gives the function that confirms an action for a moment, and can offer to undo it. */
+export function useToast(): (message: ToastMessage) => void {
+  const show = useContext(ShowToast);
+  if (!show) throw new Error('A toast needs a SheetHost around it');
+  return show;
+}
+
+type Props = { message: ToastMessage; onDone: () => void };
+
+export function Toast({ message, onDone }: Props): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const expire = useEffectEvent(onDone);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => expire(), message.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  function undo(): void {
+    onDone();
+    message.onUndo?.();
+  }
+
+  return (
+    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <View
+        role="status"
+        style={[styles.toast, { backgroundColor: colors.raised, borderColor: colors.muted }]}
+      >
+        <Text style={styles.text}>{message.text}</Text>
+        {message.onUndo && (
+          <Touchable onPress={undo} style={styles.undo}>
+            <Text variant="strong" color="accent">
+              {t('common.undo')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: widths.dialog,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  },
+  text: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  undo: { justifyContent: 'center', paddingHorizontal: space.lg, borderRadius: radius.sm },
+});

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** Answers the Escape key while enabled. */
+export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (!enabled) return;
+    function onKeyDown(event: KeyboardEvent): void {
+      if (event.key === 'Escape' && !event.repeat && !event.isComposing) dismiss();
+    }
+    // In the capture phase, since text fields stop their keys from bubbling.
+    document.addEventListener('keydown', onKeyDown, true);
+    return () => document.removeEventListener('keydown', onKeyDown, true);
+  }, [enabled]);
+}
