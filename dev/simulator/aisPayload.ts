@@ -9,7 +9,7 @@ type Motion = Position & {
 };
 type Particulars = { callSign?: string; shipType?: number };
 
-export type AisMessage = { mmsi: string } & (
+export type AisBroadcast = { mmsi: string } & (
   | ({ type: 1; navStatus?: number } & Motion)
   | ({ type: 5; name: string } & Particulars)
   | { type: 14; text: string }
@@ -48,7 +48,7 @@ function motionBits(motion: Motion): string {
   ].join('');
 }
 
-function bodyBits(message: AisMessage): string[] {
+function bodyBits(message: AisBroadcast): string[] {
   switch (message.type) {
     case 1:
       return [bits(message.navStatus ?? 0, 4), bits(-128, 8), motionBits(message), bits(0, 25)];
@@ -87,7 +87,7 @@ function bodyBits(message: AisMessage): string[] {
 }
 
 /** The message in the six-bit characters that a sentence carries. */
-export function aisPayload(message: AisMessage): { payload: string; fillBits: number } {
+export function aisPayload(message: AisBroadcast): { payload: string; fillBits: number } {
   const header = [bits(message.type, 6), bits(0, 2), bits(Number(message.mmsi), 30)];
   const all = [...header, ...bodyBits(message)].join('');
   const codes = Array.from({ length: Math.ceil(all.length / 6) }, (_, i) => {

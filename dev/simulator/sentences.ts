@@ -1,6 +1,6 @@
 import type { LatLon } from '../../contract/records';
 import { isoTime } from '../../src/lib/measures';
-import { type AisMessage, aisPayload } from './aisPayload';
+import { type AisBroadcast, aisPayload } from './aisPayload';
 
 /** What fits into the 82 characters of a sentence. */
 const FRAGMENT_CHARACTERS = 60;
@@ -52,7 +52,7 @@ export function gga(report: GpsReport): string {
   return sentence(`$GPGGA,${timeField(t)},${positionFields(report)},${quality},2.0,M,47.0,M,,`);
 }
 
-function aisSentences(head: string, message: AisMessage): string {
+function aisSentences(head: string, message: AisBroadcast): string {
   const { payload, fillBits } = aisPayload(message);
   const count = Math.ceil(payload.length / FRAGMENT_CHARACTERS);
   const sequence = count > 1 ? message.mmsi.slice(-1) : '';
@@ -65,11 +65,11 @@ function aisSentences(head: string, message: AisMessage): string {
 }
 
 /** Another station's message: one line, or two for type 5. */
-export function aivdm(message: AisMessage): string {
+export function aivdm(message: AisBroadcast): string {
   return aisSentences('!AIVDM', message);
 }
 
 /** The boat's own transponder. */
-export function aivdo(message: AisMessage): string {
+export function aivdo(message: AisBroadcast): string {
   return aisSentences('!AIVDO', message);
 }
