@@ -1,3 +1,143 @@
 import type { Translation } from '../../keys';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = {
+  title: 'Einstellungen',
+  language: {
+    title: 'Sprache',
+    device: 'Sprache des Geräts',
+  },
+  units: {
+    title: 'Einheiten',
+    distance: 'Fahrt und Distanz',
+    nautical: 'Nautisch',
+    metric: 'Metrisch',
+    volume: 'Kraftstoff',
+    litres: 'Liter',
+    gallons: 'US-Gallonen',
+    length: 'Kurze Distanzen',
+    metres: 'Meter',
+    feet: 'Fuß',
+    example: 'So erscheinen die Werte',
+    unchanged: 'Nur die Anzeige ändert sich. Routen, Alarmgrenzen und Tankinhalt bleiben gleich.',
+  },
+  appearance: {
+    title: 'Darstellung',
+    colours: 'Farben',
+    system: 'Automatisch',
+    day: 'Tag',
+    dark: 'Dunkel',
+    hint: '„Automatisch“ folgt dem Gerät. Solange der Nachtmodus an ist, ersetzt er diese Farben.',
+  },
+  night: {
+    title: 'Nachtmodus',
+    hint: 'Bernstein auf Schwarz schont die Nachtsicht',
+    brightness: 'Helligkeit bei Nacht',
+  },
+  alarmTest: {
+    title: 'Alarmtest',
+    summary: 'Alle Töne anhören',
+    hint: 'Stellen Sie die Lautstärke vor dem Ablegen so ein, dass Sie jeden Ton trotz Motor und Wind hören.',
+    tones: {
+      distress: {
+        name: 'Seenot',
+        meaning: 'Ein Seenotsender wird empfangen',
+      },
+      collision: {
+        name: 'Kollisionsgefahr',
+        meaning: 'Ein AIS-Ziel wird zu nah passieren',
+      },
+      warning: {
+        name: 'Warnung',
+        meaning: 'Position verloren, Gateway getrennt oder Kraftstoff knapp',
+      },
+      waypoint: {
+        name: 'Wegpunkt',
+        meaning: 'Der nächste Wegpunkt wird aktiv',
+      },
+    },
+  },
+  help: {
+    title: 'Instrumente erklärt',
+    summary: 'SOG, BRG, CPA und weitere',
+    groups: {
+      boat: 'Eigenes Schiff',
+      route: 'Route',
+      fuel: 'Kraftstoff',
+      traffic: 'AIS-Ziele',
+    },
+    trueNorth:
+      'Kurse und Peilungen sind rechtweisend, nie missweisend, und erscheinen als %{example}. Berücksichtigen Sie Missweisung und Ablenkung, wenn Sie nach Kompass steuern.',
+    terms: {
+      sog: {
+        name: 'Fahrt über Grund (FüG)',
+        meaning: 'Ihre Fahrt laut GPS, einschließlich Strom.',
+      },
+      cog: {
+        name: 'Kurs über Grund (KüG)',
+        meaning:
+          'Die Richtung, in die sich das Schiff bewegt. Durch Strom und Abdrift weicht sie vom Steuerkurs ab.',
+      },
+      gps: {
+        name: 'GPS-Genauigkeit',
+        meaning:
+          'So weit kann die Position abweichen. ≈ kennzeichnet eine Schätzung; bei einem Fragezeichen liefert der Empfänger keinen Wert.',
+      },
+      steer: {
+        name: 'Kurskorrektur',
+        meaning: 'So weit müssen Sie zum Wegpunkt drehen: rot nach Backbord, grün nach Steuerbord.',
+      },
+      brg: {
+        name: 'Peilung (rwP)',
+        meaning: 'Die Richtung vom Schiff zum nächsten Wegpunkt.',
+      },
+      dtw: {
+        name: 'Distanz zum Wegpunkt',
+        meaning: 'Auf direktem Weg entlang des Großkreises gemessen.',
+      },
+      ttg: {
+        name: 'Restfahrzeit',
+        meaning: 'Die Zeit bis zum nächsten Wegpunkt bei der jetzigen Fahrt.',
+      },
+      eta: {
+        name: 'Voraussichtliche Ankunftszeit',
+        meaning: 'Die Ankunft am nächsten Wegpunkt, in der Zeitzone dieses Geräts.',
+      },
+      xte: {
+        name: 'Kursversatz',
+        meaning: 'Der seitliche Abstand zum aktiven Abschnitt.',
+      },
+      fuel: {
+        name: 'Verbrauch',
+        meaning:
+          'Pro Stunde bei der jetzigen Fahrt, berechnet aus den Verbrauchspunkten des Schiffs.',
+      },
+      rest: {
+        name: 'Restmenge',
+        meaning: 'Berechnet, nicht gemessen. Vergleichen Sie den Wert mit der Tankanzeige.',
+      },
+      cpa: {
+        name: 'Kleinster Passierabstand',
+        meaning: 'So nah passiert ein AIS-Ziel, wenn beide Kurs und Fahrt beibehalten.',
+      },
+      tcpa: {
+        name: 'Zeit bis zum CPA',
+        meaning: 'Die Zeit, bis das AIS-Ziel am nächsten ist.',
+      },
+    },
+  },
+  about: {
+    title: 'Über Alidade',
+    version: 'Version %{version}',
+    privacy: 'Kein Konto, keine Werbung, kein Tracking.',
+    credits: 'Kartendaten',
+    layers: {
+      base: 'Grundkarte',
+      seamarks: 'Seezeichen',
+      satellite: 'Satellitenbild',
+      outline: 'Weltumriss',
+    },
+    translations: 'Übersetzungen',
+    modelMade:
+      'Die Übersetzungen stammen von einem Sprachmodell und wurden noch nicht muttersprachlich geprüft.',
+  },
+};

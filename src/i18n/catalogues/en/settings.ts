@@ -1,1 +1,141 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  language: {
+    title: 'Language',
+    device: 'Follow the device',
+  },
+  units: {
+    title: 'Units',
+    distance: 'Speed and distance',
+    nautical: 'Nautical',
+    metric: 'Metric',
+    volume: 'Fuel',
+    litres: 'Litres',
+    gallons: 'US gallons',
+    length: 'Short distances',
+    metres: 'Metres',
+    feet: 'Feet',
+    example: 'How figures will look',
+    unchanged:
+      'Only the display changes. Your routes, alarm limits and tank contents stay the same.',
+  },
+  appearance: {
+    title: 'Appearance',
+    colours: 'Colours',
+    system: 'Automatic',
+    day: 'Day',
+    dark: 'Dark',
+    hint: '‘Automatic’ follows the device. Night mode replaces these colours while it is on.',
+  },
+  night: {
+    title: 'Night mode',
+    hint: 'Amber on black, to keep your night vision',
+    brightness: 'Brightness at night',
+  },
+  alarmTest: {
+    title: 'Alarm test',
+    summary: 'Hear each tone',
+    hint: 'Before you cast off, set the volume so that you hear each tone over the engine and the wind.',
+    tones: {
+      distress: {
+        name: 'Distress',
+        meaning: 'A distress beacon is received',
+      },
+      collision: {
+        name: 'Risk of collision',
+        meaning: 'An AIS target will pass too close',
+      },
+      warning: {
+        name: 'Warning',
+        meaning: 'Position lost, gateway lost or low fuel',
+      },
+      waypoint: {
+        name: 'Waypoint',
+        meaning: 'The next waypoint becomes active',
+      },
+    },
+  },
+  help: {
+    title: 'Instruments explained',
+    summary: 'SOG, BRG, CPA and the others',
+    groups: {
+      boat: 'Own boat',
+      route: 'Route',
+      fuel: 'Fuel',
+      traffic: 'AIS targets',
+    },
+    trueNorth:
+      'Courses and bearings are true, never magnetic, and are written like %{example}. Allow for variation and deviation when you steer by compass.',
+    terms: {
+      sog: {
+        name: 'Speed over ground',
+        meaning: 'Your speed by GPS, tidal stream included.',
+      },
+      cog: {
+        name: 'Course over ground',
+        meaning:
+          'The direction you are moving in. Stream and leeway make it differ from your heading.',
+      },
+      gps: {
+        name: 'GPS accuracy',
+        meaning:
+          'How far out the position may be. ≈ marks an estimate, and a question mark means that the receiver gives none.',
+      },
+      steer: {
+        name: 'Course correction',
+        meaning: 'How far to turn to head for the waypoint: red to port, green to starboard.',
+      },
+      brg: {
+        name: 'Bearing',
+        meaning: 'The direction from the boat to the next waypoint.',
+      },
+      dtw: {
+        name: 'Distance to waypoint',
+        meaning: 'Measured directly, along the great circle.',
+      },
+      ttg: {
+        name: 'Time to go',
+        meaning: 'How long it takes to the next waypoint at your present speed.',
+      },
+      eta: {
+        name: 'Estimated time of arrival',
+        meaning: 'When you reach the next waypoint, in this device’s time zone.',
+      },
+      xte: {
+        name: 'Cross-track error',
+        meaning: 'How far you are to one side of the active leg.',
+      },
+      fuel: {
+        name: 'Fuel use',
+        meaning: 'Per hour at your present speed, calculated from the vessel’s consumption points.',
+      },
+      rest: {
+        name: 'Fuel remaining',
+        meaning: 'Calculated, not measured. Compare it with the tank’s own gauge.',
+      },
+      cpa: {
+        name: 'Closest point of approach',
+        meaning: 'How close a target will pass if you both hold course and speed.',
+      },
+      tcpa: {
+        name: 'Time to CPA',
+        meaning: 'How long until the target is at its closest.',
+      },
+    },
+  },
+  about: {
+    title: 'About Alidade',
+    version: 'Version %{version}',
+    privacy: 'No account, no ads and no tracking.',
+    credits: 'Chart data',
+    layers: {
+      base: 'Base map',
+      seamarks: 'Seamarks',
+      satellite: 'Satellite view',
+      outline: 'World outline',
+    },
+    translations: 'Translations',
+    modelMade:
+      'The translations were made by a language model and have not yet been read by native speakers.',
+  },
+} as const;

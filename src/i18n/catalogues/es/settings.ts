@@ -1,3 +1,143 @@
 import type { Translation } from '../../keys';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = {
+  title: 'Ajustes',
+  language: {
+    title: 'Idioma',
+    device: 'Idioma del dispositivo',
+  },
+  units: {
+    title: 'Unidades',
+    distance: 'Velocidad y distancia',
+    nautical: 'Náuticas',
+    metric: 'Métricas',
+    volume: 'Combustible',
+    litres: 'Litros',
+    gallons: 'Galones (EE.\u00a0UU.)',
+    length: 'Distancias cortas',
+    metres: 'Metros',
+    feet: 'Pies',
+    example: 'Así se verán los valores',
+    unchanged:
+      'Solo cambia la presentación. Tus rutas, los límites de alarma y el contenido del depósito no varían.',
+  },
+  appearance: {
+    title: 'Apariencia',
+    colours: 'Colores',
+    system: 'Automático',
+    day: 'Día',
+    dark: 'Oscuro',
+    hint: '«Automático» sigue al dispositivo. El modo noche sustituye estos colores mientras está activado.',
+  },
+  night: {
+    title: 'Modo noche',
+    hint: 'Ámbar sobre negro, para conservar la visión nocturna',
+    brightness: 'Brillo de noche',
+  },
+  alarmTest: {
+    title: 'Prueba de alarmas',
+    summary: 'Escucha cada tono',
+    hint: 'Antes de largar amarras, ajusta el volumen para oír cada tono por encima del motor y del viento.',
+    tones: {
+      distress: {
+        name: 'Socorro',
+        meaning: 'Se recibe una radiobaliza',
+      },
+      collision: {
+        name: 'Riesgo de abordaje',
+        meaning: 'Un blanco AIS pasará demasiado cerca',
+      },
+      warning: {
+        name: 'Aviso',
+        meaning: 'Posición perdida, pasarela desconectada o poco combustible',
+      },
+      waypoint: {
+        name: 'Waypoint',
+        meaning: 'Se activa el siguiente waypoint',
+      },
+    },
+  },
+  help: {
+    title: 'Guía de instrumentos',
+    summary: 'SOG, BRG, CPA y los demás',
+    groups: {
+      boat: 'Barco propio',
+      route: 'Ruta',
+      fuel: 'Combustible',
+      traffic: 'Blancos AIS',
+    },
+    trueNorth:
+      'Los rumbos y las demoras son verdaderos, nunca magnéticos, y se escriben así: %{example}. Aplica la declinación y el desvío si gobiernas con el compás.',
+    terms: {
+      sog: {
+        name: 'Velocidad sobre el fondo',
+        meaning: 'Tu velocidad según el GPS, corriente incluida.',
+      },
+      cog: {
+        name: 'Rumbo sobre el fondo',
+        meaning:
+          'La dirección en la que avanzas. La corriente y el abatimiento la apartan del rumbo de proa.',
+      },
+      gps: {
+        name: 'Precisión del GPS',
+        meaning:
+          'El error posible de la posición. ≈ indica una estimación; una interrogación, que el receptor no da el dato.',
+      },
+      steer: {
+        name: 'Corrección de rumbo',
+        meaning: 'Cuánto debes caer para ir hacia el waypoint: rojo a babor, verde a estribor.',
+      },
+      brg: {
+        name: 'Demora (Dv)',
+        meaning: 'La dirección del barco al siguiente waypoint.',
+      },
+      dtw: {
+        name: 'Distancia al waypoint',
+        meaning: 'Medida en línea directa, por la ortodrómica.',
+      },
+      ttg: {
+        name: 'Tiempo restante',
+        meaning: 'Lo que falta hasta el siguiente waypoint a la velocidad actual.',
+      },
+      eta: {
+        name: 'Hora estimada de llegada',
+        meaning: 'Cuándo llegarás al siguiente waypoint, en la zona horaria de este dispositivo.',
+      },
+      xte: {
+        name: 'Error transversal',
+        meaning: 'Cuánto te apartas a una banda del tramo activo.',
+      },
+      fuel: {
+        name: 'Consumo',
+        meaning: 'Por hora a la velocidad actual, calculado con los puntos de consumo del barco.',
+      },
+      rest: {
+        name: 'Combustible restante',
+        meaning: 'Calculado, no medido. Compáralo con el indicador del depósito.',
+      },
+      cpa: {
+        name: 'Punto de máxima aproximación',
+        meaning: 'A qué distancia pasará un blanco si ambos barcos mantienen rumbo y velocidad.',
+      },
+      tcpa: {
+        name: 'Tiempo hasta el CPA',
+        meaning: 'Lo que falta para que el blanco esté a la mínima distancia.',
+      },
+    },
+  },
+  about: {
+    title: 'Acerca de Alidade',
+    version: 'Versión %{version}',
+    privacy: 'Sin cuenta, sin anuncios y sin rastreo.',
+    credits: 'Datos de las cartas',
+    layers: {
+      base: 'Mapa base',
+      seamarks: 'Señales marítimas',
+      satellite: 'Vista de satélite',
+      outline: 'Contorno mundial',
+    },
+    translations: 'Traducciones',
+    modelMade:
+      'Las traducciones las ha hecho un modelo de lenguaje y aún no las han revisado hablantes nativos.',
+  },
+};

@@ -1,3 +1,146 @@
 import type { Translation } from '../../keys';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = {
+  title: 'Réglages',
+  language: {
+    title: 'Langue',
+    device: 'Langue de l’appareil',
+  },
+  units: {
+    title: 'Unités',
+    distance: 'Vitesse et distance',
+    nautical: 'Nautiques',
+    metric: 'Métriques',
+    volume: 'Carburant',
+    litres: 'Litres',
+    gallons: 'Gallons US',
+    length: 'Courtes distances',
+    metres: 'Mètres',
+    feet: 'Pieds',
+    example: 'Aperçu des valeurs',
+    unchanged:
+      'Seul l’affichage change. Vos routes, les seuils d’alarme et le contenu du réservoir restent les mêmes.',
+  },
+  appearance: {
+    title: 'Apparence',
+    colours: 'Couleurs',
+    system: 'Automatique',
+    day: 'Jour',
+    dark: 'Sombre',
+    hint: '«\u00a0Automatique\u00a0» suit l’appareil. Le mode nuit remplace ces couleurs tant qu’il est activé.',
+  },
+  night: {
+    title: 'Mode nuit',
+    hint: 'Ambre sur noir, pour préserver la vision nocturne',
+    brightness: 'Luminosité de nuit',
+  },
+  alarmTest: {
+    title: 'Test des alarmes',
+    summary: 'Écoutez chaque son',
+    hint: 'Avant de larguer les amarres, réglez le volume pour entendre chaque son malgré le moteur et le vent.',
+    tones: {
+      distress: {
+        name: 'Détresse',
+        meaning: 'Une balise de détresse est captée',
+      },
+      collision: {
+        name: 'Risque d’abordage',
+        meaning: 'Une cible AIS va passer trop près',
+      },
+      warning: {
+        name: 'Avertissement',
+        meaning: 'Position perdue, passerelle déconnectée ou niveau de carburant bas',
+      },
+      waypoint: {
+        name: 'Waypoint',
+        meaning: 'Le waypoint suivant devient actif',
+      },
+    },
+  },
+  help: {
+    title: 'Guide des instruments',
+    summary: 'SOG, BRG, CPA et les autres',
+    groups: {
+      boat: 'Mon bateau',
+      route: 'Route',
+      fuel: 'Carburant',
+      traffic: 'Cibles AIS',
+    },
+    trueNorth:
+      'Les routes et les relèvements sont vrais, jamais magnétiques, et s’écrivent ainsi\u00a0: %{example}. Tenez compte de la déclinaison et de la déviation pour barrer au compas.',
+    terms: {
+      sog: {
+        name: 'Vitesse fond (Vf)',
+        meaning: 'Votre vitesse selon le GPS, courant compris.',
+      },
+      cog: {
+        name: 'Route fond (Rf)',
+        meaning:
+          'La direction dans laquelle vous avancez. Le courant et la dérive l’écartent du cap.',
+      },
+      gps: {
+        name: 'Précision GPS',
+        meaning:
+          'L’erreur possible sur la position. ≈ signale une estimation, et un point d’interrogation que le récepteur n’en fournit pas.',
+      },
+      steer: {
+        name: 'Correction de route',
+        meaning:
+          'De combien venir pour faire route vers le waypoint\u00a0: rouge sur bâbord, vert sur tribord.',
+      },
+      brg: {
+        name: 'Relèvement (Zv)',
+        meaning: 'La direction du prochain waypoint depuis le bateau.',
+      },
+      dtw: {
+        name: 'Distance au waypoint',
+        meaning: 'Mesurée en route directe, sur l’orthodromie.',
+      },
+      ttg: {
+        name: 'Temps restant',
+        meaning: 'La durée jusqu’au prochain waypoint à la vitesse actuelle.',
+      },
+      eta: {
+        name: 'Heure estimée d’arrivée',
+        meaning: 'L’arrivée au prochain waypoint, dans le fuseau horaire de cet appareil.',
+      },
+      xte: {
+        name: 'Écart de route',
+        meaning: 'Votre distance latérale au segment actif.',
+      },
+      fuel: {
+        name: 'Consommation',
+        meaning:
+          'Par heure à la vitesse actuelle, calculée d’après les points de consommation du bateau.',
+      },
+      rest: {
+        name: 'Carburant restant',
+        meaning: 'Calculé, et non mesuré. Comparez-le à la jauge du réservoir.',
+      },
+      cpa: {
+        name: 'Point de rapprochement maximal',
+        meaning:
+          'La distance à laquelle une cible passera si chacun conserve sa route et sa vitesse.',
+      },
+      tcpa: {
+        name: 'Temps avant le CPA',
+        meaning: 'Le délai avant que la cible soit au plus près de vous.',
+      },
+    },
+  },
+  about: {
+    title: 'À propos d’Alidade',
+    version: 'Version %{version}',
+    privacy: 'Sans compte, sans publicité et sans pistage.',
+    credits: 'Données des cartes',
+    layers: {
+      base: 'Fond de carte',
+      seamarks: 'Balisage',
+      satellite: 'Vue satellite',
+      outline: 'Contours du monde',
+    },
+    translations: 'Traductions',
+    modelMade:
+      'Les traductions ont été faites par un modèle de langage et n’ont pas encore été relues par des locuteurs natifs.',
+  },
+};

@@ -1,3 +1,144 @@
 import type { Translation } from '../../keys';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = {
+  title: 'Definições',
+  language: {
+    title: 'Idioma',
+    device: 'Idioma do dispositivo',
+  },
+  units: {
+    title: 'Unidades',
+    distance: 'Velocidade e distância',
+    nautical: 'Náuticas',
+    metric: 'Métricas',
+    volume: 'Combustível',
+    litres: 'Litros',
+    gallons: 'Galões (EUA)',
+    length: 'Distâncias curtas',
+    metres: 'Metros',
+    feet: 'Pés',
+    example: 'Como os valores vão aparecer',
+    unchanged:
+      'Só muda a apresentação. As rotas, os limites de alarme e o conteúdo do depósito mantêm-se.',
+  },
+  appearance: {
+    title: 'Aspeto',
+    colours: 'Cores',
+    system: 'Automático',
+    day: 'Dia',
+    dark: 'Escuro',
+    hint: '«Automático» segue o dispositivo. O modo noturno substitui estas cores enquanto estiver ligado.',
+  },
+  night: {
+    title: 'Modo noturno',
+    hint: 'Âmbar sobre preto, para preservar a visão noturna',
+    brightness: 'Brilho à noite',
+  },
+  alarmTest: {
+    title: 'Teste de alarmes',
+    summary: 'Ouça cada som',
+    hint: 'Antes de largar amarras, ajuste o volume para ouvir cada som por cima do motor e do vento.',
+    tones: {
+      distress: {
+        name: 'Socorro',
+        meaning: 'É recebido o sinal de uma radiobaliza',
+      },
+      collision: {
+        name: 'Risco de abalroamento',
+        meaning: 'Um alvo AIS vai passar demasiado perto',
+      },
+      warning: {
+        name: 'Aviso',
+        meaning: 'Posição perdida, gateway sem ligação ou pouco combustível',
+      },
+      waypoint: {
+        name: 'Waypoint',
+        meaning: 'O waypoint seguinte fica ativo',
+      },
+    },
+  },
+  help: {
+    title: 'Guia dos instrumentos',
+    summary: 'SOG, BRG, CPA e os restantes',
+    groups: {
+      boat: 'A minha embarcação',
+      route: 'Rota',
+      fuel: 'Combustível',
+      traffic: 'Alvos AIS',
+    },
+    trueNorth:
+      'Os rumos e os azimutes são verdadeiros, nunca magnéticos, e escrevem-se assim: %{example}. Tenha em conta a declinação e o desvio ao governar pela agulha.',
+    terms: {
+      sog: {
+        name: 'Velocidade em relação ao fundo',
+        meaning: 'A sua velocidade segundo o GPS, incluindo a corrente.',
+      },
+      cog: {
+        name: 'Rumo em relação ao fundo',
+        meaning: 'A direção em que avança. A corrente e o abatimento fazem-na diferir da proa.',
+      },
+      gps: {
+        name: 'Precisão do GPS',
+        meaning:
+          'O erro possível da posição. ≈ indica uma estimativa; um ponto de interrogação, que o recetor não fornece o valor.',
+      },
+      steer: {
+        name: 'Correção de rumo',
+        meaning:
+          'Quanto deve guinar para seguir para o waypoint: vermelho para bombordo, verde para estibordo.',
+      },
+      brg: {
+        name: 'Azimute',
+        meaning: 'A direção da embarcação para o waypoint seguinte.',
+      },
+      dtw: {
+        name: 'Distância ao waypoint',
+        meaning: 'Medida em linha direta, pela ortodromia.',
+      },
+      ttg: {
+        name: 'Tempo restante',
+        meaning: 'Quanto falta até ao waypoint seguinte à velocidade atual.',
+      },
+      eta: {
+        name: 'Hora estimada de chegada',
+        meaning: 'Quando chega ao waypoint seguinte, no fuso horário deste dispositivo.',
+      },
+      xte: {
+        name: 'Desvio lateral',
+        meaning: 'O afastamento para um dos bordos da pernada ativa.',
+      },
+      fuel: {
+        name: 'Consumo',
+        meaning:
+          'Por hora à velocidade atual, calculado a partir dos pontos de consumo da embarcação.',
+      },
+      rest: {
+        name: 'Combustível restante',
+        meaning: 'Calculado, não medido. Compare-o com o indicador do depósito.',
+      },
+      cpa: {
+        name: 'Ponto de maior aproximação',
+        meaning: 'A que distância vai passar um alvo se ambos mantiverem o rumo e a velocidade.',
+      },
+      tcpa: {
+        name: 'Tempo até ao CPA',
+        meaning: 'Quanto falta para o alvo estar à distância mínima.',
+      },
+    },
+  },
+  about: {
+    title: 'Acerca do Alidade',
+    version: 'Versão %{version}',
+    privacy: 'Sem conta, sem anúncios e sem rastreio.',
+    credits: 'Dados das cartas',
+    layers: {
+      base: 'Mapa base',
+      seamarks: 'Marcas marítimas',
+      satellite: 'Vista de satélite',
+      outline: 'Contorno mundial',
+    },
+    translations: 'Traduções',
+    modelMade:
+      'As traduções foram feitas por um modelo de linguagem e ainda não foram revistas por falantes nativos.',
+  },
+};
