@@ -1,0 +1,57 @@
+import { countParts, readPart } from '../../src/store/trackPoints';
+import { launch } from '../fakes/app';
+
+async function pointsOf(app, { id }) {
+  const parts = Array.from({ length: await countParts(app.disk, id) }, (_, part) =>
+    readPart(app.disk, id, part),
+  );
+  return (await Promise.all(parts)).flat();
+}
+
+test.each([
+  ['every 10 s at rest', 0, 7],
+  ['every 20 m at speed', 20, 31],
+])('a point is written %s', async (_, sogKn, count) => {
+  const app = await launch();
+  const track = app.recorder.start();
+  app.sail(60, { sogKn, cogDeg: 0 });
+  expect(await pointsOf(app, track)).toHaveLength(count);
+});
+
+test('check 9: the same track goes on after a restart, with every point', async () => {
+  const first = await launch();
+  const track = first.recorder.start();
+  first.sail(600, { sogKn: 6, cogDeg: 0 });
+  const before = await pointsOf(first, track);
+
+  const app = await first.restart();
+  app.sail(600, first.position.liveFix());
+  const after = await pointsOf(app, track);
+  expect(after.slice(0, before.length)).toEqual(before);
+  expect(after).toHaveLength(2 * before.length);
+  expect(app.recorder.state.getState()).toEqual({ track, distanceNm: expect.closeTo(2, 1) });
+});
+
+test('a gap of over five minutes adds no distance', async () => {
+  const app = await launch();
+  app.recorder.start();
+  app.fix();
+  app.wait(301);
+  app.fix({ lat: 1 });
+  expect(app.recorder.state.getState().distanceNm).toBe(0);
+});
+
+test('a log entry starts a track, and carries the figures of the moment', async () => {
+  const app = await launch();
+  app.fix({ lat: 50, lon: -1, sogKn: 4, cogDeg: 200 });
+  app.fuel.setEngine(true);
+  expect((await app.restart()).logbook.state.getState().items).toMatchObject([
+    {
+      trackId: app.recorder.state.getState().track.id,
+      event: { type: 'manoeuvre', manoeuvre: 'engineOn' },
+      position: { lat: 50, lon: -1 },
+      sogKn: 4,
+      cogDeg: 200,
+    },
+  ]);
+});

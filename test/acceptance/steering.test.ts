@@ -1,0 +1,245 @@
+import { launch } from '../fakes/app';
+
+const EASTWARD = [
+  [0, 0],
+  [0, 0.1],
+  [0, 0.2],
+  [0, 0.3],
+];
+
+const helmOf = (app) => app.helm.state.getState();
+function activeName(app) {
+  const { waypoints, toIndex } = helmOf(app).passage;
+  return waypoints[toIndex].name;
+}
+
+async function following(points, boat) {
+  const app = await launch();
+  if (boat) app.fix(boat);
+  app.helm.activate(app.saveRoute(points));
+  return app;
+}
+
+test('check 1: a saved route survives a restart', async () => {
+  const app = await launch();
+  const route = app.saveRoute(EASTWARD.slice(0, 3));
+  expect((await app.restart()).routes.state.getState().items).toEqual([route]);
+});
+
+test.each([
+  ['one waypoint', [[0, 0]], 'Passage'],
+  [
+    'a latitude of 91°',
+    [
+      [0, 0],
+      [91, 0],
+    ],
+    'Passage',
+  ],
+  ['a name of 61 characters', EASTWARD, 'x'.repeat(61)],
+])('a route with %s is refused', async (_, points, name) => {
+  const app = await launch();
+  expect(() => app.saveRoute(points, name)).toThrow();
+  expect(app.routes.state.getState().items).toEqual([]);
+});
+
+describe('joining', () => {
+  test('check 2: beside leg 2, waypoint 3 is active and the track starts', async () => {
+    const app = await following(EASTWARD, { lat: 0.01, lon: 0.15 });
+    expect(activeName(app)).toBe('3');
+    expect(app.recorder.state.getState().track.status).toBe('recording');
+  });
+
+  test('a boat short of the start steers to waypoint 2', async () => {
+    expect(activeName(await following(EASTWARD, { lat: 0, lon: -0.2 }))).toBe('2');
+  });
+
+  test('it measures to the segment, not to its great circle', async () => {
+    const app = await following(
+      [
+        [0, 0],
+        [0, 0.1],
+        [0.1, 0.1],
+        [0.02, 0.6],
+      ],
+      { lat: 0, lon: 0.5 },
+    );
+    expect(activeName(app)).toBe('4');
+  });
+
+  test('without a fix it waits for the first one', async () => {
+    const app = await following(EASTWARD);
+    expect(helmOf(app)).toMatchObject({ passage: { stage: 'joining' }, guidance: null });
+    app.fix({ lat: 0.01, lon: 0.25 });
+    expect(activeName(app)).toBe('4');
+  });
+
+  test.each([
+    ['at rest', { sogKn: 0, cogDeg: null }],
+    ['while backing out along the last leg', { sogKn: 1, cogDeg: 225 }],
+  ])('a round trip activated at its berth %s starts on leg 1', async (_, motion) => {
+    const app = await following(
+      [
+        [0, 0],
+        [0, 0.1],
+        [0.1, 0.1],
+        [0, 0],
+      ],
+      { lat: 0, lon: 0, ...motion },
+    );
+    app.sail(20);
+    expect(helmOf(app).passage).toMatchObject({ stage: 'steering', toIndex: 1 });
+  });
+
+  test.each([
+    [270, '3'],
+    [90, '2'],
+  ])('out and back, a course of %d° steers to %s', async (cogDeg, name) => {
+    const app = await following(
+      [
+        [0, 0],
+        [0, 0.1],
+        [0, 0],
+      ],
+      { lat: 0.001, lon: 0.05, sogKn: 5, cogDeg },
+    );
+    expect(activeName(app)).toBe(name);
+  });
+
+  test('a last waypoint that is already astern has still to be reached', async () => {
+    const app = await following(EASTWARD, { lat: 0, lon: 0.31, sogKn: 6, cogDeg: 270 });
+    app.sail(300);
+    expect(helmOf(app).guidance.bearingDeg).toBeCloseTo(270);
+    app.sail(40);
+    expect(helmOf(app).passage.stage).toBe('arrived');
+  });
+
+  test('a leg across 180° is 120 NM long', async () => {
+    const app = await following(
+      [
+        [0, 179],
+        [0, -179],
+      ],
+      { lat: 0, lon: 179 },
+    );
+    expect(helmOf(app).guidance.toWaypoint.distanceNm).toBeCloseTo(120, 0);
+    app.fix({ lon: -179.5 });
+    expect(helmOf(app).guidance.bearingDeg).toBeCloseTo(90);
+  });
+});
+
+describe('switching waypoints', () => {
+  test('check 3: abeam, the next waypoint is announced and the figures follow', async () => {
+    const app = await following(EASTWARD, { lat: 0.01, lon: 0.199, sogKn: 6, cogDeg: 90 });
+    expect(activeName(app)).toBe('3');
+    app.sail(60);
+    expect(activeName(app)).toBe('4');
+    expect(helmOf(app).guidance.toWaypoint.distanceNm).toBeCloseTo(6, 1);
+    expect(app.announced).toEqual([{ kind: 'waypoint', name: '4' }]);
+    expect(app.device.sound.started).toEqual(['waypoint']);
+  });
+
+  test('a boat well off the leg advances too, past legs of no length', async () => {
+    const app = await following(
+      [
+        [0, 0],
+        [0, 0.1],
+        [0, 0.1],
+        [0, 0.2],
+      ],
+      { lat: 0, lon: 0.05 },
+    );
+    app.fix({ lat: 0.01, lon: 0.101 });
+    expect(activeName(app)).toBe('4');
+  });
+
+  test('a cut turn is offered, and never taken unasked', async () => {
+    const app = await following(
+      [
+        [0, 0],
+        [0, 0.1],
+        [0.05, 0],
+      ],
+      { lat: 0, lon: 0.08, sogKn: 6, cogDeg: 90 },
+    );
+    expect(helmOf(app).offer).toBeNull();
+    app.sail(600, { cogDeg: 330 });
+    expect(helmOf(app).offer.name).toBe('3');
+    expect(activeName(app)).toBe('2');
+    app.helm.declineOffer();
+    app.sail(5);
+    expect(helmOf(app).offer).toBeNull();
+    app.helm.step(1);
+    expect(activeName(app)).toBe('3');
+  });
+
+  test('a waypoint stepped back to is steered to, not counted as passed', async () => {
+    const app = await following(EASTWARD, { lat: 0, lon: 0.105, sogKn: 6, cogDeg: 90 });
+    app.helm.step(-1);
+    app.sail(10);
+    expect(activeName(app)).toBe('2');
+    expect(helmOf(app).guidance.bearingDeg).toBeCloseTo(270);
+    app.sail(200, { cogDeg: 270 });
+    expect(activeName(app)).toBe('3');
+  });
+
+  test('arriving ends the steering but not the track', async () => {
+    const app = await following(EASTWARD, { lat: 0.002, lon: 0.299, sogKn: 6, cogDeg: 90 });
+    app.sail(60);
+    expect(helmOf(app)).toMatchObject({ passage: { stage: 'arrived' }, guidance: null });
+    expect(app.announced).toEqual([{ kind: 'arrived', name: '4' }]);
+    expect(app.recorder.state.getState().track).not.toBeNull();
+  });
+});
+
+describe('the steering guide', () => {
+  test.each([
+    ['check 4: course 090, bearing 080', 80, 90, 6, { side: 'port', deg: 10 }],
+    ['across north', 10, 350, 6, { side: 'starboard', deg: 20 }],
+    ['under half a degree', 90, 90.4, 6, { side: 'onCourse', deg: 0 }],
+    ['all but stopped', 80, 90, 0.2, null],
+    ['with no course', 80, null, 6, null],
+  ])('%s', async (_, bearingDeg, cogDeg, sogKn, correction) => {
+    const angle = (bearingDeg * Math.PI) / 180;
+    const app = await following(
+      [
+        [0, 0],
+        [0.1 * Math.cos(angle), 0.1 * Math.sin(angle)],
+      ],
+      { cogDeg, sogKn },
+    );
+    expect(helmOf(app).guidance.correction).toEqual(correction);
+  });
+
+  test('time to go is distance over speed, and unknown under 0.3 kn', async () => {
+    const app = await following(EASTWARD, { lat: -0.001, lon: 0.05, sogKn: 6, cogDeg: 90 });
+    const { toWaypoint, toDestination, crossTrackNm } = helmOf(app).guidance;
+    expect(toWaypoint.ttgMs / 60_000).toBeCloseTo(30, 1);
+    expect((toDestination.eta - app.clock.now()) / 60_000).toBeCloseTo(150, 0);
+    expect(crossTrackNm).toBeCloseTo(0.06);
+    app.fix({ sogKn: 0.29 });
+    expect(helmOf(app).guidance.toWaypoint).toMatchObject({ ttgMs: null, eta: null });
+  });
+});
+
+describe('the route being followed', () => {
+  test('keeps the chosen waypoint through a restart', async () => {
+    const app = await following(EASTWARD, { lat: 0, lon: 0.05 });
+    app.helm.step(1);
+    const again = await app.restart();
+    again.fix({ lat: 0, lon: 0.05 });
+    expect(activeName(again)).toBe('3');
+  });
+
+  test('rejoins after an edit, but not after a renaming or a deletion', async () => {
+    const app = await following(EASTWARD, { lat: 0, lon: 0.05 });
+    const [route] = app.routes.state.getState().items;
+    app.helm.step(1);
+    app.routes.save({ ...route, name: 'Renamed' });
+    expect(helmOf(app).passage).toMatchObject({ name: 'Renamed', toIndex: 2 });
+    app.routes.save({ ...route, waypoints: route.waypoints.slice(0, 3) });
+    expect(activeName(app)).toBe('2');
+    app.routes.remove(route.id);
+    expect(helmOf(app).guidance).not.toBeNull();
+  });
+});
