@@ -6,6 +6,7 @@ import { createAlarms } from './alarms';
 import type { Base } from './base';
 import { createFuel, type Fuel } from './fuel';
 import { startFuelWarning } from './fuelWarning';
+import { startGateway, type GatewayLink } from './gateway';
 import { createHarbourMode, type HarbourMode } from './harbourMode';
 import { createHelm, type Helm } from './helm';
 import { createLogbook, type Logbook } from './logbook';
@@ -29,6 +30,7 @@ export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'not
     fuel: Fuel;
     harbourMode: HarbourMode;
     lookout: Lookout;
+    gateway: GatewayLink;
   };
 
 /** Builds all that runs without a screen. Views only subscribe. */
@@ -59,6 +61,7 @@ export async function startServices(device: Device): Promise<Services> {
     if (disk.state.getState().writeFailed) void disk.flush();
   });
   position.start();
+  const gateway = startGateway(base, position, lookout);
 
   return {
     clock,
@@ -81,5 +84,6 @@ export async function startServices(device: Device): Promise<Services> {
     fuel,
     harbourMode,
     lookout,
+    gateway,
   };
 }

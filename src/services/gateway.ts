@@ -1,0 +1,97 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { SECOND_MS } from '../lib/measures';
+import { isUsableAddress } from '../lib/nmea/address';
+import { createReader } from '../lib/nmea/reader';
+import type { Stop } from '../lib/ports';
+import type { GatewayAddress, Settings } from '../lib/settings';
+import type { Readable } from '../store/readable';
+import type { Base } from './base';
+import type { Lookout } from './lookout';
+import type { Position } from './position';
+
+const LOST_AFTER_MS = 10 * SECOND_MS;
+const RETRY_MS = 5 * SECOND_MS;
+
+/** `connected` means that sentences arrive, not merely that a socket is open. */
+export type GatewayStatus = 'unsupported' | 'off' | 'connecting' | 'connected' | 'lost';
+
+export type GatewayLink = { state: Readable<{ status: GatewayStatus }> };
+
+/** Keeps one connection to the gateway in the settings, and hands on what it says. */
+export function startGateway(
+  { device: { clock, gateway }, stores: { settings }, pulse, alarms }: Base,
+  position: Position,
+  lookout: Lookout,
+): GatewayLink {
+  const state = createStore<{ status: GatewayStatus }>(() => ({
+    status: gateway ? 'off' : 'unsupported',
+  }));
+  if (!gateway) return { state };
+
+  let address: GatewayAddress | null = null;
+  let close: Stop = () => {};
+  let open = false;
+  let triedAt = 0;
+  let heardAt = 0;
+
+  function hear(): void {
+    heardAt = clock.monotonic();
+    if (state.getState().status === 'connected') return;
+    alarms.clear({ kind: 'gatewayLost' });
+    state.setState({ status: 'connected' });
+  }
+
+  function lose(): void {
+    const { status } = state.getState();
+    if (status === 'lost') return;
+    // One that never answered gets the banner but no sound: the skipper may be at home.
+    if (status === 'connected') alarms.raise({ kind: 'gatewayLost' });
+    else alarms.show([{ kind: 'gatewayLost' }]);
+    state.setState({ status: 'lost' });
+  }
+
+  const connect = (to: GatewayAddress): void => {
+    close();
+    triedAt = clock.monotonic();
+    open = true;
+    // A new reader, so that half a line is never finished by another connection.
+    const read = createReader({
+      monotonic: () => clock.monotonic(),
+      onMessage: (message) =>
+        message.kind === 'fix' ? position.fromGateway(message) : lookout.receive(message),
+    });
+    close = gateway.open(to, {
+      onData(chunk) {
+        if (read(chunk)) hear();
+        pulse.beat();
+      },
+      onClose: () => (open = false),
+    });
+  };
+
+  function follow({ gatewayOn, gateway: chosen }: Settings): void {
+    const wanted = gatewayOn && isUsableAddress(chosen) ? chosen : null;
+    if (shallow(wanted, address)) return;
+    address = wanted;
+    heardAt = clock.monotonic();
+    alarms.dismiss({ kind: 'gatewayLost' });
+    state.setState({ status: address ? 'connecting' : 'off' });
+    if (address) connect(address);
+    else close();
+  }
+
+  pulse.onBeat(() => {
+    if (!address) return;
+    const at = clock.monotonic();
+    const silent = at - heardAt >= LOST_AFTER_MS;
+    if (silent) lose();
+    // A silent socket is replaced too: when WiFi drops, TCP can look open for many minutes.
+    if ((silent || !open) && at - triedAt >= RETRY_MS) connect(address);
+  });
+
+  settings.state.subscribe(follow);
+  follow(settings.state.getState());
+  return { state };
+}
