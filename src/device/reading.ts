@@ -28,7 +28,8 @@ export function toReading({ latitude, longitude, speed, heading, accuracy }: Coo
     lon: longitude,
     sogKn: speedMps === null ? null : speedMps * KNOTS_PER_MPS,
     cogDeg: measured(heading),
-    accuracyM: measured(accuracy),
+    // No fix is exact, so 0 means unknown as well.
+    accuracyM: measured(accuracy) || null,
   };
 }
 
@@ -37,11 +38,10 @@ export function toReading({ latitude, longitude, speed, heading, accuracy }: Coo
  * A zero is therefore kept only where something else bears it out.
  */
 export function doubtZeros(reading: Reading, previousCogDeg: number | null): Reading {
-  const accuracyM = reading.accuracyM || null;
-  const fromSatellites = accuracyM !== null && accuracyM <= SATELLITE_ACCURACY_M;
+  const fromSatellites = reading.accuracyM !== null && reading.accuracyM <= SATELLITE_ACCURACY_M;
   const sogKn = reading.sogKn === 0 && !fromSatellites ? null : reading.sogKn;
   const northbound =
     !!sogKn && previousCogDeg !== null && angleBetweenDeg(previousCogDeg, 0) <= YAW_DEG;
   const cogDeg = reading.cogDeg === 0 && !northbound ? null : reading.cogDeg;
-  return { ...reading, sogKn, cogDeg, accuracyM };
+  return { ...reading, sogKn, cogDeg };
 }

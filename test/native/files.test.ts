@@ -2,6 +2,7 @@ import 'fake-indexeddb/auto';
 
 import { randomUUID } from 'node:crypto';
 
+import { createMemoryFiles } from '../../dev/headless/files';
 import { createFiles as createPhoneFiles } from '../../src/device/files';
 import { createFiles as createBrowserFiles } from '../../src/device/files.web';
 import type { Files } from '../../src/lib/ports';
@@ -10,6 +11,7 @@ import type { Files } from '../../src/lib/ports';
 describe.each([
   ['on a phone', () => createPhoneFiles(randomUUID())],
   ['in a browser', () => createBrowserFiles(randomUUID())],
+  ['in memory', () => createMemoryFiles()],
 ])('files %s', (_where, create) => {
   let files: Files;
   beforeEach(() => {
