@@ -3,8 +3,8 @@ import 'fake-indexeddb/auto';
 import { randomUUID } from 'node:crypto';
 
 import { createMemoryFiles } from '../../dev/headless/files';
-import { createFiles as createPhoneFiles } from '../../src/device/files';
-import { createFiles as createBrowserFiles } from '../../src/device/files.web';
+import { createFiles as createPhoneFiles } from '../../src/device/files.ts';
+import { createFiles as createBrowserFiles } from '../../src/device/files.web.ts';
 import type { Files } from '../../src/lib/ports';
 
 // The services are tested on the fake, so it is held to the same rules as the real ones.
