@@ -11,6 +11,15 @@ export function createSignal<T = void>(): Signal<T> {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    emit: (value) => listeners.forEach((listener) => listener(value)),
+    emit(value) {
+      for (const listener of listeners) {
+        try {
+          listener(value);
+        } catch (error) {
+          // A fault in one service must not keep the fix or the second from those that raise alarms.
+          console.error(error);
+        }
+      }
+    },
   };
 }
