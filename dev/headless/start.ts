@@ -18,6 +18,9 @@ export async function startHeadless(startUtcMs: number): Promise<Headless> {
       },
     },
   });
-  services.settings.update({ gatewayOn: true, gateway: { protocol: 'udp', host: '', port: 10110 } });
+  services.settings.update({
+    gatewayOn: true,
+    gateway: { protocol: 'udp', host: '', port: 10110 },
+  });
   return { services, clock, send: (sentences) => listener?.onData(sentences) };
 }

@@ -1,9 +1,13 @@
+import { inspectAlarms } from './alarms';
 import { inspectNmea } from './nmea';
 
 /** Each command reads a file with the app's own code and hands `print` one row at a time. */
 type Command = (file: string, print: (row: object) => void) => void | Promise<void>;
 
-const COMMANDS = new Map<string, Command>([['nmea', inspectNmea]]);
+const COMMANDS = new Map<string, Command>([
+  ['nmea', inspectNmea],
+  ['alarms', inspectAlarms],
+]);
 
 async function main([name, file]: string[]): Promise<void> {
   const command = COMMANDS.get(name);
