@@ -1,3 +1,33 @@
 import type { Translation } from '../../keys';
 
-export const shell: Translation<'shell'> = {};
+export const shell: Translation<'shell'> = {
+  areas: {
+    chart: 'Karte',
+    voyage: 'Törn',
+    safety: 'Sicherheit',
+    settings: 'Einstellungen',
+  },
+  otherTab: {
+    title: 'Alidade ist schon in einem anderen Tab geöffnet',
+    text: 'Machen Sie dort weiter oder schließen Sie den anderen Tab. Dieser startet dann von selbst.',
+  },
+  failed: {
+    title: 'Alidade konnte nicht starten',
+    text: 'Es sind keine Alarme aktiv. Prüfen Sie, ob die App Daten speichern darf und Speicherplatz frei ist, und öffnen Sie sie erneut.',
+  },
+  crashed: {
+    title: 'Diese Ansicht funktioniert nicht mehr',
+    text: 'Alarme, Routenführung und Trackaufzeichnung laufen weiter.',
+  },
+  acknowledge: 'Bestätigen',
+  moreAlarms: {
+    one: '%{count} weiterer Alarm',
+    other: '%{count} weitere Alarme',
+  },
+  news: {
+    waypoint: 'Neuer Wegpunkt: %{name}',
+    arrived: 'Ziel erreicht: %{name}',
+    harbourModeEnded: 'Der Hafenmodus ist beendet. Stillliegende Schiffe lösen wieder Alarm aus.',
+    fuelEstimated: 'Der Verbrauch in der Zeit ohne Position wurde auf %{volume} geschätzt.',
+  },
+};

@@ -1,3 +1,33 @@
 import type { Translation } from '../../keys';
 
-export const shell: Translation<'shell'> = {};
+export const shell: Translation<'shell'> = {
+  areas: {
+    chart: 'Carta',
+    voyage: 'Travesía',
+    safety: 'Seguridad',
+    settings: 'Ajustes',
+  },
+  otherTab: {
+    title: 'Alidade ya está abierta en otra pestaña',
+    text: 'Sigue allí o cierra esa pestaña. Esta se iniciará entonces por sí sola.',
+  },
+  failed: {
+    title: 'Alidade no ha podido iniciarse',
+    text: 'Las alarmas no funcionan. Comprueba que la aplicación puede guardar datos y que hay espacio libre, y vuelve a abrirla.',
+  },
+  crashed: {
+    title: 'Esta vista ha dejado de funcionar',
+    text: 'Las alarmas, el seguimiento de la ruta y la grabación del track continúan.',
+  },
+  acknowledge: 'Confirmar',
+  moreAlarms: {
+    one: '%{count} alarma más',
+    other: '%{count} alarmas más',
+  },
+  news: {
+    waypoint: 'Nuevo waypoint: %{name}',
+    arrived: 'Llegada a destino: %{name}',
+    harbourModeEnded: 'El modo puerto ha terminado. Los barcos parados vuelven a dar alarma.',
+    fuelEstimated: 'El consumo durante el tiempo sin posición se estima en %{volume}.',
+  },
+};

@@ -1,0 +1,46 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AlarmFrame } from '../features/alarms/AlarmFrame';
+import { useLayout } from '../hooks/useLayout';
+import { InsetsTaken } from '../ui';
+import type { Area } from './areas';
+import { Rail } from './Rail';
+import { TabBar } from './TabBar';
+
+type Props = {
+  state: BottomTabBarProps['state'];
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
+};
+
+/** The rail or the tab bar, and beside it the alarms above the screens and their sheets. */
+export function AreaFrame({ state, navigation, children }: Props): ReactNode {
+  const railed = useLayout().navigation !== 'tabBar';
+  const { name, key } = state.routes[state.index];
+  const current = name as Area;
+
+  function choose(area: Area): void {
+    if (area !== current) return navigation.navigate(area);
+    // On this event the area's stack returns to its first screen.
+    const tabs = navigation as BottomTabBarProps['navigation'];
+    tabs.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+  }
+
+  return (
+    <View style={[styles.frame, railed && styles.railed]}>
+      {railed && <Rail current={current} onChoose={choose} />}
+      <InsetsTaken left={railed} bottom={!railed}>
+        <AlarmFrame>{children}</AlarmFrame>
+      </InsetsTaken>
+      {!railed && <TabBar current={current} onChoose={choose} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  railed: { flexDirection: 'row' },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../hooks/useLayout';
+import { space, touch, useTheme } from '../theme';
+import { TABBED_AREAS, type AreaChoice } from './areas';
+import { AreaTab } from './AreaTab';
+
+export function Rail(choice: AreaChoice): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const narrow = useLayout().navigation === 'narrowRail';
+  const margin = narrow ? space.xs : space.sm;
+  const ground = {
+    backgroundColor: colors.surface,
+    borderColor: colors.line,
+    gap: margin,
+    paddingTop: insets.top + margin + space.xs,
+    paddingRight: margin,
+    paddingBottom: insets.bottom + margin + space.xs,
+    paddingLeft: insets.left + margin,
+  };
+  return (
+    <View role="tablist" style={[styles.rail, ground]}>
+      {TABBED_AREAS.map((area) => (
+        <AreaTab
+          key={area}
+          {...choice}
+          area={area}
+          nameVariant={narrow ? undefined : 'captionStrong'}
+          style={narrow ? styles.narrowTab : styles.tab}
+        />
+      ))}
+      <View style={styles.foot}>
+        <AreaTab {...choice} area="Settings" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { borderRightWidth: 1 },
+  tab: { width: 92, minHeight: touch.hurried + space.md },
+  narrowTab: { width: touch.hurried },
+  foot: { marginTop: 'auto' },
+});

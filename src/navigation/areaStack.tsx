@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { CrashGuard } from '../features/recovery/CrashGuard';
+
+/** What the stacks of all areas share. Screens draw their own headers. */
+export const AREA_STACK = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactElement }): ReactElement => (
+    <CrashGuard>{children}</CrashGuard>
+  ),
+};

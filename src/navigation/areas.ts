@@ -1,0 +1,16 @@
+import type { PlainKey } from '../i18n/keys';
+import type { IconName } from '../ui';
+
+export type Area = keyof ReactNavigation.RootParamList;
+
+export const AREAS: Record<Area, { icon: IconName; nameKey: PlainKey }> = {
+  Chart: { icon: 'map-outline', nameKey: 'shell.areas.chart' },
+  Voyage: { icon: 'map-marker-path', nameKey: 'shell.areas.voyage' },
+  Safety: { icon: 'shield-outline', nameKey: 'shell.areas.safety' },
+  Settings: { icon: 'cog-outline', nameKey: 'shell.areas.settings' },
+};
+
+/** In the order of the tab bar and the rail. Settings is behind a gear. */
+export const TABBED_AREAS: Area[] = ['Chart', 'Voyage', 'Safety'];
+
+export type AreaChoice = { current: Area; onChoose: (area: Area) => void };

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { useWording } from '../../hooks/useWording';
+import { Screen } from '../../ui';
+
+export function VoyageScreen(): ReactNode {
+  const { t } = useWording();
+  return <Screen title={t('shell.areas.voyage')}>{null}</Screen>;
+}

@@ -1,0 +1,45 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AlarmFrame } from '../features/alarms/AlarmFrame';
+import { useSounding } from '../features/alarms/useSounding';
+import { CrashGuard } from '../features/recovery/CrashGuard';
+import { useServices } from '../hooks/useServices';
+import { useWording } from '../hooks/useWording';
+import { AppNavigation } from '../navigation/AppNavigation';
+import { ThemeProvider, type PaletteName } from '../theme';
+import { NightDimming } from './NightDimming';
+import { usePageLanguage } from './usePageLanguage';
+
+type Props = { overlay?: ComponentType };
+
+function usePalette(): PaletteName {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'day';
+  return useStore(useServices().settings.state, ({ night, appearance }) => {
+    if (night) return 'night';
+    return appearance === 'system' ? system : appearance;
+  });
+}
+
+export function App({ overlay: Overlay }: Props): ReactNode {
+  const palette = usePalette();
+  const sounding = useSounding();
+  usePageLanguage(useWording().language);
+
+  return (
+    <ThemeProvider palette={palette}>
+      {/* The system draws its bar over the dimming, at full brightness. */}
+      <StatusBar
+        hidden={palette === 'night'}
+        style={palette === 'day' && !sounding ? 'dark' : 'light'}
+      />
+      <CrashGuard frame={AlarmFrame}>
+        <AppNavigation />
+        {Overlay && <Overlay />}
+      </CrashGuard>
+      <NightDimming />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Language } from '../lib/settings';
+
+/** Phones have no page around the app. */
+export function usePageLanguage(_language: Language): void {}
