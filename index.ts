@@ -1,0 +1,4 @@
+import { createDevice } from './src/device/createDevice';
+import { startApp } from './src/shell/startApp';
+
+startApp(createDevice());
