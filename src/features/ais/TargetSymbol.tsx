@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+
+import type { Point } from '../../lib/ais/plot';
+import type { Target } from '../../lib/ais/target';
+import { reliableCourseDeg } from '../../lib/fix';
+import { useTheme } from '../../theme';
+import { targetColor } from './targetWords';
+
+const OUTLINES = {
+  ship: 'M0 -10L6 8L0 5L-6 8Z',
+  aid: 'M0 -8L8 0L0 8L-8 0Z',
+  beacon: 'M-9 0a9 9 0 1 0 18 0a9 9 0 1 0 -18 0M-6 -6L6 6M6 -6L-6 6',
+};
+/** A ship whose bow points nobody knows where. */
+const DOT = 'M-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0';
+
+type Props = { target: Target; at: Point };
+
+/** Goes inside an Svg, and reaches 12 from its centre. */
+export function TargetSymbol({ target, at }: Props): ReactNode {
+  const { colors } = useTheme();
+  const ink = colors[targetColor(target)];
+  const bowDeg = target.kind === 'ship' ? (target.headingDeg ?? reliableCourseDeg(target)) : 0;
+  return (
+    <Path
+      d={bowDeg === null ? DOT : OUTLINES[target.kind]}
+      transform={`translate(${at.x} ${at.y}) rotate(${bowDeg ?? 0})`}
+      fill={target.dangerous ? ink : colors.surface}
+      stroke={ink}
+      strokeWidth={1.75}
+      strokeLinejoin="round"
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { beaconName } from '../../i18n/alarmText';
+import type { Wording } from '../../i18n/wording';
+import { shipKindOf, statusOf } from '../../lib/ais/codes';
+import { isLyingStill, standingOf, type Standing } from '../../lib/ais/standing';
+import type { Target } from '../../lib/ais/target';
+import type { ColorName } from '../../theme';
+
+const COLORS: Partial<Record<Standing, ColorName>> = {
+  distress: 'port',
+  danger: 'port',
+  test: 'warning',
+  lost: 'muted',
+};
+
+export function targetColor(target: Target): ColorName {
+  return COLORS[standingOf(target)] ?? 'text';
+}
+
+export function targetName({ kind, mmsi, name }: Target, wording: Wording): string {
+  return kind === 'beacon' ? beaconName(mmsi, wording) : (name ?? wording.format.mmsi(mmsi));
+}
+
+export function typeWord(target: Target, { t }: Wording): string | null {
+  const kind = shipKindOf(target);
+  return kind && t(`ais.type.${kind}`);
+}
+
+export function statusWord(target: Target, { t }: Wording): string | null {
+  const status = statusOf(target);
+  return status && t(`ais.status.${status}`);
+}
+
+/** The one thing most worth knowing, which for a ship without a CPA is why it has none. */
+export function leadingWord(target: Target, wording: Wording): string | null {
+  const standing = standingOf(target);
+  if (standing !== 'lost' && isLyingStill(target)) return statusWord(target, wording);
+  const unremarkable = standing === 'closing' || standing === 'unjudged';
+  return unremarkable ? typeWord(target, wording) : wording.t(`ais.standing.${standing}`);
+}

@@ -1,0 +1,23 @@
+import { STATIONARY_KN } from './approach';
+import { statusOf } from './codes';
+import type { Target } from './target';
+
+export type Standing =
+  'distress' | 'test' | 'danger' | 'lost' | 'aid' | 'unjudged' | 'closing' | 'notClosing';
+
+/** What a target means for the boat. Where several apply, the gravest. */
+export function standingOf({ kind, test, dangerous, lost, rangeNm, cpaNm }: Target): Standing {
+  if (kind === 'beacon') return test ? 'test' : 'distress';
+  if (dangerous) return 'danger';
+  if (lost) return 'lost';
+  if (kind === 'aid') return 'aid';
+  if (rangeNm === null) return 'unjudged';
+  return cpaNm === null ? 'notClosing' : 'closing';
+}
+
+/** Anchored, moored or aground. Crews forget to change the status, so the speed has to agree. */
+export function isLyingStill(target: Target): boolean {
+  const status = statusOf(target);
+  const madeFast = status === 'anchored' || status === 'moored' || status === 'aground';
+  return madeFast && (target.sogKn ?? 0) < STATIONARY_KN;
+}
