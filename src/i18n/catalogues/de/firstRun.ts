@@ -1,3 +1,50 @@
 import type { Translation } from '../../keys';
 
-export const firstRun: Translation<'firstRun'> = {};
+export const firstRun: Translation<'firstRun'> = {
+  appName: 'Alidade',
+  tagline: 'Seekarte, Kurs und Ausguck für Ihre Yacht. Ohne Konto, Werbung und Tracking.',
+  progress: 'Schritt %{step} von %{steps}',
+  language: {
+    title: 'Willkommen an Bord',
+  },
+  disclaimer: {
+    title: 'Vor dem Ablegen',
+    charts: {
+      title: 'Die Seekarten sind nicht amtlich',
+      text: 'Sie stammen aus offenen Gemeinschaftsdaten und zeigen keine verlässlichen Tiefen. Führen Sie berichtigte amtliche Seekarten mit.',
+    },
+    aid: {
+      title: 'Hilfsmittel können ausfallen',
+      text: 'GPS kann falsch liegen, nicht jedes Schiff sendet AIS, und die Kraftstoffwerte sind berechnet, nicht gemessen.',
+    },
+    skipper: {
+      title: 'Der Skipper bleibt verantwortlich',
+      text: 'Halten Sie gehörig Ausguck und prüfen Sie Ihre Position auch mit anderen Mitteln.',
+    },
+    accept: 'Verstanden',
+  },
+  location: {
+    title: 'Ihre Position',
+    why: {
+      title: 'Standort für die Navigation',
+      text: 'Er zeigt Ihr Schiff auf der Seekarte und liefert Fahrt, Kurs, Steueranzeige und Kollisionswarnungen.',
+    },
+    alarms: {
+      title: 'Mitteilungen für Alarme',
+      text: 'Sie zeigen einen Alarm, wenn Alidade nicht im Vordergrund ist, und dienen nichts anderem.',
+    },
+    privacy: {
+      title: 'Niemand verfolgt Sie',
+      text: 'Ihre Position wird auf diesem Gerät gespeichert. Kartenserver sehen nur, welches Gebiet Sie ansehen.',
+    },
+    allow: 'Standort erlauben',
+    notNow: 'Jetzt nicht',
+    granted: 'Der Standort ist freigegeben.',
+    denied:
+      'Der Standort ist nicht freigegeben. Seekarte und Routenplanung funktionieren trotzdem. Sie können ihn später in den Einstellungen des Geräts oder Browsers freigeben.',
+  },
+  vessel: {
+    title: 'Ihr Schiff',
+    later: 'Das geht auch später unter „Törn“.',
+  },
+};

@@ -1,3 +1,116 @@
 import type { Translation } from '../../keys';
 
-export const vessel: Translation<'vessel'> = {};
+export const vessel: Translation<'vessel'> = {
+  title: 'Schiff und Kraftstoff',
+  edit: 'Schiff bearbeiten',
+  setUp: 'Schiff einrichten',
+  callSign: 'Rufzeichen',
+  mmsi: 'MMSI',
+  persons: 'Personen an Bord',
+  fuelUse: 'Verbrauch',
+  types: {
+    sail: 'Segelboot',
+    motor: 'Motorboot',
+  },
+  none: {
+    title: 'Noch kein Schiff',
+    text: 'Beschreiben Sie Schiff und Motor, um Verbrauch, Tankinhalt und Reichweite zu sehen.',
+  },
+  noFuel: {
+    title: 'Kraftstoff wird nicht berechnet',
+    text: 'Geben Sie die Tankgröße und den Verbrauch bei Marschfahrt an.',
+    setUp: 'Kraftstoff einrichten',
+  },
+  displacement: {
+    title: 'Verdrängerfahrt',
+    hint: 'Die übliche Fahrt unter Motor ohne Gleiten und der Verbrauch dabei.',
+  },
+  planing: {
+    title: 'Gleitfahrt',
+    hint: 'Die übliche Fahrt beim Gleiten und der Verbrauch dabei.',
+  },
+  form: {
+    name: 'Schiffsname',
+    type: 'Bootstyp',
+    radio: 'Funk und Crew',
+    radioHint:
+      'Alle Angaben sind freiwillig. Mit Ihrer MMSI erscheint das eigene Schiff nie als AIS-Ziel.',
+    callSignPattern: 'Verwenden Sie 3 bis 10 Buchstaben und Ziffern.',
+    mmsiPattern: 'Eine MMSI hat 9 Ziffern.',
+    countFuel: 'Kraftstoff berechnen',
+    countFuelHint: 'Tankinhalt und Reichweite aus der Fahrt',
+    speed: 'Fahrt',
+    planes: 'Das Boot gleitet',
+    planesHint: 'Ergänzt einen zweiten Verbrauchspunkt',
+    planingTooSlow: 'Muss über der Verdrängerfahrt liegen.',
+    planingTooFrugal: 'Darf nicht kleiner sein als bei Verdrängerfahrt.',
+    resetsFactor: 'Wird ein Verbrauchspunkt geändert, steht der Kalibrierfaktor wieder auf 1.',
+    capacity: 'Tankgröße',
+    overCapacity: 'So viel fasst der Tank nicht.',
+    fullNow: 'Der Tank ist jetzt voll',
+    fullNowHint: 'Sonst den Inhalt angeben',
+  },
+  tank: {
+    title: 'Tank',
+    remaining: 'Restmenge, berechnet',
+    ofCapacity: 'von %{capacity}',
+    range: 'Reichweite',
+    rangeBasis: 'Die Reichweite gilt unter Motor bei der jetzigen Fahrt, ohne Reserve.',
+    rangeNeedsWay:
+      'Die Reichweite erscheint, sobald das Schiff eine GPS-Position hat und Fahrt macht.',
+    low: 'Kraftstoff knapp: weniger als %{share} im Tank. Bald tanken.',
+    estimated:
+      'Geschätzter Verbrauch ohne GPS-Position: %{volume}. Prüfen Sie den Tankinhalt an Bord.',
+    beyondPoints:
+      'Das Schiff läuft mehr als doppelt so schnell wie beim schnellsten Verbrauchspunkt. Prüfen Sie die Punkte: Der tatsächliche Verbrauch kann höher sein.',
+  },
+  engine: {
+    title: 'Motor',
+    on: 'An: Verbrauch wird gezählt',
+    off: 'Aus: Verbrauch wird nicht gezählt',
+    makingWay: 'Gilt als an, solange ein Motorboot Fahrt macht',
+  },
+  level: {
+    title: 'Tankinhalt korrigieren',
+    when: 'Wenn die Tankanzeige an Bord abweicht',
+    now: 'Jetzt im Tank',
+    holds: 'Der Tank fasst %{capacity}.',
+    skipsCalibration: 'Das nächste Volltanken ändert danach den Kalibrierfaktor nicht.',
+  },
+  curve: {
+    title: 'Verbrauchskurve',
+    spoken: 'Kurve des Verbrauchs über der Fahrt',
+    point: '%{rate} bei %{speed}',
+    now: 'Jetzige Fahrt',
+    uncalibrated: 'Vor der Kalibrierung',
+  },
+  calibration: {
+    factor: 'Kalibrierfaktor',
+    lastRefuel: 'Zuletzt getankt',
+    how: 'Von einem vollen Tank zum nächsten gleicht der Faktor die Kurve an den tatsächlichen Verbrauch an.',
+  },
+  refuel: {
+    title: 'Tanken',
+    amount: 'Getankte Menge',
+    toFull: 'Vollgetankt',
+    levelAfter: 'Inhalt danach',
+    newFactor: 'Neuer Faktor',
+    basis:
+      'Ohne Kalibrierung ergab die Kurve %{volume} seit dem letzten Volltanken. Der bisherige Faktor ist %{factor}.',
+    partFills: 'Teilbetankungen seitdem zählen mit: %{volume}.',
+    skipped: {
+      partFill:
+        'Der Faktor bleibt bei %{factor}. Eine Teilbetankung zählt beim nächsten Volltanken mit.',
+      tooLittleUsed:
+        'Der Faktor bleibt bei %{factor}: Seit dem letzten Volltanken wurde zu wenig verbraucht.',
+      handSet:
+        'Der Faktor bleibt bei %{factor}: Der Tankinhalt wurde seit dem letzten Volltanken von Hand eingegeben.',
+      estimatedGap:
+        'Der Faktor bleibt bei %{factor}: Ein Teil des Verbrauchs wurde ohne GPS-Position geschätzt.',
+      curveChanged:
+        'Der Faktor bleibt bei %{factor}: Die Verbrauchspunkte wurden seit dem letzten Volltanken geändert.',
+    },
+    save: 'Tanken eintragen',
+    recorded: 'Tanken eingetragen: %{volume}',
+  },
+};

@@ -1,1 +1,110 @@
-export const vessel = {} as const;
+export const vessel = {
+  title: 'Vessel and fuel',
+  edit: 'Edit vessel',
+  setUp: 'Set up vessel',
+  callSign: 'Call sign',
+  mmsi: 'MMSI',
+  persons: 'Persons on board',
+  fuelUse: 'Fuel use',
+  types: {
+    sail: 'Sailing boat',
+    motor: 'Motor boat',
+  },
+  none: {
+    title: 'No vessel yet',
+    text: 'Describe your boat and her engine to see fuel use, tank level and range.',
+  },
+  noFuel: {
+    title: 'Fuel is not being calculated',
+    text: 'Enter the tank’s capacity and the fuel use at cruising speed.',
+    setUp: 'Set up fuel',
+  },
+  displacement: {
+    title: 'Displacement speed',
+    hint: 'Your usual speed under engine without planing, and what the engine uses at that speed.',
+  },
+  planing: {
+    title: 'Planing speed',
+    hint: 'Your usual speed on the plane, and what the engine uses at that speed.',
+  },
+  form: {
+    name: 'Vessel name',
+    type: 'Type',
+    radio: 'Radio and crew',
+    radioHint: 'All optional. With your MMSI, your own boat never shows as an AIS target.',
+    callSignPattern: 'Use 3 to 10 letters and digits.',
+    mmsiPattern: 'An MMSI has 9 digits.',
+    countFuel: 'Calculate fuel',
+    countFuelHint: 'Tank level and range from your speed',
+    speed: 'Speed',
+    planes: 'The boat planes',
+    planesHint: 'Adds a second consumption point',
+    planingTooSlow: 'Must be faster than the displacement speed.',
+    planingTooFrugal: 'Cannot be less than at displacement speed.',
+    resetsFactor: 'Changing a consumption point sets the calibration factor back to 1.',
+    capacity: 'Tank capacity',
+    overCapacity: 'That is more than the tank holds.',
+    fullNow: 'The tank is full now',
+    fullNowHint: 'If not, enter what is in it',
+  },
+  tank: {
+    title: 'Tank',
+    remaining: 'Fuel remaining, calculated',
+    ofCapacity: 'of %{capacity}',
+    range: 'Range',
+    rangeBasis: 'The range is under engine at the present speed, with no reserve.',
+    rangeNeedsWay: 'The range shows once the boat has a GPS fix and is making way.',
+    low: 'Low fuel: less than %{share} is left. Refuel soon.',
+    estimated: 'Estimated use while there was no GPS fix: %{volume}. Check the level on board.',
+    beyondPoints:
+      'The boat is making more than twice the speed of its fastest consumption point. Check the points: the real use may be higher.',
+  },
+  engine: {
+    title: 'Engine',
+    on: 'On: fuel is being counted',
+    off: 'Off: no fuel is being counted',
+    makingWay: 'Counts as on while a motor boat makes way',
+  },
+  level: {
+    title: 'Set the level by hand',
+    when: 'When the gauge on board reads differently',
+    now: 'In the tank now',
+    holds: 'The tank holds %{capacity}.',
+    skipsCalibration: 'After this, the next fill to full will not change the calibration factor.',
+  },
+  curve: {
+    title: 'Consumption curve',
+    spoken: 'Curve of fuel use against speed',
+    point: '%{rate} at %{speed}',
+    now: 'Present speed',
+    uncalibrated: 'Before calibration',
+  },
+  calibration: {
+    factor: 'Calibration factor',
+    lastRefuel: 'Last refuelled',
+    how: 'From one full tank to the next, the factor matches the curve to what the engine really used.',
+  },
+  refuel: {
+    title: 'Refuel',
+    amount: 'Fuel taken on',
+    toFull: 'Filled to full',
+    levelAfter: 'Level afterwards',
+    newFactor: 'New factor',
+    basis:
+      'Before calibration, the curve gave %{volume} since the tank was last full. The factor so far is %{factor}.',
+    partFills: 'Part fills since then count too: %{volume}.',
+    skipped: {
+      partFill: 'The factor stays at %{factor}. A part fill counts towards the next fill to full.',
+      tooLittleUsed:
+        'The factor stays at %{factor}: too little has been used since the tank was last full.',
+      handSet:
+        'The factor stays at %{factor}: the level was set by hand since the tank was last full.',
+      estimatedGap:
+        'The factor stays at %{factor}: part of the use was estimated while there was no GPS fix.',
+      curveChanged:
+        'The factor stays at %{factor}: the consumption points were changed since the tank was last full.',
+    },
+    save: 'Record refuelling',
+    recorded: 'Refuelling recorded: %{volume}',
+  },
+} as const;

@@ -1,3 +1,113 @@
 import type { Translation } from '../../keys';
 
-export const vessel: Translation<'vessel'> = {};
+export const vessel: Translation<'vessel'> = {
+  title: 'Barco y combustible',
+  edit: 'Editar barco',
+  setUp: 'Configurar barco',
+  callSign: 'Distintivo',
+  mmsi: 'MMSI',
+  persons: 'Personas a bordo',
+  fuelUse: 'Consumo',
+  types: {
+    sail: 'Velero',
+    motor: 'Barco a motor',
+  },
+  none: {
+    title: 'Aún no hay barco',
+    text: 'Describe tu barco y su motor para ver el consumo, el nivel del depósito y la autonomía.',
+  },
+  noFuel: {
+    title: 'No se calcula el combustible',
+    text: 'Indica la capacidad del depósito y el consumo a velocidad de crucero.',
+    setUp: 'Configurar combustible',
+  },
+  displacement: {
+    title: 'Velocidad de desplazamiento',
+    hint: 'Tu velocidad habitual a motor sin planear y lo que consume el motor a esa velocidad.',
+  },
+  planing: {
+    title: 'Velocidad de planeo',
+    hint: 'Tu velocidad habitual en planeo y lo que consume el motor a esa velocidad.',
+  },
+  form: {
+    name: 'Nombre del barco',
+    type: 'Tipo',
+    radio: 'Radio y tripulación',
+    radioHint: 'Todo es opcional. Con tu MMSI, el barco propio nunca aparece como blanco AIS.',
+    callSignPattern: 'Usa de 3 a 10 letras y cifras.',
+    mmsiPattern: 'Un MMSI tiene 9 cifras.',
+    countFuel: 'Calcular combustible',
+    countFuelHint: 'Nivel y autonomía según tu velocidad',
+    speed: 'Velocidad',
+    planes: 'El barco planea',
+    planesHint: 'Añade un segundo punto de consumo',
+    planingTooSlow: 'Debe superar la velocidad de desplazamiento.',
+    planingTooFrugal: 'No puede ser menor que en desplazamiento.',
+    resetsFactor: 'Al cambiar un punto de consumo, el factor de calibración vuelve a 1.',
+    capacity: 'Capacidad',
+    overCapacity: 'Es más de lo que cabe en el depósito.',
+    fullNow: 'El depósito está lleno',
+    fullNowHint: 'Si no, indica cuánto queda',
+  },
+  tank: {
+    title: 'Depósito',
+    remaining: 'Combustible restante, calculado',
+    ofCapacity: 'de %{capacity}',
+    range: 'Autonomía',
+    rangeBasis: 'La autonomía es a motor y a la velocidad actual, sin reserva.',
+    rangeNeedsWay: 'La autonomía aparece cuando el barco tiene posición GPS y lleva arrancada.',
+    low: 'Nivel de combustible bajo: queda menos del %{share}. Reposta pronto.',
+    estimated:
+      'Consumo estimado mientras no hubo posición GPS: %{volume}. Comprueba el nivel a bordo.',
+    beyondPoints:
+      'El barco navega a más del doble de la velocidad de su punto de consumo más rápido. Revisa los puntos: el consumo real puede ser mayor.',
+  },
+  engine: {
+    title: 'Motor',
+    on: 'En marcha: se cuenta el consumo',
+    off: 'Parado: no se cuenta el consumo',
+    makingWay: 'Cuenta como en marcha mientras un barco a motor navega',
+  },
+  level: {
+    title: 'Corregir el nivel a mano',
+    when: 'Si el indicador de a bordo marca otra cosa',
+    now: 'Nivel actual',
+    holds: 'El depósito admite %{capacity}.',
+    skipsCalibration: 'Después, el próximo llenado completo no cambiará el factor de calibración.',
+  },
+  curve: {
+    title: 'Curva de consumo',
+    spoken: 'Curva del consumo según la velocidad',
+    point: '%{rate} a %{speed}',
+    now: 'Velocidad actual',
+    uncalibrated: 'Antes de la calibración',
+  },
+  calibration: {
+    factor: 'Factor de calibración',
+    lastRefuel: 'Último repostaje',
+    how: 'De un depósito lleno al siguiente, el factor ajusta la curva al consumo real del motor.',
+  },
+  refuel: {
+    title: 'Repostar',
+    amount: 'Cantidad repostada',
+    toFull: 'Depósito lleno',
+    levelAfter: 'Nivel después',
+    newFactor: 'Nuevo factor',
+    basis:
+      'Sin calibrar, la curva dio %{volume} desde el último llenado completo. El factor actual es %{factor}.',
+    partFills: 'También cuentan los repostajes parciales: %{volume}.',
+    skipped: {
+      partFill:
+        'El factor sigue en %{factor}. Un repostaje parcial cuenta en el próximo llenado completo.',
+      tooLittleUsed:
+        'El factor sigue en %{factor}: se ha consumido demasiado poco desde el último llenado completo.',
+      handSet:
+        'El factor sigue en %{factor}: el nivel se indicó a mano después del último llenado completo.',
+      estimatedGap: 'El factor sigue en %{factor}: parte del consumo se estimó sin posición GPS.',
+      curveChanged:
+        'El factor sigue en %{factor}: los puntos de consumo cambiaron después del último llenado completo.',
+    },
+    save: 'Anotar repostaje',
+    recorded: 'Repostaje anotado: %{volume}',
+  },
+};

@@ -1,0 +1,27 @@
+import type { Control } from 'react-hook-form';
+
+import { useServices } from '../../hooks/useServices';
+import { useSchemaForm } from '../../ui';
+import { fromFormValues, toFormValues, vesselFormSchema, type VesselValues } from './vesselForm';
+
+export type VesselForm = {
+  control: Control<VesselValues>;
+  unsaved: boolean;
+  /** Shows the errors instead, if there are any. */
+  save: (onSaved: () => void) => void;
+};
+
+export function useVesselForm(): VesselForm {
+  const { fuel } = useServices();
+  const form = useSchemaForm(vesselFormSchema, toFormValues(fuel.state.getState().vessel));
+  return {
+    control: form.control,
+    unsaved: form.formState.isDirty,
+    save: (onSaved) =>
+      void form.handleSubmit((values) => {
+        const { vessel, levelL } = fromFormValues(values);
+        fuel.saveVessel(vessel, levelL);
+        onSaved();
+      })(),
+  };
+}

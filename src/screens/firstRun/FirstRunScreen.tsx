@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BrandPanel } from '../../features/firstRun/BrandPanel';
+import { DisclaimerStep } from '../../features/firstRun/DisclaimerStep';
+import { LanguageStep } from '../../features/firstRun/LanguageStep';
+import { LocationStep } from '../../features/firstRun/LocationStep';
+import type { StepProps } from '../../features/firstRun/Step';
+import { VesselStep } from '../../features/firstRun/VesselStep';
+import { useVesselForm } from '../../features/vessel/useVesselForm';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { space, useTheme } from '../../theme';
+
+const STEPS = ['language', 'disclaimer', 'location', 'vessel'] as const;
+
+export function FirstRunScreen(): ReactNode {
+  const { settings } = useServices();
+  const { colors } = useTheme();
+  const { split, navigation } = useLayout();
+  const wide = split && navigation === 'rail';
+  const [index, setIndex] = useState(0);
+  // Held here, so that going back a step loses nothing that was typed.
+  const vesselForm = useVesselForm();
+
+  const name = STEPS[index];
+  const step: StepProps = {
+    place: { step: index + 1, steps: STEPS.length },
+    onBack: index > 0 ? () => setIndex(index - 1) : undefined,
+    onNext: () =>
+      index + 1 < STEPS.length ? setIndex(index + 1) : settings.update({ firstRunDone: true }),
+  };
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      {wide && <BrandPanel tall />}
+      <View style={styles.stage}>
+        <View style={[styles.step, wide && styles.framed]}>
+          {name === 'language' && <LanguageStep {...step} showsBrand={!wide} />}
+          {name === 'disclaimer' && <DisclaimerStep {...step} />}
+          {name === 'location' && <LocationStep {...step} />}
+          {name === 'vessel' && <VesselStep {...step} form={vesselForm} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  step: { flex: 1, width: '100%' },
+  // Keeps the buttons near the text on a large screen.
+  framed: { maxWidth: 560, maxHeight: 640, padding: space.lg },
+});
