@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AisScreen } from '../screens/safety/AisScreen';
+import { AisSettingsScreen } from '../screens/safety/AisSettingsScreen';
 import { SafetyScreen } from '../screens/safety/SafetyScreen';
 import { AREA_STACK } from './areaStack';
 
@@ -8,5 +10,7 @@ export const safetyStack = createNativeStackNavigator({
   ...AREA_STACK,
   screens: {
     SafetyHome: { screen: SafetyScreen, linking: '' },
+    Ais: { screen: AisScreen, linking: 'ais' },
+    AisSettings: { screen: AisSettingsScreen, linking: 'ais/settings' },
   },
 });

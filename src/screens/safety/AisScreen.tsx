@@ -1,0 +1,81 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { NoTargets } from '../../features/ais/NoTargets';
+import { TargetList } from '../../features/ais/TargetList';
+import { TargetPane } from '../../features/ais/TargetPane';
+import { TargetSheet } from '../../features/ais/TargetSheet';
+import { useTarget } from '../../features/ais/useTarget';
+import { WatchCards } from '../../features/ais/WatchCards';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { IconButton, Screen, Split } from '../../ui';
+
+export function AisScreen(): ReactNode {
+  const { t } = useWording();
+  const { split } = useLayout();
+  const navigation = useNavigation();
+  const { lookout } = useServices();
+  const [tappedMmsi, setTappedMmsi] = useState<string | null>(null);
+  const tapped = useTarget(tappedMmsi);
+  const gravest = useStore(lookout.state, ({ targets }) => (split ? targets.at(0) : undefined));
+  const shown = tapped ?? gravest;
+  const shownMmsi = shown?.mmsi ?? null;
+  const leavingForChart = useRef(false);
+
+  // The chart marks the selected target too, so it stays selected only when asked for there.
+  useFocusEffect(
+    useCallback(() => {
+      leavingForChart.current = false;
+      lookout.select(shownMmsi);
+      return () => {
+        if (!leavingForChart.current) lookout.select(null);
+      };
+    }, [lookout, shownMmsi]),
+  );
+
+  function showOnChart(): void {
+    leavingForChart.current = true;
+    navigation.navigate('Chart');
+  }
+
+  const openSettings = (): void => navigation.navigate('Safety', { screen: 'AisSettings' });
+  const noTargets = <NoTargets onOpenSettings={openSettings} />;
+
+  return (
+    <>
+      <Split
+        list={
+          <Screen
+            title={t('ais.title')}
+            onBack={navigation.goBack}
+            scroll={false}
+            actions={
+              <IconButton
+                icon="tune-variant"
+                label={t('ais.settings.title')}
+                onPress={openSettings}
+              />
+            }
+          >
+            <TargetList
+              header={<WatchCards onOpenSettings={openSettings} />}
+              empty={!split && noTargets}
+              onOpen={setTappedMmsi}
+            />
+          </Screen>
+        }
+        detail={shown ? <TargetPane target={shown} onShowOnChart={showOnChart} /> : noTargets}
+      />
+      {!split && tappedMmsi && (
+        <TargetSheet
+          mmsi={tappedMmsi}
+          onClose={() => setTappedMmsi(null)}
+          onShowOnChart={showOnChart}
+        />
+      )}
+    </>
+  );
+}
