@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useVesselForm } from '../../features/vessel/useVesselForm';
+import { VesselFields } from '../../features/vessel/VesselFields';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { Button, Screen, useLeaveGuard } from '../../ui';
+
+export function VesselFormScreen(): ReactNode {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const isNew = useStore(useServices().fuel.state, ({ vessel }) => vessel === null);
+  const form = useVesselForm();
+  const guard = useLeaveGuard(form.unsaved);
+
+  function leave(): void {
+    guard.release();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t(isNew ? 'vessel.setUp' : 'vessel.edit')}
+      onBack={navigation.goBack}
+      footer={<Button label={t('common.save')} onPress={() => form.save(leave)} />}
+    >
+      <VesselFields control={form.control} />
+      {guard.question}
+    </Screen>
+  );
+}

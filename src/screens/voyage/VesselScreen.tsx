@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { CalibrationCard } from '../../features/fuel/CalibrationCard';
+import { ConsumptionCard } from '../../features/fuel/ConsumptionCard';
+import { EngineSwitch } from '../../features/fuel/EngineSwitch';
+import { LevelRow } from '../../features/fuel/LevelRow';
+import { RefuelSheet } from '../../features/fuel/RefuelSheet';
+import { TankCard } from '../../features/fuel/TankCard';
+import { VesselCard } from '../../features/vessel/VesselCard';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { widths } from '../../theme';
+import { Button, Card, Columns, EmptyState, IconButton, Screen } from '../../ui';
+
+export function VesselScreen(): ReactNode {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const { fuel } = useServices();
+  const vessel = useStore(fuel.state, (state) => state.vessel);
+  const tank = useStore(fuel.state, (state) => state.tank);
+  const [refuelling, setRefuelling] = useState(false);
+
+  const edit = (): void => navigation.navigate('Voyage', { screen: 'VesselForm' });
+  const frame = {
+    title: t('vessel.title'),
+    onBack: navigation.goBack,
+    actions: vessel && <IconButton icon="pencil-outline" label={t('vessel.edit')} onPress={edit} />,
+  };
+
+  if (!vessel) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="sail-boat"
+          title={t('vessel.none.title')}
+          text={t('vessel.none.text')}
+          action={{ label: t('vessel.setUp'), onPress: edit }}
+        />
+      </Screen>
+    );
+  }
+
+  if (!vessel.fuel || !tank) {
+    return (
+      <Screen {...frame}>
+        <VesselCard vessel={vessel} onEdit={edit} />
+        <EmptyState
+          icon="gas-station-outline"
+          title={t('vessel.noFuel.title')}
+          text={t('vessel.noFuel.text')}
+          action={{ label: t('vessel.noFuel.setUp'), onPress: edit }}
+        />
+      </Screen>
+    );
+  }
+
+  const { tankL } = vessel.fuel;
+  return (
+    <Screen
+      {...frame}
+      wide
+      footer={
+        <Button
+          icon="gas-station"
+          label={t('vessel.refuel.title')}
+          onPress={() => setRefuelling(true)}
+        />
+      }
+    >
+      <Columns minWidth={widths.sidePane}>
+        <>
+          <TankCard tank={tank} tankL={tankL} />
+          <Card list>
+            <EngineSwitch />
+            <LevelRow tankL={tankL} />
+          </Card>
+          <VesselCard vessel={vessel} onEdit={edit} />
+        </>
+        <>
+          <ConsumptionCard system={vessel.fuel} factor={tank.calibrationFactor} />
+          <CalibrationCard tank={tank} />
+        </>
+      </Columns>
+      {refuelling && <RefuelSheet tank={tank} tankL={tankL} onClose={() => setRefuelling(false)} />}
+    </Screen>
+  );
+}
