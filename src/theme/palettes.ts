@@ -68,6 +68,10 @@ const dayChart = {
   label: '#0f2438',
   halo: '#ffffff',
   missingTile: '#c9ced3',
+  /** The bundled world outline. */
+  sea: '#b9dbe6',
+  land: '#f1ecdd',
+  shore: '#8aa3ab',
 };
 
 export type ChartColors = typeof dayChart;
@@ -81,6 +85,9 @@ const nightChart: ChartColors = {
   label: '#ab7c4e',
   halo: '#000000',
   missingTile: '#121212',
+  sea: '#040a0e',
+  land: '#18130d',
+  shore: '#38301f',
 };
 
 export type Theme = { palette: PaletteName; colors: Colors; chart: ChartColors };

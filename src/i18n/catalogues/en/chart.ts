@@ -1,1 +1,29 @@
-export const chart = {} as const;
+export const chart = {
+  name: 'Chart',
+  unofficial: 'Unofficial chart',
+  caution:
+    'This chart shows no dependable depths and does not replace official charts. The skipper stays responsible.',
+  sources: 'Sources',
+  scale: 'Scale: %{distance}',
+  cannotDraw:
+    'The chart needs WebGL. Switch on graphics acceleration or use another browser. Instruments and alarms still work.',
+  follow: 'Follow the boat',
+  awaitingFix: 'No position yet. The chart will follow the boat as soon as there is one.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  night: 'Night mode',
+  layers: {
+    title: 'Chart layers',
+    base: 'Base map',
+    baseHint: 'Coasts and harbours, always with seamarks',
+    satellite: 'Satellite',
+    satelliteHint: 'Needs an internet connection',
+    noToken: 'Not available: this version of the app has no Mapbox access token',
+    seamarks: 'Seamarks',
+  },
+  passes: {
+    ahead: 'passes ahead',
+    astern: 'passes astern',
+  },
+  distress: 'Distress position',
+} as const;

@@ -1,3 +1,31 @@
 import type { Translation } from '../../keys';
 
-export const chart: Translation<'chart'> = {};
+export const chart: Translation<'chart'> = {
+  name: 'Carta náutica',
+  unofficial: 'Carta no oficial',
+  caution:
+    'Esta carta no muestra sondas fiables ni sustituye a las cartas oficiales. La responsabilidad sigue siendo del patrón.',
+  sources: 'Fuentes',
+  scale: 'Escala: %{distance}',
+  cannotDraw:
+    'La carta necesita WebGL. Activa la aceleración gráfica o usa otro navegador. Los instrumentos y las alarmas siguen funcionando.',
+  follow: 'Seguir el barco',
+  awaitingFix: 'Aún no hay posición. La carta seguirá el barco en cuanto la haya.',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  night: 'Modo nocturno',
+  layers: {
+    title: 'Capas de la carta',
+    base: 'Mapa base',
+    baseHint: 'Costas y puertos, siempre con señales marítimas',
+    satellite: 'Satélite',
+    satelliteHint: 'Necesita conexión a internet',
+    noToken: 'No disponible: esta versión de la aplicación no tiene clave de acceso de Mapbox',
+    seamarks: 'Señales marítimas',
+  },
+  passes: {
+    ahead: 'pasa por la proa',
+    astern: 'pasa por la popa',
+  },
+  distress: 'Posición de socorro',
+};

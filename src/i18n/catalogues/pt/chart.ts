@@ -1,3 +1,31 @@
 import type { Translation } from '../../keys';
 
-export const chart: Translation<'chart'> = {};
+export const chart: Translation<'chart'> = {
+  name: 'Carta náutica',
+  unofficial: 'Carta não oficial',
+  caution:
+    'Esta carta não mostra profundidades fiáveis nem substitui as cartas oficiais. A responsabilidade continua a ser do comandante.',
+  sources: 'Fontes',
+  scale: 'Escala: %{distance}',
+  cannotDraw:
+    'A carta precisa de WebGL. Ative a aceleração gráfica ou use outro navegador. Os instrumentos e os alarmes continuam a funcionar.',
+  follow: 'Seguir a embarcação',
+  awaitingFix: 'Ainda não há posição. A carta seguirá a embarcação assim que houver uma.',
+  zoomIn: 'Aproximar',
+  zoomOut: 'Afastar',
+  night: 'Modo noturno',
+  layers: {
+    title: 'Camadas da carta',
+    base: 'Mapa base',
+    baseHint: 'Costas e portos, sempre com marcas marítimas',
+    satellite: 'Satélite',
+    satelliteHint: 'Precisa de ligação à internet',
+    noToken: 'Indisponível: esta versão da aplicação não tem chave de acesso da Mapbox',
+    seamarks: 'Marcas marítimas',
+  },
+  passes: {
+    ahead: 'passa pela proa',
+    astern: 'passa pela popa',
+  },
+  distress: 'Posição de socorro',
+};

@@ -1,0 +1,117 @@
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { LatLon } from '../../contract/records';
+import { useServices } from '../hooks/useServices';
+import { useWording } from '../hooks/useWording';
+import { space, useTheme, widths } from '../theme';
+import { Note } from '../ui';
+import { Attribution } from './Attribution';
+import { type ChartCamera, createCamera } from './camera';
+import { Canvas } from './canvas/Canvas';
+import { hitAt } from './hit';
+import type { Hit, Overlay } from './overlay';
+import { OUTLINE_MAX_ZOOM, worldOverlay } from './overlays/world';
+import { rastersFor } from './rasters';
+import { ScaleBar } from './ScaleBar';
+import { type Draggable, useDrag } from './useDrag';
+
+export type ChartPress = { position: LatLon; hit: Hit | null };
+
+type Props = {
+  ref?: Ref<ChartCamera>;
+  overlays: readonly Overlay[];
+  /** What the chart opens on. With no points it opens on an overview. */
+  initialPoints: readonly LatLon[];
+  /** Kept in the middle, through zooms too. Clear it in `onUserMove`. */
+  follow?: LatLon | null;
+  draggable?: Draggable;
+  onPress?: (press: ChartPress) => void;
+  /** A held finger or mouse button, or a right click. */
+  onLongPress?: (press: ChartPress) => void;
+  /** The user has panned the chart. A zoom does not count. */
+  onUserMove?: () => void;
+  /** Controls. They get the chart's room above the scale, with its margin and the safe area kept. */
+  children?: ReactNode;
+};
+
+/** A north-up chart that fills its parent, with the tile layers that the settings choose. */
+export function ChartView(props: Props): ReactNode {
+  const { ref, overlays, follow = null, onPress, onLongPress, onUserMove } = props;
+  const { settings, tiles } = useServices();
+  const { t } = useWording();
+  const { chart: ink } = useTheme();
+  const chosen = useStore(settings.state);
+  const rasters = useMemo(() => rastersFor(tiles.templates, chosen), [tiles, chosen]);
+  const [camera] = useState(() => createCamera(props.initialPoints));
+  const [failed, setFailed] = useState(false);
+  const measured = useStore(camera.state, ({ size }) => size !== null);
+  const farOut = useStore(camera.state, (now) => now.viewpoint.zoom < OUTLINE_MAX_ZOOM + 1);
+  const dragging = useDrag(camera, props.draggable);
+
+  useImperativeHandle(ref, () => camera, [camera]);
+  useEffect(() => camera.follow(follow), [camera, follow]);
+  useEffect(() => onUserMove && camera.onPan(onUserMove), [camera, onUserMove]);
+
+  const drawn = [...overlays];
+  if (measured && farOut) drawn.push(worldOverlay());
+  if (dragging) drawn.push(dragging.overlay);
+
+  const pressAt = (position: LatLon): ChartPress => ({
+    position,
+    hit: hitAt(overlays, position, camera.state.getState().viewpoint.zoom),
+  });
+
+  return (
+    // A provider of its own measures only the insets that really overlap the chart.
+    <SafeAreaProvider style={[styles.chart, { backgroundColor: ink.missingTile }]}>
+      <View
+        testID="chart"
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => camera.resize(nativeEvent.layout)}
+      >
+        {measured && !failed && (
+          <Canvas
+            scene={{ ink, rasters, overlays: drawn }}
+            camera={camera}
+            drag={dragging?.drag ?? null}
+            label={t('chart.name')}
+            onPress={(position) => onPress?.(pressAt(position))}
+            onLongPress={onLongPress && ((position) => onLongPress(pressAt(position)))}
+            onFail={() => setFailed(true)}
+          />
+        )}
+        {failed && (
+          <View style={styles.failure}>
+            <Note tone="warning" text={t('chart.cannotDraw')} />
+          </View>
+        )}
+      </View>
+      <SafeAreaView style={styles.furniture}>
+        <View style={styles.controls}>{props.children}</View>
+        {!failed && (
+          <View style={styles.foot}>
+            <ScaleBar camera={camera} />
+            <Attribution layers={rasters.map(({ name }) => name)} />
+          </View>
+        )}
+      </SafeAreaView>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { overflow: 'hidden' },
+  failure: { margin: 'auto', width: '60%', maxWidth: widths.dialog },
+  furniture: { flex: 1, pointerEvents: 'box-none' },
+  controls: { flex: 1, margin: space.md, marginBottom: 0, pointerEvents: 'box-none' },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,132 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LatLon } from '../../contract/records';
+import { clamp } from '../lib/measures';
+import type { Stop } from '../lib/ports';
+import { COASTAL_ZOOM, fitViewpoint, MAX_ZOOM, MIN_ZOOM, type Padding } from './fit';
+import { offsetOf, type Size, type Viewpoint } from './mercator';
+
+/** With nothing to show: the coasts of western Europe, where the app's languages are at home. */
+const OVERVIEW: Viewpoint = { centre: { lat: 47, lon: -3 }, zoom: 3 };
+/** Farther out than this a position is lost on the chart, so going to one also zooms in. */
+const FARTHEST_USEFUL_ZOOM = 5;
+/** Clear of the pills, the button column, the scale and the attribution. */
+const CONTROLS_PADDING: Padding = { top: 84, right: 96, bottom: 56, left: 48 };
+const GLIDE_MS = 300;
+const ZOOM_NOISE = 0.01;
+const PAN_NOISE_PX = 4;
+
+/** What a screen can ask of its chart. */
+export type ChartCamera = {
+  /** Shows all the points. `padding` replaces the usual margin on the sides that it names. */
+  fit(points: readonly LatLon[], padding?: Partial<Padding>): void;
+  centre(position: LatLon): void;
+  zoomBy(levels: number): void;
+};
+
+export type CameraState = { viewpoint: Viewpoint; size: Size | null; moving: boolean };
+type Mover = (to: Viewpoint, durationMs: number) => void;
+
+export type Camera = ChartCamera & {
+  state: StoreApi<CameraState>;
+  /** Keeps a position in the middle, except while the user handles the chart. */
+  follow(position: LatLon | null): void;
+  onPan(listener: () => void): Stop;
+  resize(size: Size): void;
+  /** A renderer takes the camera's orders from now on, and reports back with the next two. */
+  attach(mover: Mover): Stop;
+  moved(viewpoint: Viewpoint, byUser: boolean): void;
+  settled(viewpoint: Viewpoint): void;
+};
+
+/** Outlives its renderer, so orders given to a chart that is hidden or still starting are kept. */
+export function createCamera(initialPoints: readonly LatLon[]): Camera {
+  const state = createStore<CameraState>(() => ({
+    viewpoint: OVERVIEW,
+    size: null,
+    moving: false,
+  }));
+  // Orders build on the goal and not on what is drawn, so two quick zooms make two whole levels.
+  let goal = OVERVIEW;
+  let shownSize: Size | null = null;
+  let waitingFit: (() => void) | null = null;
+  let gestureFrom: Viewpoint | null = null;
+  let followed: LatLon | null = null;
+  let move: Mover | null = null;
+  let panListener: (() => void) | null = null;
+
+  function go(to: Viewpoint, durationMs: number): void {
+    goal = to;
+    gestureFrom = null;
+    waitingFit = null;
+    if (move) move(to, durationMs);
+    else state.setState({ viewpoint: to });
+  }
+
+  function fit(points: readonly LatLon[], padding?: Partial<Padding>): void {
+    if (points.length === 0) return;
+    if (!shownSize) waitingFit = () => fit(points, padding);
+    else go(fitViewpoint(points, shownSize, { ...CONTROLS_PADDING, ...padding }), GLIDE_MS);
+  }
+
+  function centre({ lat, lon }: LatLon): void {
+    const zoom = goal.zoom < FARTHEST_USEFUL_ZOOM ? COASTAL_ZOOM : goal.zoom;
+    go({ centre: { lat, lon }, zoom }, GLIDE_MS);
+  }
+
+  function endGesture(from: Viewpoint, to: Viewpoint): void {
+    gestureFrom = null;
+    goal = to;
+    // Pinching and wheeling shift the centre too, yet they are no pan.
+    const zoomed = Math.abs(to.zoom - from.zoom) > ZOOM_NOISE;
+    const { x, y } = offsetOf(from, to.centre);
+    if (!zoomed && Math.hypot(x, y) > PAN_NOISE_PX) panListener?.();
+    else if (zoomed && followed) go({ centre: followed, zoom: to.zoom }, GLIDE_MS);
+  }
+
+  fit(initialPoints);
+
+  return {
+    state,
+    fit,
+    centre,
+    zoomBy(levels) {
+      go({ ...goal, zoom: clamp(goal.zoom + levels, MIN_ZOOM, MAX_ZOOM) }, GLIDE_MS);
+    },
+    follow(position) {
+      const starting = followed === null;
+      followed = position;
+      if (!position) return;
+      if (starting) centre(position);
+      // A fix moves the boat by a pixel or so: gliding there would redraw all day for nothing.
+      else if (!gestureFrom) go({ centre: position, zoom: goal.zoom }, 0);
+    },
+    onPan(listener) {
+      panListener = listener;
+      return () => (panListener = null);
+    },
+    resize(size) {
+      // A browser lays a hidden screen out at no size.
+      shownSize = size.width > 0 && size.height > 0 ? size : null;
+      if (!shownSize) return;
+      waitingFit?.();
+      state.setState({ size });
+    },
+    attach(mover) {
+      move = mover;
+      mover(goal, 0);
+      return () => {
+        move = null;
+        gestureFrom = null;
+      };
+    },
+    moved(viewpoint, byUser) {
+      if (byUser) gestureFrom ??= state.getState().viewpoint;
+      state.setState({ viewpoint, moving: true });
+    },
+    settled(viewpoint) {
+      state.setState({ viewpoint, moving: false });
+      if (gestureFrom) endGesture(gestureFrom, viewpoint);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
+import type { Feature } from 'geojson';
+
+import type { LatLon } from '../../contract/records';
+import type { ChartColors } from '../theme';
+
+/** The chart's stack, from the bottom. A layer names its level, so overlays can come in any order. */
+export const LEVELS = [
+  'background',
+  'ground',
+  'tiles',
+  'seamarks',
+  'lines',
+  'labels',
+  'urgentLabels',
+  'symbols',
+  'top',
+] as const;
+export type Level = (typeof LEVELS)[number];
+
+type Levelled<Spec> = Spec extends unknown ? Omit<Spec, 'id' | 'source'> & { level: Level } : never;
+
+export type VectorLayer =
+  | CircleLayerSpecification
+  | FillLayerSpecification
+  | LineLayerSpecification
+  | SymbolLayerSpecification;
+
+export type OverlayLayer = Levelled<VectorLayer>;
+
+export type Label = {
+  position: LatLon;
+  text: string;
+  ink: keyof ChartColors;
+  /** Wins where labels compete for room. */
+  urgent?: boolean;
+};
+
+/** What was pressed. A feature can be pressed if it has these two among its properties. */
+export type Hit = { kind: string; id: string };
+
+/** One subject on the chart. It is redrawn when its identity changes, so memoise it. */
+export type Overlay = {
+  id: string;
+  features: Feature[];
+  labels?: Label[];
+  layers(ink: ChartColors): OverlayLayer[];
+};

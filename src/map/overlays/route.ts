@@ -1,0 +1,85 @@
+import type { LatLon, Waypoint } from '../../../contract/records';
+import type { ChartColors } from '../../theme';
+import { lineFeature, pointFeature } from '../features';
+import { circleLayer, lineLayer } from '../layers';
+import type { Overlay, OverlayLayer } from '../overlay';
+
+type Emphasis = {
+  /** The waypoint being steered to. It is filled, the leg to it is thick, and other legs fade. */
+  activeIndex?: number;
+  /** The waypoint being edited. It is filled. */
+  selectedId?: string | null;
+};
+
+function layers(ink: ChartColors): OverlayLayer[] {
+  return [
+    lineLayer(['leg'], { 'line-color': ink.route, 'line-width': 3 }),
+    lineLayer(['otherLeg'], { 'line-color': ink.route, 'line-width': 2.5, 'line-opacity': 0.65 }),
+    lineLayer(['activeLeg'], { 'line-color': ink.route, 'line-width': 5 }),
+    lineLayer(['guide'], { 'line-color': ink.route, 'line-width': 2, 'line-dasharray': [0.2, 3] }),
+    circleLayer(['waypoint'], {
+      'circle-radius': 5,
+      'circle-color': ink.halo,
+      'circle-stroke-color': ink.route,
+      'circle-stroke-width': 2.5,
+    }),
+    circleLayer(['filledWaypoint'], {
+      'circle-radius': 9,
+      'circle-color': ink.route,
+      'circle-stroke-color': ink.halo,
+      'circle-stroke-width': 2.5,
+    }),
+  ];
+}
+
+/** A press finds kind "waypoint" with its id, or kind "leg" with the id of the waypoint it ends at. */
+export function routeOverlay(
+  waypoints: readonly Waypoint[],
+  { activeIndex, selectedId }: Emphasis = {},
+): Overlay {
+  const filled = (index: number): boolean =>
+    index === activeIndex || waypoints[index].id === selectedId;
+  const plainLeg = activeIndex === undefined ? 'leg' : 'otherLeg';
+  const legs = waypoints.slice(1).map((to, index) =>
+    lineFeature(waypoints[index], to, {
+      kind: 'leg',
+      id: to.id,
+      look: index + 1 === activeIndex ? 'activeLeg' : plainLeg,
+    }),
+  );
+  const points = waypoints.map((waypoint, index) =>
+    pointFeature(waypoint, {
+      kind: 'waypoint',
+      id: waypoint.id,
+      look: filled(index) ? 'filledWaypoint' : 'waypoint',
+    }),
+  );
+  return {
+    id: 'route',
+    features: [...legs, ...points],
+    labels: waypoints.map((waypoint, index) => ({
+      position: waypoint,
+      text: waypoint.name,
+      ink: 'label',
+      urgent: filled(index),
+    })),
+    layers,
+  };
+}
+
+/** The dotted line from the boat to its waypoint. Apart from the route, as each fix moves it. */
+export function bearingOverlay(boat: LatLon | null, waypoint: LatLon | null): Overlay {
+  const features = boat && waypoint ? [lineFeature(waypoint, boat, { look: 'guide' })] : [];
+  return { id: 'bearing', features, layers };
+}
+
+/** A point on its way under the finger, tied to its neighbours. */
+export function dragOverlay(held: { position: LatLon; neighbours: LatLon[] } | null): Overlay {
+  const features = held
+    ? [
+        ...held.neighbours.map((from) => lineFeature(from, held.position, { look: 'guide' })),
+        pointFeature(held.position, { look: 'filledWaypoint' }),
+      ]
+    : [];
+  return { id: 'drag', features, layers };
+}
