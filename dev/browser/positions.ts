@@ -1,0 +1,29 @@
+import type { PositionSource } from '../../src/lib/ports';
+import type { Link } from './link';
+
+const DEVICE_ACCURACY_M = 8;
+
+/** A device that may use its GPS, and never gets a fix from it. */
+export const noPosition: PositionSource = {
+  request: () => Promise.resolve(),
+  watch({ onAccess }) {
+    onAccess('granted');
+    return () => {};
+  },
+  openSettings: null,
+};
+
+/** The GPS of a tablet on board the simulated yacht. */
+export function simulatedPosition(simulator: Link['simulator']): PositionSource {
+  return {
+    ...noPosition,
+    watch({ onAccess, onReading }) {
+      onAccess('granted');
+      return simulator.subscribe(({ status: { yacht } }) => {
+        if (!yacht || yacht.gpsLost) return;
+        const { lat, lon, sogKn, cogDeg } = yacht;
+        onReading({ lat, lon, sogKn, cogDeg, accuracyM: DEVICE_ACCURACY_M }, 0);
+      });
+    },
+  };
+}

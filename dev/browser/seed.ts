@@ -1,0 +1,39 @@
+import type { Device } from '../../src/lib/ports';
+import { type Services, startServices } from '../../src/services/startServices';
+import { LOOPBACK } from '../addresses';
+import { DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
+import { noPosition } from './positions';
+
+/** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
+const MARKER_PATH = 'scenario-port';
+
+function fitOut({ fuel, routes, helm, newId }: Services): void {
+  const [demoRoute] = DEMO_ROUTES.map(({ name, waypoints }) =>
+    routes.save({ name, waypoints: waypoints.map((point) => ({ ...point, id: newId() })) }),
+  );
+  helm.activate(demoRoute);
+  fuel.saveVessel(DEMO_VESSEL, DEMO_LEVEL_L);
+  fuel.setEngine(true);
+}
+
+/** Fills new storage through the app's own services. Resolves to whether it was new. */
+export async function seed(device: Device, port: number, firstRunDone: boolean): Promise<boolean> {
+  const seededPort = await device.files.read(MARKER_PATH);
+  if (seededPort === String(port)) return false;
+
+  // With no ticks and no input, these services never write again once the app has its own.
+  const services = await startServices({
+    ...device,
+    clock: { ...device.clock, everySecond: () => () => {} },
+    position: noPosition,
+    gateway: null,
+  });
+  if (seededPort === null) {
+    fitOut(services);
+    services.settings.update({ firstRunDone });
+  }
+  services.settings.update({ gatewayOn: true, gateway: { protocol: 'tcp', host: LOOPBACK, port } });
+  await services.disk.flush();
+  await device.files.write(MARKER_PATH, String(port));
+  return seededPort === null;
+}

@@ -1,0 +1,38 @@
+import { parseArgs } from 'node:util';
+
+import { LOOPBACK } from '../addresses';
+import { readCaptureLines } from '../inspect/capture';
+import { createReplay } from '../simulator/replay';
+import { startSimulator } from '../simulator/simulator';
+import { createWorld } from '../simulator/world';
+import { serveExportedApp, serveLiveApp } from './app';
+import { assertPortsFree, chosenPorts } from './ports';
+import { serveStandIns } from './standIns';
+
+async function launch(): Promise<void> {
+  const { values } = parseArgs({
+    options: { replay: { type: 'string' }, export: { type: 'boolean' } },
+  });
+  const capture = values.replay === undefined ? null : readCaptureLines(values.replay);
+  const ports = chosenPorts();
+  await assertPortsFree(ports);
+  await serveStandIns(ports, startSimulator(capture ? () => createReplay(capture) : createWorld));
+
+  console.log(`
+  Alidade   http://localhost:${ports.app}
+  Gateway   ${LOOPBACK}, TCP ${ports.gatewayTcp} or UDP ${ports.gatewayUdp}: ${values.replay ?? 'the simulated Solent'}
+  Ctrl-C ends everything.
+`);
+  await (values.export ? serveExportedApp : serveLiveApp)(ports.app);
+}
+
+// Left alone, these signals would skip the exit handler that ends Expo.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+
+launch().then(
+  () => process.exit(),
+  (error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  },
+);
