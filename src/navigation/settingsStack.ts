@@ -1,12 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { LanguageChoice } from '../features/settings/LanguageChoice';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { AREA_STACK } from './areaStack';
 
 /** Each link continues /settings. */
 export const settingsStack = createNativeStackNavigator({
   ...AREA_STACK,
   screens: {
-    SettingsHome: { screen: LanguageChoice, linking: '' },
+    SettingsHome: { screen: SettingsScreen, linking: '' },
+    SettingsTopic: { screen: SettingsScreen, linking: ':topic' },
   },
 });

@@ -18,14 +18,14 @@ export function AlarmTest(): ReactNode {
   const { alarms } = useServices();
   return (
     <>
-      <Note text={t('settings.alarmTest.hint')} />
+      <Note text={t('settings.alarms.hint')} />
       <Card list>
         {TONES.map(({ tone, icon }) => (
           <Row
             key={tone}
             icon={icon}
-            title={t(`settings.alarmTest.tones.${tone}.name`)}
-            subtitle={t(`settings.alarmTest.tones.${tone}.meaning`)}
+            title={t(`settings.alarms.tones.${tone}.name`)}
+            subtitle={t(`settings.alarms.tones.${tone}.meaning`)}
             trailing={<Icon name="play-circle" size="lg" color="accent" />}
             onPress={() => alarms.test(tone)}
           />

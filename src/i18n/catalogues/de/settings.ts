@@ -1,7 +1,6 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
-  title: 'Einstellungen',
   language: {
     title: 'Sprache',
     device: 'Sprache des Geräts',
@@ -33,7 +32,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Bernstein auf Schwarz schont die Nachtsicht',
     brightness: 'Helligkeit bei Nacht',
   },
-  alarmTest: {
+  alarms: {
     title: 'Alarmtest',
     summary: 'Alle Töne anhören',
     hint: 'Stellen Sie die Lautstärke vor dem Ablegen so ein, dass Sie jeden Ton trotz Motor und Wind hören.',
@@ -69,13 +68,13 @@ export const settings: Translation<'settings'> = {
       'Kurse und Peilungen sind rechtweisend, nie missweisend, und erscheinen als %{example}. Berücksichtigen Sie Missweisung und Ablenkung, wenn Sie nach Kompass steuern.',
     terms: {
       sog: {
-        name: 'Fahrt über Grund (FüG)',
-        meaning: 'Ihre Fahrt laut GPS, einschließlich Strom.',
+        name: 'Fahrt über Grund',
+        meaning: 'Ihre Fahrt laut GPS, einschließlich Strom. Im Lehrbuch: FüG.',
       },
       cog: {
-        name: 'Kurs über Grund (KüG)',
+        name: 'Kurs über Grund',
         meaning:
-          'Die Richtung, in die sich das Schiff bewegt. Durch Strom und Abdrift weicht sie vom Steuerkurs ab.',
+          'Die Richtung, in die sich das Schiff bewegt. Durch Strom und Abdrift weicht sie vom Steuerkurs ab. Im Lehrbuch: KüG.',
       },
       gps: {
         name: 'GPS-Genauigkeit',
@@ -87,8 +86,8 @@ export const settings: Translation<'settings'> = {
         meaning: 'So weit müssen Sie zum Wegpunkt drehen: rot nach Backbord, grün nach Steuerbord.',
       },
       brg: {
-        name: 'Peilung (rwP)',
-        meaning: 'Die Richtung vom Schiff zum nächsten Wegpunkt.',
+        name: 'Peilung',
+        meaning: 'Die Richtung vom Schiff zum nächsten Wegpunkt. Im Lehrbuch: rwP.',
       },
       dtw: {
         name: 'Distanz zum Wegpunkt',
@@ -127,15 +126,9 @@ export const settings: Translation<'settings'> = {
   },
   about: {
     title: 'Über Alidade',
-    version: 'Version %{version}',
-    privacy: 'Kein Konto, keine Werbung, kein Tracking.',
-    credits: 'Kartendaten',
-    layers: {
-      base: 'Grundkarte',
-      seamarks: 'Seezeichen',
-      satellite: 'Satellitenbild',
-      outline: 'Weltumriss',
-    },
+    version: 'Alidade %{version}',
+    summary: 'Version, Haftungshinweis und Quellen',
+    outline: 'Weltumriss',
     translations: 'Übersetzungen',
     modelMade:
       'Die Übersetzungen stammen von einem Sprachmodell und wurden noch nicht muttersprachlich geprüft.',

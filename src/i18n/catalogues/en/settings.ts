@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'Settings',
   language: {
     title: 'Language',
     device: 'Follow the device',
@@ -32,7 +31,7 @@ export const settings = {
     hint: 'Amber on black, to keep your night vision',
     brightness: 'Brightness at night',
   },
-  alarmTest: {
+  alarms: {
     title: 'Alarm test',
     summary: 'Hear each tone',
     hint: 'Before you cast off, set the volume so that you hear each tone over the engine and the wind.',
@@ -125,15 +124,9 @@ export const settings = {
   },
   about: {
     title: 'About Alidade',
-    version: 'Version %{version}',
-    privacy: 'No account, no ads and no tracking.',
-    credits: 'Chart data',
-    layers: {
-      base: 'Base map',
-      seamarks: 'Seamarks',
-      satellite: 'Satellite view',
-      outline: 'World outline',
-    },
+    version: 'Alidade %{version}',
+    summary: 'Version, disclaimer and sources',
+    outline: 'World outline',
     translations: 'Translations',
     modelMade:
       'The translations were made by a language model and have not yet been read by native speakers.',

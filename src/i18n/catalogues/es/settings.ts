@@ -1,7 +1,6 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
-  title: 'Ajustes',
   language: {
     title: 'Idioma',
     device: 'Idioma del dispositivo',
@@ -34,7 +33,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Ámbar sobre negro, para conservar la visión nocturna',
     brightness: 'Brillo de noche',
   },
-  alarmTest: {
+  alarms: {
     title: 'Prueba de alarmas',
     summary: 'Escucha cada tono',
     hint: 'Antes de largar amarras, ajusta el volumen para oír cada tono por encima del motor y del viento.',
@@ -88,8 +87,8 @@ export const settings: Translation<'settings'> = {
         meaning: 'Cuánto debes caer para ir hacia el waypoint: rojo a babor, verde a estribor.',
       },
       brg: {
-        name: 'Demora (Dv)',
-        meaning: 'La dirección del barco al siguiente waypoint.',
+        name: 'Demora',
+        meaning: 'La dirección del barco al siguiente waypoint. En los manuales: Dv.',
       },
       dtw: {
         name: 'Distancia al waypoint',
@@ -127,15 +126,9 @@ export const settings: Translation<'settings'> = {
   },
   about: {
     title: 'Acerca de Alidade',
-    version: 'Versión %{version}',
-    privacy: 'Sin cuenta, sin anuncios y sin rastreo.',
-    credits: 'Datos de las cartas',
-    layers: {
-      base: 'Mapa base',
-      seamarks: 'Señales marítimas',
-      satellite: 'Vista de satélite',
-      outline: 'Contorno mundial',
-    },
+    version: 'Alidade %{version}',
+    summary: 'Versión, advertencia y fuentes',
+    outline: 'Contorno mundial',
     translations: 'Traducciones',
     modelMade:
       'Las traducciones las ha hecho un modelo de lenguaje y aún no las han revisado hablantes nativos.',

@@ -1,7 +1,6 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
-  title: 'Réglages',
   language: {
     title: 'Langue',
     device: 'Langue de l’appareil',
@@ -34,7 +33,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Ambre sur noir, pour préserver la vision nocturne',
     brightness: 'Luminosité de nuit',
   },
-  alarmTest: {
+  alarms: {
     title: 'Test des alarmes',
     summary: 'Écoutez chaque son',
     hint: 'Avant de larguer les amarres, réglez le volume pour entendre chaque son malgré le moteur et le vent.',
@@ -70,13 +69,13 @@ export const settings: Translation<'settings'> = {
       'Les routes et les relèvements sont vrais, jamais magnétiques, et s’écrivent ainsi\u00a0: %{example}. Tenez compte de la déclinaison et de la déviation pour barrer au compas.',
     terms: {
       sog: {
-        name: 'Vitesse fond (Vf)',
-        meaning: 'Votre vitesse selon le GPS, courant compris.',
+        name: 'Vitesse fond',
+        meaning: 'Votre vitesse selon le GPS, courant compris. Notée Vf dans les manuels.',
       },
       cog: {
-        name: 'Route fond (Rf)',
+        name: 'Route fond',
         meaning:
-          'La direction dans laquelle vous avancez. Le courant et la dérive l’écartent du cap.',
+          'La direction dans laquelle vous avancez. Le courant et la dérive l’écartent du cap. Notée Rf dans les manuels.',
       },
       gps: {
         name: 'Précision GPS',
@@ -89,8 +88,8 @@ export const settings: Translation<'settings'> = {
           'De combien venir pour faire route vers le waypoint\u00a0: rouge sur bâbord, vert sur tribord.',
       },
       brg: {
-        name: 'Relèvement (Zv)',
-        meaning: 'La direction du prochain waypoint depuis le bateau.',
+        name: 'Relèvement',
+        meaning: 'La direction du prochain waypoint depuis le bateau. Noté Zv dans les manuels.',
       },
       dtw: {
         name: 'Distance au waypoint',
@@ -130,15 +129,9 @@ export const settings: Translation<'settings'> = {
   },
   about: {
     title: 'À propos d’Alidade',
-    version: 'Version %{version}',
-    privacy: 'Sans compte, sans publicité et sans pistage.',
-    credits: 'Données des cartes',
-    layers: {
-      base: 'Fond de carte',
-      seamarks: 'Balisage',
-      satellite: 'Vue satellite',
-      outline: 'Contours du monde',
-    },
+    version: 'Alidade %{version}',
+    summary: 'Version, avertissement et sources',
+    outline: 'Contours du monde',
     translations: 'Traductions',
     modelMade:
       'Les traductions ont été faites par un modèle de langage et n’ont pas encore été relues par des locuteurs natifs.',

@@ -1,7 +1,6 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
-  title: 'Definições',
   language: {
     title: 'Idioma',
     device: 'Idioma do dispositivo',
@@ -34,7 +33,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Âmbar sobre preto, para preservar a visão noturna',
     brightness: 'Brilho à noite',
   },
-  alarmTest: {
+  alarms: {
     title: 'Teste de alarmes',
     summary: 'Ouça cada som',
     hint: 'Antes de largar amarras, ajuste o volume para ouvir cada som por cima do motor e do vento.',
@@ -128,15 +127,9 @@ export const settings: Translation<'settings'> = {
   },
   about: {
     title: 'Acerca do Alidade',
-    version: 'Versão %{version}',
-    privacy: 'Sem conta, sem anúncios e sem rastreio.',
-    credits: 'Dados das cartas',
-    layers: {
-      base: 'Mapa base',
-      seamarks: 'Marcas marítimas',
-      satellite: 'Vista de satélite',
-      outline: 'Contorno mundial',
-    },
+    version: 'Alidade %{version}',
+    summary: 'Versão, advertência e fontes',
+    outline: 'Contorno mundial',
     translations: 'Traduções',
     modelMade:
       'As traduções foram feitas por um modelo de linguagem e ainda não foram revistas por falantes nativos.',

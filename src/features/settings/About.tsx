@@ -1,0 +1,62 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { UNKNOWN } from '../../i18n/numerals';
+import { Card, Icon, Row, Text } from '../../ui';
+
+const CAUTIONS = ['charts', 'aid', 'skipper'] as const;
+const TILE_LAYERS = ['base', 'seamarks', 'satellite'] as const;
+const OUTLINE_CREDIT = { source: 'Natural Earth', url: 'https://www.naturalearthdata.com' };
+
+export function About(): ReactNode {
+  const { t } = useWording();
+  const { tiles } = useServices();
+  const credits = [
+    ...TILE_LAYERS.filter((layer) => tiles.templates[layer]).flatMap((layer) =>
+      tiles.credits[layer].map(({ text, url }) => ({
+        source: text,
+        url,
+        use: t(`chart.layers.${layer}`),
+      })),
+    ),
+    { ...OUTLINE_CREDIT, use: t('settings.about.outline') },
+  ];
+  return (
+    <>
+      <Card>
+        <Text variant="heading">
+          {t('settings.about.version', { version: Constants.expoConfig?.version ?? UNKNOWN })}
+        </Text>
+        <Text color="muted">{t('firstRun.tagline')}</Text>
+      </Card>
+      <Card list title={t('firstRun.disclaimer.title')}>
+        {CAUTIONS.map((caution) => (
+          <Row
+            key={caution}
+            title={t(`firstRun.disclaimer.${caution}.title`)}
+            subtitle={t(`firstRun.disclaimer.${caution}.text`)}
+          />
+        ))}
+      </Card>
+      <Card list title={t('chart.sources')}>
+        {credits.map(({ source, url, use }) => (
+          <Row
+            key={`${use} ${source}`}
+            title={source}
+            subtitle={use}
+            {...(url && {
+              trailing: <Icon name="open-in-new" color="muted" />,
+              onPress: () => void Linking.openURL(url),
+            })}
+          />
+        ))}
+      </Card>
+      <Card title={t('settings.about.translations')}>
+        <Text>{t('settings.about.modelMade')}</Text>
+      </Card>
+    </>
+  );
+}

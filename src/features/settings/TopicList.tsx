@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { Card, Row } from '../../ui';
+import { TOPIC_NAMES, TOPICS, type Topic } from './topics';
+
+const MEASURES = ['speed', 'distance', 'volume', 'length'] as const;
+
+type Props = { selected: Topic | null; onOpen: (topic: Topic) => void };
+
+export function TopicList({ selected, onOpen }: Props): ReactNode {
+  const { t, format, language } = useWording();
+  const { appearance, night } = useStore(useServices().settings.state);
+  const summaries: Record<Topic, string> = {
+    language: LANGUAGE_NAMES[language],
+    units: MEASURES.map(format.unit).join(' · '),
+    appearance: t(night ? 'settings.night.title' : `settings.appearance.${appearance}`),
+    alarms: t('settings.alarms.summary'),
+    help: t('settings.help.summary'),
+    about: t('settings.about.summary'),
+  };
+  return (
+    <Card list>
+      {TOPIC_NAMES.map((topic) => (
+        <Row
+          key={topic}
+          icon={TOPICS[topic].icon}
+          title={t(`settings.${topic}.title`)}
+          subtitle={summaries[topic]}
+          selected={topic === selected}
+          onPress={() => onOpen(topic)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../../ui';
+import { About } from './About';
+import { AlarmTest } from './AlarmTest';
+import { AppearanceChoice } from './AppearanceChoice';
+import { InstrumentHelp } from './InstrumentHelp';
+import { LanguageChoice } from './LanguageChoice';
+import { UnitChoice } from './UnitChoice';
+
+/** A topic's name is also its link under /settings, and its group in the catalogue. */
+export const TOPICS = {
+  language: { icon: 'translate', Body: LanguageChoice },
+  units: { icon: 'ruler', Body: UnitChoice },
+  appearance: { icon: 'theme-light-dark', Body: AppearanceChoice },
+  alarms: { icon: 'bell-ring-outline', Body: AlarmTest },
+  help: { icon: 'help-circle-outline', Body: InstrumentHelp },
+  about: { icon: 'information-outline', Body: About },
+} satisfies Record<string, { icon: IconName; Body: ComponentType }>;
+
+export type Topic = keyof typeof TOPICS;
+
+export const TOPIC_NAMES = Object.keys(TOPICS) as Topic[];

@@ -1,0 +1,54 @@
+import {
+  CommonActions,
+  useNavigation,
+  useRoute,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { TopicList } from '../../features/settings/TopicList';
+import { TOPIC_NAMES, TOPICS, type Topic } from '../../features/settings/topics';
+import { useLayout } from '../../hooks/useLayout';
+import { useWording } from '../../hooks/useWording';
+import { Screen, Split } from '../../ui';
+
+/** The topic comes from a link, so it may be anything. */
+type Props = StaticScreenProps<{ topic?: string } | undefined>;
+
+/** A topic opens beside the list where there is room, and otherwise as a screen of its own. */
+export function SettingsScreen({ route: { params } }: Props): ReactNode {
+  const { t } = useWording();
+  const { split, navigation: bar } = useLayout();
+  const navigation = useNavigation();
+  const ownScreen = useRoute().name === 'SettingsTopic';
+  const shown = TOPIC_NAMES.find((name) => name === params?.topic) ?? TOPIC_NAMES[0];
+  const { Body } = TOPICS[shown];
+
+  function open(topic: Topic): void {
+    if (split) navigation.dispatch(CommonActions.setParams({ topic }));
+    else navigation.navigate('Settings', { screen: 'SettingsTopic', params: { topic } });
+  }
+
+  return (
+    <Split
+      detailOpen={ownScreen}
+      list={
+        <Screen
+          title={t('shell.areas.settings')}
+          onBack={bar === 'tabBar' ? navigation.goBack : undefined}
+        >
+          <TopicList selected={split ? shown : null} onOpen={open} />
+        </Screen>
+      }
+      detail={
+        <Screen
+          key={shown}
+          title={t(`settings.${shown}.title`)}
+          onBack={split ? undefined : navigation.goBack}
+        >
+          <Body />
+        </Screen>
+      }
+    />
+  );
+}
