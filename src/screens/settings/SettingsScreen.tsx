@@ -34,7 +34,7 @@ export function SettingsScreen({ route: { params } }: Props): ReactNode {
       detailOpen={ownScreen}
       list={
         <Screen
-          title={t('shell.areas.settings')}
+          title={t('settings.title')}
           onBack={bar === 'tabBar' ? navigation.goBack : undefined}
         >
           <TopicList selected={split ? shown : null} onOpen={open} />

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS } from '../../../src/lib/measures';
 import { METRIC_AND_US, SEEDED, visible, wordingFor } from './support';

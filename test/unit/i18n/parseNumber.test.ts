@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { everyWording, METRIC_AND_US, SEEDED, wordingFor } from './support';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { latLonSchema } from '../../../contract/records';
 import { parsePosition } from '../../../src/i18n/parse/position';

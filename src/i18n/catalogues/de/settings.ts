@@ -1,6 +1,7 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
+  title: 'Einstellungen',
   language: {
     title: 'Sprache',
     device: 'Sprache des Geräts',

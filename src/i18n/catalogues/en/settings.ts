@@ -1,4 +1,5 @@
 export const settings = {
+  title: 'Settings',
   language: {
     title: 'Language',
     device: 'Follow the device',

@@ -1,6 +1,7 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
+  title: 'Réglages',
   language: {
     title: 'Langue',
     device: 'Langue de l’appareil',

@@ -1,6 +1,7 @@
 import type { Translation } from '../../keys';
 
 export const settings: Translation<'settings'> = {
+  title: 'Definições',
   language: {
     title: 'Idioma',
     device: 'Idioma do dispositivo',
