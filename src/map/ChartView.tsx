@@ -1,6 +1,15 @@
-import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  memo,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../contract/records';
@@ -37,26 +46,33 @@ type Props = {
   children?: ReactNode;
 };
 
+/** Behind another screen the chart is not redrawn, which spares the battery. */
+const RestingCanvas = memo(Canvas, (before, now) => before.hidden && now.hidden);
+
 /** A north-up chart that fills its parent, with the tile layers that the settings choose. */
 export function ChartView(props: Props): ReactNode {
   const { ref, overlays, follow = null, onPress, onLongPress, onUserMove } = props;
   const { settings, tiles } = useServices();
   const { t } = useWording();
   const { chart: ink } = useTheme();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
   const chosen = useStore(settings.state);
   const rasters = useMemo(() => rastersFor(tiles.templates, chosen), [tiles, chosen]);
   const [camera] = useState(() => createCamera(props.initialPoints));
   const [failed, setFailed] = useState(false);
-  const measured = useStore(camera.state, ({ size }) => size !== null);
+  const ready = useStore(camera.state, ({ size }) => size !== null) && seen;
   const farOut = useStore(camera.state, (now) => now.viewpoint.zoom < OUTLINE_MAX_ZOOM + 1);
   const dragging = useDrag(camera, props.draggable);
 
   useImperativeHandle(ref, () => camera, [camera]);
-  useEffect(() => camera.follow(follow), [camera, follow]);
+  useEffect(() => camera.follow(focused ? follow : null), [camera, focused, follow]);
   useEffect(() => onUserMove && camera.onPan(onUserMove), [camera, onUserMove]);
 
   const drawn = [...overlays];
-  if (measured && farOut) drawn.push(worldOverlay());
+  if (ready && farOut) drawn.push(worldOverlay());
   if (dragging) drawn.push(dragging.overlay);
 
   const pressAt = (position: LatLon): ChartPress => ({
@@ -65,15 +81,15 @@ export function ChartView(props: Props): ReactNode {
   });
 
   return (
-    // A provider of its own measures only the insets that really overlap the chart.
-    <SafeAreaProvider style={[styles.chart, { backgroundColor: ink.missingTile }]}>
+    <View style={[styles.chart, { backgroundColor: ink.missingTile }]}>
       <View
         testID="chart"
         style={StyleSheet.absoluteFill}
         onLayout={({ nativeEvent }) => camera.resize(nativeEvent.layout)}
       >
-        {measured && !failed && (
-          <Canvas
+        {ready && !failed && (
+          <RestingCanvas
+            hidden={!focused}
             scene={{ ink, rasters, overlays: drawn }}
             camera={camera}
             drag={dragging?.drag ?? null}
@@ -89,7 +105,7 @@ export function ChartView(props: Props): ReactNode {
           </View>
         )}
       </View>
-      <SafeAreaView style={styles.furniture}>
+      <View style={[styles.furniture, insets]}>
         <View style={styles.controls}>{props.children}</View>
         {!failed && (
           <View style={styles.foot}>
@@ -97,15 +113,15 @@ export function ChartView(props: Props): ReactNode {
             <Attribution layers={rasters.map(({ name }) => name)} />
           </View>
         )}
-      </SafeAreaView>
-    </SafeAreaProvider>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { overflow: 'hidden' },
   failure: { margin: 'auto', width: '60%', maxWidth: widths.dialog },
-  furniture: { flex: 1, pointerEvents: 'box-none' },
+  furniture: { position: 'absolute', pointerEvents: 'box-none' },
   controls: { flex: 1, margin: space.md, marginBottom: 0, pointerEvents: 'box-none' },
   foot: {
     flexDirection: 'row',

@@ -12,8 +12,8 @@ const BUTTON_PITCH = touch.normal + space.xs + space.sm;
 /** A pinch zooms too, so those buttons give way before the column takes more of the chart than this. */
 const MAX_COLUMN_SHARE = 0.75;
 const ZOOM_BUTTONS = [
-  { icon: 'plus', label: 'chart.zoomIn', levels: 1, testID: 'chart-zoom-in' },
-  { icon: 'minus', label: 'chart.zoomOut', levels: -1, testID: 'chart-zoom-out' },
+  { icon: 'plus', words: 'chart.zoomIn', levels: 1, testID: 'chart-zoom-in' },
+  { icon: 'minus', words: 'chart.zoomOut', levels: -1, testID: 'chart-zoom-out' },
 ] as const;
 
 type Props = {
@@ -52,12 +52,12 @@ export function ChartControls({ camera, buttons, children }: Props): ReactNode {
           <IconButton key={button.label} floating {...button} />
         ))}
         {roomy &&
-          ZOOM_BUTTONS.map(({ label, levels, ...button }) => (
+          ZOOM_BUTTONS.map(({ words, levels, ...button }) => (
             <IconButton
-              key={label}
+              key={words}
               floating
               {...button}
-              label={t(label)}
+              label={t(words)}
               onPress={() => camera.current?.zoomBy(levels)}
             />
           ))}

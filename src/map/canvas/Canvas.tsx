@@ -11,7 +11,6 @@ import {
   TransformRequestManager,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { useIsFocused } from '@react-navigation/native';
 import { useAssets } from 'expo-asset';
 import Constants from 'expo-constants';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
@@ -119,7 +118,7 @@ function LiveMap(props: CanvasProps & { fontUrl: string | null | undefined }): R
 export function Canvas(props: CanvasProps): ReactNode {
   const [font, fontError] = useAssets(Inter_600SemiBold);
   // Android is reliable only with one live map. The camera keeps the view for the screen's return.
-  const live = useIsFocused() || Platform.OS !== 'android';
+  const live = !props.hidden || Platform.OS !== 'android';
   if (!live || !(font || fontError)) return null;
   return <LiveMap {...props} fontUrl={font?.[0].localUri} />;
 }

@@ -11,6 +11,8 @@ export type CanvasProps = {
   scene: Scene;
   camera: Camera;
   drag: Drag | null;
+  /** Another screen is in front. */
+  hidden: boolean;
   /** Names the chart for screen readers. */
   label: string;
   onPress(position: LatLon): void;

@@ -7,6 +7,8 @@ import type { Overlay, OverlayLayer } from '../overlay';
 type Emphasis = {
   /** The waypoint being steered to. It is filled, the leg to it is thick, and other legs fade. */
   activeIndex?: number;
+  /** Where the thick leg starts instead, when the boat makes straight for that waypoint. */
+  directFrom?: LatLon | null;
   /** The waypoint being edited. It is filled. */
   selectedId?: string | null;
 };
@@ -35,7 +37,7 @@ function layers(ink: ChartColors): OverlayLayer[] {
 /** A press finds kind "waypoint" with its id, or kind "leg" with the id of the waypoint it ends at. */
 export function routeOverlay(
   waypoints: readonly Waypoint[],
-  { activeIndex, selectedId }: Emphasis = {},
+  { activeIndex, directFrom, selectedId }: Emphasis = {},
 ): Overlay {
   const filled = (index: number): boolean =>
     index === activeIndex || waypoints[index].id === selectedId;
@@ -44,9 +46,12 @@ export function routeOverlay(
     lineFeature(waypoints[index], to, {
       kind: 'leg',
       id: to.id,
-      look: index + 1 === activeIndex ? 'activeLeg' : plainLeg,
+      look: index + 1 === activeIndex && !directFrom ? 'activeLeg' : plainLeg,
     }),
   );
+  if (directFrom && activeIndex !== undefined) {
+    legs.push(lineFeature(directFrom, waypoints[activeIndex], { look: 'activeLeg' }));
+  }
   const points = waypoints.map((waypoint, index) =>
     pointFeature(waypoint, {
       kind: 'waypoint',

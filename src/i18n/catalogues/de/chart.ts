@@ -13,7 +13,6 @@ export const chart: Translation<'chart'> = {
   awaitingFix: 'Noch keine Position. Die Karte folgt dem Schiff, sobald eine vorliegt.',
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
-  night: 'Nachtmodus',
   layers: {
     title: 'Kartenebenen',
     base: 'Grundkarte',
@@ -22,10 +21,6 @@ export const chart: Translation<'chart'> = {
     satelliteHint: 'Braucht eine Internetverbindung',
     noToken: 'Nicht verfügbar: Diese Version der App hat keinen Mapbox-Zugangsschlüssel',
     seamarks: 'Seezeichen',
-  },
-  passes: {
-    ahead: 'passiert voraus',
-    astern: 'passiert achteraus',
   },
   distress: 'Seenotposition',
 };

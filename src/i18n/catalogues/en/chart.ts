@@ -11,7 +11,6 @@ export const chart = {
   awaitingFix: 'No position yet. The chart will follow the boat as soon as there is one.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  night: 'Night mode',
   layers: {
     title: 'Chart layers',
     base: 'Base map',
@@ -20,10 +19,6 @@ export const chart = {
     satelliteHint: 'Needs an internet connection',
     noToken: 'Not available: this version of the app has no Mapbox access token',
     seamarks: 'Seamarks',
-  },
-  passes: {
-    ahead: 'passes ahead',
-    astern: 'passes astern',
   },
   distress: 'Distress position',
 } as const;

@@ -13,7 +13,6 @@ export const chart: Translation<'chart'> = {
   awaitingFix: 'Aún no hay posición. La carta seguirá el barco en cuanto la haya.',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
-  night: 'Modo nocturno',
   layers: {
     title: 'Capas de la carta',
     base: 'Mapa base',
@@ -22,10 +21,6 @@ export const chart: Translation<'chart'> = {
     satelliteHint: 'Necesita conexión a internet',
     noToken: 'No disponible: esta versión de la aplicación no tiene clave de acceso de Mapbox',
     seamarks: 'Señales marítimas',
-  },
-  passes: {
-    ahead: 'pasa por la proa',
-    astern: 'pasa por la popa',
   },
   distress: 'Posición de socorro',
 };

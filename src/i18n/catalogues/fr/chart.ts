@@ -13,7 +13,6 @@ export const chart: Translation<'chart'> = {
   awaitingFix: 'Pas encore de position. La carte suivra le bateau dès qu’il y en aura une.',
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
-  night: 'Mode nuit',
   layers: {
     title: 'Couches de la carte',
     base: 'Fond de carte',
@@ -22,10 +21,6 @@ export const chart: Translation<'chart'> = {
     satelliteHint: 'Nécessite une connexion à Internet',
     noToken: 'Indisponible : cette version de l’application n’a pas de clé d’accès Mapbox',
     seamarks: 'Marques de balisage',
-  },
-  passes: {
-    ahead: 'passe sur l’avant',
-    astern: 'passe sur l’arrière',
   },
   distress: 'Position de détresse',
 };

@@ -13,7 +13,6 @@ export const chart: Translation<'chart'> = {
   awaitingFix: 'Ainda não há posição. A carta seguirá a embarcação assim que houver uma.',
   zoomIn: 'Aproximar',
   zoomOut: 'Afastar',
-  night: 'Modo noturno',
   layers: {
     title: 'Camadas da carta',
     base: 'Mapa base',
@@ -22,10 +21,6 @@ export const chart: Translation<'chart'> = {
     satelliteHint: 'Precisa de ligação à internet',
     noToken: 'Indisponível: esta versão da aplicação não tem chave de acesso da Mapbox',
     seamarks: 'Marcas marítimas',
-  },
-  passes: {
-    ahead: 'passa pela proa',
-    astern: 'passa pela popa',
   },
   distress: 'Posição de socorro',
 };

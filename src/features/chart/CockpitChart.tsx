@@ -1,0 +1,109 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { LatLon } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import type { ChartCamera } from '../../map/camera';
+import { type ChartPress, ChartView } from '../../map/ChartView';
+import type { Hit } from '../../map/overlay';
+import type { Services } from '../../services/startServices';
+import { Sheet, useToast } from '../../ui';
+import { TargetSheet } from '../ais/TargetSheet';
+import { NightControls } from '../settings/NightControls';
+import { ChartControls } from './ChartControls';
+import { KeepAwake } from './KeepAwake';
+import { useFraming } from './useFraming';
+import { useLiveOverlays } from './useLiveOverlays';
+
+type Props = {
+  /** The status pills. */
+  children?: ReactNode;
+};
+
+/** The skipper's waters, until there is a position to follow. */
+function homeWaters({ helm, routes }: Services): LatLon[] {
+  const route = helm.state.getState().passage ?? routes.state.getState().items.at(-1);
+  return route?.waypoints ?? [];
+}
+
+function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
+  if (hit?.kind === 'distress') return marks.get(hit.id)?.beacon?.mmsi ?? null;
+  return hit?.kind === 'target' ? hit.id : null;
+}
+
+export function CockpitChart({ children }: Props): ReactNode {
+  const services = useServices();
+  const { position, lookout, settings } = services;
+  const { t } = useWording();
+  const toast = useToast();
+  const overlays = useLiveOverlays();
+  const fix = useStore(position.state, (state) => state.fix);
+  const camera = useRef<ChartCamera>(null);
+  const [following, setFollowing] = useState(true);
+  const [dimming, setDimming] = useState(false);
+  const [openMmsi, setOpenMmsi] = useState<string | null>(null);
+
+  useFraming((points) => {
+    setFollowing(false);
+    camera.current?.fit(points);
+  });
+
+  // The selection outlasts the sheet, which hides its courses. A press on open water clears it.
+  function select({ hit }: ChartPress): void {
+    const mmsi = mmsiOf(hit, services);
+    lookout.select(mmsi);
+    setOpenMmsi(mmsi);
+  }
+
+  function goToNight(): void {
+    settings.update({ night: true });
+    setDimming(true);
+  }
+
+  function toggleFollowing(): void {
+    setFollowing(!following || !fix);
+    if (!fix) toast({ text: t('chart.awaitingFix') });
+  }
+
+  return (
+    <>
+      <ChartView
+        ref={camera}
+        overlays={overlays}
+        initialPoints={homeWaters(services)}
+        follow={following ? fix : null}
+        onUserMove={() => setFollowing(false)}
+        onPress={select}
+      >
+        <ChartControls
+          camera={camera}
+          buttons={[
+            {
+              testID: 'chart-night',
+              icon: 'weather-night',
+              label: t('settings.night.title'),
+              onPress: goToNight,
+            },
+            {
+              testID: 'chart-follow',
+              icon: following && fix ? 'crosshairs-gps' : 'crosshairs',
+              label: t('chart.follow'),
+              checked: following && fix !== null,
+              onPress: toggleFollowing,
+            },
+          ]}
+        >
+          {children}
+        </ChartControls>
+      </ChartView>
+      <KeepAwake />
+      {openMmsi && <TargetSheet mmsi={openMmsi} onClose={() => setOpenMmsi(null)} />}
+      {dimming && (
+        <Sheet title={t('settings.night.title')} onClose={() => setDimming(false)}>
+          <NightControls />
+        </Sheet>
+      )}
+    </>
+  );
+}

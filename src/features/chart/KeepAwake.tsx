@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import type { Stop } from '../../lib/ports';
+
+function watchAppState(onChange: () => void): Stop {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function WakeLock(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Keeps the screen on over the chart, and on every screen while a route is being sailed. */
+export function KeepAwake(): ReactNode {
+  const focused = useIsFocused();
+  const sailing = useStore(
+    useServices().helm.state,
+    ({ passage }) => passage?.stage === 'steering',
+  );
+  // A browser drops the lock when its tab is hidden, so it is taken anew on each return.
+  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  return inFront && (focused || sailing) && <WakeLock />;
+}

@@ -1,0 +1,46 @@
+import {
+  type NavigationProp,
+  type ParamListBase,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { LatLon } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+
+/** How another screen has something shown: `navigate('Chart', { target: mmsi })`. */
+export type ChartRequest = { target?: string; mark?: string };
+
+/** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
+export function useFraming(show: (points: LatLon[]) => void): void {
+  const { helm, lookout, marks, position } = useServices();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const { target, mark }: ChartRequest = useRoute().params ?? {};
+
+  const showWithBoat = useEffectEvent((points: LatLon[]) => {
+    const boat = position.liveFix();
+    show(boat ? [boat, ...points] : points);
+  });
+
+  useEffect(
+    () =>
+      helm.state.subscribe(({ passage }, before) => {
+        if (passage && passage.startedAt !== before.passage?.startedAt) {
+          showWithBoat(passage.waypoints);
+        }
+      }),
+    [helm],
+  );
+
+  useEffect(() => {
+    if (!target && !mark) return;
+    if (target) lookout.select(target);
+    const place = mark
+      ? marks.get(mark)
+      : lookout.state.getState().targets.find(({ mmsi }) => mmsi === target)?.position;
+    if (place) showWithBoat([place]);
+    // Cleared, so that the same thing can be asked for again.
+    navigation.setParams({ target: undefined, mark: undefined });
+  }, [target, mark, lookout, marks, navigation]);
+}
