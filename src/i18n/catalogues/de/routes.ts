@@ -1,3 +1,57 @@
 import type { Translation } from '../../keys';
 
-export const routes: Translation<'routes'> = {};
+export const routes: Translation<'routes'> = {
+  title: 'Routen',
+  new: 'Neue Route',
+  numbered: 'Route %{number}',
+  active: 'Aktiv',
+  activate: 'Route aktivieren',
+  edit: 'Route bearbeiten',
+  rename: 'Route umbenennen',
+  delete: 'Route löschen',
+  deleted: '„%{name}“ wurde gelöscht.',
+  deletedWhileActive:
+    '„%{name}“ wurde gelöscht. Die Navigation läuft weiter, bis Sie sie auf der Karte beenden.',
+  waypointCount: {
+    one: '%{count} Wegpunkt',
+    other: '%{count} Wegpunkte',
+  },
+  empty: {
+    title: 'Noch keine Routen',
+    text: 'Tippen Sie auf +, um Ihre erste Route anzulegen.',
+  },
+  missing: {
+    title: 'Route nicht gefunden',
+    text: 'Sie wurde gelöscht oder ist auf diesem Gerät nicht gespeichert.',
+    action: 'Alle Routen anzeigen',
+  },
+  figures: {
+    distance: 'Distanz',
+    waypoints: 'Wegpunkte',
+  },
+  legs: {
+    waypoint: 'Wegpunkt',
+    bearing: 'BRG',
+    spokenStart: '%{name}, Anfang der Route',
+    spoken: '%{name}, Peilung %{bearing}, %{distance} vom vorherigen Wegpunkt',
+  },
+  showWhole: 'Ganze Route anzeigen',
+  editor: {
+    save: 'Route speichern',
+    tapToAdd: 'Für einen Wegpunkt auf die Karte tippen',
+    clickToAdd: 'Für einen Wegpunkt in die Karte klicken',
+    dragToMove: 'Ziehen verschiebt, + fügt ein',
+    needsTwo: 'Zum Speichern sind mindestens zwei Wegpunkte nötig.',
+    full: 'Eine Route hat höchstens %{limit} Wegpunkte. Löschen Sie einen oder legen Sie eine weitere Route an.',
+    rejoins:
+      'Diese Route ist aktiv. Wird ein geänderter Verlauf gespeichert, steigt das Schiff am nächstgelegenen Abschnitt neu ein.',
+    byCoordinates: 'Koordinaten eingeben',
+    showList: 'Wegpunktliste einblenden',
+  },
+  waypoint: {
+    new: 'Neuer Wegpunkt',
+    add: 'Wegpunkt hinzufügen',
+    insertBefore: 'Wegpunkt davor einfügen',
+    delete: 'Wegpunkt löschen',
+  },
+};

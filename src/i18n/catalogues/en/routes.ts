@@ -1,1 +1,54 @@
-export const routes = {} as const;
+export const routes = {
+  title: 'Routes',
+  new: 'New route',
+  numbered: 'Route %{number}',
+  active: 'Active',
+  activate: 'Activate route',
+  edit: 'Edit route',
+  rename: 'Rename route',
+  delete: 'Delete route',
+  deleted: '‘%{name}’ was deleted.',
+  deletedWhileActive: '‘%{name}’ was deleted. Navigation goes on until you stop it on the chart.',
+  waypointCount: {
+    one: '%{count} waypoint',
+    other: '%{count} waypoints',
+  },
+  empty: {
+    title: 'No routes yet',
+    text: 'Tap + to create your first route.',
+  },
+  missing: {
+    title: 'Route not found',
+    text: 'It was deleted, or it is not stored on this device.',
+    action: 'Show all routes',
+  },
+  figures: {
+    distance: 'Distance',
+    waypoints: 'Waypoints',
+  },
+  legs: {
+    waypoint: 'Waypoint',
+    bearing: 'BRG',
+    spokenStart: '%{name}, start of the route',
+    spoken: '%{name}, bearing %{bearing}, %{distance} from the previous waypoint',
+  },
+  showWhole: 'Show the whole route',
+  editor: {
+    save: 'Save route',
+    tapToAdd: 'Tap the chart to add a waypoint',
+    clickToAdd: 'Click the chart to add a waypoint',
+    dragToMove: 'Drag to move, + to insert',
+    needsTwo: 'Add at least two waypoints to save.',
+    full: 'A route holds at most %{limit} waypoints. Delete one, or continue in a new route.',
+    rejoins:
+      'This route is active. If you save a changed path, the boat rejoins it at the nearest leg.',
+    byCoordinates: 'Add by coordinates',
+    showList: 'Show the waypoint list',
+  },
+  waypoint: {
+    new: 'New waypoint',
+    add: 'Add waypoint',
+    insertBefore: 'Insert a waypoint before',
+    delete: 'Delete waypoint',
+  },
+} as const;

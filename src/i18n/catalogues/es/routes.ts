@@ -1,3 +1,57 @@
 import type { Translation } from '../../keys';
 
-export const routes: Translation<'routes'> = {};
+export const routes: Translation<'routes'> = {
+  title: 'Rutas',
+  new: 'Nueva ruta',
+  numbered: 'Ruta %{number}',
+  active: 'Activa',
+  activate: 'Activar ruta',
+  edit: 'Editar ruta',
+  rename: 'Renombrar ruta',
+  delete: 'Eliminar ruta',
+  deleted: 'Se ha eliminado «%{name}».',
+  deletedWhileActive:
+    'Se ha eliminado «%{name}». La navegación continúa hasta que la detengas en la carta.',
+  waypointCount: {
+    one: '%{count} waypoint',
+    other: '%{count} waypoints',
+  },
+  empty: {
+    title: 'Aún no hay rutas',
+    text: 'Toca + para crear tu primera ruta.',
+  },
+  missing: {
+    title: 'Ruta no encontrada',
+    text: 'Se ha eliminado o no está guardada en este dispositivo.',
+    action: 'Ver todas las rutas',
+  },
+  figures: {
+    distance: 'Distancia',
+    waypoints: 'Waypoints',
+  },
+  legs: {
+    waypoint: 'Waypoint',
+    bearing: 'BRG',
+    spokenStart: '%{name}, inicio de la ruta',
+    spoken: '%{name}, demora %{bearing}, a %{distance} del waypoint anterior',
+  },
+  showWhole: 'Ver toda la ruta',
+  editor: {
+    save: 'Guardar ruta',
+    tapToAdd: 'Toca la carta para añadir un waypoint',
+    clickToAdd: 'Haz clic en la carta para añadir un waypoint',
+    dragToMove: 'Arrastra para mover, + para insertar',
+    needsTwo: 'Añade al menos dos waypoints para guardar.',
+    full: 'Una ruta admite como máximo %{limit} waypoints. Elimina uno o continúa en una ruta nueva.',
+    rejoins:
+      'Esta ruta está activa. Si guardas otro trazado, el barco se reincorpora en el tramo más cercano.',
+    byCoordinates: 'Añadir por coordenadas',
+    showList: 'Mostrar la lista de waypoints',
+  },
+  waypoint: {
+    new: 'Nuevo waypoint',
+    add: 'Añadir waypoint',
+    insertBefore: 'Insertar un waypoint antes',
+    delete: 'Eliminar waypoint',
+  },
+};

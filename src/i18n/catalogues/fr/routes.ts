@@ -1,3 +1,57 @@
 import type { Translation } from '../../keys';
 
-export const routes: Translation<'routes'> = {};
+export const routes: Translation<'routes'> = {
+  title: 'Routes',
+  new: 'Nouvelle route',
+  numbered: 'Route %{number}',
+  active: 'Active',
+  activate: 'Activer la route',
+  edit: 'Modifier la route',
+  rename: 'Renommer la route',
+  delete: 'Supprimer la route',
+  deleted: 'La route «\u00a0%{name}\u00a0» a été supprimée.',
+  deletedWhileActive:
+    'La route «\u00a0%{name}\u00a0» a été supprimée. La navigation continue jusqu’à ce que vous l’arrêtiez sur la carte.',
+  waypointCount: {
+    one: '%{count} waypoint',
+    other: '%{count} waypoints',
+  },
+  empty: {
+    title: 'Pas encore de route',
+    text: 'Touchez + pour créer votre première route.',
+  },
+  missing: {
+    title: 'Route introuvable',
+    text: 'Elle a été supprimée ou n’est pas enregistrée sur cet appareil.',
+    action: 'Voir toutes les routes',
+  },
+  figures: {
+    distance: 'Distance',
+    waypoints: 'Waypoints',
+  },
+  legs: {
+    waypoint: 'Waypoint',
+    bearing: 'BRG',
+    spokenStart: '%{name}, départ de la route',
+    spoken: '%{name}, relèvement %{bearing}, à %{distance} du waypoint précédent',
+  },
+  showWhole: 'Voir toute la route',
+  editor: {
+    save: 'Enregistrer la route',
+    tapToAdd: 'Touchez la carte pour ajouter un waypoint',
+    clickToAdd: 'Cliquez sur la carte pour ajouter un waypoint',
+    dragToMove: 'Glissez pour déplacer, + pour insérer',
+    needsTwo: 'Ajoutez au moins deux waypoints pour enregistrer.',
+    full: 'Une route compte au plus %{limit} waypoints. Supprimez-en un ou continuez dans une nouvelle route.',
+    rejoins:
+      'Cette route est active. Si vous enregistrez un autre tracé, le bateau la rejoint au segment le plus proche.',
+    byCoordinates: 'Ajouter par coordonnées',
+    showList: 'Afficher la liste des waypoints',
+  },
+  waypoint: {
+    new: 'Nouveau waypoint',
+    add: 'Ajouter le waypoint',
+    insertBefore: 'Insérer un waypoint avant',
+    delete: 'Supprimer le waypoint',
+  },
+};

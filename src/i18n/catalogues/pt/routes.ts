@@ -1,3 +1,57 @@
 import type { Translation } from '../../keys';
 
-export const routes: Translation<'routes'> = {};
+export const routes: Translation<'routes'> = {
+  title: 'Rotas',
+  new: 'Nova rota',
+  numbered: 'Rota %{number}',
+  active: 'Ativa',
+  activate: 'Ativar rota',
+  edit: 'Editar rota',
+  rename: 'Mudar o nome da rota',
+  delete: 'Eliminar rota',
+  deleted: 'A rota «%{name}» foi eliminada.',
+  deletedWhileActive:
+    'A rota «%{name}» foi eliminada. A navegação continua até a terminar na carta.',
+  waypointCount: {
+    one: '%{count} waypoint',
+    other: '%{count} waypoints',
+  },
+  empty: {
+    title: 'Ainda não há rotas',
+    text: 'Toque em + para criar a sua primeira rota.',
+  },
+  missing: {
+    title: 'Rota não encontrada',
+    text: 'Foi eliminada ou não está guardada neste dispositivo.',
+    action: 'Ver todas as rotas',
+  },
+  figures: {
+    distance: 'Distância',
+    waypoints: 'Waypoints',
+  },
+  legs: {
+    waypoint: 'Waypoint',
+    bearing: 'BRG',
+    spokenStart: '%{name}, início da rota',
+    spoken: '%{name}, azimute %{bearing}, a %{distance} do waypoint anterior',
+  },
+  showWhole: 'Ver toda a rota',
+  editor: {
+    save: 'Guardar rota',
+    tapToAdd: 'Toque na carta para adicionar um waypoint',
+    clickToAdd: 'Clique na carta para adicionar um waypoint',
+    dragToMove: 'Arraste para mover, + para inserir',
+    needsTwo: 'Adicione pelo menos dois waypoints para guardar.',
+    full: 'Uma rota tem no máximo %{limit} waypoints. Elimine um ou continue numa nova rota.',
+    rejoins:
+      'Esta rota está ativa. Se guardar outro traçado, a embarcação volta a entrar na pernada mais próxima.',
+    byCoordinates: 'Adicionar por coordenadas',
+    showList: 'Mostrar a lista de waypoints',
+  },
+  waypoint: {
+    new: 'Novo waypoint',
+    add: 'Adicionar waypoint',
+    insertBefore: 'Inserir um waypoint antes',
+    delete: 'Eliminar waypoint',
+  },
+};
