@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { EditRouteScreen } from '../screens/voyage/EditRouteScreen';
+import { NewRouteScreen } from '../screens/voyage/NewRouteScreen';
+import { RouteScreen } from '../screens/voyage/RouteScreen';
+import { RoutesScreen } from '../screens/voyage/RoutesScreen';
 import { VesselFormScreen } from '../screens/voyage/VesselFormScreen';
 import { VesselScreen } from '../screens/voyage/VesselScreen';
 import { VoyageScreen } from '../screens/voyage/VoyageScreen';
@@ -10,6 +14,10 @@ export const voyageStack = createNativeStackNavigator({
   ...AREA_STACK,
   screens: {
     VoyageHome: { screen: VoyageScreen, linking: '' },
+    Routes: { screen: RoutesScreen, linking: 'routes' },
+    NewRoute: { screen: NewRouteScreen, linking: 'routes/new' },
+    Route: { screen: RouteScreen, linking: 'routes/:id' },
+    EditRoute: { screen: EditRouteScreen, linking: 'routes/:id/edit' },
     Vessel: { screen: VesselScreen, linking: 'vessel' },
     VesselForm: { screen: VesselFormScreen, linking: 'vessel/edit' },
   },

@@ -31,7 +31,7 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Wegpunkt',
-    bearing: 'BRG',
+    bearing: 'BRG\u00a0°%{true}',
     spokenStart: '%{name}, Anfang der Route',
     spoken: '%{name}, Peilung %{bearing}, %{distance} vom vorherigen Wegpunkt',
   },
@@ -41,7 +41,9 @@ export const routes: Translation<'routes'> = {
     tapToAdd: 'Für einen Wegpunkt auf die Karte tippen',
     clickToAdd: 'Für einen Wegpunkt in die Karte klicken',
     dragToMove: 'Ziehen verschiebt, + fügt ein',
-    needsTwo: 'Zum Speichern sind mindestens zwei Wegpunkte nötig.',
+    needsTwo: 'Zum Speichern sind zwei Wegpunkte nötig.',
+    howTo:
+      'Setzen Sie die Wegpunkte in Fahrtrichtung in die Karte. Hier erscheint jeder Abschnitt mit Peilung und Distanz.',
     full: 'Eine Route hat höchstens %{limit} Wegpunkte. Löschen Sie einen oder legen Sie eine weitere Route an.',
     rejoins:
       'Diese Route ist aktiv. Wird ein geänderter Verlauf gespeichert, steigt das Schiff am nächstgelegenen Abschnitt neu ein.',
@@ -51,7 +53,6 @@ export const routes: Translation<'routes'> = {
   waypoint: {
     new: 'Neuer Wegpunkt',
     add: 'Wegpunkt hinzufügen',
-    insertBefore: 'Wegpunkt davor einfügen',
-    delete: 'Wegpunkt löschen',
+    insertBefore: 'Davor einfügen',
   },
 };

@@ -28,7 +28,7 @@ export const routes = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG',
+    bearing: 'BRG\u00a0°%{true}',
     spokenStart: '%{name}, start of the route',
     spoken: '%{name}, bearing %{bearing}, %{distance} from the previous waypoint',
   },
@@ -38,7 +38,9 @@ export const routes = {
     tapToAdd: 'Tap the chart to add a waypoint',
     clickToAdd: 'Click the chart to add a waypoint',
     dragToMove: 'Drag to move, + to insert',
-    needsTwo: 'Add at least two waypoints to save.',
+    needsTwo: 'Saving needs at least two waypoints.',
+    howTo:
+      'Set the waypoints on the chart in the order you will sail them. Each leg is listed here with its bearing and distance.',
     full: 'A route holds at most %{limit} waypoints. Delete one, or continue in a new route.',
     rejoins:
       'This route is active. If you save a changed path, the boat rejoins it at the nearest leg.',
@@ -48,7 +50,6 @@ export const routes = {
   waypoint: {
     new: 'New waypoint',
     add: 'Add waypoint',
-    insertBefore: 'Insert a waypoint before',
-    delete: 'Delete waypoint',
+    insertBefore: 'Insert before',
   },
 } as const;

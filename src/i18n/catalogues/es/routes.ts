@@ -31,7 +31,7 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG',
+    bearing: 'BRG\u00a0°%{true}',
     spokenStart: '%{name}, inicio de la ruta',
     spoken: '%{name}, demora %{bearing}, a %{distance} del waypoint anterior',
   },
@@ -41,7 +41,9 @@ export const routes: Translation<'routes'> = {
     tapToAdd: 'Toca la carta para añadir un waypoint',
     clickToAdd: 'Haz clic en la carta para añadir un waypoint',
     dragToMove: 'Arrastra para mover, + para insertar',
-    needsTwo: 'Añade al menos dos waypoints para guardar.',
+    needsTwo: 'Para guardar hacen falta dos waypoints.',
+    howTo:
+      'Coloca los waypoints en la carta en el orden en que navegarás. Aquí aparece cada tramo con su demora y su distancia.',
     full: 'Una ruta admite como máximo %{limit} waypoints. Elimina uno o continúa en una ruta nueva.',
     rejoins:
       'Esta ruta está activa. Si guardas otro trazado, el barco se reincorpora en el tramo más cercano.',
@@ -51,7 +53,6 @@ export const routes: Translation<'routes'> = {
   waypoint: {
     new: 'Nuevo waypoint',
     add: 'Añadir waypoint',
-    insertBefore: 'Insertar un waypoint antes',
-    delete: 'Eliminar waypoint',
+    insertBefore: 'Insertar antes',
   },
 };

@@ -31,7 +31,7 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG',
+    bearing: 'BRG\u00a0°%{true}',
     spokenStart: '%{name}, départ de la route',
     spoken: '%{name}, relèvement %{bearing}, à %{distance} du waypoint précédent',
   },
@@ -41,7 +41,9 @@ export const routes: Translation<'routes'> = {
     tapToAdd: 'Touchez la carte pour ajouter un waypoint',
     clickToAdd: 'Cliquez sur la carte pour ajouter un waypoint',
     dragToMove: 'Glissez pour déplacer, + pour insérer',
-    needsTwo: 'Ajoutez au moins deux waypoints pour enregistrer.',
+    needsTwo: 'Il faut deux waypoints pour enregistrer.',
+    howTo:
+      'Placez les waypoints sur la carte dans l’ordre de passage. Chaque segment s’affiche ici avec son relèvement et sa distance.',
     full: 'Une route compte au plus %{limit} waypoints. Supprimez-en un ou continuez dans une nouvelle route.',
     rejoins:
       'Cette route est active. Si vous enregistrez un autre tracé, le bateau la rejoint au segment le plus proche.',
@@ -51,7 +53,6 @@ export const routes: Translation<'routes'> = {
   waypoint: {
     new: 'Nouveau waypoint',
     add: 'Ajouter le waypoint',
-    insertBefore: 'Insérer un waypoint avant',
-    delete: 'Supprimer le waypoint',
+    insertBefore: 'Insérer avant',
   },
 };

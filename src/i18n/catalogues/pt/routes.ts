@@ -31,7 +31,7 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG',
+    bearing: 'BRG\u00a0°%{true}',
     spokenStart: '%{name}, início da rota',
     spoken: '%{name}, azimute %{bearing}, a %{distance} do waypoint anterior',
   },
@@ -41,7 +41,9 @@ export const routes: Translation<'routes'> = {
     tapToAdd: 'Toque na carta para adicionar um waypoint',
     clickToAdd: 'Clique na carta para adicionar um waypoint',
     dragToMove: 'Arraste para mover, + para inserir',
-    needsTwo: 'Adicione pelo menos dois waypoints para guardar.',
+    needsTwo: 'São precisos dois waypoints para guardar.',
+    howTo:
+      'Coloque os waypoints na carta pela ordem em que vai navegar. Cada pernada aparece aqui com o azimute e a distância.',
     full: 'Uma rota tem no máximo %{limit} waypoints. Elimine um ou continue numa nova rota.',
     rejoins:
       'Esta rota está ativa. Se guardar outro traçado, a embarcação volta a entrar na pernada mais próxima.',
@@ -51,7 +53,6 @@ export const routes: Translation<'routes'> = {
   waypoint: {
     new: 'Novo waypoint',
     add: 'Adicionar waypoint',
-    insertBefore: 'Inserir um waypoint antes',
-    delete: 'Eliminar waypoint',
+    insertBefore: 'Inserir antes',
   },
 };

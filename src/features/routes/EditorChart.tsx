@@ -1,0 +1,57 @@
+import type { ReactNode, RefObject } from 'react';
+
+import { useLayout } from '../../hooks/useLayout';
+import { useWording } from '../../hooks/useWording';
+import { canSave, canUndo } from '../../lib/route/draft';
+import type { ChartCamera } from '../../map/camera';
+import type { ChartPress } from '../../map/ChartView';
+import { Pill } from '../../ui';
+import { RouteChart } from './RouteChart';
+import type { DraftEditing } from './useRouteDraft';
+
+type Props = {
+  camera: RefObject<ChartCamera | null>;
+  editing: DraftEditing;
+  onOpenWaypoint: (id: string) => void;
+};
+
+/** Turns presses and drags on the chart into edits. */
+export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNode {
+  const { t } = useWording();
+  const { desktop } = useLayout();
+  const { draft, waypoints, selectedId, select, edit, insert, undo } = editing;
+  const howToAdd = desktop ? 'routes.editor.clickToAdd' : 'routes.editor.tapToAdd';
+
+  const append = ({ position }: ChartPress): void => insert(waypoints.length, position);
+
+  function tap(press: ChartPress): void {
+    const { position, hit } = press;
+    if (!hit) return append(press);
+    if (hit.kind === 'waypoint') return onOpenWaypoint(hit.id);
+    const legEndIndex = waypoints.findIndex(({ id }) => id === hit.id);
+    insert(legEndIndex, position);
+  }
+
+  return (
+    <RouteChart
+      camera={camera}
+      waypoints={waypoints}
+      selectedId={selectedId}
+      onPress={tap}
+      // Also on top of a leg, so that a route can come back the way it went.
+      onLongPress={append}
+      draggable={{
+        points: waypoints,
+        onDrop(id, to) {
+          edit({ type: 'change', id, to });
+          select(id);
+        },
+      }}
+      buttons={[
+        { icon: 'undo', label: t('common.undo'), disabled: !canUndo(draft), onPress: undo },
+      ]}
+    >
+      <Pill icon="gesture-tap" label={t(canSave(draft) ? 'routes.editor.dragToMove' : howToAdd)} />
+    </RouteChart>
+  );
+}

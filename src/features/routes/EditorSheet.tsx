@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+
+import type { LatLon } from '../../../contract/records';
+import { useWording } from '../../hooks/useWording';
+import { RenameSheet } from '../../ui';
+import type { DraftEditing } from './useRouteDraft';
+import { WaypointSheet } from './WaypointSheet';
+
+/** What the editor is asking for. */
+export type Task = { kind: 'rename' } | { kind: 'add' | 'change'; index: number };
+
+type Props = {
+  task: Task;
+  editing: DraftEditing;
+  /** A position was typed, which may lie outside the chart's view. */
+  onPlace: (position: LatLon) => void;
+  onNext: (task: Task | null) => void;
+};
+
+export function EditorSheet({ task, editing, onPlace, onNext }: Props): ReactNode {
+  const { t } = useWording();
+  const { draft, edit, insert, checkRoom } = editing;
+  const close = (): void => onNext(null);
+
+  if (task.kind === 'rename') {
+    return (
+      <RenameSheet
+        title={t('routes.rename')}
+        name={draft.current.name}
+        onSave={(name) => edit({ type: 'rename', name })}
+        onClose={close}
+      />
+    );
+  }
+
+  const { kind, index } = task;
+  if (kind === 'add') {
+    return (
+      <WaypointSheet
+        key={kind}
+        index={index}
+        onSave={(typed) => {
+          insert(index, typed);
+          onPlace(typed);
+        }}
+        onClose={close}
+      />
+    );
+  }
+
+  const point = draft.current.points[index];
+  return (
+    <WaypointSheet
+      key={kind}
+      index={index}
+      existing={{
+        point,
+        onInsertBefore: () => onNext(checkRoom() ? { kind: 'add', index } : null),
+        onDelete() {
+          close();
+          edit({ type: 'remove', id: point.id });
+        },
+      }}
+      onSave={(to) => {
+        edit({ type: 'change', id: point.id, to });
+        if (to.lat !== point.lat || to.lon !== point.lon) onPlace(to);
+      }}
+      onClose={close}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
+
+import type { LatLon, Waypoint } from '../../../contract/records';
+import { useWording } from '../../hooks/useWording';
+import { bearingDeg, distanceNm } from '../../lib/geo/sphere';
+import { figureStyles, space, touch, useTheme } from '../../theme';
+import { Text, Touchable } from '../../ui';
+
+const FIGURE_WIDTH = 48;
+
+/** Rows are all as high, so that a list of thousands can jump to any of them. */
+export function useLegRowHeight(): number {
+  return Math.ceil(touch.normal * Math.max(1, useWindowDimensions().fontScale));
+}
+
+function useFigureColumn(): TextStyle {
+  return { minWidth: FIGURE_WIDTH * useWindowDimensions().fontScale, textAlign: 'right' };
+}
+
+export function LegHead(): ReactNode {
+  const { t, format } = useWording();
+  const column = useFigureColumn();
+  return (
+    <View aria-hidden style={[styles.row, styles.head]}>
+      <Text variant="label" color="muted" style={styles.name}>
+        {t('routes.legs.waypoint')}
+      </Text>
+      <Text variant="small" color="muted" style={column}>
+        {t('routes.legs.bearing', { true: t('units.degreesTrue.symbol') })}
+      </Text>
+      <Text variant="small" color="muted" style={column}>
+        {format.unit('distance')}
+      </Text>
+    </View>
+  );
+}
+
+type Props = {
+  /** The first waypoint has no leg that leads to it. */
+  from: LatLon | undefined;
+  to: Waypoint;
+  selected: boolean;
+  onPress: (waypoint: Waypoint) => void;
+};
+
+/** A waypoint with the bearing and length of the leg that ends at it. */
+export function LegRow({ from, to, selected, onPress }: Props): ReactNode {
+  const { t, format } = useWording();
+  const { colors } = useTheme();
+  const height = useLegRowHeight();
+  const figure = [figureStyles.xs, useFigureColumn()];
+  const leg = from && {
+    bearing: format.bearing(bearingDeg(from, to)),
+    distance: format.distance(distanceNm(from, to), 1),
+  };
+  const { name } = to;
+  const spoken = leg
+    ? t('routes.legs.spoken', { name, bearing: leg.bearing.spoken, distance: leg.distance.spoken })
+    : t('routes.legs.spokenStart', { name });
+
+  return (
+    <Touchable
+      testID="route-waypoint"
+      aria-label={spoken}
+      aria-current={selected}
+      onPress={() => onPress(to)}
+      style={[
+        styles.row,
+        { height, borderColor: colors.line },
+        from && styles.divided,
+        selected && { backgroundColor: colors.raised },
+      ]}
+    >
+      <Text variant="strong" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      {leg && (
+        <>
+          <Text style={figure}>{leg.bearing.value}</Text>
+          <Text style={figure}>{leg.distance.value}</Text>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg },
+  head: { paddingVertical: space.sm },
+  divided: { borderTopWidth: 1 },
+  name: { flex: 1 },
+});

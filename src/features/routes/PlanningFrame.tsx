@@ -1,0 +1,55 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space, useTheme, widths } from '../../theme';
+import { InsetsTaken, Screen } from '../../ui';
+import { usePlanningLayout } from './usePlanningLayout';
+
+/** Leaves the chart about half of a small phone on its side. */
+const LOW_PANE_WIDTH = 300;
+
+type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'onBack' | 'actions' | 'footer'> & {
+  chart: ReactNode;
+  /** The inspector. Without one, a chart that stands above it takes its room. */
+  children: ReactNode;
+};
+
+/** A route's chart with its inspector. */
+export function PlanningFrame({ chart, children, ...screen }: Props): ReactNode {
+  const layout = usePlanningLayout();
+  const edge = { borderColor: useTheme().colors.line };
+
+  if (layout === 'stacked') {
+    return (
+      <Screen {...screen} scroll={false} wide>
+        <View style={[styles.column, styles.toFooter]}>
+          <View style={[styles.chartAbove, edge]}>{chart}</View>
+          {children ? <View style={styles.column}>{children}</View> : null}
+        </View>
+      </Screen>
+    );
+  }
+
+  return (
+    <View style={styles.panes}>
+      {chart}
+      <View
+        style={[styles.pane, edge, { width: layout === 'low' ? LOW_PANE_WIDTH : widths.sidePane }]}
+      >
+        <InsetsTaken left>
+          <Screen {...screen} scroll={false}>
+            <View style={[styles.column, styles.toFooter]}>{children}</View>
+          </Screen>
+        </InsetsTaken>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: space.md },
+  toFooter: { marginBottom: -space.lg },
+  chartAbove: { flex: 1, marginHorizontal: -space.lg, borderTopWidth: 1, borderBottomWidth: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { borderLeftWidth: 1 },
+});

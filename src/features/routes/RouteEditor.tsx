@@ -1,0 +1,139 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+
+import type { Route } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { canSave, hasChanges } from '../../lib/route/draft';
+import type { ChartCamera } from '../../map/camera';
+import type { Draft } from '../../store/collection';
+import { IconButton, Note, Text, useLeaveGuard } from '../../ui';
+import { EditorChart } from './EditorChart';
+import { EditorSheet, type Task } from './EditorSheet';
+import { LegTable } from './LegTable';
+import { PlanningButtons } from './PlanningButtons';
+import { PlanningFrame } from './PlanningFrame';
+import { RouteFigures } from './RouteFigures';
+import { useActiveRouteId } from './useActiveRouteId';
+import { usePlanningLayout } from './usePlanningLayout';
+import { useRouteDraft } from './useRouteDraft';
+import { useUndoKey } from './useUndoKey';
+
+type Props = {
+  /** What the editor opens with. Without an id, saving makes a new route. */
+  route: Draft<Route>;
+  onLeave: () => void;
+};
+
+export function RouteEditor({ route, onLeave }: Props): ReactNode {
+  const { routes, newId } = useServices();
+  const { t } = useWording();
+  const layout = usePlanningLayout();
+  const active = useActiveRouteId() === route.id;
+  const editing = useRouteDraft(route);
+  const { draft, waypoints } = editing;
+  const guard = useLeaveGuard(hasChanges(draft));
+  const camera = useRef<ChartCamera>(null);
+  // Chosen now, so that a double tap on Save cannot make two routes.
+  const [routeId] = useState(() => route.id ?? newId());
+  const [task, setTask] = useState<Task | null>(null);
+  const [listWanted, setListWanted] = useState(false);
+  useUndoKey(useIsFocused(), editing.undo);
+
+  function save(): void {
+    routes.save({ ...route, id: routeId, name: draft.current.name, waypoints });
+    guard.release();
+    onLeave();
+  }
+
+  function openWaypoint(id: string): void {
+    editing.select(id);
+    setTask({ kind: 'change', index: waypoints.findIndex((waypoint) => waypoint.id === id) });
+  }
+
+  function addByCoordinates(): void {
+    if (editing.checkRoom()) setTask({ kind: 'add', index: waypoints.length });
+  }
+
+  const figures = <RouteFigures waypoints={waypoints} active={active} />;
+  const table = waypoints.length > 0 && (
+    <LegTable
+      waypoints={waypoints}
+      selectedId={editing.selectedId}
+      onPress={({ id }) => openWaypoint(id)}
+    />
+  );
+  // Above the list the chart would be too small to draw on, so there the list is folded at first.
+  const inspectors = {
+    stacked: listWanted && table,
+    low: table,
+    wide: (
+      <>
+        {figures}
+        {active && <Note text={t('routes.editor.rejoins')} />}
+        {table || <Note text={t('routes.editor.howTo')} />}
+      </>
+    ),
+  };
+
+  return (
+    <>
+      <PlanningFrame
+        title={draft.current.name}
+        onBack={onLeave}
+        chart={<EditorChart camera={camera} editing={editing} onOpenWaypoint={openWaypoint} />}
+        actions={
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={t('routes.rename')}
+              onPress={() => setTask({ kind: 'rename' })}
+            />
+            {layout === 'stacked' && (
+              <IconButton
+                icon="format-list-numbered"
+                label={t('routes.editor.showList')}
+                checked={listWanted}
+                disabled={!table}
+                onPress={() => setListWanted(!listWanted)}
+              />
+            )}
+          </>
+        }
+        footer={
+          <>
+            {canSave(draft) ? (
+              layout !== 'wide' && figures
+            ) : (
+              <Text color="muted">{t('routes.editor.needsTwo')}</Text>
+            )}
+            <PlanningButtons
+              primary={{
+                icon: 'check',
+                label: t('routes.editor.save'),
+                disabled: !canSave(draft),
+                onPress: save,
+              }}
+              secondary={{
+                icon: 'map-marker-plus-outline',
+                label: t('routes.editor.byCoordinates'),
+                onPress: addByCoordinates,
+              }}
+            />
+          </>
+        }
+      >
+        {inspectors[layout]}
+      </PlanningFrame>
+      {task && (
+        <EditorSheet
+          task={task}
+          editing={editing}
+          onPlace={(position) => camera.current?.centre(position)}
+          onNext={setTask}
+        />
+      )}
+      {guard.question}
+    </>
+  );
+}

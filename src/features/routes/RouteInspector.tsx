@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import type { Route } from '../../../contract/records';
+import type { ChartCamera } from '../../map/camera';
+import { MenuButton } from '../../ui';
+import { LegTable } from './LegTable';
+import { PlanningButtons } from './PlanningButtons';
+import { PlanningFrame } from './PlanningFrame';
+import { RouteChart } from './RouteChart';
+import { RouteFigures } from './RouteFigures';
+import { useActiveRouteId } from './useActiveRouteId';
+import { useRouteActions } from './useRouteActions';
+import { useRouteLinks } from './useRouteLinks';
+
+type Props = { route: Route };
+
+export function RouteInspector({ route }: Props): ReactNode {
+  const { name, waypoints } = route;
+  const { toLibrary } = useRouteLinks();
+  const { activate, edit, rename, remove, renameSheet } = useRouteActions(route);
+  const active = useActiveRouteId() === route.id;
+  const camera = useRef<ChartCamera>(null);
+  const [selectedId, select] = useState<string | null>(null);
+
+  // An edit may have taken the route out of view.
+  useEffect(() => camera.current?.fit(waypoints), [waypoints]);
+
+  function leaveAndRemove(): void {
+    toLibrary();
+    remove.onPress();
+  }
+
+  return (
+    <PlanningFrame
+      title={name}
+      onBack={toLibrary}
+      actions={<MenuButton title={name} items={[rename, { ...remove, onPress: leaveAndRemove }]} />}
+      footer={<PlanningButtons primary={activate} secondary={edit} />}
+      chart={
+        <RouteChart
+          camera={camera}
+          waypoints={waypoints}
+          selectedId={selectedId}
+          onPress={({ hit }) => select(hit?.id ?? null)}
+        />
+      }
+    >
+      <RouteFigures waypoints={waypoints} active={active} />
+      <LegTable
+        waypoints={waypoints}
+        selectedId={selectedId}
+        onPress={(waypoint) => {
+          select(waypoint.id);
+          camera.current?.centre(waypoint);
+        }}
+      />
+      {renameSheet}
+    </PlanningFrame>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Route } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { RenameSheet, useToast, type MenuItem } from '../../ui';
+import { useActiveRouteId } from './useActiveRouteId';
+import { useRouteLinks } from './useRouteLinks';
+
+type RouteActions = Record<'activate' | 'edit' | 'rename' | 'remove', MenuItem> & {
+  /** To be rendered beside the menu. */
+  renameSheet: ReactNode;
+};
+
+/** What can be done with a saved route, from the library or from its own screen. */
+export function useRouteActions(route: Route): RouteActions {
+  const { routes, helm } = useServices();
+  const { t } = useWording();
+  const toast = useToast();
+  const links = useRouteLinks();
+  const active = useActiveRouteId() === route.id;
+  const [renaming, setRenaming] = useState(false);
+
+  function activate(): void {
+    helm.activate(route);
+    links.toChart();
+  }
+
+  function remove(): void {
+    routes.remove(route.id);
+    toast({
+      text: t(active ? 'routes.deletedWhileActive' : 'routes.deleted', { name: route.name }),
+      onUndo: () => routes.restore(route.id),
+    });
+  }
+
+  return {
+    activate: { label: t('routes.activate'), icon: 'navigation-variant', onPress: activate },
+    edit: {
+      label: t('routes.edit'),
+      icon: 'pencil-outline',
+      onPress: () => links.toEditor(route.id),
+    },
+    rename: { label: t('routes.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
+    remove: {
+      label: t('routes.delete'),
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: remove,
+    },
+    renameSheet: renaming && (
+      <RenameSheet
+        title={t('routes.rename')}
+        name={route.name}
+        onSave={(name) => routes.save({ ...route, name })}
+        onClose={() => setRenaming(false)}
+      />
+    ),
+  };
+}

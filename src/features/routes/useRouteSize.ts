@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+
+import type { LatLon } from '../../../contract/records';
+import { useWording } from '../../hooks/useWording';
+import type { Quantity } from '../../i18n/format/quantity';
+import { pathLengthNm } from '../../lib/geo/sphere';
+
+/** A route's length, and one line that gives it with the number of waypoints. */
+export function useRouteSize(waypoints: readonly LatLon[]): { length: Quantity; line: string } {
+  const { t, format } = useWording();
+  const lengthNm = useMemo(() => pathLengthNm(waypoints), [waypoints]);
+  const length = format.distance(lengthNm, 1);
+  const count = t('routes.waypointCount', { count: waypoints.length });
+  return { length, line: `${length.text} · ${count}` };
+}
