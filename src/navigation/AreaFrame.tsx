@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlarmFrame } from '../features/alarms/AlarmFrame';
+import { NoticeBar } from '../features/alarms/NoticeBar';
 import { useLayout } from '../hooks/useLayout';
 import { InsetsTaken } from '../ui';
 import type { Area } from './areas';
@@ -33,7 +34,7 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
     <View style={[styles.frame, railed && styles.railed]}>
       {railed && <Rail current={current} onChoose={choose} />}
       <InsetsTaken left={railed} bottom={!railed}>
-        <AlarmFrame>{children}</AlarmFrame>
+        <AlarmFrame underBanner={<NoticeBar />}>{children}</AlarmFrame>
       </InsetsTaken>
       {!railed && <TabBar current={current} onChoose={choose} />}
     </View>

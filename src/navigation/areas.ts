@@ -7,7 +7,7 @@ export const AREAS: Record<Area, { icon: IconName; nameKey: PlainKey }> = {
   Chart: { icon: 'map-outline', nameKey: 'shell.areas.chart' },
   Voyage: { icon: 'map-marker-path', nameKey: 'shell.areas.voyage' },
   Safety: { icon: 'shield-outline', nameKey: 'shell.areas.safety' },
-  Settings: { icon: 'cog-outline', nameKey: 'shell.areas.settings' },
+  Settings: { icon: 'cog-outline', nameKey: 'settings.title' },
 };
 
 /** In the order of the tab bar and the rail. Settings is behind a gear. */

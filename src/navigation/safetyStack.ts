@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AisScreen } from '../screens/safety/AisScreen';
 import { AisSettingsScreen } from '../screens/safety/AisSettingsScreen';
+import { PositionScreen } from '../screens/safety/PositionScreen';
 import { SafetyScreen } from '../screens/safety/SafetyScreen';
 import { AREA_STACK } from './areaStack';
 
@@ -12,5 +13,6 @@ export const safetyStack = createNativeStackNavigator({
     SafetyHome: { screen: SafetyScreen, linking: '' },
     Ais: { screen: AisScreen, linking: 'ais' },
     AisSettings: { screen: AisSettingsScreen, linking: 'ais/settings' },
+    Position: { screen: PositionScreen, linking: 'position' },
   },
 });

@@ -9,6 +9,7 @@ import { CrashGuard } from '../features/recovery/CrashGuard';
 import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
 import { AppNavigation } from '../navigation/AppNavigation';
+import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { ThemeProvider, type PaletteName } from '../theme';
 import { NightDimming } from './NightDimming';
 import { usePageLanguage } from './usePageLanguage';
@@ -26,6 +27,7 @@ function usePalette(): PaletteName {
 export function App({ overlay: Overlay }: Props): ReactNode {
   const palette = usePalette();
   const sounding = useSounding();
+  const firstRunDone = useStore(useServices().settings.state, (state) => state.firstRunDone);
   usePageLanguage(useWording().language);
 
   return (
@@ -36,7 +38,13 @@ export function App({ overlay: Overlay }: Props): ReactNode {
         style={palette === 'day' && !sounding ? 'dark' : 'light'}
       />
       <CrashGuard frame={AlarmFrame}>
-        <AppNavigation />
+        {firstRunDone ? (
+          <AppNavigation />
+        ) : (
+          <AlarmFrame>
+            <FirstRunScreen />
+          </AlarmFrame>
+        )}
         {Overlay && <Overlay />}
       </CrashGuard>
       <NightDimming />

@@ -24,6 +24,13 @@ export const textStyles = {
     letterSpacing: 0.3,
     textTransform: 'uppercase',
   },
+  largeLabel: {
+    fontFamily: fonts.semibold,
+    fontSize: 14,
+    lineHeight: 18,
+    letterSpacing: 0.3,
+    textTransform: 'uppercase',
+  },
   /** Safari zooms into a field whose text is under 16. */
   input: { fontFamily: fonts.medium, fontSize: 16 },
 } satisfies Record<string, TextStyle>;

@@ -3,10 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
-import { useWording } from '../../hooks/useWording';
 import { radius, space, useTheme } from '../../theme';
-import { Text } from '../../ui';
-import { TargetColumns } from './TargetColumns';
+import { TargetHead } from './TargetHead';
 import { TargetRow } from './TargetRow';
 
 type Props = {
@@ -16,31 +14,15 @@ type Props = {
   onOpen: (mmsi: string) => void;
 };
 
-function ColumnHead({ label, unit }: { label: string; unit: string }): ReactNode {
-  return (
-    <Text variant="small" color="muted" style={styles.columnHead}>
-      {[label, unit].join('\n')}
-    </Text>
-  );
-}
-
 /** One card in looks, but made of slices, as only the rows in view are mounted. */
 export function TargetList({ header, empty, onOpen }: Props): ReactNode {
-  const { t, format } = useWording();
   const { colors } = useTheme();
   const { targets, selectedMmsi } = useStore(useServices().lookout.state);
   const slice = [styles.slice, { backgroundColor: colors.surface, borderColor: colors.line }];
 
   const head = (
     <View style={[slice, styles.first]}>
-      <TargetColumns
-        cpa={<ColumnHead label={t('ais.figure.cpa.label')} unit={format.unit('distance')} />}
-        tcpa={<ColumnHead label={t('ais.figure.tcpa.label')} unit={format.unit('minutes')} />}
-      >
-        <Text role="heading" aria-level={2} variant="label" color="muted">
-          {t('ais.list.byDanger')}
-        </Text>
-      </TargetColumns>
+      <TargetHead />
     </View>
   );
 
@@ -74,5 +56,4 @@ const styles = StyleSheet.create({
   slice: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   last: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
-  columnHead: { textAlign: 'right' },
 });

@@ -8,10 +8,10 @@ import { AlarmBanner } from './AlarmBanner';
 import { Announcer } from './Announcer';
 import { useSounding } from './useSounding';
 
-type Props = { children: ReactNode };
+type Props = { underBanner?: ReactNode; children: ReactNode };
 
 /** Keeps the alarm banner above its children and above any sheet that they open. */
-export function AlarmFrame({ children }: Props): ReactNode {
+export function AlarmFrame({ underBanner, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const underStatusBar = useSounding() ? colors.alarm : colors.background;
@@ -20,6 +20,7 @@ export function AlarmFrame({ children }: Props): ReactNode {
       <View style={{ height: top, backgroundColor: underStatusBar }} />
       <InsetsTaken top>
         <AlarmBanner />
+        {underBanner}
         <SheetHost>
           {children}
           <Announcer />

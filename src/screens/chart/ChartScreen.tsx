@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { useWording } from '../../hooks/useWording';
-import { Screen } from '../../ui';
+import { CockpitChart } from '../../features/chart/CockpitChart';
+import { Cockpit } from '../../features/cockpit/Cockpit';
+import { StatusPills } from '../../features/cockpit/StatusPills';
 
 export function ChartScreen(): ReactNode {
-  const { t } = useWording();
-  return <Screen title={t('shell.areas.chart')}>{null}</Screen>;
+  return (
+    <Cockpit
+      chart={
+        <CockpitChart>
+          <StatusPills />
+        </CockpitChart>
+      }
+    />
+  );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { Hub } from '../../features/hub/Hub';
+import { SAFETY_ENTRIES } from '../../features/hub/safetyEntries';
 import { useWording } from '../../hooks/useWording';
-import { Screen } from '../../ui';
 
 export function SafetyScreen(): ReactNode {
   const { t } = useWording();
-  return <Screen title={t('shell.areas.safety')}>{null}</Screen>;
+  return <Hub title={t('shell.areas.safety')} entries={SAFETY_ENTRIES} />;
 }

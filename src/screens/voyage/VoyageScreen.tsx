@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { Hub } from '../../features/hub/Hub';
+import { VOYAGE_ENTRIES } from '../../features/hub/voyageEntries';
 import { useWording } from '../../hooks/useWording';
-import { Screen } from '../../ui';
 
 export function VoyageScreen(): ReactNode {
   const { t } = useWording();
-  return <Screen title={t('shell.areas.voyage')}>{null}</Screen>;
+  return <Hub title={t('shell.areas.voyage')} entries={VOYAGE_ENTRIES} />;
 }

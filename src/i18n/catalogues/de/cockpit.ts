@@ -1,3 +1,99 @@
 import type { Translation } from '../../keys';
 
-export const cockpit: Translation<'cockpit'> = {};
+export const cockpit: Translation<'cockpit'> = {
+  fuel: 'Verbrauch',
+  fuelDoubtful: 'Verbrauch (?)',
+  rest: 'Rest, berechnet',
+  setUpTank: 'Boot einrichten',
+  gpsAge: 'GPS-Alter',
+  distance: 'Distanz',
+  daysLater: '+%{days}\u00a0T',
+  about: 'etwa %{length}',
+  terms: {
+    gpsAge: 'Alter der letzten bekannten Position',
+    fuelDoubtful: 'Verbrauch, bei dieser Fahrt unsicher',
+    fuelNeeded: 'Kraftstoffbedarf',
+  },
+  steer: {
+    port: 'Backbord',
+    starboard: 'Steuerbord',
+    onCourse: 'Auf Kurs',
+    idle: 'Kurskorrektur',
+  },
+  steerSpoken: {
+    port: '%{angle} nach Backbord',
+    starboard: '%{angle} nach Steuerbord',
+  },
+  chooseRoute: 'Route wählen',
+  routeDetails: 'Routendetails: %{name}',
+  progress: {
+    leg: 'Abschnitt %{leg} von %{legs}',
+    direct: 'Direkt zum Wegpunkt',
+    joining: 'Warten auf eine Position',
+  },
+  passage: {
+    toWaypoint: 'Bis zum Wegpunkt: %{name}',
+    toDestination: 'Bis zum Ziel: %{name}',
+    offToPort: 'XTE\u00a0%{distance}, nach Backbord versetzt',
+    offToStarboard: 'XTE\u00a0%{distance}, nach Steuerbord versetzt',
+    basis: 'Bei gleichbleibender Fahrt. Der Verbrauch gilt für die ganze Strecke unter Motor.',
+    runsDry: 'Das ist mehr als die berechnete Restmenge.',
+    previous: 'Voriger Wegpunkt',
+    next: 'Nächster Wegpunkt',
+    rejoin: 'Neu einsteigen',
+    stop: 'Navigation beenden',
+    stopped: 'Navigation beendet',
+  },
+  offer: {
+    title: 'Zu „%{name}“ wechseln?',
+    text: 'Sie haben abgekürzt und sind auf dem nächsten Abschnitt.',
+    accept: 'Wechseln',
+    decline: 'Beibehalten',
+  },
+  arrived: 'Ziel erreicht',
+  track: {
+    pill: 'Track %{distance}',
+    title: 'Track wird aufgezeichnet',
+    duration: 'Dauer',
+    goesOn: 'Der Track wird aufgezeichnet, bis Sie ihn beenden.',
+    end: 'Track beenden',
+    ended: 'Track beendet',
+  },
+  ais: {
+    off: 'AIS aus',
+    connecting: 'AIS\u00a0…',
+    lost: 'Kein AIS',
+  },
+  engineOn: {
+    full: 'Motor an',
+    brief: 'an',
+  },
+  engineOff: {
+    full: 'Motor aus',
+    brief: 'aus',
+  },
+  position: {
+    none: 'Keine Position',
+    present: 'Aktuelle Position',
+    lastKnown: 'Letzte bekannte Position',
+    age: 'Alter',
+    source: 'Quelle',
+    gateway: {
+      name: 'Gateway an Bord',
+      note: 'Die Genauigkeit lässt sich nur schätzen (≈) und ist unbekannt (±?), wenn der Empfänger zu wenig meldet.',
+    },
+    device: {
+      name: 'GPS dieses Geräts',
+      note: 'Eine Position vom Gateway an Bord hat Vorrang, sobald es eine gibt.',
+    },
+    searching:
+      'Warten auf eine GPS-Position. Prüfen Sie, ob die Ortung eingeschaltet ist und das Gerät freie Sicht zum Himmel hat.',
+    unasked:
+      'Mit Zugriff auf den Standort liefert das GPS dieses Geräts die Position, wenn vom Gateway keine kommt.',
+    deniedOnDevice:
+      'Alidade darf das GPS dieses Geräts nicht nutzen. Erlauben Sie den Standortzugriff in den Systemeinstellungen.',
+    deniedInBrowser:
+      'Der Browser blockiert den Standort. Erlauben Sie ihn in den Website-Einstellungen neben der Adressleiste.',
+    openSettings: 'Systemeinstellungen öffnen',
+  },
+};

@@ -5,7 +5,6 @@ export const shell: Translation<'shell'> = {
     chart: 'Karte',
     voyage: 'Törn',
     safety: 'Sicherheit',
-    settings: 'Einstellungen',
   },
   otherTab: {
     title: 'Alidade ist schon in einem anderen Tab geöffnet',
@@ -29,5 +28,39 @@ export const shell: Translation<'shell'> = {
     arrived: 'Ziel erreicht: %{name}',
     harbourModeEnded: 'Der Hafenmodus ist beendet. Stillliegende Schiffe lösen wieder Alarm aus.',
     fuelEstimated: 'Der Verbrauch in der Zeit ohne Position wurde auf %{volume} geschätzt.',
+  },
+  moreNotices: {
+    one: '%{count} weiteren Hinweis anzeigen',
+    other: '%{count} weitere Hinweise anzeigen',
+  },
+  soundBlocked: {
+    title: 'Alarmton ist blockiert',
+    text: 'Zum Einschalten hier tippen.',
+  },
+  storage: {
+    writeFailed: {
+      title: 'Änderungen werden nicht gespeichert',
+      text: 'Speicherplatz freigeben. Die Alarme laufen weiter.',
+    },
+    damaged: {
+      title: 'Eine beschädigte Datei wurde gesichert',
+      text: 'Lesbares blieb erhalten. Prüfen Sie Ihre Daten.',
+    },
+    newer: {
+      title: 'Einige Daten stammen aus einer neueren Version',
+      text: 'Zum Lesen und Ändern Alidade aktualisieren.',
+    },
+    unreadable: {
+      title: 'Einige Daten konnten nicht gelesen werden',
+      text: 'Sie blieben unverändert. Starten Sie Alidade neu.',
+    },
+  },
+  hub: {
+    routeCount: {
+      one: '%{count} Route',
+      other: '%{count} Routen',
+    },
+    activeRoute: 'Aktiv: %{name}',
+    fuelLeft: 'Rest %{volume}, berechnet',
   },
 };

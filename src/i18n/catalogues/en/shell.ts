@@ -3,7 +3,6 @@ export const shell = {
     chart: 'Chart',
     voyage: 'Voyage',
     safety: 'Safety',
-    settings: 'Settings',
   },
   otherTab: {
     title: 'Alidade is already open in another tab',
@@ -27,5 +26,39 @@ export const shell = {
     arrived: 'Arrived at %{name}',
     harbourModeEnded: 'Harbour mode has ended. Stopped ships raise alarms again.',
     fuelEstimated: 'Fuel used while there was no position is estimated at %{volume}.',
+  },
+  moreNotices: {
+    one: 'Show %{count} more notice',
+    other: 'Show %{count} more notices',
+  },
+  soundBlocked: {
+    title: 'Alarm sound is blocked',
+    text: 'Tap here to turn it on.',
+  },
+  storage: {
+    writeFailed: {
+      title: 'Changes are not being saved',
+      text: 'Free some storage. Alarms still work.',
+    },
+    damaged: {
+      title: 'A damaged file was backed up',
+      text: 'What could be read was kept. Check your data.',
+    },
+    newer: {
+      title: 'Some data is from a newer version',
+      text: 'Update Alidade to read and change it.',
+    },
+    unreadable: {
+      title: 'Some data could not be read',
+      text: 'It was left untouched. Restart Alidade.',
+    },
+  },
+  hub: {
+    routeCount: {
+      one: '%{count} route',
+      other: '%{count} routes',
+    },
+    activeRoute: 'Active: %{name}',
+    fuelLeft: '%{volume} left, calculated',
   },
 } as const;

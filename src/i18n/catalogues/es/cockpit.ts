@@ -1,3 +1,99 @@
 import type { Translation } from '../../keys';
 
-export const cockpit: Translation<'cockpit'> = {};
+export const cockpit: Translation<'cockpit'> = {
+  fuel: 'Consumo',
+  fuelDoubtful: 'Consumo (?)',
+  rest: 'Queda, calculado',
+  setUpTank: 'Configurar barco',
+  gpsAge: 'GPS hace',
+  distance: 'Distancia',
+  daysLater: '+%{days}\u00a0d',
+  about: 'aproximadamente %{length}',
+  terms: {
+    gpsAge: 'Antigüedad de la última posición conocida',
+    fuelDoubtful: 'Consumo, dudoso a esta velocidad',
+    fuelNeeded: 'Combustible necesario',
+  },
+  steer: {
+    port: 'Babor',
+    starboard: 'Estribor',
+    onCourse: 'A rumbo',
+    idle: 'Corrección',
+  },
+  steerSpoken: {
+    port: '%{angle} a babor',
+    starboard: '%{angle} a estribor',
+  },
+  chooseRoute: 'Elegir una ruta',
+  routeDetails: 'Detalles de la ruta: %{name}',
+  progress: {
+    leg: 'Tramo %{leg} de %{legs}',
+    direct: 'Directo al waypoint',
+    joining: 'Esperando una posición',
+  },
+  passage: {
+    toWaypoint: 'Hasta el waypoint: %{name}',
+    toDestination: 'Hasta el destino: %{name}',
+    offToPort: 'XTE\u00a0%{distance}, barco a babor del tramo',
+    offToStarboard: 'XTE\u00a0%{distance}, barco a estribor del tramo',
+    basis: 'A la velocidad actual. El consumo supone ir siempre a motor.',
+    runsDry: 'Es más que el combustible restante calculado.',
+    previous: 'Waypoint anterior',
+    next: 'Waypoint siguiente',
+    rejoin: 'Volver a la ruta',
+    stop: 'Detener navegación',
+    stopped: 'Navegación detenida',
+  },
+  offer: {
+    title: '¿Pasar a «%{name}»?',
+    text: 'Has atajado y ya estás en el tramo siguiente.',
+    accept: 'Cambiar',
+    decline: 'Mantener',
+  },
+  arrived: 'En destino',
+  track: {
+    pill: 'Track %{distance}',
+    title: 'Grabando el track',
+    duration: 'Duración',
+    goesOn: 'El track se graba hasta que lo finalices.',
+    end: 'Finalizar track',
+    ended: 'Track finalizado',
+  },
+  ais: {
+    off: 'AIS apagado',
+    connecting: 'AIS…',
+    lost: 'Sin AIS',
+  },
+  engineOn: {
+    full: 'Motor en marcha',
+    brief: 'en marcha',
+  },
+  engineOff: {
+    full: 'Motor parado',
+    brief: 'parado',
+  },
+  position: {
+    none: 'Sin posición',
+    present: 'Posición actual',
+    lastKnown: 'Última posición conocida',
+    age: 'Antigüedad',
+    source: 'Fuente',
+    gateway: {
+      name: 'Pasarela de a bordo',
+      note: 'Su precisión solo se puede estimar (≈), y se desconoce (±?) si el receptor no da datos suficientes.',
+    },
+    device: {
+      name: 'GPS de este dispositivo',
+      note: 'La posición de la pasarela de a bordo tiene prioridad siempre que se recibe.',
+    },
+    searching:
+      'Esperando una posición GPS. Comprueba que la ubicación está activada y que el dispositivo está a cielo abierto.',
+    unasked:
+      'Con acceso a tu ubicación, el GPS de este dispositivo da la posición cuando la pasarela no lo hace.',
+    deniedOnDevice:
+      'Alidade no puede usar el GPS de este dispositivo. Permite la ubicación en los ajustes del sistema.',
+    deniedInBrowser:
+      'El navegador bloquea tu ubicación. Permítela en los ajustes del sitio, junto a la barra de direcciones.',
+    openSettings: 'Abrir ajustes del sistema',
+  },
+};

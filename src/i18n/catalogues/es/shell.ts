@@ -5,7 +5,6 @@ export const shell: Translation<'shell'> = {
     chart: 'Carta',
     voyage: 'Travesía',
     safety: 'Seguridad',
-    settings: 'Ajustes',
   },
   otherTab: {
     title: 'Alidade ya está abierta en otra pestaña',
@@ -29,5 +28,39 @@ export const shell: Translation<'shell'> = {
     arrived: 'Llegada a destino: %{name}',
     harbourModeEnded: 'El modo puerto ha terminado. Los barcos parados vuelven a dar alarma.',
     fuelEstimated: 'El consumo durante el tiempo sin posición se estima en %{volume}.',
+  },
+  moreNotices: {
+    one: 'Mostrar %{count} aviso más',
+    other: 'Mostrar %{count} avisos más',
+  },
+  soundBlocked: {
+    title: 'Sonido de alarma bloqueado',
+    text: 'Toca aquí para activarlo.',
+  },
+  storage: {
+    writeFailed: {
+      title: 'Los cambios no se están guardando',
+      text: 'Libera espacio. Las alarmas siguen funcionando.',
+    },
+    damaged: {
+      title: 'Se ha guardado una copia de un archivo dañado',
+      text: 'Se conserva lo legible. Revisa tus datos.',
+    },
+    newer: {
+      title: 'Hay datos de una versión más reciente',
+      text: 'Actualiza Alidade para leerlos y modificarlos.',
+    },
+    unreadable: {
+      title: 'No se han podido leer algunos datos',
+      text: 'Siguen intactos. Reinicia Alidade.',
+    },
+  },
+  hub: {
+    routeCount: {
+      one: '%{count} ruta',
+      other: '%{count} rutas',
+    },
+    activeRoute: 'Activa: %{name}',
+    fuelLeft: 'Quedan %{volume}, según el cálculo',
   },
 };

@@ -1,3 +1,99 @@
 import type { Translation } from '../../keys';
 
-export const cockpit: Translation<'cockpit'> = {};
+export const cockpit: Translation<'cockpit'> = {
+  fuel: 'Conso',
+  fuelDoubtful: 'Conso (?)',
+  rest: 'Reste, calculé',
+  setUpTank: 'Configurer le bateau',
+  gpsAge: 'GPS il y a',
+  distance: 'Distance',
+  daysLater: '+%{days}\u00a0j',
+  about: 'environ %{length}',
+  terms: {
+    gpsAge: 'Ancienneté de la dernière position connue',
+    fuelDoubtful: 'Consommation, incertaine à cette vitesse',
+    fuelNeeded: 'Carburant nécessaire',
+  },
+  steer: {
+    port: 'Bâbord',
+    starboard: 'Tribord',
+    onCourse: 'Sur la route',
+    idle: 'Correction',
+  },
+  steerSpoken: {
+    port: '%{angle} sur bâbord',
+    starboard: '%{angle} sur tribord',
+  },
+  chooseRoute: 'Choisir une route',
+  routeDetails: 'Détails de la route\u00a0: %{name}',
+  progress: {
+    leg: 'Segment %{leg} sur %{legs}',
+    direct: 'Droit sur le waypoint',
+    joining: 'En attente d’une position',
+  },
+  passage: {
+    toWaypoint: 'Jusqu’au waypoint\u00a0: %{name}',
+    toDestination: 'Jusqu’à destination\u00a0: %{name}',
+    offToPort: 'XTE\u00a0%{distance}, bateau à bâbord du segment',
+    offToStarboard: 'XTE\u00a0%{distance}, bateau à tribord du segment',
+    basis: 'À la vitesse actuelle. La consommation suppose tout le trajet au moteur.',
+    runsDry: 'C’est plus que le carburant restant calculé.',
+    previous: 'Waypoint précédent',
+    next: 'Waypoint suivant',
+    rejoin: 'Rejoindre la route',
+    stop: 'Arrêter la navigation',
+    stopped: 'Navigation arrêtée',
+  },
+  offer: {
+    title: 'Passer à «\u00a0%{name}\u00a0»\u00a0?',
+    text: 'Vous avez coupé au plus court et suivez le segment suivant.',
+    accept: 'Changer',
+    decline: 'Conserver',
+  },
+  arrived: 'Arrivé',
+  track: {
+    pill: 'Trace %{distance}',
+    title: 'Trace en cours',
+    duration: 'Durée',
+    goesOn: 'La trace s’enregistre jusqu’à ce que vous la terminiez.',
+    end: 'Terminer la trace',
+    ended: 'Trace terminée',
+  },
+  ais: {
+    off: 'AIS désactivé',
+    connecting: 'AIS…',
+    lost: 'Pas d’AIS',
+  },
+  engineOn: {
+    full: 'Moteur en marche',
+    brief: 'en marche',
+  },
+  engineOff: {
+    full: 'Moteur arrêté',
+    brief: 'arrêté',
+  },
+  position: {
+    none: 'Pas de position',
+    present: 'Position actuelle',
+    lastKnown: 'Dernière position connue',
+    age: 'Ancienneté',
+    source: 'Source',
+    gateway: {
+      name: 'Passerelle du bord',
+      note: 'Sa précision ne peut être qu’estimée (≈). Elle est inconnue si le récepteur en dit trop peu.',
+    },
+    device: {
+      name: 'GPS de cet appareil',
+      note: 'La position de la passerelle du bord est prioritaire dès qu’elle est reçue.',
+    },
+    searching:
+      'En attente d’une position GPS. Vérifiez que la localisation est activée et que l’appareil a une vue dégagée du ciel.',
+    unasked:
+      'Avec l’accès à la localisation, le GPS de cet appareil donne la position quand la passerelle ne le fait pas.',
+    deniedOnDevice:
+      'Alidade n’a pas accès au GPS de cet appareil. Autorisez la localisation dans les réglages du système.',
+    deniedInBrowser:
+      'Le navigateur bloque la localisation. Autorisez-la dans les paramètres du site, près de la barre d’adresse.',
+    openSettings: 'Ouvrir les réglages du système',
+  },
+};

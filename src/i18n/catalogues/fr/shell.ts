@@ -5,10 +5,9 @@ export const shell: Translation<'shell'> = {
     chart: 'Carte',
     voyage: 'Traversée',
     safety: 'Sécurité',
-    settings: 'Réglages',
   },
   otherTab: {
-    title: 'Alidade est déjà ouverte dans un autre onglet',
+    title: 'Alidade est déjà ouvert dans un autre onglet',
     text: 'Continuez dans l’autre onglet ou fermez-le. Celui-ci démarrera alors tout seul.',
   },
   failed: {
@@ -30,5 +29,39 @@ export const shell: Translation<'shell'> = {
     harbourModeEnded:
       'Le mode port a pris fin. Les navires à l’arrêt déclenchent de nouveau l’alarme.',
     fuelEstimated: 'La consommation pendant l’absence de position est estimée à %{volume}.',
+  },
+  moreNotices: {
+    one: 'Afficher %{count} autre message',
+    other: 'Afficher %{count} autres messages',
+  },
+  soundBlocked: {
+    title: 'Son des alarmes bloqué',
+    text: 'Touchez ici pour l’activer.',
+  },
+  storage: {
+    writeFailed: {
+      title: 'Les modifications ne sont pas enregistrées',
+      text: 'Libérez de l’espace. Les alarmes restent actives.',
+    },
+    damaged: {
+      title: 'Un fichier endommagé a été mis de côté',
+      text: 'La partie lisible est conservée. Vérifiez vos données.',
+    },
+    newer: {
+      title: 'Des données viennent d’une version plus récente',
+      text: 'Mettez Alidade à jour pour les lire et les modifier.',
+    },
+    unreadable: {
+      title: 'Des données n’ont pas pu être lues',
+      text: 'Elles restent intactes. Redémarrez Alidade.',
+    },
+  },
+  hub: {
+    routeCount: {
+      one: '%{count} route',
+      other: '%{count} routes',
+    },
+    activeRoute: 'Active\u00a0: %{name}',
+    fuelLeft: 'Reste %{volume}, par calcul',
   },
 };

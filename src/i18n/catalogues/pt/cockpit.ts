@@ -1,3 +1,99 @@
 import type { Translation } from '../../keys';
 
-export const cockpit: Translation<'cockpit'> = {};
+export const cockpit: Translation<'cockpit'> = {
+  fuel: 'Consumo',
+  fuelDoubtful: 'Consumo (?)',
+  rest: 'Resta, calculado',
+  setUpTank: 'Configurar barco',
+  gpsAge: 'GPS há',
+  distance: 'Distância',
+  daysLater: '+%{days}\u00a0d',
+  about: 'cerca de %{length}',
+  terms: {
+    gpsAge: 'Idade da última posição conhecida',
+    fuelDoubtful: 'Consumo, duvidoso a esta velocidade',
+    fuelNeeded: 'Combustível necessário',
+  },
+  steer: {
+    port: 'Bombordo',
+    starboard: 'Estibordo',
+    onCourse: 'No rumo',
+    idle: 'Correção',
+  },
+  steerSpoken: {
+    port: '%{angle} para bombordo',
+    starboard: '%{angle} para estibordo',
+  },
+  chooseRoute: 'Escolher uma rota',
+  routeDetails: 'Detalhes da rota: %{name}',
+  progress: {
+    leg: 'Pernada %{leg} de %{legs}',
+    direct: 'Direto ao waypoint',
+    joining: 'À espera de uma posição',
+  },
+  passage: {
+    toWaypoint: 'Até ao waypoint: %{name}',
+    toDestination: 'Até ao destino: %{name}',
+    offToPort: 'XTE\u00a0%{distance}, embarcação a bombordo da pernada',
+    offToStarboard: 'XTE\u00a0%{distance}, embarcação a estibordo da pernada',
+    basis: 'À velocidade atual. O consumo pressupõe ir sempre a motor.',
+    runsDry: 'É mais do que o combustível restante calculado.',
+    previous: 'Waypoint anterior',
+    next: 'Waypoint seguinte',
+    rejoin: 'Reentrar na rota',
+    stop: 'Parar navegação',
+    stopped: 'Navegação parada',
+  },
+  offer: {
+    title: 'Passar para «%{name}»?',
+    text: 'Atalhou e já está na pernada seguinte.',
+    accept: 'Mudar',
+    decline: 'Manter',
+  },
+  arrived: 'No destino',
+  track: {
+    pill: 'Trajeto %{distance}',
+    title: 'A gravar o trajeto',
+    duration: 'Duração',
+    goesOn: 'O trajeto é gravado até o terminar.',
+    end: 'Terminar trajeto',
+    ended: 'Trajeto terminado',
+  },
+  ais: {
+    off: 'AIS desligado',
+    connecting: 'AIS…',
+    lost: 'Sem AIS',
+  },
+  engineOn: {
+    full: 'Motor ligado',
+    brief: 'ligado',
+  },
+  engineOff: {
+    full: 'Motor desligado',
+    brief: 'desligado',
+  },
+  position: {
+    none: 'Sem posição',
+    present: 'Posição atual',
+    lastKnown: 'Última posição conhecida',
+    age: 'Idade',
+    source: 'Fonte',
+    gateway: {
+      name: 'Gateway de bordo',
+      note: 'A precisão só pode ser estimada (≈) e é desconhecida (±?) se o recetor não der dados suficientes.',
+    },
+    device: {
+      name: 'GPS deste dispositivo',
+      note: 'A posição do gateway de bordo tem prioridade sempre que é recebida.',
+    },
+    searching:
+      'À espera de uma posição GPS. Verifique se a localização está ativada e se o dispositivo está a céu aberto.',
+    unasked:
+      'Com acesso à localização, o GPS deste dispositivo dá a posição quando o gateway não a dá.',
+    deniedOnDevice:
+      'O Alidade não pode usar o GPS deste dispositivo. Permita a localização nas definições do sistema.',
+    deniedInBrowser:
+      'O navegador bloqueia a localização. Permita-a nas definições do site, junto à barra de endereço.',
+    openSettings: 'Abrir definições do sistema',
+  },
+};

@@ -5,14 +5,13 @@ export const shell: Translation<'shell'> = {
     chart: 'Carta',
     voyage: 'Viagem',
     safety: 'Segurança',
-    settings: 'Definições',
   },
   otherTab: {
-    title: 'A Alidade já está aberta noutro separador',
+    title: 'O Alidade já está aberto noutro separador',
     text: 'Continue lá ou feche esse separador. Este inicia-se então sozinho.',
   },
   failed: {
-    title: 'Não foi possível iniciar a Alidade',
+    title: 'Não foi possível iniciar o Alidade',
     text: 'Os alarmes não estão a funcionar. Verifique se a aplicação pode guardar dados e se há espaço livre, e volte a abri-la.',
   },
   crashed: {
@@ -29,5 +28,39 @@ export const shell: Translation<'shell'> = {
     arrived: 'Chegada ao destino: %{name}',
     harbourModeEnded: 'O modo porto terminou. Os navios parados voltam a dar alarme.',
     fuelEstimated: 'O consumo durante o tempo sem posição foi estimado em %{volume}.',
+  },
+  moreNotices: {
+    one: 'Mostrar mais %{count} aviso',
+    other: 'Mostrar mais %{count} avisos',
+  },
+  soundBlocked: {
+    title: 'Som dos alarmes bloqueado',
+    text: 'Toque aqui para o ativar.',
+  },
+  storage: {
+    writeFailed: {
+      title: 'As alterações não estão a ser guardadas',
+      text: 'Liberte espaço. Os alarmes continuam ativos.',
+    },
+    damaged: {
+      title: 'Foi guardada uma cópia de um ficheiro danificado',
+      text: 'O que era legível foi mantido. Verifique os dados.',
+    },
+    newer: {
+      title: 'Há dados de uma versão mais recente',
+      text: 'Atualize o Alidade para os ler e alterar.',
+    },
+    unreadable: {
+      title: 'Não foi possível ler alguns dados',
+      text: 'Ficaram intactos. Reinicie o Alidade.',
+    },
+  },
+  hub: {
+    routeCount: {
+      one: '%{count} rota',
+      other: '%{count} rotas',
+    },
+    activeRoute: 'Ativa: %{name}',
+    fuelLeft: 'Restam %{volume}, por cálculo',
   },
 };

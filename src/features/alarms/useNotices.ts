@@ -1,0 +1,91 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { useWording } from '../../hooks/useWording';
+import { alarmText } from '../../i18n/alarmText';
+import { ALARM_SOUNDS, type AlarmCause } from '../../lib/alarms/alarm';
+import type { ColorName } from '../../theme';
+import type { IconName } from '../../ui';
+
+/** Something that is wrong for as long as it shows, but makes no sound. */
+export type Notice = {
+  id: string;
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  detail: string;
+  /** Tells what a tap does. */
+  actionIcon: IconName;
+  onPress: () => void;
+};
+
+function useSoundNotices(): Notice[] {
+  const { t } = useWording();
+  const { sound, alarms } = useServices();
+  const [blocked, setBlocked] = useState(false);
+  useEffect(() => sound.watchBlocked(setBlocked), [sound]);
+  if (!blocked) return [];
+  return [
+    {
+      id: 'soundBlocked',
+      icon: 'volume-off',
+      color: 'warning',
+      title: t('shell.soundBlocked.title'),
+      detail: t('shell.soundBlocked.text'),
+      actionIcon: 'volume-high',
+      onPress: () => alarms.test('waypoint'),
+    },
+  ];
+}
+
+function useAcknowledgedAlarms(): Notice[] {
+  const wording = useWording();
+  const { alarms } = useServices();
+  const { openAis, openPosition, openVessel } = useShortcuts();
+
+  function openSubject(cause: AlarmCause): void {
+    if (cause.kind === 'fuel') return openVessel();
+    if (cause.kind === 'positionLost') return openPosition();
+    openAis();
+  }
+
+  return useStore(alarms.state)
+    .alarms.filter(({ acknowledged }) => acknowledged)
+    .map((alarm) => {
+      const { title, figures } = alarmText(alarm, wording);
+      return {
+        id: alarm.key,
+        icon: 'alert-outline',
+        color: ALARM_SOUNDS[alarm.cause.kind].repeats ? 'port' : 'warning',
+        title,
+        detail:
+          alarm.cause.kind === 'gatewayLost' ? wording.t('ais.retrying') : figures.join(' · '),
+        actionIcon: 'chevron-right',
+        onPress: () => openSubject(alarm.cause),
+      };
+    });
+}
+
+function useStorageNotices(): Notice[] {
+  const { t } = useWording();
+  const { disk } = useServices();
+  const { writeFailed, troubles } = useStore(disk.state);
+  const found = [...new Set(troubles.map(({ trouble }) => trouble))];
+  return (writeFailed ? (['writeFailed', ...found] as const) : found).map((problem) => ({
+    id: problem,
+    icon: 'content-save-alert-outline',
+    color: 'warning',
+    title: t(`shell.storage.${problem}.title`),
+    detail: t(`shell.storage.${problem}.text`),
+    ...(problem === 'writeFailed'
+      ? { actionIcon: 'refresh', onPress: () => void disk.flush() }
+      : { actionIcon: 'close', onPress: () => disk.dismiss(problem) }),
+  }));
+}
+
+/** Most pressing first. Blocked sound leads, since it would silence the next alarm. */
+export function useNotices(): Notice[] {
+  return [...useSoundNotices(), ...useAcknowledgedAlarms(), ...useStorageNotices()];
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../../hooks/useServices';
+import { useWording } from '../../../hooks/useWording';
+import { space } from '../../../theme';
+import { Icon, Text, Touchable } from '../../../ui';
+import { joined, passageProgress, passageTitle } from '../readouts';
+import { MAX_TEXT_SCALE, type InstrumentProps } from './sizing';
+
+/** The leg and how far the boat is off it, or with no route, where the boat is. */
+function useDetail(): string {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { helm, position } = useServices();
+  const progress = useStore(helm.state, ({ passage, guidance }) => {
+    const xte = guidance && `XTE\u00a0${format.distance(Math.abs(guidance.crossTrackNm)).text}`;
+    return passage && joined(passageProgress(passage, wording), xte);
+  });
+  return useStore(
+    position.state,
+    ({ fix, live }) => progress ?? (live ? format.position(fix) : t('cockpit.position.none')),
+  );
+}
+
+/** Names the waypoint, in full however long, or offers to choose a route. */
+export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
+  const { t } = useWording();
+  const title = useStore(
+    useServices().helm.state,
+    ({ passage }) => passage && passageTitle(passage),
+  );
+  const detail = useDetail();
+  return (
+    <Touchable
+      aria-label={`${title ? t('cockpit.routeDetails', { name: title }) : t('cockpit.chooseRoute')}. ${detail}`}
+      onPress={onPress}
+      testID="helm-route"
+      style={styles.line}
+    >
+      <View style={styles.words}>
+        <Text
+          testID="helm-waypoint"
+          variant={large ? 'heading' : 'strong'}
+          color={title ? 'text' : 'accent'}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={styles.wrapping}
+        >
+          {title ?? t('cockpit.chooseRoute')}
+        </Text>
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.detail, large ? styles.wrapping : styles.ownLine]}
+        >
+          {detail}
+        </Text>
+      </View>
+      <Icon name={title ? 'chevron-up' : 'chevron-right'} color="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  wrapping: { maxWidth: '100%' },
+  ownLine: { width: '100%' },
+  // Digits of one width, or a line that only just fits would wrap and unwrap with the figure.
+  detail: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../../hooks/useServices';
+import { useWording } from '../../../hooks/useWording';
+import { stepIndex, type Passage } from '../../../lib/route/passage';
+import { Button, Columns, useToast } from '../../../ui';
+
+type Props = { passage: Passage; onDone: () => void };
+
+/** Each control also closes the sheet, so that the helm sees the new course at once. */
+export function PassageControls({ passage, onDone }: Props): ReactNode {
+  const { t } = useWording();
+  const { helm, routes } = useServices();
+  const toast = useToast();
+
+  function stop(): void {
+    const route = routes.get(passage.routeId);
+    helm.stop();
+    toast({ text: t('cockpit.passage.stopped'), onUndo: route && (() => helm.activate(route)) });
+  }
+
+  const closing = (action: () => void) => (): void => {
+    onDone();
+    action();
+  };
+
+  return (
+    <>
+      <Columns minWidth={110}>
+        <Button
+          hurried
+          variant="secondary"
+          icon="skip-previous"
+          label={t('cockpit.passage.previous')}
+          disabled={stepIndex(passage, -1) === null}
+          onPress={closing(() => helm.step(-1))}
+          style={styles.asTallAsItsNeighbour}
+        />
+        <Button
+          hurried
+          icon="skip-next"
+          label={t('cockpit.passage.next')}
+          disabled={stepIndex(passage, 1) === null}
+          onPress={closing(() => helm.step(1))}
+          style={styles.asTallAsItsNeighbour}
+        />
+      </Columns>
+      <Columns minWidth={110}>
+        <Button
+          variant="secondary"
+          icon="call-merge"
+          label={t('cockpit.passage.rejoin')}
+          onPress={closing(helm.rejoin)}
+          style={styles.asTallAsItsNeighbour}
+        />
+        <Button
+          variant="secondary"
+          icon="stop"
+          label={t('cockpit.passage.stop')}
+          onPress={closing(stop)}
+          style={styles.asTallAsItsNeighbour}
+        />
+      </Columns>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ asTallAsItsNeighbour: { flexGrow: 1 } });

@@ -1,0 +1,57 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
+
+import { useLayout } from '../../hooks/useLayout';
+import { useWording } from '../../hooks/useWording';
+import { Card, Columns, IconButton, Screen } from '../../ui';
+
+const COLUMN_WIDTH = 330;
+
+/** The row that leads to a screen, and a glimpse of that screen for where there is room. */
+export type HubEntry = { Link: ComponentType; Glimpse: ComponentType };
+
+type Props = { title: string; entries: HubEntry[] };
+
+/** The first screen of an area. */
+export function Hub({ title, entries }: Props): ReactNode {
+  const { t } = useWording();
+  const { navigate } = useNavigation();
+  const railed = useLayout().navigation !== 'tabBar';
+  // A hub stays mounted under other screens, where glimpses would be drawn each second for nobody.
+  const focused = useIsFocused();
+
+  if (railed) {
+    return (
+      <Screen title={title} wide>
+        <Columns minWidth={COLUMN_WIDTH}>
+          {entries.map(({ Link, Glimpse }, place) => (
+            <Fragment key={place}>
+              <Card list>
+                <Link />
+              </Card>
+              {focused && <Glimpse />}
+            </Fragment>
+          ))}
+        </Columns>
+      </Screen>
+    );
+  }
+
+  const gear = (
+    <IconButton
+      icon="cog-outline"
+      label={t('settings.title')}
+      onPress={() => navigate('Settings')}
+      testID="tab-settings"
+    />
+  );
+  return (
+    <Screen title={title} actions={gear}>
+      <Card list>
+        {entries.map(({ Link }, place) => (
+          <Link key={place} />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
