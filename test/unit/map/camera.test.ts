@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+
+import { createWording } from '../../../src/i18n/wording';
+import { distanceNm } from '../../../src/lib/geo/sphere';
+import { DEFAULT_SETTINGS } from '../../../src/lib/settings';
+import { createCamera } from '../../../src/map/camera';
+import { COASTAL_ZOOM } from '../../../src/map/fit';
+import { fromLngLat, offsetOf, positionAt } from '../../../src/map/mercator';
+import { scaleFor } from '../../../src/map/scale';
+
+const SIZE = { width: 360, height: 220 };
+const boat = { lat: 50.75, lon: -1.4 };
+const later = { lat: 50.75, lon: -1.401 };
+const aside = { lat: 50.8, lon: -1.3 };
+
+/** A camera on a renderer that arrives at once. */
+function mounted(points = []) {
+  const camera = createCamera(points);
+  const panned = jest.fn();
+  camera.resize(SIZE);
+  camera.attach((to) => camera.settled(to));
+  camera.onPan(panned);
+  return { camera, panned, view: () => camera.state.getState().viewpoint };
+}
+
+describe('fitting', () => {
+  test('shows every point, anywhere on earth', () => {
+    const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+    const spread = fc.array(fc.tuple(degrees(8), degrees(8)), { minLength: 1 });
+    fc.assert(
+      fc.property(degrees(180), degrees(65), spread, (lon, lat, steps) => {
+        const points = steps.map(([east, north]) => fromLngLat([lon + east, lat + north]));
+        const { view } = mounted(points);
+        for (const { x, y } of points.map((point) => offsetOf(view(), point))) {
+          expect(Math.abs(x)).toBeLessThan(SIZE.width / 2);
+          expect(Math.abs(y)).toBeLessThan(SIZE.height / 2);
+        }
+      }),
+      { seed: 7 },
+    );
+  });
+
+  test('takes the short way across 180°', () => {
+    const { view } = mounted([179, -179].map((lon) => ({ lat: 0, lon })));
+    expect(Math.abs(view().centre.lon)).toBeGreaterThan(179);
+    expect(view().zoom).toBeGreaterThan(5);
+  });
+
+  test('gives a single point a coastal view', () => {
+    expect(mounted([boat]).view().zoom).toBe(COASTAL_ZOOM);
+  });
+
+  test('waits until a hidden chart has a size again', () => {
+    const { camera, view } = mounted();
+    camera.resize({ width: 0, height: 0 });
+    camera.fit([boat, aside]);
+    camera.resize(SIZE);
+    expect(view()).toEqual(mounted([boat, aside]).view());
+  });
+});
+
+describe('following', () => {
+  test('the first fix brings the overview down to the boat', () => {
+    const { camera, view } = mounted();
+    camera.follow(boat);
+    expect(view()).toEqual({ centre: boat, zoom: COASTAL_ZOOM });
+  });
+
+  test('a fix leaves the chart to the finger, and the pan is reported', () => {
+    const { camera, view, panned } = mounted();
+    camera.follow(boat);
+    camera.moved({ ...view(), centre: aside }, true);
+    camera.follow(later);
+    expect(view().centre).toEqual(aside);
+    camera.settled(view());
+    expect(panned).toHaveBeenCalledTimes(1);
+  });
+
+  test('a pinch keeps its zoom and returns to the boat', () => {
+    const { camera, view, panned } = mounted();
+    camera.follow(boat);
+    camera.moved({ centre: aside, zoom: 4 }, true);
+    camera.settled(view());
+    expect(view()).toEqual({ centre: boat, zoom: 4 });
+    camera.follow(later);
+    expect(view()).toEqual({ centre: later, zoom: 4 });
+    expect(panned).not.toHaveBeenCalled();
+  });
+
+  test('a tap is no pan', () => {
+    const { camera, view, panned } = mounted();
+    camera.follow(boat);
+    camera.moved(view(), true);
+    camera.settled(view());
+    camera.follow(later);
+    expect(view().centre).toEqual(later);
+    expect(panned).not.toHaveBeenCalled();
+  });
+
+  test('neither a second press nor a fix cuts a zoom short', () => {
+    const { camera } = mounted();
+    const slowRenderer = jest.fn();
+    camera.follow(boat);
+    camera.attach(slowRenderer);
+    camera.zoomBy(1);
+    camera.zoomBy(1);
+    camera.follow(later);
+    expect(slowRenderer).toHaveBeenLastCalledWith({ centre: later, zoom: COASTAL_ZOOM + 2 }, 0);
+  });
+});
+
+test.each([
+  ['en', {}, 11, '1 NM', 1],
+  ['de', {}, 12, '0,5 sm', 0.5],
+  ['en', { distance: 'metric' }, 11, '2 km', 2 / 1.852],
+  ['en', {}, 16, '50 m', 50 / 1852],
+  ['en', { length: 'feet' }, 16, '200 ft', (200 * 0.3048) / 1852],
+])('the scale in %s with %j at zoom %d is %s long', (language, units, zoom, text, lengthNm) => {
+  const choice = { language, preferred: [], units: { ...DEFAULT_SETTINGS.units, ...units } };
+  const viewpoint = { centre: boat, zoom };
+  const scale = scaleFor(viewpoint, createWording(choice).format);
+  const end = positionAt(viewpoint, { x: scale.widthPx, y: 0 });
+  expect(scale.text.replace(/\s/, ' ')).toBe(text);
+  expect(distanceNm(boat, end) / lengthNm).toBeCloseTo(1, 1.7);
+});
