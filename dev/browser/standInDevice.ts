@@ -1,8 +1,9 @@
 import { createFiles } from '../../src/device/files';
 import type { Device } from '../../src/lib/ports';
 import type { Ports } from '../addresses';
+import { YACHT_START } from '../simulator/yacht';
 import type { Link } from './link';
-import { noPosition, simulatedPosition } from './positions';
+import { noPosition, simulatedPosition, singleFix } from './positions';
 import type { Scenario } from './scenario';
 import { seed } from './seed';
 import { simulatedClock } from './simulatedClock';
@@ -34,14 +35,20 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
       return device;
     case 'external':
       return withPreparedFiles({ ...device, position: noPosition }, (it) =>
-        seed(it, scenario.port, true),
+        seed(it, { port: scenario.port, firstRunDone: true, position: noPosition }),
       );
     case 'demo': {
       const clock = simulatedClock(real.clock, link.simulator);
       const position = simulatedPosition(link.simulator);
       return withPreparedFiles({ ...device, clock, position }, async (it) => {
+        const start = replaying ? noPosition : singleFix(YACHT_START);
+        const isNew = await seed(it, {
+          port: ports.gatewayTcp,
+          firstRunDone: false,
+          position: start,
+        });
         // A newcomer finds the yacht at her start, however long the launcher has run.
-        if (await seed(it, ports.gatewayTcp, false)) link.command({ type: 'restart' });
+        if (isNew) link.command({ type: 'restart' });
         await storeRequestedFuelUse(it);
       });
     }

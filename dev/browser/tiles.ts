@@ -6,7 +6,7 @@ const LIVE_KEY = 'alidade-dev-live-tiles';
 export function simulatedTiles(ports: Ports): TileSource {
   const template = (layer: TileLayer): string =>
     `http://${LOOPBACK}:${ports.standIns}/tiles/${layer}/{z}/{x}/{y}.png`;
-  const credits = [{ text: 'Simulated from GSHHG', url: null }];
+  const credits = [{ text: 'Simulated', url: null }];
   return {
     templates: {
       base: template('base'),

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useLayout } from '../../src/hooks/useLayout';
+import { useServices } from '../../src/hooks/useServices';
 import { space, useTheme } from '../../src/theme';
 import { Icon, Text, Touchable } from '../../src/ui';
 import type { Link } from '../browser/link';
@@ -26,8 +27,13 @@ function summarise({ yacht, rate, silent }: Status): string {
 
 export function Panel({ link }: Props): ReactNode {
   const { colors } = useTheme();
+  const { navigation } = useLayout();
   // A phone on its side has no height to spare.
-  const beside = useLayout().navigation === 'narrowRail';
+  const beside = navigation === 'narrowRail';
+  // The app's night dimming does not reach out here.
+  const opacity = useStore(useServices().settings.state, ({ night, nightBrightnessPercent }) =>
+    night ? nightBrightnessPercent / 100 : 1,
+  );
   const summary = useStore(link.simulator, ({ status }) => summarise(status));
   const [open, setOpen] = useState(false);
   useRejoinOnRestart(link);
@@ -37,8 +43,8 @@ export function Panel({ link }: Props): ReactNode {
       <View
         role="complementary"
         style={[
-          beside ? styles.beside : styles.above,
-          { backgroundColor: colors.background, borderColor: colors.line },
+          styles[navigation],
+          { opacity, backgroundColor: colors.background, borderColor: colors.line },
         ]}
       >
         <Touchable
@@ -65,8 +71,9 @@ export function Panel({ link }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  above: { maxHeight: '32%', borderBottomWidth: 1 },
-  beside: { maxWidth: '32%', flexDirection: 'row-reverse', borderLeftWidth: 1 },
+  tabBar: { maxHeight: '21%', borderBottomWidth: 1 },
+  rail: { maxHeight: '32%', borderBottomWidth: 1 },
+  narrowRail: { maxWidth: '32%', flexDirection: 'row-reverse', borderLeftWidth: 1 },
   handle: {
     flexDirection: 'row',
     alignItems: 'center',
