@@ -20,7 +20,8 @@ const HEMISPHERES: [Letter, RegExp][] = [
 ];
 
 const PLACE_SIGNS = `°'"`;
-const TOKEN = /(?:([+-]) ?)?(\d+)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/g;
+// A sign must touch its figure: the dash in "54.5 - 10.2" may only part the halves.
+const TOKEN = /([+-])?(\d+)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/g;
 
 /** Brings the many ways of writing a position to one set of signs. */
 function normalise(text: string): string {

@@ -80,7 +80,7 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'GPS-Genauigkeit',
         meaning:
-          'So weit kann die Position abweichen. ≈ kennzeichnet eine Schätzung; bei einem Fragezeichen liefert der Empfänger keinen Wert.',
+          'So weit kann die Position abweichen. Das Zeichen ≈ kennzeichnet eine Schätzung; bei einem Fragezeichen liefert der Empfänger keinen Wert.',
       },
       steer: {
         name: 'Kurskorrektur',

@@ -79,7 +79,7 @@ export const settings = {
       gps: {
         name: 'GPS accuracy',
         meaning:
-          'How far out the position may be. ≈ marks an estimate, and a question mark means that the receiver gives none.',
+          'How far out the position may be. The sign ≈ marks an estimate, and a question mark means that the receiver gives none.',
       },
       steer: {
         name: 'Course correction',

@@ -81,7 +81,7 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'Precisión del GPS',
         meaning:
-          'El error posible de la posición. ≈ indica una estimación; una interrogación, que el receptor no da el dato.',
+          'El error posible de la posición. El signo ≈ indica una estimación; una interrogación, que el receptor no da el dato.',
       },
       steer: {
         name: 'Corrección de rumbo',

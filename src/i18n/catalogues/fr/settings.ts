@@ -81,7 +81,7 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'Précision GPS',
         meaning:
-          'L’erreur possible sur la position. ≈ signale une estimation, et un point d’interrogation que le récepteur n’en fournit pas.',
+          'L’erreur possible sur la position. Le signe ≈ indique une estimation, et un point d’interrogation que le récepteur n’en fournit pas.',
       },
       steer: {
         name: 'Correction de route',

@@ -80,7 +80,7 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'Precisão do GPS',
         meaning:
-          'O erro possível da posição. ≈ indica uma estimativa; um ponto de interrogação, que o recetor não fornece o valor.',
+          'O erro possível da posição. O sinal ≈ indica uma estimativa; um ponto de interrogação, que o recetor não fornece o valor.',
       },
       steer: {
         name: 'Correção de rumo',
