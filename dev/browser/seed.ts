@@ -1,7 +1,8 @@
-import type { Device, PositionSource } from '../../src/lib/ports';
+import type { Device } from '../../src/lib/ports';
 import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
 import { DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
+import { noPosition } from './positions';
 
 /** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
 const MARKER_PATH = 'scenario-port';
@@ -15,26 +16,16 @@ function fitOut({ fuel, routes, helm, newId }: Services): void {
   fuel.setEngine(true);
 }
 
-type Seed = {
-  port: number;
-  firstRunDone: boolean;
-  /** With a fix at once, the route is joined before the app opens. */
-  position: PositionSource;
-};
-
 /** Fills new storage through the app's own services. Resolves to whether it was new. */
-export async function seed(
-  device: Device,
-  { port, firstRunDone, position }: Seed,
-): Promise<boolean> {
+export async function seed(device: Device, port: number, firstRunDone: boolean): Promise<boolean> {
   const seededPort = await device.files.read(MARKER_PATH);
   if (seededPort === String(port)) return false;
 
-  // With no ticks and no further input, these services never write again once the app has its own.
+  // With no ticks and no input, these services never write again once the app has its own.
   const services = await startServices({
     ...device,
     clock: { ...device.clock, everySecond: () => () => {} },
-    position,
+    position: noPosition,
     gateway: null,
   });
   if (seededPort === null) {

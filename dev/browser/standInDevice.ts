@@ -1,9 +1,8 @@
 import { createFiles } from '../../src/device/files';
 import type { Device } from '../../src/lib/ports';
 import type { Ports } from '../addresses';
-import { YACHT_START } from '../simulator/yacht';
 import type { Link } from './link';
-import { noPosition, simulatedPosition, singleFix } from './positions';
+import { noPosition, simulatedPosition } from './positions';
 import type { Scenario } from './scenario';
 import { seed } from './seed';
 import { simulatedClock } from './simulatedClock';
@@ -35,20 +34,14 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
       return device;
     case 'external':
       return withPreparedFiles({ ...device, position: noPosition }, (it) =>
-        seed(it, { port: scenario.port, firstRunDone: true, position: noPosition }),
+        seed(it, scenario.port, true),
       );
     case 'demo': {
       const clock = simulatedClock(real.clock, link.simulator);
       const position = simulatedPosition(link.simulator);
       return withPreparedFiles({ ...device, clock, position }, async (it) => {
-        const start = replaying ? noPosition : singleFix(YACHT_START);
-        const isNew = await seed(it, {
-          port: ports.gatewayTcp,
-          firstRunDone: false,
-          position: start,
-        });
         // A newcomer finds the yacht at her start, however long the launcher has run.
-        if (isNew) link.command({ type: 'restart' });
+        if (await seed(it, ports.gatewayTcp, false)) link.command({ type: 'restart' });
         await storeRequestedFuelUse(it);
       });
     }
