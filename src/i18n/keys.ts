@@ -19,7 +19,7 @@ type Placeholders<Text> = Text extends Plural
 
 type PlaceholdersByKey = { [Each in Entry as Each['key']]: Placeholders<Each['text']> };
 
-export type TextKey = keyof PlaceholdersByKey;
+type TextKey = keyof PlaceholdersByKey;
 
 /** The keys of texts without placeholders, for tables and props that hold a key. */
 export type PlainKey = {
