@@ -30,7 +30,7 @@ export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { MenuSheet, type MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';
-export { useToast } from './sheets/Toast';
+export { Toast, useToast, type ToastMessage } from './sheets/Toast';
 export { Slider } from './Slider';
 export { Split } from './Split';
 export { SwitchRow } from './SwitchRow';

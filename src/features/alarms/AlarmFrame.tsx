@@ -21,10 +21,10 @@ export function AlarmFrame({ underBanner, children }: Props): ReactNode {
       <InsetsTaken top>
         <AlarmBanner />
         {underBanner}
-        <SheetHost>
-          {children}
+        <View style={styles.frame}>
+          <SheetHost>{children}</SheetHost>
           <Announcer />
-        </SheetHost>
+        </View>
       </InsetsTaken>
     </View>
   );

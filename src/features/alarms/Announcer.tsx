@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import type { Wording } from '../../i18n/wording';
 import type { Announcement } from '../../services/announcements';
-import { useToast } from '../../ui';
+import { Toast, type ToastMessage } from '../../ui';
 
 function worded(news: Announcement, { t, format }: Wording): string {
   switch (news.kind) {
@@ -18,14 +18,14 @@ function worded(news: Announcement, { t, format }: Wording): string {
   }
 }
 
-/** Shows the services' announcements as toasts. */
+/** Shows the services' announcements in a toast of their own, which displaces no offer to undo. */
 export function Announcer(): ReactNode {
   const { announcements } = useServices();
   const wording = useWording();
-  const toast = useToast();
+  const [message, setMessage] = useState<ToastMessage | null>(null);
   useEffect(
-    () => announcements.listen((news) => toast({ text: worded(news, wording) })),
-    [announcements, toast, wording],
+    () => announcements.listen((news) => setMessage({ text: worded(news, wording), atTop: true })),
+    [announcements, wording],
   );
-  return null;
+  return message && <Toast message={message} onDone={() => setMessage(null)} />;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
@@ -8,6 +9,10 @@ import { alarmText } from '../../i18n/alarmText';
 import { ALARM_SOUNDS, type AlarmCause } from '../../lib/alarms/alarm';
 import type { ColorName } from '../../theme';
 import type { IconName } from '../../ui';
+import { useSounding } from './useSounding';
+
+/** On a lower screen, the banner and a notice together would leave nothing of the chart. */
+const ROOM_UNDER_BANNER_FROM_HEIGHT = 700;
 
 /** Something that is wrong for as long as it shows, but makes no sound. */
 export type Notice = {
@@ -87,5 +92,8 @@ function useStorageNotices(): Notice[] {
 
 /** Most pressing first. Blocked sound leads, since it would silence the next alarm. */
 export function useNotices(): Notice[] {
-  return [...useSoundNotices(), ...useAcknowledgedAlarms(), ...useStorageNotices()];
+  const sound = useSoundNotices();
+  const others = [...useAcknowledgedAlarms(), ...useStorageNotices()];
+  const low = useWindowDimensions().height < ROOM_UNDER_BANNER_FROM_HEIGHT;
+  return useSounding() && low ? sound : [...sound, ...others];
 }

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   chart: { flex: 1, overflow: 'hidden' },
   under: { flexShrink: 1, borderTopWidth: 1 },
-  beside: { width: 320, maxWidth: '52%', justifyContent: 'center', borderLeftWidth: 1 },
+  beside: { width: 344, maxWidth: '52%', justifyContent: 'center', borderLeftWidth: 1 },
   room: { flexShrink: 1 },
   instruments: { transformOrigin: 'top' },
 });

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -24,6 +25,8 @@ export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
   const { openRoutes, openVessel } = useShortcuts();
   const hasRoute = useStore(useServices().helm.state, ({ passage }) => passage !== null);
   const [sheet, setSheet] = useState<'passage' | 'position' | null>(null);
+  // Whoever comes back to the chart wants the instruments, not a sheet left open over them.
+  useFocusEffect(useCallback(() => () => setSheet(null), []));
   const close = (): void => setSheet(null);
   const ofPassage = { large, onPress: hasRoute ? () => setSheet('passage') : openRoutes };
   const ofPosition = { large, onPress: () => setSheet('position') };
@@ -57,7 +60,7 @@ export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.sm },
+  bar: { paddingLeft: space.md, paddingRight: space.xs, paddingBottom: space.sm },
   large: { paddingLeft: space.xl, paddingRight: space.lg, paddingBottom: space.md },
   line: { flexDirection: 'row' },
   firstHalf: { flex: 5, marginTop: space.md, alignItems: 'center', borderRightWidth: 1 },

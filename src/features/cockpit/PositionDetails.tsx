@@ -47,7 +47,7 @@ export function PositionDetails(): ReactNode {
         <>
           <Card title={t(live ? 'cockpit.position.present' : 'cockpit.position.lastKnown')}>
             <Text selectable style={figureStyles.sm}>
-              {format.position(fix, 3)}
+              {format.position(fix)}
             </Text>
             <Columns minWidth={120}>
               <Figure

@@ -57,7 +57,7 @@ function EnginePill({ brief }: Props): ReactNode {
   function toggle(): void {
     fuel.setEngine(!running);
     const overruled = running && fuel.state.getState().engineRunning;
-    if (overruled) toast({ text: t('vessel.engine.makingWay') });
+    if (overruled) toast({ text: t('vessel.engine.makingWay'), atTop: true });
   }
 
   return (

@@ -8,6 +8,6 @@ export function useEndTrack(): () => void {
   const toast = useToast();
   return () => {
     recorder.stop();
-    toast({ text: t('cockpit.track.ended') });
+    toast({ text: t('cockpit.track.ended'), atTop: true });
   };
 }

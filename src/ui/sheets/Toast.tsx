@@ -13,7 +13,12 @@ const SHOWN_WITH_UNDO_MS = 10 * SECOND_MS;
 /** Leaves a screen's pinned button free. */
 const LIFT = touch.normal + space.xxl;
 
-export type ToastMessage = { text: string; onUndo?: () => void };
+export type ToastMessage = {
+  text: string;
+  onUndo?: () => void;
+  /** For where the foot of the screen must stay in view, as the instruments must. */
+  atTop?: boolean;
+};
 
 export const ShowToast = createContext<((message: ToastMessage) => void) | null>(null);
 
@@ -43,8 +48,9 @@ export function Toast({ message, onDone }: Props): ReactNode {
     message.onUndo?.();
   }
 
+  const edge = message.atTop ? { top: insets.top + space.md } : { bottom: insets.bottom + LIFT };
   return (
-    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+    <View style={[styles.place, edge, !message.onUndo && styles.untouchable]}>
       <View
         role="status"
         style={[styles.toast, { backgroundColor: colors.raised, borderColor: colors.muted }]}
@@ -71,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  untouchable: { pointerEvents: 'none' },
   toast: {
     flexShrink: 1,
     flexDirection: 'row',

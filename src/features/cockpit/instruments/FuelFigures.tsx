@@ -12,10 +12,13 @@ import { joined } from '../readouts';
 import { Instrument } from './Instrument';
 import type { InstrumentProps } from './sizing';
 
-function restReadout({ tank, share, rangeNm }: FuelState, { t, format }: Wording): Quantity {
+function restReadout(
+  { vessel, tank, share, rangeNm }: FuelState,
+  { t, format }: Wording,
+): Quantity {
   const level = format.volume(tank && tank.levelL);
   if (share === null) {
-    const invitation = t('cockpit.setUpTank');
+    const invitation = t(vessel ? 'vessel.noFuel.setUp' : 'vessel.setUp');
     return { ...level, unit: `${invitation} ›`, spoken: invitation };
   }
   const percent = format.percent(share * 100);

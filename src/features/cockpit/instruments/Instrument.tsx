@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type DimensionValue } from 'react-native';
 
 import type { Quantity } from '../../../i18n/format/quantity';
+import { UNKNOWN } from '../../../i18n/numerals';
 import { space, type ColorName, type FigureSize } from '../../../theme';
 import { Figure, Fitted, Touchable } from '../../../ui';
 import { Legend } from './Legend';
@@ -42,7 +43,13 @@ export function Instrument({
       <Legend text={label} />
       <Fitted testID={testID}>
         {(reading.parts ?? [reading]).map(({ value, unit }, place) => (
-          <Figure key={place} value={value} unit={unit} size={size} color={color} />
+          <Figure
+            key={place}
+            value={value}
+            unit={unit}
+            size={size}
+            color={value === UNKNOWN ? 'muted' : color}
+          />
         ))}
       </Fitted>
       {children}
@@ -50,4 +57,4 @@ export function Instrument({
   );
 }
 
-const styles = StyleSheet.create({ instrument: { paddingRight: space.xs } });
+const styles = StyleSheet.create({ instrument: { paddingRight: space.sm } });

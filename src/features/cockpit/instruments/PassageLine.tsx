@@ -64,7 +64,7 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   words: {
     flex: 1,
     flexDirection: 'row',

@@ -63,8 +63,8 @@ export function SteeringGuide({ large, onPress }: InstrumentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  guide: { flex: 1, justifyContent: 'space-between', paddingHorizontal: space.xs },
-  large: { paddingHorizontal: space.lg, borderLeftWidth: 1 },
+  guide: { flex: 1, justifyContent: 'space-between', paddingRight: space.sm },
+  large: { paddingLeft: space.lg, paddingRight: space.lg, borderLeftWidth: 1 },
   port: { marginRight: space.xs },
   starboard: { marginLeft: space.xs },
 });

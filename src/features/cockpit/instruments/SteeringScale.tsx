@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Rect } from 'react-native-svg';
 
 import type { Correction } from '../../../lib/route/guidance';
 import { useTheme } from '../../../theme';
@@ -32,7 +32,11 @@ export function SteeringScale({ correction }: Props): ReactNode {
   const toPort = correction?.side === 'port';
   return (
     <Svg width="100%" height={HEIGHT}>
-      {TICKS_DEG.map((deg) => tick(deg, deg % (2 * TICK_DEG) === 0 ? BAR_HEIGHT : 4, colors.muted))}
+      <G opacity={0.6}>
+        {TICKS_DEG.map((deg) =>
+          tick(deg, deg % (2 * TICK_DEG) === 0 ? BAR_HEIGHT : 4, colors.muted),
+        )}
+      </G>
       <Rect
         x={across(toPort ? -barDeg : 0)}
         y={(HEIGHT - BAR_HEIGHT) / 2}

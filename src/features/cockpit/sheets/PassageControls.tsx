@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { stepIndex, type Passage } from '../../../lib/route/passage';
+import { space } from '../../../theme';
 import { Button, Columns, useToast } from '../../../ui';
 
 type Props = { passage: Passage; onDone: () => void };
@@ -17,7 +18,11 @@ export function PassageControls({ passage, onDone }: Props): ReactNode {
   function stop(): void {
     const route = routes.get(passage.routeId);
     helm.stop();
-    toast({ text: t('cockpit.passage.stopped'), onUndo: route && (() => helm.activate(route)) });
+    toast({
+      text: t('cockpit.passage.stopped'),
+      atTop: true,
+      onUndo: route && (() => helm.activate(route)),
+    });
   }
 
   const closing = (action: () => void) => (): void => {
@@ -31,39 +36,35 @@ export function PassageControls({ passage, onDone }: Props): ReactNode {
         <Button
           hurried
           variant="secondary"
-          icon="skip-previous"
           label={t('cockpit.passage.previous')}
           disabled={stepIndex(passage, -1) === null}
           onPress={closing(() => helm.step(-1))}
-          style={styles.asTallAsItsNeighbour}
+          style={styles.control}
         />
         <Button
           hurried
-          icon="skip-next"
           label={t('cockpit.passage.next')}
           disabled={stepIndex(passage, 1) === null}
           onPress={closing(() => helm.step(1))}
-          style={styles.asTallAsItsNeighbour}
+          style={styles.control}
         />
       </Columns>
       <Columns minWidth={110}>
         <Button
           variant="secondary"
-          icon="call-merge"
           label={t('cockpit.passage.rejoin')}
           onPress={closing(helm.rejoin)}
-          style={styles.asTallAsItsNeighbour}
+          style={styles.control}
         />
         <Button
           variant="secondary"
-          icon="stop"
           label={t('cockpit.passage.stop')}
           onPress={closing(stop)}
-          style={styles.asTallAsItsNeighbour}
+          style={styles.control}
         />
       </Columns>
     </>
   );
 }
 
-const styles = StyleSheet.create({ asTallAsItsNeighbour: { flexGrow: 1 } });
+const styles = StyleSheet.create({ control: { flexGrow: 1, paddingHorizontal: space.xs } });

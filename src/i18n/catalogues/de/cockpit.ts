@@ -2,9 +2,8 @@ import type { Translation } from '../../keys';
 
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Verbrauch',
-  fuelDoubtful: 'Verbrauch (?)',
+  fuelDoubtful: 'Verbrauch?',
   rest: 'Rest, berechnet',
-  setUpTank: 'Boot einrichten',
   gpsAge: 'GPS-Alter',
   distance: 'Distanz',
   daysLater: '+%{days}\u00a0T',

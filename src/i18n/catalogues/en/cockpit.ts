@@ -1,8 +1,7 @@
 export const cockpit = {
   fuel: 'Fuel',
-  fuelDoubtful: 'Fuel (?)',
+  fuelDoubtful: 'Fuel?',
   rest: 'Rest, calculated',
-  setUpTank: 'Set up vessel',
   gpsAge: 'GPS age',
   distance: 'Distance',
   daysLater: '+%{days}\u00a0d',

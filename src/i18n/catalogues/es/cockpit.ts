@@ -2,9 +2,8 @@ import type { Translation } from '../../keys';
 
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Consumo',
-  fuelDoubtful: 'Consumo (?)',
+  fuelDoubtful: '¿Consumo?',
   rest: 'Queda, calculado',
-  setUpTank: 'Configurar barco',
   gpsAge: 'GPS hace',
   distance: 'Distancia',
   daysLater: '+%{days}\u00a0d',

@@ -2,9 +2,8 @@ import type { Translation } from '../../keys';
 
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Conso',
-  fuelDoubtful: 'Conso (?)',
+  fuelDoubtful: 'Conso\u00a0?',
   rest: 'Reste, calculé',
-  setUpTank: 'Configurer le bateau',
   gpsAge: 'GPS il y a',
   distance: 'Distance',
   daysLater: '+%{days}\u00a0j',

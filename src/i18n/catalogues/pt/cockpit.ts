@@ -2,9 +2,8 @@ import type { Translation } from '../../keys';
 
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Consumo',
-  fuelDoubtful: 'Consumo (?)',
+  fuelDoubtful: 'Consumo?',
   rest: 'Resta, calculado',
-  setUpTank: 'Configurar barco',
   gpsAge: 'GPS há',
   distance: 'Distância',
   daysLater: '+%{days}\u00a0d',

@@ -1,0 +1,80 @@
+import { aivdm } from '../../dev/simulator/sentences';
+import { expect, test } from './fixtures';
+
+const ON_LEG_2 = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
+
+test('the route sheet steps, rejoins, stops and takes the stop back', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  gateway.setBoat(ON_LEG_2);
+  await openExternal();
+  const waypoint = page.getByTestId('helm-waypoint');
+  await expect(waypoint).toHaveText('Hamstead Ledge');
+
+  for (const [name, outcome] of [
+    ['Next waypoint', 'Yarmouth Roads'],
+    ['Rejoin route', 'Hamstead Ledge'],
+    ['Previous waypoint', 'Gurnard Ledge'],
+    ['Stop navigation', 'Choose a route'],
+  ]) {
+    await waypoint.click();
+    await expect(page.getByTestId('run-to-destination')).toContainText(/Needles.*\dNM.*\dL/);
+    await page.getByRole('button', { name }).click();
+    await expect(waypoint).toHaveText(outcome);
+  }
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(waypoint).toHaveText('Hamstead Ledge');
+});
+
+test('arriving ends the steering, and the track only when asked', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  gateway.setBoat({ lat: 50.662, lon: -1.617, sogKn: 6, cogDeg: 229 });
+  await openExternal();
+  await expect(page.getByTestId('helm-waypoint')).toHaveText('Needles');
+  gateway.setBoat({ lat: 50.659, lon: -1.622, sogKn: 6, cogDeg: 229 });
+  await expect(page.getByTestId('helm-arrived')).toBeVisible();
+  await expect(page.getByTestId('helm-dtw')).toHaveText('—');
+  await expect(page.getByTestId('pill-track')).toBeVisible();
+
+  await page.getByRole('button', { name: 'End track' }).click();
+  await expect(page.getByTestId('pill-track')).toBeHidden();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByTestId('helm-waypoint')).toHaveText('Choose a route');
+});
+
+/** Runs in the page. The texts that leave their instrument, or lie off the screen or under a bar. */
+function strayTexts(helm) {
+  return [...helm.querySelectorAll('[dir=auto]')]
+    .filter((text) => {
+      const box = text.getBoundingClientRect();
+      const place = text.closest('button').getBoundingClientRect();
+      const onTop = document.elementFromPoint(box.left + box.width / 2, box.bottom - 1);
+      return box.left < place.left - 1 || box.right > place.right + 1 || !helm.contains(onTop);
+    })
+    .map((text) => text.textContent);
+}
+
+test('extreme figures stay whole under an alarm at every size', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  gateway.setBoat({ lat: 64, lon: 30, sogKn: 18.5, cogDeg: 60, hdop: 25 });
+  gateway.setTraffic(aivdm({ type: 1, mmsi: '972000001', lat: 64.1, lon: 30 }));
+  await openExternal();
+  await expect(page.getByTestId('helm-dtw')).toHaveText(/^\d{4}NM$/);
+  await expect(page.getByTestId('helm-eta')).toContainText(/\+\d\sd/);
+  await expect(page.getByTestId('alarm-banner')).toBeVisible();
+
+  // The first is 360 × 640 with the browser zoomed to 130 %.
+  for (const size of ['277x492', '360x640', '640x360', '820x1180', '820x600', '1180x820']) {
+    const [width, height] = size.split('x').map(Number);
+    await page.setViewportSize({ width, height });
+    await expect.poll(() => page.getByTestId('helm').evaluate(strayTexts), size).toEqual([]);
+  }
+});
