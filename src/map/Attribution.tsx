@@ -9,6 +9,8 @@ import { fonts, iconSize, space, useTheme } from '../theme';
 import { Card, Icon, Row, Sheet, Text, Touchable } from '../ui';
 
 const MAPBOX_WORDMARK = 'mapbox';
+/** 60 %: enough to read on over a satellite picture. */
+const GROUND_ALPHA = '99';
 
 type Props = { layers: TileLayer[] };
 
@@ -20,30 +22,37 @@ export function Attribution({ layers }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const all = layers.flatMap((layer) => tiles.credits[layer]);
   const credits = [...new Map(all.map((credit) => [credit.text, credit])).values()];
-  const line = [t('chart.unofficial'), ...credits.map(({ text }) => text)].join(' · ');
+  const names = [t('chart.unofficial'), ...credits.map(({ text }) => text)];
+  const ground = { backgroundColor: `${ink.halo}${GROUND_ALPHA}` };
   const lettering = { color: ink.label };
 
   return (
     <>
       <Touchable
         testID="chart-credits"
-        aria-label={line}
+        aria-label={names.join(', ')}
         onPress={() => setOpen(true)}
         style={styles.target}
       >
-        <View style={styles.strip}>
-          <View style={[StyleSheet.absoluteFill, styles.ground, { backgroundColor: ink.halo }]} />
-          {line.includes('Mapbox') && (
-            <View style={styles.logo}>
-              <MaterialCommunityIcons name="mapbox" size={iconSize.sm} color={ink.label} />
-              <Text variant="strong" style={lettering}>
-                {MAPBOX_WORDMARK}
-              </Text>
-            </View>
-          )}
-          <Text variant="small" maxFontSizeMultiplier={1} style={[styles.line, lettering]}>
-            {line}
-          </Text>
+        {names.some((name) => name.includes('Mapbox')) && (
+          <View style={[styles.logo, ground]}>
+            <MaterialCommunityIcons name="mapbox" size={iconSize.sm} color={ink.label} />
+            <Text variant="strong" style={lettering}>
+              {MAPBOX_WORDMARK}
+            </Text>
+          </View>
+        )}
+        <View style={styles.names}>
+          {names.map((name) => (
+            <Text
+              key={name}
+              variant="small"
+              maxFontSizeMultiplier={1}
+              style={[styles.name, ground, lettering]}
+            >
+              {name === names.at(-1) ? name : `${name} ·`}
+            </Text>
+          ))}
         </View>
       </Touchable>
       {open && (
@@ -66,9 +75,8 @@ export function Attribution({ layers }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, justifyContent: 'flex-end' },
-  strip: { alignItems: 'flex-end', paddingHorizontal: space.sm, paddingVertical: space.xs / 2 },
-  ground: { opacity: 0.65, borderTopLeftRadius: space.sm },
-  logo: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  line: { fontFamily: fonts.medium, textAlign: 'right' },
+  target: { flexShrink: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  logo: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  names: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  name: { fontFamily: fonts.medium, paddingHorizontal: space.xs - 1 },
 });

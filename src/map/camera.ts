@@ -48,6 +48,8 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
   }));
   // Orders build on the goal and not on what is drawn, so two quick zooms make two whole levels.
   let goal = OVERVIEW;
+  // The opening view is only a guess, whose zoom gives way to the first position followed.
+  let zoomChosen = false;
   let shownSize: Size | null = null;
   let waitingFit: (() => void) | null = null;
   let gestureFrom: Viewpoint | null = null;
@@ -79,6 +81,7 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
     goal = to;
     // Pinching and wheeling shift the centre too, yet they are no pan.
     const zoomed = Math.abs(to.zoom - from.zoom) > ZOOM_NOISE;
+    zoomChosen ||= zoomed;
     const { x, y } = offsetOf(from, to.centre);
     if (!zoomed && Math.hypot(x, y) > PAN_NOISE_PX) panListener?.();
     else if (zoomed && followed) go({ centre: followed, zoom: to.zoom }, GLIDE_MS);
@@ -88,16 +91,21 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
 
   return {
     state,
-    fit,
+    fit(points, padding) {
+      zoomChosen = true;
+      fit(points, padding);
+    },
     centre,
     zoomBy(levels) {
+      zoomChosen = true;
       go({ ...goal, zoom: clamp(goal.zoom + levels, MIN_ZOOM, MAX_ZOOM) }, GLIDE_MS);
     },
     follow(position) {
       const starting = followed === null;
       followed = position;
       if (!position) return;
-      if (starting) centre(position);
+      if (starting && zoomChosen) centre(position);
+      else if (starting) go({ centre: position, zoom: COASTAL_ZOOM }, 0);
       // A fix moves the boat by a pixel or so: gliding there would redraw all day for nothing.
       else if (!gestureFrom) go({ centre: position, zoom: goal.zoom }, 0);
     },

@@ -6,7 +6,7 @@ import { latitudeAt, mercatorY, positionAt, type Size, type Viewpoint, worldPx }
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
 /** A few miles each way: the view for a single position. */
-export const COASTAL_ZOOM = 11;
+export const COASTAL_ZOOM = 11.3;
 /** Points a boat's length apart still get some chart around them. */
 const CLOSEST_FIT_ZOOM = 15;
 /** On a small chart the padding shrinks, so that it never takes more than this. */

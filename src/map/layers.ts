@@ -10,6 +10,8 @@ import type { Level, OverlayLayer } from './overlay';
 
 /** The icons are drawn at twice their size, to stay sharp on dense screens. */
 const ICON_SCALE = 0.5;
+/** Labels keep clear of an icon's shape, but may lie on the empty margin around it. */
+const ICON_MARGIN_PX = 15;
 
 /** Each of these layers draws the features whose `look` property is one of its `looks`. */
 function wearing(looks: string[]): FilterSpecification {
@@ -59,7 +61,7 @@ export function iconLayer(
       'icon-size': ICON_SCALE,
       'icon-rotate': ['number', ['get', 'rotationDeg'], 0],
       'icon-allow-overlap': true,
-      'icon-ignore-placement': true,
+      'icon-padding': -ICON_MARGIN_PX,
     },
     paint,
   };

@@ -27,7 +27,11 @@ const AT_NIGHT: Record<TileLayer, Partial<typeof AS_SERVED>> = {
   // Water and land are almost equally pale, so they are pulled apart before they are darkened.
   base: { 'raster-saturation': 0.55, 'raster-contrast': 0.9, 'raster-brightness-max': 0.02 },
   // Black topmarks and lettering are lifted to grey, and red and green stay as they are.
-  seamarks: { 'raster-brightness-min': 0.22, 'raster-brightness-max': 0.55 },
+  seamarks: {
+    'raster-saturation': 0.4,
+    'raster-brightness-min': 0.2,
+    'raster-brightness-max': 0.55,
+  },
   satellite: { 'raster-brightness-max': 0.3 },
 };
 

@@ -44,8 +44,11 @@ export function backgroundLayer(
   };
 }
 
+/** Tried in turn, until one leaves the label clear of the others. */
+const LABEL_ANCHORS = ['top-left', 'bottom-right', 'bottom-left', 'top-right', 'top', 'bottom'];
+
 function labelLayer(ink: ChartColors, urgent: boolean): OverlayLayer {
-  const { fontFamily, fontSize } = textStyles.captionStrong;
+  const { fontFamily, fontSize } = textStyles.small;
   return {
     type: 'symbol',
     // MapLibre finds room for the topmost labels first.
@@ -57,9 +60,9 @@ function labelLayer(ink: ChartColors, urgent: boolean): OverlayLayer {
       'text-font': ['literal', [fontFamily]],
       'text-size': fontSize,
       'text-max-width': 12,
-      'text-variable-anchor': ['literal', ['top-left', 'bottom-right', 'bottom-left', 'top-right']],
+      'text-variable-anchor': ['literal', LABEL_ANCHORS],
       // Urgent symbols are larger, or ringed.
-      'text-radial-offset': urgent ? 1.5 : 0.9,
+      'text-radial-offset': urgent ? 1.8 : 1.15,
       'text-justify': 'auto',
     },
     paint: { 'text-color': ['get', 'colour'], 'text-halo-color': ink.halo, 'text-halo-width': 1.6 },

@@ -18,7 +18,8 @@ export const areaTabs = createBottomTabNavigator({
   backBehavior: Platform.OS === 'web' ? 'fullHistory' : 'history',
   // A link's `initialRouteName` lies under the linked screen, for the back arrow to lead to.
   screens: {
-    Chart: { screen: ChartScreen, linking: '' },
+    // Mounted from the start, so that it frames a route that is activated before it was opened.
+    Chart: { screen: ChartScreen, linking: '', options: { lazy: false } },
     Voyage: { screen: voyageStack, linking: { path: 'voyage', initialRouteName: 'VoyageHome' } },
     Safety: { screen: safetyStack, linking: { path: 'safety', initialRouteName: 'SafetyHome' } },
     Settings: {

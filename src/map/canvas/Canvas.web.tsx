@@ -39,14 +39,21 @@ const Sources = memo(function Sources(props: { overlay: Overlay; ink: ChartColor
 export function Canvas({ scene, camera, label, onFail, ...gestures }: CanvasProps): ReactNode {
   const [handle, setHandle] = useState<MapRef | null>(null);
   const [{ centre, zoom }] = useState(() => camera.state.getState().viewpoint);
+  const [life, setLife] = useState(0);
   const map = handle?.getMap();
   useBrowserGestures(map, gestures);
   useEffect(() => map && connectCamera(map, camera), [map, camera]);
   useEffect(() => map && addIcons(map), [map]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  // A browser may take a tab's graphics away. The map would come back with old data, so start anew.
+  useEffect(
+    () => map?.on('webglcontextrestored', () => setLife((count) => count + 1)).unsubscribe,
+    [map],
+  );
 
   return (
     <Map
+      key={life}
       ref={setHandle}
       mapLib={maplibre}
       mapStyle={EMPTY_STYLE}

@@ -43,7 +43,12 @@ export function encountersOverlay(
     );
     if (encounter.passes) {
       const text = wordPassing(encounter.passes);
-      labels.push({ position: encounter.target, text, ink: dangerous ? 'danger' : 'ais' });
+      labels.push({
+        position: encounter.target,
+        text,
+        ink: dangerous ? 'danger' : 'ais',
+        urgent: true,
+      });
     }
   }
   return { id: 'encounters', features, labels, layers };

@@ -60,11 +60,21 @@ describe('fitting', () => {
 });
 
 describe('following', () => {
-  test('the first fix brings the overview down to the boat', () => {
-    const { camera, view } = mounted();
-    camera.follow(boat);
-    expect(view()).toEqual({ centre: boat, zoom: COASTAL_ZOOM });
+  test('resuming keeps the zoom that was chosen', () => {
+    const { camera, view } = mounted([boat]);
+    camera.zoomBy(2);
+    camera.follow(later);
+    expect(view()).toEqual({ centre: later, zoom: COASTAL_ZOOM + 2 });
   });
+
+  test.each([[[]], [[boat, aside]]])(
+    'the first fix brings the view of %j to the boat',
+    (points) => {
+      const { camera, view } = mounted(points);
+      camera.follow(boat);
+      expect(view()).toEqual({ centre: boat, zoom: COASTAL_ZOOM });
+    },
+  );
 
   test('a fix leaves the chart to the finger, and the pan is reported', () => {
     const { camera, view, panned } = mounted();
