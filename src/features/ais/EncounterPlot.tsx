@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
+import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { plotInBox, type Point } from '../../lib/ais/plot';
 import type { Target } from '../../lib/ais/target';
 import { reliableCourseDeg } from '../../lib/fix';
+import { fitViewpoint } from '../../map/fit';
+import { offsetOf, type Pixels, type Size } from '../../map/mercator';
 import { iconSize, radius, space, useTheme } from '../../theme';
 import { Icon, Text } from '../../ui';
 import { TargetSymbol } from './TargetSymbol';
@@ -15,9 +17,18 @@ import { targetColor } from './targetWords';
 
 const HULL = 'M0 -11Q7 -3 5 9H-5Q-7 -3 0 -11Z';
 
+const PADDING = { top: space.xl, right: space.xl, bottom: space.lg, left: space.xl };
+
 type Props = { target: Target; height: number };
 
-function OwnBoat({ at, courseDeg }: { at: Point; courseDeg: number | null }): ReactNode {
+function plot(positions: LatLon[], size: Size): Pixels[] {
+  const viewpoint = fitViewpoint(positions, size, PADDING);
+  return positions
+    .map((position) => offsetOf(viewpoint, position))
+    .map(({ x, y }) => ({ x: x + size.width / 2, y: y + size.height / 2 }));
+}
+
+function OwnBoat({ at, courseDeg }: { at: Pixels; courseDeg: number | null }): ReactNode {
   const { colors } = useTheme();
   return (
     <G transform={`translate(${at.x} ${at.y}) rotate(${courseDeg ?? 0})`} fill={colors.accent}>
@@ -26,9 +37,9 @@ function OwnBoat({ at, courseDeg }: { at: Point; courseDeg: number | null }): Re
   );
 }
 
-const between = (a: Point, b: Point): object => ({ x1: a.x, y1: a.y, x2: b.x, y2: b.y });
+const between = (a: Pixels, b: Pixels): object => ({ x1: a.x, y1: a.y, x2: b.x, y2: b.y });
 
-function Run({ from, to, color }: { from: Point; to: Point; color: string }): ReactNode {
+function Run({ from, to, color }: { from: Pixels; to: Pixels; color: string }): ReactNode {
   return (
     <>
       <Line {...between(from, to)} stroke={color} strokeWidth={1.5} strokeDasharray="5 4" />
@@ -47,9 +58,9 @@ export function EncounterPlot({ target, height }: Props): ReactNode {
   if (!fix || !live || !position) return null;
 
   const courseDeg = reliableCourseDeg(fix);
-  const [own, other, ownThen, otherThen] = plotInBox(
+  const [own, other, ownThen, otherThen] = plot(
     encounter ? [fix, position, encounter.own, encounter.target] : [fix, position],
-    { width, height, margin: space.xl },
+    { width: width || height, height },
   );
 
   return (
@@ -61,12 +72,14 @@ export function EncounterPlot({ target, height }: Props): ReactNode {
       style={[styles.plot, { backgroundColor: colors.raised }]}
     >
       <Svg width="100%" height={height} opacity={width > 0 ? 1 : 0}>
-        {encounter && (
+        {encounter ? (
           <>
             <Line {...between(ownThen, otherThen)} stroke={colors.muted} strokeWidth={2} />
             <Run from={own} to={ownThen} color={colors.accent} />
             <Run from={other} to={otherThen} color={colors[targetColor(target)]} />
           </>
+        ) : (
+          <Line {...between(own, other)} stroke={colors.muted} strokeDasharray="1 4" />
         )}
         <OwnBoat at={own} courseDeg={courseDeg} />
         <TargetSymbol target={target} at={other} />

@@ -10,8 +10,8 @@ export function TargetColumns({ cpa, tcpa, children }: Props): ReactNode {
   return (
     <View style={styles.line}>
       <View style={styles.subject}>{children}</View>
-      <View style={styles.figure}>{cpa}</View>
-      <View style={styles.figure}>{tcpa}</View>
+      <View style={styles.cpa}>{cpa}</View>
+      <View style={styles.tcpa}>{tcpa}</View>
     </View>
   );
 }
@@ -19,5 +19,6 @@ export function TargetColumns({ cpa, tcpa, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.md },
   subject: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  figure: { minWidth: space.xxl + space.sm, alignItems: 'flex-end' },
+  cpa: { minWidth: space.xxl, alignItems: 'flex-end' },
+  tcpa: { minWidth: space.xxl + space.lg, paddingLeft: space.sm, alignItems: 'flex-end' },
 });

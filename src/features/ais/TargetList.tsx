@@ -32,6 +32,8 @@ export function TargetList({ header, empty, onOpen }: Props): ReactNode {
       keyExtractor={({ mmsi }) => mmsi}
       // Every mounted row is drawn again each second.
       windowSize={3}
+      style={styles.list}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -52,6 +54,9 @@ export function TargetList({ header, empty, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The rows scroll on through the screen's bottom margin.
+  list: { marginBottom: -space.lg },
+  content: { paddingBottom: space.lg },
   header: { gap: space.md },
   slice: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },

@@ -24,7 +24,8 @@ export function TargetRow({ target, selected, onPress }: Props): ReactNode {
   const cpa = format.distance(target.cpaNm, 1);
   const tcpa = format.minutes(target.tcpaMin);
   const range = target.rangeNm === null ? null : format.distance(target.rangeNm, 1);
-  const speed = target.sogKn ? format.speed(target.sogKn) : null;
+  const speed = target.sogKn === null ? null : format.speed(target.sogKn);
+  const figures = [range?.text, speed?.text].filter(Boolean).join('\u00a0·\u00a0');
   const approach =
     target.cpaNm !== null && t('ais.list.approach', { distance: cpa.spoken, time: tcpa.spoken });
 
@@ -56,7 +57,7 @@ export function TargetRow({ target, selected, onPress }: Props): ReactNode {
             {name}
           </Text>
           <Text variant="caption" color="muted">
-            {[word, range?.text, speed?.text].filter(Boolean).join('\u00a0· ')}
+            {[word, figures].filter(Boolean).join('\u00a0· ')}
           </Text>
         </View>
       </TargetColumns>

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { beaconName } from '../../i18n/alarmText';
 import { Button, Note, Sheet } from '../../ui';
 import { TargetDetails } from './TargetDetails';
 import { targetName } from './targetWords';
@@ -20,9 +23,15 @@ export function TargetSheet({ mmsi, onClose, onShowOnChart }: Props): ReactNode 
   const wording = useWording();
   const { t, format } = wording;
   const target = useTarget(mmsi);
+  // A beacon's mark stays on the chart after the beacon has fallen silent.
+  const mark = useStore(useServices().marks.state, ({ items }) =>
+    items.findLast(({ beacon }) => beacon?.mmsi === mmsi),
+  );
+  const lastName = mark ? beaconName(mmsi, wording) : format.mmsi(mmsi);
+
   return (
     <Sheet
-      title={target ? targetName(target, wording) : format.mmsi(mmsi)}
+      title={target ? targetName(target, wording) : lastName}
       onClose={onClose}
       footer={
         target?.position &&
@@ -34,7 +43,13 @@ export function TargetSheet({ mmsi, onClose, onShowOnChart }: Props): ReactNode 
       {target ? (
         <TargetDetails target={target} plotHeight={PLOT_HEIGHT} />
       ) : (
-        <Note text={t('ais.forgotten')} />
+        <Note
+          text={
+            mark
+              ? t('ais.beaconForgotten', { position: format.position(mark) })
+              : t('ais.forgotten')
+          }
+        />
       )}
     </Sheet>
   );

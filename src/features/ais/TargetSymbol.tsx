@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import type { Point } from '../../lib/ais/plot';
 import type { Target } from '../../lib/ais/target';
 import { reliableCourseDeg } from '../../lib/fix';
+import type { Pixels } from '../../map/mercator';
 import { useTheme } from '../../theme';
 import { targetColor } from './targetWords';
 
@@ -15,7 +15,7 @@ const OUTLINES = {
 /** A ship whose bow points nobody knows where. */
 const DOT = 'M-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0';
 
-type Props = { target: Target; at: Point };
+type Props = { target: Target; at: Pixels };
 
 /** Goes inside an Svg, and reaches 12 from its centre. */
 export function TargetSymbol({ target, at }: Props): ReactNode {

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { CommonActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,6 +8,7 @@ import { TargetPane } from '../../features/ais/TargetPane';
 import { TargetSheet } from '../../features/ais/TargetSheet';
 import { useTarget } from '../../features/ais/useTarget';
 import { WatchCards } from '../../features/ais/WatchCards';
+import type { ChartRequest } from '../../features/chart/useFraming';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
@@ -31,14 +32,16 @@ export function AisScreen(): ReactNode {
       leavingForChart.current = false;
       lookout.select(shownMmsi);
       return () => {
-        if (!leavingForChart.current) lookout.select(null);
+        if (leavingForChart.current) setTappedMmsi(null);
+        else lookout.select(null);
       };
     }, [lookout, shownMmsi]),
   );
 
   function showOnChart(): void {
     leavingForChart.current = true;
-    navigation.navigate('Chart');
+    const request: ChartRequest = { target: shown?.mmsi };
+    navigation.dispatch(CommonActions.navigate('Chart', request));
   }
 
   const openSettings = (): void => navigation.navigate('Safety', { screen: 'AisSettings' });

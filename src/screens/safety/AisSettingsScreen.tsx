@@ -8,6 +8,7 @@ import { aisSettingsSchema } from '../../features/ais/settingsForm';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Button, Note, Screen, useLeaveGuard, useSchemaForm } from '../../ui';
+import { SubmitForm } from '../../ui/forms/Input';
 
 export function AisSettingsScreen(): ReactNode {
   const { t } = useWording();
@@ -30,8 +31,14 @@ export function AisSettingsScreen(): ReactNode {
       onBack={navigation.goBack}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <LimitFields control={form.control} />
-      {supported ? <GatewayFields form={form} /> : <Note text={t('ais.empty.unsupported.text')} />}
+      <SubmitForm value={save}>
+        <LimitFields control={form.control} />
+        {supported ? (
+          <GatewayFields form={form} />
+        ) : (
+          <Note text={t('ais.empty.unsupported.text')} />
+        )}
+      </SubmitForm>
       {guard.question}
     </Screen>
   );

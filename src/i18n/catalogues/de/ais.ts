@@ -10,8 +10,8 @@ export const ais: Translation<'ais'> = {
     lost: 'Keine Daten vom Gateway',
   },
   summary: {
-    one: '%{count} AIS-Ziel · Grenzen %{distance} und %{time}',
-    other: '%{count} AIS-Ziele · Grenzen %{distance} und %{time}',
+    one: '%{count} Ziel · Grenzen %{distance}, %{time}',
+    other: '%{count} Ziele · Grenzen %{distance}, %{time}',
   },
   retrying: 'Weitere Versuche laufen. Gut Ausguck halten.',
   noOwnFix:
@@ -53,6 +53,8 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'Der Seenotsender hat noch keine Position gesendet. Er ist in Funkreichweite: Ausguck halten.',
   forgotten: 'Dieses AIS-Ziel wird nicht mehr empfangen.',
+  beaconForgotten:
+    'Dieser Seenotsender wird nicht mehr empfangen. Seine letzte Position war %{position}.',
   showOnChart: 'Auf der Karte zeigen',
   plot: {
     label: 'Skizze der Lage des AIS-Ziels zum eigenen Schiff, Norden oben',

@@ -49,6 +49,7 @@ export const ais = {
   lostNote: 'Its reports have stopped, so it may no longer be where it is shown.',
   noBeaconFix: 'The beacon has not sent a position yet. It is within radio range: keep a lookout.',
   forgotten: 'This target is no longer received.',
+  beaconForgotten: 'This beacon is no longer received. Its last position was %{position}.',
   showOnChart: 'Show on chart',
   plot: {
     label: 'Sketch of where the target is from your boat, north up',

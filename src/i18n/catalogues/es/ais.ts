@@ -52,6 +52,7 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'La radiobaliza aún no ha enviado su posición. Está dentro del alcance de la radio: mantén la vigilancia.',
   forgotten: 'Este blanco ya no se recibe.',
+  beaconForgotten: 'Esta radiobaliza ya no se recibe. Su última posición fue %{position}.',
   showOnChart: 'Mostrar en la carta',
   plot: {
     label: 'Croquis del blanco respecto a tu barco, con el norte arriba',

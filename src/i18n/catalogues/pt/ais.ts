@@ -53,6 +53,7 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'A radiobaliza ainda não enviou a posição. Está ao alcance do rádio: mantenha a vigia.',
   forgotten: 'Este alvo já não é recebido.',
+  beaconForgotten: 'Esta radiobaliza já não é recebida. A última posição foi %{position}.',
   showOnChart: 'Mostrar na carta',
   plot: {
     label: 'Esquema do alvo em relação à sua embarcação, com o norte para cima',
