@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../hooks/useWording';
 import { space, touch, useTheme, widths } from '../theme';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
@@ -63,7 +64,7 @@ export function Screen({
         ) : (
           <View style={[column, styles.body, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        <Footer style={[column, wide && styles.narrow]}>{footer}</Footer>
       </KeyboardAvoider>
     </View>
   );
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
+  narrow: { maxWidth: widths.dialog },
   firstInLine: { marginLeft: space.md },
   body: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

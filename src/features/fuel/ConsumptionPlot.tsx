@@ -12,7 +12,9 @@ const MARGIN = { top: space.xxl, right: space.lg, bottom: space.xl, left: space.
 const SAMPLES = 120;
 /** Shows how the curve goes on past its fastest point. */
 const OVERSHOOT = 1.15;
-const MARKER_RADIUS = 5;
+const POINT_RADIUS = 7;
+/** Fits inside a point, as boats mostly run at the speed of one. */
+const NOW_RADIUS = 4.5;
 
 type Props = { width: number; system: FuelSystem; factor: number; sogKn: number | null };
 
@@ -77,7 +79,7 @@ export function ConsumptionPlot({ width, system, factor, sogKn }: Props): ReactN
           key={speedKn}
           cx={x(speedKn)}
           cy={y(lph)}
-          r={MARKER_RADIUS}
+          r={POINT_RADIUS}
           fill={colors.surface}
           stroke={colors.text}
           strokeWidth={2}
@@ -89,7 +91,7 @@ export function ConsumptionPlot({ width, system, factor, sogKn }: Props): ReactN
           <Circle
             cx={x(sogKn)}
             cy={y(curveLph(system, sogKn) * factor)}
-            r={MARKER_RADIUS}
+            r={NOW_RADIUS}
             fill={colors.accent}
           />
         </G>

@@ -22,12 +22,14 @@ function PointFields({ control, point }: Props & { point: 'displacement' | 'plan
           name={`fuel.${point}.speedKn`}
           label={t('vessel.form.speed')}
           measure="speed"
+          affects="fuel.planing.speedKn"
         />
         <QuantityField
           control={control}
           name={`fuel.${point}.lph`}
           label={t('vessel.fuelUse')}
           measure="fuelRate"
+          affects="fuel.planing.lph"
         />
       </Columns>
     </Card>
@@ -59,6 +61,7 @@ export function FuelSystemFields({ control }: Props): ReactNode {
             name="fuel.tankL"
             label={t('vessel.form.capacity')}
             measure="volume"
+            affects="fuel.level.levelL"
           />
           {!full && (
             <QuantityField

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { BrandPanel } from '../../features/firstRun/BrandPanel';
 import { DisclaimerStep } from '../../features/firstRun/DisclaimerStep';
@@ -11,6 +11,7 @@ import { useVesselForm } from '../../features/vessel/useVesselForm';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { space, useTheme } from '../../theme';
+import { useDismissKey } from '../../ui/sheets/useDismissKey';
 
 const STEPS = ['language', 'disclaimer', 'location', 'vessel'] as const;
 
@@ -24,18 +25,23 @@ export function FirstRunScreen(): ReactNode {
   const vesselForm = useVesselForm();
 
   const name = STEPS[index];
+  const back = (): void => setIndex(index - 1);
   const step: StepProps = {
     place: { step: index + 1, steps: STEPS.length },
-    onBack: index > 0 ? () => setIndex(index - 1) : undefined,
+    onBack: index > 0 ? back : undefined,
     onNext: () =>
       index + 1 < STEPS.length ? setIndex(index + 1) : settings.update({ firstRunDone: true }),
   };
+  // Android's back button would otherwise close the app.
+  useDismissKey(Platform.OS === 'android' && index > 0, back);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {wide && <BrandPanel tall />}
       <View style={styles.stage}>
-        <View style={[styles.step, wide && styles.framed]}>
+        <View
+          style={[styles.step, wide && styles.framed, wide && name !== 'vessel' && styles.short]}
+        >
           {name === 'language' && <LanguageStep {...step} showsBrand={!wide} />}
           {name === 'disclaimer' && <DisclaimerStep {...step} />}
           {name === 'location' && <LocationStep {...step} />}
@@ -50,6 +56,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   step: { flex: 1, width: '100%' },
-  // Keeps the buttons near the text on a large screen.
-  framed: { maxWidth: 560, maxHeight: 640, padding: space.lg },
+  framed: { maxWidth: 560, padding: space.lg },
+  // Keeps the buttons near a short text on a large screen.
+  short: { maxHeight: 640 },
 });

@@ -23,7 +23,7 @@ export function Input({ label, hint, unit, error, ...input }: Props): ReactNode 
   const submit = useContext(SubmitForm);
   const remarkId = useId();
   const [focused, setFocused] = useState(false);
-  const edge = error ? colors.port : focused ? colors.accent : colors.line;
+  const edge = error ? colors.port : focused ? colors.accent : colors.muted;
   const remark = error ?? hint;
 
   return (

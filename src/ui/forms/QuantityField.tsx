@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { useWording } from '../../hooks/useWording';
 import type { Measure } from '../../i18n/units';
@@ -12,6 +12,8 @@ type Props<Values extends FieldValues> = FieldProps<Values> & {
   measure?: Measure;
   /** Brings the keypad that has no decimal sign. */
   whole?: boolean;
+  /** Another field, whose error may go when this one changes. */
+  affects?: FieldPath<Values>;
 };
 
 /** Shows and reads a number in the skipper's units. The form holds it in stored units, or null. */
@@ -20,11 +22,12 @@ export function QuantityField<Values extends FieldValues>({
   name,
   measure,
   whole,
+  affects,
   ...input
 }: Props<Values>): ReactNode {
   const wording = useWording();
   const { format, parse } = wording;
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: affects } });
 
   function read(text: string): number | string | null {
     const parsed = parse.number(text, measure);

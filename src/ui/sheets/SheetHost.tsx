@@ -14,20 +14,20 @@ type Props = { children: ReactNode };
  */
 export function SheetHost({ children }: Props): ReactNode {
   const stack = useState<string[]>([]);
-  const [openSheets] = stack;
+  const sheetOpen = stack[0].length > 0;
   const [toast, setToast] = useState<ToastMessage | null>(null);
   return (
     <View style={styles.fill}>
       <ShowToast value={setToast}>
         <SheetStack value={stack}>
           <PortalProvider>
-            <Layer covered={openSheets.length > 0} style={styles.fill}>
+            <Layer covered={sheetOpen} style={styles.fill}>
               {children}
             </Layer>
           </PortalProvider>
         </SheetStack>
       </ShowToast>
-      {toast && <Toast message={toast} onDone={() => setToast(null)} />}
+      {toast && <Toast message={toast} sheetOpen={sheetOpen} onDone={() => setToast(null)} />}
     </View>
   );
 }

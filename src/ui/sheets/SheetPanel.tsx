@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { radius, space, useTheme, widths } from '../../theme';
+import { Footer } from '../Footer';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoider } from '../KeyboardAvoider';
 import { Text } from '../Text';
@@ -68,7 +69,7 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
             </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <Footer>{footer}</Footer>
           </View>
         </View>
       </KeyboardAvoider>
@@ -94,5 +95,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingLeft: space.lg },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

@@ -29,9 +29,14 @@ export function useToast(): (message: ToastMessage) => void {
   return show;
 }
 
-type Props = { message: ToastMessage; onDone: () => void };
+type Props = {
+  message: ToastMessage;
+  /** Moves it to the top, off the sheet's buttons. */
+  sheetOpen?: boolean;
+  onDone: () => void;
+};
 
-export function Toast({ message, onDone }: Props): ReactNode {
+export function Toast({ message, sheetOpen, onDone }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -48,7 +53,8 @@ export function Toast({ message, onDone }: Props): ReactNode {
     message.onUndo?.();
   }
 
-  const edge = message.atTop ? { top: insets.top + space.md } : { bottom: insets.bottom + LIFT };
+  const edge =
+    message.atTop || sheetOpen ? { top: insets.top + space.md } : { bottom: insets.bottom + LIFT };
   return (
     <View style={[styles.place, edge, !message.onUndo && styles.untouchable]}>
       <View
