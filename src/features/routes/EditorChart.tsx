@@ -1,4 +1,4 @@
-import type { ReactNode, RefObject } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
@@ -20,6 +20,7 @@ export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNo
   const { t } = useWording();
   const { desktop } = useLayout();
   const { draft, waypoints, selectedId, select, edit, insert, undo } = editing;
+  const [hasDragged, setHasDragged] = useState(false);
   const howToAdd = desktop ? 'routes.editor.clickToAdd' : 'routes.editor.tapToAdd';
 
   const append = ({ position }: ChartPress): void => insert(waypoints.length, position);
@@ -45,13 +46,17 @@ export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNo
         onDrop(id, to) {
           edit({ type: 'change', id, to });
           select(id);
+          setHasDragged(true);
         },
       }}
       buttons={[
         { icon: 'undo', label: t('common.undo'), disabled: !canUndo(draft), onPress: undo },
       ]}
     >
-      <Pill icon="gesture-tap" label={t(canSave(draft) ? 'routes.editor.dragToMove' : howToAdd)} />
+      {!canSave(draft) && <Pill icon="gesture-tap" label={t(howToAdd)} />}
+      {canSave(draft) && !hasDragged && (
+        <Pill icon="cursor-move" label={t('routes.editor.dragToMove')} />
+      )}
     </RouteChart>
   );
 }

@@ -7,18 +7,22 @@ import { usePlanningLayout } from './usePlanningLayout';
 
 type Action = { label: string; icon: IconName; onPress: () => void; disabled?: boolean };
 
-type Props = { primary: Action; secondary: Action };
+type Props = { primary: Action; others: Action[] };
 
-/** Where height is short, the lesser action shrinks to its icon and the two share a line. */
-export function PlanningButtons({ primary, secondary }: Props): ReactNode {
+/** Where height is short, the lesser actions shrink to their icons and all share a line. */
+export function PlanningButtons({ primary, others }: Props): ReactNode {
   return usePlanningLayout() === 'wide' ? (
     <>
-      <Button {...secondary} variant="secondary" />
+      {others.map((action) => (
+        <Button key={action.icon} {...action} variant="secondary" />
+      ))}
       <Button {...primary} />
     </>
   ) : (
     <View style={styles.line}>
-      <IconButton {...secondary} floating />
+      {others.map((action, index) => (
+        <IconButton key={index} {...action} floating />
+      ))}
       <Button {...primary} style={styles.fill} />
     </View>
   );

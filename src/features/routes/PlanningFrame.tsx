@@ -10,12 +10,13 @@ const LOW_PANE_WIDTH = 300;
 
 type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'onBack' | 'actions' | 'footer'> & {
   chart: ReactNode;
-  /** The inspector. Without one, a chart that stands above it takes its room. */
+  /** Where the two do not fit side by side, gives all the room to this one. */
+  only?: 'chart' | 'inspector';
   children: ReactNode;
 };
 
 /** A route's chart with its inspector. */
-export function PlanningFrame({ chart, children, ...screen }: Props): ReactNode {
+export function PlanningFrame({ chart, only, children, ...screen }: Props): ReactNode {
   const layout = usePlanningLayout();
   const edge = { borderColor: useTheme().colors.line };
 
@@ -23,8 +24,12 @@ export function PlanningFrame({ chart, children, ...screen }: Props): ReactNode 
     return (
       <Screen {...screen} scroll={false} wide>
         <View style={[styles.column, styles.toFooter]}>
-          <View style={[styles.chartAbove, edge]}>{chart}</View>
-          {children ? <View style={styles.column}>{children}</View> : null}
+          <View style={[styles.chartAbove, edge, only === 'inspector' && styles.hidden]}>
+            <InsetsTaken top right bottom left>
+              {chart}
+            </InsetsTaken>
+          </View>
+          {only !== 'chart' && <View style={styles.column}>{children}</View>}
         </View>
       </Screen>
     );
@@ -32,7 +37,7 @@ export function PlanningFrame({ chart, children, ...screen }: Props): ReactNode 
 
   return (
     <View style={styles.panes}>
-      {chart}
+      <InsetsTaken right>{chart}</InsetsTaken>
       <View
         style={[styles.pane, edge, { width: layout === 'low' ? LOW_PANE_WIDTH : widths.sidePane }]}
       >
@@ -50,6 +55,8 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: space.md },
   toFooter: { marginBottom: -space.lg },
   chartAbove: { flex: 1, marginHorizontal: -space.lg, borderTopWidth: 1, borderBottomWidth: 1 },
+  // The chart stays mounted, to keep its view.
+  hidden: { display: 'none' },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { borderLeftWidth: 1 },
 });

@@ -4,14 +4,14 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { Route } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { canSave, hasChanges } from '../../lib/route/draft';
+import { hasChanges } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { Draft } from '../../store/collection';
-import { IconButton, Note, Text, useLeaveGuard } from '../../ui';
+import { IconButton, Note, useLeaveGuard } from '../../ui';
 import { EditorChart } from './EditorChart';
+import { EditorFooter } from './EditorFooter';
 import { EditorSheet, type Task } from './EditorSheet';
 import { LegTable } from './LegTable';
-import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
 import { RouteFigures } from './RouteFigures';
 import { useActiveRouteId } from './useActiveRouteId';
@@ -28,7 +28,7 @@ type Props = {
 export function RouteEditor({ route, onLeave }: Props): ReactNode {
   const { routes, newId } = useServices();
   const { t } = useWording();
-  const layout = usePlanningLayout();
+  const wide = usePlanningLayout() === 'wide';
   const active = useActiveRouteId() === route.id;
   const editing = useRouteDraft(route);
   const { draft, waypoints } = editing;
@@ -55,75 +55,45 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
     if (editing.checkRoom()) setTask({ kind: 'add', index: waypoints.length });
   }
 
-  const figures = <RouteFigures waypoints={waypoints} active={active} />;
-  const table = waypoints.length > 0 && (
-    <LegTable
-      waypoints={waypoints}
-      selectedId={editing.selectedId}
-      onPress={({ id }) => openWaypoint(id)}
-    />
-  );
-  // Above the list the chart would be too small to draw on, so there the list is folded at first.
-  const inspectors = {
-    stacked: listWanted && table,
-    low: table,
-    wide: (
-      <>
-        {figures}
-        {active && <Note text={t('routes.editor.rejoins')} />}
-        {table || <Note text={t('routes.editor.howTo')} />}
-      </>
-    ),
-  };
+  // Above a list the chart would be too small to draw on, so there the two take turns.
+  const listShown = listWanted && waypoints.length > 0;
 
   return (
     <>
       <PlanningFrame
         title={draft.current.name}
         onBack={onLeave}
-        chart={<EditorChart camera={camera} editing={editing} onOpenWaypoint={openWaypoint} />}
         actions={
-          <>
-            <IconButton
-              icon="pencil-outline"
-              label={t('routes.rename')}
-              onPress={() => setTask({ kind: 'rename' })}
-            />
-            {layout === 'stacked' && (
-              <IconButton
-                icon="format-list-numbered"
-                label={t('routes.editor.showList')}
-                checked={listWanted}
-                disabled={!table}
-                onPress={() => setListWanted(!listWanted)}
-              />
-            )}
-          </>
+          <IconButton
+            icon="pencil-outline"
+            label={t('routes.rename')}
+            onPress={() => setTask({ kind: 'rename' })}
+          />
         }
+        chart={<EditorChart camera={camera} editing={editing} onOpenWaypoint={openWaypoint} />}
+        only={listShown ? 'inspector' : 'chart'}
         footer={
-          <>
-            {canSave(draft) ? (
-              layout !== 'wide' && figures
-            ) : (
-              <Text color="muted">{t('routes.editor.needsTwo')}</Text>
-            )}
-            <PlanningButtons
-              primary={{
-                icon: 'check',
-                label: t('routes.editor.save'),
-                disabled: !canSave(draft),
-                onPress: save,
-              }}
-              secondary={{
-                icon: 'map-marker-plus-outline',
-                label: t('routes.editor.byCoordinates'),
-                onPress: addByCoordinates,
-              }}
-            />
-          </>
+          <EditorFooter
+            editing={editing}
+            active={active}
+            listShown={listShown}
+            onToggleList={() => setListWanted(!listShown)}
+            onAdd={addByCoordinates}
+            onSave={save}
+          />
         }
       >
-        {inspectors[layout]}
+        {wide && <RouteFigures waypoints={waypoints} active={active} />}
+        {wide && active && <Note text={t('routes.editor.rejoins')} />}
+        {waypoints.length > 0 ? (
+          <LegTable
+            waypoints={waypoints}
+            selectedId={editing.selectedId}
+            onPress={({ id }) => openWaypoint(id)}
+          />
+        ) : (
+          <Note text={t('routes.editor.howTo')} />
+        )}
       </PlanningFrame>
       {task && (
         <EditorSheet

@@ -35,7 +35,7 @@ export function RouteInspector({ route }: Props): ReactNode {
       title={name}
       onBack={toLibrary}
       actions={<MenuButton title={name} items={[rename, { ...remove, onPress: leaveAndRemove }]} />}
-      footer={<PlanningButtons primary={activate} secondary={edit} />}
+      footer={<PlanningButtons primary={activate} others={[edit]} />}
       chart={
         <RouteChart
           camera={camera}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { latLonSchema, nameSchema, type LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { automaticName, type DraftPoint } from '../../lib/route/draft';
-import { Button, Columns, FormSheet, PositionField, TextField, useSchemaForm } from '../../ui';
+import { Card, FormSheet, PositionField, Row, TextField, useSchemaForm } from '../../ui';
 
 const schema = z.object({ name: nameSchema.nullable(), position: latLonSchema });
 
@@ -57,20 +57,20 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
         autoFocus={!point}
       />
       {existing && (
-        <Columns>
-          <Button
-            variant="secondary"
+        <Card list>
+          <Row
             icon="map-marker-plus-outline"
-            label={t('routes.waypoint.insertBefore')}
+            title={t('routes.waypoint.insertBefore')}
             onPress={saveAndInsert}
           />
-          <Button
-            variant="secondary"
+          <Row
             icon="trash-can-outline"
-            label={t('common.delete')}
+            color="port"
+            title={t('routes.waypoint.delete')}
+            trailing={false}
             onPress={existing.onDelete}
           />
-        </Columns>
+        </Card>
       )}
     </FormSheet>
   );

@@ -29,7 +29,7 @@ function layers(ink: ChartColors): OverlayLayer[] {
       level: 'symbols',
       filter,
       paint: {
-        'circle-radius': 8,
+        'circle-radius': 7,
         'circle-color': ink.halo,
         'circle-stroke-color': ink.route,
         'circle-stroke-width': 1,
@@ -42,7 +42,7 @@ function layers(ink: ChartColors): OverlayLayer[] {
       layout: {
         'icon-image': 'cross',
         'icon-rotate': 45,
-        'icon-size': 0.25,
+        'icon-size': 0.2,
         'icon-allow-overlap': true,
         'icon-ignore-placement': true,
       },

@@ -38,8 +38,8 @@ export const routes: Translation<'routes'> = {
   showWhole: 'Ganze Route anzeigen',
   editor: {
     save: 'Route speichern',
-    tapToAdd: 'Für einen Wegpunkt auf die Karte tippen',
-    clickToAdd: 'Für einen Wegpunkt in die Karte klicken',
+    tapToAdd: 'Tippen setzt einen Wegpunkt',
+    clickToAdd: 'Ein Klick in die Karte setzt einen Wegpunkt',
     dragToMove: 'Ziehen verschiebt, + fügt ein',
     needsTwo: 'Zum Speichern sind zwei Wegpunkte nötig.',
     howTo:
@@ -48,11 +48,13 @@ export const routes: Translation<'routes'> = {
     rejoins:
       'Diese Route ist aktiv. Wird ein geänderter Verlauf gespeichert, steigt das Schiff am nächstgelegenen Abschnitt neu ein.',
     byCoordinates: 'Koordinaten eingeben',
-    showList: 'Wegpunktliste einblenden',
+    showChart: 'Karte anzeigen',
+    showList: 'Wegpunktliste anzeigen',
   },
   waypoint: {
     new: 'Neuer Wegpunkt',
     add: 'Wegpunkt hinzufügen',
-    insertBefore: 'Davor einfügen',
+    insertBefore: 'Wegpunkt davor einfügen',
+    delete: 'Wegpunkt löschen',
   },
 };

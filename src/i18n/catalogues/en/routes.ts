@@ -37,7 +37,7 @@ export const routes = {
     save: 'Save route',
     tapToAdd: 'Tap the chart to add a waypoint',
     clickToAdd: 'Click the chart to add a waypoint',
-    dragToMove: 'Drag to move, + to insert',
+    dragToMove: 'Drag to move, press + to insert',
     needsTwo: 'Saving needs at least two waypoints.',
     howTo:
       'Set the waypoints on the chart in the order you will sail them. Each leg is listed here with its bearing and distance.',
@@ -45,11 +45,13 @@ export const routes = {
     rejoins:
       'This route is active. If you save a changed path, the boat rejoins it at the nearest leg.',
     byCoordinates: 'Add by coordinates',
+    showChart: 'Show the chart',
     showList: 'Show the waypoint list',
   },
   waypoint: {
     new: 'New waypoint',
     add: 'Add waypoint',
-    insertBefore: 'Insert before',
+    insertBefore: 'Insert a waypoint before',
+    delete: 'Delete waypoint',
   },
 } as const;

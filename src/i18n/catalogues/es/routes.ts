@@ -48,11 +48,13 @@ export const routes: Translation<'routes'> = {
     rejoins:
       'Esta ruta está activa. Si guardas otro trazado, el barco se reincorpora en el tramo más cercano.',
     byCoordinates: 'Añadir por coordenadas',
+    showChart: 'Mostrar la carta',
     showList: 'Mostrar la lista de waypoints',
   },
   waypoint: {
     new: 'Nuevo waypoint',
     add: 'Añadir waypoint',
-    insertBefore: 'Insertar antes',
+    insertBefore: 'Insertar un waypoint antes',
+    delete: 'Eliminar waypoint',
   },
 };

@@ -48,11 +48,13 @@ export const routes: Translation<'routes'> = {
     rejoins:
       'Cette route est active. Si vous enregistrez un autre tracé, le bateau la rejoint au segment le plus proche.',
     byCoordinates: 'Ajouter par coordonnées',
+    showChart: 'Afficher la carte',
     showList: 'Afficher la liste des waypoints',
   },
   waypoint: {
     new: 'Nouveau waypoint',
     add: 'Ajouter le waypoint',
-    insertBefore: 'Insérer avant',
+    insertBefore: 'Insérer un waypoint avant',
+    delete: 'Supprimer le waypoint',
   },
 };

@@ -48,11 +48,13 @@ export const routes: Translation<'routes'> = {
     rejoins:
       'Esta rota está ativa. Se guardar outro traçado, a embarcação volta a entrar na pernada mais próxima.',
     byCoordinates: 'Adicionar por coordenadas',
+    showChart: 'Mostrar a carta',
     showList: 'Mostrar a lista de waypoints',
   },
   waypoint: {
     new: 'Novo waypoint',
     add: 'Adicionar waypoint',
-    insertBefore: 'Inserir antes',
+    insertBefore: 'Inserir um waypoint antes',
+    delete: 'Eliminar waypoint',
   },
 };
