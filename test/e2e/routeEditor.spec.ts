@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import {
+  button,
+  CORNER,
+  dragOnChart,
+  pressChart,
+  shown,
+  SOUTH,
+  startNewRoute,
+  tapChart,
+  WEST,
+} from './routeSteps';
+
+// A small window that still has the legs beside the chart.
+test.use({ viewport: { width: 960, height: 620 }, hasTouch: true });
+
+/** Each row as its name and the bearing that leads to it. */
+const expectLegs = (page: Page, rows: string[]) =>
+  expect(shown(page, 'route-waypoint')).toHaveText(
+    rows.map((row) => new RegExp(`^${row.replace(', ', '')}[\\d.]*$`)),
+  );
+const field = (page: Page, name: string) => page.getByRole('textbox', { name });
+
+test.beforeEach(async ({ page, gateway, openExternal }) => {
+  gateway.setBoat({ lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 });
+  await openExternal('/voyage/routes');
+  await startNewRoute(page);
+  await expect(shown(page, 'chart-scale')).toHaveAccessibleName('Scale: 1 NM');
+});
+
+test('saving needs two waypoints, and a long press sets one too', async ({ page }) => {
+  const rule = page.getByText('Saving needs at least two waypoints.');
+  await tapChart(page, WEST);
+  await expectLegs(page, ['WP 1']);
+  await expect(button(page, 'Save route')).toBeDisabled();
+  await expect(rule).toBeVisible();
+
+  await pressChart(page, CORNER);
+  await expect(button(page, 'Save route')).toBeEnabled();
+  await page.mouse.up();
+  await expect(rule).toBeHidden();
+  await expectLegs(page, ['WP 1', 'WP 2, 090°']);
+});
+
+test('a drag, an insert and a delete change the legs, and each can be undone', async ({ page }) => {
+  const drawn = ['WP 1', 'WP 2, 090°', 'WP 3, 180°'];
+  const dragged = ['WP 1', 'WP 2, 180°', 'WP 3, 090°'];
+  const inserted = ['WP 1', 'WP 2, 180°', 'WP 3, 180°', 'WP 4, 090°'];
+  const movedCorner = [WEST[0], SOUTH[1]] as const;
+
+  await tapChart(page, WEST, CORNER, SOUTH);
+  await expectLegs(page, drawn);
+  await dragOnChart(page, CORNER, movedCorner);
+  await expectLegs(page, dragged);
+  await tapChart(page, [WEST[0], (WEST[1] + SOUTH[1]) / 2]);
+  await expectLegs(page, inserted);
+  await tapChart(page, WEST);
+  await button(page, 'Delete waypoint').click();
+  await expectLegs(page, dragged);
+
+  await button(page, 'Undo').click();
+  await expectLegs(page, inserted);
+  await page.keyboard.press('Control+z');
+  await expectLegs(page, dragged);
+  await page.keyboard.press('Control+z');
+  await expectLegs(page, drawn);
+});
+
+test('the editor opens on the boat, and a tap on a waypoint renames it', async ({ page }) => {
+  await tapChart(page, [0, 0], [100, 0]);
+  await expectLegs(page, ['WP 1', 'WP 2, 090°']);
+  await tapChart(page, [0, 0]);
+  await expect(field(page, 'Position')).toHaveValue(
+    /^50°\s45\.\d+′\sN, 001°\s22\.\d+′\sW$/,
+  );
+
+  await field(page, 'Name').fill('x'.repeat(61));
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Use at most 60 characters.')).toBeVisible();
+  // In a sheet the keys undo typing, and leave the route alone.
+  await page.keyboard.press('Control+z');
+  await field(page, 'Name').fill(' Lepe Spit ');
+  await page.keyboard.press('Enter');
+  await expectLegs(page, ['Lepe Spit', 'WP 2, 090°']);
+});
+
+test('a route can be typed, and a position out of range is refused', async ({ page }) => {
+  async function enter(position: string) {
+    await field(page, 'Position').fill(position);
+    await page.keyboard.press('Enter');
+  }
+  await button(page, 'Add by coordinates').press('Enter');
+  await enter('91 -1.3');
+  await expect(page.getByText('Latitude cannot be more than 90°.')).toBeVisible();
+  await enter('50.7 -1.3');
+  await button(page, 'Add by coordinates').press('Enter');
+  await enter('50°48′N 1°12′W');
+
+  await shown(page, 'route-waypoint').nth(1).press('Enter');
+  await button(page, 'Insert a waypoint before').press('Enter');
+  await expect(page.getByRole('dialog', { name: 'New waypoint' })).toBeVisible();
+  await enter('50,8 N 1,3 W');
+  await expect(shown(page, 'route-waypoint')).toHaveText(['WP 1', 'WP 2000°6.0', 'WP 3090°3.8']);
+});
+
+test('a draft outlasts a look at another area, and leaving it asks first', async ({ page }) => {
+  await tapChart(page, WEST, CORNER);
+  await page.getByRole('tab', { name: 'Safety' }).click();
+  await page.keyboard.press('Control+z');
+  await page.getByRole('tab', { name: 'Voyage' }).click();
+  await expectLegs(page, ['WP 1', 'WP 2, 090°']);
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expectLegs(page, ['WP 1', 'WP 2, 090°']);
+
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'New route')).toBeVisible();
+  await expect(page.getByText('Route 1')).toHaveCount(0);
+});
+
+test('the browser’s back button asks too', async ({ page }) => {
+  await tapChart(page, WEST);
+  await expectLegs(page, ['WP 1']);
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expectLegs(page, ['WP 1']);
+});
