@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import {
+  BOAT,
   button,
   CORNER,
   dragOnChart,
@@ -24,7 +25,7 @@ const expectLegs = (page: Page, rows: string[]) =>
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 test.beforeEach(async ({ page, gateway, openExternal }) => {
-  gateway.setBoat({ lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 });
+  gateway.setBoat(BOAT);
   await openExternal('/voyage/routes');
   await startNewRoute(page);
   await expect(shown(page, 'chart-scale')).toHaveAccessibleName('Scale: 1 NM');
@@ -72,9 +73,7 @@ test('the editor opens on the boat, and a tap on a waypoint renames it', async (
   await tapChart(page, [0, 0], [100, 0]);
   await expectLegs(page, ['WP 1', 'WP 2, 090°']);
   await tapChart(page, [0, 0]);
-  await expect(field(page, 'Position')).toHaveValue(
-    /^50°\s45\.\d+′\sN, 001°\s22\.\d+′\sW$/,
-  );
+  await expect(field(page, 'Position')).toHaveValue(/^50°\s45\.\d+′\sN, 001°\s22\.\d+′\sW$/);
 
   await field(page, 'Name').fill('x'.repeat(61));
   await page.keyboard.press('Enter');

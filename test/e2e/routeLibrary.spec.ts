@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { button, CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
+import { BOAT, button, CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
 
 test.use({ hasTouch: true });
 
@@ -30,7 +30,7 @@ test('check 1: a route of three taps is in the library, also after a restart', a
 
 test.describe('with saved routes', () => {
   test.beforeEach(async ({ gateway, openExternal }) => {
-    gateway.setBoat({ lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 });
+    gateway.setBoat(BOAT);
     await openExternal('/voyage/routes');
   });
 

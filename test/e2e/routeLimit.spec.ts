@@ -1,6 +1,6 @@
 import { MAX_WAYPOINTS, type Route } from '../../contract/records';
 import { expect, test } from './fixtures';
-import { button, shown, tapChart } from './routeSteps';
+import { BOAT, button, shown, tapChart } from './routeSteps';
 
 test.use({ hasTouch: true });
 
@@ -23,13 +23,20 @@ function store(route: Route): Promise<unknown> {
     const opening = indexedDB.open('alidade-external');
     opening.onsuccess = () => {
       const writing = opening.result.transaction('chunks', 'readwrite');
-      writing.objectStore('chunks').add({ path: 'routes.jsonl', text: `\n${JSON.stringify(route)}` });
+      writing
+        .objectStore('chunks')
+        .add({ path: 'routes.jsonl', text: `\n${JSON.stringify(route)}` });
       writing.oncomplete = () => done(null);
     };
   });
 }
 
-test('a route takes 2,000 waypoints and refuses the next', async ({ page, openExternal }) => {
+test('a route takes 2,000 waypoints and refuses the next', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  gateway.setBoat(BOAT);
   await openExternal('/voyage/routes/long/edit');
   await page.evaluate(store, NEARLY_FULL);
   await page.reload();
@@ -44,5 +51,7 @@ test('a route takes 2,000 waypoints and refuses the next', async ({ page, openEx
 
   await button(page, 'Save route').click();
   await page.getByRole('button', { name: /^Routes/ }).click();
-  await expect(shown(page, 'route-row').filter({ hasText: 'Long way' })).toContainText('2,000 waypoints');
+  await expect(shown(page, 'route-row').filter({ hasText: 'Long way' })).toContainText(
+    '2,000 waypoints',
+  );
 });

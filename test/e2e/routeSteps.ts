@@ -5,6 +5,8 @@ import { expect } from './fixtures';
 /** Pixels right of and below the middle of the chart. */
 type Spot = readonly [x: number, y: number];
 
+export const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
+
 /** An L that runs due east and then due south. */
 export const WEST: Spot = [-120, -80];
 export const CORNER: Spot = [60, -80];

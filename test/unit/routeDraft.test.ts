@@ -13,13 +13,14 @@ import {
   type RouteDraft,
   type RouteEdit,
 } from '../../src/lib/route/draft';
+import { middleOf } from '../../src/lib/route/middle';
 
 const open = (names: string[]) =>
   openDraft({
     name: 'Solent',
     waypoints: names.map((name, index) => ({ id: `w${index}`, name, lat: 50, lon: index / 100 })),
   });
-const insert = (index: number): RouteEdit => ({
+const insert = (index?: number): RouteEdit => ({
   type: 'insert',
   index,
   point: { id: `new${index}`, name: null, lat: 51, lon: 1 },
@@ -54,6 +55,16 @@ it('moves a waypoint and keeps its id and name', () => {
     { id: 'w0', name: 'A', lat: 50, lon: 0 },
     { id: 'w1', name: 'B', lat: 1, lon: 2 },
   ]);
+});
+
+it('adds at the end unless a place is given', () => {
+  expect(namesOf(applyEdit(open(['A', 'B']), insert()))).toEqual(['A', 'B', 'WP 3']);
+});
+
+it('finds the middle of a leg across 180°, and of one with no length', () => {
+  const from = { lat: 0, lon: 179 };
+  expect(middleOf({ from, to: { lat: 0, lon: -177 } }).lon).toBeCloseTo(-179);
+  expect(middleOf({ from, to: from }).lon).toBeCloseTo(179);
 });
 
 it('can be saved from two waypoints on', () => {

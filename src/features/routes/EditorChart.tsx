@@ -23,14 +23,14 @@ export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNo
   const [hasDragged, setHasDragged] = useState(false);
   const howToAdd = desktop ? 'routes.editor.clickToAdd' : 'routes.editor.tapToAdd';
 
-  const append = ({ position }: ChartPress): void => insert(waypoints.length, position);
+  const append = ({ position }: ChartPress): void => insert(position);
 
   function tap(press: ChartPress): void {
     const { position, hit } = press;
     if (!hit) return append(press);
     if (hit.kind === 'waypoint') return onOpenWaypoint(hit.id);
     const legEndIndex = waypoints.findIndex(({ id }) => id === hit.id);
-    insert(legEndIndex, position);
+    insert(position, legEndIndex);
   }
 
   return (

@@ -40,7 +40,7 @@ export function EditorSheet({ task, editing, onPlace, onNext }: Props): ReactNod
         key={kind}
         index={index}
         onSave={(typed) => {
-          insert(index, typed);
+          insert(typed, index);
           onPlace(typed);
         }}
         onClose={close}

@@ -24,13 +24,14 @@ export type DraftEditing = {
   edit(edit: RouteEdit): void;
   /** Whether one more waypoint fits. If not, the user is told the limit. */
   checkRoom(): boolean;
-  insert(index: number, at: LatLon & { name?: string | null }): void;
+  /** At the end, unless an index is given. */
+  insert(at: LatLon & { name?: string | null }, index?: number): void;
   undo(): void;
 };
 
 export function useRouteDraft(route: Pick<Route, 'name' | 'waypoints'>): DraftEditing {
   const { newId } = useServices();
-  const { t, format } = useWording();
+  const { t } = useWording();
   const toast = useToast();
   const [draft, setDraft] = useState(() => openDraft(route));
   const [selectedId, select] = useState<string | null>(null);
@@ -41,7 +42,7 @@ export function useRouteDraft(route: Pick<Route, 'name' | 'waypoints'>): DraftEd
 
   function checkRoom(): boolean {
     if (!isFull(draft)) return true;
-    toast({ text: t('routes.editor.full', { limit: format.number(MAX_WAYPOINTS) }) });
+    toast({ text: t('routes.editor.full', { count: MAX_WAYPOINTS }) });
     return false;
   }
 
@@ -52,7 +53,7 @@ export function useRouteDraft(route: Pick<Route, 'name' | 'waypoints'>): DraftEd
     select,
     edit,
     checkRoom,
-    insert(index, { lat, lon, name = null }) {
+    insert({ lat, lon, name = null }, index) {
       if (!checkRoom()) return;
       const id = newId();
       edit({ type: 'insert', index, point: { id, name, lat, lon } });

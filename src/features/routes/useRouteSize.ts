@@ -4,6 +4,7 @@ import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import type { Quantity } from '../../i18n/format/quantity';
 import { pathLengthNm } from '../../lib/geo/sphere';
+import { joined } from '../cockpit/readouts';
 
 /** A route's length, and one line that gives it with the number of waypoints. */
 export function useRouteSize(waypoints: readonly LatLon[]): { length: Quantity; line: string } {
@@ -11,5 +12,5 @@ export function useRouteSize(waypoints: readonly LatLon[]): { length: Quantity; 
   const lengthNm = useMemo(() => pathLengthNm(waypoints), [waypoints]);
   const length = format.distance(lengthNm, 1);
   const count = t('routes.waypointCount', { count: waypoints.length });
-  return { length, line: `${length.text} · ${count}` };
+  return { length, line: joined(length.text, count) };
 }

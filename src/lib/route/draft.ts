@@ -18,7 +18,7 @@ export type RouteDraft = { opened: Version; earlier: readonly Version[]; current
 
 export type RouteEdit =
   | { type: 'rename'; name: string }
-  | { type: 'insert'; index: number; point: DraftPoint }
+  | { type: 'insert'; point: DraftPoint; index?: number }
   | { type: 'change'; id: string; to: LatLon & Partial<Pick<DraftPoint, 'name'>> }
   | { type: 'remove'; id: string };
 
@@ -73,11 +73,10 @@ function edited({ name, points }: Version, edit: RouteEdit): Version {
   switch (edit.type) {
     case 'rename':
       return { name: edit.name, points };
-    case 'insert':
-      return {
-        name,
-        points: [...points.slice(0, edit.index), edit.point, ...points.slice(edit.index)],
-      };
+    case 'insert': {
+      const { point, index = points.length } = edit;
+      return { name, points: [...points.slice(0, index), point, ...points.slice(index)] };
+    }
     case 'change':
       return {
         name,

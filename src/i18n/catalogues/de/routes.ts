@@ -40,11 +40,11 @@ export const routes: Translation<'routes'> = {
     save: 'Route speichern',
     tapToAdd: 'Tippen setzt einen Wegpunkt',
     clickToAdd: 'Ein Klick in die Karte setzt einen Wegpunkt',
-    dragToMove: 'Ziehen verschiebt, + fügt ein',
+    dragToMove: 'Ziehen verschiebt, +\u00a0fügt ein',
     needsTwo: 'Zum Speichern sind zwei Wegpunkte nötig.',
     howTo:
       'Setzen Sie die Wegpunkte in Fahrtrichtung in die Karte. Hier erscheint jeder Abschnitt mit Peilung und Distanz.',
-    full: 'Eine Route hat höchstens %{limit} Wegpunkte. Löschen Sie einen oder legen Sie eine weitere Route an.',
+    full: 'Eine Route hat höchstens %{count} Wegpunkte. Löschen Sie einen oder legen Sie eine weitere Route an.',
     rejoins:
       'Diese Route ist aktiv. Wird ein geänderter Verlauf gespeichert, steigt das Schiff am nächstgelegenen Abschnitt neu ein.',
     byCoordinates: 'Koordinaten eingeben',

@@ -41,7 +41,7 @@ export const routes = {
     needsTwo: 'Saving needs at least two waypoints.',
     howTo:
       'Set the waypoints on the chart in the order you will sail them. Each leg is listed here with its bearing and distance.',
-    full: 'A route holds at most %{limit} waypoints. Delete one, or continue in a new route.',
+    full: 'A route holds at most %{count} waypoints. Delete one, or continue in a new route.',
     rejoins:
       'This route is active. If you save a changed path, the boat rejoins it at the nearest leg.',
     byCoordinates: 'Add by coordinates',

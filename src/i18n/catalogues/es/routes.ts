@@ -40,11 +40,11 @@ export const routes: Translation<'routes'> = {
     save: 'Guardar ruta',
     tapToAdd: 'Toca la carta para añadir un waypoint',
     clickToAdd: 'Haz clic en la carta para añadir un waypoint',
-    dragToMove: 'Arrastra para mover, + para insertar',
+    dragToMove: 'Arrastra para mover, +\u00a0para insertar',
     needsTwo: 'Para guardar hacen falta dos waypoints.',
     howTo:
       'Coloca los waypoints en la carta en el orden en que navegarás. Aquí aparece cada tramo con su demora y su distancia.',
-    full: 'Una ruta admite como máximo %{limit} waypoints. Elimina uno o continúa en una ruta nueva.',
+    full: 'Una ruta admite como máximo %{count} waypoints. Elimina uno o continúa en una ruta nueva.',
     rejoins:
       'Esta ruta está activa. Si guardas otro trazado, el barco se reincorpora en el tramo más cercano.',
     byCoordinates: 'Añadir por coordenadas',

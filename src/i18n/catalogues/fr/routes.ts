@@ -40,11 +40,11 @@ export const routes: Translation<'routes'> = {
     save: 'Enregistrer la route',
     tapToAdd: 'Touchez la carte pour ajouter un waypoint',
     clickToAdd: 'Cliquez sur la carte pour ajouter un waypoint',
-    dragToMove: 'Glissez pour déplacer, + pour insérer',
+    dragToMove: 'Glissez pour déplacer, +\u00a0pour insérer',
     needsTwo: 'Il faut deux waypoints pour enregistrer.',
     howTo:
       'Placez les waypoints sur la carte dans l’ordre de passage. Chaque segment s’affiche ici avec son relèvement et sa distance.',
-    full: 'Une route compte au plus %{limit} waypoints. Supprimez-en un ou continuez dans une nouvelle route.',
+    full: 'Une route compte au plus %{count} waypoints. Supprimez-en un ou continuez dans une nouvelle route.',
     rejoins:
       'Cette route est active. Si vous enregistrez un autre tracé, le bateau la rejoint au segment le plus proche.',
     byCoordinates: 'Ajouter par coordonnées',

@@ -40,11 +40,11 @@ export const routes: Translation<'routes'> = {
     save: 'Guardar rota',
     tapToAdd: 'Toque na carta para adicionar um waypoint',
     clickToAdd: 'Clique na carta para adicionar um waypoint',
-    dragToMove: 'Arraste para mover, + para inserir',
+    dragToMove: 'Arraste para mover, +\u00a0para inserir',
     needsTwo: 'São precisos dois waypoints para guardar.',
     howTo:
       'Coloque os waypoints na carta pela ordem em que vai navegar. Cada pernada aparece aqui com o azimute e a distância.',
-    full: 'Uma rota tem no máximo %{limit} waypoints. Elimine um ou continue numa nova rota.',
+    full: 'Uma rota tem no máximo %{count} waypoints. Elimine um ou continue numa nova rota.',
     rejoins:
       'Esta rota está ativa. Se guardar outro traçado, a embarcação volta a entrar na pernada mais próxima.',
     byCoordinates: 'Adicionar por coordenadas',
