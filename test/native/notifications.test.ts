@@ -4,16 +4,7 @@ import { Platform } from 'react-native';
 import { createNotifications } from '../../src/device/notifications';
 import { moveAppTo } from './appState';
 
-jest.mock('expo-notifications', () => ({
-  AndroidAudioContentType: { SONIFICATION: 'sonification' },
-  AndroidAudioUsage: { ALARM: 'alarm' },
-  AndroidImportance: { MAX: 'max' },
-  AndroidNotificationVisibility: { PUBLIC: 'public' },
-  dismissNotificationAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('./expoNotifications'));
 
 const expo = jest.mocked(ExpoNotifications);
 const TEXT = { title: 'Risk of collision', body: 'Red Falcon, CPA 0.2 NM in 8 min' };
