@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { aivdm, gga, rmc, sentence } from '../../dev/simulator/sentences';
 import { createReader } from '../../src/lib/nmea/reader';

@@ -8,13 +8,20 @@ const fields = settingsSchema.pick({ gatewayOn: true, gateway: true, aisLimits: 
 
 export type AisSettings = z.infer<typeof fields>;
 
+function withBareHost(values: AisSettings): AisSettings {
+  const host = readWrittenAddress(values.gateway.host)?.host ?? '';
+  return { ...values, gateway: { ...values.gateway, host } };
+}
+
+function hasFittingHost(values: AisSettings): boolean {
+  const leftEmpty = !values.gatewayOn && values.gateway.host.trim() === '';
+  return leftEmpty || isUsableAddress(withBareHost(values).gateway);
+}
+
 /** The host field holds what was typed or pasted. What comes out is the bare host. */
-export const aisSettingsSchema = fields.transform((values, context): AisSettings => {
-  const written = readWrittenAddress(values.gateway.host);
-  const gateway = { ...values.gateway, host: written?.host ?? '' };
-  if (!isUsableAddress(gateway) && (values.gatewayOn || !written)) {
-    const message: PlainKey = 'ais.settings.hostError';
-    context.addIssue({ code: 'custom', path: ['gateway', 'host'], message });
-  }
-  return { ...values, gateway };
-});
+export const aisSettingsSchema = fields
+  .refine(hasFittingHost, {
+    path: ['gateway', 'host'],
+    error: 'ais.settings.hostError' satisfies PlainKey,
+  })
+  .transform(withBareHost);

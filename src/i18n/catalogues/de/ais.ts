@@ -13,7 +13,7 @@ export const ais: Translation<'ais'> = {
     one: '%{count} Ziel · Grenzen %{distance}, %{time}',
     other: '%{count} Ziele · Grenzen %{distance}, %{time}',
   },
-  retrying: 'Weitere Versuche laufen. Gut Ausguck halten.',
+  retrying: 'Neuer Versuch läuft. Ausguck halten.',
   noOwnFix:
     'Ohne eigene Position gibt es keinen Kollisionsalarm. Seenotsender lösen weiterhin Alarm aus.',
   harbourMode: { title: 'Hafenmodus', text: 'Kein Alarm für Schiffe unter %{speed}' },
