@@ -1,6 +1,4 @@
+// Lets this file import the root's config, which is TypeScript.
 import 'tsx/cjs';
 
-import config from '../app.config';
-
-// Paths in a config are relative to its own project.
-export default { ...config, web: { ...config.web, favicon: `../${config.web?.favicon}` } };
+export { default } from '../app.config';
