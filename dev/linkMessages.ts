@@ -10,6 +10,8 @@ import type { Status } from './simulator/simulator';
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('open'), id: z.number(), address: gatewayAddressSchema }),
   z.object({ type: z.literal('close'), id: z.number() }),
+  // Answers each status.
+  z.object({ type: z.literal('shown') }),
   z.object({ type: z.literal('command'), command: commandSchema }),
 ]);
 export type PageMessage = z.infer<typeof pageMessageSchema>;

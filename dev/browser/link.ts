@@ -25,6 +25,12 @@ export function connectToLauncher(url: string): Promise<Link> {
     if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
   }
 
+  function confirmWhenDrawn(): void {
+    const confirm = (): void => send({ type: 'shown' });
+    if (document.hidden) confirm();
+    else requestAnimationFrame(confirm);
+  }
+
   function reportClosed(id: number): void {
     const listener = listeners.get(id);
     listeners.delete(id);
@@ -47,6 +53,7 @@ export function connectToLauncher(url: string): Promise<Link> {
     let simulator: Link['simulator'] | undefined;
 
     function receive(message: LauncherMessage): void {
+      if (message.type === 'status') confirmWhenDrawn();
       if (message.type === 'data') listeners.get(message.id)?.onData(message.chunk);
       else if (message.type === 'closed') reportClosed(message.id);
       else if (simulator) simulator.setState(message);

@@ -9,7 +9,7 @@ export function simulatedClock(real: Clock, simulator: Link['simulator']): Clock
   let aheadMs = Number(localStorage.getItem(AHEAD_KEY));
   simulator.subscribe(({ skippedMs }) => {
     if (skippedMs === 0) return;
-    aheadMs += Math.round(skippedMs);
+    aheadMs += skippedMs;
     localStorage.setItem(AHEAD_KEY, String(aheadMs));
   });
 

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { SECOND_MS } from '../../src/lib/measures';
 import { LOOPBACK } from '../addresses';
 import { readCaptureLines } from '../inspect/capture';
 import { createReplay } from '../simulator/replay';
@@ -28,6 +29,10 @@ async function launch(): Promise<void> {
 
 // Left alone, these signals would skip the exit handler that ends Expo.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+
+// A signal sent to npm alone ends the shell in between, and never gets here.
+const parentId = process.ppid;
+setInterval(() => process.ppid !== parentId && process.exit(), SECOND_MS);
 
 launch().then(
   () => process.exit(),

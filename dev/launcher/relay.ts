@@ -9,6 +9,8 @@ import type { Simulator, Status } from '../simulator/simulator';
 
 const MAX_MESSAGE_BYTES = 4096;
 const CLOSE_INVALID_DATA = 1007;
+/** A longer backlog of simulated seconds would freeze a slow page. */
+const MOST_UNSHOWN = 8;
 
 type Parts = { gateway: Gateway; simulator: Simulator };
 
@@ -26,8 +28,18 @@ export function attachRelay(server: Server, appPort: number, parts: Parts): void
 function servePage(page: WebSocket, { gateway, simulator }: Parts): void {
   const sockets = new Map<number, Stop>();
   const send = (message: LauncherMessage): void => page.send(JSON.stringify(message));
-  const sendStatus = (status: Status, skippedMs: number): void =>
+  let unshown = 0;
+
+  function countUnshown(change: number): void {
+    unshown += change;
+    if (unshown >= MOST_UNSHOWN) simulator.laggards.add(page);
+    else simulator.laggards.delete(page);
+  }
+
+  function sendStatus(status: Status, skippedMs: number): void {
     send({ type: 'status', status, skippedMs });
+    countUnshown(1);
+  }
 
   function close(id: number): void {
     sockets.get(id)?.();
@@ -55,11 +67,13 @@ function servePage(page: WebSocket, { gateway, simulator }: Parts): void {
     }
     if (message.type === 'open') open(message.id, message.address);
     else if (message.type === 'close') close(message.id);
+    else if (message.type === 'shown') countUnshown(-1);
     else simulator.obey(message.command);
   });
   page.on('error', () => page.terminate());
   page.on('close', () => {
     simulator.events.off('status', sendStatus);
+    simulator.laggards.delete(page);
     sockets.forEach((stop) => stop());
   });
 

@@ -18,6 +18,8 @@ export type Simulator = {
     status: [status: Status, skippedMs: number];
     sentences: [text: string];
   }>;
+  /** Pages that cannot keep up. While there are any, time runs no faster than the real one. */
+  laggards: Set<object>;
   status(): Status;
   obey(command: Command): void;
   stop(): void;
@@ -28,11 +30,13 @@ export function startSimulator(createFeed: () => Feed): Simulator {
   const events: Simulator['events'] = new EventEmitter();
   // There is one listener for each open tab and each TCP client.
   events.setMaxListeners(0);
+  const laggards = new Set<object>();
   let feed = createFeed();
   let passageId = randomUUID();
   let rate = 1;
   let silent = false;
   let t = Date.now();
+  let tickedAt = performance.now();
   let timer = setInterval(tick, SECOND_MS);
 
   function status(): Status {
@@ -40,8 +44,12 @@ export function startSimulator(createFeed: () => Feed): Simulator {
   }
 
   function tick(): void {
+    const skippedMs =
+      rate === 1 ? 0 : Math.max(0, Math.round(SECOND_MS - (performance.now() - tickedAt)));
+    if (skippedMs > 0 && laggards.size > 0) return;
+    tickedAt = performance.now();
     t += SECOND_MS;
-    events.emit('status', status(), SECOND_MS - SECOND_MS / rate);
+    events.emit('status', status(), skippedMs);
     const text = feed.nextSecond(t);
     if (text && !silent) events.emit('sentences', text);
   }
@@ -64,5 +72,5 @@ export function startSimulator(createFeed: () => Feed): Simulator {
     events.emit('status', status(), 0);
   }
 
-  return { events, status, obey, stop: () => clearInterval(timer) };
+  return { events, laggards, status, obey, stop: () => clearInterval(timer) };
 }
