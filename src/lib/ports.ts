@@ -6,7 +6,7 @@ export type Stop = () => void;
 export type Clock = {
   /** UTC milliseconds, for whatever outlives a restart. */
   now(): number;
-  /** Milliseconds that never jump, for running intervals. */
+  /** Milliseconds for running intervals: they count sleep, and ignore a clock that is set. */
   monotonic(): number;
   /** May pause in the background, so nothing may depend on it alone. */
   everySecond(tick: () => void): Stop;

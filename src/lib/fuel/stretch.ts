@@ -8,8 +8,6 @@ import { curveLph } from './curve';
 const UNDER_POWER_KN = 2;
 /** Without a speed, positions must be this far apart in time before their jitter averages out. */
 const IMPLIED_SPEED_MS = 10_000;
-/** Farther than any yacht goes before its position counts as lost. */
-const LEAP_NM = 0.5;
 
 export type Engine = { type: Vessel['type']; switchedOn: boolean };
 
@@ -31,8 +29,7 @@ export function fuelBetween(
   recording: boolean,
 ): Use | null {
   const runNm = distanceNm(from, to);
-  // The monotonic clock stands still while a device sleeps.
-  const elapsedMs = runNm > LEAP_NM ? Math.max(to.at - from.at, to.t - from.t) : to.at - from.at;
+  const elapsedMs = to.at - from.at;
   if (elapsedMs <= 0) return NOTHING;
   const hours = elapsedMs / HOUR_MS;
   const impliedKn = runNm / hours;
