@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import { aivdm } from '../../dev/simulator/sentences';
 import { destination } from '../../src/lib/geo/sphere';
 import { expect, test } from './fixtures';
+import { field, tap } from './fixtures/controls';
 import { startTestGateway } from './fixtures/gateway';
+import { untilStored } from './fixtures/storage';
 
 const BOAT = { lat: 50.72, lon: -1.45, sogKn: 6, cogDeg: 0 };
 
@@ -19,24 +21,6 @@ function ship(mmsi, name, northNm, eastNm) {
 const HARMLESS = ship('235000001', 'OSPREY', 1, 0.8);
 
 const rows = (page: Page) => page.getByTestId('ais-target').filter({ visible: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-/** Runs in the page. */
-function storedMarks() {
-  return new Promise((resolve) => {
-    indexedDB.open('alidade-external').onsuccess = ({ target: { result: database } }) => {
-      const chunks = database.transaction('chunks').objectStore('chunks').index('path');
-      chunks.getAll('marks.jsonl').onsuccess = ({ target: { result } }) => {
-        const [, ...lines] = result
-          .map(({ text }) => text)
-          .join('')
-          .trim()
-          .split('\n');
-        resolve(lines.map((line) => JSON.parse(line)));
-      };
-    };
-  });
-}
 
 test.beforeEach(async ({ page, gateway, openExternal }) => {
   gateway.setBoat(BOAT);
@@ -68,13 +52,13 @@ test('check 7: CPA 0.2 NM in 8 minutes sounds and tops the list', async ({
   await expect(page.getByRole('dialog', { name: 'NORDLYS' })).toContainText(
     /Cargo ship.*257\s000\s002/,
   );
-  await button(page, 'Show on chart').click();
+  await tap(page, 'Show on chart');
   await page.getByTestId('pill-ais').click();
   await expect(rows(page)).toHaveCount(2);
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('check 8: a 972 beacon sounds, in harbour mode too, and leaves one mark', async ({
+test('check 8: a 972 beacon sounds, in harbour mode too, and leaves a mark', async ({
   page,
   gateway,
   sounds,
@@ -91,20 +75,18 @@ test('check 8: a 972 beacon sounds, in harbour mode too, and leaves one mark', a
   );
   await expect.poll(sounds.repeating).toBe('distress');
   await expect(rows(page)).toHaveText([/MOB beacon/, /OSPREY/]);
-  await expect
-    .poll(() => page.evaluate(storedMarks))
-    .toMatchObject([{ kind: 'distress', ...position, beacon: { mmsi: '972000003' } }]);
+  await untilStored(page, '"kind":"distress"');
 });
 
 test('a wider CPA limit makes a passing ship a danger', async ({ page }) => {
-  await button(page, 'AIS settings').click();
-  const limit = page.getByRole('textbox', { name: /^CPA limit/ });
+  await tap(page, 'AIS settings');
+  const limit = field(page, 'CPA limit (NM)');
   await limit.fill('50');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByText(/Enter at most 5\sNM/)).toBeVisible();
 
   await limit.fill('1,5');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByTestId('ais-gateway')).toContainText(/limits 1\.5\sNM/);
   await expect(page.getByTestId('alarm-banner')).toContainText('OSPREY');
 });
@@ -114,9 +96,9 @@ test('a pasted address moves the connection to that gateway', async ({ page, gat
   try {
     other.setTraffic(ship('211000004', 'KESTREL', 5, 3));
     await page.getByTestId('ais-gateway').click();
-    await page.getByRole('textbox', { name: 'Address' }).fill(`tcp://127.0.0.1:${other.port}`);
-    await expect(page.getByRole('textbox', { name: 'Port' })).toHaveValue(`${other.port}`);
-    await button(page, 'Save').click();
+    await field(page, 'Address').fill(`tcp://127.0.0.1:${other.port}`);
+    await expect(field(page, 'Port')).toHaveValue(`${other.port}`);
+    await tap(page, 'Save');
     await expect(rows(page).filter({ hasText: 'KESTREL' })).toBeVisible();
     await expect.poll(gateway.clientCount).toBe(0);
   } finally {

@@ -53,6 +53,8 @@ test.each([
   ['a void RMC', rmc({ lat: 0, lon: 0, valid: false })],
   ['a void GGA', gga({ ...HERE, valid: false })],
   ['a void GLL', sentence('$GPGLL,5045.000,N,00130.000,W,120000,V')],
+  ['a void GLL with status and mode swapped', sentence('$GPGLL,5045.0,N,00130.0,W,120000,N,V')],
+  ['demo mode', sentence('$GPGGA,120000,5045.000,N,00130.000,W,8,10,2.0,,M,,M,,')],
   ['dead reckoning', sentence('$GPGGA,120000,5045.000,N,00130.000,W,6,00,,,M,,M,,')],
   ['an empty position', sentence('$GPRMC,120000,A,,,,,5.0,90.0,010625,,')],
   ['a missing hemisphere', sentence('$GPGLL,5045.000,,00130.000,W,120000,A')],

@@ -8,9 +8,9 @@ import type { Sentence } from './sentences';
 const CARRY_OVER_MS = 5 * SECOND_MS;
 /** A common figure for a receiver's range error. */
 const METRES_PER_HDOP = 5;
-/** GGA's qualities that are no measurement: no fix, dead reckoning, typed in. */
-const VOID_QUALITIES = [0, 6, 7];
-const VOID_STATUS = 'V';
+/** GGA's qualities that are no measurement: no fix, dead reckoning, typed in, demo mode. */
+const VOID_QUALITIES = [0, 6, 7, 8];
+const VALID_STATUS = 'A';
 const VOID_MODE = 'N';
 
 type Motion = Pick<FixMessage, 'sogKn' | 'cogDeg'>;
@@ -49,7 +49,7 @@ export function createFixReader(
 
   function readRmc(fields: Sentence): FixMessage | null {
     const position = readPosition(fields, 3);
-    if (!position || fields[2] !== 'A' || fields[12] === VOID_MODE) return null;
+    if (!position || fields[2] !== VALID_STATUS || fields[12] === VOID_MODE) return null;
     motion = { sogKn: readMagnitude(fields[7]), cogDeg: readCourseDeg(fields[8]) };
     motionAt = monotonic();
     return fixAt(position, readTime(fields[9], fields[1]));
@@ -68,7 +68,8 @@ export function createFixReader(
   function readGll(fields: Sentence): FixMessage | null {
     const position = readPosition(fields, 1);
     // Before NMEA 2.0 it had no status.
-    if (!position || fields[6] === VOID_STATUS || fields[7] === VOID_MODE) return null;
+    const status = fields[6] || VALID_STATUS;
+    if (!position || status !== VALID_STATUS || fields[7] === VOID_MODE) return null;
     return fixAt(position, null);
   }
 
