@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
+import { field, tap } from './fixtures/controls';
 import {
   BOAT,
   button,
@@ -22,7 +23,6 @@ const expectLegs = (page: Page, rows: string[]) =>
   expect(shown(page, 'route-waypoint')).toHaveText(
     rows.map((row) => new RegExp(`^${row.replace(', ', '')}[\\d.]*$`)),
   );
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 test.beforeEach(async ({ page, gateway, openExternal }) => {
   gateway.setBoat(BOAT);
@@ -58,10 +58,10 @@ test('a drag, an insert and a delete change the legs, and each can be undone', a
   await tapChart(page, [WEST[0], (WEST[1] + SOUTH[1]) / 2]);
   await expectLegs(page, inserted);
   await tapChart(page, WEST);
-  await button(page, 'Delete waypoint').click();
+  await tap(page, 'Delete waypoint');
   await expectLegs(page, dragged);
 
-  await button(page, 'Undo').click();
+  await tap(page, 'Undo');
   await expectLegs(page, inserted);
   await page.keyboard.press('Control+z');
   await expectLegs(page, dragged);
@@ -111,12 +111,12 @@ test('a draft outlasts a look at another area, and leaving it asks first', async
   await page.getByRole('tab', { name: 'Voyage' }).click();
   await expectLegs(page, ['WP 1', 'WP 2, 090°']);
 
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
   await expectLegs(page, ['WP 1', 'WP 2, 090°']);
 
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
   await expect(button(page, 'New route')).toBeVisible();
   await expect(page.getByText('Route 1')).toHaveCount(0);
 });
@@ -125,6 +125,6 @@ test('the browser’s back button asks too', async ({ page }) => {
   await tapChart(page, WEST);
   await expectLegs(page, ['WP 1']);
   await page.goBack();
-  await button(page, 'Keep editing').click();
+  await tap(page, 'Keep editing');
   await expectLegs(page, ['WP 1']);
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
+import { field, tap } from './fixtures/controls';
 import { BOAT, button, CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
 
 test.use({ hasTouch: true });
@@ -8,19 +9,18 @@ test.use({ hasTouch: true });
 const row = (page: Page, name: string) => shown(page, 'route-row').filter({ hasText: name });
 
 async function choose(page: Page, routeName: string, action: string) {
-  await button(page, `More actions for ${routeName}`).click();
-  await button(page, action).click();
+  await tap(page, `More actions for ${routeName}`);
+  await tap(page, action);
 }
 
 test('check 1: a route of three taps is in the library, also after a restart', async ({ page }) => {
   await page.goto('/voyage/routes?scenario=empty');
-  for (const step of ['Continue', 'I understand', 'Not now', 'Skip'])
-    await button(page, step).click();
+  for (const step of ['Continue', 'I understand', 'Not now', 'Skip']) await tap(page, step);
   await expect(page.getByText('Tap + to create your first route.')).toBeVisible();
 
   await startNewRoute(page);
   await tapChart(page, WEST, CORNER, SOUTH);
-  await button(page, 'Save route').click();
+  await tap(page, 'Save route');
   await expect(shown(page, 'route-row')).toHaveText([/^Route 1.*3 waypoints$/]);
 
   await page.reload();
@@ -38,34 +38,34 @@ test.describe('with saved routes', () => {
     page,
   }) => {
     await row(page, 'Needles – Cowes').click();
-    await button(page, 'Activate route').click();
+    await tap(page, 'Activate route');
     await expect(shown(page, 'helm-waypoint')).toContainText('Gurnard Ledge');
     await expect(shown(page, 'chart-scale')).toHaveAccessibleName('Scale: 5 NM');
 
     await page.getByRole('tab', { name: 'Voyage' }).click();
-    await button(page, 'Back').click();
+    await tap(page, 'Back');
     await expect(row(page, 'Active')).toHaveText([/^Needles – Cowes/]);
   });
 
   test('a route is renamed, deleted and brought back', async ({ page }) => {
     await choose(page, 'Needles – Cowes', 'Rename route');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Home <by> 6 & $1');
+    await field(page, 'Name').fill('Home <by> 6 & $1');
     await page.keyboard.press('Enter');
 
     await row(page, 'Home <by> 6 & $1').click();
     await choose(page, 'Home <by> 6 & $1', 'Delete route');
     await expect(page.getByText('‘Home <by> 6 & $1’ was deleted.')).toBeVisible();
     await expect(row(page, 'Home')).toHaveCount(0);
-    await button(page, 'Undo').click();
+    await tap(page, 'Undo');
     await expect(row(page, 'Home')).toContainText('6 waypoints');
   });
 
   test('an edit of the active route changes that route and the steering', async ({ page }) => {
     await choose(page, 'Cowes – Needles', 'Edit route');
-    await button(page, 'Show the waypoint list').click();
+    await tap(page, 'Show the waypoint list');
     await shown(page, 'route-waypoint').filter({ hasText: 'Hamstead Ledge' }).click();
-    await button(page, 'Delete waypoint').click();
-    await button(page, 'Save route').click();
+    await tap(page, 'Delete waypoint');
+    await tap(page, 'Save route');
     await expect(row(page, 'Cowes – Needles')).toHaveText([/5 waypoints/]);
 
     await page.getByRole('tab', { name: 'Chart' }).click();
@@ -75,6 +75,6 @@ test.describe('with saved routes', () => {
 
 test('a link to a route that is not there leads to the library', async ({ page, openExternal }) => {
   await openExternal('/voyage/routes/gone/edit');
-  await button(page, 'Show all routes').click();
+  await tap(page, 'Show all routes');
   await expect(row(page, 'Cowes – Needles')).toBeVisible();
 });

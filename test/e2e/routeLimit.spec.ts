@@ -1,5 +1,6 @@
 import { MAX_WAYPOINTS, type Route } from '../../contract/records';
 import { expect, test } from './fixtures';
+import { tap } from './fixtures/controls';
 import { BOAT, button, shown, tapChart } from './routeSteps';
 
 test.use({ hasTouch: true });
@@ -25,7 +26,7 @@ function store(route: Route): Promise<unknown> {
       const writing = opening.result.transaction('chunks', 'readwrite');
       writing
         .objectStore('chunks')
-        .add({ path: 'routes.jsonl', text: `\n${JSON.stringify(route)}` });
+        .add({ path: 'routes.jsonl', text: `${JSON.stringify(route)}\n` });
       writing.oncomplete = () => done(null);
     };
   });
@@ -45,11 +46,11 @@ test('a route takes 2,000 waypoints and refuses the next', async ({
   await tapChart(page, [0, 90], [-100, -90]);
   await expect(page.getByText('A route holds at most 2,000 waypoints.')).toBeVisible();
 
-  await button(page, 'Show the waypoint list').click();
+  await tap(page, 'Show the waypoint list');
   await expect(shown(page, 'route-waypoint').filter({ hasText: 'WP 2000' })).toBeInViewport();
   expect(await shown(page, 'route-waypoint').count()).toBeLessThan(100);
 
-  await button(page, 'Save route').click();
+  await tap(page, 'Save route');
   await page.getByRole('button', { name: /^Routes/ }).click();
   await expect(shown(page, 'route-row').filter({ hasText: 'Long way' })).toContainText(
     '2,000 waypoints',
