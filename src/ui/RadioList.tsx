@@ -8,8 +8,6 @@ import { RowBody } from './RowBody';
 type Props<Value> = {
   /** Names the group for screen readers. */
   label: string;
-  /** Also shows the label, as the card's title. */
-  titled?: boolean;
   options: readonly {
     value: Value;
     label: string;
@@ -21,16 +19,10 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-export function RadioList<Value>({
-  label,
-  titled,
-  options,
-  value,
-  onChange,
-}: Props<Value>): ReactNode {
+export function RadioList<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label}>
-      <Card list title={titled ? label : undefined}>
+      <Card list>
         {options.map(({ value: option, label: title, ...content }) => (
           <RowBody
             key={String(option)}

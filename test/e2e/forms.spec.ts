@@ -82,3 +82,12 @@ test('an error between two fields goes when either is put right', async ({ page 
   await field(page, 'Speed').first().fill('5');
   await expect(error).toBeHidden();
 });
+
+test("the browser's back button asks too", async ({ page }) => {
+  await tap(page, 'Edit vessel');
+  await field(page, 'Vessel name').fill('Tern');
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Tern Sailing boat' })).toBeVisible();
+});

@@ -57,7 +57,7 @@ export function Input({ label, hint, unit, error, ...input }: Props): ReactNode 
           style={[styles.input, { color: colors.text }]}
         />
         {unit ? (
-          <Text aria-hidden variant="captionStrong" color="muted" style={styles.unit}>
+          <Text aria-hidden variant="strong" color="muted" style={styles.unit}>
             {unit}
           </Text>
         ) : null}

@@ -1,0 +1,44 @@
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+
+import { launch } from '../../src/shell/launch';
+import { Root } from '../../src/shell/Root';
+import { fakeDevice } from '../fakes/device';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
+jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
+jest.setTimeout(120_000);
+
+const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
+const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+test('the first run explains before it prompts, and leads to a vessel with its curve', async () => {
+  const device = fakeDevice();
+  const prompts = [];
+  device.position.watch = () => () => {};
+  device.position.request = async () => void prompts.push('location');
+  device.notifications.request = async () => void prompts.push('notifications');
+  await renderAsync(<Root progress={launch(device)} />);
+
+  await screen.findByText('Welcome aboard');
+  await press('Continue');
+  await press('I understand');
+  expect(prompts).toEqual([]);
+  await press('Allow location');
+  expect(prompts).toEqual(['location', 'notifications']);
+
+  await type('Vessel name', 'Tern');
+  await type('Speed (kn)', '6');
+  await type('Fuel use (L/h)', '2,5');
+  await type('Tank capacity (L)', '90');
+  await press('Save');
+
+  await fireEventAsync.press(screen.getByTestId('helm-rest'));
+  expect(screen.getByText('2.5 L/h at 6.0 kn')).toBeVisible();
+  const plot = screen.getByLabelText('Curve of fuel use against speed');
+  await fireEventAsync(plot, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  expect(plot).not.toBeEmptyElement();
+});
