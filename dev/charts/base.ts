@@ -73,7 +73,7 @@ export const paintBase: Painter = (context, tile) => {
   }
 
   paintCoast(context, tile, LOOK);
-  context.font = `11px ${FONT}`;
+  context.font = `10px ${FONT}`;
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   letter(ASHORE, '#7a7360', '0px');

@@ -13,6 +13,7 @@ const SOLENT_CORNERS = [
   { lat: 50.3, lon: -0.61 },
 ];
 const DETAIL_FROM_ZOOM = 8;
+const MAX_CUT_DEG = 0.002;
 /** How far beyond a tile a shore can still tint it. */
 const MARGIN_PX = 600;
 
@@ -29,9 +30,25 @@ function lazyRings(load: () => Position[][][]): () => Pixels[][] {
   return () => (rings ??= load().flat().flatMap(project));
 }
 
+/** The coast was traced from a grid, and shows its steps unless their corners are cut. */
+function cutCorners(ring: Position[]): Position[] {
+  return ring.flatMap(([lon, lat], i) => {
+    const [nextLon, nextLat] = ring[(i + 1) % ring.length];
+    const cut = Math.min(0.25, MAX_CUT_DEG / Math.hypot(nextLon - lon, nextLat - lat));
+    return [cut, 1 - cut].map((share) => [
+      lon + (nextLon - lon) * share,
+      lat + (nextLat - lat) * share,
+    ]);
+  });
+}
+
 const coarse = lazyRings(() => landPolygons(read('world-atlas/land-50m.json')));
 const fine = lazyRings(() => landPolygons(read('world-atlas/land-10m.json')));
-const solent = lazyRings(() => (read('./solent-coast.geojson') as MultiPolygon).coordinates);
+const solent = lazyRings(() =>
+  (read('./solent-coast.geojson') as MultiPolygon).coordinates.map((rings) =>
+    rings.map(cutCorners).map(cutCorners),
+  ),
+);
 
 /** One bit for each side of the tile that a point lies far beyond. */
 function sidesBeyond({ x, y }: Pixels): number {

@@ -75,8 +75,14 @@ export function Attribution({ layers }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  target: {
+    flexShrink: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    marginRight: space.xs,
+    marginBottom: space.xs,
+  },
   logo: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
   names: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  name: { fontFamily: fonts.medium, paddingHorizontal: space.xs - 1 },
+  name: { fontFamily: fonts.medium, paddingHorizontal: space.xs / 2 },
 });

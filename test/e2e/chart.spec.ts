@@ -8,7 +8,7 @@ import { expect, test } from './fixtures';
 
 const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
 const SHIP = { type: 1, mmsi: '235000001', lat: 50.77, lon: -1.37, sogKn: 5, cogDeg: 60 };
-const ASHORE = { lat: 50.738, lon: -1.36 };
+const ASHORE = { lat: 50.736, lon: -1.345 };
 const AFLOAT = { lat: 50.765, lon: -1.385 };
 const BEACON = { type: 1, mmsi: '972000001', lat: 50.75, lon: -1.38 };
 const DAY = THEMES.day.chart;
@@ -122,8 +122,9 @@ test.describe('with no tiles', () => {
     await expectColour(page).toBe(DAY.boat);
     await expectColour(page, ASHORE).toBe(DAY.missingTile);
     await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 6 });
-    // That spot on the page is now in the middle of the Channel.
-    await expectColour(page, ASHORE).toBe(DAY.sea);
+    // Those spots on the page are now in Normandy and in the middle of the Channel.
+    await expectColour(page, ASHORE).toBe(DAY.land);
+    await expectColour(page, { lat: 50.744, lon: -1.365 }).toBe(DAY.sea);
   });
 });
 
