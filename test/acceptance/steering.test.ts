@@ -243,3 +243,10 @@ describe('the route being followed', () => {
     expect(helmOf(app).guidance).not.toBeNull();
   });
 });
+
+test('a round trip with a short harbour leg starts on leg 1 while backing out of the berth', async () => {
+  const outAndBack = [0, 0.0006, 0.1, 0.0006, 0].map((lon) => [0, lon]);
+  const app = await following(outAndBack, { sogKn: 1, cogDeg: 270 });
+  app.sail(2);
+  expect(helmOf(app).passage).toMatchObject({ stage: 'steering', toIndex: 1 });
+});

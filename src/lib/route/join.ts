@@ -18,17 +18,15 @@ export function joinIndex(waypoints: readonly LatLon[], boat: Reading): number {
   if (legs.length === 0) return waypoints.length - 1;
 
   const nearestNm = Math.min(...legs.map((leg) => leg.awayNm));
-  let tied = legs.filter((leg) => leg.awayNm <= nearestNm + TIE_NM);
+  const tied = legs.filter((leg) => leg.awayNm <= nearestNm + TIE_NM);
 
   // At the berth of a round trip the boat is setting out, whichever way it happens to point.
   const last = legs[legs.length - 1];
   const atEnd = hasPassed(boat, last) || distanceNm(boat, last.to) <= TIE_NM;
-  if (atEnd && tied[0] !== last && distanceNm(tied[0].from, last.to) <= TIE_NM) {
-    tied = tied.filter((leg) => leg !== last);
-  }
+  const atBerth = atEnd && distanceNm(tied[0].from, last.to) <= TIE_NM;
 
   const courseDeg = reliableCourseDeg(boat);
-  if (courseDeg === null) return tied[0].toIndex;
+  if (atBerth || courseDeg === null) return tied[0].toIndex;
   return tied.reduce((best, leg) =>
     offLegDeg(courseDeg, leg) < offLegDeg(courseDeg, best) - SAME_DIRECTION_DEG ? leg : best,
   ).toIndex;
