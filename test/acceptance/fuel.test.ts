@@ -165,3 +165,13 @@ describe('counting', () => {
     expect(tankOf(app).levelL).toBeCloseTo(97);
   });
 });
+
+test('a motor boat found under way after a night without fixes is charged for the run', async () => {
+  const atBerth = await motoring({ tankL: 1000, type: 'motor', engine: false });
+  atBerth.recorder.start();
+  atBerth.sail(11);
+  const app = await atBerth.restart(10 * 3600);
+  app.fix({ ...UNDER_WAY, lon: 0.1 });
+  expect(tankOf(app).levelL).toBeCloseTo(640, 0);
+  expect(app.announced).toMatchObject([{ kind: 'fuelEstimated' }]);
+});

@@ -43,8 +43,10 @@ export function fuelBetween(
   }
 
   // With no track recording, the device may well have travelled without the boat.
+  if (!recording) return NOTHING;
   const fastestKn = Math.max(from.sogKn ?? 0, impliedKn);
-  if (!recording || !isRunning(engine, fastestKn)) return NOTHING;
+  // A gap that began at the berth implies a crawl, however fast the boat has gone since it left.
+  if (!isRunning(engine, Math.max(fastestKn, to.sogKn ?? 0))) return NOTHING;
   const speedKn = Math.max(fastestKn, system.displacement.speedKn);
   return { calculatedL: (curveLph(system, speedKn) * runNm) / speedKn, estimated: true };
 }
