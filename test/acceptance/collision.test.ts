@@ -172,3 +172,14 @@ test('past 5,000 targets the farthest harmless ones go', async () => {
   expect(app.targets()).toHaveLength(5000);
   expect([app.targets()[0].mmsi, app.targets()[4999].mmsi]).toEqual([NORDLYS.mmsi, '200004999']);
 });
+
+test('a danger that is closing ranks above one that alarms by its range alone', async () => {
+  const app = await onWatch();
+  app.hear({ ...MOORED, lat: 0.4 * MILE, sogKn: null });
+  app.hear(NORDLYS);
+  app.sail(1);
+  expect(app.targets()).toMatchObject([
+    { mmsi: NORDLYS.mmsi, dangerous: true },
+    { mmsi: MOORED.mmsi, dangerous: true },
+  ]);
+});

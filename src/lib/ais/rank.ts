@@ -5,7 +5,7 @@ export const MAX_TARGETS = 5000;
 /** Wider than any figure inside a tier: no two places on Earth are this many miles apart. */
 const TIER = 100_000;
 
-/** Beacons, then dangers by TCPA, then closing ships by CPA, then the rest by range. */
+/** Beacons, then dangers by TCPA or else range, then closing ships by CPA, then the rest by range. */
 export function rankByDanger(targets: readonly Target[]): Target[] {
   return targets
     .map((target) => ({ target, rank: rankOf(target) }))
@@ -15,9 +15,9 @@ export function rankByDanger(targets: readonly Target[]): Target[] {
 
 function rankOf({ kind, test, dangerous, tcpaMin, cpaNm, rangeNm }: Target): number {
   if (kind === 'beacon') return (test ? TIER : 0) + (rangeNm ?? 0);
-  if (dangerous) return 2 * TIER + (tcpaMin ?? 0);
-  if (kind === 'aid') return 5 * TIER + (rangeNm ?? 0);
-  return cpaNm === null ? 4 * TIER + (rangeNm ?? 0) : 3 * TIER + cpaNm;
+  if (dangerous) return tcpaMin === null ? 3 * TIER + (rangeNm ?? 0) : 2 * TIER + tcpaMin;
+  if (kind === 'aid') return 6 * TIER + (rangeNm ?? 0);
+  return cpaNm === null ? 5 * TIER + (rangeNm ?? 0) : 4 * TIER + cpaNm;
 }
 
 /** The targets that can best be spared. */
