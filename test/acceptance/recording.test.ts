@@ -55,3 +55,13 @@ test('a log entry starts a track, and carries the figures of the moment', async 
     },
   ]);
 });
+
+test('the jitter of a boat at its berth adds no distance', async () => {
+  const app = await launch();
+  app.recorder.start();
+  for (let step = 0; step < 360; step++) {
+    app.fix({ lat: (step % 2) * 0.00003, sogKn: 0.1 });
+    app.wait(10);
+  }
+  expect(app.recorder.state.getState().distanceNm).toBe(0);
+});

@@ -1,5 +1,5 @@
 import type { TrackPoint } from '../../../contract/records';
-import type { Fix } from '../fix';
+import { STEERAGE_KN, type Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
 import { METRES_PER_NM, MINUTE_MS } from '../measures';
 
@@ -27,7 +27,10 @@ export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix): TrackPoint {
 }
 
 /** The distance sailed from one point to the next. */
-export function stepNm(from: TrackPoint | null, [t, lat, lon]: TrackPoint): number {
+export function stepNm(from: TrackPoint | null, [t, lat, lon, sogKn]: TrackPoint): number {
   if (!from || t - from[0] > SEGMENT_GAP_MS) return 0;
-  return distanceNm({ lat: from[1], lon: from[2] }, { lat, lon });
+  const runNm = distanceNm({ lat: from[1], lon: from[2] }, { lat, lon });
+  // The fixes of a boat that lies still wander by metres, which overnight would add up to miles.
+  const lyingStill = [from[3], sogKn].every((speedKn) => speedKn !== null && speedKn < STEERAGE_KN);
+  return lyingStill && runNm < POINT_EVERY_NM ? 0 : runNm;
 }
