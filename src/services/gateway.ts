@@ -13,6 +13,8 @@ import type { Position } from './position';
 
 const LOST_AFTER_MS = 10 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
+/** A receiver without GPS falls silent between a lone ship's reports, and must not sound each time. */
+const REARM_MS = 10 * SECOND_MS;
 
 /** `connected` means that sentences arrive, not merely that a socket is open. */
 export type GatewayStatus = 'unsupported' | 'off' | 'connecting' | 'connected' | 'lost';
@@ -35,10 +37,14 @@ export function startGateway(
   let open = false;
   let triedAt = 0;
   let heardAt = 0;
+  let armedAt = 0;
+  let hasSounded = false;
 
   function hear(): void {
     heardAt = clock.monotonic();
-    if (state.getState().status === 'connected') return;
+    const { status } = state.getState();
+    if (status === 'connected') return;
+    armedAt = heardAt + (status === 'lost' && hasSounded ? REARM_MS : 0);
     alarms.clear({ kind: 'gatewayLost' });
     state.setState({ status: 'connected' });
   }
@@ -47,7 +53,9 @@ export function startGateway(
     const { status } = state.getState();
     if (status === 'lost') return;
     // One that never answered gets the banner but no sound: the skipper may be at home.
-    if (status === 'connected') alarms.raise({ kind: 'gatewayLost' });
+    const sounds = status === 'connected' && heardAt >= armedAt;
+    hasSounded ||= sounds;
+    if (sounds) alarms.raise({ kind: 'gatewayLost' });
     else alarms.show([{ kind: 'gatewayLost' }]);
     state.setState({ status: 'lost' });
   }

@@ -1,4 +1,5 @@
 import { launch } from '../fakes/app';
+import { launchWithGateway } from '../fakes/watch';
 
 const figures = { closeQuarters: false, rangeNm: 2, cpaNm: 0.2, tcpaMin: 8 };
 const collision = (mmsi, name = null) => ({ kind: 'collision', mmsi, name, ...figures });
@@ -55,4 +56,20 @@ test('a listener that throws does not keep a fix from the others', async () => {
   expect(heard).toHaveBeenCalledTimes(1);
   expect(logged).toHaveBeenCalledTimes(1);
   logged.mockRestore();
+});
+
+test('a receiver that hears one ship every 30 s sounds as lost once, until it delivers steadily', async () => {
+  const app = await launchWithGateway();
+  function report(times, everySeconds) {
+    for (let sent = 0; sent < times; sent++) {
+      app.hear({ mmsi: '235000002', lat: 1, lon: 1 });
+      app.wait(everySeconds);
+    }
+  }
+  report(10, 30);
+  expect(app.raisedOf('gatewayLost')).toHaveLength(1);
+  expect(app.shownAlarms()).toMatchObject([{ cause: { kind: 'gatewayLost' } }]);
+  report(12, 1);
+  app.wait(10);
+  expect(app.raisedOf('gatewayLost')).toHaveLength(2);
 });
