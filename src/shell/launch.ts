@@ -23,6 +23,11 @@ export function launch(device: Device): Readable<Progress> {
     progress.setState({ stage: 'held', obstacle, wording }, true);
   }
 
+  device.locales.watch(() => {
+    const now = progress.getState();
+    if (now.stage === 'held') hold(now.obstacle);
+  });
+
   device.files
     .lock(() => hold('otherTab'))
     .then(() => startServices(device))

@@ -1,0 +1,3 @@
+import { walk } from '../walker';
+
+walk('voyage', [{ name: 'hub', path: '/voyage', shows: 'vessel.title' }]);

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import type { Language } from '../../../src/lib/settings';
+
+/** As if it were changed in the system's settings, which the app follows without a reload. */
+export function setDeviceLanguage(page: Page, language: Language) {
+  return page.evaluate((tag) => {
+    Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, language);
+}
+
+/** The processor draws WebGL here. The chart keeps its layout and gestures, but paints nothing. */
+export function skipChartDrawing(page: Page) {
+  return page.context().addInitScript(() => {
+    for (const call of ['clear', 'drawArrays', 'drawElements', 'generateMipmap'])
+      WebGL2RenderingContext.prototype[call] = () => {};
+  });
+}
+
+/** Leaves the requests waiting, as a refusal would be logged as an error. */
+export function withholdTiles(page: Page) {
+  return page.context().route('**/tiles/**/*.png', () => {});
+}
+
+/** A step for before a toast, which would otherwise leave in the middle of the walk. */
+export function keepToasts({ page }: { page: Page }) {
+  return page.evaluate(() => {
+    const SHORTEST_TOAST_MS = 4000;
+    const schedule = setTimeout;
+    window.setTimeout = (run, ms, ...rest) =>
+      ms >= SHORTEST_TOAST_MS ? 0 : schedule(run, ms, ...rest);
+  });
+}
+
+/** As a phone's text size does: the letters grow, while icons and spacing stay. */
+export function enlargeText(page: Page, scale: number) {
+  return page.evaluate((factor) => {
+    const texts = [...document.querySelectorAll('[dir=auto]:not([data-enlarged])')].map((text) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+      return { text, fontFamily, fontSize, lineHeight };
+    });
+    for (const { text, fontFamily, fontSize, lineHeight } of texts) {
+      if (/material/i.test(fontFamily)) continue;
+      text.dataset.enlarged = '';
+      text.style.fontSize = `calc(${fontSize} * ${factor})`;
+      if (lineHeight !== 'normal') text.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+    }
+  }, scale);
+}

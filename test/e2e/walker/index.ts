@@ -1,0 +1,58 @@
+import type { Page, ViewportSize } from '@playwright/test';
+import path from 'node:path';
+
+import { LANGUAGES } from '../../../src/lib/settings';
+import { expect, test, VIEWPORTS } from '../fixtures';
+import { enlargeText, setDeviceLanguage, skipChartDrawing, withholdTiles } from './browser';
+import { saveContactSheet } from './contactSheet';
+import { type Entry, locate, openEntry } from './entry';
+import { findFaults } from './faults';
+
+export { keepToasts } from './browser';
+export { BOAT, THROUGH_FIRST_RUN } from './entry';
+
+const PICTURE_FOLDER = process.env.ALIDADE_WALK_PICTURES;
+/** Besides these, each view with a fault is pictured. */
+const PICTURED = /^phone|^tablet de|^desktop fr/;
+
+type Conditions = { viewports?: Record<string, ViewportSize>; textScale?: number };
+
+/** Takes the open entry through every size and language, without a reload. */
+async function survey(page: Page, shows: string, { viewports = VIEWPORTS, textScale }: Conditions) {
+  const faults: string[] = [];
+  const pictures: Buffer[] = [];
+  for (const [size, viewport] of Object.entries(viewports)) {
+    await page.setViewportSize(viewport);
+    for (const language of LANGUAGES) {
+      const view = `${size} ${language}`;
+      await setDeviceLanguage(page, language);
+      await page.locator(`html[lang=${language}]`).waitFor();
+      await expect(locate(page, shows, language), `${view} shows ${shows}`).toBeVisible();
+      if (textScale) await enlargeText(page, textScale);
+
+      const found = await findFaults(page);
+      faults.push(...found.map((fault) => `${view}: ${fault}`));
+      if (PICTURE_FOLDER && (found.length > 0 || PICTURED.test(view)))
+        pictures.push(await page.screenshot());
+    }
+  }
+  return { faults, pictures };
+}
+
+/** Declares one test for each of an area's entries. */
+export function walk(area: string, entries: Entry[], conditions: Conditions = {}) {
+  for (const entry of entries) {
+    test(`${area}: ${entry.name}`, async ({ page, gateway, openExternal, problems }) => {
+      if (!PICTURE_FOLDER) await skipChartDrawing(page);
+      if (!PICTURE_FOLDER && !entry.needsTiles) await withholdTiles(page);
+      await openEntry(entry, { page, gateway, openExternal, problems });
+
+      const { faults, pictures } = await survey(page, entry.shows, conditions);
+      if (PICTURE_FOLDER) {
+        const name = `${area} ${entry.name}`.replace(/\W+/g, '-');
+        await saveContactSheet(page, pictures, path.join(PICTURE_FOLDER, `${name}.png`));
+      }
+      expect(faults).toEqual([]);
+    });
+  }
+}
