@@ -1,5 +1,11 @@
 import { latLonSchema, type LatLon } from '../../../contract/records';
-import { positionTokens, type Figure, type Letter, type Token } from './positionTokens';
+import {
+  hasOpenSeconds,
+  positionTokens,
+  type Figure,
+  type Letter,
+  type Token,
+} from './positionTokens';
 import { MAX_TYPED_LENGTH, refuse, tidy, type Parsed } from './typed';
 
 type Problem =
@@ -9,6 +15,7 @@ type Problem =
   | 'hemispheres'
   | 'signAndLetter'
   | 'minutesRange'
+  | 'secondsOrDecimals'
   | 'latitudeRange'
   | 'longitudeRange';
 
@@ -78,6 +85,7 @@ export function parsePosition(typed: string): ParsedPosition {
   const letters = tokens.filter(isLetter);
   const missing = findMissing(figures, letters);
   if (missing) return refuse(missing);
+  if (hasOpenSeconds(text)) return refuse('secondsOrDecimals');
 
   const split = firstHalfLength(tokens, figures);
   if (!Number.isInteger(split)) return refuse('notAPosition');

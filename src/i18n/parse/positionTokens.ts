@@ -26,20 +26,32 @@ const TOKEN = /([+-])?(\d+)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/
 /** Brings the many ways of writing a position to one set of signs. */
 function normalise(text: string): string {
   const signed = text
+    // Textbooks name the halves φ and λ, in Spain l and L, and in France L and G.
+    .replace(/^[φϕl] ?[=:](.*)[λLG] ?[=:]|^L ?[=:](.*)G ?[=:]/, '$1$2 ')
+    .replace(/(\d) ?(?:degrees?|degr[eé]s?|grad(?:os?)?|graus?)/gi, '$1°')
+    .replace(/(\d) ?min(?:ut(?:en|es?|os?)|\.)? ?/gi, `$1' `)
+    .replace(/(\d) ?(?:seconde?s?|sekunden?|segundos?|se[ckg]\.?)/gi, '$1"')
     // Small letters for the signs, as in 50d45m30s and 50o45.5: both halves must have them.
     .replace(/^(\D*\d+)[do]( ?\d.*[^\d.,]\d+)[do](?= ?\d)/, '$1°$2°')
     .replace(/(\d)m ?([\d.,]+)s/g, `$1'$2"`)
     .replace(/(\d)m/g, `$1'`)
     .toUpperCase()
-    .replace(/^(?:LAT[A-Z]*|BREITE)[.:= ]*(.*)(?:LON[A-Z]*|LNG|LÄNGE)[.:= ]*/, '$1 ')
+    .replace(/^(?:LAT[A-Z]*|BREITE[A-Z]*)[.:= ]*(.*)(?:LON[A-Z]*|LNG|LÄNGE[A-Z]*)[.:= ]*/, '$1 ')
     .replace(/[º˚⁰*]|DEG/g, '°')
     .replace(/[′’‘´`ʹʼ]/g, `'`)
     .replace(/[″“”ʺ]|''/g, '"')
     .replace(/·(?=\d)/g, '.')
+    // In Spain and France the minute sign also serves as the decimal sign: 45'6' and 45'600
+    .replace(/(\d)'(?:(\d+)'|(\d{3})(?= ?(?:[A-Z]|$)))/g, `$1.$2$3'`)
     // Charts and pilot books put the minute sign before the decimals: 45'.6
     .replace(/'([.,]\d+)(?![\d.,]* ?[°\d])/g, `$1'`);
   // Navigational warnings write 50-45.6N. Without letters, that hyphen could be a minus.
   return /[A-Z]/.test(signed) ? signed.replace(/([\d°])-(?=\d)| - /g, '$1 ') : signed;
+}
+
+/** 45'30 without a closing sign is 30 seconds to some skippers and 45.30 minutes to others. */
+export function hasOpenSeconds(text: string): boolean {
+  return /[° ]\d\d?'(?:[1-9]\d?|0[1-9])(?![.,]?\d| ?["°])/.test(normalise(text));
 }
 
 /** Null if anything in the text has no place in a position. */

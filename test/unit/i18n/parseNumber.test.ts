@@ -56,6 +56,23 @@ describe.each(['en', 'de', 'es', 'pt', 'fr'])('a litres field in %s', (language)
   });
 });
 
+test.each([
+  ['2,5 Seemeilen', 'distance'],
+  ['2,5 millas náuticas', 'distance'],
+  ['2,5 milhas', 'distance'],
+  ['2,5 milles', 'distance'],
+  ['2,5 Liter/Std.', 'fuelRate'],
+  ['2,5 litros por hora', 'fuelRate'],
+  ['2,5 quilómetros', 'distance', METRIC_AND_US],
+  ['2,5 galones', 'volume', METRIC_AND_US],
+  ['2,5 US-Gallonen', 'volume', METRIC_AND_US],
+])('%s is read with its unit spelled out', (...[text, measure, units]) => {
+  expect(wordingFor('en', units).parse.number(text, measure)).toEqual({
+    ok: true,
+    value: wordingFor('en', units).parse.number('2.5', measure).value,
+  });
+});
+
 test('metres are not taken for French miles', () => {
   const { parse } = wordingFor('fr');
   expect(parse.number('2 M', 'distance')).toEqual({ ok: true, value: 2 });

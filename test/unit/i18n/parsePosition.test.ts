@@ -35,6 +35,18 @@ test.each([
   '50°45′36.0″N\n1°23′06.0”W',
   '50d45m36sN 1d23m6sW',
   '50 45 36 nord 1 23 6 ouest',
+  "N 50°45.600' W001°23.100'",
+  "50°45'600 N 001°23'100 W",
+  "N 50°45'600 W 001°23'100",
+  "50º 45'6' N 1º 23'1' W",
+  "φ = 50°45,6'N λ = 001°23,1'W",
+  "l = 50º 45,6' N, L = 001º 23,1' W",
+  "L : 50°45,6' N G : 001°23,1' W",
+  'Breitengrad: 50,76 Längengrad: -1,385',
+  '50 Grad 45,6 Minuten Nord, 1 Grad 23,1 Minuten West',
+  '50 grados 45 minutos 36 segundos norte 1 grado 23 minutos 6 segundos oeste',
+  '50 graus 45,6 min N 1 grau 23,1 min W',
+  '50 degrés 45,6 minutes nord 1 degré 23,1 minutes ouest',
 ])('%s is off Hamstead', (text) => {
   expect(parsePosition(text)).toEqual({ ok: true, value: near(50.76, -1.385) });
 });
@@ -47,6 +59,7 @@ test.each([
   ['25 30 s 32 45 L', -25.5, 32.75],
   ["-0°30' -0°15'", -0.5, -0.25],
   ['90 S 180 W', -90, -180],
+  ["48°30'030 N 2°00'006 W", 48.5005, -2.0001],
 ])('%s is %d, %d', (text, lat, lon) => {
   expect(parsePosition(text)).toEqual({ ok: true, value: near(lat, lon) });
 });
@@ -78,6 +91,9 @@ test.each([
   ['50 45.6 N 1 23.1', 'hemispheres'],
   ['50 N 1 S', 'hemispheres'],
   ['50.76 N -1.385 W', 'signAndLetter'],
+  ["36º 07'5 N 005º 21'3 W", 'secondsOrDecimals'],
+  ['47°30’25 N, 2°55’80 W', 'secondsOrDecimals'],
+  ['L = -1,385 l = 50,76', 'notAPosition'],
   ['50 60 N 1 0 W', 'minutesRange'],
   ['90 0.1 N 1 0 W', 'latitudeRange'],
   ['50.76 -181', 'longitudeRange'],

@@ -16,5 +16,6 @@ export const validation = {
   latitudeRange: 'Latitude cannot be more than 90°.',
   longitudeRange: 'Longitude cannot be more than 180°.',
   minutesRange: 'Minutes and seconds must be less than 60.',
+  secondsOrDecimals: 'Seconds or decimals of a minute? Write it like 45′\u00a030″, or like 45.30′.',
   eastOrWest: '‘O’ is east in some languages and west in others. Which is meant?',
 } as const;

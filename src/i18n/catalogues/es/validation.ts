@@ -21,5 +21,6 @@ export const validation: Translation<'validation'> = {
   latitudeRange: 'La latitud no puede superar los 90°.',
   longitudeRange: 'La longitud no puede superar los 180°.',
   minutesRange: 'Los minutos y los segundos deben ser menores que 60.',
+  secondsOrDecimals: '¿Segundos o decimales de minuto? Escríbelo como 45′\u00a030″ o como 45,30′.',
   eastOrWest: '«O» es este u oeste según el idioma. ¿Cuál quieres decir?',
 };

@@ -21,5 +21,7 @@ export const validation: Translation<'validation'> = {
   latitudeRange: 'La latitude ne peut pas dépasser 90°.',
   longitudeRange: 'La longitude ne peut pas dépasser 180°.',
   minutesRange: 'Les minutes et les secondes doivent être inférieures à 60.',
-  eastOrWest: '«\u00a0O\u00a0» désigne l’est ou l’ouest selon la langue. Lequel voulez-vous\u00a0?',
+  secondsOrDecimals:
+    'Secondes ou décimales de minute\u00a0? Écrivez sous la forme 45′\u00a030″ ou 45,30′.',
+  eastOrWest: '«\u00a0O\u00a0» désigne l’est ou l’ouest selon la langue. Duquel s’agit-il\u00a0?',
 };

@@ -18,5 +18,6 @@ export const validation: Translation<'validation'> = {
   latitudeRange: 'A latitude não pode exceder 90°.',
   longitudeRange: 'A longitude não pode exceder 180°.',
   minutesRange: 'Os minutos e os segundos têm de ser inferiores a 60.',
+  secondsOrDecimals: 'Segundos ou decimais de minuto? Escreva como 45′\u00a030″ ou como 45,30′.',
   eastOrWest: '«O» é leste ou oeste, consoante a língua. Qual pretende?',
 };
