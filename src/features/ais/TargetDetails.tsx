@@ -54,7 +54,11 @@ export function TargetDetails({ target, plotHeight }: Props): ReactNode {
             <Figure
               key={name}
               label={t(`ais.figure.${name}.label`)}
-              spokenLabel={t(`ais.figure.${name}.spoken`)}
+              spokenLabel={
+                name === 'cpa' || name === 'tcpa'
+                  ? t(`settings.help.terms.${name}.name`)
+                  : t(`ais.figure.${name}.spoken`)
+              }
               value={value}
               unit={unit}
               color={ink}

@@ -62,8 +62,8 @@ export const ais: Translation<'ais'> = {
     north: 'Nord',
   },
   figure: {
-    cpa: { label: 'CPA', spoken: 'Kleinster Passierabstand' },
-    tcpa: { label: 'TCPA', spoken: 'Zeit bis zum CPA' },
+    cpa: { label: 'CPA' },
+    tcpa: { label: 'TCPA' },
     range: { label: 'Distanz', spoken: 'Distanz zum AIS-Ziel' },
     bearing: { label: 'BRG', spoken: 'Peilung zum AIS-Ziel' },
     sog: { label: 'SOG', spoken: 'Fahrt über Grund des AIS-Ziels' },

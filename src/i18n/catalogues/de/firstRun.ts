@@ -11,11 +11,11 @@ export const firstRun: Translation<'firstRun'> = {
     title: 'Vor dem Ablegen',
     charts: {
       title: 'Die Seekarten sind nicht amtlich',
-      text: 'Sie stammen aus offenen Gemeinschaftsdaten und zeigen keine verlässlichen Tiefen. Führen Sie berichtigte amtliche Seekarten mit.',
+      text: 'Sie stammen aus freien Community-Daten und zeigen keine verlässlichen Tiefen. Führen Sie berichtigte amtliche Seekarten mit.',
     },
     aid: {
       title: 'Hilfsmittel können ausfallen',
-      text: 'GPS kann falsch liegen, nicht jedes Schiff sendet AIS, und die Kraftstoffwerte sind berechnet, nicht gemessen.',
+      text: 'GPS kann ungenau sein, nicht jedes Schiff sendet AIS, und die Kraftstoffwerte sind berechnet, nicht gemessen.',
     },
     skipper: {
       title: 'Der Skipper bleibt verantwortlich',
@@ -31,13 +31,13 @@ export const firstRun: Translation<'firstRun'> = {
     },
     alarms: {
       title: 'Mitteilungen für Alarme',
-      text: 'Sie zeigen einen Alarm, wenn Alidade nicht im Vordergrund ist, und dienen nichts anderem.',
+      text: 'Sie dienen nur dazu, Alarme zu melden, während Alidade im Hintergrund ist.',
     },
     privacy: {
-      title: 'Niemand verfolgt Sie',
+      title: 'Kein Tracking',
       text: 'Ihre Position wird auf diesem Gerät gespeichert. Kartenserver sehen nur, welches Gebiet Sie ansehen.',
     },
-    allow: 'Standort erlauben',
+    allow: 'Standort freigeben',
     notNow: 'Jetzt nicht',
     granted: 'Der Standort ist freigegeben.',
     denied:

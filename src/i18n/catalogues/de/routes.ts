@@ -33,13 +33,13 @@ export const routes: Translation<'routes'> = {
     waypoint: 'Wegpunkt',
     bearing: 'BRG\u00a0°%{true}',
     spokenStart: '%{name}, Anfang der Route',
-    spoken: '%{name}, Peilung %{bearing}, %{distance} vom vorherigen Wegpunkt',
+    spoken: '%{name}, Peilung %{bearing}, %{distance} vom vorigen Wegpunkt',
   },
   showWhole: 'Ganze Route anzeigen',
   editor: {
     save: 'Route speichern',
-    tapToAdd: 'Tippen setzt einen Wegpunkt',
-    clickToAdd: 'Ein Klick in die Karte setzt einen Wegpunkt',
+    tapToAdd: 'Wegpunkt durch Tippen setzen',
+    clickToAdd: 'Wegpunkt per Klick in die Karte setzen',
     dragToMove: 'Ziehen verschiebt, +\u00a0fügt ein',
     needsTwo: 'Zum Speichern sind zwei Wegpunkte nötig.',
     howTo:

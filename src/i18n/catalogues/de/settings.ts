@@ -57,7 +57,7 @@ export const settings: Translation<'settings'> = {
     },
   },
   help: {
-    title: 'Instrumente erklärt',
+    title: 'Instrumentenhilfe',
     summary: 'SOG, BRG, CPA und weitere',
     groups: {
       boat: 'Eigenes Schiff',
@@ -96,7 +96,7 @@ export const settings: Translation<'settings'> = {
       },
       ttg: {
         name: 'Restfahrzeit',
-        meaning: 'Die Zeit bis zum nächsten Wegpunkt bei der jetzigen Fahrt.',
+        meaning: 'Die Zeit bis zum nächsten Wegpunkt bei der aktuellen Fahrt.',
       },
       eta: {
         name: 'Voraussichtliche Ankunftszeit',
@@ -109,7 +109,7 @@ export const settings: Translation<'settings'> = {
       fuel: {
         name: 'Verbrauch',
         meaning:
-          'Pro Stunde bei der jetzigen Fahrt, berechnet aus den Verbrauchspunkten des Schiffs.',
+          'Pro Stunde bei der aktuellen Fahrt, berechnet aus den Verbrauchspunkten des Schiffs.',
       },
       rest: {
         name: 'Restmenge',
@@ -129,7 +129,7 @@ export const settings: Translation<'settings'> = {
     title: 'Über Alidade',
     version: 'Alidade %{version}',
     summary: 'Version, Haftungshinweis und Quellen',
-    outline: 'Weltumriss',
+    outline: 'Weltkarte',
     translations: 'Übersetzungen',
     modelMade:
       'Die Übersetzungen stammen von einem Sprachmodell und wurden noch nicht muttersprachlich geprüft.',

@@ -12,7 +12,7 @@ export const shell: Translation<'shell'> = {
   },
   failed: {
     title: 'Alidade konnte nicht starten',
-    text: 'Es sind keine Alarme aktiv. Prüfen Sie, ob die App Daten speichern darf und Speicherplatz frei ist, und öffnen Sie sie erneut.',
+    text: 'Die Alarme funktionieren nicht. Prüfen Sie, ob die App Daten speichern darf und Speicherplatz frei ist, und öffnen Sie sie erneut.',
   },
   crashed: {
     title: 'Diese Ansicht funktioniert nicht mehr',
@@ -24,7 +24,7 @@ export const shell: Translation<'shell'> = {
     other: '%{count} weitere Alarme',
   },
   news: {
-    waypoint: 'Neuer Wegpunkt: %{name}',
+    waypoint: 'Nächster Wegpunkt: %{name}',
     arrived: 'Ziel erreicht: %{name}',
     harbourModeEnded: 'Der Hafenmodus ist beendet. Stillliegende Schiffe lösen wieder Alarm aus.',
     fuelEstimated: 'Der Verbrauch in der Zeit ohne Position wurde auf %{volume} geschätzt.',
@@ -40,11 +40,11 @@ export const shell: Translation<'shell'> = {
   storage: {
     writeFailed: {
       title: 'Änderungen werden nicht gespeichert',
-      text: 'Speicherplatz freigeben. Die Alarme laufen weiter.',
+      text: 'Speicherplatz freigeben. Alarme funktionieren weiter.',
     },
     damaged: {
       title: 'Eine beschädigte Datei wurde gesichert',
-      text: 'Lesbares blieb erhalten. Prüfen Sie Ihre Daten.',
+      text: 'Der lesbare Teil bleibt erhalten. Prüfen Sie Ihre Daten.',
     },
     newer: {
       title: 'Einige Daten stammen aus einer neueren Version',

@@ -31,7 +31,7 @@ export const vessel: Translation<'vessel'> = {
   },
   form: {
     name: 'Schiffsname',
-    type: 'Bootstyp',
+    type: 'Schiffstyp',
     radio: 'Funk und Crew',
     radioHint:
       'Alle Angaben sind freiwillig. Mit Ihrer MMSI erscheint das eigene Schiff nie als AIS-Ziel.',
@@ -40,7 +40,7 @@ export const vessel: Translation<'vessel'> = {
     countFuel: 'Kraftstoff berechnen',
     countFuelHint: 'Tankinhalt und Reichweite aus der Fahrt',
     speed: 'Fahrt',
-    planes: 'Das Boot gleitet',
+    planes: 'Gleitfahrt möglich',
     planesHint: 'Ergänzt einen zweiten Verbrauchspunkt',
     planingTooSlow: 'Muss über der Verdrängerfahrt liegen.',
     planingTooFrugal: 'Darf nicht kleiner sein als bei Verdrängerfahrt.',
@@ -55,7 +55,8 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Restmenge, berechnet',
     ofCapacity: 'von %{capacity}',
     range: 'Reichweite',
-    rangeBasis: 'Die Reichweite gilt unter Motor bei der jetzigen Fahrt, ohne Reserve.',
+    rangeBasis:
+      'Die Reichweite gilt unter Motor bei der aktuellen Fahrt, ohne Abzug einer Reserve.',
     rangeNeedsWay:
       'Die Reichweite erscheint, sobald das Schiff eine GPS-Position hat und Fahrt macht.',
     low: 'Kraftstoff knapp: weniger als %{share} im Tank. Bald tanken.',
@@ -66,9 +67,9 @@ export const vessel: Translation<'vessel'> = {
   },
   engine: {
     title: 'Motor',
-    on: 'An: Verbrauch wird gezählt',
-    off: 'Aus: Verbrauch wird nicht gezählt',
-    makingWay: 'Gilt als an, solange ein Motorboot Fahrt macht',
+    on: 'An: Verbrauch wird erfasst',
+    off: 'Aus: Verbrauch wird nicht erfasst',
+    makingWay: 'Gilt bei Motorbooten als an, solange sie fahren',
   },
   level: {
     title: 'Tankinhalt korrigieren',
@@ -81,7 +82,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Verbrauchskurve',
     spoken: 'Kurve des Verbrauchs über der Fahrt',
     point: '%{rate} bei %{speed}',
-    now: 'Jetzige Fahrt',
+    now: 'Aktuelle Fahrt',
     uncalibrated: 'Vor der Kalibrierung',
   },
   calibration: {
@@ -110,7 +111,7 @@ export const vessel: Translation<'vessel'> = {
       curveChanged:
         'Der Faktor bleibt bei %{factor}: Die Verbrauchspunkte wurden seit dem letzten Volltanken geändert.',
     },
-    save: 'Tanken eintragen',
-    recorded: 'Tanken eingetragen: %{volume}',
+    save: 'Betankung eintragen',
+    recorded: 'Betankung eingetragen: %{volume}',
   },
 };

@@ -13,7 +13,7 @@ export const ais = {
   },
   retrying: 'Still trying. Keep a good lookout.',
   noOwnFix: 'Without your own position there is no collision alarm. Distress beacons still sound.',
-  harbourMode: { title: 'Harbour mode', text: 'Silences ships slower than %{speed}' },
+  harbourMode: { title: 'Harbour mode', text: 'No alarm for ships under %{speed}' },
   empty: {
     unsupported: {
       title: 'AIS needs the phone or tablet app',
@@ -57,8 +57,8 @@ export const ais = {
     north: 'North',
   },
   figure: {
-    cpa: { label: 'CPA', spoken: 'Closest point of approach' },
-    tcpa: { label: 'TCPA', spoken: 'Time to CPA' },
+    cpa: { label: 'CPA' },
+    tcpa: { label: 'TCPA' },
     range: { label: 'Range', spoken: 'Distance to the target' },
     bearing: { label: 'BRG', spoken: 'Bearing of the target' },
     sog: { label: 'SOG', spoken: 'Target’s speed over ground' },

@@ -77,7 +77,7 @@ export const cockpit = {
     source: 'Source',
     gateway: {
       name: 'The boat’s gateway',
-      note: 'Its accuracy can only be estimated (≈), and is unknown (±?) if the receiver tells too little.',
+      note: 'Its accuracy can only be estimated (≈), and is unknown (±?) if the receiver reports too little.',
     },
     device: {
       name: 'This device’s GPS',

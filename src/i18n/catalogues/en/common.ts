@@ -5,7 +5,6 @@ export const common = {
   back: 'Back',
   next: 'Continue',
   skip: 'Skip',
-  delete: 'Delete',
   undo: 'Undo',
   done: 'Done',
   moreFor: 'More actions for %{name}',

@@ -29,7 +29,7 @@ export const firstRun = {
     },
     alarms: {
       title: 'Notifications, for alarms',
-      text: 'They show an alarm while Alidade is out of sight, and are used for nothing else.',
+      text: 'They show an alarm while Alidade is in the background, and are used for nothing else.',
     },
     privacy: {
       title: 'Nobody tracks you',

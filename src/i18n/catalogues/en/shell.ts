@@ -10,7 +10,7 @@ export const shell = {
   },
   failed: {
     title: 'Alidade could not start',
-    text: 'No alarms are running. Check that the app may store data and that there is free space, then open it again.',
+    text: 'The alarms are not working. Check that the app may store data and that there is free space, then open it again.',
   },
   crashed: {
     title: 'This view has stopped working',

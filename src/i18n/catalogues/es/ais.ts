@@ -15,14 +15,14 @@ export const ais: Translation<'ais'> = {
   },
   retrying: 'Se sigue intentando. Extrema la vigilancia.',
   noOwnFix: 'Sin tu posición no hay alarma de abordaje. Las radiobalizas siguen dando la alarma.',
-  harbourMode: { title: 'Modo puerto', text: 'Silencia los barcos a menos de %{speed}' },
+  harbourMode: { title: 'Modo puerto', text: 'Sin alarma para barcos a menos de %{speed}' },
   empty: {
     unsupported: {
       title: 'El AIS necesita la app para móvil o tableta',
       text: 'Un navegador no puede conectarse a la pasarela wifi de a bordo. Para ver los barcos en la carta y recibir alarmas de abordaje, usa Alidade en un móvil o una tableta.',
     },
     off: {
-      title: 'Mira los barcos a tu alrededor',
+      title: 'Los barcos a tu alrededor',
       text: 'Conéctate al wifi de a bordo e introduce la dirección de la pasarela NMEA para recibir blancos AIS y alarmas de abordaje.',
     },
     connecting: { title: 'Esperando datos', text: 'Tarda unos segundos.' },
@@ -47,7 +47,7 @@ export const ais: Translation<'ais'> = {
     closing: 'Se acerca',
     notClosing: 'No se acerca',
   },
-  passes: { ahead: 'Pasa por tu proa', astern: 'Pasa por tu popa' },
+  passes: { ahead: 'Pasará por tu proa', astern: 'Pasará por tu popa' },
   lostNote: 'Ha dejado de recibirse y puede que ya no esté donde se muestra.',
   noBeaconFix:
     'La radiobaliza aún no ha enviado su posición. Está dentro del alcance de la radio: mantén la vigilancia.',
@@ -60,8 +60,8 @@ export const ais: Translation<'ais'> = {
     north: 'Norte',
   },
   figure: {
-    cpa: { label: 'CPA', spoken: 'Punto de máxima aproximación' },
-    tcpa: { label: 'TCPA', spoken: 'Tiempo hasta el CPA' },
+    cpa: { label: 'CPA' },
+    tcpa: { label: 'TCPA' },
     range: { label: 'Distancia', spoken: 'Distancia al blanco' },
     bearing: { label: 'BRG', spoken: 'Demora del blanco' },
     sog: { label: 'SOG', spoken: 'Velocidad del blanco sobre el fondo' },

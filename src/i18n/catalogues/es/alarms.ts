@@ -18,8 +18,8 @@ export const alarms: Translation<'alarms'> = {
   bearing: 'BRG\u00a0%{bearing}',
   range: 'a %{distance}',
   positionLost: 'Posición perdida',
-  positionBack: 'La posición se perdió y se ha recuperado',
+  positionBack: 'Posición recuperada tras perderse',
   gatewayLost: 'Pasarela desconectada: sin AIS',
   fuel: 'Nivel de combustible bajo',
-  fuelLeft: 'Queda: %{volume}',
+  fuelLeft: 'Quedan %{volume}',
 };

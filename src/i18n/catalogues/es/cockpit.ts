@@ -39,7 +39,7 @@ export const cockpit: Translation<'cockpit'> = {
     runsDry: 'Es más que el combustible restante calculado.',
     previous: 'Waypoint anterior',
     next: 'Waypoint siguiente',
-    rejoin: 'Volver a la ruta',
+    rejoin: 'Retomar la ruta',
     stop: 'Detener navegación',
     stopped: 'Navegación detenida',
   },

@@ -7,7 +7,6 @@ export const common: Translation<'common'> = {
   back: 'Atrás',
   next: 'Continuar',
   skip: 'Omitir',
-  delete: 'Eliminar',
   undo: 'Deshacer',
   done: 'Listo',
   moreFor: 'Más acciones para %{name}',

@@ -14,7 +14,7 @@ export const firstRun: Translation<'firstRun'> = {
       text: 'Proceden de datos abiertos colaborativos y no muestran sondas fiables. Lleva cartas oficiales actualizadas.',
     },
     aid: {
-      title: 'Una ayuda puede fallar',
+      title: 'La electrónica puede fallar',
       text: 'El GPS puede equivocarse, no todos los barcos emiten AIS y el combustible se calcula, no se mide.',
     },
     skipper: {
@@ -27,14 +27,14 @@ export const firstRun: Translation<'firstRun'> = {
     title: 'Tu posición',
     why: {
       title: 'Ubicación, para navegar',
-      text: 'Sitúa tu barco en la carta y da la velocidad, el rumbo, la guía de gobierno y los avisos de abordaje.',
+      text: 'Sitúa tu barco en la carta y da la velocidad, el rumbo, la corrección de rumbo y las alarmas de abordaje.',
     },
     alarms: {
       title: 'Notificaciones, para las alarmas',
-      text: 'Muestran una alarma cuando Alidade no está a la vista y no se usan para nada más.',
+      text: 'Muestran una alarma cuando Alidade está en segundo plano y no se usan para nada más.',
     },
     privacy: {
-      title: 'Nadie te rastrea',
+      title: 'Sin rastreo',
       text: 'Tu posición se guarda en este dispositivo. Los servidores de cartas solo ven qué zona consultas.',
     },
     allow: 'Permitir ubicación',

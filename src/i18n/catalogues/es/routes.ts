@@ -46,7 +46,7 @@ export const routes: Translation<'routes'> = {
       'Coloca los waypoints en la carta en el orden en que navegarás. Aquí aparece cada tramo con su demora y su distancia.',
     full: 'Una ruta admite como máximo %{count} waypoints. Elimina uno o continúa en una ruta nueva.',
     rejoins:
-      'Esta ruta está activa. Si guardas otro trazado, el barco se reincorpora en el tramo más cercano.',
+      'Esta ruta está activa. Si guardas otro trazado, el barco la retoma en el tramo más cercano.',
     byCoordinates: 'Añadir por coordenadas',
     showChart: 'Mostrar la carta',
     showList: 'Mostrar la lista de waypoints',

@@ -89,7 +89,7 @@ export const settings: Translation<'settings'> = {
       },
       brg: {
         name: 'Demora',
-        meaning: 'La dirección del barco al siguiente waypoint. En los manuales: Dv.',
+        meaning: 'La dirección desde el barco al siguiente waypoint. En los manuales: Dv.',
       },
       dtw: {
         name: 'Distancia al waypoint',
@@ -129,7 +129,7 @@ export const settings: Translation<'settings'> = {
     title: 'Acerca de Alidade',
     version: 'Alidade %{version}',
     summary: 'Versión, advertencia y fuentes',
-    outline: 'Contorno mundial',
+    outline: 'Mapa del mundo',
     translations: 'Traducciones',
     modelMade:
       'Las traducciones las ha hecho un modelo de lenguaje y aún no las han revisado hablantes nativos.',

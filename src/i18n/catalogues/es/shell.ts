@@ -24,7 +24,7 @@ export const shell: Translation<'shell'> = {
     other: '%{count} alarmas más',
   },
   news: {
-    waypoint: 'Nuevo waypoint: %{name}',
+    waypoint: 'Siguiente waypoint: %{name}',
     arrived: 'Llegada a destino: %{name}',
     harbourModeEnded: 'El modo puerto ha terminado. Los barcos parados vuelven a dar alarma.',
     fuelEstimated: 'El consumo durante el tiempo sin posición se estima en %{volume}.',

@@ -54,7 +54,7 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Combustible restante, calculado',
     ofCapacity: 'de %{capacity}',
     range: 'Autonomía',
-    rangeBasis: 'La autonomía es a motor y a la velocidad actual, sin reserva.',
+    rangeBasis: 'La autonomía es a motor y a la velocidad actual, sin descontar la reserva.',
     rangeNeedsWay: 'La autonomía aparece cuando el barco tiene posición GPS y lleva arrancada.',
     low: 'Nivel de combustible bajo: queda menos del %{share}. Reposta pronto.',
     estimated:
@@ -66,7 +66,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'En marcha: se cuenta el consumo',
     off: 'Parado: no se cuenta el consumo',
-    makingWay: 'Cuenta como en marcha mientras un barco a motor navega',
+    makingWay: 'En un barco a motor, se considera en marcha al navegar',
   },
   level: {
     title: 'Corregir el nivel a mano',
@@ -91,7 +91,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Repostar',
     amount: 'Cantidad repostada',
     toFull: 'Depósito lleno',
-    levelAfter: 'Nivel después',
+    levelAfter: 'Nuevo nivel',
     newFactor: 'Nuevo factor',
     basis:
       'Sin calibrar, la curva dio %{volume} desde el último llenado completo. El factor actual es %{factor}.',

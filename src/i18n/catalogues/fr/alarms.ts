@@ -19,7 +19,7 @@ export const alarms: Translation<'alarms'> = {
   range: 'à %{distance}',
   positionLost: 'Position perdue',
   positionBack: 'Position perdue, puis retrouvée',
-  gatewayLost: 'Passerelle perdue\u00a0: plus d’AIS',
+  gatewayLost: 'Passerelle déconnectée\u00a0: plus d’AIS',
   fuel: 'Niveau de carburant bas',
   fuelLeft: 'Reste %{volume}',
 };

@@ -45,7 +45,7 @@ export const cockpit: Translation<'cockpit'> = {
   },
   offer: {
     title: 'Passer à «\u00a0%{name}\u00a0»\u00a0?',
-    text: 'Vous avez coupé au plus court et suivez le segment suivant.',
+    text: 'Vous avez coupé au plus court et êtes sur le segment suivant.',
     accept: 'Changer',
     decline: 'Conserver',
   },

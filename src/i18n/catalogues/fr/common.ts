@@ -7,7 +7,6 @@ export const common: Translation<'common'> = {
   back: 'Retour',
   next: 'Continuer',
   skip: 'Passer',
-  delete: 'Supprimer',
   undo: 'Annuler',
   done: 'Terminé',
   moreFor: 'Autres actions pour %{name}',

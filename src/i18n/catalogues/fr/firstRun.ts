@@ -2,7 +2,7 @@ import type { Translation } from '../../keys';
 
 export const firstRun: Translation<'firstRun'> = {
   appName: 'Alidade',
-  tagline: 'Carte, route et veille pour votre bateau. Sans compte, ni publicité, ni pistage.',
+  tagline: 'Carte, route et veille pour votre bateau. Sans compte, sans publicité, sans pistage.',
   progress: 'Étape %{step} sur %{steps}',
   language: {
     title: 'Bienvenue à bord',
@@ -11,10 +11,10 @@ export const firstRun: Translation<'firstRun'> = {
     title: 'Avant d’appareiller',
     charts: {
       title: 'Les cartes ne sont pas officielles',
-      text: 'Elles proviennent de données collaboratives ouvertes et n’indiquent aucune sonde fiable. Embarquez des cartes officielles à jour.',
+      text: 'Elles proviennent de données collaboratives ouvertes et ne donnent pas de profondeurs fiables. Embarquez des cartes officielles à jour.',
     },
     aid: {
-      title: 'Une aide peut faire défaut',
+      title: 'L’électronique a ses limites',
       text: 'Le GPS peut se tromper, tous les navires n’émettent pas en AIS et le carburant est calculé, non mesuré.',
     },
     skipper: {
@@ -27,14 +27,14 @@ export const firstRun: Translation<'firstRun'> = {
     title: 'Votre position',
     why: {
       title: 'La localisation, pour naviguer',
-      text: 'Elle place votre bateau sur la carte et donne la vitesse, la route, le guidage et les alertes d’abordage.',
+      text: 'Elle place votre bateau sur la carte et donne la vitesse, la route, le guidage et les alarmes d’abordage.',
     },
     alarms: {
       title: 'Les notifications, pour les alarmes',
       text: 'Elles signalent une alarme quand Alidade n’est pas à l’écran et ne servent à rien d’autre.',
     },
     privacy: {
-      title: 'Personne ne vous piste',
+      title: 'Aucun pistage',
       text: 'Votre position est enregistrée sur cet appareil. Les serveurs de cartes ne voient que la zone consultée.',
     },
     allow: 'Autoriser la localisation',

@@ -40,7 +40,7 @@ export const routes: Translation<'routes'> = {
     save: 'Enregistrer la route',
     tapToAdd: 'Touchez la carte pour ajouter un waypoint',
     clickToAdd: 'Cliquez sur la carte pour ajouter un waypoint',
-    dragToMove: 'Glissez pour déplacer, +\u00a0pour insérer',
+    dragToMove: 'Glisser pour déplacer, +\u00a0pour insérer',
     needsTwo: 'Il faut deux waypoints pour enregistrer.',
     howTo:
       'Placez les waypoints sur la carte dans l’ordre de passage. Chaque segment s’affiche ici avec son relèvement et sa distance.',

@@ -86,7 +86,7 @@ export const settings: Translation<'settings'> = {
       steer: {
         name: 'Correction de route',
         meaning:
-          'De combien venir pour faire route vers le waypoint\u00a0: rouge sur bâbord, vert sur tribord.',
+          'L’angle à corriger pour faire route vers le waypoint\u00a0: rouge sur bâbord, vert sur tribord.',
       },
       brg: {
         name: 'Relèvement',
@@ -124,7 +124,7 @@ export const settings: Translation<'settings'> = {
       },
       tcpa: {
         name: 'Temps avant le CPA',
-        meaning: 'Le délai avant que la cible soit au plus près de vous.',
+        meaning: 'Le délai avant que la cible passe à sa distance minimale.',
       },
     },
   },
@@ -132,7 +132,7 @@ export const settings: Translation<'settings'> = {
     title: 'À propos d’Alidade',
     version: 'Alidade %{version}',
     summary: 'Version, avertissement et sources',
-    outline: 'Contours du monde',
+    outline: 'Carte du monde',
     translations: 'Traductions',
     modelMade:
       'Les traductions ont été faites par un modèle de langage et n’ont pas encore été relues par des locuteurs natifs.',

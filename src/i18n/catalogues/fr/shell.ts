@@ -41,7 +41,7 @@ export const shell: Translation<'shell'> = {
   storage: {
     writeFailed: {
       title: 'Les modifications ne sont pas enregistrées',
-      text: 'Libérez de l’espace. Les alarmes restent actives.',
+      text: 'Libérez de l’espace. Les alarmes fonctionnent encore.',
     },
     damaged: {
       title: 'Un fichier endommagé a été mis de côté',

@@ -18,7 +18,7 @@ export const vessel: Translation<'vessel'> = {
   },
   noFuel: {
     title: 'Le carburant n’est pas calculé',
-    text: 'Indiquez la capacité du réservoir et la consommation en vitesse de croisière.',
+    text: 'Indiquez la capacité du réservoir et la consommation à la vitesse de croisière.',
     setUp: 'Configurer le carburant',
   },
   displacement: {

@@ -16,7 +16,7 @@ export const ais: Translation<'ais'> = {
   retrying: 'A tentar de novo. Reforce a vigia.',
   noOwnFix:
     'Sem a sua posição não há alarme de abalroamento. As radiobalizas continuam a dar o alarme.',
-  harbourMode: { title: 'Modo porto', text: 'Silencia os navios a menos de %{speed}' },
+  harbourMode: { title: 'Modo porto', text: 'Sem alarme para navios a menos de %{speed}' },
   empty: {
     unsupported: {
       title: 'O AIS requer a aplicação para telemóvel ou tablet',
@@ -28,7 +28,7 @@ export const ais: Translation<'ais'> = {
     },
     connecting: { title: 'À espera de dados', text: 'Demora alguns segundos.' },
     connected: {
-      title: 'Ainda sem navios recebidos',
+      title: 'Ainda sem sinal de navios',
       text: 'Se houver navios à vista e nenhum aparecer em três minutos, verifique o recetor AIS e a antena.',
     },
     lost: {
@@ -45,7 +45,7 @@ export const ais: Translation<'ais'> = {
     lost: 'Alvo perdido',
     aid: 'Ajuda à navegação',
     unjudged: 'Sem a sua posição não há CPA',
-    closing: 'Aproxima-se',
+    closing: 'A aproximar-se',
     notClosing: 'Não se aproxima',
   },
   passes: { ahead: 'Passa pela sua proa', astern: 'Passa pela sua popa' },
@@ -61,8 +61,8 @@ export const ais: Translation<'ais'> = {
     north: 'Norte',
   },
   figure: {
-    cpa: { label: 'CPA', spoken: 'Ponto de maior aproximação' },
-    tcpa: { label: 'TCPA', spoken: 'Tempo até ao CPA' },
+    cpa: { label: 'CPA' },
+    tcpa: { label: 'TCPA' },
     range: { label: 'Distância', spoken: 'Distância ao alvo' },
     bearing: { label: 'BRG', spoken: 'Azimute do alvo' },
     sog: { label: 'SOG', spoken: 'Velocidade do alvo em relação ao fundo' },

@@ -39,9 +39,9 @@ export const cockpit: Translation<'cockpit'> = {
     runsDry: 'É mais do que o combustível restante calculado.',
     previous: 'Waypoint anterior',
     next: 'Waypoint seguinte',
-    rejoin: 'Reentrar na rota',
-    stop: 'Parar navegação',
-    stopped: 'Navegação parada',
+    rejoin: 'Retomar a rota',
+    stop: 'Terminar navegação',
+    stopped: 'Navegação terminada',
   },
   offer: {
     title: 'Passar para «%{name}»?',

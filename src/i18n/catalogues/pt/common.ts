@@ -7,7 +7,6 @@ export const common: Translation<'common'> = {
   back: 'Voltar',
   next: 'Continuar',
   skip: 'Ignorar',
-  delete: 'Eliminar',
   undo: 'Anular',
   done: 'Concluído',
   moreFor: 'Mais ações para %{name}',

@@ -11,14 +11,14 @@ export const firstRun: Translation<'firstRun'> = {
     title: 'Antes de largar',
     charts: {
       title: 'As cartas não são oficiais',
-      text: 'Provêm de dados abertos colaborativos e não mostram sondas fiáveis. Leve cartas oficiais atualizadas.',
+      text: 'Provêm de dados abertos colaborativos e não mostram profundidades fiáveis. Leve cartas oficiais atualizadas.',
     },
     aid: {
-      title: 'Uma ajuda pode falhar',
+      title: 'A eletrónica pode falhar',
       text: 'O GPS pode errar, nem todas as embarcações emitem AIS e o combustível é calculado, não medido.',
     },
     skipper: {
-      title: 'O comandante continua responsável',
+      title: 'A responsabilidade é do comandante',
       text: 'Mantenha uma vigia adequada e confirme a posição também por outros meios.',
     },
     accept: 'Compreendi',
@@ -27,11 +27,11 @@ export const firstRun: Translation<'firstRun'> = {
     title: 'A sua posição',
     why: {
       title: 'Localização, para navegar',
-      text: 'Coloca a embarcação na carta e dá a velocidade, o rumo, a guia de governo e os avisos de abalroamento.',
+      text: 'Coloca a embarcação na carta e dá a velocidade, o rumo, a correção de rumo e os alarmes de abalroamento.',
     },
     alarms: {
       title: 'Notificações, para os alarmes',
-      text: 'Mostram um alarme quando o Alidade não está à vista e não servem para mais nada.',
+      text: 'Mostram um alarme quando o Alidade está em segundo plano e não servem para mais nada.',
     },
     privacy: {
       title: 'Sem rastreio',

@@ -46,7 +46,7 @@ export const routes: Translation<'routes'> = {
       'Coloque os waypoints na carta pela ordem em que vai navegar. Cada pernada aparece aqui com o azimute e a distância.',
     full: 'Uma rota tem no máximo %{count} waypoints. Elimine um ou continue numa nova rota.',
     rejoins:
-      'Esta rota está ativa. Se guardar outro traçado, a embarcação volta a entrar na pernada mais próxima.',
+      'Esta rota está ativa. Se guardar outro traçado, a embarcação retoma-a na pernada mais próxima.',
     byCoordinates: 'Adicionar por coordenadas',
     showChart: 'Mostrar a carta',
     showList: 'Mostrar a lista de waypoints',

@@ -89,7 +89,7 @@ export const settings: Translation<'settings'> = {
       },
       brg: {
         name: 'Azimute',
-        meaning: 'A direção da embarcação para o waypoint seguinte.',
+        meaning: 'A direção do waypoint seguinte, visto da embarcação.',
       },
       dtw: {
         name: 'Distância ao waypoint',
@@ -130,7 +130,7 @@ export const settings: Translation<'settings'> = {
     title: 'Acerca do Alidade',
     version: 'Alidade %{version}',
     summary: 'Versão, advertência e fontes',
-    outline: 'Contorno mundial',
+    outline: 'Mapa-múndi',
     translations: 'Traduções',
     modelMade:
       'As traduções foram feitas por um modelo de linguagem e ainda não foram revistas por falantes nativos.',

@@ -24,7 +24,7 @@ export const shell: Translation<'shell'> = {
     other: 'Mais %{count} alarmes',
   },
   news: {
-    waypoint: 'Novo waypoint: %{name}',
+    waypoint: 'Waypoint seguinte: %{name}',
     arrived: 'Chegada ao destino: %{name}',
     harbourModeEnded: 'O modo porto terminou. Os navios parados voltam a dar alarme.',
     fuelEstimated: 'O consumo durante o tempo sem posição foi estimado em %{volume}.',
@@ -40,7 +40,7 @@ export const shell: Translation<'shell'> = {
   storage: {
     writeFailed: {
       title: 'As alterações não estão a ser guardadas',
-      text: 'Liberte espaço. Os alarmes continuam ativos.',
+      text: 'Liberte espaço. Os alarmes ainda funcionam.',
     },
     damaged: {
       title: 'Foi guardada uma cópia de um ficheiro danificado',

@@ -39,7 +39,7 @@ export const vessel: Translation<'vessel'> = {
     countFuel: 'Calcular combustível',
     countFuelHint: 'Nível e autonomia a partir da velocidade',
     speed: 'Velocidade',
-    planes: 'A embarcação plana',
+    planes: 'Casco planante',
     planesHint: 'Acrescenta um segundo ponto de consumo',
     planingTooSlow: 'Tem de superar a velocidade de deslocamento.',
     planingTooFrugal: 'Não pode ser menor do que em deslocamento.',
@@ -54,7 +54,7 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Combustível restante, calculado',
     ofCapacity: 'de %{capacity}',
     range: 'Autonomia',
-    rangeBasis: 'A autonomia é a motor e à velocidade atual, sem reserva.',
+    rangeBasis: 'A autonomia é a motor e à velocidade atual, sem descontar a reserva.',
     rangeNeedsWay: 'A autonomia aparece quando a embarcação tem posição GPS e leva seguimento.',
     low: 'Nível de combustível baixo: resta menos de %{share}. Abasteça em breve.',
     estimated:
@@ -66,7 +66,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'Ligado: o consumo é contado',
     off: 'Desligado: o consumo não é contado',
-    makingWay: 'Conta como ligado enquanto um barco a motor navega',
+    makingWay: 'Num barco a motor, considera-se ligado ao navegar',
   },
   level: {
     title: 'Corrigir o nível à mão',
@@ -91,7 +91,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Abastecer',
     amount: 'Quantidade abastecida',
     toFull: 'Depósito atestado',
-    levelAfter: 'Nível depois',
+    levelAfter: 'Novo nível',
     newFactor: 'Novo fator',
     basis:
       'Sem calibração, a curva deu %{volume} desde que o depósito foi atestado. O fator atual é %{factor}.',
