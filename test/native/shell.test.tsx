@@ -100,10 +100,10 @@ test('a damaged file is reported until the notice is dismissed', async () => {
   expect(notice).not.toBeOnTheScreen();
 });
 
-test('a start that fails says that no alarms are running', async () => {
+test('a start that fails says that the alarms are not working', async () => {
   hushErrors();
   const device = fakeDevice();
   device.files.lock = () => Promise.reject(new Error('Storage is forbidden'));
   await open(device);
-  expect(screen.getByText(/No alarms are running/)).toBeVisible();
+  expect(screen.getByText(/The alarms are not working/)).toBeVisible();
 });
