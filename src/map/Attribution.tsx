@@ -5,20 +5,19 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
 import type { TileLayer } from '../lib/ports';
-import { fonts, iconSize, space, useTheme } from '../theme';
+import { type ChartColors, fonts, iconSize, space } from '../theme';
 import { Card, Icon, Row, Sheet, Text, Touchable } from '../ui';
 
 const MAPBOX_WORDMARK = 'mapbox';
 /** 60 %: enough to read on over a satellite picture. */
 const GROUND_ALPHA = '99';
 
-type Props = { layers: TileLayer[] };
+type Props = { layers: TileLayer[]; ink: ChartColors };
 
 /** Names the chart's sources. Their links are a tap away, so a stray finger cannot leave the app. */
-export function Attribution({ layers }: Props): ReactNode {
+export function Attribution({ layers, ink }: Props): ReactNode {
   const { tiles } = useServices();
   const { t } = useWording();
-  const { chart: ink } = useTheme();
   const [open, setOpen] = useState(false);
   const all = layers.flatMap((layer) => tiles.credits[layer]);
   const credits = [...new Map(all.map((credit) => [credit.text, credit])).values()];

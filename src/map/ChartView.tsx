@@ -16,6 +16,7 @@ import type { LatLon } from '../../contract/records';
 import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
 import { space, useTheme, widths } from '../theme';
+import { satelliteChart } from '../theme/satelliteChart';
 import { Note } from '../ui';
 import { Attribution } from './Attribution';
 import { type ChartCamera, createCamera } from './camera';
@@ -54,13 +55,14 @@ export function ChartView(props: Props): ReactNode {
   const { ref, overlays, follow = null, onPress, onLongPress, onUserMove } = props;
   const { settings, tiles } = useServices();
   const { t } = useWording();
-  const { chart: ink } = useTheme();
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
   const chosen = useStore(settings.state);
   const rasters = useMemo(() => rastersFor(tiles.templates, chosen), [tiles, chosen]);
+  const ink = rasters[0].name === 'satellite' && !chosen.night ? satelliteChart : theme.chart;
   const [camera] = useState(() => createCamera(props.initialPoints));
   const [failed, setFailed] = useState(false);
   const ready = useStore(camera.state, ({ size }) => size !== null) && seen;
@@ -109,8 +111,8 @@ export function ChartView(props: Props): ReactNode {
         <View style={styles.controls}>{props.children}</View>
         {!failed && (
           <View style={styles.foot}>
-            <ScaleBar camera={camera} />
-            <Attribution layers={rasters.map(({ name }) => name)} />
+            <ScaleBar camera={camera} ink={ink} />
+            <Attribution ink={ink} layers={rasters.map(({ name }) => name)} />
           </View>
         )}
       </View>

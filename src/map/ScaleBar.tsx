@@ -1,27 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useWording } from '../hooks/useWording';
-import { space, textStyles, useTheme } from '../theme';
+import { type ChartColors, space } from '../theme';
+import { Text } from '../ui';
 import type { Camera } from './camera';
 import { MAX_SCALE_PX, scaleFor } from './scale';
 
-type Props = { camera: Camera };
+type Props = { camera: Camera; ink: ChartColors };
 
-export function ScaleBar({ camera }: Props): ReactNode {
+export function ScaleBar({ camera, ink }: Props): ReactNode {
   const { t, format } = useWording();
-  const { chart: ink } = useTheme();
   const { text, widthPx } = useStore(
     camera.state,
     useShallow(({ viewpoint }) => scaleFor(viewpoint, format)),
   );
-  const { fontFamily, fontSize } = textStyles.captionStrong;
-  const lettering = { x: 10, y: 17, fontFamily, fontSize };
-  const bar = { d: `M3 18v7h${widthPx}v-7`, fill: 'none' };
-  const halo = { stroke: ink.halo, strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
   return (
     <View
       testID="chart-scale"
@@ -30,20 +25,31 @@ export function ScaleBar({ camera }: Props): ReactNode {
       aria-label={t('chart.scale', { distance: text })}
       style={styles.scale}
     >
-      <Svg width={MAX_SCALE_PX + 6} height={28}>
-        <Path {...bar} {...halo} strokeWidth={4.5} />
-        <Path {...bar} stroke={ink.label} strokeWidth={2} />
-        <Text {...lettering} {...halo} strokeWidth={3}>
-          {text}
-        </Text>
-        <Text {...lettering} fill={ink.label}>
-          {text}
-        </Text>
-      </Svg>
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.distance, { color: ink.label, backgroundColor: ink.halo }]}
+      >
+        {text}
+      </Text>
+      <View style={[styles.bar, { width: widthPx, borderColor: ink.label }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scale: { marginLeft: space.md, marginBottom: space.sm, pointerEvents: 'none' },
+  scale: {
+    width: MAX_SCALE_PX,
+    marginLeft: space.md,
+    marginBottom: space.sm,
+    pointerEvents: 'none',
+  },
+  distance: {
+    alignSelf: 'flex-start',
+    marginLeft: space.xs,
+    marginBottom: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+  },
+  bar: { height: space.sm, borderWidth: 2, borderTopWidth: 0 },
 });

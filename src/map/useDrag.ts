@@ -26,7 +26,7 @@ export type Drag = {
   cancel(): void;
 };
 
-/** Redraws only the point in the hand, so a drag costs the same on a route of any length. */
+/** Updates only the point in the hand, so that a long route is not rebuilt on every move. */
 export function useDrag(
   camera: Camera,
   draggable: Draggable | undefined,

@@ -4,6 +4,7 @@ import { aivdm } from '../../dev/simulator/sentences';
 import { COASTAL_ZOOM } from '../../src/map/fit';
 import { offsetOf } from '../../src/map/mercator';
 import { THEMES } from '../../src/theme/palettes';
+import { satelliteChart } from '../../src/theme/satelliteChart';
 import { expect, test } from './fixtures';
 
 const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
@@ -85,13 +86,13 @@ test('satellite replaces the base map, with seamarks to switch', async ({ page, 
   await page.getByRole('radio', { name: 'Satellite' }).click();
   await page.getByRole('switch', { name: 'Seamarks' }).click();
   await page.keyboard.press('Escape');
-  await expectColour(page).toBe(DAY.boat);
+  await expectColour(page).toBe(satelliteChart.boat);
   await expect.poll(async () => lightness(await colourAt(page, ASHORE))).toBeLessThan(0.5);
 
   const asked = new Set();
   page.on('request', (request) => asked.add(/\/tiles\/(\w+)/.exec(request.url())?.[1]));
   await page.reload();
-  await expectColour(page).toBe(DAY.boat);
+  await expectColour(page).toBe(satelliteChart.boat);
   expect([...asked].filter(Boolean)).toEqual(['satellite']);
 });
 
@@ -159,7 +160,7 @@ for (const [width, height] of [
   [360, 640],
   [740, 360],
 ]) {
-  test(`the buttons fit under an alarm at ${width} × ${height}`, async ({
+  test(`the buttons and the boat show under an alarm at ${width} × ${height}`, async ({
     page,
     gateway,
     openExternal,
@@ -168,6 +169,7 @@ for (const [width, height] of [
     await openExternal();
     gateway.setTraffic(aivdm(BEACON));
     await expect(page.getByTestId('alarm-banner')).toBeVisible();
+    await expectColour(page).toBe(DAY.boat);
     for (const id of ['chart-layers', 'chart-night', 'chart-follow']) {
       await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
       await page.getByTestId(id).click({ trial: true });

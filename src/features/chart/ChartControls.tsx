@@ -16,41 +16,49 @@ const ZOOM_BUTTONS = [
   { icon: 'minus', words: 'chart.zoomOut', levels: -1, testID: 'chart-zoom-out' },
 ] as const;
 
+type ChartButton = Omit<ComponentProps<typeof IconButton>, 'floating'>;
+
 type Props = {
   camera: RefObject<ChartCamera | null>;
   /** The screen's own, which stand between layers and zoom. */
-  buttons: Omit<ComponentProps<typeof IconButton>, 'floating'>[];
+  buttons: ChartButton[];
   /** Pills, at the top left. */
   children?: ReactNode;
 };
 
-/** Goes inside a ChartView. The buttons form a column, or a row where the chart is too low for one. */
+const drawButton = (button: ChartButton): ReactNode => (
+  <IconButton key={button.label} floating {...button} />
+);
+
+/** Goes inside a ChartView. Buttons that do not fit the column join the pills, clear of the boat. */
 export function ChartControls({ camera, buttons, children }: Props): ReactNode {
   const { t } = useWording();
   const [height, setHeight] = useState(Infinity);
   const [choosingLayers, setChoosingLayers] = useState(false);
-  const columnHeight = (1 + buttons.length) * BUTTON_PITCH - space.sm;
-  const low = columnHeight > height;
-  const roomy = columnHeight + ZOOM_BUTTONS.length * BUTTON_PITCH <= height * MAX_COLUMN_SHARE;
+
+  const layers: ChartButton = {
+    testID: 'chart-layers',
+    icon: 'layers-outline',
+    label: t('chart.layers.title'),
+    onPress: () => setChoosingLayers(true),
+  };
+  const needed = [layers, ...buttons];
+  const places = (height + space.sm) / BUTTON_PITCH;
+  const spilt = Math.max(0, needed.length - Math.floor(places));
+  const roomy = needed.length + ZOOM_BUTTONS.length <= places * MAX_COLUMN_SHARE;
 
   return (
     <View
-      style={[styles.controls, !low && styles.sideBySide]}
+      style={styles.controls}
       // A browser lays a hidden screen out at no size.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}
     >
-      <View style={styles.pills}>{children}</View>
-      <View style={[styles.buttons, low && styles.buttonRow]}>
-        <IconButton
-          floating
-          testID="chart-layers"
-          icon="layers-outline"
-          label={t('chart.layers.title')}
-          onPress={() => setChoosingLayers(true)}
-        />
-        {buttons.map((button) => (
-          <IconButton key={button.label} floating {...button} />
-        ))}
+      <View style={styles.pills}>
+        {children}
+        {needed.slice(0, spilt).map(drawButton)}
+      </View>
+      <View style={styles.column}>
+        {needed.slice(spilt).map(drawButton)}
         {roomy &&
           ZOOM_BUTTONS.map(({ words, levels, ...button }) => (
             <IconButton
@@ -68,8 +76,7 @@ export function ChartControls({ camera, buttons, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { flex: 1, gap: space.sm, pointerEvents: 'box-none' },
-  sideBySide: { flexDirection: 'row' },
+  controls: { flex: 1, flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
   pills: {
     flex: 1,
     flexDirection: 'row',
@@ -78,6 +85,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     pointerEvents: 'box-none',
   },
-  buttons: { gap: space.sm, pointerEvents: 'box-none' },
-  buttonRow: { flexDirection: 'row', justifyContent: 'flex-end' },
+  column: { gap: space.sm, pointerEvents: 'box-none' },
 });

@@ -10,13 +10,13 @@ import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 
 /** How another screen has something shown: `navigate('Chart', { target: mmsi })`. */
-export type ChartRequest = { target?: string; mark?: string };
+export type ChartRequest = { target?: string };
 
 /** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
 export function useFraming(show: (points: LatLon[]) => void): void {
-  const { helm, lookout, marks, position } = useServices();
+  const { helm, lookout, position } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const { target, mark }: ChartRequest = useRoute().params ?? {};
+  const { target }: ChartRequest = useRoute().params ?? {};
 
   const showWithBoat = useEffectEvent((points: LatLon[]) => {
     const boat = position.liveFix();
@@ -34,13 +34,11 @@ export function useFraming(show: (points: LatLon[]) => void): void {
   );
 
   useEffect(() => {
-    if (!target && !mark) return;
-    if (target) lookout.select(target);
-    const place = mark
-      ? marks.get(mark)
-      : lookout.state.getState().targets.find(({ mmsi }) => mmsi === target)?.position;
+    if (!target) return;
+    lookout.select(target);
+    const place = lookout.state.getState().targets.find(({ mmsi }) => mmsi === target)?.position;
     if (place) showWithBoat([place]);
     // Cleared, so that the same thing can be asked for again.
-    navigation.setParams({ target: undefined, mark: undefined });
-  }, [target, mark, lookout, marks, navigation]);
+    navigation.setParams({ target: undefined });
+  }, [target, lookout, navigation]);
 }

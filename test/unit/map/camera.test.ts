@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createWording } from '../../../src/i18n/wording';
 import { distanceNm } from '../../../src/lib/geo/sphere';

@@ -1,0 +1,14 @@
+import { type ChartColors, THEMES } from './palettes';
+
+/** Water is dark from above, and the day's inks would vanish on it. */
+export const satelliteChart: ChartColors = {
+  ...THEMES.day.chart,
+  route: '#ff7ae6',
+  ais: '#6ee7c8',
+  boat: '#8fd0ff',
+  danger: '#ff6b6b',
+  stale: '#a3adb6',
+  label: '#ffffff',
+  halo: '#0a1521',
+  missingTile: '#4b5157',
+};
