@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import { field, tap } from './fixtures/controls';
-import { BOAT, button, CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
+import { untilStored } from './fixtures/storage';
+import { BOAT, CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
 
 test.use({ hasTouch: true });
 
@@ -23,6 +24,7 @@ test('check 1: a route of three taps is in the library, also after a restart', a
   await tap(page, 'Save route');
   await expect(shown(page, 'route-row')).toHaveText([/^Route 1.*3 waypoints$/]);
 
+  await untilStored(page, 'WP 3');
   await page.reload();
   await row(page, 'Route 1').click();
   await expect(shown(page, 'route-waypoint')).toHaveText([/^WP 1/, /^WP 2/, /^WP 3/]);

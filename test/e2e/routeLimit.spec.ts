@@ -1,7 +1,8 @@
 import { MAX_WAYPOINTS, type Route } from '../../contract/records';
+import { headerLine, valueLines } from '../../src/store/lines';
 import { expect, test } from './fixtures';
 import { tap } from './fixtures/controls';
-import { BOAT, button, shown, tapChart } from './routeSteps';
+import { BOAT, shown, tapChart } from './routeSteps';
 
 test.use({ hasTouch: true });
 
@@ -18,16 +19,15 @@ const NEARLY_FULL: Route = {
   })),
 };
 
-/** Runs in the page: adds a line to the stored routes, as tapping so many would take too long. */
-function store(route: Route): Promise<unknown> {
+/** Runs in the page: replaces the routes' file, as tapping so many would take too long. */
+function storeRoutes(text: string): Promise<unknown> {
   return new Promise((done) => {
     const opening = indexedDB.open('alidade-external');
     opening.onsuccess = () => {
-      const writing = opening.result.transaction('chunks', 'readwrite');
-      writing
-        .objectStore('chunks')
-        .add({ path: 'routes.jsonl', text: `${JSON.stringify(route)}\n` });
-      writing.oncomplete = () => done(null);
+      const chunks = opening.result.transaction('chunks', 'readwrite').objectStore('chunks');
+      const finding = chunks.index('path').openCursor('routes.jsonl');
+      finding.onsuccess = () => finding.result!.update({ ...finding.result!.value, text });
+      chunks.transaction.oncomplete = () => done(null);
     };
   });
 }
@@ -39,7 +39,7 @@ test('a route takes 2,000 waypoints and refuses the next', async ({
 }) => {
   gateway.setBoat(BOAT);
   await openExternal('/voyage/routes/long/edit');
-  await page.evaluate(store, NEARLY_FULL);
+  await page.evaluate(storeRoutes, headerLine() + valueLines([NEARLY_FULL]));
   await page.reload();
   await expect(shown(page, 'chart').locator('canvas')).toBeVisible();
 
