@@ -4,9 +4,10 @@ import type { Language } from '../../../src/lib/settings';
 
 /** As if it were changed in the system's settings, which the app follows without a reload. */
 export function setDeviceLanguage(page: Page, language: Language) {
-  return page.evaluate((tag) => {
+  return page.evaluate(async (tag) => {
     Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
     dispatchEvent(new Event('languagechange'));
+    while (document.documentElement.lang !== tag) await new Promise(requestAnimationFrame);
   }, language);
 }
 

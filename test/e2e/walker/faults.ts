@@ -84,8 +84,12 @@ async function inspect({ touchPx, slackPx, wordLetters, unworded }) {
     return [{ element, content, words, bounds: boundsOf(words), plane: planeOf(element) }];
   }
 
+  /** Drawn lettering is outlined by a copy under it. */
+  const isHalo = (a, b) => a.content === b.content && a.element.closest('text[stroke]');
+
   const overlap = (a, b) =>
     a.plane === b.plane &&
+    !isHalo(a, b) &&
     meet(a.bounds, b.bounds) &&
     a.words.some((word) => b.words.some((other) => meet(word, other)));
 
