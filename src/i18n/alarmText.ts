@@ -42,6 +42,20 @@ export function alarmText({ cause, over }: Alarm, wording: Wording): AlarmText {
         figures: [cpa, t('alarms.tcpa', { time: format.minutes(cause.tcpaMin).text })],
       };
     }
+    case 'anchor': {
+      const away = t('alarms.fromAnchor', { distance: format.length(cause.distanceM).text });
+      return {
+        title: t(over ? 'alarms.anchorOver' : 'alarms.anchor'),
+        figures: over ? [] : [away],
+      };
+    }
+    case 'anchorAccuracy': {
+      const accuracy = `±${format.length(cause.accuracyM).text}`;
+      return {
+        title: t('alarms.anchorAccuracy'),
+        figures: [over ? t('alarms.accuracyBack') : accuracy],
+      };
+    }
     case 'positionLost':
       return { title: t(over ? 'alarms.positionBack' : 'alarms.positionLost'), figures: [] };
     case 'gatewayLost':

@@ -8,13 +8,16 @@ const BEFORE_RESTART_MS = 10 * MINUTE_MS;
 
 /** Sounds when the fixes stop while something depends on them. */
 export function startPositionAlarm(
-  { device: { clock }, pulse, alarms }: Base,
+  { device: { clock }, stores, pulse, alarms }: Base,
   position: Position,
   dependsOnFixes: () => boolean,
 ): void {
   const startedAt = clock.monotonic();
   const earlier = position.state.getState().fix;
-  let lastFixAt = earlier && startedAt - earlier.at < BEFORE_RESTART_MS ? startedAt : null;
+  const atAnchor = (): boolean => stores.anchorWatch.state.getState().point !== null;
+  // An anchor watch is blind without fixes, however long the app was closed.
+  const expected = atAnchor() || (earlier !== null && startedAt - earlier.at < BEFORE_RESTART_MS);
+  let lastFixAt = expected ? startedAt : null;
 
   position.onFix((fix) => {
     lastFixAt = fix.at;
@@ -24,7 +27,7 @@ export function startPositionAlarm(
   pulse.onBeat(() => {
     const lost = lastFixAt !== null && clock.monotonic() - lastFixAt >= LOST_FIX_MS;
     if (lost) lastFixAt = null;
-    if (!dependsOnFixes()) alarms.dismiss({ kind: 'positionLost' });
+    if (!atAnchor() && !dependsOnFixes()) alarms.dismiss({ kind: 'positionLost' });
     else if (lost) alarms.raise({ kind: 'positionLost' });
   });
 }

@@ -3,6 +3,7 @@ import { createSignal } from '../lib/signal';
 import { openStores, type Stores } from '../store/openStores';
 import { startAlarmNotifications } from './alarmNotifications';
 import { createAlarms } from './alarms';
+import { createAnchor, type Anchor } from './anchor';
 import type { Base } from './base';
 import { createFuel, type Fuel } from './fuel';
 import { startFuelWarning } from './fuelWarning';
@@ -30,6 +31,7 @@ export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'not
     fuel: Fuel;
     harbourMode: HarbourMode;
     lookout: Lookout;
+    anchor: Anchor;
     gateway: GatewayLink;
   };
 
@@ -48,6 +50,7 @@ export async function startServices(device: Device): Promise<Services> {
   const logbook = createLogbook(base, position, recorder);
   const helm = createHelm(base, position, recorder);
   const fuel = createFuel(base, position, recorder, logbook);
+  const anchor = createAnchor(base, position);
   const harbourMode = createHarbourMode(base, position);
   const lookout = createLookout(base, position, logbook);
 
@@ -84,6 +87,7 @@ export async function startServices(device: Device): Promise<Services> {
     fuel,
     harbourMode,
     lookout,
+    anchor,
     gateway,
   };
 }

@@ -13,6 +13,7 @@ import {
   type Track,
   type Vessel,
 } from '../../contract/records';
+import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
 import type { Device } from '../lib/ports';
@@ -24,6 +25,7 @@ import { openDocument, type Document } from './document';
 
 const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
+const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
 
 export type Stores = {
@@ -32,6 +34,8 @@ export type Stores = {
   lastFix: Document<z.infer<typeof lastFixSchema>>;
   navigation: Document<z.infer<typeof navigationSchema>>;
   harbourMode: Document<z.infer<typeof harbourModeSchema>>;
+  anchorWatch: Document<AnchorWatch>;
+  anchorTrail: Document<z.infer<typeof anchorTrailSchema>>;
   fuelCount: Document<FuelCount>;
   routes: Collection<Route>;
   marks: Collection<Mark>;
@@ -51,6 +55,8 @@ export async function openStores(device: Device): Promise<Stores> {
       on: false,
       origin: null,
     }),
+    anchorWatch: openDocument(disk, 'anchor.jsonl', anchorWatchSchema, NO_ANCHOR_WATCH),
+    anchorTrail: openDocument(disk, 'anchor-trail.jsonl', anchorTrailSchema, { trail: [] }),
     fuelCount: openDocument(disk, 'fuel.jsonl', fuelCountSchema, NO_FUEL_COUNT),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema),
     marks: openCollection(device, disk, 'marks.jsonl', markSchema),

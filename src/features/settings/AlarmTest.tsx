@@ -9,6 +9,7 @@ import { Card, Icon, Note, Row, type IconName } from '../../ui';
 const TONES = [
   { tone: 'distress', icon: 'lifebuoy' },
   { tone: 'collision', icon: 'ferry' },
+  { tone: 'anchor', icon: 'anchor' },
   { tone: 'warning', icon: 'alert-outline' },
   { tone: 'waypoint', icon: 'map-marker-check-outline' },
 ] satisfies { tone: Tone; icon: IconName }[];

@@ -17,6 +17,8 @@ export type AlarmCause =
       cpaNm: number | null;
       tcpaMin: number | null;
     }
+  | { kind: 'anchor'; distanceM: number }
+  | { kind: 'anchorAccuracy'; accuracyM: number }
   | { kind: 'positionLost' }
   | { kind: 'gatewayLost' }
   | { kind: 'fuel'; levelL: number };
@@ -38,6 +40,8 @@ export type Alarm = {
 export const ALARM_SOUNDS: Record<AlarmKind, { tone: Tone; repeats: boolean }> = {
   distress: { tone: 'distress', repeats: true },
   collision: { tone: 'collision', repeats: true },
+  anchor: { tone: 'anchor', repeats: true },
+  anchorAccuracy: { tone: 'warning', repeats: true },
   positionLost: { tone: 'warning', repeats: true },
   gatewayLost: { tone: 'warning', repeats: false },
   fuel: { tone: 'warning', repeats: false },

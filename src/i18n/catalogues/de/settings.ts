@@ -46,6 +46,10 @@ export const settings: Translation<'settings'> = {
         name: 'Kollisionsgefahr',
         meaning: 'Ein AIS-Ziel wird zu nah passieren',
       },
+      anchor: {
+        name: 'Ankeralarm',
+        meaning: 'Das Boot hat den Schwojkreis verlassen',
+      },
       warning: {
         name: 'Warnung',
         meaning: 'Position verloren, Gateway getrennt oder Kraftstoff knapp',

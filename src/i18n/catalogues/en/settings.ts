@@ -45,6 +45,10 @@ export const settings = {
         name: 'Risk of collision',
         meaning: 'An AIS target will pass too close',
       },
+      anchor: {
+        name: 'Anchor alarm',
+        meaning: 'The boat has left its swing circle',
+      },
       warning: {
         name: 'Warning',
         meaning: 'Position lost, gateway lost or low fuel',

@@ -47,6 +47,10 @@ export const settings: Translation<'settings'> = {
         name: 'Riesgo de abordaje',
         meaning: 'Un blanco AIS pasará demasiado cerca',
       },
+      anchor: {
+        name: 'Alarma de fondeo',
+        meaning: 'El barco ha salido del círculo de borneo',
+      },
       warning: {
         name: 'Aviso',
         meaning: 'Posición perdida, pasarela desconectada o poco combustible',

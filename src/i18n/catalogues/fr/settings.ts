@@ -47,6 +47,10 @@ export const settings: Translation<'settings'> = {
         name: 'Risque d’abordage',
         meaning: 'Une cible AIS va passer trop près',
       },
+      anchor: {
+        name: 'Alarme de mouillage',
+        meaning: 'Le bateau est sorti de son cercle d’évitage',
+      },
       warning: {
         name: 'Avertissement',
         meaning: 'Position perdue, passerelle déconnectée ou niveau de carburant bas',

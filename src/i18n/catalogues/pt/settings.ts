@@ -47,6 +47,10 @@ export const settings: Translation<'settings'> = {
         name: 'Risco de abalroamento',
         meaning: 'Um alvo AIS vai passar demasiado perto',
       },
+      anchor: {
+        name: 'Alarme de âncora',
+        meaning: 'A embarcação saiu do círculo de giro',
+      },
       warning: {
         name: 'Aviso',
         meaning: 'Posição perdida, gateway sem ligação ou pouco combustível',

@@ -1,0 +1,87 @@
+import { alarmKey } from '../lib/alarms/alarm';
+import { isAdrift, metresBetween } from '../lib/anchor/swing';
+import type { Fix } from '../lib/fix';
+import { MINUTE_MS, SECOND_MS } from '../lib/measures';
+import type { Base } from './base';
+import type { Position } from './position';
+
+const SOUND_AGAIN_MS = 2 * MINUTE_MS;
+/** A gateway tells one fix in several sentences, which must not confirm each other. */
+const SAME_FIX_MS = 500;
+/** Worse than this, the accuracy widens the circle so far that the boat could drag unnoticed. */
+const POOR_ACCURACY_M = 50;
+const POOR_ACCURACY_MS = 30 * SECOND_MS;
+
+const DRAGGING = { kind: 'anchor' } as const;
+const POOR_ACCURACY = { kind: 'anchorAccuracy' } as const;
+
+function confirms(fix: Fix, first: Fix): boolean {
+  return fix !== first && (fix.source === 'device' || fix.at - first.at >= SAME_FIX_MS);
+}
+
+export function startDraggingAlarm(
+  { device: { clock }, stores: { anchorWatch }, alarms }: Base,
+  position: Position,
+): void {
+  let firstOutside: Fix | null = null;
+  let raised = false;
+  let acknowledgedAt: number | null = null;
+
+  alarms.state.subscribe((state) => {
+    const alarm = state.alarms.find(({ key }) => key === alarmKey(DRAGGING));
+    acknowledgedAt = alarm?.acknowledged ? (acknowledgedAt ?? clock.monotonic()) : null;
+  });
+
+  position.onFix((fix) => {
+    const { point, radiusM } = anchorWatch.state.getState();
+    if (!point) return;
+    const cause = { ...DRAGGING, distanceM: metresBetween(point, fix) };
+    firstOutside = isAdrift(fix, point, radiusM) ? (firstOutside ?? fix) : null;
+    const due = !raised || (acknowledgedAt !== null && fix.at - acknowledgedAt >= SOUND_AGAIN_MS);
+
+    if (firstOutside && confirms(fix, firstOutside) && due) {
+      raised = true;
+      alarms.raise(cause);
+    } else if (cause.distanceM <= radiusM) {
+      // Only the circle itself ends the alarm: a worsening accuracy does not bring a boat back.
+      raised = false;
+      alarms.clear(DRAGGING);
+    } else if (raised) {
+      alarms.show([cause]);
+    }
+  });
+
+  anchorWatch.state.subscribe(({ point, radiusM }) => {
+    const { fix } = position.state.getState();
+    if (point && fix && isAdrift(fix, point, radiusM)) return;
+    firstOutside = null;
+    raised = false;
+    alarms.dismiss(DRAGGING);
+  });
+}
+
+export function startPoorAccuracyAlarm(
+  { stores: { anchorWatch }, alarms }: Base,
+  position: Position,
+): void {
+  let spell: { since: number; raised: boolean } | null = null;
+
+  position.onFix(({ accuracyM, at }) => {
+    if (!anchorWatch.state.getState().point) return;
+    if (accuracyM === null || accuracyM <= POOR_ACCURACY_M) {
+      spell = null;
+      return alarms.clear(POOR_ACCURACY);
+    }
+    const cause = { ...POOR_ACCURACY, accuracyM };
+    spell ??= { since: at, raised: false };
+    if (spell.raised) return alarms.show([cause]);
+    spell.raised = at - spell.since >= POOR_ACCURACY_MS;
+    if (spell.raised) alarms.raise(cause);
+  });
+
+  anchorWatch.state.subscribe(({ point }) => {
+    if (point) return;
+    spell = null;
+    alarms.dismiss(POOR_ACCURACY);
+  });
+}
