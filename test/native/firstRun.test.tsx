@@ -15,7 +15,8 @@ jest.setTimeout(120_000);
 const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
-test('the first run explains before it prompts, and leads to a vessel with its curve', async () => {
+/** Gives the system prompts, as they are shown. */
+async function reachLocationStep() {
   const device = fakeDevice();
   const prompts = [];
   device.position.watch = () => () => {};
@@ -26,6 +27,17 @@ test('the first run explains before it prompts, and leads to a vessel with its c
   await screen.findByText('Welcome aboard');
   await press('Continue');
   await press('I understand');
+  return prompts;
+}
+
+test('a skipper who puts off location is still asked for notifications', async () => {
+  const prompts = await reachLocationStep();
+  await press('Not now');
+  expect(prompts).toEqual(['notifications']);
+});
+
+test('the first run explains before it prompts, and leads to a vessel with its curve', async () => {
+  const prompts = await reachLocationStep();
   expect(prompts).toEqual([]);
   await press('Allow location');
   expect(prompts).toEqual(['location', 'notifications']);

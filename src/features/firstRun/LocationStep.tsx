@@ -34,7 +34,7 @@ export function LocationStep({ onNext, ...step }: StepProps): ReactNode {
     access === 'unasked' ? (
       <>
         <Button label={t('firstRun.location.allow')} onPress={ask} />
-        <Button label={t('firstRun.location.notNow')} variant="secondary" onPress={onNext} />
+        <Button label={t('firstRun.location.notNow')} variant="secondary" onPress={goOn} />
       </>
     ) : (
       <Button label={t('common.next')} onPress={goOn} />
