@@ -1,4 +1,4 @@
-import { HOUR_MS, isoTime } from '../../src/lib/measures';
+import { isoTime } from '../../src/lib/measures';
 import { startHeadless } from '../headless/start';
 import { readCaptureLines } from './capture';
 import { timeLines } from './captureClock';
@@ -6,7 +6,7 @@ import { timeLines } from './captureClock';
 /** Plays a capture through the real services, and prints each alarm that starts to sound. */
 export async function inspectAlarms(file: string, print: (row: object) => void): Promise<void> {
   const lines = readCaptureLines(file);
-  const times = timeLines(lines, HOUR_MS);
+  const times = timeLines(lines);
   const startMs = times.find(({ utcMs }) => utcMs !== null)?.utcMs ?? null;
   const { services, clock, send } = await startHeadless(startMs ?? 0);
 

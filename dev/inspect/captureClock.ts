@@ -1,11 +1,11 @@
-import { SECOND_MS } from '../../src/lib/measures';
+import { HOUR_MS, SECOND_MS } from '../../src/lib/measures';
 import { createReader } from '../../src/lib/nmea/reader';
 
 /** When a line was heard: since the capture began, and by its latest RMC. */
 export type LineTime = { elapsedMs: number; utcMs: number | null };
 
 /** A step backwards, or one longer than `longestPauseMs`, is a splice and takes a second. */
-export function timeLines(lines: string[], longestPauseMs: number): LineTime[] {
+export function timeLines(lines: string[], longestPauseMs = HOUR_MS): LineTime[] {
   let time: LineTime = { elapsedMs: 0, utcMs: null };
   const read = createReader({
     monotonic: () => time.elapsedMs,

@@ -1,25 +1,23 @@
 import { createReader } from '../../src/lib/nmea/reader';
 import { readCaptureLines } from './capture';
+import { timeLines } from './captureClock';
 
 /** Prints each message that the app's reader accepts, with the line that completed it. */
 export function inspectNmea(file: string, print: (row: object) => void): void {
+  const lines = readCaptureLines(file);
+  const times = timeLines(lines);
   let line = 0;
-  let firstTime: number | undefined;
-  let elapsedMs = 0;
   const read = createReader({
-    monotonic: () => elapsedMs,
+    monotonic: () => times[line - 1].elapsedMs,
     onMessage(message) {
       if (message.kind === 'ais') return print({ line, ...message });
       const { receiverTime, ...fix } = message;
       print({ line, ...fix });
-      if (receiverTime === null) return;
-      firstTime ??= receiverTime;
-      elapsedMs = Math.max(elapsedMs, receiverTime - firstTime);
     },
   });
 
   let heard = false;
-  for (const text of readCaptureLines(file)) {
+  for (const text of lines) {
     line++;
     if (read(text)) heard = true;
   }
