@@ -1,17 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 
-type Shortcuts = Record<'openRoutes' | 'openVessel' | 'openAis' | 'openPosition', () => void>;
+type Area = keyof ReactNavigation.RootParamList;
+
+/** The area that a screen was opened from, if not its own. Going back returns there. */
+export type ShortcutParams = { from?: string };
+
+type Shortcuts = Record<'openRoutes' | 'openVessel' | 'openAis' | 'openPosition', () => void> & {
+  openTarget: (mmsi: string) => void;
+};
 
 /** Keeps the area's first screen underneath, and returns to a screen that is open already. */
 const INTO_AREA = { initial: false, pop: true };
 
 /** Opens the screens that pills, figures, alarms and hubs lead to, from any area. */
 export function useShortcuts(): Shortcuts {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
+  const root = useContext(NavigationContainerRefContext);
+
+  function origin(area: Area): ShortcutParams {
+    const tabs = root?.getRootState();
+    const from = tabs?.routes[tabs.index].name;
+    return from === area ? {} : { from };
+  }
+
+  function openVoyage(screen: 'Routes' | 'Vessel'): void {
+    navigation.navigate('Voyage', { screen, params: origin('Voyage'), ...INTO_AREA });
+  }
+
+  function openSafety(screen: 'Ais' | 'Position', request?: { target: string }): void {
+    const params = { ...origin('Safety'), ...request };
+    navigation.navigate('Safety', { screen, params, ...INTO_AREA });
+  }
+
   return {
-    openRoutes: () => navigate('Voyage', { screen: 'Routes', ...INTO_AREA }),
-    openVessel: () => navigate('Voyage', { screen: 'Vessel', ...INTO_AREA }),
-    openAis: () => navigate('Safety', { screen: 'Ais', ...INTO_AREA }),
-    openPosition: () => navigate('Safety', { screen: 'Position', ...INTO_AREA }),
+    openRoutes: () => openVoyage('Routes'),
+    openVessel: () => openVoyage('Vessel'),
+    openAis: () => openSafety('Ais'),
+    openTarget: (target) => openSafety('Ais', { target }),
+    openPosition: () => openSafety('Position'),
   };
 }

@@ -1,8 +1,8 @@
 import { aivdm } from '../../dev/simulator/sentences';
-import { expect, test } from './fixtures';
+import { expect, test, VIEWPORTS } from './fixtures';
 
 const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
-const beacon = (mmsi) => aivdm({ type: 1, mmsi, lat: 50.75, lon: -1.38 });
+const report = (mmsi) => aivdm({ type: 1, mmsi, lat: 50.75, lon: -1.38 });
 const pathOf = (page) => () => new URL(page.url()).pathname;
 
 for (const [link, behind] of [
@@ -35,6 +35,41 @@ test('a figure opens its subject, with its area behind it', async ({ page, openE
   await expect(page).toHaveTitle('Voyage · Alidade');
 });
 
+test('going back retraces the steps between areas', async ({ page, openExternal }) => {
+  const tap = (id) => () => page.getByTestId(id).click();
+  const press = (name) => () => page.getByRole('button', { name }).click();
+  await openExternal();
+  for (const [step, path] of [
+    [tap('helm-rest'), '/voyage/vessel'],
+    [press('Back'), '/'],
+    [tap('helm-rest'), '/voyage/vessel'],
+    [() => page.goBack(), '/'],
+    [() => page.goForward(), '/voyage/vessel'],
+    [press('Edit vessel'), '/voyage/vessel/edit'],
+    [press('Back'), '/voyage/vessel'],
+    [press('Back'), '/'],
+    [tap('tab-voyage'), '/voyage'],
+    [press(/^Routes/), '/voyage/routes'],
+    [tap('tab-chart'), '/'],
+    [tap('tab-voyage'), '/voyage/routes'],
+    [() => page.goBack(), '/'],
+    [() => page.goBack(), '/voyage/routes'],
+    [() => page.goBack(), '/voyage'],
+  ]) {
+    await step();
+    await expect(page).toHaveTitle(path === '/' ? /^Chart/ : /^Voyage/);
+    await expect.poll(pathOf(page)).toBe(path);
+  }
+});
+
+test('a target on the Safety hub opens that target', async ({ page, gateway, openExternal }) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  gateway.setTraffic(report('235000001'), report('235000002'));
+  await openExternal('/safety');
+  await page.getByRole('button', { name: /235\s000\s002/ }).click();
+  await expect(page.getByRole('heading', { name: /235\s000\s002/ })).toBeVisible();
+});
+
 test('a second tab waits, and starts when the first closes', async ({
   page,
   context,
@@ -60,7 +95,7 @@ test('alarms lift the dimming, stand above a sheet, and stay once acknowledged',
   const dimming = page.getByTestId('night-dimming');
   await expect(dimming).toHaveCSS('opacity', '0.9');
 
-  gateway.setTraffic(beacon('972000001'), beacon('972000002'));
+  gateway.setTraffic(report('972000001'), report('972000002'));
   const banner = page.getByTestId('alarm-banner');
   await expect(banner).toContainText('1 more alarm');
   await expect(dimming).toHaveCSS('opacity', '0.3');

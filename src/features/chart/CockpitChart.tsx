@@ -13,10 +13,11 @@ import { TargetSheet } from '../ais/TargetSheet';
 import { NightControls } from '../settings/NightControls';
 import { ChartControls } from './ChartControls';
 import { KeepAwake } from './KeepAwake';
-import { useFraming } from './useFraming';
+import { useFraming, type ChartRequest } from './useFraming';
 import { useLiveOverlays } from './useLiveOverlays';
 
 type Props = {
+  request: ChartRequest;
   /** The status pills. */
   children?: ReactNode;
 };
@@ -32,7 +33,7 @@ function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
   return hit?.kind === 'target' ? hit.id : null;
 }
 
-export function CockpitChart({ children }: Props): ReactNode {
+export function CockpitChart({ request, children }: Props): ReactNode {
   const services = useServices();
   const { position, lookout, settings } = services;
   const { t } = useWording();
@@ -44,7 +45,7 @@ export function CockpitChart({ children }: Props): ReactNode {
   const [dimming, setDimming] = useState(false);
   const [openMmsi, setOpenMmsi] = useState<string | null>(null);
 
-  useFraming((points) => {
+  useFraming(request, (points) => {
     setFollowing(false);
     camera.current?.fit(points);
   });
@@ -63,7 +64,7 @@ export function CockpitChart({ children }: Props): ReactNode {
 
   function toggleFollowing(): void {
     setFollowing(!following || !fix);
-    if (!fix) toast({ text: t('chart.awaitingFix') });
+    if (!fix) toast({ text: t('chart.awaitingFix'), atTop: true });
   }
 
   return (

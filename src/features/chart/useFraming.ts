@@ -1,9 +1,4 @@
-import {
-  type NavigationProp,
-  type ParamListBase,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { LatLon } from '../../../contract/records';
@@ -13,10 +8,9 @@ import { useServices } from '../../hooks/useServices';
 export type ChartRequest = { target?: string };
 
 /** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
-export function useFraming(show: (points: LatLon[]) => void): void {
+export function useFraming({ target }: ChartRequest, show: (points: LatLon[]) => void): void {
   const { helm, lookout, position } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const { target }: ChartRequest = useRoute().params ?? {};
 
   const showWithBoat = useEffectEvent((points: LatLon[]) => {
     const boat = position.liveFix();

@@ -31,7 +31,7 @@ function AisLink(): ReactNode {
 
 function GravestTargets(): ReactNode {
   const { t } = useWording();
-  const { openAis } = useShortcuts();
+  const { openTarget } = useShortcuts();
   const { gateway, lookout } = useServices();
   const { status } = useStore(gateway.state);
   const { targets } = useStore(lookout.state);
@@ -40,7 +40,12 @@ function GravestTargets(): ReactNode {
     <Card list>
       <TargetHead />
       {targets.slice(0, GRAVEST_TARGETS).map((target) => (
-        <TargetRow key={target.mmsi} target={target} selected={false} onPress={openAis} />
+        <TargetRow
+          key={target.mmsi}
+          target={target}
+          selected={false}
+          onPress={() => openTarget(target.mmsi)}
+        />
       ))}
     </Card>
   );

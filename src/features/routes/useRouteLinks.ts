@@ -12,7 +12,7 @@ type RouteLinks = {
 export function useRouteLinks(): RouteLinks {
   const navigation = useNavigation();
   return {
-    toLibrary: () => navigation.dispatch(StackActions.popTo('Routes')),
+    toLibrary: () => navigation.dispatch(StackActions.popTo('Routes', undefined, { merge: true })),
     toRoute: (id) => navigation.navigate('Voyage', { screen: 'Route', params: { id } }),
     toNewRoute: () => navigation.navigate('Voyage', { screen: 'NewRoute' }),
     toEditor: (id) => navigation.navigate('Voyage', { screen: 'EditRoute', params: { id } }),

@@ -1,4 +1,4 @@
-import { CommonActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,18 +8,20 @@ import { TargetPane } from '../../features/ais/TargetPane';
 import { TargetSheet } from '../../features/ais/TargetSheet';
 import { useTarget } from '../../features/ais/useTarget';
 import { WatchCards } from '../../features/ais/WatchCards';
-import type { ChartRequest } from '../../features/chart/useFraming';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
+import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { IconButton, Screen, Split } from '../../ui';
 
-export function AisScreen(): ReactNode {
+type Props = StaticScreenProps<(ShortcutParams & { target?: string }) | undefined>;
+
+export function AisScreen({ route: { params } }: Props): ReactNode {
   const { t } = useWording();
   const { split } = useLayout();
   const navigation = useNavigation();
   const { lookout } = useServices();
-  const [tappedMmsi, setTappedMmsi] = useState<string | null>(null);
+  const [tappedMmsi, setTappedMmsi] = useState(params?.target ?? null);
   const tapped = useTarget(tappedMmsi);
   const gravest = useStore(lookout.state, ({ targets }) => (split ? targets.at(0) : undefined));
   const shown = tapped ?? gravest;
@@ -40,8 +42,7 @@ export function AisScreen(): ReactNode {
 
   function showOnChart(): void {
     leavingForChart.current = true;
-    const request: ChartRequest = { target: shown?.mmsi };
-    navigation.dispatch(CommonActions.navigate('Chart', request));
+    navigation.navigate('Chart', { target: shown?.mmsi });
   }
 
   const openSettings = (): void => navigation.navigate('Safety', { screen: 'AisSettings' });

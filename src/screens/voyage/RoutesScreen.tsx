@@ -1,12 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { RouteList } from '../../features/routes/RouteList';
 import { useRouteLinks } from '../../features/routes/useRouteLinks';
+import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { Button, Screen } from '../../ui';
 
-export function RoutesScreen(): ReactNode {
+type Props = StaticScreenProps<ShortcutParams | undefined>;
+
+export function RoutesScreen(_: Props): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const { toNewRoute } = useRouteLinks();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -10,11 +10,14 @@ import { RefuelSheet } from '../../features/fuel/RefuelSheet';
 import { TankCard } from '../../features/fuel/TankCard';
 import { VesselCard } from '../../features/vessel/VesselCard';
 import { useServices } from '../../hooks/useServices';
+import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { widths } from '../../theme';
 import { Button, Card, Columns, EmptyState, IconButton, Screen } from '../../ui';
 
-export function VesselScreen(): ReactNode {
+type Props = StaticScreenProps<ShortcutParams | undefined>;
+
+export function VesselScreen(_: Props): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const { fuel } = useServices();
