@@ -133,6 +133,12 @@ export const logEventSchema = z.discriminatedUnion('type', [
     beacon: beaconSchema.nullable(),
     at: latLonSchema.nullable(),
   }),
+  z.object({
+    type: z.literal('mob'),
+    /** "located" is the first fix of a MOB that started without one. */
+    stage: z.enum(['started', 'located', 'ended']),
+    at: latLonSchema.nullable(),
+  }),
 ]);
 export type LogEvent = z.infer<typeof logEventSchema>;
 

@@ -24,6 +24,8 @@ export function alarmText({ cause, over }: Alarm, wording: Wording): AlarmText {
     rangeNm === null ? [] : [t('alarms.range', { distance: format.shortDistance(rangeNm).text })];
 
   switch (cause.kind) {
+    case 'mob':
+      return { title: t('mob.title'), figures: [] };
     case 'distress': {
       const title = beaconTitle(cause, wording);
       if (over) return { title, figures: [t('alarms.beaconSilent')] };

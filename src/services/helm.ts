@@ -2,8 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Route, Waypoint } from '../../contract/records';
 import { isoTime } from '../lib/measures';
-import { guide, type Guidance } from '../lib/route/guidance';
-import { follow, stepIndex, type Passage } from '../lib/route/passage';
+import type { ChosenGoTo, GoTo } from '../lib/route/goTo';
+import { guide, guideTo, type Guidance } from '../lib/route/guidance';
+import { follow, paused, stepIndex, type Passage } from '../lib/route/passage';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
 import type { Position } from './position';
@@ -11,6 +12,8 @@ import type { Recorder } from './recorder';
 
 export type HelmState = {
   passage: Passage | null;
+  /** While there is one, the guidance leads to it and the passage waits. */
+  goTo: GoTo | null;
   /** Null without a fresh fix, and after arriving. */
   guidance: Guidance | null;
   /** The next waypoint, offered after a cut turn. `step(1)` takes it. */
@@ -25,7 +28,14 @@ export type Helm = {
   declineOffer(): void;
   rejoin(): void;
   stop(): void;
+  /** Steers to a point until `endGoTo` or `activate`. A MOB outranks it, and only its own end ends that. */
+  goTo(chosen: ChosenGoTo): void;
+  endGoTo(): void;
 };
+
+export function isSteering({ passage, goTo }: HelmState): boolean {
+  return goTo !== null || (passage !== null && passage.stage !== 'arrived');
+}
 
 export function createHelm(
   { device, stores, announcements }: Base,
@@ -34,22 +44,31 @@ export function createHelm(
 ): Helm {
   const state = createStore<HelmState>(() => ({
     ...stores.navigation.state.getState(),
+    goTo: foremostGoTo(),
     guidance: null,
     offer: null,
   }));
   let declinedOn: Passage | null = null;
 
+  function foremostGoTo(): GoTo | null {
+    const { event } = stores.mob.state.getState();
+    return event ? { kind: 'mob', to: event.position } : stores.goTo.state.getState().chosen;
+  }
+
   /** Holds a passage up against the boat's position, and saves and shows the outcome. */
   function steer(wanted: Passage | null): Passage | null {
     const fix = position.liveFix();
-    const passage = wanted && fix ? follow(wanted, fix) : wanted;
+    const goTo = foremostGoTo();
+    const passage = wanted && (goTo ? paused(wanted) : fix ? follow(wanted, fix) : wanted);
     if (passage !== state.getState().passage) stores.navigation.update({ passage });
 
-    const guidance = fix && passage?.stage === 'steering' ? guide(passage, fix) : null;
+    const alongRoute = fix && passage?.stage === 'steering' ? guide(passage, fix) : null;
+    const guidance = fix && goTo?.to ? guideTo(goTo.to, fix) : alongRoute;
     const offered =
       passage && guidance?.cutsTurn && passage !== declinedOn ? stepIndex(passage, 1) : null;
     state.setState({
       passage,
+      goTo,
       guidance,
       offer: passage && offered !== null ? passage.waypoints[offered] : null,
     });
@@ -77,6 +96,18 @@ export function createHelm(
   const refresh = (): void => change((passage) => passage);
   position.onFix(refresh);
   position.onStale(refresh);
+  stores.mob.state.subscribe(refresh);
+  stores.goTo.state.subscribe(refresh);
+
+  // A beacon's mark drifts with it.
+  stores.marks.onEdit((mark) => {
+    const { chosen } = stores.goTo.state.getState();
+    if (chosen?.to.id === mark.id) stores.goTo.update({ chosen: { ...chosen, to: mark } });
+  });
+
+  function endGoTo(): void {
+    if (stores.goTo.state.getState().chosen) stores.goTo.update({ chosen: null });
+  }
 
   stores.routes.onEdit(({ id, name, waypoints, deleted }) =>
     change((passage) => {
@@ -89,6 +120,7 @@ export function createHelm(
   return {
     state,
     activate({ id, name, waypoints }) {
+      endGoTo();
       steer(unjoined({ routeId: id, name, waypoints, startedAt: isoTime(device.clock.now()) }));
       recorder.start();
     },
@@ -105,6 +137,11 @@ export function createHelm(
     },
     rejoin: () => change(unjoined),
     stop: () => void steer(null),
+    goTo(chosen) {
+      stores.goTo.update({ chosen });
+      recorder.start();
+    },
+    endGoTo,
   };
 }
 

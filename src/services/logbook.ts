@@ -8,7 +8,7 @@ import type { Recorder } from './recorder';
 export type Logbook = {
   state: Collection<LogEntry>['state'];
   /** Stamps the event with the boat's figures. With no track running, it starts one. */
-  add(event: LogEvent): LogEntry;
+  add(event: LogEvent, text?: string): LogEntry;
 };
 
 export function createLogbook(
@@ -18,13 +18,13 @@ export function createLogbook(
 ): Logbook {
   return {
     state: stores.logEntries.state,
-    add(event) {
+    add(event, text = '') {
       const fix = position.liveFix();
       return stores.logEntries.save({
         trackId: recorder.start().id,
         t: isoTime(device.clock.now()),
         event,
-        text: '',
+        text,
         position: fix,
         sogKn: fix && fix.sogKn,
         cogDeg: fix && fix.cogDeg,

@@ -5,13 +5,15 @@ import { startAlarmNotifications } from './alarmNotifications';
 import { createAlarms } from './alarms';
 import { createAnchor, type Anchor } from './anchor';
 import type { Base } from './base';
+import { createDistressPositions, type DistressPositions } from './distressPositions';
 import { createFuel, type Fuel } from './fuel';
 import { startFuelWarning } from './fuelWarning';
 import { startGateway, type GatewayLink } from './gateway';
 import { createHarbourMode, type HarbourMode } from './harbourMode';
-import { createHelm, type Helm } from './helm';
+import { createHelm, isSteering, type Helm } from './helm';
 import { createLogbook, type Logbook } from './logbook';
 import { createLookout, type Lookout } from './lookout';
+import { createMob, type Mob } from './mob';
 import { createPosition, type Position } from './position';
 import { startPositionAlarm } from './positionAlarm';
 import { createPulse } from './pulse';
@@ -28,6 +30,8 @@ export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'not
     recorder: Recorder;
     logbook: Logbook;
     helm: Helm;
+    mob: Mob;
+    distressPositions: DistressPositions;
     fuel: Fuel;
     harbourMode: HarbourMode;
     lookout: Lookout;
@@ -55,10 +59,11 @@ export async function startServices(device: Device): Promise<Services> {
   const lookout = createLookout(base, position, logbook);
 
   startAlarmNotifications(base, wording);
+  // After the notifications, since an unacknowledged MOB sounds again at once.
+  const mob = createMob(base, position, logbook);
   startFuelWarning(base, fuel);
   startPositionAlarm(base, position, () => {
-    const { passage } = helm.state.getState();
-    return settings.state.getState().gatewayOn || (passage !== null && passage.stage !== 'arrived');
+    return settings.state.getState().gatewayOn || isSteering(helm.state.getState());
   });
   pulse.every(RETRY_WRITES_MS, () => {
     if (disk.state.getState().writeFailed) void disk.flush();
@@ -84,6 +89,8 @@ export async function startServices(device: Device): Promise<Services> {
     recorder,
     logbook,
     helm,
+    mob,
+    distressPositions: createDistressPositions(base, logbook),
     fuel,
     harbourMode,
     lookout,

@@ -16,7 +16,9 @@ import {
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
+import { mobEventSchema } from '../lib/mob';
 import type { Device } from '../lib/ports';
+import { chosenGoToSchema } from '../lib/route/goTo';
 import { passageSchema } from '../lib/route/passage';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../lib/settings';
 import { openCollection, type Collection } from './collection';
@@ -26,6 +28,8 @@ import { openDocument, type Document } from './document';
 const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
 const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
+const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
+const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
 
 export type Stores = {
@@ -33,6 +37,8 @@ export type Stores = {
   settings: Document<Settings>;
   lastFix: Document<z.infer<typeof lastFixSchema>>;
   navigation: Document<z.infer<typeof navigationSchema>>;
+  goTo: Document<z.infer<typeof goToSchema>>;
+  mob: Document<z.infer<typeof mobSchema>>;
   harbourMode: Document<z.infer<typeof harbourModeSchema>>;
   anchorWatch: Document<AnchorWatch>;
   anchorTrail: Document<z.infer<typeof anchorTrailSchema>>;
@@ -51,6 +57,8 @@ export async function openStores(device: Device): Promise<Stores> {
     settings: openDocument(disk, 'settings.jsonl', settingsSchema, DEFAULT_SETTINGS),
     lastFix: openDocument(disk, 'last-fix.jsonl', lastFixSchema, { fix: null }),
     navigation: openDocument(disk, 'navigation.jsonl', navigationSchema, { passage: null }),
+    goTo: openDocument(disk, 'go-to.jsonl', goToSchema, { chosen: null }),
+    mob: openDocument(disk, 'mob.jsonl', mobSchema, { event: null }),
     harbourMode: openDocument(disk, 'harbour-mode.jsonl', harbourModeSchema, {
       on: false,
       origin: null,

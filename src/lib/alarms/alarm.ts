@@ -1,6 +1,7 @@
 import type { Tone } from '../ports';
 
 export type AlarmCause =
+  | { kind: 'mob' }
   | {
       kind: 'distress';
       mmsi: string;
@@ -38,6 +39,7 @@ export type Alarm = {
 
 /** Most urgent first. */
 export const ALARM_SOUNDS: Record<AlarmKind, { tone: Tone; repeats: boolean }> = {
+  mob: { tone: 'distress', repeats: true },
   distress: { tone: 'distress', repeats: true },
   collision: { tone: 'collision', repeats: true },
   anchor: { tone: 'anchor', repeats: true },

@@ -1,3 +1,4 @@
+import type { LatLon } from '../../../contract/records';
 import { reliableCourseDeg, STEERAGE_KN, type Fix } from '../fix';
 import { wrap180 } from '../geo/angles';
 import { bearingDeg, crossTrackNm, distanceNm, pathLengthNm } from '../geo/sphere';
@@ -31,19 +32,30 @@ export function correctionFor(wantedDeg: number, courseDeg: number): Correction 
   return { deg, side: deg === 0 ? 'onCourse' : turnDeg < 0 ? 'port' : 'starboard' };
 }
 
-export function guide(passage: Passage, fix: Fix): Guidance {
-  const leg = activeLeg(passage);
-  const wantedDeg = bearingDeg(fix, leg.to);
+/** Straight from the boat to a point: there is no leg to be off, and nothing beyond. */
+export function guideTo(point: LatLon, fix: Fix): Guidance {
+  const wantedDeg = bearingDeg(fix, point);
   const courseDeg = reliableCourseDeg(fix);
-  const correction =
-    wantedDeg === null || courseDeg === null ? null : correctionFor(wantedDeg, courseDeg);
-  const toWaypointNm = distanceNm(fix, leg.to);
+  const toPoint = run(distanceNm(fix, point), fix);
   return {
     bearingDeg: wantedDeg,
-    correction,
+    correction:
+      wantedDeg === null || courseDeg === null ? null : correctionFor(wantedDeg, courseDeg),
+    crossTrackNm: 0,
+    toWaypoint: toPoint,
+    toDestination: toPoint,
+    cutsTurn: false,
+  };
+}
+
+export function guide(passage: Passage, fix: Fix): Guidance {
+  const leg = activeLeg(passage);
+  const direct = guideTo(leg.to, fix);
+  const { correction, toWaypoint } = direct;
+  return {
+    ...direct,
     crossTrackNm: hasLength(leg) ? crossTrackNm(fix, leg.from, leg.to) : 0,
-    toWaypoint: run(toWaypointNm, fix),
-    toDestination: run(toWaypointNm + onwardNm(passage), fix),
+    toDestination: run(toWaypoint.distanceNm + onwardNm(passage), fix),
     cutsTurn: correction !== null && correction.deg > 90 && isOnNextLeg(passage, fix),
   };
 }

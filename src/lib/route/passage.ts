@@ -41,6 +41,11 @@ export function stepIndex({ waypoints, toIndex, stage }: Passage, step: 1 | -1):
   return stage === 'joining' ? null : neighbourIndex(waypoints, toIndex, step);
 }
 
+/** Keeps the waypoint through a detour, so that one left abaft the beam does not count as passed. */
+export function paused(passage: Passage): Passage {
+  return passage.stage === 'steering' ? { ...passage, stage: 'chosen' } : passage;
+}
+
 /** The passage after a fix: the same object if nothing changed. */
 export function follow(passage: Passage, boat: Reading): Passage {
   switch (passage.stage) {

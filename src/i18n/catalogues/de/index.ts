@@ -4,6 +4,7 @@ import { chart } from './chart';
 import { cockpit } from './cockpit';
 import { common } from './common';
 import { firstRun } from './firstRun';
+import { mob } from './mob';
 import { permissions } from './permissions';
 import { routes } from './routes';
 import { settings } from './settings';
@@ -19,6 +20,7 @@ export const de = {
   cockpit,
   common,
   firstRun,
+  mob,
   permissions,
   routes,
   settings,

@@ -1,0 +1,45 @@
+import type { Translation } from '../../keys';
+
+export const mob: Translation<'mob'> = {
+  title: 'Hombre al agua',
+  short: 'MOB',
+  hold: 'Mantén pulsado %{seconds}\u00a0s para marcar la posición',
+  holdLabel: 'Hombre al agua: mantén pulsado para dar la alarma',
+  open: 'Ver hombre al agua',
+  since: 'En el agua desde las %{time}',
+  about: 'MOB fija la posición, da la alarma y te guía de vuelta. No pide auxilio.',
+  elapsed: 'Tiempo en el agua',
+  place: 'Posición de la caída',
+  pointer: {
+    course: 'Respecto al rumbo',
+    north: 'Norte arriba',
+    none: 'Sin demora',
+  },
+  stale: 'Posición antigua: se tomó %{duration} antes de la alarma.',
+  late: 'Posición tardía: se tomó %{duration} después de la alarma.',
+  awaitingFix: 'Aún no hay posición. Se marcará la primera.',
+  boatUnknown: 'Se desconoce la posición del barco. No perder de vista a la persona.',
+  manoeuvre: {
+    title: 'Maniobra',
+    sail: 'Parada rápida',
+    motor: 'A motor',
+  },
+  steps: {
+    shout: 'Gritar «¡Hombre al agua!». Lanzar el aro salvavidas.',
+    point: 'Señalar siempre a la persona.',
+    mayday: 'Hacer emitir el MAYDAY.',
+    tack: 'Virar ya por avante, con el foque acuartelado y la mayor cazada.',
+    circle: 'Arribar y enrollar el foque. Trasluchar y orzar hacia la persona.',
+    turn: 'Reducir la velocidad y caer a la banda de la persona.',
+    approach: 'Aproximarse despacio, proa al viento.',
+    recover: 'Detenerse a su lado, con la hélice parada. Asegurar a la persona e izarla.',
+  },
+  mayday: 'Llamada MAYDAY',
+  end: {
+    ask: 'Terminar MOB…',
+    title: '¿Terminar el hombre al agua?',
+    text: 'El reloj se detiene y la posición deja de mostrarse y de guiar el rumbo. Queda en el diario.',
+    confirm: 'Terminar MOB',
+    keep: 'Seguir buscando',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Translation } from '../../keys';
+
+export const mob: Translation<'mob'> = {
+  title: 'Homme à la mer',
+  short: 'MOB',
+  hold: 'Maintenez %{seconds}\u00a0s pour marquer la position',
+  holdLabel: 'Homme à la mer\u00a0: maintenez pour donner l’alarme',
+  open: 'Afficher l’homme à la mer',
+  since: 'Dans l’eau depuis %{time}',
+  about: 'MOB fige la position, donne l’alarme et vous y ramène. Il n’appelle pas les secours.',
+  elapsed: 'Temps dans l’eau',
+  place: 'Position de la chute',
+  pointer: {
+    course: 'Par rapport à la route',
+    north: 'Nord en haut',
+    none: 'Pas de relèvement',
+  },
+  stale: 'Position ancienne\u00a0: elle date de %{duration} avant l’alarme.',
+  late: 'Position tardive\u00a0: elle date de %{duration} après l’alarme.',
+  awaitingFix: 'Pas encore de position. La première sera marquée.',
+  boatUnknown: 'La position du bateau est inconnue. Ne pas quitter la personne des yeux.',
+  manoeuvre: {
+    title: 'Manœuvre',
+    sail: 'Arrêt rapide',
+    motor: 'Au moteur',
+  },
+  steps: {
+    shout: 'Crier «\u00a0Un homme à la mer\u00a0». Lancer la bouée.',
+    point: 'Montrer sans cesse la personne du doigt.',
+    mayday: 'Faire lancer le MAYDAY.',
+    tack: 'Virer aussitôt, foc à contre et grand-voile bordée.',
+    circle: 'Abattre et enrouler le foc. Empanner et lofer vers la personne.',
+    turn: 'Réduire les gaz et virer du côté de la personne.',
+    approach: 'Approcher doucement, face au vent.',
+    recover: 'S’arrêter à côté, hélice stoppée. Assurer la personne et la hisser.',
+  },
+  mayday: 'Appel MAYDAY',
+  end: {
+    ask: 'Terminer le MOB…',
+    title: 'Terminer l’homme à la mer\u00a0?',
+    text: 'Le chronomètre et le guidage s’arrêtent, et la position n’est plus affichée. Elle reste au journal de bord.',
+    confirm: 'Terminer le MOB',
+    keep: 'Poursuivre la recherche',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Translation } from '../../keys';
+
+export const mob: Translation<'mob'> = {
+  title: 'Homem ao mar',
+  short: 'MOB',
+  hold: 'Mantenha premido %{seconds}\u00a0s para marcar a posição',
+  holdLabel: 'Homem ao mar: mantenha premido para dar o alarme',
+  open: 'Ver homem ao mar',
+  since: 'Na água desde as %{time}',
+  about: 'O MOB fixa a posição, dá o alarme e indica o rumo de regresso. Não pede socorro.',
+  elapsed: 'Tempo na água',
+  place: 'Posição da queda',
+  pointer: {
+    course: 'Relativo ao rumo',
+    north: 'Norte para cima',
+    none: 'Sem azimute',
+  },
+  stale: 'Posição antiga: foi obtida %{duration} antes do alarme.',
+  late: 'Posição tardia: foi obtida %{duration} depois do alarme.',
+  awaitingFix: 'Ainda sem posição. A primeira será marcada.',
+  boatUnknown: 'A posição do barco é desconhecida. Não perder a pessoa de vista.',
+  manoeuvre: {
+    title: 'Manobra',
+    sail: 'Paragem rápida',
+    motor: 'A motor',
+  },
+  steps: {
+    shout: 'Gritar «Homem ao mar». Lançar a boia.',
+    point: 'Não deixar de apontar para a pessoa.',
+    mayday: 'Mandar emitir o MAYDAY.',
+    tack: 'Virar já por davante, com a vela de proa aquartelada e a grande caçada.',
+    circle: 'Arribar e enrolar a vela de proa. Virar em roda e orçar para a pessoa.',
+    turn: 'Reduzir a velocidade e guinar para o bordo da pessoa.',
+    approach: 'Aproximar-se devagar, de proa ao vento.',
+    recover: 'Parar ao lado, com a hélice parada. Segurar a pessoa e içá-la.',
+  },
+  mayday: 'Chamada MAYDAY',
+  end: {
+    ask: 'Terminar MOB…',
+    title: 'Terminar o homem ao mar?',
+    text: 'O relógio para e a posição deixa de ser mostrada e de guiar o rumo. Fica no diário.',
+    confirm: 'Terminar MOB',
+    keep: 'Continuar a busca',
+  },
+};
