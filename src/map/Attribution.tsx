@@ -41,18 +41,12 @@ export function Attribution({ layers, ink }: Props): ReactNode {
             </Text>
           </View>
         )}
-        <View style={styles.names}>
-          {names.map((name) => (
-            <Text
-              key={name}
-              variant="small"
-              maxFontSizeMultiplier={1}
-              style={[styles.name, ground, lettering]}
-            >
-              {name === names.at(-1) ? name : `${name} ·`}
-            </Text>
-          ))}
-        </View>
+        <Text variant="small" maxFontSizeMultiplier={1} style={styles.line}>
+          {/* Nested, so that the ground follows the letters where they wrap. */}
+          <Text variant="small" style={[styles.names, ground, lettering]}>
+            {names.map((name) => name.replaceAll(' ', '\u00a0')).join('\u00a0· ')}
+          </Text>
+        </Text>
       </Touchable>
       {open && (
         <Sheet title={t('chart.unofficial')} onClose={() => setOpen(false)}>
@@ -82,6 +76,6 @@ const styles = StyleSheet.create({
     marginBottom: space.xs,
   },
   logo: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
-  names: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  name: { fontFamily: fonts.medium, paddingHorizontal: space.xs / 2 },
+  line: { textAlign: 'right' },
+  names: { fontFamily: fonts.medium },
 });

@@ -14,7 +14,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** One of two or three short choices, side by side. Longer ones go in a RadioList. */
+/** One of two or three short choices, in equal widths. Longer ones go in a RadioList. */
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   return (
@@ -55,14 +55,12 @@ const styles = StyleSheet.create({
   field: { gap: space.xs },
   group: { flexDirection: 'row', borderRadius: radius.sm },
   option: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    padding: space.xs,
     borderRadius: radius.sm,
   },
   word: { flexShrink: 1, textAlign: 'center' },
