@@ -2,23 +2,27 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { description, version } from './package.json';
 import { CATALOGUES } from './src/i18n/catalogues';
 import type { Catalogue } from './src/i18n/keys';
+import { ALARM_TONES } from './src/lib/ports';
 
 const APP_ID = 'app.alidade.plotter';
 const NAVY = '#0f2438';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
 /** What shows before the first screen. It must not dazzle a skipper who starts the app at night. */
 const START_COLOUR = '#000000';
+
+/** Fixes keep the watch running with the screen locked, and its alarms must sound. */
+const IOS_BACKGROUND_MODES = ['location', 'audio'];
 
 /** Expo's template and the libraries ask for these, and the app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.RECEIVE_BOOT_COMPLETED',
   // Push messages.
   'com.google.android.c2dm.permission.RECEIVE',
   // Badges on the icon, for each maker's launcher.
@@ -47,15 +51,19 @@ function permissionTexts({ permissions }: Catalogue): Record<string, string> {
   };
 }
 
-/** expo-notifications always claims push messages, but alarms are raised on the device. */
-function withoutPush(config: ExpoConfig): ExpoConfig {
-  return withEntitlementsPlist(config, (entitlements) => {
+/** expo-task-manager always claims background fetch, and expo-notifications push messages. */
+function withoutUnusedClaims(config: ExpoConfig): ExpoConfig {
+  const withModes = withInfoPlist(config, (plist) => {
+    plist.modResults.UIBackgroundModes = IOS_BACKGROUND_MODES;
+    return plist;
+  });
+  return withEntitlementsPlist(withModes, (entitlements) => {
     delete entitlements.modResults['aps-environment'];
     return entitlements;
   });
 }
 
-export default withoutPush({
+export default withoutUnusedClaims({
   name: 'Alidade',
   slug: 'alidade',
   scheme: 'alidade',
@@ -75,7 +83,7 @@ export default withoutPush({
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...permissionTexts(CATALOGUES.en), UIBackgroundModes: ['audio'] },
+    infoPlist: permissionTexts(CATALOGUES.en),
     entitlements: {
       // Most gateways broadcast their UDP.
       'com.apple.developer.networking.multicast': true,
@@ -90,6 +98,8 @@ export default withoutPush({
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: NAVY,
     },
+    // expo-task-manager hands over each fix as a persisted job, and Android throws without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: START_COLOUR },
@@ -107,14 +117,17 @@ export default withoutPush({
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+        // A watch that starts in sight needs no permission for location "all the time".
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
     [
       'expo-notifications',
       {
-        icon: './assets/notification-icon.png',
+        icon: NOTIFICATION_ICON,
         color: NAVY,
-        sounds: ['./assets/sounds/warning.wav'],
+        sounds: ALARM_TONES.map((tone) => `./assets/sounds/${tone}.wav`),
       },
     ],
     [

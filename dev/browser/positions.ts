@@ -11,6 +11,7 @@ export const noPosition: PositionSource = {
     return () => {};
   },
   openSettings: null,
+  background: null,
 };
 
 /** The GPS of a tablet on board the simulated yacht. */

@@ -12,7 +12,12 @@ export function createHeadlessDevice(clock: Clock): Device {
     clock,
     newId: randomUUID,
     locales: { preferred: () => ['en-GB'], watch: watchNothing },
-    position: { request: async () => {}, watch: watchNothing, openSettings: null },
+    position: {
+      request: async () => {},
+      watch: watchNothing,
+      openSettings: null,
+      background: null,
+    },
     gateway: null,
     files: createMemoryFiles(),
     tiles: {
@@ -22,8 +27,10 @@ export function createHeadlessDevice(clock: Clock): Device {
     sound: { playOnce: nothing, repeat: nothing, watchBlocked: watchNothing },
     notifications: {
       request: async () => {},
-      nameChannel: nothing,
+      watchAccess: watchNothing,
+      nameChannels: nothing,
       show: nothing,
+      warnAfter: nothing,
       dismiss: nothing,
     },
   };

@@ -12,8 +12,18 @@ export function createNotifications(): Notifications {
     async request() {
       if (permission() === 'default') await Notification.requestPermission();
     },
-    // Browsers have no channels.
-    nameChannel() {},
+    watchAccess(listener) {
+      function report(): void {
+        const answer = permission();
+        listener(answer === 'default' ? 'unasked' : answer);
+      }
+      report();
+      window.addEventListener('focus', report);
+      return () => window.removeEventListener('focus', report);
+    },
+    // Browsers have no channels, and show nothing for a page that has gone.
+    nameChannels() {},
+    warnAfter() {},
     show(id, { title, body }) {
       if (!document.hidden || permission() !== 'granted') return;
       try {

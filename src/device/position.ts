@@ -1,8 +1,10 @@
 import * as Location from 'expo-location';
 import { AppState, Linking, Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
 import { SECOND_MS } from '../lib/measures';
-import type { LocationAccess, PositionSource } from '../lib/ports';
+import type { Access, BackgroundLimit, PositionSource } from '../lib/ports';
+import { createLocationTask, EVERY_FIX, type LocationTask } from './locationTask';
 import { doubtZeros, toReading } from './reading';
 
 type Watcher = Parameters<PositionSource['watch']>[0];
@@ -10,15 +12,17 @@ type Watcher = Parameters<PositionSource['watch']>[0];
 /** No event tells of Android's quick-settings switch, and a failed stream must be reopened. */
 const RECHECK_MS = 5 * SECOND_MS;
 
-const EVERY_FIX: Location.LocationOptions = {
-  accuracy: Location.Accuracy.BestForNavigation,
-  timeInterval: SECOND_MS,
-  distanceInterval: 0,
-  mayShowUserSettingsDialog: false,
-};
+/** The task's copy of a fix can lag behind the stream's. One older than these is stale anyway. */
+const REMEMBERED_FIXES = 30;
 
-async function readAccess(): Promise<LocationAccess> {
-  const { granted, status } = await Location.getForegroundPermissionsAsync();
+type Permission = Location.LocationPermissionResponse;
+
+function limitOf(access: Access, { ios, android }: Permission): BackgroundLimit | null {
+  if (access !== 'granted') return 'location';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'precision' : null;
+}
+
+async function accessOf({ granted, status }: Permission): Promise<Access> {
   if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
   return granted && (await Location.hasServicesEnabledAsync()) ? 'granted' : 'denied';
 }
@@ -32,18 +36,26 @@ async function openSettings(): Promise<void> {
   }
 }
 
-/** Keeps one stream of fixes open for as long as the system allows it. */
-function follow(watcher: Watcher): { recheck(): Promise<void>; stop(): void } {
-  let access: LocationAccess | null = null;
+/** Keeps one stream of fixes open for as long as the system allows it, and the task beside it. */
+function follow(
+  watcher: Watcher,
+  task: LocationTask,
+  onLimit: (limit: BackgroundLimit | null) => void,
+): { recheck(): Promise<void>; stop(): void } {
+  let access: Access | null = null;
   let stream: Location.LocationSubscription | null = null;
   let streamFailed = false;
   let stopped = false;
   let cogDeg: number | null = null;
+  let timestamps: number[] = [];
   let checks = Promise.resolve();
 
   function onLocation({ coords, timestamp }: Location.LocationObject): void {
     // On iOS a negative accuracy means that the position itself is void.
     if (stopped || (coords.accuracy ?? 0) < 0) return;
+    // In sight, the stream and the task both bring each fix. Order proves nothing: clocks get set.
+    if (timestamps.includes(timestamp)) return;
+    timestamps = [...timestamps, timestamp].slice(-REMEMBERED_FIXES);
     const given = toReading(coords);
     const reading = Platform.OS === 'android' ? doubtZeros(given, cogDeg) : given;
     cogDeg = reading.cogDeg;
@@ -56,10 +68,14 @@ function follow(watcher: Watcher): { recheck(): Promise<void>; stop(): void } {
 
   async function check(): Promise<void> {
     const previous = access;
-    access = await readAccess();
+    const permission = await Location.getForegroundPermissionsAsync();
+    access = await accessOf(permission);
     if (!stopped && access !== previous) watcher.onAccess(access);
 
     const wanted = !stopped && access === 'granted';
+    const refused = await task.settle(wanted);
+    onLimit(limitOf(access, permission) ?? refused);
+
     if (streamFailed || !wanted) {
       stream?.remove();
       stream = null;
@@ -76,6 +92,7 @@ function follow(watcher: Watcher): { recheck(): Promise<void>; stop(): void } {
 
   const timer = setInterval(recheck, RECHECK_MS);
   const appState = AppState.addEventListener('change', recheck);
+  const leaveTask = task.onLocation(onLocation);
   void recheck();
 
   return {
@@ -84,6 +101,7 @@ function follow(watcher: Watcher): { recheck(): Promise<void>; stop(): void } {
       stopped = true;
       clearInterval(timer);
       appState.remove();
+      leaveTask();
       void recheck();
     },
   };
@@ -91,13 +109,17 @@ function follow(watcher: Watcher): { recheck(): Promise<void>; stop(): void } {
 
 export function createPosition(): PositionSource {
   const rechecks = new Set<() => Promise<void>>();
+  const task = createLocationTask();
+  const limit = createStore<BackgroundLimit | null>(() => null);
+  const recheckAll = (): Promise<unknown> => Promise.all([...rechecks].map((recheck) => recheck()));
+
   return {
     async request() {
       await Location.requestForegroundPermissionsAsync();
-      await Promise.all([...rechecks].map((recheck) => recheck()));
+      await recheckAll();
     },
     watch(watcher) {
-      const { recheck, stop } = follow(watcher);
+      const { recheck, stop } = follow(watcher, task, limit.setState);
       rechecks.add(recheck);
       return () => {
         rechecks.delete(recheck);
@@ -105,5 +127,15 @@ export function createPosition(): PositionSource {
       };
     },
     openSettings,
+    background: {
+      keepWatch(text) {
+        task.want(text);
+        void recheckAll();
+      },
+      watchLimit(listener) {
+        listener(limit.getState());
+        return limit.subscribe((current) => listener(current));
+      },
+    },
   };
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { STEERAGE_KN } from '../lib/fix';
 import { SECOND_MS } from '../lib/measures';
-import type { LocationAccess, PositionSource, Reading, Stop } from '../lib/ports';
+import type { Access, PositionSource, Reading, Stop } from '../lib/ports';
 import { toReading } from './reading';
 
 /** Leaves the browser time to answer before a fix goes stale. */
@@ -46,7 +46,7 @@ function streamReadings(onReading: (reading: Reading, ageMs: number) => void): S
 }
 
 /** Browsers prompt only when they are asked for a position. */
-function askForAccess(): Promise<LocationAccess> {
+function askForAccess(): Promise<Access> {
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
       () => resolve('granted'),
@@ -58,7 +58,7 @@ function askForAccess(): Promise<LocationAccess> {
 }
 
 export function createPosition(): PositionSource {
-  const access = createStore<LocationAccess | null>(() => null);
+  const access = createStore<Access | null>(() => null);
 
   void navigator.permissions.query({ name: 'geolocation' }).then((permission) => {
     function report(): void {
@@ -74,7 +74,7 @@ export function createPosition(): PositionSource {
     watch(watcher) {
       let stopReadings: Stop | null = null;
 
-      function onAccess(current: LocationAccess | null): void {
+      function onAccess(current: Access | null): void {
         if (current === null) return;
         watcher.onAccess(current);
         stopReadings?.();
@@ -89,5 +89,6 @@ export function createPosition(): PositionSource {
       };
     },
     openSettings: null,
+    background: null,
   };
 }

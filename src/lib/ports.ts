@@ -21,19 +21,34 @@ export type Reading = {
   accuracyM: number | null;
 };
 
-export type LocationAccess = 'unasked' | 'granted' | 'denied';
+export type Access = 'unasked' | 'granted' | 'denied';
+
+export type NotificationText = { title: string; body: string };
+
+/** No location, only an approximate one, or a system that would not start the watch. */
+export type BackgroundLimit = 'location' | 'precision' | 'refused';
+
+/** Keeps the app running and the readings coming while the screen is locked. */
+export type Background = {
+  /** Android shows the text for as long as the watch lasts. Null ends the watch. */
+  keepWatch(text: NotificationText | null): void;
+  /** Reports at once and on each change what stands in the way. */
+  watchLimit(listener: (limit: BackgroundLimit | null) => void): Stop;
+};
 
 export type PositionSource = {
   /** Shows the system's prompt. Its outcome reaches the watcher. */
   request(): Promise<void>;
   /** Never prompts. Reports the access at once and on each change, and readings while granted. */
   watch(watcher: {
-    onAccess(access: LocationAccess): void;
+    onAccess(access: Access): void;
     /** `ageMs` is how long ago it was measured: systems hand over cached and batched readings. */
     onReading(reading: Reading, ageMs: number): void;
   }): Stop;
   /** Opens the system's settings for the app, where there are any. */
   openSettings: (() => void) | null;
+  /** Null in a browser, which gives a page no position once the screen is off. */
+  background: Background | null;
 };
 
 export type GatewayListener = {
@@ -61,7 +76,9 @@ export type Files = {
   remove(path: string): Promise<void>;
 };
 
-export type Tone = 'distress' | 'collision' | 'anchor' | 'warning' | 'waypoint';
+export const ALARM_TONES = ['distress', 'collision', 'anchor', 'warning'] as const;
+export type AlarmTone = (typeof ALARM_TONES)[number];
+export type Tone = AlarmTone | 'waypoint';
 
 export type Sound = {
   playOnce(tone: Tone): void;
@@ -74,10 +91,15 @@ export type Sound = {
 export type Notifications = {
   /** Shows the system's prompt, if it has not been answered. */
   request(): Promise<void>;
-  /** Names the alarm channel in the system's settings. */
-  nameChannel(name: string): void;
+  /** Never prompts. Reports the access soon, and again whenever it may have changed. */
+  watchAccess(listener: (access: Access) => void): Stop;
+  /** Names each tone's channel in the system's settings. */
+  nameChannels(nameOf: (tone: AlarmTone) => string): void;
   /** Shows an alarm while the app is out of sight. The same id replaces the earlier text. */
-  show(id: string, text: { title: string; body: string }): void;
+  show(id: string, text: NotificationText, tone: AlarmTone): void;
+  /** Has the system warn after a delay, even if the app has died. The same id starts it anew. */
+  warnAfter(id: string, text: NotificationText, delayMs: number): void;
+  /** Takes it away, whether it is shown or still to come. */
   dismiss(id: string): void;
 };
 

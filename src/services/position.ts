@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { reviveFix, STALE_FIX_MS, type Fix } from '../lib/fix';
-import type { LocationAccess, PositionSource, Reading } from '../lib/ports';
+import type { Access, PositionSource, Reading } from '../lib/ports';
 import { createSignal, type Listen } from '../lib/signal';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
@@ -13,7 +13,7 @@ export type PositionState = {
   fix: Fix | null;
   /** Whether figures may be derived from it. */
   live: boolean;
-  access: LocationAccess;
+  access: Access;
 };
 
 export type Position = Pick<PositionSource, 'request' | 'openSettings'> & {

@@ -1,6 +1,7 @@
 import { LOST_FIX_MS } from '../lib/fix';
 import { MINUTE_MS } from '../lib/measures';
 import type { Base } from './base';
+import type { Duties } from './duties';
 import type { Position } from './position';
 
 /** A fix this shortly before a restart means that fixes had been coming. */
@@ -10,7 +11,7 @@ const BEFORE_RESTART_MS = 10 * MINUTE_MS;
 export function startPositionAlarm(
   { device: { clock }, stores, pulse, alarms }: Base,
   position: Position,
-  dependsOnFixes: () => boolean,
+  duties: Duties,
 ): void {
   const startedAt = clock.monotonic();
   const earlier = position.state.getState().fix;
@@ -27,7 +28,7 @@ export function startPositionAlarm(
   pulse.onBeat(() => {
     const lost = lastFixAt !== null && clock.monotonic() - lastFixAt >= LOST_FIX_MS;
     if (lost) lastFixAt = null;
-    if (!atAnchor() && !dependsOnFixes()) alarms.dismiss({ kind: 'positionLost' });
+    if (!atAnchor() && !duties.getState().guarding) alarms.dismiss({ kind: 'positionLost' });
     else if (lost) alarms.raise({ kind: 'positionLost' });
   });
 }

@@ -6,11 +6,12 @@ import { createAlarms } from './alarms';
 import { createAnchor, type Anchor } from './anchor';
 import type { Base } from './base';
 import { createDistressPositions, type DistressPositions } from './distressPositions';
+import { followDuties } from './duties';
 import { createFuel, type Fuel } from './fuel';
 import { startFuelWarning } from './fuelWarning';
 import { startGateway, type GatewayLink } from './gateway';
 import { createHarbourMode, type HarbourMode } from './harbourMode';
-import { createHelm, isSteering, type Helm } from './helm';
+import { createHelm, type Helm } from './helm';
 import { createLogbook, type Logbook } from './logbook';
 import { createLookout, type Lookout } from './lookout';
 import { createMob, type Mob } from './mob';
@@ -18,6 +19,8 @@ import { createPosition, type Position } from './position';
 import { startPositionAlarm } from './positionAlarm';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
+import { startStoppedWarning } from './stoppedWarning';
+import { startWatch, type Watch } from './watch';
 import { followWording, type CurrentWording } from './wording';
 
 const RETRY_WRITES_MS = 10_000;
@@ -37,6 +40,7 @@ export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'not
     lookout: Lookout;
     anchor: Anchor;
     gateway: GatewayLink;
+    watch: Watch;
   };
 
 /** Builds all that runs without a screen. Views only subscribe. */
@@ -62,9 +66,10 @@ export async function startServices(device: Device): Promise<Services> {
   // After the notifications, since an unacknowledged MOB sounds again at once.
   const mob = createMob(base, position, logbook);
   startFuelWarning(base, fuel);
-  startPositionAlarm(base, position, () => {
-    return settings.state.getState().gatewayOn || isSteering(helm.state.getState());
-  });
+  const duties = followDuties(base, { helm, recorder, anchor, mob });
+  const watch = startWatch(base, position, duties, wording);
+  startPositionAlarm(base, position, duties);
+  startStoppedWarning(base, position, duties, wording);
   pulse.every(RETRY_WRITES_MS, () => {
     if (disk.state.getState().writeFailed) void disk.flush();
   });
@@ -96,5 +101,6 @@ export async function startServices(device: Device): Promise<Services> {
     lookout,
     anchor,
     gateway,
+    watch,
   };
 }

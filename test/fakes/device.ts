@@ -1,14 +1,25 @@
 import { createManualClock } from '../../dev/headless/clock';
 import { createHeadlessDevice } from '../../dev/headless/device';
 import { createMemoryFiles } from '../../dev/headless/files';
+import { createSignal } from '../../src/lib/signal';
 
 export const START = Date.parse('2027-06-01T10:15:00Z');
 
 function fakePosition() {
   const watchers = [];
+  const limits = createSignal();
+  const background = {
+    /** What the device shows while it keeps watch. Null once told to keep none. */
+    text: undefined,
+    keepWatch: (text) => (background.text = text),
+    watchLimit: limits.listen,
+    setLimit: limits.emit,
+  };
   return {
     request: async () => {},
     openSettings: null,
+    background,
+    setAccess: (access) => watchers.forEach((each) => each.onAccess(access)),
     watch(watcher) {
       watchers.push(watcher);
       watcher.onAccess('granted');
@@ -54,6 +65,8 @@ function fakeSound() {
 export function fakeDevice({ texts = new Map(), now = START } = {}) {
   const headless = createHeadlessDevice(createManualClock(now));
   const shown = new Map();
+  const coming = new Map();
+  const access = createSignal();
   return {
     ...headless,
     files: { ...createMemoryFiles(texts), texts },
@@ -63,8 +76,16 @@ export function fakeDevice({ texts = new Map(), now = START } = {}) {
     notifications: {
       ...headless.notifications,
       shown,
+      coming,
+      watchAccess: access.listen,
+      setAccess: access.emit,
       show: (id, text) => shown.set(id, text),
-      dismiss: (id) => shown.delete(id),
+      warnAfter: (id, text, delayMs) =>
+        coming.set(id, { ...text, dueAt: headless.clock.now() + delayMs }),
+      dismiss(id) {
+        shown.delete(id);
+        coming.delete(id);
+      },
     },
   };
 }

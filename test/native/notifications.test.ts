@@ -15,31 +15,34 @@ beforeEach(() => {
   moveAppTo('background');
 });
 
-test('an alarm shows at once with our sound, on Android through the alarm channel', async () => {
+test('an alarm shows at once with its own sound, on Android through that sound’s channel', async () => {
   const notifications = createNotifications();
-  notifications.nameChannel('Alarme');
-  notifications.show('collision', TEXT);
+  notifications.nameChannels((tone) => `The ${tone} alarm`);
+  notifications.show('collision', TEXT, 'collision');
   await jest.runAllTimersAsync();
 
-  const channel = {
-    name: 'Alarme',
-    sound: 'warning.wav',
-    importance: expo.AndroidImportance.MAX,
-    audioAttributes: { usage: expo.AndroidAudioUsage.ALARM },
-  };
+  const channels = ['distress', 'collision', 'anchor', 'warning'].map((tone) => [
+    tone,
+    {
+      name: `The ${tone} alarm`,
+      sound: `${tone}.wav`,
+      importance: expo.AndroidImportance.MAX,
+      audioAttributes: { usage: expo.AndroidAudioUsage.ALARM },
+    },
+  ]);
   expect(expo.setNotificationChannelAsync.mock.calls).toMatchObject(
-    Platform.select({ ios: [], android: [['alarms', channel]] }),
+    Platform.select({ ios: [], android: channels }),
   );
   expect(expo.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'collision',
-    content: { ...TEXT, sound: 'warning.wav', interruptionLevel: 'timeSensitive' },
-    trigger: Platform.select({ ios: null, android: { channelId: 'alarms' } }),
+    content: { ...TEXT, sound: 'collision.wav', interruptionLevel: 'timeSensitive' },
+    trigger: Platform.select({ ios: null, android: { channelId: 'collision' } }),
   });
 });
 
 test('nothing shows while the app is in sight', async () => {
   moveAppTo('active');
-  createNotifications().show('collision', TEXT);
+  createNotifications().show('collision', TEXT, 'collision');
   await jest.runAllTimersAsync();
   expect(expo.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
@@ -47,7 +50,7 @@ test('nothing shows while the app is in sight', async () => {
 test('a dismissal waits for its notification', async () => {
   expo.scheduleNotificationAsync.mockImplementationOnce(slowly);
   const notifications = createNotifications();
-  notifications.show('collision', TEXT);
+  notifications.show('collision', TEXT, 'collision');
   notifications.dismiss('collision');
   await jest.advanceTimersByTimeAsync(50);
   expect(expo.dismissNotificationAsync).not.toHaveBeenCalled();
@@ -55,12 +58,46 @@ test('a dismissal waits for its notification', async () => {
   expect(expo.dismissNotificationAsync).toHaveBeenCalledWith('collision');
 });
 
+test('a warning is left with the system, also while in sight, and can be taken back', async () => {
+  moveAppTo('active');
+  const notifications = createNotifications();
+  notifications.warnAfter('stopped', TEXT, 60_000);
+  notifications.dismiss('stopped');
+  await jest.runAllTimersAsync();
+  expect(expo.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    identifier: 'stopped',
+    content: { sound: 'warning.wav' },
+    trigger: { type: 'timeInterval', seconds: 60, channelId: 'warning' },
+  });
+  expect(expo.cancelScheduledNotificationAsync).toHaveBeenCalledWith('stopped');
+});
+
+test('access is read again on each return to the app, and silenced alarms count as denied', async () => {
+  const accesses = [];
+  expo.getPermissionsAsync
+    .mockResolvedValueOnce({ granted: false, canAskAgain: true })
+    .mockResolvedValueOnce({ granted: false, canAskAgain: false })
+    .mockResolvedValueOnce({
+      granted: true,
+      ios: Platform.select({ ios: { allowsSound: false } }),
+    });
+  expo.getNotificationChannelAsync.mockResolvedValueOnce({
+    importance: expo.AndroidImportance.LOW,
+  });
+  createNotifications().watchAccess((access) => accesses.push(access));
+  for (let visit = 0; visit < 3; visit++) {
+    moveAppTo('active');
+    await jest.runAllTimersAsync();
+  }
+  expect(accesses).toEqual(['unasked', 'denied', 'denied', 'granted']);
+});
+
 test('one refused notification does not stop the next', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   expo.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Not authorised'));
   const notifications = createNotifications();
-  notifications.show('collision', TEXT);
-  notifications.show('distress', TEXT);
+  notifications.show('collision', TEXT, 'collision');
+  notifications.show('distress', TEXT, 'distress');
   await jest.runAllTimersAsync();
   expect(expo.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
 });

@@ -1,21 +1,28 @@
 import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
 import { createPosition } from '../../src/device/position';
 import { moveAppTo } from './appState';
 
 jest.mock('expo-location');
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const location = jest.mocked(Location);
+// Defined by the import alone, as a start without a screen needs it.
+const [[TASK, runTask]] = jest.mocked(defineTask).mock.calls;
+const COORDS = { latitude: 50.7, longitude: -1.4, speed: 3, heading: 245, accuracy: 4 };
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 async function startWatching(status = 'granted') {
   jest.useFakeTimers();
-  const system = { status, switchedOn: true };
+  moveAppTo('active');
+  const system = { status, switchedOn: true, details: {} };
   const streams = new Set();
   location.getForegroundPermissionsAsync.mockImplementation(async () => ({
     status: system.status,
     granted: system.status === 'granted',
+    ...system.details,
   }));
   location.hasServicesEnabledAsync.mockImplementation(async () => system.switchedOn);
   location.watchPositionAsync.mockImplementation(async (_options, deliver, fail) => {
@@ -33,13 +40,21 @@ async function startWatching(status = 'granted') {
   /** Sends a fix and returns what the watcher made of it. */
   function send(changes = {}, timestamp = Date.now()) {
     onReading.mockClear();
-    const coords = { latitude: 50.7, longitude: -1.4, speed: 3, heading: 245, accuracy: 4 };
-    for (const { deliver } of streams) deliver({ coords: { ...coords, ...changes }, timestamp });
+    for (const { deliver } of streams) deliver({ coords: { ...COORDS, ...changes }, timestamp });
+    jest.setSystemTime(Date.now() + 1000);
     const [reading, ageMs] = onReading.mock.lastCall ?? [];
     return reading && { ...reading, ageMs };
   }
 
-  return { position, system, streams, accesses, stop, send };
+  const limits = [];
+  position.background.watchLimit((limit) => limits.push(limit));
+
+  async function keepWatch(text) {
+    position.background.keepWatch(text);
+    await pass();
+  }
+
+  return { position, system, streams, accesses, limits, onReading, stop, send, keepWatch };
 }
 
 describe('access', () => {
@@ -104,6 +119,76 @@ describe('access', () => {
     stop();
     await pass(60_000);
     expect(streams.size).toBe(0);
+  });
+});
+
+describe('with the screen locked', () => {
+  const TEXT = { title: 'Keeping watch', body: 'Alarms keep working.' };
+  const started = location.startLocationUpdatesAsync;
+
+  test('the task runs as a foreground service that never pauses, and follows its text', async () => {
+    const { keepWatch } = await startWatching();
+    await keepWatch(TEXT);
+    await pass(60_000);
+    await keepWatch({ ...TEXT, title: 'Hält Wache' });
+    const options = {
+      accuracy: Location.Accuracy.BestForNavigation,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+    };
+    expect(started.mock.calls).toMatchObject(
+      [TEXT.title, 'Hält Wache'].map((notificationTitle) => [
+        TASK,
+        { ...options, foregroundService: { notificationTitle } },
+      ]),
+    );
+  });
+
+  test('a task that an earlier run left behind is ended', async () => {
+    location.hasStartedLocationUpdatesAsync.mockResolvedValueOnce(true);
+    const { keepWatch } = await startWatching();
+    expect(location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+    await keepWatch(null);
+    expect(location.stopLocationUpdatesAsync.mock.calls).toEqual([[TASK]]);
+  });
+
+  test('each fix counts once, whoever brings it, also after the clock is set back', async () => {
+    const { send, onReading } = await startWatching();
+    const now = Date.now();
+    send({}, now);
+    const locations = [now, now + 1000, now - 3_600_000].map((timestamp) => ({
+      coords: COORDS,
+      timestamp,
+    }));
+    await runTask({ data: { locations }, error: null });
+    await runTask({ data: null, error: { code: 0, message: 'Location unknown' } });
+    expect(onReading).toHaveBeenCalledTimes(3);
+    expect(send({}, now + 1000)).toBeUndefined();
+  });
+
+  test('the task waits for the app to come into sight', async () => {
+    const { keepWatch } = await startWatching();
+    moveAppTo('background');
+    await keepWatch(TEXT);
+    expect(started).not.toHaveBeenCalled();
+    moveAppTo('active');
+    await pass();
+    expect(started).toHaveBeenCalledTimes(1);
+  });
+
+  test('what limits the watch is reported until it is mended', async () => {
+    const { keepWatch, system, limits, send } = await startWatching('denied');
+    await keepWatch(TEXT);
+    started.mockRejectedValueOnce(new Error('Not allowed'));
+    system.status = 'granted';
+    await pass(5000);
+    expect(send()).toMatchObject({ lat: 50.7 });
+    await pass(5000);
+    system.details = {
+      [Platform.OS]: { accuracy: Platform.select({ ios: 'reduced', android: 'coarse' }) },
+    };
+    await pass(5000);
+    expect(limits).toEqual(['location', 'refused', null, 'precision']);
   });
 });
 

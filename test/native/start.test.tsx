@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 
 // Only the native halves of the libraries are replaced: the entry point and its device are real.
 jest.mock('expo-location');
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('./expoNotifications'));
 jest.mock('react-native-tcp-socket', () => ({}));

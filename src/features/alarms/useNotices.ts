@@ -73,6 +73,20 @@ function useAcknowledgedAlarms(): Notice[] {
     });
 }
 
+function useWatchNotices(): Notice[] {
+  const { t } = useWording();
+  const { watch } = useServices();
+  return useStore(watch.state).limits.map((limit) => ({
+    id: `watch-${limit}`,
+    icon: limit === 'notifications' ? 'bell-off-outline' : 'shield-alert-outline',
+    color: 'warning',
+    title: t(`watch.limits.${limit}.title`),
+    detail: t(`watch.limits.${limit}.text`),
+    actionIcon: 'chevron-right',
+    onPress: () => watch.lift(limit),
+  }));
+}
+
 function useStorageNotices(): Notice[] {
   const { t } = useWording();
   const { disk } = useServices();
@@ -93,7 +107,7 @@ function useStorageNotices(): Notice[] {
 /** Most pressing first. Blocked sound leads, since it would silence the next alarm. */
 export function useNotices(): Notice[] {
   const sound = useSoundNotices();
-  const others = [...useAcknowledgedAlarms(), ...useStorageNotices()];
+  const others = [...useAcknowledgedAlarms(), ...useWatchNotices(), ...useStorageNotices()];
   const low = useWindowDimensions().height < ROOM_UNDER_BANNER_FROM_HEIGHT;
   return useSounding() && low ? sound : [...sound, ...others];
 }

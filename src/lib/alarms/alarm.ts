@@ -1,4 +1,4 @@
-import type { Tone } from '../ports';
+import type { AlarmTone } from '../ports';
 
 export type AlarmCause =
   | { kind: 'mob' }
@@ -38,7 +38,7 @@ export type Alarm = {
 };
 
 /** Most urgent first. */
-export const ALARM_SOUNDS: Record<AlarmKind, { tone: Tone; repeats: boolean }> = {
+export const ALARM_SOUNDS: Record<AlarmKind, { tone: AlarmTone; repeats: boolean }> = {
   mob: { tone: 'distress', repeats: true },
   distress: { tone: 'distress', repeats: true },
   collision: { tone: 'collision', repeats: true },

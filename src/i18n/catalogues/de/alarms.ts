@@ -1,7 +1,6 @@
 import type { Translation } from '../../keys';
 
 export const alarms: Translation<'alarms'> = {
-  channel: 'Alarme',
   beacon: {
     sart: 'AIS-SART %{mmsi}',
     mob: 'MOB-Sender %{mmsi}',

@@ -1,5 +1,4 @@
 export const alarms = {
-  channel: 'Alarms',
   beacon: {
     sart: 'AIS-SART %{mmsi}',
     mob: 'MOB beacon %{mmsi}',

@@ -12,6 +12,7 @@ import { shell } from './shell';
 import { units } from './units';
 import { validation } from './validation';
 import { vessel } from './vessel';
+import { watch } from './watch';
 
 export const en = {
   ais,
@@ -28,4 +29,5 @@ export const en = {
   units,
   validation,
   vessel,
+  watch,
 };

@@ -1,7 +1,6 @@
 import type { Translation } from '../../keys';
 
 export const alarms: Translation<'alarms'> = {
-  channel: 'Alarmes',
   beacon: {
     sart: 'AIS-SART %{mmsi}',
     mob: 'Radiobaliza MOB %{mmsi}',

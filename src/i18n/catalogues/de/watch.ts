@@ -1,0 +1,38 @@
+import type { Translation } from '../../keys';
+
+export const watch: Translation<'watch'> = {
+  running: {
+    title: 'Alidade hält Wache',
+    body: 'Position und Alarme laufen auch bei gesperrtem Bildschirm weiter.',
+  },
+  stopped: {
+    title: 'Überwachung unterbrochen',
+    body: 'Alidade hat keine Position oder läuft nicht mehr. Öffnen Sie die App und prüfen Sie, wo das Schiff ist.',
+  },
+  channels: {
+    distress: 'Mensch über Bord und Seenot',
+    collision: 'Kollisionsgefahr',
+    anchor: 'Ankerwache',
+    warning: 'Position, Gateway und Kraftstoff',
+  },
+  limits: {
+    location: {
+      title: 'Keine Überwachung bei Bildschirmsperre',
+      text: 'Erlauben Sie den Standortzugriff.',
+    },
+    precision: {
+      title: 'Position dieses Geräts nur ungefähr',
+      text: 'Erlauben Sie den genauen Standort.',
+    },
+    refused: {
+      title: 'System verweigert Hintergrundbetrieb',
+      text: 'Lassen Sie den Bildschirm an und prüfen Sie die App-Einstellungen.',
+    },
+    notifications: {
+      title: 'Alarme können unbemerkt bleiben',
+      text: 'Erlauben Sie Mitteilungen mit Ton.',
+    },
+  },
+  browser:
+    'Ein Browser hält nur Wache, solange dieser Tab im Vordergrund und der Bildschirm an ist. Nutzen Sie für die Nacht die App auf Smartphone oder Tablet.',
+};

@@ -1,0 +1,38 @@
+import type { Translation } from '../../keys';
+
+export const watch: Translation<'watch'> = {
+  running: {
+    title: 'O Alidade está de vigia',
+    body: 'A posição e os alarmes continuam ativos com o ecrã bloqueado.',
+  },
+  stopped: {
+    title: 'Vigia interrompida',
+    body: 'O Alidade está sem posição ou deixou de funcionar. Abra a aplicação e verifique onde está a embarcação.',
+  },
+  channels: {
+    distress: 'Homem ao mar e socorro',
+    collision: 'Risco de abalroamento',
+    anchor: 'Vigia de fundeio',
+    warning: 'Posição, gateway e combustível',
+  },
+  limits: {
+    location: {
+      title: 'Sem vigia com o ecrã bloqueado',
+      text: 'Ative a localização para o Alidade.',
+    },
+    precision: {
+      title: 'A posição do dispositivo é aproximada',
+      text: 'Ative a localização exata.',
+    },
+    refused: {
+      title: 'O sistema recusou a vigia em segundo plano',
+      text: 'Mantenha o ecrã ligado e verifique as definições da aplicação.',
+    },
+    notifications: {
+      title: 'Os alarmes podem passar despercebidos',
+      text: 'Permita as notificações com som.',
+    },
+  },
+  browser:
+    'O navegador só mantém a vigia com este separador em primeiro plano e o ecrã ligado. Para a noite, use a aplicação no telemóvel ou no tablet.',
+};
