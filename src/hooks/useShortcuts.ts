@@ -6,7 +6,10 @@ type Area = keyof ReactNavigation.RootParamList;
 /** The area that a screen was opened from, if not its own. Going back returns there. */
 export type ShortcutParams = { from?: string };
 
-type Shortcuts = Record<'openRoutes' | 'openVessel' | 'openAis' | 'openPosition', () => void> & {
+type Shortcuts = Record<
+  'openMob' | 'openDistress' | 'openRoutes' | 'openVessel' | 'openAis' | 'openPosition',
+  () => void
+> & {
   openTarget: (mmsi: string) => void;
 };
 
@@ -28,12 +31,14 @@ export function useShortcuts(): Shortcuts {
     navigation.navigate('Voyage', { screen, params: origin('Voyage'), ...INTO_AREA });
   }
 
-  function openSafety(screen: 'Ais' | 'Position', request?: { target: string }): void {
+  function openSafety(screen: 'Ais' | 'Distress' | 'Position', request?: { target: string }): void {
     const params = { ...origin('Safety'), ...request };
     navigation.navigate('Safety', { screen, params, ...INTO_AREA });
   }
 
   return {
+    openMob: () => navigation.navigate('Safety', { screen: 'Mob', ...INTO_AREA }),
+    openDistress: () => openSafety('Distress'),
     openRoutes: () => openVoyage('Routes'),
     openVessel: () => openVoyage('Vessel'),
     openAis: () => openSafety('Ais'),

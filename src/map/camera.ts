@@ -10,6 +10,8 @@ import { offsetOf, type Size, type Viewpoint } from './mercator';
 const OVERVIEW: Viewpoint = { centre: { lat: 47, lon: -3 }, zoom: 3 };
 /** Farther out than this a position is lost on the chart, so going to one also zooms in. */
 const FARTHEST_USEFUL_ZOOM = 5;
+/** A few hundred metres each way: room for a turn back to a person in the water. */
+const CLOSE_ZOOM = 14;
 /** Clear of the pills, the button column, the scale and the attribution. */
 const CONTROLS_PADDING: Padding = { top: 84, right: 96, bottom: 56, left: 48 };
 const GLIDE_MS = 300;
@@ -21,6 +23,7 @@ export type ChartCamera = {
   /** Shows all the points. `padding` replaces the usual margin on the sides that it names. */
   fit(points: readonly LatLon[], padding?: Partial<Padding>): void;
   centre(position: LatLon): void;
+  closeIn(position: LatLon): void;
   zoomBy(levels: number): void;
 };
 
@@ -96,6 +99,10 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
       fit(points, padding);
     },
     centre,
+    closeIn({ lat, lon }) {
+      zoomChosen = true;
+      go({ centre: { lat, lon }, zoom: CLOSE_ZOOM }, 0);
+    },
     zoomBy(levels) {
       zoomChosen = true;
       go({ ...goal, zoom: clamp(goal.zoom + levels, MIN_ZOOM, MAX_ZOOM) }, GLIDE_MS);

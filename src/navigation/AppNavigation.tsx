@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
+import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
 import { useTheme } from '../theme';
 import { AREAS, type Area } from './areas';
@@ -18,6 +19,7 @@ const LINKING = { enabled: true, prefixes: ['alidade://'] };
 export function AppNavigation(): ReactNode {
   const { t } = useWording();
   const { palette, colors } = useTheme();
+  const { mob } = useServices();
   const root = useNavigationContainerRef();
   // Its grounds show between two screens, and must not flash white at night.
   const theme = useMemo(
@@ -40,12 +42,17 @@ export function AppNavigation(): ReactNode {
     if (type === 'GO_BACK') root.navigate('Chart');
   }
 
+  function reopenMob(): void {
+    if (mob.state.getState().event) root.navigate('Safety', { screen: 'Mob', initial: false });
+  }
+
   return (
     <Navigation
       ref={root}
       theme={theme}
       linking={LINKING}
       documentTitle={{ formatter: pageTitle }}
+      onReady={reopenMob}
       onUnhandledAction={backToChart}
     />
   );

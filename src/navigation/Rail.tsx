@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MobButton } from '../features/mob/MobButton';
 import { useLayout } from '../hooks/useLayout';
 import { space, touch, useTheme } from '../theme';
 import { TABBED_AREAS, type AreaChoice } from './areas';
@@ -22,25 +23,30 @@ export function Rail(choice: AreaChoice): ReactNode {
     paddingLeft: insets.left + margin,
   };
   return (
-    <View role="tablist" style={[styles.rail, ground]}>
-      {TABBED_AREAS.map((area) => (
-        <AreaTab
-          key={area}
-          {...choice}
-          area={area}
-          nameVariant={narrow ? undefined : 'captionStrong'}
-          style={narrow ? styles.narrowTab : styles.tab}
-        />
-      ))}
-      <View style={styles.foot}>
-        <AreaTab {...choice} area="Settings" />
+    <View style={[styles.rail, ground]}>
+      <View role="tablist" style={[styles.tabs, { gap: margin }]}>
+        {TABBED_AREAS.map((area) => (
+          <AreaTab
+            key={area}
+            {...choice}
+            area={area}
+            nameVariant={narrow ? undefined : 'captionStrong'}
+            style={narrow ? styles.narrowTab : styles.tab}
+          />
+        ))}
+        <View style={styles.foot}>
+          <AreaTab {...choice} area="Settings" />
+        </View>
       </View>
+      <MobButton large={!narrow} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { borderRightWidth: 1 },
+  // Above the screens, which the MOB button's ring reaches over.
+  rail: { borderRightWidth: 1, zIndex: 1 },
+  tabs: { flex: 1 },
   tab: { width: 92, minHeight: touch.hurried + space.md },
   narrowTab: { width: touch.hurried },
   foot: { marginTop: 'auto' },

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MobButton } from '../features/mob/MobButton';
 import { space, touch, useTheme } from '../theme';
-import { TABBED_AREAS, type AreaChoice } from './areas';
+import { TABBED_AREAS, type Area, type AreaChoice } from './areas';
 import { AreaTab } from './AreaTab';
+
+const TABS_BEFORE_MOB = 2;
 
 export function TabBar(choice: AreaChoice): ReactNode {
   const { colors } = useTheme();
@@ -14,16 +17,24 @@ export function TabBar(choice: AreaChoice): ReactNode {
     borderColor: colors.line,
     paddingBottom: Math.max(bottom, space.xs),
   };
-  return (
-    <View role="tablist" style={[styles.bar, ground]}>
-      {TABBED_AREAS.map((area) => (
+  const half = (areas: Area[]): ReactNode => (
+    <View role="tablist" style={styles.half}>
+      {areas.map((area) => (
         <AreaTab key={area} {...choice} area={area} nameVariant="small" style={styles.tab} />
       ))}
+    </View>
+  );
+  return (
+    <View style={[styles.bar, ground]}>
+      {half(TABBED_AREAS.slice(0, TABS_BEFORE_MOB))}
+      <MobButton />
+      {half(TABBED_AREAS.slice(TABS_BEFORE_MOB))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', padding: space.xs, borderTopWidth: 1 },
+  bar: { flexDirection: 'row', gap: space.xs, padding: space.xs, borderTopWidth: 1 },
+  half: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, minHeight: touch.hurried },
 });

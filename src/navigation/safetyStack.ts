@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AisScreen } from '../screens/safety/AisScreen';
 import { AisSettingsScreen } from '../screens/safety/AisSettingsScreen';
+import { DistressScreen } from '../screens/safety/DistressScreen';
+import { MobScreen } from '../screens/safety/MobScreen';
 import { PositionScreen } from '../screens/safety/PositionScreen';
 import { SafetyScreen } from '../screens/safety/SafetyScreen';
 import { AREA_STACK } from './areaStack';
@@ -13,6 +15,8 @@ export const safetyStack = createNativeStackNavigator({
     SafetyHome: { screen: SafetyScreen, linking: '' },
     Ais: { screen: AisScreen, linking: 'ais' },
     AisSettings: { screen: AisSettingsScreen, linking: 'ais/settings' },
+    Mob: { screen: MobScreen, linking: 'mob' },
+    Distress: { screen: DistressScreen, linking: 'distress' },
     Position: { screen: PositionScreen, linking: 'position' },
   },
 });

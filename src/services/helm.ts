@@ -99,10 +99,11 @@ export function createHelm(
   stores.mob.state.subscribe(refresh);
   stores.goTo.state.subscribe(refresh);
 
-  // A beacon's mark drifts with it.
+  // A beacon's mark drifts with it. Only a deletion made on this device ends the steering.
   stores.marks.onEdit((mark) => {
     const { chosen } = stores.goTo.state.getState();
-    if (chosen?.to.id === mark.id) stores.goTo.update({ chosen: { ...chosen, to: mark } });
+    if (chosen?.to.id !== mark.id) return;
+    stores.goTo.update({ chosen: mark.deleted ? null : { ...chosen, to: mark } });
   });
 
   function endGoTo(): void {

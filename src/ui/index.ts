@@ -26,6 +26,7 @@ export { RadioList } from './RadioList';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { Segmented } from './Segmented';
+export { ConfirmSheet } from './sheets/ConfirmSheet';
 export type { MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';

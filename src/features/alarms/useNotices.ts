@@ -56,8 +56,9 @@ function useAcknowledgedAlarms(): Notice[] {
     openAis();
   }
 
+  // A running MOB stays in view on its own button.
   return useStore(alarms.state)
-    .alarms.filter(({ acknowledged }) => acknowledged)
+    .alarms.filter(({ acknowledged, cause }) => acknowledged && cause.kind !== 'mob')
     .map((alarm) => {
       const { title, figures } = alarmText(alarm, wording);
       return {

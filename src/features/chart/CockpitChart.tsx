@@ -1,8 +1,9 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import { type ChartPress, ChartView } from '../../map/ChartView';
@@ -35,9 +36,10 @@ function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
 
 export function CockpitChart({ request, children }: Props): ReactNode {
   const services = useServices();
-  const { position, lookout, settings } = services;
+  const { position, lookout, mob, settings } = services;
   const { t } = useWording();
   const toast = useToast();
+  const { openMob, openDistress } = useShortcuts();
   const overlays = useLiveOverlays();
   const fix = useStore(position.state, (state) => state.fix);
   const camera = useRef<ChartCamera>(null);
@@ -50,9 +52,18 @@ export function CockpitChart({ request, children }: Props): ReactNode {
     camera.current?.fit(points);
   });
 
+  // A MOB brings the chart back to the boat, close enough to see the way back.
+  const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
+  useEffect(() => mob.state.subscribe(() => setFollowing(true)), [mob]);
+  useEffect(() => {
+    if (mobPosition) camera.current?.closeIn(mobPosition);
+  }, [mobPosition]);
+
   // The selection outlasts the sheet, which hides its courses. A press on open water clears it.
   function select({ hit }: ChartPress): void {
     const mmsi = mmsiOf(hit, services);
+    if (hit?.kind === 'mob') return openMob();
+    if (hit?.kind === 'distress' && !mmsi) return openDistress();
     lookout.select(mmsi);
     setOpenMmsi(mmsi);
   }

@@ -17,12 +17,12 @@ function WakeLock(): ReactNode {
   return null;
 }
 
-/** Keeps the screen on over the chart, and on every screen while a route is being sailed. */
+/** Keeps the screen on over the chart, and on every screen while the helm is being guided. */
 export function KeepAwake(): ReactNode {
   const focused = useIsFocused();
   const sailing = useStore(
     useServices().helm.state,
-    ({ passage }) => passage?.stage === 'steering',
+    ({ passage, goTo }) => goTo !== null || passage?.stage === 'steering',
   );
   // A browser drops the lock when its tab is hidden, so it is taken anew on each return.
   const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');

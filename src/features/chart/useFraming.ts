@@ -5,11 +5,11 @@ import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 
 /** How another screen has something shown: `navigate('Chart', { target: mmsi })`. */
-export type ChartRequest = { target?: string };
+export type ChartRequest = { target?: string; mark?: string };
 
 /** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
-export function useFraming({ target }: ChartRequest, show: (points: LatLon[]) => void): void {
-  const { helm, lookout, position } = useServices();
+export function useFraming({ target, mark }: ChartRequest, show: (points: LatLon[]) => void): void {
+  const { helm, lookout, marks, position } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
   const showWithBoat = useEffectEvent((points: LatLon[]) => {
@@ -35,4 +35,11 @@ export function useFraming({ target }: ChartRequest, show: (points: LatLon[]) =>
     // Cleared, so that the same thing can be asked for again.
     navigation.setParams({ target: undefined });
   }, [target, lookout, navigation]);
+
+  useEffect(() => {
+    if (!mark) return;
+    const place = marks.get(mark);
+    if (place) showWithBoat([place]);
+    navigation.setParams({ mark: undefined });
+  }, [mark, marks, navigation]);
 }

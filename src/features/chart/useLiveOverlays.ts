@@ -3,15 +3,17 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { beaconTitle } from '../../i18n/alarmText';
+import { distressName } from '../../i18n/placeNames';
 import type { Passage } from '../../lib/route/passage';
 import type { Overlay } from '../../map/overlay';
 import { boatOverlay } from '../../map/overlays/boat';
 import { distressOverlay } from '../../map/overlays/distress';
 import { encountersOverlay } from '../../map/overlays/encounters';
+import { mobOverlay } from '../../map/overlays/mob';
 import { bearingOverlay, routeOverlay } from '../../map/overlays/route';
 import { targetsOverlay } from '../../map/overlays/targets';
 import { targetName } from '../ais/targetWords';
+import { useDistressMarks } from '../distress/useDistressMarks';
 
 function passageOverlay(passage: Passage | null): Overlay {
   if (passage?.stage !== 'steering') return routeOverlay(passage?.waypoints ?? []);
@@ -21,18 +23,23 @@ function passageOverlay(passage: Passage | null): Overlay {
 
 /** All that the cockpit draws. Each overlay is made anew only when its own input changes. */
 export function useLiveOverlays(): Overlay[] {
-  const { position, helm, lookout, marks } = useServices();
+  const { position, helm, lookout, mob } = useServices();
   const wording = useWording();
   const { fix, live } = useStore(position.state);
   const passage = useStore(helm.state, (state) => state.passage);
   const { targets, selectedMmsi } = useStore(lookout.state);
-  const { items: allMarks } = useStore(marks.state);
+  const point = useStore(helm.state, ({ goTo }) => goTo && goTo.to);
+  const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
+  const distressMarks = useDistressMarks();
   const liveFix = live ? fix : null;
   const waypoint = passage?.stage === 'steering' ? passage.waypoints[passage.toIndex] : null;
 
   return [
     useMemo(() => passageOverlay(passage), [passage]),
-    useMemo(() => bearingOverlay(liveFix, waypoint), [liveFix, waypoint]),
+    useMemo(
+      () => bearingOverlay(liveFix, point ?? waypoint, point ? 'activeLeg' : 'guide'),
+      [liveFix, point, waypoint],
+    ),
     useMemo(
       () => encountersOverlay(liveFix, targets, (side) => wording.t(`ais.passes.${side}`)),
       [liveFix, targets, wording],
@@ -42,14 +49,10 @@ export function useLiveOverlays(): Overlay[] {
       [targets, selectedMmsi, wording],
     ),
     useMemo(
-      () =>
-        distressOverlay(
-          allMarks.filter(({ kind }) => kind === 'distress'),
-          ({ name, beacon }) =>
-            name ?? (beacon ? beaconTitle(beacon, wording) : wording.t('chart.distress')),
-        ),
-      [allMarks, wording],
+      () => distressOverlay(distressMarks, (mark) => distressName(mark, wording)),
+      [distressMarks, wording],
     ),
+    useMemo(() => mobOverlay(mobPosition, wording.t('mob.short')), [mobPosition, wording]),
     useMemo(() => boatOverlay(fix, !live), [fix, live]),
   ];
 }

@@ -15,6 +15,7 @@ import { Speed } from './instruments/Speed';
 import { SteeringGuide } from './instruments/SteeringGuide';
 import { WaypointFigures } from './instruments/WaypointFigures';
 import { PositionDetails } from './PositionDetails';
+import { GoToSheet } from './sheets/GoToSheet';
 import { PassageSheet } from './sheets/PassageSheet';
 import type { Arrangement } from './useArrangement';
 
@@ -23,12 +24,14 @@ export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const { openRoutes, openVessel } = useShortcuts();
-  const hasRoute = useStore(useServices().helm.state, ({ passage }) => passage !== null);
-  const [sheet, setSheet] = useState<'passage' | 'position' | null>(null);
+  const details = useStore(useServices().helm.state, ({ goTo, passage }) =>
+    goTo ? 'goTo' : passage && 'passage',
+  );
+  const [sheet, setSheet] = useState<'goTo' | 'passage' | 'position' | null>(null);
   // Whoever comes back to the chart wants the instruments, not a sheet left open over them.
   useFocusEffect(useCallback(() => () => setSheet(null), []));
   const close = (): void => setSheet(null);
-  const ofPassage = { large, onPress: hasRoute ? () => setSheet('passage') : openRoutes };
+  const ofPassage = { large, onPress: details ? () => setSheet(details) : openRoutes };
   const ofPosition = { large, onPress: () => setSheet('position') };
   const inRow = shape === 'row';
 
@@ -49,6 +52,7 @@ export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
           <Accuracy {...ofPosition} />
         </View>
       </View>
+      {sheet === 'goTo' && <GoToSheet onClose={close} />}
       {sheet === 'passage' && <PassageSheet onClose={close} />}
       {sheet === 'position' && (
         <Sheet title={t('common.position')} onClose={close}>

@@ -45,7 +45,10 @@ export function PassagePrompt(): ReactNode {
   const { helm, recorder } = useServices();
   const endTrack = useEndTrack();
   const offer = useStore(helm.state, (state) => state.offer);
-  const arrived = useStore(helm.state, ({ passage }) => passage?.stage === 'arrived');
+  const arrived = useStore(
+    helm.state,
+    ({ passage, goTo }) => !goTo && passage?.stage === 'arrived',
+  );
   const recording = useStore(recorder.state, ({ track }) => track !== null);
 
   if (offer) {

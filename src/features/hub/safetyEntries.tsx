@@ -11,6 +11,7 @@ import { useWatchSummary } from '../ais/useWatchSummary';
 import { PositionDetails } from '../cockpit/PositionDetails';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
+import { DISTRESS_ENTRY, MOB_ENTRY } from './rescueEntries';
 
 const GRAVEST_TARGETS = 6;
 
@@ -69,6 +70,8 @@ function PositionLink(): ReactNode {
 }
 
 export const SAFETY_ENTRIES: HubEntry[] = [
+  MOB_ENTRY,
   { Link: AisLink, Glimpse: GravestTargets },
+  DISTRESS_ENTRY,
   { Link: PositionLink, Glimpse: PositionDetails },
 ];

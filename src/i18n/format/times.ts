@@ -16,6 +16,8 @@ export type TimeFormat = {
   utcOffset(utcMs: number): string;
   /** Always with units, so that a time to go cannot be read as a time of day. */
   duration(durationMs: number | null): Duration;
+  /** A running clock: "00:47", and "1:02:05" after an hour. */
+  stopwatch(elapsedMs: number): string;
   /** "12 s ago". */
   age(ageMs: number | null): string;
 };
@@ -99,6 +101,11 @@ export function createTimeFormat(t: Translate, locale: Locale): TimeFormat {
       return `UTC${offset > 0 ? '+' : MINUS}${Math.floor(size / 60)}${minutes}`;
     },
     duration,
+    stopwatch(elapsedMs) {
+      const whole = (stepMs: number): number => Math.floor(Math.max(0, elapsedMs) / stepMs);
+      const clock = `${padded(whole(MINUTE_MS) % 60, 2)}:${padded(whole(SECOND_MS) % 60, 2)}`;
+      return elapsedMs < HOUR_MS ? clock : `${whole(HOUR_MS)}:${clock}`;
+    },
     age: (ageMs) => (isKnown(ageMs) ? t('units.ago', { duration: duration(ageMs).text }) : UNKNOWN),
   };
 }

@@ -72,9 +72,13 @@ export function routeOverlay(
   };
 }
 
-/** The dotted line from the boat to its waypoint. Apart from the route, as each fix moves it. */
-export function bearingOverlay(boat: LatLon | null, waypoint: LatLon | null): Overlay {
-  const features = boat && waypoint ? [lineFeature(waypoint, boat, { look: 'guide' })] : [];
+/** The line from the boat to its waypoint. Apart from the route, as each fix moves it. */
+export function bearingOverlay(
+  boat: LatLon | null,
+  waypoint: LatLon | null,
+  look: 'guide' | 'activeLeg' = 'guide',
+): Overlay {
+  const features = boat && waypoint ? [lineFeature(waypoint, boat, { look })] : [];
   return { id: 'bearing', features, layers };
 }
 

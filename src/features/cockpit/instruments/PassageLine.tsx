@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
+import { goToName } from '../../../i18n/placeNames';
 import { space } from '../../../theme';
 import { Icon, Text, Touchable } from '../../../ui';
 import { joined, passageProgress, passageTitle } from '../readouts';
@@ -14,7 +15,8 @@ function useDetail(): string {
   const wording = useWording();
   const { t, format } = wording;
   const { helm, position } = useServices();
-  const progress = useStore(helm.state, ({ passage, guidance }) => {
+  const progress = useStore(helm.state, ({ passage, goTo, guidance }) => {
+    if (goTo) return t(guidance ? 'distress.direct' : 'cockpit.progress.joining');
     const xte = guidance && `XTE\u00a0${format.distance(Math.abs(guidance.crossTrackNm)).text}`;
     return passage && joined(passageProgress(passage, wording), xte);
   });
@@ -26,11 +28,13 @@ function useDetail(): string {
 
 /** Names the waypoint, in full however long, or offers to choose a route. */
 export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
-  const { t } = useWording();
-  const title = useStore(
-    useServices().helm.state,
-    ({ passage }) => passage && passageTitle(passage),
+  const wording = useWording();
+  const { t } = wording;
+  const { helm } = useServices();
+  const title = useStore(helm.state, ({ passage, goTo }) =>
+    goTo ? goToName(goTo, wording) : passage && passageTitle(passage),
   );
+  const titleColor = useStore(helm.state, ({ goTo }) => (goTo ? 'port' : 'text'));
   const detail = useDetail();
   return (
     <Touchable
@@ -43,7 +47,7 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
         <Text
           testID="helm-waypoint"
           variant={large ? 'heading' : 'strong'}
-          color={title ? 'text' : 'accent'}
+          color={title ? titleColor : 'accent'}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={styles.wrapping}
         >

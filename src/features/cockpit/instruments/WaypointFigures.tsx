@@ -13,7 +13,8 @@ export function WaypointFigures({ large, onPress }: InstrumentProps): ReactNode 
   const wording = useWording();
   const { t, format } = wording;
   const now = useNow(MINUTE_MS);
-  const guidance = useStore(useServices().helm.state, (state) => state.guidance);
+  const { guidance, goTo } = useStore(useServices().helm.state);
+  const distance = goTo ? format.shortDistance : format.distance;
   const run = guidance && guidance.toWaypoint;
   const shared = { size: large ? 'lg' : 'md', onPress } as const;
   return (
@@ -29,7 +30,7 @@ export function WaypointFigures({ large, onPress }: InstrumentProps): ReactNode 
         {...shared}
         label="DTW"
         term={t('settings.help.terms.dtw.name')}
-        reading={format.distance(run && run.distanceNm)}
+        reading={distance(run && run.distanceNm)}
         testID="helm-dtw"
       />
       <Instrument

@@ -10,15 +10,22 @@ import type { Run } from '../../../lib/route/guidance';
 import { Card, Columns, Figure, Note, Text } from '../../../ui';
 import { etaReadout } from '../readouts';
 
-type Props = { title: string; run: Run | null; testID: string };
+type Props = {
+  title: string;
+  run: Run | null;
+  /** Gives short distances in metres or feet. */
+  closeRange?: boolean;
+  testID: string;
+};
 
 /** How far it is to a waypoint, when the boat gets there, and the fuel that takes. */
-export function RunCard({ title, run, testID }: Props): ReactNode {
+export function RunCard({ title, run, closeRange, testID }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const now = useNow(MINUTE_MS);
   const { tank, litresPerNm } = useStore(useServices().fuel.state);
   const runNm = run && run.distanceNm;
+  const distance = closeRange ? format.shortDistance(runNm) : format.distance(runNm);
   const neededL = fuelNeededL(runNm, litresPerNm);
   const runsDry = tank !== null && neededL !== null && neededL > tank.levelL;
   return (
@@ -27,7 +34,7 @@ export function RunCard({ title, run, testID }: Props): ReactNode {
         {title}
       </Text>
       <Columns minWidth={88}>
-        <Figure size="sm" label={t('cockpit.distance')} {...format.distance(runNm)} />
+        <Figure size="sm" label={t('cockpit.distance')} {...distance} />
         <Figure
           size="sm"
           label="ETA"

@@ -3,6 +3,7 @@ import { alarms } from './alarms';
 import { chart } from './chart';
 import { cockpit } from './cockpit';
 import { common } from './common';
+import { distress } from './distress';
 import { firstRun } from './firstRun';
 import { mob } from './mob';
 import { permissions } from './permissions';
@@ -20,6 +21,7 @@ export const es = {
   chart,
   cockpit,
   common,
+  distress,
   firstRun,
   mob,
   permissions,

@@ -1,0 +1,116 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Mark } from '../../../contract/records';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { distressName } from '../../i18n/placeNames';
+import { guideTo } from '../../lib/route/guidance';
+import { figureStyles, space } from '../../theme';
+import { Button, Card, Columns, Figure, MenuButton, Text, useToast } from '../../ui';
+import type { ChartRequest } from '../chart/useFraming';
+
+type Props = { mark: Mark };
+
+export function DistressCard({ mark }: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { helm, marks, position } = useServices();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const now = useNow();
+  const boat = useStore(position.state, ({ fix, live }) => (live ? fix : null));
+  const goTo = useStore(helm.state, (state) => state.goTo);
+  const steered = goTo?.kind === 'distress' && goTo.to.id === mark.id;
+  const way = boat && guideTo(mark, boat);
+  const name = distressName(mark, wording);
+  const age = format.age(mark.receivedAt ? now - Date.parse(mark.receivedAt) : null);
+
+  function showOnChart(): void {
+    navigation.dispatch(CommonActions.navigate('Chart', { mark: mark.id } satisfies ChartRequest));
+  }
+
+  function steer(): void {
+    helm.goTo({ kind: 'distress', to: mark });
+    showOnChart();
+  }
+
+  function remove(): void {
+    marks.remove(mark.id);
+    toast({ text: t('distress.deleted'), onUndo: () => marks.restore(mark.id) });
+  }
+
+  return (
+    <Card testID="distress-position">
+      <View style={styles.head}>
+        <View style={styles.words}>
+          <Text variant="strong" color={mark.beacon?.test ? 'text' : 'port'}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t(mark.beacon ? 'distress.received' : 'distress.entered', { age })}
+          </Text>
+        </View>
+        <MenuButton
+          title={name}
+          items={[
+            { label: t('ais.showOnChart'), icon: 'map-outline', onPress: showOnChart },
+            {
+              label: t('distress.delete'),
+              icon: 'trash-can-outline',
+              destructive: true,
+              disabled: steered,
+              onPress: remove,
+            },
+          ]}
+        />
+      </View>
+      <Text style={figureStyles.xs}>{format.position(mark)}</Text>
+      {mark.note !== '' && <Text>{mark.note}</Text>}
+      <Columns minWidth={88}>
+        <Figure
+          size="sm"
+          label={t('cockpit.distance')}
+          {...format.shortDistance(way && way.toWaypoint.distanceNm)}
+        />
+        <Figure
+          size="sm"
+          label="BRG"
+          spokenLabel={t('settings.help.terms.brg.name')}
+          {...format.bearing(way && way.bearingDeg)}
+        />
+        <Figure
+          size="sm"
+          label="TTG"
+          spokenLabel={t('settings.help.terms.ttg.name')}
+          {...format.duration(way && way.toWaypoint.ttgMs)}
+        />
+      </Columns>
+      {steered ? (
+        <Button hurried variant="secondary" label={t('distress.stop')} onPress={helm.endGoTo} />
+      ) : (
+        <Button
+          hurried
+          icon="navigation-variant-outline"
+          label={t('distress.steer')}
+          disabled={goTo?.kind === 'mob'}
+          onPress={steer}
+          testID="distress-steer"
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -space.xs,
+    marginRight: -space.md,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { useWording } from '../../hooks/useWording';
+import { radius, space, touch, useTheme } from '../../theme';
+import { Fitted, Icon, Text } from '../../ui';
+import { HoldRing } from './HoldRing';
+import { useElapsed } from './useElapsed';
+import { useHold } from './useHold';
+
+type Props = { large?: boolean; testID?: string };
+
+function Elapsed({ since }: { since: number }): ReactNode {
+  return useElapsed(since);
+}
+
+/** A hold starts a MOB. While one runs, the button shows its clock and a tap opens its screen. */
+export function MobButton({ large, testID = 'mob-hold' }: Props): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const { mob } = useServices();
+  const { openMob } = useShortcuts();
+  const { event } = useStore(mob.state);
+
+  function prepare(): () => void {
+    const fall = mob.pinpoint();
+    return () => {
+      mob.start(fall);
+      openMob();
+    };
+  }
+
+  const { progress, handlers } = useHold(prepare, () => event && openMob());
+  return (
+    <Pressable
+      {...handlers}
+      role="button"
+      aria-label={t(event ? 'mob.open' : 'mob.holdLabel')}
+      testID={testID}
+      style={[styles.button, large && styles.large, { backgroundColor: colors.alarm }]}
+    >
+      <HoldRing progress={progress} />
+      <Icon name="lifebuoy" size={large ? 'lg' : 'md'} color="onAlarm" />
+      <Fitted centred>
+        <Text variant={large ? 'strong' : 'small'} color="onAlarm" maxFontSizeMultiplier={1.3}>
+          {event ? <Elapsed since={event.t} /> : t('mob.short')}
+        </Text>
+      </Fitted>
+    </Pressable>
+  );
+}
+
+const SIZE = touch.hurried + space.xs;
+const LARGE_SIZE = touch.hurried + space.xl;
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZE,
+    height: SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.round,
+    // Its ring lies over its neighbours.
+    zIndex: 1,
+    // A browser would turn a moving or resting finger into a scroll or a selection.
+    ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } as object }),
+  },
+  large: { width: LARGE_SIZE, height: LARGE_SIZE },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '../../hooks/useWording';
+import { space, useTheme, widths } from '../../theme';
+import { Icon, Text } from '../../ui';
+
+type Props = {
+  /** False while the alarm banner, just above, says the same. */
+  titled: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+export function MobFrame({ titled, footer, children }: Props): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const { right, bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      {titled && (
+        <View style={[styles.header, { backgroundColor: colors.alarm }]}>
+          <Icon name="lifebuoy" size="lg" color="onAlarm" />
+          <Text role="heading" variant="title" color="onAlarm" style={styles.fill}>
+            {t('mob.title')}
+          </Text>
+        </View>
+      )}
+      <View style={[styles.fill, { paddingRight: right, paddingBottom: bottom }]}>
+        <ScrollView contentContainerStyle={[styles.column, styles.body]}>{children}</ScrollView>
+        <View style={styles.column}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  column: { width: '100%', maxWidth: widths.columns, alignSelf: 'center', padding: space.md },
+  body: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

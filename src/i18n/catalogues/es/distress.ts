@@ -1,0 +1,28 @@
+import type { Translation } from '../../keys';
+
+export const distress: Translation<'distress'> = {
+  title: 'Posiciones de socorro',
+  count: {
+    one: '%{count} posición',
+    other: '%{count} posiciones',
+  },
+  empty: {
+    title: 'Ninguna recibida',
+    text: 'Aquí aparecen las radiobalizas recibidas por AIS. Si oyes una posición por radio, introdúcela para ir hasta ella.',
+  },
+  add: 'Introducir una posición',
+  heard: {
+    title: 'Oída por radio',
+    name: 'Nombre del barco (opcional)',
+    note: 'Qué ha pasado (opcional)',
+  },
+  received: 'Última recepción %{age}',
+  entered: 'Introducida %{age}',
+  steer: 'Ir a la posición',
+  stop: 'Dejar de ir a la posición',
+  direct: 'Directo a la posición',
+  routeWaits: 'La ruta «%{name}» se reanuda después.',
+  mobFirst: 'Los instrumentos guían a tu posición MOB hasta que termines el MOB.',
+  delete: 'Eliminar posición',
+  deleted: 'Posición eliminada',
+};

@@ -1,0 +1,48 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { DistressCard } from '../../features/distress/DistressCard';
+import { HeardSheet } from '../../features/distress/HeardSheet';
+import { useDistressMarks } from '../../features/distress/useDistressMarks';
+import { useServices } from '../../hooks/useServices';
+import type { ShortcutParams } from '../../hooks/useShortcuts';
+import { useWording } from '../../hooks/useWording';
+import { Button, EmptyState, Note, Screen } from '../../ui';
+
+type Props = StaticScreenProps<ShortcutParams | undefined>;
+
+export function DistressScreen(_: Props): ReactNode {
+  const { t } = useWording();
+  const { goBack } = useNavigation();
+  const marks = useDistressMarks();
+  const { event } = useStore(useServices().mob.state);
+  const [adding, setAdding] = useState(false);
+  const empty = marks.length === 0;
+  const add = (
+    <Button
+      icon="plus"
+      variant={empty ? 'primary' : 'secondary'}
+      label={t('distress.add')}
+      onPress={() => setAdding(true)}
+      testID="distress-add"
+    />
+  );
+
+  return (
+    <Screen title={t('distress.title')} onBack={goBack} footer={add}>
+      {empty && (
+        <EmptyState
+          icon="map-marker-alert-outline"
+          title={t('distress.empty.title')}
+          text={t('distress.empty.text')}
+        />
+      )}
+      {!empty && event && <Note tone="warning" text={t('distress.mobFirst')} />}
+      {marks.map((mark) => (
+        <DistressCard key={mark.id} mark={mark} />
+      ))}
+      {adding && <HeardSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MobActions } from '../../features/mob/MobActions';
+import { MobFigures } from '../../features/mob/MobFigures';
+import { MobFrame } from '../../features/mob/MobFrame';
+import { MobRow } from '../../features/mob/MobRow';
+import { RecoverySteps } from '../../features/mob/RecoverySteps';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { space, widths } from '../../theme';
+import { Card, Note, Screen } from '../../ui';
+
+export function MobScreen(): ReactNode {
+  const { t } = useWording();
+  const { goBack } = useNavigation();
+  const { event } = useStore(useServices().mob.state);
+
+  if (!event) {
+    return (
+      <Screen title={t('mob.short')} onBack={goBack}>
+        <Card list>
+          <MobRow />
+        </Card>
+        <Note text={t('mob.about')} />
+        <RecoverySteps />
+      </Screen>
+    );
+  }
+  return (
+    <MobFrame titled={event.acknowledged} footer={<MobActions />}>
+      <View style={styles.figures}>
+        <MobFigures event={event} />
+      </View>
+      <View style={styles.steps}>
+        <RecoverySteps />
+      </View>
+    </MobFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: widths.dialog, gap: space.md },
+  steps: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});
