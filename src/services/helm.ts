@@ -85,7 +85,7 @@ export function createHelm(
 
   function change(edit: (passage: Passage) => Passage): void {
     const before = state.getState().passage;
-    const after = before && steer(edit(before));
+    const after = steer(before && edit(before));
     if (!before || !after || after.stage === 'joining') return;
     const switched =
       before.stage === 'joining' ||
