@@ -42,11 +42,14 @@ function takeLock(name: string, onWait: () => void): Promise<void> {
 
 /** Files in the named IndexedDB database. */
 export function createFiles(name: string): Files {
-  const database = openDB<Schema>(name, 1, {
-    upgrade(created) {
-      created.createObjectStore('chunks', { autoIncrement: true }).createIndex('path', 'path');
-    },
-  });
+  // A browser that blocks storage may throw at once, before there is a screen to say so.
+  const database = Promise.resolve().then(() =>
+    openDB<Schema>(name, 1, {
+      upgrade(created) {
+        created.createObjectStore('chunks', { autoIncrement: true }).createIndex('path', 'path');
+      },
+    }),
+  );
 
   /** All or nothing, and on the disk by the time it resolves. */
   async function change(edit: (chunks: Chunks) => Promise<unknown>): Promise<void> {

@@ -123,7 +123,7 @@ export function ChartView(props: Props): ReactNode {
 const styles = StyleSheet.create({
   chart: { flex: 1, overflow: 'hidden' },
   failure: { margin: 'auto', width: '60%', maxWidth: widths.dialog },
-  furniture: { position: 'absolute', pointerEvents: 'box-none' },
+  furniture: { position: 'absolute', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   controls: { flex: 1, margin: space.md, marginBottom: 0, pointerEvents: 'box-none' },
   foot: {
     flexDirection: 'row',

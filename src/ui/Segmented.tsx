@@ -56,12 +56,10 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: radius.sm },
   option: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     padding: space.xs,
     borderRadius: radius.sm,
   },
-  word: { flexShrink: 1, textAlign: 'center' },
+  word: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -54,8 +54,9 @@ export function ChartControls({ camera, buttons, children }: Props): ReactNode {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}
     >
       <View style={styles.pills}>
-        {children}
-        {needed.slice(0, spilt).map(drawButton)}
+        {/* An alarm and large text can leave a mere strip of chart. */}
+        {places >= 2 && children}
+        {places >= 1 && needed.slice(0, spilt).map(drawButton)}
       </View>
       <View style={styles.column}>
         {needed.slice(spilt).map(drawButton)}

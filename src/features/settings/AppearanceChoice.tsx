@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { settingsSchema } from '../../lib/settings';
-import { Card, Segmented, Text } from '../../ui';
+import { RadioList, Text } from '../../ui';
 import { NightControls } from './NightControls';
 
 export function AppearanceChoice(): ReactNode {
@@ -13,20 +13,18 @@ export function AppearanceChoice(): ReactNode {
   const chosen = useStore(settings.state, ({ appearance }) => appearance);
   return (
     <>
-      <Card>
-        <Segmented
-          label={t('settings.appearance.colours')}
-          options={settingsSchema.shape.appearance.options.map((value) => ({
-            value,
-            label: t(`settings.appearance.${value}`),
-          }))}
-          value={chosen}
-          onChange={(appearance) => settings.update({ appearance })}
-        />
-        <Text variant="caption" color="muted">
-          {t('settings.appearance.hint')}
-        </Text>
-      </Card>
+      <RadioList
+        label={t('settings.appearance.colours')}
+        options={settingsSchema.shape.appearance.options.map((value) => ({
+          value,
+          label: t(`settings.appearance.${value}`),
+        }))}
+        value={chosen}
+        onChange={(appearance) => settings.update({ appearance })}
+      />
+      <Text variant="caption" color="muted">
+        {t('settings.appearance.hint')}
+      </Text>
       <NightControls />
     </>
   );

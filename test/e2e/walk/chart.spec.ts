@@ -1,13 +1,16 @@
 import { expect } from '../fixtures';
-import { BOAT, walk } from '../walker';
+import { BOAT, restartAfter, walk } from '../walker';
 import { DANGEROUS_SHIP } from '../walker/traffic';
 
 const path = '/';
 
-async function passLastWaypoint({ page, gateway }) {
-  await expect(page.getByTestId('helm-waypoint')).toHaveText('Needles');
-  gateway.setBoat({ ...BOAT, lat: 50.659, lon: -1.622 });
-}
+const moveWhileSteeringTo =
+  (waypoint, position) =>
+  async ({ page, gateway }) => {
+    await expect(page.getByTestId('helm-waypoint')).toHaveText(waypoint);
+    await expect(page.getByTestId('helm-route')).toContainText('XTE');
+    gateway.setBoat({ ...BOAT, ...position });
+  };
 
 const COCKPITS = [
   { name: 'under way', path, shows: 'cockpit.steer.starboard' },
@@ -21,8 +24,21 @@ walk('chart', [
     name: 'arrived',
     path,
     boat: { ...BOAT, lat: 50.662, lon: -1.617 },
-    steps: [passLastWaypoint],
+    steps: [moveWhileSteeringTo('Needles', { lat: 50.659, lon: -1.622 })],
     shows: 'cockpit.track.end',
+  },
+  {
+    name: 'cut turn',
+    path,
+    boat: { ...BOAT, lat: 50.769, lon: -1.35 },
+    steps: [moveWhileSteeringTo('Gurnard Ledge', { lat: 50.76566, lon: -1.35365 })],
+    shows: 'cockpit.offer.title',
+  },
+  {
+    name: 'no WebGL',
+    path,
+    steps: [restartAfter(() => (HTMLCanvasElement.prototype.getContext = () => null))],
+    shows: 'chart.cannotDraw',
   },
   { name: 'route sheet', path, steps: ['#helm-route'], shows: 'cockpit.passage.stop' },
   { name: 'position sheet', path, steps: ['#helm-gps'], shows: 'cockpit.position.gateway.note' },

@@ -5,7 +5,12 @@ const path = '/safety/ais';
 
 walk('safety', [
   { name: 'hub', path: '/safety', shows: 'ais.title' },
-  { name: 'no position', path: '/safety/position', boat: null, shows: 'cockpit.position.unasked' },
+  {
+    name: 'no position',
+    path: '/safety/position',
+    boat: null,
+    shows: 'cockpit.position.searching',
+  },
   { name: 'AIS off', path, start: 'empty', shows: 'ais.empty.off.title' },
   { name: 'AIS list', path, traffic: [PASSING_SHIP, DANGEROUS_SHIP, BEACON], shows: '#ais-target' },
   {

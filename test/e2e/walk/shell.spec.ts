@@ -1,5 +1,4 @@
-import { expect } from '../fixtures';
-import { walk } from '../walker';
+import { restartAfter, THROUGH_FIRST_RUN, walk } from '../walker';
 import { BEACON, DANGEROUS_SHIP } from '../walker/traffic';
 
 const path = '/safety';
@@ -12,20 +11,14 @@ async function yieldToAnotherTab({ page }) {
   await page.reload();
 }
 
-async function restartWithoutStorage({ page }) {
-  await page.addInitScript(() => delete IDBFactory.prototype.open);
-  await page.reload();
-}
-
-const breakMeasuring = ({ page }) => page.evaluate(() => delete ResizeObserver.prototype.observe);
-
-async function takeLoggedErrors({ page, problems }) {
-  await page
-    .getByText(/could not start|stopped working/)
-    .first()
-    .waitFor();
-  await expect.poll(() => problems.splice(0)).not.toEqual([]);
-}
+const breakNextMeasuring = ({ page }) =>
+  page.evaluate(() => {
+    const { observe } = ResizeObserver.prototype;
+    ResizeObserver.prototype.observe = () => {
+      ResizeObserver.prototype.observe = observe;
+      throw new Error('Provoked');
+    };
+  });
 
 walk('shell', [
   { name: 'two alarms', path, traffic, shows: 'shell.moreAlarms' },
@@ -46,13 +39,24 @@ walk('shell', [
   {
     name: 'failed start',
     path,
-    steps: [restartWithoutStorage, takeLoggedErrors],
+    start: 'firstRun',
+    steps: [restartAfter(() => delete LockManager.prototype.request)],
     shows: 'shell.failed.title',
+    provokes: /request is not a function/,
+  },
+  {
+    name: 'storage blocked',
+    path,
+    start: 'firstRun',
+    steps: [restartAfter(() => delete IDBFactory.prototype.open), ...THROUGH_FIRST_RUN],
+    shows: '#notices',
+    provokes: /open is not a function/,
   },
   {
     name: 'crashed view',
-    path,
-    steps: ['ais.title', breakMeasuring, 'shell.areas.chart', takeLoggedErrors],
+    path: '/voyage',
+    steps: ['routes.title', breakNextMeasuring, 'routes.new'],
     shows: 'shell.crashed.title',
+    provokes: /Provoked/,
   },
 ]);

@@ -19,11 +19,6 @@ export function skipChartDrawing(page: Page) {
   });
 }
 
-/** Leaves the requests waiting, as a refusal would be logged as an error. */
-export function withholdTiles(page: Page) {
-  return page.context().route('**/tiles/**/*.png', () => {});
-}
-
 /** A step for before a toast, which would otherwise leave in the middle of the walk. */
 export function keepToasts({ page }: { page: Page }) {
   return page.evaluate(() => {
@@ -32,6 +27,14 @@ export function keepToasts({ page }: { page: Page }) {
     window.setTimeout = (run, ms, ...rest) =>
       ms >= SHORTEST_TOAST_MS ? 0 : schedule(run, ms, ...rest);
   });
+}
+
+/** A step that starts the app again in a browser that `impair` has taken something from. */
+export function restartAfter(impair: () => unknown) {
+  return async ({ page }: { page: Page }) => {
+    await page.addInitScript(impair);
+    await page.reload();
+  };
 }
 
 /** As a phone's text size does: the letters grow, while icons and spacing stay. */

@@ -12,7 +12,6 @@ type Tools = {
   page: Page;
   gateway: TestGateway;
   openExternal: (path: string) => Promise<void>;
-  problems: string[];
 };
 
 /** A tap, a field with the text to type into it, or anything else. */
@@ -29,8 +28,8 @@ export type Entry = {
   steps?: Step[];
   /** Proves that the steps arrived, and that no change of size or language has led away. */
   shows: Target;
-  /** For an entry that waits for chart tiles, which the others never get. */
-  needsTiles?: boolean;
+  /** The errors that the page is meant to log. Any other fails the entry. */
+  provokes?: RegExp;
 };
 
 /** On the second leg of the demo route. */
@@ -78,10 +77,10 @@ function locateField(page: Page, target: Target) {
 export async function openEntry(entry: Entry, tools: Tools) {
   const { path, start, boat = BOAT, traffic = [], steps = [] } = entry;
   const { page, gateway, openExternal } = tools;
-  gateway.setBoat(boat);
-  gateway.setTraffic(...traffic);
   if (start) await page.goto(`${path}${path.includes('?') ? '&' : '?'}scenario=empty`);
   else await openExternal(path);
+  gateway.setBoat(boat);
+  gateway.setTraffic(...traffic);
 
   for (const step of [...(start === 'empty' ? THROUGH_FIRST_RUN : []), ...steps]) {
     if (typeof step === 'function') await step(tools);

@@ -3,17 +3,19 @@ import path from 'node:path';
 
 import { LANGUAGES } from '../../../src/lib/settings';
 import { expect, test, VIEWPORTS } from '../fixtures';
-import { enlargeText, setDeviceLanguage, skipChartDrawing, withholdTiles } from './browser';
+import { enlargeText, setDeviceLanguage, skipChartDrawing } from './browser';
 import { saveContactSheet } from './contactSheet';
 import { type Entry, locate, openEntry } from './entry';
 import { findFaults } from './faults';
 
-export { keepToasts } from './browser';
+export { keepToasts, restartAfter } from './browser';
 export { BOAT, THROUGH_FIRST_RUN } from './entry';
 
 const PICTURE_FOLDER = process.env.ALIDADE_WALK_PICTURES;
 /** Besides these, each view with a fault is pictured. */
 const PICTURED = /^phone|^tablet de|^desktop fr/;
+/** The first fix is announced in a toast, which would cover every title. */
+const WITHOUT_NEWS = '[role=status]:not(:has(button)) { visibility: hidden }';
 
 type Conditions = { viewports?: Record<string, ViewportSize>; textScale?: number };
 
@@ -32,7 +34,7 @@ async function survey(page: Page, shows: string, { viewports = VIEWPORTS, textSc
       const found = await findFaults(page);
       faults.push(...found.map((fault) => `${view}: ${fault}`));
       if (PICTURE_FOLDER && (found.length > 0 || PICTURED.test(view)))
-        pictures.push(await page.screenshot());
+        pictures.push(await page.screenshot({ style: WITHOUT_NEWS }));
     }
     await expect(locate(page, shows, LANGUAGES.at(-1)), `${size} shows ${shows}`).toBeVisible();
   }
@@ -44,14 +46,15 @@ export function walk(area: string, entries: Entry[], conditions: Conditions = {}
   for (const entry of entries) {
     test(`${area}: ${entry.name}`, async ({ page, gateway, openExternal, problems }) => {
       if (!PICTURE_FOLDER) await skipChartDrawing(page);
-      if (!PICTURE_FOLDER && !entry.needsTiles) await withholdTiles(page);
-      await openEntry(entry, { page, gateway, openExternal, problems });
+      await openEntry(entry, { page, gateway, openExternal });
 
       const { faults, pictures } = await survey(page, entry.shows, conditions);
       if (PICTURE_FOLDER) {
         const name = `${area} ${entry.name}`.replace(/\W+/g, '-');
         await saveContactSheet(page, pictures, path.join(PICTURE_FOLDER, `${name}.png`));
       }
+      const unprovoked = problems.filter((problem) => !entry.provokes?.test(problem));
+      problems.splice(0, Infinity, ...unprovoked);
       expect(faults).toEqual([]);
     });
   }
