@@ -1,0 +1,70 @@
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { areaTabs } from '../../src/navigation/areaTabs';
+import { Root } from '../../src/shell/Root';
+import { fakeDevice } from '../fakes/device';
+import { launchWithGateway, MILE } from '../fakes/watch';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
+jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
+jest.setTimeout(180_000);
+
+/** Every screen under a navigator, with its link. A new screen is found by itself. */
+function screensOf(navigator, above = []) {
+  return Object.entries(navigator.config.screens).flatMap(([name, { screen: View, linking }]) => {
+    const parts = [...above, linking.path ?? linking].filter(Boolean);
+    return View.config ? screensOf(View, parts) : [{ name, View, path: parts.join('/') }];
+  });
+}
+
+async function openUnderWay(device) {
+  const services = await launchWithGateway(device);
+  services.settings.update({ firstRunDone: true });
+  services.fix({ sogKn: 6, cogDeg: 0 });
+  services.hear({ mmsi: '235000002', lat: 0, lon: 3 * MILE, sogKn: 9, cogDeg: 90 });
+  const route = services.saveRoute([
+    [0, 0],
+    [1, 0],
+  ]);
+  services.helm.activate(route);
+  await renderAsync(<Root progress={createStore(() => ({ stage: 'running', services }))} />);
+  return route;
+}
+
+test('every screen opens from its link', async () => {
+  const errors = jest.spyOn(console, 'error');
+  const route = await openUnderWay();
+  const params = { id: route.id, topic: 'units' };
+  const [, follow] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  const screens = screensOf(areaTabs);
+  const mounted = [];
+
+  for (const { name, View, path } of screens) {
+    const filled = path.replace(/:(\w+)\??/g, (_, param) => params[param] ?? param);
+    await act(async () => follow({ url: `alidade://${filled}` }));
+    if (screen.UNSAFE_queryAllByType(View).length > 0) mounted.push(name);
+  }
+
+  expect(mounted).toEqual(screens.map(({ name }) => name));
+  expect(mounted).toEqual(expect.arrayContaining(['Chart', 'EditRoute', 'Ais']));
+  expect(errors).not.toHaveBeenCalled();
+});
+
+test('a limited watch shows a banner that opens the settings, until it is mended', async () => {
+  const device = fakeDevice();
+  device.position.openSettings = jest.fn();
+  await openUnderWay(device);
+  await act(async () => device.notifications.setAccess('denied'));
+  const banner = screen.getByText('Allow notifications with sound.');
+  await fireEventAsync.press(banner);
+  expect(device.position.openSettings).toHaveBeenCalledTimes(1);
+  expect(banner).toBeVisible();
+  await act(async () => device.notifications.setAccess('granted'));
+  expect(banner).not.toBeOnTheScreen();
+});
