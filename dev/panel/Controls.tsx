@@ -12,6 +12,10 @@ import { chooseLiveTiles, liveTilesChosen } from '../browser/tiles';
 import { TIME_RATES } from '../simulator/feed';
 import { HelmForm } from './HelmForm';
 
+/** Up the Solent, before a south-westerly. */
+const DRAG_COURSE_DEG = 60;
+const DRAG_SPEED_KN = 2;
+
 type Props = { link: Link };
 
 type ToggleProps = { label: string; on: boolean; onChange: (on: boolean) => void };
@@ -41,6 +45,12 @@ export function Controls({ link: { simulator, command } }: Props): ReactNode {
     })),
   );
 
+  function dragAnchor(): void {
+    if (!services.anchor.state.getState().point) services.anchor.start();
+    command({ type: 'course', cogDeg: DRAG_COURSE_DEG });
+    command({ type: 'speed', sogKn: DRAG_SPEED_KN });
+  }
+
   return (
     <>
       <View style={styles.pills}>
@@ -52,6 +62,7 @@ export function Controls({ link: { simulator, command } }: Props): ReactNode {
               onPress={() => command({ type: 'collision' })}
             />
             <Pill label="972 beacon" icon="lifebuoy" onPress={() => command({ type: 'beacon' })} />
+            <Pill label="Dragging anchor" icon="anchor" onPress={dragAnchor} />
           </>
         )}
         <Pill label="Low tank" icon="gauge-low" onPress={() => runTankLow(services)} />

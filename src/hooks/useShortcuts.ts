@@ -1,15 +1,24 @@
 import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 
+import type { NatureOfDistress } from '../lib/emergency';
+
 type Area = keyof ReactNavigation.RootParamList;
 
 /** The area that a screen was opened from, if not its own. Going back returns there. */
 export type ShortcutParams = { from?: string };
 
 type Shortcuts = Record<
-  'openMob' | 'openDistress' | 'openRoutes' | 'openVessel' | 'openAis' | 'openPosition',
+  | 'openMob'
+  | 'openDistress'
+  | 'openRoutes'
+  | 'openVessel'
+  | 'openAis'
+  | 'openAnchor'
+  | 'openPosition',
   () => void
 > & {
+  openEmergency: (nature?: NatureOfDistress) => void;
   openTarget: (mmsi: string) => void;
 };
 
@@ -31,7 +40,10 @@ export function useShortcuts(): Shortcuts {
     navigation.navigate('Voyage', { screen, params: origin('Voyage'), ...INTO_AREA });
   }
 
-  function openSafety(screen: 'Ais' | 'Distress' | 'Position', request?: { target: string }): void {
+  function openSafety(
+    screen: 'Ais' | 'Anchor' | 'Emergency' | 'Distress' | 'Position',
+    request?: { target?: string; nature?: NatureOfDistress },
+  ): void {
     const params = { ...origin('Safety'), ...request };
     navigation.navigate('Safety', { screen, params, ...INTO_AREA });
   }
@@ -43,6 +55,8 @@ export function useShortcuts(): Shortcuts {
     openVessel: () => openVoyage('Vessel'),
     openAis: () => openSafety('Ais'),
     openTarget: (target) => openSafety('Ais', { target }),
+    openAnchor: () => openSafety('Anchor'),
+    openEmergency: (nature) => openSafety('Emergency', nature && { nature }),
     openPosition: () => openSafety('Position'),
   };
 }

@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AisScreen } from '../screens/safety/AisScreen';
 import { AisSettingsScreen } from '../screens/safety/AisSettingsScreen';
+import { AnchorScreen } from '../screens/safety/AnchorScreen';
 import { DistressScreen } from '../screens/safety/DistressScreen';
+import { EmergencyScreen } from '../screens/safety/EmergencyScreen';
 import { MobScreen } from '../screens/safety/MobScreen';
 import { PositionScreen } from '../screens/safety/PositionScreen';
 import { SafetyScreen } from '../screens/safety/SafetyScreen';
@@ -17,6 +19,8 @@ export const safetyStack = createNativeStackNavigator({
     AisSettings: { screen: AisSettingsScreen, linking: 'ais/settings' },
     Mob: { screen: MobScreen, linking: 'mob' },
     Distress: { screen: DistressScreen, linking: 'distress' },
+    Anchor: { screen: AnchorScreen, linking: 'anchor' },
+    Emergency: { screen: EmergencyScreen, linking: 'emergency' },
     Position: { screen: PositionScreen, linking: 'position' },
   },
 });

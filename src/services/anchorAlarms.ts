@@ -1,5 +1,5 @@
 import { alarmKey } from '../lib/alarms/alarm';
-import { isAdrift, metresBetween } from '../lib/anchor/swing';
+import { isAdrift, metresBetween, POOR_ACCURACY_M } from '../lib/anchor/swing';
 import type { Fix } from '../lib/fix';
 import { MINUTE_MS, SECOND_MS } from '../lib/measures';
 import type { Base } from './base';
@@ -8,8 +8,6 @@ import type { Position } from './position';
 const SOUND_AGAIN_MS = 2 * MINUTE_MS;
 /** A gateway tells one fix in several sentences, which must not confirm each other. */
 const SAME_FIX_MS = 500;
-/** Worse than this, the accuracy widens the circle so far that the boat could drag unnoticed. */
-const POOR_ACCURACY_M = 50;
 const POOR_ACCURACY_MS = 30 * SECOND_MS;
 
 const DRAGGING = { kind: 'anchor' } as const;

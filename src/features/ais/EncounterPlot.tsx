@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contract/records';
@@ -12,10 +12,9 @@ import { fitViewpoint } from '../../map/fit';
 import { offsetOf, type Pixels, type Size } from '../../map/mercator';
 import { iconSize, radius, space, useTheme } from '../../theme';
 import { Icon, Text } from '../../ui';
+import { OwnBoat } from '../chart/OwnBoat';
 import { TargetSymbol } from './TargetSymbol';
 import { targetColor } from './targetWords';
-
-const HULL = 'M0 -11Q7 -3 5 9H-5Q-7 -3 0 -11Z';
 
 const PADDING = { top: space.xl, right: space.xl, bottom: space.lg, left: space.xl };
 
@@ -26,15 +25,6 @@ function plot(positions: LatLon[], size: Size): Pixels[] {
   return positions
     .map((position) => offsetOf(viewpoint, position))
     .map(({ x, y }) => ({ x: x + size.width / 2, y: y + size.height / 2 }));
-}
-
-function OwnBoat({ at, courseDeg }: { at: Pixels; courseDeg: number | null }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <G transform={`translate(${at.x} ${at.y}) rotate(${courseDeg ?? 0})`} fill={colors.accent}>
-      {courseDeg === null ? <Circle r={6} /> : <Path d={HULL} />}
-    </G>
-  );
 }
 
 const between = (a: Pixels, b: Pixels): object => ({ x1: a.x, y1: a.y, x2: b.x, y2: b.y });

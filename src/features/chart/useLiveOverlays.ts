@@ -6,6 +6,7 @@ import { useWording } from '../../hooks/useWording';
 import { distressName } from '../../i18n/placeNames';
 import type { Passage } from '../../lib/route/passage';
 import type { Overlay } from '../../map/overlay';
+import { anchorOverlay } from '../../map/overlays/anchor';
 import { boatOverlay } from '../../map/overlays/boat';
 import { distressOverlay } from '../../map/overlays/distress';
 import { encountersOverlay } from '../../map/overlays/encounters';
@@ -23,7 +24,7 @@ function passageOverlay(passage: Passage | null): Overlay {
 
 /** All that the cockpit draws. Each overlay is made anew only when its own input changes. */
 export function useLiveOverlays(): Overlay[] {
-  const { position, helm, lookout, mob } = useServices();
+  const { position, anchor, helm, lookout, mob } = useServices();
   const wording = useWording();
   const { fix, live } = useStore(position.state);
   const passage = useStore(helm.state, (state) => state.passage);
@@ -31,10 +32,12 @@ export function useLiveOverlays(): Overlay[] {
   const point = useStore(helm.state, ({ goTo }) => goTo && goTo.to);
   const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
   const distressMarks = useDistressMarks();
+  const anchorWatch = useStore(anchor.state);
   const liveFix = live ? fix : null;
   const waypoint = passage?.stage === 'steering' ? passage.waypoints[passage.toIndex] : null;
 
   return [
+    useMemo(() => anchorOverlay(anchorWatch), [anchorWatch]),
     useMemo(() => passageOverlay(passage), [passage]),
     useMemo(
       () => bearingOverlay(liveFix, point ?? waypoint, point ? 'activeLeg' : 'guide'),

@@ -7,6 +7,7 @@ import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { Pill, useToast } from '../../ui';
 import { useWatchSummary } from '../ais/useWatchSummary';
+import { AnchorPill } from '../anchor/AnchorPill';
 import { TrackSheet } from './sheets/TrackSheet';
 
 type Props = { brief: boolean };
@@ -96,6 +97,7 @@ export function StatusPills(): ReactNode {
       <AisPill />
       <TrackPill brief={brief} />
       <EnginePill brief={brief} />
+      <AnchorPill />
       <HarbourPill />
     </>
   );

@@ -8,12 +8,43 @@ import { Card, Note } from '../../ui';
 import { TargetHead } from '../ais/TargetHead';
 import { TargetRow } from '../ais/TargetRow';
 import { useWatchSummary } from '../ais/useWatchSummary';
+import { AnchorGlimpse } from '../anchor/AnchorGlimpse';
+import { useSwing } from '../anchor/useSwing';
 import { PositionDetails } from '../cockpit/PositionDetails';
+import { ChannelCard } from '../emergency/ChannelCard';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
 import { DISTRESS_ENTRY, MOB_ENTRY } from './rescueEntries';
 
 const GRAVEST_TARGETS = 6;
+
+function AnchorLink(): ReactNode {
+  const { t } = useWording();
+  const { openAnchor } = useShortcuts();
+  const { standing, light } = useSwing();
+  return (
+    <HubRow
+      icon="anchor"
+      title={t('anchor.title')}
+      subtitle={t(`anchor.standing.${standing}`)}
+      troubled={light === 'port'}
+      onPress={openAnchor}
+    />
+  );
+}
+
+function EmergencyLink(): ReactNode {
+  const { t } = useWording();
+  const { openEmergency } = useShortcuts();
+  return (
+    <HubRow
+      icon="radio-handheld"
+      title={t('emergency.title')}
+      subtitle={t('emergency.summary')}
+      onPress={openEmergency}
+    />
+  );
+}
 
 function AisLink(): ReactNode {
   const { t } = useWording();
@@ -71,7 +102,9 @@ function PositionLink(): ReactNode {
 
 export const SAFETY_ENTRIES: HubEntry[] = [
   MOB_ENTRY,
+  { Link: AnchorLink, Glimpse: AnchorGlimpse },
   { Link: AisLink, Glimpse: GravestTargets },
+  { Link: EmergencyLink, Glimpse: ChannelCard },
   DISTRESS_ENTRY,
   { Link: PositionLink, Glimpse: PositionDetails },
 ];

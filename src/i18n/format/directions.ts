@@ -13,20 +13,34 @@ export type DirectionFormat = {
   position(position: LatLon | null, minuteDecimals?: 1 | 2 | 3): string;
 };
 
+type Hemisphere = 'N' | 'S' | 'E' | 'W';
+/** `degrees` has its leading zeros. */
+type Coordinate = { degrees: string; minutes: number; hemisphere: Hemisphere };
+
+/** Latitude and longitude in degrees and rounded minutes, for writing and speaking alike. */
+export function coordinatesOf({ lat, lon }: LatLon, minuteDecimals: number): Coordinate[] {
+  const stepsPerMinute = 10 ** minuteDecimals;
+  const stepsPerDegree = 60 * stepsPerMinute;
+
+  function split(deg: number, digits: number, plus: Hemisphere, minus: Hemisphere): Coordinate {
+    // Rounded as a whole before it is split, so that 59.999′ carries into the degrees.
+    const steps = Math.round(Math.abs(deg) * stepsPerDegree);
+    return {
+      degrees: padded(Math.floor(steps / stepsPerDegree), digits),
+      minutes: (steps % stepsPerDegree) / stepsPerMinute,
+      hemisphere: deg < 0 && steps > 0 ? minus : plus,
+    };
+  }
+
+  return [split(lat, 2, 'N', 'S'), split(lon, 3, 'E', 'W')];
+}
+
 export function createDirectionFormat(t: Translate, numerals: Numerals): DirectionFormat {
   const unknown = unknownQuantity(t);
 
-  function coordinate(deg: number, digits: number, letters: string, decimals: number): string {
-    // Rounded as a whole before it is split, so that 59.999′ carries into the degrees.
-    const stepsPerMinute = 10 ** decimals;
-    const stepsPerDegree = 60 * stepsPerMinute;
-    const steps = Math.round(Math.abs(deg) * stepsPerDegree);
-    const minutes = numerals.fixed((steps % stepsPerDegree) / stepsPerMinute, decimals);
-    return [
-      `${padded(Math.floor(steps / stepsPerDegree), digits)}°`,
-      `${minutes.padStart(3 + decimals, '0')}′`,
-      letters[deg < 0 && steps > 0 ? 1 : 0],
-    ].join(NO_BREAK);
+  function written({ degrees, minutes, hemisphere }: Coordinate, decimals: number): string {
+    const figures = numerals.fixed(minutes, decimals).padStart(3 + decimals, '0');
+    return [`${degrees}°`, `${figures}′`, hemisphere].join(NO_BREAK);
   }
 
   return {
@@ -45,8 +59,9 @@ export function createDirectionFormat(t: Translate, numerals: Numerals): Directi
     },
     position(position, minuteDecimals = 2) {
       if (!position) return UNKNOWN;
-      const latitude = coordinate(position.lat, 2, 'NS', minuteDecimals);
-      return `${latitude}, ${coordinate(position.lon, 3, 'EW', minuteDecimals)}`;
+      return coordinatesOf(position, minuteDecimals)
+        .map((half) => written(half, minuteDecimals))
+        .join(', ');
     },
   };
 }

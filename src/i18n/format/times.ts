@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/measures';
+import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '../../lib/measures';
 import type { Translate } from '../keys';
 import type { Locale } from '../locale';
 import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';
@@ -11,6 +11,8 @@ export type Duration = Quantity & { parts: Quantity[] };
 export type TimeFormat = {
   /** On the 24-hour clock in every region. */
   time(utcMs: number | null): string;
+  /** For the radio: "13:44 UTC". */
+  utcTime(utcMs: number): string;
   date(utcMs: number | null): string;
   /** The offset in force at that moment: "UTC+1". */
   utcOffset(utcMs: number): string;
@@ -89,6 +91,7 @@ export function createTimeFormat(t: Translate, locale: Locale): TimeFormat {
         ? `${padded(clock.getUTCHours(), 2)}:${padded(clock.getUTCMinutes(), 2)}`
         : UNKNOWN;
     },
+    utcTime: (utcMs) => `${isoTime(utcMs).slice(11, 16)}${NO_BREAK}UTC`,
     date(utcMs) {
       const clock = wallClock(utcMs);
       return clock ? writeDate(clock) : UNKNOWN;

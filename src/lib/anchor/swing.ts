@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { latLonSchema, type LatLon } from '../../../contract/records';
-import { distanceNm } from '../geo/sphere';
+import { bearingDeg, destination, distanceNm } from '../geo/sphere';
 import { METRES_PER_NM } from '../measures';
 import type { Reading } from '../ports';
 
 export const MIN_RADIUS_M = 20;
 export const MAX_RADIUS_M = 500;
+/** Worse than this, the accuracy widens the circle so far that the boat could drag unnoticed. */
+export const POOR_ACCURACY_M = 50;
 
 export const anchorWatchSchema = z.object({
   /** Where the anchor lies. Null while no watch is running. */
@@ -25,4 +27,30 @@ export function metresBetween(from: LatLon, to: LatLon): number {
 /** Outside by more than the fix could be wrong. An unknown accuracy excuses nothing. */
 export function isAdrift(fix: Reading, point: LatLon, radiusM: number): boolean {
   return metresBetween(point, fix) > radiusM + (fix.accuracyM ?? 0);
+}
+
+export function shifted(point: LatLon, towardsDeg: number, byM: number): LatLon {
+  return destination(point, towardsDeg, byM / METRES_PER_NM);
+}
+
+/** `edge` is past the circle, but by less than the fix's accuracy. */
+export type Standing = 'off' | 'noFix' | 'poorFix' | 'inside' | 'edge' | 'outside';
+
+/** How the boat lies. Distance and bearing lead from the boat to the anchor. */
+export type Swing = { standing: Standing; distanceM: number | null; bearingDeg: number | null };
+
+function standingOf(fix: Reading, point: LatLon, radiusM: number): Standing {
+  if (isAdrift(fix, point, radiusM)) return 'outside';
+  if ((fix.accuracyM ?? 0) > POOR_ACCURACY_M) return 'poorFix';
+  return metresBetween(point, fix) > radiusM ? 'edge' : 'inside';
+}
+
+export function swingOf({ point, radiusM }: AnchorWatch, liveFix: Reading | null): Swing {
+  if (!point || !liveFix)
+    return { standing: point ? 'noFix' : 'off', distanceM: null, bearingDeg: null };
+  return {
+    standing: standingOf(liveFix, point, radiusM),
+    distanceM: metresBetween(point, liveFix),
+    bearingDeg: bearingDeg(liveFix, point),
+  };
 }

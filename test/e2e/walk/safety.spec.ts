@@ -11,6 +11,26 @@ walk('safety', [
     boat: null,
     shows: 'cockpit.position.searching',
   },
+  { name: 'anchor without a fix', path: '/safety/anchor', boat: null, shows: 'anchor.needsFix' },
+  {
+    name: 'anchor watch',
+    path: '/safety/anchor',
+    steps: ['#anchor-start'],
+    shows: 'anchor.standing.inside',
+  },
+  {
+    name: 'anchor watch ending',
+    path: '/safety/anchor',
+    steps: ['#anchor-start', 'anchor.end.open'],
+    shows: 'anchor.end.text',
+  },
+  { name: 'emergency card', path: '/safety/emergency?nature=mob', shows: '#emergency-position' },
+  {
+    name: 'emergency card unfilled',
+    path: '/safety/emergency',
+    start: 'empty',
+    shows: 'emergency.held.none',
+  },
   { name: 'AIS off', path, start: 'empty', shows: 'ais.empty.off.title' },
   { name: 'AIS list', path, traffic: [PASSING_SHIP, DANGEROUS_SHIP, BEACON], shows: '#ais-target' },
   {

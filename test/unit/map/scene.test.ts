@@ -3,6 +3,7 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { distanceNm } from '../../../src/lib/geo/sphere';
 import { DEFAULT_SETTINGS } from '../../../src/lib/settings';
 import { fromLngLat } from '../../../src/map/mercator';
+import { anchorOverlay } from '../../../src/map/overlays/anchor';
 import { boatOverlay } from '../../../src/map/overlays/boat';
 import { distressOverlay } from '../../../src/map/overlays/distress';
 import { encountersOverlay } from '../../../src/map/overlays/encounters';
@@ -154,6 +155,7 @@ test.each(['day', 'night'])('the whole %s scene is a valid MapLibre style', (pal
   const vectors = [
     { ...worldOverlay(), features: [] },
     routeOverlay(coastal),
+    anchorOverlay({ point: fix, radiusM: 50, trail: coastal }),
     boatOverlay(fix, false),
     targetsOverlay([ship({})], null, nameOf),
     encountersOverlay(fix, [], String),

@@ -1,9 +1,11 @@
 import { ais } from './ais';
 import { alarms } from './alarms';
+import { anchor } from './anchor';
 import { chart } from './chart';
 import { cockpit } from './cockpit';
 import { common } from './common';
 import { distress } from './distress';
+import { emergency } from './emergency';
 import { firstRun } from './firstRun';
 import { mob } from './mob';
 import { permissions } from './permissions';
@@ -18,10 +20,12 @@ import { watch } from './watch';
 export const pt = {
   ais,
   alarms,
+  anchor,
   chart,
   cockpit,
   common,
   distress,
+  emergency,
   firstRun,
   mob,
   permissions,

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../lib/anchor/swing';
+import { space } from '../../theme';
+import { Card, IconButton, Slider, Text } from '../../ui';
+
+const STEP_M = 5;
+
+export function RadiusCard(): ReactNode {
+  const { t, format } = useWording();
+  const { anchor } = useServices();
+  const radiusM = useStore(anchor.state, (state) => state.radiusM);
+  return (
+    <Card>
+      <View style={styles.controls}>
+        <View style={styles.slider}>
+          <Slider
+            label={t('anchor.radius.label')}
+            value={radiusM}
+            valueText={format.length(radiusM).text}
+            min={MIN_RADIUS_M}
+            max={MAX_RADIUS_M}
+            step={STEP_M}
+            onChange={anchor.setRadius}
+          />
+        </View>
+        <IconButton
+          floating
+          icon="minus"
+          label={t('anchor.radius.less')}
+          disabled={radiusM <= MIN_RADIUS_M}
+          onPress={() => anchor.setRadius(radiusM - STEP_M)}
+        />
+        <IconButton
+          floating
+          icon="plus"
+          label={t('anchor.radius.more')}
+          disabled={radiusM >= MAX_RADIUS_M}
+          onPress={() => anchor.setRadius(radiusM + STEP_M)}
+        />
+      </View>
+      <Text variant="caption" color="muted">
+        {t('anchor.radius.hint')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  slider: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { metresBetween } from '../../lib/anchor/swing';
+import { positionAt, type Pixels, type Size } from '../../map/mercator';
+import { radius, space, useTheme } from '../../theme';
+import { Icon, Text, useToast } from '../../ui';
+import { AnchorGrip } from './AnchorGrip';
+import { SwingDrawing } from './SwingDrawing';
+import { swingView, type SwingView } from './swingView';
+
+const MIDDLE: Pixels = { x: 0, y: 0 };
+
+type Props = { draggable?: boolean };
+
+/** The swing circle, filling its parent. Before a watch starts, it is drawn around the boat. */
+export function SwingPlot({ draggable }: Props): ReactNode {
+  const { t, format } = useWording();
+  const { colors } = useTheme();
+  const toast = useToast();
+  const focused = useIsFocused();
+  const { anchor, position } = useServices();
+  const { point, radiusM } = useStore(anchor.state);
+  const { fix, live } = useStore(position.state);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  // The scale is held during a drag, or the water would move under the finger.
+  const [drag, setDrag] = useState<{ view: SwingView; travel: Pixels } | null>(null);
+  const centre = point ?? (live ? fix : null);
+  const shown = focused && size.width > 0 && size.height > 0;
+  const view = centre && shown ? (drag?.view ?? swingView(centre, radiusM, fix, size)) : null;
+
+  function drop(): void {
+    if (!drag || !point) return;
+    const to = positionAt(drag.view, drag.travel);
+    anchor.move(to);
+    toast({
+      text: t('anchor.point.moved', { distance: format.length(metresBetween(point, to)).text }),
+      onUndo: () => anchor.move(point),
+    });
+  }
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+      style={[styles.plot, { backgroundColor: colors.raised }]}
+    >
+      <View accessible role="img" aria-label={t('anchor.plot')} style={StyleSheet.absoluteFill}>
+        {view && <SwingDrawing view={view} size={size} anchorAt={drag?.travel ?? MIDDLE} />}
+      </View>
+      {centre ? (
+        <View style={styles.north}>
+          <Icon name="arrow-up" size="sm" color="muted" />
+          <Text variant="small" color="muted">
+            {t('ais.plot.north')}
+          </Text>
+        </View>
+      ) : (
+        <Icon name="anchor" size="lg" color="muted" />
+      )}
+      {draggable && point && view && (
+        <AnchorGrip onDrag={(travel) => setDrag(travel && { view, travel })} onDrop={drop} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    overflow: 'hidden',
+    userSelect: 'none',
+  },
+  north: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+});

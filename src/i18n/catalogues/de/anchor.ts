@@ -1,0 +1,41 @@
+import type { Translation } from '../../keys';
+
+export const anchor: Translation<'anchor'> = {
+  title: 'Ankerwache',
+  standing: {
+    off: 'Nicht aktiv',
+    noFix: 'Keine Position: keine Überwachung',
+    poorFix: 'GPS zu ungenau',
+    inside: 'Im Schwojkreis',
+    edge: 'Am Rand des Schwojkreises',
+    outside: 'Außerhalb des Schwojkreises',
+  },
+  distance: 'Zum Anker',
+  bearing: 'Peilung zum Anker',
+  plot: 'Der Schwojkreis mit dem Boot und seinem Track',
+  radius: {
+    label: 'Schwojradius',
+    less: 'Radius verkleinern',
+    more: 'Radius vergrößern',
+    hint: 'Gesteckte Kette und Bootslänge einrechnen. Der Alarm ertönt jenseits von Radius plus GPS-Genauigkeit.',
+  },
+  point: {
+    title: 'Ankerposition',
+    hint: 'Den Anker im Bild an seine Position schieben oder mit den Pfeilen um je %{step} versetzen.',
+    north: 'Anker nach Norden versetzen',
+    east: 'Anker nach Osten versetzen',
+    south: 'Anker nach Süden versetzen',
+    west: 'Anker nach Westen versetzen',
+    moved: 'Anker um %{distance} versetzt',
+  },
+  start: 'Ankerwache hier starten',
+  startHint: 'Beim Fallen des Ankers starten. Seine Position lässt sich danach korrigieren.',
+  needsFix: 'Die Ankerwache braucht eine GPS-Position.',
+  checkGps: 'GPS prüfen',
+  end: {
+    open: 'Ankerwache beenden…',
+    title: 'Ankerwache beenden?',
+    text: 'Es ertönt dann kein Alarm mehr, wenn der Anker slippt. Der Track am Ankerplatz wird gelöscht.',
+    confirm: 'Ankerwache beenden',
+  },
+};

@@ -1,0 +1,82 @@
+import type { Translation } from '../../keys';
+
+export const emergency: Translation<'emergency'> = {
+  title: 'Notfallkarte',
+  summary: 'MAYDAY-Ruf und Notrufnummern',
+  channel: 'UKW-Kanal',
+  procedure:
+    'Zuerst DISTRESS drücken, falls das Funkgerät DSC hat. Dann mit hoher Leistung rufen. Ohne Antwort wiederholen.',
+  natureLabel: 'Art des Notfalls',
+  natureName: {
+    sinking: 'Sinken',
+    flooding: 'Wassereinbruch',
+    fire: 'Feuer',
+    aground: 'Auf Grund',
+    mob: 'Mensch über Bord',
+  },
+  nature: {
+    sinking: 'Wir sinken',
+    flooding: 'Wassereinbruch',
+    fire: 'Feuer an Bord',
+    aground: 'Wir sind auf Grund gelaufen',
+    mob: 'Mensch über Bord',
+  },
+  call: {
+    thisIs: 'HIER IST %{names}',
+    callSign: 'Rufzeichen %{callSign}',
+    position: 'Meine Position ist %{position}',
+    lastKnown: 'Meine letzte bekannte Position, um %{time}, ist %{position}',
+    assistance: 'Ich benötige sofortige Hilfe',
+    persons: 'Personen an Bord: %{persons}',
+    over: 'OVER',
+  },
+  blank: {
+    name: '[Bootsname]',
+    position: '[Peilung und Distanz von einem bekannten Ort]',
+    nature: '[Art des Notfalls]',
+    persons: '[Anzahl]',
+  },
+  digit: {
+    zero: 'null',
+    one: 'eins',
+    two: 'zwo',
+    three: 'drei',
+    four: 'vier',
+    five: 'fünf',
+    six: 'sechs',
+    seven: 'sieben',
+    eight: 'acht',
+    nine: 'neun',
+  },
+  hemisphere: {
+    N: 'Nord',
+    S: 'Süd',
+    E: 'Ost',
+    W: 'West',
+  },
+  coordinate: '%{degrees} Grad, %{minutes} Komma %{tenths} Minuten %{hemisphere}',
+  coordinates: '%{latitude}; %{longitude}',
+  held: {
+    title: 'Position, festgehalten',
+    refresh: 'Position aktualisieren',
+    none: 'Noch keine GPS-Position. Position vom Funkgerät oder Plotter ablesen oder von einem bekannten Ort aus angeben.',
+  },
+  vesselMissing:
+    'Sind Bootsname, Rufzeichen, MMSI und Personenzahl eingetragen, füllt sich der Notruf von selbst aus.',
+  phone: {
+    title: 'Notrufnummern',
+    cannotCall: 'Dieses Gerät kann nicht telefonieren. %{number} auf einem Telefon wählen.',
+    eu: 'Europäische Union: allgemeiner Notruf',
+    uk: 'Vereinigtes Königreich: „Coastguard“ verlangen',
+    germany: 'Deutschland: Seenotleitung Bremen',
+    germanyMobile: 'Deutschland: Seenotleitung Bremen, aus deutschen Mobilnetzen',
+    france: 'Frankreich: CROSS',
+    spain: 'Spanien: Salvamento Marítimo',
+    brazil: 'Brasilien: SALVAMAR',
+    us: 'USA: allgemeiner Notruf',
+  },
+  radioFirst: {
+    title: 'Funk geht vor',
+    text: 'Ein Telefon braucht Empfang, und Boote in der Nähe hören nicht mit. Kurzwahlen gelten nur in den Netzen des Landes. Nummern können sich ändern: vor dem Törn prüfen.',
+  },
+};

@@ -1,0 +1,82 @@
+import type { Translation } from '../../keys';
+
+export const emergency: Translation<'emergency'> = {
+  title: 'Ficha de emergencia',
+  summary: 'Llamada MAYDAY y teléfonos de emergencia',
+  channel: 'Canal VHF',
+  procedure:
+    'Pulsar primero DISTRESS si la radio tiene LSD. Después llamar a máxima potencia. Repetir si nadie responde.',
+  natureLabel: 'Naturaleza del peligro',
+  natureName: {
+    sinking: 'Hundimiento',
+    flooding: 'Vía de agua',
+    fire: 'Incendio',
+    aground: 'Varada',
+    mob: 'Hombre al agua',
+  },
+  nature: {
+    sinking: 'Nos hundimos',
+    flooding: 'Tenemos una vía de agua',
+    fire: 'Incendio a bordo',
+    aground: 'Hemos varado',
+    mob: 'Hombre al agua',
+  },
+  call: {
+    thisIs: 'AQUÍ %{names}',
+    callSign: 'Distintivo %{callSign}',
+    position: 'Mi posición es %{position}',
+    lastKnown: 'Mi última posición conocida, a las %{time}, es %{position}',
+    assistance: 'Necesito auxilio inmediato',
+    persons: 'Personas a bordo: %{persons}',
+    over: 'CAMBIO',
+  },
+  blank: {
+    name: '[nombre del barco]',
+    position: '[demora y distancia desde un punto conocido]',
+    nature: '[naturaleza del peligro]',
+    persons: '[número]',
+  },
+  digit: {
+    zero: 'cero',
+    one: 'uno',
+    two: 'dos',
+    three: 'tres',
+    four: 'cuatro',
+    five: 'cinco',
+    six: 'seis',
+    seven: 'siete',
+    eight: 'ocho',
+    nine: 'nueve',
+  },
+  hemisphere: {
+    N: 'norte',
+    S: 'sur',
+    E: 'este',
+    W: 'oeste',
+  },
+  coordinate: '%{degrees} grados, %{minutes} coma %{tenths} minutos %{hemisphere}',
+  coordinates: '%{latitude}; %{longitude}',
+  held: {
+    title: 'Posición, fijada para leer',
+    refresh: 'Actualizar la posición',
+    none: 'Aún no hay posición GPS. Leerla en la radio o el plóter, o darla desde un punto conocido.',
+  },
+  vesselMissing:
+    'Con el nombre, el distintivo, el MMSI y las personas a bordo, la llamada se rellena sola.',
+  phone: {
+    title: 'Teléfonos de emergencia',
+    cannotCall: 'Este dispositivo no puede llamar. Marcar el %{number} en un teléfono.',
+    eu: 'Unión Europea: emergencias',
+    uk: 'Reino Unido: preguntar por «Coastguard»',
+    germany: 'Alemania: MRCC Bremen',
+    germanyMobile: 'Alemania: MRCC Bremen, desde redes móviles alemanas',
+    france: 'Francia: CROSS',
+    spain: 'España: Salvamento Marítimo',
+    brazil: 'Brasil: SALVAMAR',
+    us: 'Estados Unidos: emergencias',
+  },
+  radioFirst: {
+    title: 'La radio es lo primero',
+    text: 'Un teléfono necesita cobertura y los barcos cercanos no lo oyen. Los números cortos solo funcionan en las redes de cada país. Pueden cambiar: compruébalos antes de zarpar.',
+  },
+};

@@ -1,0 +1,82 @@
+import type { Translation } from '../../keys';
+
+export const emergency: Translation<'emergency'> = {
+  title: 'Fiche de détresse',
+  summary: 'Appel MAYDAY et numéros de secours',
+  channel: 'Canal VHF',
+  procedure:
+    'Appuyer d’abord sur DISTRESS si la VHF a l’ASN. Appeler ensuite à pleine puissance. Répéter en l’absence de réponse.',
+  natureLabel: 'Nature de la détresse',
+  natureName: {
+    sinking: 'Naufrage',
+    flooding: 'Voie d’eau',
+    fire: 'Incendie',
+    aground: 'Échouement',
+    mob: 'Homme à la mer',
+  },
+  nature: {
+    sinking: 'Nous coulons',
+    flooding: 'Nous avons une voie d’eau',
+    fire: 'Incendie à bord',
+    aground: 'Nous sommes échoués',
+    mob: 'Homme à la mer',
+  },
+  call: {
+    thisIs: 'ICI %{names}',
+    callSign: 'Indicatif %{callSign}',
+    position: 'Ma position est %{position}',
+    lastKnown: 'Ma dernière position connue, à %{time}, est %{position}',
+    assistance: 'Je demande une assistance immédiate',
+    persons: 'Personnes à bord\u00a0: %{persons}',
+    over: 'À VOUS',
+  },
+  blank: {
+    name: '[nom du bateau]',
+    position: '[relèvement et distance depuis un point connu]',
+    nature: '[nature de la détresse]',
+    persons: '[nombre]',
+  },
+  digit: {
+    zero: 'zéro',
+    one: 'un',
+    two: 'deux',
+    three: 'trois',
+    four: 'quatre',
+    five: 'cinq',
+    six: 'six',
+    seven: 'sept',
+    eight: 'huit',
+    nine: 'neuf',
+  },
+  hemisphere: {
+    N: 'nord',
+    S: 'sud',
+    E: 'est',
+    W: 'ouest',
+  },
+  coordinate: '%{degrees} degrés, %{minutes} virgule %{tenths} minutes %{hemisphere}',
+  coordinates: '%{latitude}\u00a0; %{longitude}',
+  held: {
+    title: 'Position figée pour l’appel',
+    refresh: 'Actualiser la position',
+    none: 'Pas encore de position GPS. La lire sur la VHF ou le traceur, ou la donner depuis un point connu.',
+  },
+  vesselMissing:
+    'Une fois le nom, l’indicatif, le MMSI et le nombre de personnes saisis, l’appel se remplit tout seul.',
+  phone: {
+    title: 'Numéros de secours',
+    cannotCall: 'Cet appareil ne peut pas téléphoner. Composer le %{number} sur un téléphone.',
+    eu: 'Union européenne\u00a0: tous secours',
+    uk: 'Royaume-Uni\u00a0: demander «\u00a0Coastguard\u00a0»',
+    germany: 'Allemagne\u00a0: MRCC Brême',
+    germanyMobile: 'Allemagne\u00a0: MRCC Brême, depuis les réseaux mobiles allemands',
+    france: 'France\u00a0: CROSS',
+    spain: 'Espagne\u00a0: Salvamento Marítimo',
+    brazil: 'Brésil\u00a0: SALVAMAR',
+    us: 'États-Unis\u00a0: tous secours',
+  },
+  radioFirst: {
+    title: 'La VHF d’abord',
+    text: 'Un téléphone a besoin de réseau et les bateaux proches ne l’entendent pas. Les numéros courts ne fonctionnent que dans leur pays. Ils peuvent changer\u00a0: vérifiez-les avant de partir.',
+  },
+};

@@ -1,0 +1,82 @@
+import type { Translation } from '../../keys';
+
+export const emergency: Translation<'emergency'> = {
+  title: 'Cartão de emergência',
+  summary: 'Chamada MAYDAY e números de emergência',
+  channel: 'Canal VHF',
+  procedure:
+    'Premir primeiro DISTRESS se o rádio tiver DSC. Depois chamar na potência máxima. Repetir se ninguém responder.',
+  natureLabel: 'Natureza do perigo',
+  natureName: {
+    sinking: 'A afundar',
+    flooding: 'Água aberta',
+    fire: 'Incêndio',
+    aground: 'Encalhe',
+    mob: 'Homem ao mar',
+  },
+  nature: {
+    sinking: 'Estamos a afundar',
+    flooding: 'Temos água aberta',
+    fire: 'Incêndio a bordo',
+    aground: 'Estamos encalhados',
+    mob: 'Homem ao mar',
+  },
+  call: {
+    thisIs: 'AQUI %{names}',
+    callSign: 'Indicativo %{callSign}',
+    position: 'A minha posição é %{position}',
+    lastKnown: 'A minha última posição conhecida, às %{time}, é %{position}',
+    assistance: 'Preciso de assistência imediata',
+    persons: 'Pessoas a bordo: %{persons}',
+    over: 'ESCUTO',
+  },
+  blank: {
+    name: '[nome da embarcação]',
+    position: '[azimute e distância de um ponto conhecido]',
+    nature: '[natureza do perigo]',
+    persons: '[número]',
+  },
+  digit: {
+    zero: 'zero',
+    one: 'um',
+    two: 'dois',
+    three: 'três',
+    four: 'quatro',
+    five: 'cinco',
+    six: 'seis',
+    seven: 'sete',
+    eight: 'oito',
+    nine: 'nove',
+  },
+  hemisphere: {
+    N: 'norte',
+    S: 'sul',
+    E: 'leste',
+    W: 'oeste',
+  },
+  coordinate: '%{degrees} graus, %{minutes} vírgula %{tenths} minutos %{hemisphere}',
+  coordinates: '%{latitude}; %{longitude}',
+  held: {
+    title: 'Posição, fixada para ler',
+    refresh: 'Atualizar a posição',
+    none: 'Ainda sem posição GPS. Ler a posição no rádio ou no plotter, ou indicá-la a partir de um ponto conhecido.',
+  },
+  vesselMissing:
+    'Com o nome, o indicativo, o MMSI e as pessoas a bordo, a chamada fica preenchida.',
+  phone: {
+    title: 'Números de emergência',
+    cannotCall: 'Este dispositivo não faz chamadas. Marcar o %{number} num telefone.',
+    eu: 'União Europeia: emergência geral',
+    uk: 'Reino Unido: pedir «Coastguard»',
+    germany: 'Alemanha: MRCC Bremen',
+    germanyMobile: 'Alemanha: MRCC Bremen, nas redes móveis alemãs',
+    france: 'França: CROSS',
+    spain: 'Espanha: Salvamento Marítimo',
+    brazil: 'Brasil: SALVAMAR',
+    us: 'Estados Unidos: emergência geral',
+  },
+  radioFirst: {
+    title: 'O rádio está primeiro',
+    text: 'Um telefone precisa de rede e as embarcações próximas não o ouvem. Os números curtos só funcionam nas redes de cada país. Podem mudar: confirme-os antes de largar.',
+  },
+};

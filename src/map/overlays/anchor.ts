@@ -1,0 +1,45 @@
+import type { Feature } from 'geojson';
+
+import type { LatLon } from '../../../contract/records';
+import { shifted } from '../../lib/anchor/swing';
+import type { AnchorState } from '../../services/anchor';
+import { pointFeature, unwrap } from '../features';
+import { circleLayer, lineLayer } from '../layers';
+import type { Overlay } from '../overlay';
+
+const CIRCLE_SIDES = 72;
+
+function pathFeature(path: readonly LatLon[], look: string): Feature {
+  const coordinates = unwrap(path.map(({ lat, lon }) => [lon, lat]));
+  return { type: 'Feature', properties: { look }, geometry: { type: 'LineString', coordinates } };
+}
+
+function anchorFeatures({ point, radiusM, trail }: AnchorState): Feature[] {
+  if (!point) return [];
+  const circle = Array.from({ length: CIRCLE_SIDES + 1 }, (_, side) =>
+    shifted(point, (side * 360) / CIRCLE_SIDES, radiusM),
+  );
+  return [
+    pathFeature(circle, 'circle'),
+    ...(trail.length > 1 ? [pathFeature(trail, 'trail')] : []),
+    pointFeature(point, { look: 'anchor' }),
+  ];
+}
+
+/** A running anchor watch: the anchor, its swing circle to scale, and the boat's trail. */
+export function anchorOverlay(watch: AnchorState): Overlay {
+  return {
+    id: 'anchor',
+    features: anchorFeatures(watch),
+    layers: (ink) => [
+      lineLayer(['trail'], { 'line-color': ink.boat, 'line-width': 1.5, 'line-opacity': 0.6 }),
+      lineLayer(['circle'], { 'line-color': ink.label, 'line-width': 2, 'line-dasharray': [2, 2] }),
+      circleLayer(['anchor'], {
+        'circle-radius': 4,
+        'circle-color': ink.label,
+        'circle-stroke-color': ink.halo,
+        'circle-stroke-width': 2,
+      }),
+    ],
+  };
+}

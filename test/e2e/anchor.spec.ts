@@ -1,0 +1,35 @@
+import { shifted } from '../../src/lib/anchor/swing';
+import { expect, test } from './fixtures';
+
+const BERTH = { lat: 50.76, lon: -1.379 };
+
+test('the anchor moves by hand and by key, and a dragging boat sounds until the watch ends', async ({
+  page,
+  gateway,
+  openExternal,
+  sounds,
+}) => {
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const distance = page.getByTestId('anchor-distance');
+  gateway.setBoat(BERTH);
+  await openExternal('/safety/anchor');
+  await page.getByTestId('anchor-start').click();
+  await button('Move the anchor north').press('Enter');
+  await expect(distance).toHaveText('5m');
+
+  const { x, y, width, height } = await page.getByTestId('anchor-grip').boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 60, y + height / 2, { steps: 4 });
+  await page.mouse.up();
+  await expect(distance).toHaveText(/^[1-4]\dm$/);
+  await button('Undo').click();
+  await expect(distance).toHaveText('5m');
+
+  gateway.setBoat(shifted(BERTH, 0, 85));
+  await expect(page.getByTestId('alarm-banner')).toContainText('The anchor is dragging');
+  await expect.poll(sounds.repeating).toBe('anchor');
+  await button('End anchor watch…').click();
+  await button('End anchor watch').click();
+  await expect(page.getByTestId('alarm-banner')).toBeHidden();
+});

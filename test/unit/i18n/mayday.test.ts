@@ -1,0 +1,89 @@
+import { callWordings, maydayCall } from '../../../src/i18n/mayday';
+import { positionInWords, spelled } from '../../../src/i18n/radioWords';
+import { wordingFor } from './support';
+
+const fix = { lat: 50.205, lon: -1.76, t: Date.parse('2027-06-01T03:04:50Z') };
+const vessel = { name: 'Tern', callSign: 'MZQX7', mmsi: '235098765', personsOnBoard: 4 };
+const facts = { vessel, position: { fix, ageMs: 0, old: false }, nature: 'sinking' };
+const call = (change) => maydayCall({ ...facts, ...change }, wordingFor('en'));
+const texts = (change) => call(change).map(({ text }) => text.replaceAll('\u00a0', ' '));
+
+test('the call has the name three times, and its parts in order', () => {
+  expect(texts()).toEqual([
+    'MAYDAY MAYDAY MAYDAY',
+    'THIS IS Tern, Tern, Tern',
+    'Call sign MZQX7, MMSI 235 098 765',
+    'MAYDAY Tern, MZQX7, 235 098 765',
+    'My position is 50° 12.3′ N, 001° 45.6′ W',
+    'We are sinking',
+    'I require immediate assistance',
+    'Persons on board: 4',
+    'OVER',
+  ]);
+  expect(call()[2].words).toBe('Mike Zulu Quebec X-ray seven');
+});
+
+test('what is unknown is a blank to fill, or left out', () => {
+  expect(texts({ vessel: null, position: null, nature: null }).slice(1, -1)).toEqual([
+    'THIS IS [boat’s name], [boat’s name], [boat’s name]',
+    'MAYDAY [boat’s name]',
+    'My position is [bearing and distance from a known place]',
+    '[nature of distress]',
+    'I require immediate assistance',
+    'Persons on board: [number]',
+  ]);
+});
+
+test.each([
+  [0.1, '03:04 UTC'],
+  [72, '03:04 UTC (3 d 0 h ago)'],
+])('a position %d hours old is the last known, with its time', (hours, time) => {
+  const position = { fix, ageMs: hours * 3_600_000, old: true };
+  expect(texts({ position })[4]).toBe(
+    `My last known position, at ${time}, is 50° 12.3′ N, 001° 45.6′ W`,
+  );
+});
+
+test.each([
+  [
+    'en',
+    'five zero degrees, one two decimal three minutes north; zero zero one degrees, four five decimal six minutes west',
+  ],
+  [
+    'de',
+    'fünf null Grad, eins zwo Komma drei Minuten Nord; null null eins Grad, vier fünf Komma sechs Minuten West',
+  ],
+  [
+    'es',
+    'cinco cero grados, uno dos coma tres minutos norte; cero cero uno grados, cuatro cinco coma seis minutos oeste',
+  ],
+  [
+    'pt',
+    'cinco zero graus, um dois vírgula três minutos norte; zero zero um graus, quatro cinco vírgula seis minutos oeste',
+  ],
+  [
+    'fr',
+    'cinq zéro degrés, un deux virgule trois minutes nord\u00a0; zéro zéro un degrés, quatre cinq virgule six minutes ouest',
+  ],
+])('a position is read digit by digit in %s', (language, words) => {
+  expect(positionInWords(fix, wordingFor(language).t)).toBe(words);
+});
+
+test('the words round as the figures do, and keep leading zeros', () => {
+  expect(positionInWords({ lat: -8.9999, lon: 179.05 }, wordingFor('en').t)).toBe(
+    'zero nine degrees, zero zero decimal zero minutes south; one seven nine degrees, zero three decimal zero minutes east',
+  );
+});
+
+test('every letter has its word', () => {
+  const letters = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+  expect(spelled(letters, wordingFor('fr').t).replace(/[^A-Z]/g, '')).toBe(letters);
+});
+
+test.each([
+  ['en', ['en']],
+  ['de', ['en', 'de']],
+  ['fr', ['fr', 'en']],
+])('in %s the calls are %j', (own, languages) => {
+  expect(callWordings(wordingFor(own)).map(({ language }) => language)).toEqual(languages);
+});
