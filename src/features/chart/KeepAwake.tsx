@@ -17,14 +17,19 @@ function WakeLock(): ReactNode {
   return null;
 }
 
-/** Keeps the screen on over the chart, and on every screen while the helm is being guided. */
+/**
+ * Keeps the screen on over the chart, and on every screen while the helm is being guided or an
+ * anchor watch would stop without it.
+ */
 export function KeepAwake(): ReactNode {
   const focused = useIsFocused();
+  const { helm, anchor, watch } = useServices();
+  const anchored = useStore(anchor.state, ({ point }) => point !== null);
   const sailing = useStore(
-    useServices().helm.state,
+    helm.state,
     ({ passage, goTo }) => goTo !== null || passage?.stage === 'steering',
   );
   // A browser drops the lock when its tab is hidden, so it is taken anew on each return.
   const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  return inFront && (focused || sailing) && <WakeLock />;
+  return inFront && (focused || sailing || (anchored && !watch.worksLocked)) && <WakeLock />;
 }

@@ -21,7 +21,7 @@ export function AnchorScreen(_: Props): ReactNode {
   const { goBack } = useNavigation();
   const { openPosition } = useShortcuts();
   const { width, height } = useWindowDimensions();
-  const { anchor, position } = useServices();
+  const { anchor, position, watch } = useServices();
   const point = useStore(anchor.state, (state) => state.point);
   const live = useStore(position.state, (state) => state.live);
   const landscape = width > height;
@@ -41,6 +41,7 @@ export function AnchorScreen(_: Props): ReactNode {
                 action={{ label: t('anchor.checkGps'), onPress: openPosition }}
               />
             )}
+            {!watch.worksLocked && <Note tone="warning" text={t('watch.browser')} />}
             <RadiusCard />
             {point ? <PointCard point={point} /> : <Note text={t('anchor.startHint')} />}
           </ScrollView>
