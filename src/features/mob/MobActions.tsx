@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
 import { Button, Columns, ConfirmSheet } from '../../ui';
@@ -11,6 +12,7 @@ export function MobActions(): ReactNode {
   const { t } = useWording();
   const { mob } = useServices();
   const { navigate } = useNavigation();
+  const { openEmergency } = useShortcuts();
   const [asking, setAsking] = useState(false);
 
   function end(): void {
@@ -22,6 +24,13 @@ export function MobActions(): ReactNode {
   return (
     <>
       <Columns>
+        <Button
+          hurried
+          icon="radio-handheld"
+          label={t('mob.mayday')}
+          onPress={() => openEmergency('mob')}
+          style={styles.button}
+        />
         <Button
           hurried
           variant="secondary"
