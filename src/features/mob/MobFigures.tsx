@@ -29,7 +29,10 @@ export function MobFigures({ event }: Props): ReactNode {
   return (
     <>
       <Card style={styles.way}>
-        <PointerDial pointer={boat && bearingDeg !== null ? pointerTo(bearingDeg, boat) : null} />
+        <PointerDial
+          large={large}
+          pointer={boat && bearingDeg !== null ? pointerTo(bearingDeg, boat) : null}
+        />
         <View style={styles.figures}>
           <Figure
             size={large ? 'giant' : 'xl'}

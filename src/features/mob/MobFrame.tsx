@@ -39,5 +39,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   column: { width: '100%', maxWidth: widths.columns, alignSelf: 'center', padding: space.md },
-  body: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  body: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: space.md,
+    paddingBottom: 0,
+  },
 });

@@ -9,13 +9,13 @@ import { Text } from '../../ui';
 
 const TICKS_DEG = Array.from({ length: 12 }, (_, hour) => hour * 30);
 
-type Props = { pointer: Pointer | null };
+type Props = { pointer: Pointer | null; large: boolean };
 
-export function PointerDial({ pointer }: Props): ReactNode {
+export function PointerDial({ pointer, large }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   return (
-    <View testID="mob-pointer" style={styles.column}>
+    <View testID="mob-pointer" style={[styles.column, !large && styles.small]}>
       <View aria-hidden style={styles.dial}>
         <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
           <Circle r={98} fill="none" stroke={colors.line} strokeWidth={2.5} />
@@ -47,6 +47,7 @@ export function PointerDial({ pointer }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
+  small: { maxWidth: 160 },
   dial: { width: '100%', aspectRatio: 1 },
   caption: { textAlign: 'center' },
 });

@@ -42,6 +42,6 @@ export function MobScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: widths.dialog, gap: space.md },
+  figures: { flexGrow: 4, flexShrink: 1, flexBasis: widths.sidePane, gap: space.md },
   steps: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });
