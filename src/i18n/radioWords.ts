@@ -35,8 +35,9 @@ export function spelled(characters: string, t: Translate): string {
     .join(' ');
 }
 
+/** Latitude and longitude each begin a line, so that the reader pauses between them. */
 export function positionInWords(position: LatLon, t: Translate): string {
-  const [latitude, longitude] = coordinatesOf(position, RADIO_DECIMALS).map((half) => {
+  const halves = coordinatesOf(position, RADIO_DECIMALS).map((half) => {
     const [minutes, tenths] = half.minutes.toFixed(RADIO_DECIMALS).split('.');
     return t('emergency.coordinate', {
       degrees: spelled(half.degrees, t),
@@ -45,5 +46,5 @@ export function positionInWords(position: LatLon, t: Translate): string {
       hemisphere: t(`emergency.hemisphere.${half.hemisphere}`),
     });
   });
-  return t('emergency.coordinates', { latitude, longitude });
+  return halves.join('\n');
 }

@@ -27,6 +27,6 @@ export function AnchorGlimpse(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', minHeight: LEAST_HEIGHT },
+  card: { flexDirection: 'row', minHeight: LEAST_HEIGHT },
   figures: { justifyContent: 'center', gap: space.md },
 });

@@ -38,16 +38,17 @@ export function SwingDrawing({ view, size, anchorAt }: Props): ReactNode {
         strokeLinejoin="round"
       >
         <G transform={`translate(${anchorAt.x} ${anchorAt.y})`}>
+          <Circle r={radiusPx} fill={colors.surface} />
+          <Circle r={radiusPx / 2} stroke={colors.line} />
+          <Line x1={-radiusPx} x2={radiusPx} stroke={colors.line} />
+          <Line y1={-radiusPx} y2={radiusPx} stroke={colors.line} />
           <Circle
             r={radiusPx}
-            fill={colors.surface}
+
             stroke={light}
             strokeWidth={2.5}
             strokeDasharray={point ? undefined : '6 8'}
           />
-          <Circle r={radiusPx / 2} stroke={colors.line} />
-          <Line x1={-radiusPx} x2={radiusPx} stroke={colors.line} />
-          <Line y1={-radiusPx} y2={radiusPx} stroke={colors.line} />
           {point && (
             <>
               <Circle r={18} fill={colors.raised} stroke={colors.muted} />

@@ -10,7 +10,11 @@ const COLUMN_WIDTH = 330;
 /** The row that leads to a screen, and a glimpse of that screen for where there is room. */
 export type HubEntry = { Link: ComponentType; Glimpse: ComponentType };
 
-type Props = { title: string; entries: HubEntry[] };
+type Props = {
+  title: string;
+  /** Entries in a list of their own share a column. */
+  entries: (HubEntry | HubEntry[])[];
+};
 
 /** The first screen of an area. */
 export function Hub({ title, entries }: Props): ReactNode {
@@ -24,12 +28,16 @@ export function Hub({ title, entries }: Props): ReactNode {
     return (
       <Screen title={title} wide>
         <Columns minWidth={COLUMN_WIDTH}>
-          {entries.map(({ Link, Glimpse }, place) => (
-            <Fragment key={place}>
-              <Card list>
-                <Link />
-              </Card>
-              {focused && <Glimpse />}
+          {entries.map((column, across) => (
+            <Fragment key={across}>
+              {[column].flat().map(({ Link, Glimpse }, place) => (
+                <Fragment key={place}>
+                  <Card list>
+                    <Link />
+                  </Card>
+                  {focused && <Glimpse />}
+                </Fragment>
+              ))}
             </Fragment>
           ))}
         </Columns>
@@ -48,7 +56,7 @@ export function Hub({ title, entries }: Props): ReactNode {
   return (
     <Screen title={title} actions={gear}>
       <Card list>
-        {entries.map(({ Link }, place) => (
+        {entries.flat().map(({ Link }, place) => (
           <Link key={place} />
         ))}
       </Card>

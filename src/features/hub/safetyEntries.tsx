@@ -100,11 +100,11 @@ function PositionLink(): ReactNode {
   );
 }
 
-export const SAFETY_ENTRIES: HubEntry[] = [
-  MOB_ENTRY,
-  { Link: AnchorLink, Glimpse: AnchorGlimpse },
-  { Link: AisLink, Glimpse: GravestTargets },
-  { Link: EmergencyLink, Glimpse: ChannelCard },
-  DISTRESS_ENTRY,
-  { Link: PositionLink, Glimpse: PositionDetails },
+export const SAFETY_ENTRIES: HubEntry[][] = [
+  [MOB_ENTRY, { Link: EmergencyLink, Glimpse: ChannelCard }, DISTRESS_ENTRY],
+  [{ Link: AisLink, Glimpse: GravestTargets }],
+  [
+    { Link: AnchorLink, Glimpse: AnchorGlimpse },
+    { Link: PositionLink, Glimpse: PositionDetails },
+  ],
 ];

@@ -17,7 +17,8 @@ import { callWordings } from '../../i18n/mayday';
 import { NATURES_OF_DISTRESS, type NatureOfDistress } from '../../lib/emergency';
 import { Columns, Note, Screen } from '../../ui';
 
-const COLUMN_WIDTH = 320;
+/** Two columns fit a wide screen, and three never do. */
+const COLUMN_WIDTH = 350;
 
 type Props = StaticScreenProps<(ShortcutParams & { nature?: NatureOfDistress }) | undefined>;
 
@@ -48,8 +49,6 @@ export function EmergencyScreen({ route: { params } }: Props): ReactNode {
         {wordings.map((each) => (
           <CallCard key={each.language} facts={{ vessel, position: held, nature }} wording={each} />
         ))}
-      </Columns>
-      <Columns minWidth={COLUMN_WIDTH}>
         <NumbersCard />
         <>
           <Cautions />

@@ -47,23 +47,23 @@ test.each([
 test.each([
   [
     'en',
-    'five zero degrees, one two decimal three minutes north; zero zero one degrees, four five decimal six minutes west',
+    'five zero degrees, one two decimal three minutes north\nzero zero one degrees, four five decimal six minutes west',
   ],
   [
     'de',
-    'fünf null Grad, eins zwo Komma drei Minuten Nord; null null eins Grad, vier fünf Komma sechs Minuten West',
+    'fünf null Grad, eins zwo Komma drei Minuten Nord\nnull null eins Grad, vier fünf Komma sechs Minuten West',
   ],
   [
     'es',
-    'cinco cero grados, uno dos coma tres minutos norte; cero cero uno grados, cuatro cinco coma seis minutos oeste',
+    'cinco cero grados, uno dos coma tres minutos norte\ncero cero uno grados, cuatro cinco coma seis minutos oeste',
   ],
   [
     'pt',
-    'cinco zero graus, um dois vírgula três minutos norte; zero zero um graus, quatro cinco vírgula seis minutos oeste',
+    'cinco zero graus, um dois vírgula três minutos norte\nzero zero um graus, quatro cinco vírgula seis minutos oeste',
   ],
   [
     'fr',
-    'cinq zéro degrés, un deux virgule trois minutes nord\u00a0; zéro zéro un degrés, quatre cinq virgule six minutes ouest',
+    'cinq zéro degrés, un deux virgule trois minutes nord\nzéro zéro un degrés, quatre cinq virgule six minutes ouest',
   ],
 ])('a position is read digit by digit in %s', (language, words) => {
   expect(positionInWords(fix, wordingFor(language).t)).toBe(words);
@@ -71,7 +71,7 @@ test.each([
 
 test('the words round as the figures do, and keep leading zeros', () => {
   expect(positionInWords({ lat: -8.9999, lon: 179.05 }, wordingFor('en').t)).toBe(
-    'zero nine degrees, zero zero decimal zero minutes south; one seven nine degrees, zero three decimal zero minutes east',
+    'zero nine degrees, zero zero decimal zero minutes south\none seven nine degrees, zero three decimal zero minutes east',
   );
 });
 

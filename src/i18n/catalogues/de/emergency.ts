@@ -55,7 +55,6 @@ export const emergency: Translation<'emergency'> = {
     W: 'West',
   },
   coordinate: '%{degrees} Grad, %{minutes} Komma %{tenths} Minuten %{hemisphere}',
-  coordinates: '%{latitude}; %{longitude}',
   held: {
     title: 'Position, festgehalten',
     refresh: 'Position aktualisieren',

@@ -53,7 +53,6 @@ export const emergency = {
     W: 'west',
   },
   coordinate: '%{degrees} degrees, %{minutes} decimal %{tenths} minutes %{hemisphere}',
-  coordinates: '%{latitude}; %{longitude}',
   held: {
     title: 'Position, held for reading',
     refresh: 'Update position',

@@ -55,7 +55,6 @@ export const emergency: Translation<'emergency'> = {
     W: 'oeste',
   },
   coordinate: '%{degrees} grados, %{minutes} coma %{tenths} minutos %{hemisphere}',
-  coordinates: '%{latitude}; %{longitude}',
   held: {
     title: 'Posición, fijada para leer',
     refresh: 'Actualizar la posición',

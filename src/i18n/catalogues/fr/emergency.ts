@@ -55,7 +55,6 @@ export const emergency: Translation<'emergency'> = {
     W: 'ouest',
   },
   coordinate: '%{degrees} degrés, %{minutes} virgule %{tenths} minutes %{hemisphere}',
-  coordinates: '%{latitude}\u00a0; %{longitude}',
   held: {
     title: 'Position figée pour l’appel',
     refresh: 'Actualiser la position',

@@ -55,7 +55,6 @@ export const emergency: Translation<'emergency'> = {
     W: 'oeste',
   },
   coordinate: '%{degrees} graus, %{minutes} vírgula %{tenths} minutos %{hemisphere}',
-  coordinates: '%{latitude}; %{longitude}',
   held: {
     title: 'Posição, fixada para ler',
     refresh: 'Atualizar a posição',
