@@ -32,7 +32,7 @@ export function PointerDial({ pointer, large }: Props): ReactNode {
           {pointer && (
             <Polygon
               points="0,-74 41,53 0,29 -41,53"
-              fill={colors.warning}
+              fill={colors.accent}
               transform={`rotate(${pointer.turnDeg})`}
             />
           )}
