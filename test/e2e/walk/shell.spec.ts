@@ -8,6 +8,7 @@ async function yieldToAnotherTab({ page }) {
   const other = await page.context().newPage();
   await other.goto(page.url());
   await other.getByText('another tab').waitFor();
+  await page.bringToFront();
   await page.reload();
 }
 
