@@ -14,6 +14,8 @@ jest.mock(
 jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
 jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
 jest.setTimeout(180_000);
+// The navigators' own timers would otherwise fire between two steps.
+jest.useFakeTimers();
 
 /** Every screen under a navigator, with its link. A new screen is found by itself. */
 function screensOf(navigator, above = []) {
