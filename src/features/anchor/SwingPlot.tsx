@@ -13,6 +13,8 @@ import { AnchorGrip } from './AnchorGrip';
 import { SwingDrawing } from './SwingDrawing';
 import { swingView, type SwingView } from './swingView';
 
+/** The compass letters are the same in every language. */
+const NORTH = 'N';
 const MIDDLE: Pixels = { x: 0, y: 0 };
 
 type Props = { draggable?: boolean };
@@ -57,7 +59,7 @@ export function SwingPlot({ draggable }: Props): ReactNode {
         <View style={styles.north}>
           <Icon name="arrow-up" size="sm" color="muted" />
           <Text variant="small" color="muted">
-            {t('ais.plot.north')}
+            {NORTH}
           </Text>
         </View>
       ) : (

@@ -101,8 +101,8 @@ function PositionLink(): ReactNode {
 }
 
 export const SAFETY_ENTRIES: HubEntry[][] = [
-  [MOB_ENTRY, { Link: EmergencyLink, Glimpse: ChannelCard }, DISTRESS_ENTRY],
-  [{ Link: AisLink, Glimpse: GravestTargets }],
+  [MOB_ENTRY, { Link: EmergencyLink, Glimpse: ChannelCard }],
+  [{ Link: AisLink, Glimpse: GravestTargets }, DISTRESS_ENTRY],
   [
     { Link: AnchorLink, Glimpse: AnchorGlimpse },
     { Link: PositionLink, Glimpse: PositionDetails },
