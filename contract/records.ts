@@ -124,10 +124,15 @@ export const MANOEUVRES = [
   'anchor',
   'moored',
 ] as const;
+export type Manoeuvre = (typeof MANOEUVRES)[number];
 
 /** What happened, as a code: it is worded when shown. */
 export const logEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('manoeuvre'), manoeuvre: z.enum(MANOEUVRES) }),
+  z.object({ type: z.literal('hourly') }),
+  z.object({ type: z.literal('custom') }),
+  /** Those who take over, by name, so that the entry outlives the crew list. */
+  z.object({ type: z.literal('watchChange'), names: z.array(nameSchema).min(1) }),
   z.object({
     type: z.literal('distress'),
     beacon: beaconSchema.nullable(),
@@ -151,5 +156,10 @@ export const logEntrySchema = stampSchema.extend({
   position: latLonSchema.nullable(),
   sogKn: z.number().nullable(),
   cogDeg: z.number().nullable(),
+  /** The forecast wind and where it blows from. Null where no forecast covers the entry. */
+  windKn: z.number().nullable(),
+  windDirDeg: z.number().nullable(),
+  /** Changed by hand after it was made. */
+  corrected: z.boolean(),
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { ChartScreen } from '../screens/chart/ChartScreen';
 import { AreaFrame } from './AreaFrame';
 import { AreaScene } from './AreaScene';
+import { logbookStack } from './logbookStack';
 import { safetyStack } from './safetyStack';
 import { settingsStack } from './settingsStack';
 import { voyageStack } from './voyageStack';
@@ -21,6 +22,10 @@ export const areaTabs = createBottomTabNavigator({
     // Mounted from the start, so that it frames a route that is activated before it was opened.
     Chart: { screen: ChartScreen, linking: '', options: { lazy: false } },
     Voyage: { screen: voyageStack, linking: { path: 'voyage', initialRouteName: 'VoyageHome' } },
+    Logbook: {
+      screen: logbookStack,
+      linking: { path: 'logbook', initialRouteName: 'LogbookHome' },
+    },
     Safety: { screen: safetyStack, linking: { path: 'safety', initialRouteName: 'SafetyHome' } },
     Settings: {
       screen: settingsStack,

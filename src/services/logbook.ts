@@ -28,6 +28,9 @@ export function createLogbook(
         position: fix,
         sogKn: fix && fix.sogKn,
         cogDeg: fix && fix.cogDeg,
+        windKn: null,
+        windDirDeg: null,
+        corrected: false,
       });
     },
   };

@@ -4,6 +4,7 @@ export const shell: Translation<'shell'> = {
   areas: {
     chart: 'Karte',
     voyage: 'Törn',
+    logbook: 'Logbuch',
     safety: 'Sicherheit',
   },
   otherTab: {

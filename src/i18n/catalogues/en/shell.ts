@@ -2,6 +2,7 @@ export const shell = {
   areas: {
     chart: 'Chart',
     voyage: 'Voyage',
+    logbook: 'Logbook',
     safety: 'Safety',
   },
   otherTab: {

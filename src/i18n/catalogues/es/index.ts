@@ -7,6 +7,7 @@ import { common } from './common';
 import { distress } from './distress';
 import { emergency } from './emergency';
 import { firstRun } from './firstRun';
+import { logbook } from './logbook';
 import { mob } from './mob';
 import { permissions } from './permissions';
 import { routes } from './routes';
@@ -27,6 +28,7 @@ export const es = {
   distress,
   emergency,
   firstRun,
+  logbook,
   mob,
   permissions,
   routes,

@@ -4,6 +4,7 @@ export const shell: Translation<'shell'> = {
   areas: {
     chart: 'Carta',
     voyage: 'Travesía',
+    logbook: 'Diario',
     safety: 'Seguridad',
   },
   otherTab: {

@@ -4,6 +4,7 @@ export const shell: Translation<'shell'> = {
   areas: {
     chart: 'Carte',
     voyage: 'Traversée',
+    logbook: 'Journal',
     safety: 'Sécurité',
   },
   otherTab: {

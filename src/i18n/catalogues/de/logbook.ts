@@ -1,0 +1,52 @@
+import type { Translation } from '../../keys';
+
+export const logbook: Translation<'logbook'> = {
+  title: 'Logbuch',
+  manoeuvre: {
+    sailsUp: 'Segel gesetzt',
+    sailsDown: 'Segel geborgen',
+    reef: 'Gerefft',
+    engineOn: 'Motor an',
+    engineOff: 'Motor aus',
+    anchor: 'Geankert',
+    moored: 'Festgemacht',
+  },
+  hourly: 'Stundenposition',
+  custom: 'Notiz',
+  watchChange: 'Wachwechsel',
+  onWatch: 'Auf Wache: %{names}',
+  heard: 'Notruf empfangen',
+  distressAt: 'Notposition: %{position}',
+  mob: {
+    located: 'MOB-Position festgehalten',
+    ended: 'MOB beendet',
+    at: 'MOB-Position: %{position}',
+  },
+  corrected: 'Korrigiert',
+  noPosition: 'Keine Position',
+  wind: 'Windvorhersage %{direction} %{speed}',
+  logged: 'Um %{time} eingetragen: %{entry}',
+  track: {
+    recording: 'Track wird aufgezeichnet',
+    idle: 'Kein Track läuft',
+    startsItself: 'Ein Track beginnt auch mit einer Route oder einem Eintrag.',
+    start: 'Track starten',
+    endQuestion: 'Diesen Track beenden?',
+    endResult: 'Er wird mit seinen Einträgen gespeichert und lässt sich nicht fortsetzen.',
+  },
+  empty: {
+    title: 'Noch keine Einträge',
+    text: 'Ein Tipp auf ein Manöver trägt es ein. Solange ein Track läuft, wird die Position zu jeder vollen Stunde eingetragen.',
+  },
+  entry: {
+    what: 'Was ist passiert',
+    correct: 'Eintrag korrigieren',
+    manoeuvre: 'Manöver',
+    time: 'Uhrzeit',
+    timePattern: 'Eine Uhrzeit sieht so aus: 14:05.',
+    future: 'Diese Uhrzeit liegt in der Zukunft.',
+    names: 'Auf Wache (Namen mit Komma trennen)',
+    delete: 'Eintrag löschen',
+    deleted: 'Eintrag gelöscht',
+  },
+};

@@ -1,0 +1,52 @@
+import type { Translation } from '../../keys';
+
+export const logbook: Translation<'logbook'> = {
+  title: 'Diario de navegación',
+  manoeuvre: {
+    sailsUp: 'Velas izadas',
+    sailsDown: 'Velas arriadas',
+    reef: 'Rizo tomado',
+    engineOn: 'Motor en marcha',
+    engineOff: 'Motor parado',
+    anchor: 'Fondeado',
+    moored: 'Amarrado',
+  },
+  hourly: 'Posición horaria',
+  custom: 'Nota',
+  watchChange: 'Cambio de guardia',
+  onWatch: 'De guardia: %{names}',
+  heard: 'Llamada de socorro recibida',
+  distressAt: 'Posición de socorro: %{position}',
+  mob: {
+    located: 'Posición MOB fijada',
+    ended: 'MOB finalizado',
+    at: 'Posición MOB: %{position}',
+  },
+  corrected: 'Corregida',
+  noPosition: 'Sin posición',
+  wind: 'Viento previsto %{direction} %{speed}',
+  logged: 'Anotado a las %{time}: %{entry}',
+  track: {
+    recording: 'Grabando el track',
+    idle: 'No se graba ningún track',
+    startsItself: 'Un track también empieza con una ruta o una anotación.',
+    start: 'Iniciar track',
+    endQuestion: '¿Finalizar este track?',
+    endResult: 'Se guarda con sus anotaciones y no se puede continuar.',
+  },
+  empty: {
+    title: 'Aún no hay anotaciones',
+    text: 'Un toque en una maniobra la anota. Mientras se graba un track, la posición se anota cada hora en punto.',
+  },
+  entry: {
+    what: 'Qué ha pasado',
+    correct: 'Corregir anotación',
+    manoeuvre: 'Maniobra',
+    time: 'Hora',
+    timePattern: 'La hora se escribe así: 14:05.',
+    future: 'Esa hora aún no ha llegado.',
+    names: 'De guardia (nombres separados por comas)',
+    delete: 'Eliminar anotación',
+    deleted: 'Anotación eliminada',
+  },
+};

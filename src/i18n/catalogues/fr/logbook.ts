@@ -1,0 +1,52 @@
+import type { Translation } from '../../keys';
+
+export const logbook: Translation<'logbook'> = {
+  title: 'Journal de bord',
+  manoeuvre: {
+    sailsUp: 'Voiles hissées',
+    sailsDown: 'Voiles affalées',
+    reef: 'Ris pris',
+    engineOn: 'Moteur en marche',
+    engineOff: 'Moteur arrêté',
+    anchor: 'Au mouillage',
+    moored: 'Amarré',
+  },
+  hourly: 'Point horaire',
+  custom: 'Note',
+  watchChange: 'Relève de quart',
+  onWatch: 'De quart\u00a0: %{names}',
+  heard: 'Appel de détresse reçu',
+  distressAt: 'Position de détresse\u00a0: %{position}',
+  mob: {
+    located: 'Position MOB relevée',
+    ended: 'MOB terminé',
+    at: 'Position MOB\u00a0: %{position}',
+  },
+  corrected: 'Corrigée',
+  noPosition: 'Pas de position',
+  wind: 'Vent prévu %{direction} %{speed}',
+  logged: 'Noté à %{time}\u00a0: %{entry}',
+  track: {
+    recording: 'Trace en cours',
+    idle: 'Aucune trace en cours',
+    startsItself: 'Une trace démarre aussi avec une route ou une entrée.',
+    start: 'Démarrer la trace',
+    endQuestion: 'Terminer cette trace\u00a0?',
+    endResult: 'Elle est enregistrée avec ses entrées et ne pourra pas être reprise.',
+  },
+  empty: {
+    title: 'Aucune entrée pour l’instant',
+    text: 'Touchez une manœuvre pour la noter. Tant qu’une trace est en cours, la position est notée à chaque heure ronde.',
+  },
+  entry: {
+    what: 'Ce qui s’est passé',
+    correct: 'Corriger l’entrée',
+    manoeuvre: 'Manœuvre',
+    time: 'Heure',
+    timePattern: 'L’heure s’écrit ainsi\u00a0: 14:05.',
+    future: 'Cette heure est encore à venir.',
+    names: 'De quart (noms séparés par des virgules)',
+    delete: 'Supprimer l’entrée',
+    deleted: 'Entrée supprimée',
+  },
+};

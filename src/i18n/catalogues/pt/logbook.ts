@@ -1,0 +1,52 @@
+import type { Translation } from '../../keys';
+
+export const logbook: Translation<'logbook'> = {
+  title: 'Diário de bordo',
+  manoeuvre: {
+    sailsUp: 'Velas içadas',
+    sailsDown: 'Velas arriadas',
+    reef: 'Vela rizada',
+    engineOn: 'Motor ligado',
+    engineOff: 'Motor desligado',
+    anchor: 'Fundeado',
+    moored: 'Atracado',
+  },
+  hourly: 'Posição horária',
+  custom: 'Nota',
+  watchChange: 'Rendição de quarto',
+  onWatch: 'De quarto: %{names}',
+  heard: 'Pedido de socorro recebido',
+  distressAt: 'Posição de socorro: %{position}',
+  mob: {
+    located: 'Posição MOB fixada',
+    ended: 'MOB terminado',
+    at: 'Posição MOB: %{position}',
+  },
+  corrected: 'Corrigido',
+  noPosition: 'Sem posição',
+  wind: 'Vento previsto %{direction} %{speed}',
+  logged: 'Registado às %{time}: %{entry}',
+  track: {
+    recording: 'A gravar o trajeto',
+    idle: 'Nenhum trajeto em gravação',
+    startsItself: 'Um trajeto também começa com uma rota ou um registo.',
+    start: 'Iniciar trajeto',
+    endQuestion: 'Terminar este trajeto?',
+    endResult: 'Fica guardado com os seus registos e não pode ser retomado.',
+  },
+  empty: {
+    title: 'Ainda sem registos',
+    text: 'Um toque numa manobra regista-a. Durante a gravação de um trajeto, a posição é registada a cada hora certa.',
+  },
+  entry: {
+    what: 'O que aconteceu',
+    correct: 'Corrigir registo',
+    manoeuvre: 'Manobra',
+    time: 'Hora',
+    timePattern: 'A hora escreve-se assim: 14:05.',
+    future: 'Essa hora ainda não chegou.',
+    names: 'De quarto (nomes separados por vírgulas)',
+    delete: 'Eliminar registo',
+    deleted: 'Registo eliminado',
+  },
+};

@@ -1,0 +1,12 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { LogbookScreen } from '../screens/logbook/LogbookScreen';
+import { AREA_STACK } from './areaStack';
+
+/** Each link continues /logbook. */
+export const logbookStack = createNativeStackNavigator({
+  ...AREA_STACK,
+  screens: {
+    LogbookHome: { screen: LogbookScreen, linking: '' },
+  },
+});
