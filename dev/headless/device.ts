@@ -20,6 +20,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     },
     gateway: null,
     files: createMemoryFiles(),
+    share: { file: async () => {}, text: { openSheet: async () => {} } },
     tiles: {
       templates: { base: '', seamarks: '', satellite: null },
       credits: { base: [], seamarks: [], satellite: [] },

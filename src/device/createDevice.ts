@@ -7,6 +7,7 @@ import { gateway } from './gateway';
 import { locales } from './locales';
 import { createNotifications } from './notifications';
 import { createPosition } from './position';
+import { createShare } from './share';
 import { createSound } from './sound';
 import { createTiles } from './tiles';
 
@@ -19,6 +20,7 @@ export function createDevice(): Device {
     position: createPosition(),
     gateway,
     files: createFiles('alidade'),
+    share: createShare(),
     tiles: createTiles({
       baseUrl: process.env.EXPO_PUBLIC_BASE_TILES,
       seamarksUrl: process.env.EXPO_PUBLIC_SEAMARK_TILES,

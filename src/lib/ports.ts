@@ -103,6 +103,21 @@ export type Notifications = {
   dismiss(id: string): void;
 };
 
+export type SharedFile = { name: string; mediaType: string; content: string | Uint8Array };
+
+/** The body must stand alone, as messaging apps drop the subject. */
+export type SharedText = { subject: string; body: string };
+
+type SendText = (message: SharedText) => Promise<void>;
+
+/** Each call rejects if it fails. A share sheet that the user closes is no failure. */
+export type Share = {
+  /** The share sheet on phones, and a download in browsers. */
+  file(file: SharedFile): Promise<void>;
+  /** Many desktop browsers have no share sheet. */
+  text: { openSheet: SendText } | { copy: SendText; mail: SendText };
+};
+
 export type TileLayer = 'base' | 'seamarks' | 'satellite';
 
 export type TileSource = {
@@ -126,6 +141,7 @@ export type Device = {
   /** Null in a browser, which cannot open sockets. */
   gateway: Gateway | null;
   files: Files;
+  share: Share;
   tiles: TileSource;
   sound: Sound;
   notifications: Notifications;

@@ -25,7 +25,10 @@ import { followWording, type CurrentWording } from './wording';
 
 const RETRY_WRITES_MS = 10_000;
 
-export type Services = Pick<Device, 'clock' | 'newId' | 'tiles' | 'sound' | 'notifications'> &
+export type Services = Pick<
+  Device,
+  'clock' | 'newId' | 'share' | 'tiles' | 'sound' | 'notifications'
+> &
   Pick<Stores, 'disk' | 'settings' | 'routes' | 'marks'> &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
     wording: CurrentWording;
@@ -79,6 +82,7 @@ export async function startServices(device: Device): Promise<Services> {
   return {
     clock,
     newId,
+    share: device.share,
     tiles,
     sound,
     notifications,

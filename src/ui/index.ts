@@ -27,7 +27,7 @@ export { Row } from './Row';
 export { Screen } from './Screen';
 export { Segmented } from './Segmented';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
-export type { MenuItem } from './sheets/MenuSheet';
+export { MenuSheet, type MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';
 export { Toast, useToast, type ToastMessage } from './sheets/Toast';

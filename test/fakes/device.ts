@@ -62,6 +62,12 @@ function fakeSound() {
   return sound;
 }
 
+function fakeShare() {
+  const sent = [];
+  const send = async (item) => void sent.push(item);
+  return { sent, file: send, text: { openSheet: send } };
+}
+
 export function fakeDevice({ texts = new Map(), now = START } = {}) {
   const headless = createHeadlessDevice(createManualClock(now));
   const shown = new Map();
@@ -73,6 +79,7 @@ export function fakeDevice({ texts = new Map(), now = START } = {}) {
     position: fakePosition(),
     gateway: fakeGateway(),
     sound: fakeSound(),
+    share: fakeShare(),
     notifications: {
       ...headless.notifications,
       shown,

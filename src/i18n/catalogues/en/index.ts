@@ -12,6 +12,7 @@ import { mob } from './mob';
 import { permissions } from './permissions';
 import { routes } from './routes';
 import { settings } from './settings';
+import { share } from './share';
 import { shell } from './shell';
 import { units } from './units';
 import { validation } from './validation';
@@ -33,6 +34,7 @@ export const en = {
   permissions,
   routes,
   settings,
+  share,
   shell,
   units,
   validation,
