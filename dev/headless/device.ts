@@ -21,6 +21,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     gateway: null,
     files: createMemoryFiles(),
     share: { file: async () => {}, text: { openSheet: async () => {} } },
+    pdf: { render: () => Promise.reject(new Error('A headless device makes no PDF.')) },
     tiles: {
       templates: { base: '', seamarks: '', satellite: null },
       credits: { base: [], seamarks: [], satellite: [] },

@@ -1,3 +1,4 @@
+import type { Printout } from './printout';
 import type { GatewayAddress } from './settings';
 
 /** Ends a subscription, a timer or a connection. */
@@ -118,6 +119,11 @@ export type Share = {
   text: { openSheet: SendText } | { copy: SendText; mail: SendText };
 };
 
+export type Pdf = {
+  /** Sets the document on A4 pages, with no network. */
+  render(printout: Printout): Promise<Uint8Array<ArrayBuffer>>;
+};
+
 export type TileLayer = 'base' | 'seamarks' | 'satellite';
 
 export type TileSource = {
@@ -142,6 +148,7 @@ export type Device = {
   gateway: Gateway | null;
   files: Files;
   share: Share;
+  pdf: Pdf;
   tiles: TileSource;
   sound: Sound;
   notifications: Notifications;

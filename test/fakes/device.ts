@@ -2,6 +2,7 @@ import { createManualClock } from '../../dev/headless/clock';
 import { createHeadlessDevice } from '../../dev/headless/device';
 import { createMemoryFiles } from '../../dev/headless/files';
 import { createSignal } from '../../src/lib/signal';
+import { fakePdf } from './pdf';
 
 export const START = Date.parse('2027-06-01T10:15:00Z');
 
@@ -76,6 +77,7 @@ export function fakeDevice({ texts = new Map(), now = START } = {}) {
   return {
     ...headless,
     files: { ...createMemoryFiles(texts), texts },
+    pdf: fakePdf(),
     position: fakePosition(),
     gateway: fakeGateway(),
     sound: fakeSound(),

@@ -1,0 +1,111 @@
+import { jsPDF } from 'jspdf';
+import { autoTable, type CellDef, type Styles, type UserOptions } from 'jspdf-autotable';
+
+import type { PrintedFact, PrintedTable, Printout } from '../../lib/printout';
+import { BLOCK_GAP_MM, FOOTER_MM, MARGIN, STYLES } from './look';
+import { embedFonts, printable, type FontFiles } from './typeface';
+
+const PAGE_NUMBER_MM = 36;
+
+function cell(doc: jsPDF, text: string, styles: Partial<Styles>, colSpan = 1): CellDef {
+  return { content: printable(doc, text), styles, colSpan };
+}
+
+/** All text is set as tables, which wrap it and break the pages. Gives the top of the next block. */
+function place(doc: jsPDF, topMm: number, block: UserOptions): number {
+  let bottomMm = topMm;
+  autoTable(doc, {
+    theme: 'plain',
+    styles: STYLES.base,
+    margin: MARGIN,
+    startY: topMm,
+    rowPageBreak: 'avoid',
+    didDrawPage({ cursor }) {
+      if (cursor) bottomMm = cursor.y;
+    },
+    ...block,
+  });
+  return bottomMm + BLOCK_GAP_MM;
+}
+
+function heading(doc: jsPDF, { kind, title, facts }: Printout, widthMm: number): UserOptions {
+  const columns = Math.max(1, ...facts.map((row) => row.length));
+  const line = (row: PrintedFact[], part: keyof PrintedFact, styles: Partial<Styles>): CellDef[] =>
+    row.map((fact, index) =>
+      cell(doc, fact[part], styles, index === row.length - 1 ? columns - index : 1),
+    );
+  return {
+    columnStyles: columnWidths(Array(columns).fill(1), widthMm),
+    body: [
+      [cell(doc, kind, STYLES.kind, columns)],
+      [cell(doc, title, STYLES.title, columns)],
+      ...facts.flatMap((row) => [
+        line(row, 'label', STYLES.factLabel),
+        line(row, 'value', STYLES.factValue),
+      ]),
+    ],
+  };
+}
+
+function table(doc: jsPDF, { caption, columns, rows }: PrintedTable, widthMm: number): UserOptions {
+  const shares = columns.map(({ share }) => share);
+  return {
+    columnStyles: columnWidths(shares, widthMm),
+    bodyStyles: STYLES.row,
+    head: [
+      [cell(doc, caption, STYLES.caption, columns.length)],
+      columns.map(({ head, align }) => cell(doc, head, { ...STYLES.head, halign: align })),
+    ],
+    body: rows.map(({ cells, strong }) =>
+      cells.map((text, index) =>
+        cell(doc, text, { halign: columns[index].align, fontStyle: strong ? 'bold' : 'normal' }),
+      ),
+    ),
+  };
+}
+
+function columnWidths(shares: number[], widthMm: number): UserOptions['columnStyles'] {
+  const total = shares.reduce((sum, share) => sum + share, 0);
+  return Object.fromEntries(
+    shares.map((share, index) => [index, { cellWidth: (widthMm * share) / total }]),
+  );
+}
+
+function numberPages(doc: jsPDF, name: string, pageNumber: Printout['pageNumber']): void {
+  const pages = doc.getNumberOfPages();
+  for (let page = 1; page <= pages; page++) {
+    doc.setPage(page);
+    place(doc, doc.internal.pageSize.getHeight() - FOOTER_MM, {
+      margin: { ...MARGIN, bottom: 0 },
+      bodyStyles: STYLES.note,
+      body: [
+        [
+          cell(doc, name, { overflow: 'ellipsize' }),
+          cell(doc, pageNumber(page, pages), { halign: 'right', cellWidth: PAGE_NUMBER_MM }),
+        ],
+      ],
+    });
+  }
+}
+
+export async function renderPdf(
+  printout: Printout,
+  fonts: FontFiles,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const doc = new jsPDF({ format: 'a4', unit: 'mm', compress: true, putOnlyUsedFonts: true });
+  const widthMm = doc.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
+  const name = `${printout.kind} · ${printout.title}`;
+  embedFonts(doc, fonts);
+  doc.setLanguage(printout.language);
+  doc.setDocumentProperties({ title: name });
+
+  let topMm = place(doc, MARGIN.top, heading(doc, printout, widthMm));
+  for (const each of printout.tables) {
+    // Fixes and alarms share this thread, and must not wait for a long document.
+    await new Promise((resolve) => setTimeout(resolve));
+    topMm = place(doc, topMm, table(doc, each, widthMm));
+  }
+  place(doc, topMm, { body: printout.notes.map((note) => [cell(doc, note, STYLES.note)]) });
+  numberPages(doc, name, printout.pageNumber);
+  return new Uint8Array(doc.output('arraybuffer'));
+}

@@ -1,0 +1,29 @@
+import type { Language } from './settings';
+
+export type PrintedFact = { label: string; value: string };
+
+export type PrintedColumn = {
+  head: string;
+  /** Its part of the page's width, against the other columns' shares. */
+  share: number;
+  align: 'left' | 'right';
+};
+
+/** A strong row stands out, also on a black-and-white printer. */
+export type PrintedRow = { cells: string[]; strong: boolean };
+
+/** The caption and the column heads repeat on each page that the table reaches. */
+export type PrintedTable = { caption: string; columns: PrintedColumn[]; rows: PrintedRow[] };
+
+/** A document for paper, from top to bottom, with every text already worded. */
+export type Printout = {
+  language: Language;
+  /** What sort of document it is. It stands over the title. */
+  kind: string;
+  title: string;
+  /** Rows of a grid. The last fact of a short row takes the rest of the width. */
+  facts: PrintedFact[][];
+  tables: PrintedTable[];
+  notes: string[];
+  pageNumber(page: number, pages: number): string;
+};
