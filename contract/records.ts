@@ -5,6 +5,9 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MIN_WAYPOINTS = 2;
 export const MAX_WAYPOINTS = 2000;
 
+/** As far from 1970 as a Date reaches. */
+const CALENDAR_MS = 8.64e15;
+
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const timeSchema = z.iso.datetime();
 export const mmsiSchema = z.string().regex(/^\d{9}$/);
@@ -96,22 +99,42 @@ export const tankSchema = z.object({
 });
 export type Tank = z.infer<typeof tankSchema>;
 
+/** All that a list or a report says of a saved track, so that neither reads its points. */
+const trackSummarySchema = z.object({
+  /** Null until all the points have been counted. Their number and the outline wait with it. */
+  distanceNm: z.number().min(0).nullable(),
+  /** These two are null where the track does not tell. */
+  durationMs: z.number().min(0).nullable(),
+  engineMs: z.number().min(0).nullable(),
+  pointCount: z.number().int().min(0),
+  partCount: z.number().int().min(0),
+  /** A few dozen positions, in segments. */
+  outline: z.array(z.array(latLonSchema)),
+});
+export type TrackSummary = z.infer<typeof trackSummarySchema>;
+
 export const trackSchema = stampSchema.extend({
   /** Null until the skipper names it: it is then shown by its date. */
   name: nameSchema.nullable(),
   startedAt: timeSchema,
   endedAt: timeSchema.nullable(),
   status: z.enum(['recording', 'saved']),
+  /** Null while it is being recorded. */
+  summary: trackSummarySchema.nullable(),
 });
 export type Track = z.infer<typeof trackSchema>;
 
-/** UTC milliseconds, latitude, longitude, knots, degrees: a row, as a long trip has 400,000. */
+/**
+ * UTC milliseconds, latitude, longitude, knots, degrees, segment: a row, as a long trip has 400,000.
+ * A segment starts where that number changes, which stays true if its first point is lost.
+ */
 export const trackPointSchema = z.tuple([
-  z.number(),
+  z.number().min(-CALENDAR_MS).max(CALENDAR_MS).nullable(),
   latLonSchema.shape.lat,
   latLonSchema.shape.lon,
   z.number().nullable(),
   z.number().nullable(),
+  z.number(),
 ]);
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 

@@ -1,106 +1,141 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Track, TrackPoint } from '../../contract/records';
+import type { Track, TrackPoint, TrackSummary } from '../../contract/records';
 import type { Fix } from '../lib/fix';
 import { isoTime } from '../lib/measures';
-import { isPointDue, pointOf, stepNm } from '../lib/track/sampling';
+import { isPointDue, pointOf, segmentOf } from '../lib/track/sampling';
+import { createTally, type Progress, type Tally } from '../lib/track/tally';
 import type { Readable } from '../store/readable';
-import { countParts, createPointWriter, readPart } from '../store/trackPoints';
+import {
+  countParts,
+  createPointWriter,
+  readLastPoint,
+  tallyParts,
+  type PointWriter,
+} from '../store/trackPoints';
 import type { Base } from './base';
+import { createEngineMeter } from './engineMeter';
 import type { Position } from './position';
 
-export type RecorderState = { track: Track | null; distanceNm: number };
+export type RecorderState = Progress & { track: Track | null };
+
+export type TrackTotals = Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
 
 export type Recorder = {
   state: Readable<RecorderState>;
   /** Gives the running track, starting one if there is none. */
   start(): Track;
   stop(): void;
+  /** Of a saved track, or of the running one up to now. */
+  totals(track: Track): TrackTotals;
 };
 
 type Recording = {
-  write(point: TrackPoint): void;
+  track: Track;
+  writer: PointWriter;
+  tally: Tally;
   writtenFix: Fix | null;
-  first: TrackPoint | null;
   last: TrackPoint | null;
+  /** The points since a restart, for as long as those before it are being read. */
+  sinceRestart: TrackPoint[] | null;
 };
 
-export async function openRecorder(
-  { device: { clock }, stores }: Base,
-  position: Position,
-): Promise<Recorder> {
-  const { disk, tracks } = stores;
-  const state = createStore<RecorderState>(() => ({ track: null, distanceNm: 0 }));
+const IDLE: RecorderState = { track: null, distanceNm: 0, settled: [], tail: [] };
+
+export async function openRecorder(base: Base, position: Position): Promise<Recorder> {
+  const { clock } = base.device;
+  const { disk, tracks } = base.stores;
+  const stored = tracks.state.getState().items;
+  const interrupted = stored.find(({ status }) => status === 'recording');
+  const engine = createEngineMeter(base, position, interrupted !== undefined);
+  const state = createStore<RecorderState>(() => IDLE);
   let recording: Recording | null = null;
 
   function record(fix: Fix | null): void {
     if (!recording || !fix || !isPointDue(recording.writtenFix, fix)) return;
-    const point = pointOf(fix);
-    recording.write(point);
-    addDistance(stepNm(recording.last, point));
+    const point = pointOf(fix, segmentOf(recording.last, recording.writtenFix, fix));
+    recording.writer.write(point);
+    recording.tally.add(point);
+    recording.sinceRestart?.push(point);
     recording.writtenFix = fix;
-    recording.first ??= point;
     recording.last = point;
+    state.setState(recording.tally.progress());
   }
 
-  function addDistance(runNm: number): void {
-    state.setState(({ distanceNm }) => ({ distanceNm: distanceNm + runNm }));
-  }
-
-  function begin(track: Track, firstPart: number): Recording {
-    recording = {
-      write: createPointWriter(disk, track.id, firstPart),
-      writtenFix: null,
-      first: null,
-      last: null,
-    };
-    state.setState({ track, distanceNm: 0 });
+  function begin(track: Track, firstPart: number, last: TrackPoint | null): Recording {
+    const writer = createPointWriter(disk, track.id, firstPart);
+    recording = { track, writer, tally: createTally(), writtenFix: null, last, sinceRestart: null };
+    state.setState({ ...IDLE, track });
     return recording;
   }
 
   /** Reads what was recorded before a restart, while the recording goes on. */
-  async function catchUp(track: Track, parts: number, resumed: Recording): Promise<void> {
-    let earlierNm = 0;
-    let last: TrackPoint | null = null;
-    for (let part = 0; part < parts; part++) {
-      for (const point of await readPart(disk, track.id, part)) {
-        earlierNm += stepNm(last, point);
-        last = point;
-      }
-    }
-    if (recording !== resumed) return;
-    addDistance(earlierNm + (resumed.first ? stepNm(last, resumed.first) : 0));
-    resumed.last ??= last;
+  async function catchUp(resumed: Recording, partCount: number): Promise<void> {
+    resumed.sinceRestart = [];
+    resumed.tally = await tallyParts(disk, resumed.track.id, partCount);
+    resumed.sinceRestart.forEach(resumed.tally.add);
+    resumed.sinceRestart = null;
+    if (recording === resumed) state.setState(resumed.tally.progress());
   }
 
-  const interrupted = tracks.state.getState().items.find(({ status }) => status === 'recording');
-  if (interrupted) {
-    const parts = await countParts(disk, interrupted.id);
-    void catchUp(interrupted, parts, begin(interrupted, parts));
+  /** Completes the summary of a track that was ended before all its points had been read. */
+  async function finishSaving({ id, summary }: Track): Promise<void> {
+    if (summary?.distanceNm !== null) return;
+    const tally = await tallyParts(disk, id, summary.partCount);
+    const track = tracks.get(id);
+    if (track) tracks.save({ ...track, summary: { ...summary, ...tally.counts() } });
   }
+
+  function totals(track: Track): TrackTotals {
+    const { startedAt, summary } = tracks.get(track.id) ?? track;
+    return (
+      summary ?? {
+        distanceNm: recording?.sinceRestart ? null : state.getState().distanceNm,
+        durationMs: Math.max(0, clock.now() - Date.parse(startedAt)),
+        engineMs: Math.round(engine.readMs()),
+      }
+    );
+  }
+
+  if (interrupted) {
+    const partCount = await countParts(disk, interrupted.id);
+    const last = await readLastPoint(disk, interrupted.id, partCount);
+    void catchUp(begin(interrupted, partCount, last), partCount);
+  }
+  stored.forEach(finishSaving);
   position.onFix(record);
 
   return {
     state,
+    totals,
     start() {
-      const running = state.getState().track;
-      if (running) return running;
+      if (recording) return recording.track;
+      engine.start();
       const track = tracks.save({
         name: null,
         startedAt: isoTime(clock.now()),
         endedAt: null,
         status: 'recording',
+        summary: null,
       });
-      begin(track, 0);
+      begin(track, 0, null);
       record(position.liveFix());
       return track;
     },
     stop() {
-      const { track } = state.getState();
-      if (!track) return;
+      if (!recording) return;
+      const { track, tally, writer } = recording;
+      const summary = { ...tally.counts(), ...totals(track), partCount: writer.partCount() };
       recording = null;
-      tracks.save({ ...track, endedAt: isoTime(clock.now()), status: 'saved' });
-      state.setState({ track: null, distanceNm: 0 });
+      engine.stop();
+      const saved = tracks.save({
+        ...track,
+        endedAt: isoTime(clock.now()),
+        status: 'saved',
+        summary,
+      });
+      state.setState(IDLE);
+      void finishSaving(saved);
     },
   };
 }

@@ -19,6 +19,8 @@ export type Collection<T extends Stamp> = {
   remove(id: string): void;
   /** Undoes `remove`. */
   restore(id: string): void;
+  /** The records that are deleted. Each one's `updatedAt` tells since when. */
+  removed(): T[];
   /** Each change made on this device. */
   onEdit: Listen<T>;
 };
@@ -65,6 +67,7 @@ export async function openCollection<T extends Stamp>(
     save: (draft) => write(draft, false),
     remove: (id) => setDeleted(id, true),
     restore: (id) => setDeleted(id, false),
+    removed: () => [...records.values()].filter(({ deleted }) => deleted),
     onEdit: edits.listen,
   };
 }

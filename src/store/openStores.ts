@@ -30,6 +30,7 @@ const navigationSchema = z.object({ passage: passageSchema.nullable() });
 const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
 const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
+const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
 
 export type Stores = {
@@ -43,6 +44,7 @@ export type Stores = {
   anchorWatch: Document<AnchorWatch>;
   anchorTrail: Document<z.infer<typeof anchorTrailSchema>>;
   fuelCount: Document<FuelCount>;
+  engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   routes: Collection<Route>;
   marks: Collection<Mark>;
   vessels: Collection<Vessel>;
@@ -66,6 +68,10 @@ export async function openStores(device: Device): Promise<Stores> {
     anchorWatch: openDocument(disk, 'anchor.jsonl', anchorWatchSchema, NO_ANCHOR_WATCH),
     anchorTrail: openDocument(disk, 'anchor-trail.jsonl', anchorTrailSchema, { trail: [] }),
     fuelCount: openDocument(disk, 'fuel.jsonl', fuelCountSchema, NO_FUEL_COUNT),
+    engineMeter: openDocument(disk, 'engine-meter.jsonl', engineMeterSchema, {
+      ranMs: 0,
+      countedTo: null,
+    }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema),
     marks: openCollection(device, disk, 'marks.jsonl', markSchema),
     vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),

@@ -12,6 +12,8 @@ export type StoredFile<T> = {
   read(): Promise<T[]>;
   replace(values: readonly T[]): void;
   append(value: T): void;
+  /** Deletes the file with its backups, and resolves to whether that worked. */
+  erase(): Promise<boolean>;
   /** Tries again to write what is waiting, and resolves when the file is at rest. */
   flush(): Promise<void>;
 };
@@ -25,6 +27,7 @@ export function createStoredFile<T>(
   reports: Reports,
 ): StoredFile<T> {
   const draftPath = `${path}.new`;
+  const backupPath = (n: number): string => (n === 1 ? `${path}.bak` : `${path}.${n}.bak`);
   let queue: Promise<unknown> = Promise.resolve();
   let replacement: readonly T[] | null = null;
   let additions: T[] = [];
@@ -50,11 +53,16 @@ export function createStoredFile<T>(
     else await files.remove(draftPath);
   }
 
+  async function countBackups(): Promise<number> {
+    let count = 0;
+    while (await files.exists(backupPath(count + 1))) count++;
+    return count;
+  }
+
   async function setAside(salvaged: T[]): Promise<void> {
-    let backupPath = `${path}.bak`;
-    for (let n = 2; await files.exists(backupPath); n++) backupPath = `${path}.${n}.bak`;
+    const freePath = backupPath((await countBackups()) + 1);
     await writeDraft(salvaged);
-    await files.move(path, backupPath);
+    await files.move(path, freePath);
     await files.move(draftPath, path);
   }
 
@@ -111,7 +119,19 @@ export function createStoredFile<T>(
     }
   }
 
+  async function erase(): Promise<boolean> {
+    try {
+      for (let n = await countBackups(); n > 0; n--) await files.remove(backupPath(n));
+      await files.remove(draftPath);
+      await files.remove(path);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
   return {
+    erase: () => inTurn(erase),
     exists: () => inTurn(exists),
     read: () => inTurn(read),
     replace(values) {

@@ -1,17 +1,23 @@
 import { trackPointSchema, type TrackPoint } from '../../contract/records';
+import { createTally, type Tally } from '../lib/track/tally';
 import type { Disk } from './disk';
 import type { StoredFile } from './storedFile';
 
 /** Small enough to read without holding up an alarm. */
 const POINTS_PER_PART = 2000;
 
+export type PointWriter = { write(point: TrackPoint): void; partCount(): number };
+
 function partFile(disk: Disk, trackId: string, index: number): StoredFile<TrackPoint> {
   return disk.file(`tracks/${trackId}/${index}.jsonl`, trackPointSchema);
 }
 
+/** Parts are numbered without gaps. Start-up waits for this, so it strides over them. */
 export async function countParts(disk: Disk, trackId: string): Promise<number> {
   let count = 0;
-  while (await partFile(disk, trackId, count).exists()) count++;
+  for (const stride of [64, 8, 1]) {
+    while (await partFile(disk, trackId, count + stride - 1).exists()) count += stride;
+  }
   return count;
 }
 
@@ -19,13 +25,38 @@ export function readPart(disk: Disk, trackId: string, index: number): Promise<Tr
   return partFile(disk, trackId, index).read();
 }
 
-/** Appends to new parts from `firstPart` on, so that nothing older has to be read first. */
-export function createPointWriter(
+export async function readLastPoint(
   disk: Disk,
   trackId: string,
-  firstPart: number,
-): (point: TrackPoint) => void {
+  partCount: number,
+): Promise<TrackPoint | null> {
+  let last: TrackPoint | undefined;
+  for (let part = partCount - 1; part >= 0 && !last; part--) {
+    last = (await readPart(disk, trackId, part)).at(-1);
+  }
+  return last ?? null;
+}
+
+export async function tallyParts(disk: Disk, trackId: string, partCount: number): Promise<Tally> {
+  const tally = createTally();
+  for (let part = 0; part < partCount; part++) {
+    (await readPart(disk, trackId, part)).forEach(tally.add);
+  }
+  return tally;
+}
+
+/** From the last to the first, so that what an interruption leaves can still be counted. */
+export async function eraseParts(disk: Disk, trackId: string): Promise<void> {
+  let left = await countParts(disk, trackId);
+  while (left > 0 && (await partFile(disk, trackId, left - 1).erase())) left--;
+}
+
+/** Appends to new parts from `firstPart` on, so that nothing older is written to again. */
+export function createPointWriter(disk: Disk, trackId: string, firstPart: number): PointWriter {
   let written = 0;
-  return (point) =>
-    partFile(disk, trackId, firstPart + Math.floor(written++ / POINTS_PER_PART)).append(point);
+  return {
+    write: (point) =>
+      partFile(disk, trackId, firstPart + Math.floor(written++ / POINTS_PER_PART)).append(point),
+    partCount: () => firstPart + Math.ceil(written / POINTS_PER_PART),
+  };
 }

@@ -14,8 +14,19 @@ export function isPointDue(written: Fix | null, fix: Fix): boolean {
   );
 }
 
+/** The segment of a new fix. `written` is the fix behind `last`, unless a restart lies between. */
+export function segmentOf(last: TrackPoint | null, written: Fix | null, fix: Fix): number {
+  if (!last) return 0;
+  const gapMs = written ? fix.at - written.at : Math.abs(fix.t - (last[0] ?? Infinity));
+  return last[5] + (gapMs > SEGMENT_GAP_MS ? 1 : 0);
+}
+
+export function inOneSegment(a: TrackPoint, b: TrackPoint): boolean {
+  return a[5] === b[5];
+}
+
 /** Rounded to what a receiver can know, which halves the file. */
-export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix): TrackPoint {
+export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix, segment: number): TrackPoint {
   const round = (value: number, digits: number): number => Number(value.toFixed(digits));
   return [
     Math.round(t),
@@ -23,12 +34,12 @@ export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix): TrackPoint {
     round(lon, 6),
     sogKn && round(sogKn, 1),
     cogDeg && round(cogDeg, 1) % 360,
+    segment,
   ];
 }
 
-/** The distance sailed from one point to the next. */
-export function stepNm(from: TrackPoint | null, [t, lat, lon, sogKn]: TrackPoint): number {
-  if (!from || t - from[0] > SEGMENT_GAP_MS) return 0;
+/** The distance sailed from one point to the next of its segment. */
+export function stepNm(from: TrackPoint, [, lat, lon, sogKn]: TrackPoint): number {
   const runNm = distanceNm({ lat: from[1], lon: from[2] }, { lat, lon });
   // The fixes of a boat that lies still wander by metres, which overnight would add up to miles.
   const lyingStill = [from[3], sogKn].every((speedKn) => speedKn !== null && speedKn < STEERAGE_KN);
