@@ -1,7 +1,7 @@
 // These ship only as ES modules.
-const ES_MODULES = 'geodesy|make-plural';
+const ES_MODULES = '@exodus/bytes|geodesy|make-plural';
 // These ship untranspiled, for Metro.
-const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre';
+const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre|jspdf';
 
 module.exports = {
   projects: [

@@ -121,7 +121,7 @@ export type Share = {
 
 export type Pdf = {
   /** Sets the document on A4 pages, with no network. */
-  render(printout: Printout): Promise<Uint8Array<ArrayBuffer>>;
+  render(printout: Printout): Promise<Uint8Array>;
 };
 
 export type TileLayer = 'base' | 'seamarks' | 'satellite';

@@ -1,5 +1,11 @@
 import { jsPDF } from 'jspdf';
-import { autoTable, type CellDef, type Styles, type UserOptions } from 'jspdf-autotable';
+import {
+  autoTable,
+  type CellDef,
+  type HookData,
+  type Styles,
+  type UserOptions,
+} from 'jspdf-autotable';
 
 import type { PrintedFact, PrintedTable, Printout } from '../../lib/printout';
 import { BLOCK_GAP_MM, FOOTER_MM, MARGIN, STYLES } from './look';
@@ -11,6 +17,17 @@ function cell(doc: jsPDF, text: string, styles: Partial<Styles>, colSpan = 1): C
   return { content: printable(doc, text), styles, colSpan };
 }
 
+function keepHeadWithFirstRow(doc: jsPDF, { cursor, table }: HookData): void {
+  if (!cursor || cursor.y === MARGIN.top || table.head.length === 0) return;
+  const neededMm = [...table.head, ...table.body.slice(0, 1)].reduce(
+    (sum, row) => sum + row.height,
+    0,
+  );
+  if (cursor.y + neededMm <= doc.internal.pageSize.getHeight() - MARGIN.bottom) return;
+  doc.addPage();
+  cursor.y = MARGIN.top;
+}
+
 /** All text is set as tables, which wrap it and break the pages. Gives the top of the next block. */
 function place(doc: jsPDF, topMm: number, block: UserOptions): number {
   let bottomMm = topMm;
@@ -20,6 +37,7 @@ function place(doc: jsPDF, topMm: number, block: UserOptions): number {
     margin: MARGIN,
     startY: topMm,
     rowPageBreak: 'avoid',
+    willDrawPage: (page) => keepHeadWithFirstRow(doc, page),
     didDrawPage({ cursor }) {
       if (cursor) bottomMm = cursor.y;
     },
@@ -28,7 +46,7 @@ function place(doc: jsPDF, topMm: number, block: UserOptions): number {
   return bottomMm + BLOCK_GAP_MM;
 }
 
-function heading(doc: jsPDF, { kind, title, facts }: Printout, widthMm: number): UserOptions {
+function headingBlock(doc: jsPDF, { kind, title, facts }: Printout, widthMm: number): UserOptions {
   const columns = Math.max(1, ...facts.map((row) => row.length));
   const line = (row: PrintedFact[], part: keyof PrintedFact, styles: Partial<Styles>): CellDef[] =>
     row.map((fact, index) =>
@@ -47,7 +65,11 @@ function heading(doc: jsPDF, { kind, title, facts }: Printout, widthMm: number):
   };
 }
 
-function table(doc: jsPDF, { caption, columns, rows }: PrintedTable, widthMm: number): UserOptions {
+function tableBlock(
+  doc: jsPDF,
+  { caption, columns, rows }: PrintedTable,
+  widthMm: number,
+): UserOptions {
   const shares = columns.map(({ share }) => share);
   return {
     columnStyles: columnWidths(shares, widthMm),
@@ -88,10 +110,7 @@ function numberPages(doc: jsPDF, name: string, pageNumber: Printout['pageNumber'
   }
 }
 
-export async function renderPdf(
-  printout: Printout,
-  fonts: FontFiles,
-): Promise<Uint8Array<ArrayBuffer>> {
+export async function renderPdf(printout: Printout, fonts: FontFiles): Promise<Uint8Array> {
   const doc = new jsPDF({ format: 'a4', unit: 'mm', compress: true, putOnlyUsedFonts: true });
   const widthMm = doc.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
   const name = `${printout.kind} · ${printout.title}`;
@@ -99,11 +118,11 @@ export async function renderPdf(
   doc.setLanguage(printout.language);
   doc.setDocumentProperties({ title: name });
 
-  let topMm = place(doc, MARGIN.top, heading(doc, printout, widthMm));
+  let topMm = place(doc, MARGIN.top, headingBlock(doc, printout, widthMm));
   for (const each of printout.tables) {
     // Fixes and alarms share this thread, and must not wait for a long document.
     await new Promise((resolve) => setTimeout(resolve));
-    topMm = place(doc, topMm, table(doc, each, widthMm));
+    topMm = place(doc, topMm, tableBlock(doc, each, widthMm));
   }
   place(doc, topMm, { body: printout.notes.map((note) => [cell(doc, note, STYLES.note)]) });
   numberPages(doc, name, printout.pageNumber);
