@@ -27,6 +27,14 @@ export function pointFeature(at: LatLon, properties: GeoJsonProperties = {}): Fe
   };
 }
 
+export function pathFeature(
+  path: readonly LatLon[],
+  properties: GeoJsonProperties,
+): Feature<LineString> {
+  const coordinates = unwrap(path.map(({ lat, lon }) => [lon, lat]));
+  return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
+}
+
 /** The great circle between two points: the line that the steering guide follows. */
 export function lineFeature(
   from: LatLon,
@@ -39,6 +47,5 @@ export function lineFeature(
   const path = [from];
   for (let i = 1; i < pieces; i++) path.push(destination(from, courseDeg, (lengthNm * i) / pieces));
   path.push(to);
-  const coordinates = unwrap(path.map(({ lat, lon }) => [lon, lat]));
-  return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
+  return pathFeature(path, properties);
 }

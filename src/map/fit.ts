@@ -1,7 +1,7 @@
 import type { LatLon } from '../../contract/records';
 import { clamp } from '../lib/measures';
 import { unwrap } from './features';
-import { latitudeAt, mercatorY, positionAt, type Size, type Viewpoint, worldPx } from './mercator';
+import { latitudeAt, mercatorY, type Pixels, positionAt, type Size, type Viewpoint, worldPx } from './mercator';
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
@@ -37,4 +37,25 @@ export function fitViewpoint(points: readonly LatLon[], size: Size, padding: Pad
   const zoom = exactZoom === Infinity ? COASTAL_ZOOM : clamp(exactZoom, MIN_ZOOM, CLOSEST_FIT_ZOOM);
   const middle = { centre: { lat: latitudeAt(y.middle), lon: x.middle * 360 }, zoom };
   return { centre: positionAt(middle, { x: across.shiftPx, y: down.shiftPx }), zoom };
+}
+
+/** The paths in the chart's projection, as large as fits in the middle of a square. */
+export function fitInSquare(
+  paths: readonly (readonly LatLon[])[],
+  sidePx: number,
+  marginPx: number,
+): Pixels[][] {
+  const projected = unwrap(paths.flat().map(({ lat, lon }) => [lon, lat])).map(([lon, lat]) => ({
+    x: lon / 360,
+    y: mercatorY(lat),
+  }));
+  if (projected.length === 0) return [];
+  const across = extent(projected.map(({ x }) => x));
+  const down = extent(projected.map(({ y }) => y));
+  const scale = (sidePx - 2 * marginPx) / (Math.max(across.span, down.span) || 1);
+  const pixels = projected.map(({ x, y }) => ({
+    x: sidePx / 2 + (x - across.middle) * scale,
+    y: sidePx / 2 + (y - down.middle) * scale,
+  }));
+  return paths.map((path) => pixels.splice(0, path.length));
 }

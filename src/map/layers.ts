@@ -18,10 +18,14 @@ function wearing(looks: string[]): FilterSpecification {
   return ['match', ['get', 'look'], looks, true, false];
 }
 
-export function lineLayer(looks: string[], paint: LineLayerSpecification['paint']): OverlayLayer {
+export function lineLayer(
+  looks: string[],
+  paint: LineLayerSpecification['paint'],
+  level: Level = 'lines',
+): OverlayLayer {
   return {
     type: 'line',
-    level: 'lines',
+    level,
     filter: wearing(looks),
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint,

@@ -15,6 +15,7 @@ export const LEVELS = [
   'ground',
   'tiles',
   'seamarks',
+  'tracks',
   'lines',
   'labels',
   'urgentLabels',

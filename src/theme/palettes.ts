@@ -60,6 +60,7 @@ const night: Colors = {
 /** What is drawn over the tiles. These stay light under the dark palette, so it shares the day's. */
 const dayChart = {
   route: '#b5179e',
+  track: '#9a4a08',
   ais: '#14665c',
   boat: '#006ba6',
   danger: '#c4161c',
@@ -78,6 +79,7 @@ export type ChartColors = typeof dayChart;
 
 const nightChart: ChartColors = {
   route: '#a3488f',
+  track: '#9c6a35',
   ais: '#3f8a78',
   boat: '#d9a066',
   danger: '#f0524a',

@@ -4,6 +4,7 @@ import { type ChartColors, THEMES } from './palettes';
 export const satelliteChart: ChartColors = {
   ...THEMES.day.chart,
   route: '#ff7ae6',
+  track: '#ffc078',
   ais: '#6ee7c8',
   boat: '#8fd0ff',
   danger: '#ff6b6b',

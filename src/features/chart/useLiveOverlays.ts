@@ -13,6 +13,7 @@ import { encountersOverlay } from '../../map/overlays/encounters';
 import { mobOverlay } from '../../map/overlays/mob';
 import { bearingOverlay, routeOverlay } from '../../map/overlays/route';
 import { targetsOverlay } from '../../map/overlays/targets';
+import { trackOverlay } from '../../map/overlays/track';
 import { targetName } from '../ais/targetWords';
 import { useDistressMarks } from '../distress/useDistressMarks';
 
@@ -24,7 +25,7 @@ function passageOverlay(passage: Passage | null): Overlay {
 
 /** All that the cockpit draws. Each overlay is made anew only when its own input changes. */
 export function useLiveOverlays(): Overlay[] {
-  const { position, anchor, helm, lookout, mob } = useServices();
+  const { position, anchor, helm, lookout, mob, recorder } = useServices();
   const wording = useWording();
   const { fix, live } = useStore(position.state);
   const passage = useStore(helm.state, (state) => state.passage);
@@ -33,10 +34,13 @@ export function useLiveOverlays(): Overlay[] {
   const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
   const distressMarks = useDistressMarks();
   const anchorWatch = useStore(anchor.state);
+  const { settled, tail } = useStore(recorder.state);
   const liveFix = live ? fix : null;
   const waypoint = passage?.stage === 'steering' ? passage.waypoints[passage.toIndex] : null;
 
   return [
+    useMemo(() => trackOverlay('settled', settled), [settled]),
+    useMemo(() => trackOverlay('tail', [tail]), [tail]),
     useMemo(() => anchorOverlay(anchorWatch), [anchorWatch]),
     useMemo(() => passageOverlay(passage), [passage]),
     useMemo(

@@ -1,18 +1,12 @@
 import type { Feature } from 'geojson';
 
-import type { LatLon } from '../../../contract/records';
 import { shifted } from '../../lib/anchor/swing';
 import type { AnchorState } from '../../services/anchor';
-import { pointFeature, unwrap } from '../features';
+import { pathFeature, pointFeature } from '../features';
 import { circleLayer, lineLayer } from '../layers';
 import type { Overlay } from '../overlay';
 
 const CIRCLE_SIDES = 72;
-
-function pathFeature(path: readonly LatLon[], look: string): Feature {
-  const coordinates = unwrap(path.map(({ lat, lon }) => [lon, lat]));
-  return { type: 'Feature', properties: { look }, geometry: { type: 'LineString', coordinates } };
-}
 
 function anchorFeatures({ point, radiusM, trail }: AnchorState): Feature[] {
   if (!point) return [];
@@ -20,8 +14,8 @@ function anchorFeatures({ point, radiusM, trail }: AnchorState): Feature[] {
     shifted(point, (side * 360) / CIRCLE_SIDES, radiusM),
   );
   return [
-    pathFeature(circle, 'circle'),
-    ...(trail.length > 1 ? [pathFeature(trail, 'trail')] : []),
+    pathFeature(circle, { look: 'circle' }),
+    ...(trail.length > 1 ? [pathFeature(trail, { look: 'trail' })] : []),
     pointFeature(point, { look: 'anchor' }),
   ];
 }

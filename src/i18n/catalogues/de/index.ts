@@ -14,6 +14,7 @@ import { routes } from './routes';
 import { settings } from './settings';
 import { share } from './share';
 import { shell } from './shell';
+import { trips } from './trips';
 import { units } from './units';
 import { validation } from './validation';
 import { vessel } from './vessel';
@@ -36,6 +37,7 @@ export const de = {
   settings,
   share,
   shell,
+  trips,
   units,
   validation,
   vessel,

@@ -1,0 +1,27 @@
+export const trips = {
+  title: 'Trips',
+  unnamed: 'Trip of %{date}',
+  empty: {
+    title: 'No trips yet',
+    text: 'End a track, and it is kept here with its log entries.',
+    action: 'Open the logbook',
+  },
+  missing: {
+    title: 'Trip not found',
+    text: 'It was deleted, or it is not stored on this device.',
+    action: 'Show all trips',
+  },
+  engine: 'Engine',
+  engineTime: 'Engine\u00a0%{duration}',
+  noPoints: 'No position was recorded on this trip.',
+  noEntries: 'No log entries were made on this trip.',
+  show: 'Show on the chart',
+  hide: 'Hide ‘%{name}’ from the chart',
+  hideBrief: 'Hide trip',
+  showWhole: 'Show the whole trip',
+  exportGpx: 'Export track as GPX',
+  exporting: 'Preparing the GPX file…',
+  rename: 'Rename trip',
+  delete: 'Delete trip',
+  deleted: '‘%{name}’ was deleted with its log entries.',
+} as const;

@@ -1,0 +1,59 @@
+import type { TrackPoint } from '../../../contract/records';
+import { isoTime } from '../measures';
+import { inOneSegment } from '../track/sampling';
+
+export const GPX_MEDIA_TYPE = 'application/gpx+xml';
+
+/** XML cannot carry these even as references: most controls, and halves of surrogate pairs. */
+const ILLEGAL = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+/** Smaller numbers are written with an exponent, which GPX does not allow. */
+const LEAST_PLAIN_DEG = 1e-6;
+
+function textElement(tag: string, text: string): string {
+  const escaped = text
+    .replace(ILLEGAL, '')
+    .replace(/&/g, '&amp;')
+    .replace(/</g, '&lt;')
+    .replace(/>/g, '&gt;');
+  return `<${tag}>${escaped}</${tag}>`;
+}
+
+function pointElement(tag: string, lat: number, lon: number, content: string): string {
+  const plain = (deg: number): number => (Math.abs(deg) < LEAST_PLAIN_DEG ? 0 : deg);
+  // GPX knows the antimeridian only as −180.
+  return `<${tag} lat="${plain(lat)}" lon="${lon === 180 ? -180 : plain(lon)}">${content}</${tag}>\n`;
+}
+
+/** Takes a track part by part, so that a long one holds nothing else up. */
+export type TrackElement = { add(points: readonly TrackPoint[]): void; text(): string };
+
+export function trackElement(name: string): TrackElement {
+  const parts: string[] = [];
+  let last: TrackPoint | null = null;
+
+  function write(point: TrackPoint): string {
+    const [t, lat, lon] = point;
+    const element = pointElement('trkpt', lat, lon, t === null ? '' : `<time>${isoTime(t)}</time>`);
+    const breaks = last !== null && !inOneSegment(last, point);
+    last = point;
+    return breaks ? `</trkseg>\n<trkseg>\n${element}` : element;
+  }
+
+  return {
+    add: (points) => void parts.push(points.map(write).join('')),
+    text() {
+      const segments = last ? `<trkseg>\n${parts.join('')}</trkseg>\n` : '';
+      return `<trk>\n${textElement('name', name)}\n${segments}</trk>`;
+    },
+  };
+}
+
+/** A GPX 1.1 file. The format wants marks first, then routes, then tracks. */
+export function gpxFile(elements: readonly string[]): string {
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Alidade" xmlns="http://www.topografix.com/GPX/1/1">',
+    ...elements,
+    '</gpx>\n',
+  ].join('\n');
+}
