@@ -1,6 +1,7 @@
 import type { Device } from '../../src/lib/ports';
 import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
+import { signOnDemoCrew } from './demoCrew';
 import { DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
 import { noPosition } from './positions';
 
@@ -30,6 +31,7 @@ export async function seed(device: Device, port: number, firstRunDone: boolean):
   });
   if (seededPort === null) {
     fitOut(services);
+    signOnDemoCrew(services);
     services.settings.update({ firstRunDone });
   }
   services.settings.update({ gatewayOn: true, gateway: { protocol: 'tcp', host: LOOPBACK, port } });

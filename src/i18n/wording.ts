@@ -5,6 +5,7 @@ import { resolveLocale } from './locale';
 import { createNumerals } from './numerals';
 import { parseNumber, type ParsedNumber } from './parse/number';
 import { parsePosition, type ParsedPosition } from './parse/position';
+import { parseTimeOfDay, type ParsedTimeOfDay } from './parse/timeOfDay';
 import { matches } from './search';
 import { createTranslate } from './translate';
 import { shownUnits, UNITS, type Measure } from './units';
@@ -19,6 +20,7 @@ export type Wording = {
     /** With a measure, takes the skipper's unit and gives the stored one. */
     number(text: string, measure?: Measure): ParsedNumber;
     position(text: string): ParsedPosition;
+    timeOfDay(text: string): ParsedTimeOfDay;
   };
   /** Orders names by the language's rules, with "Leg 2" before "Leg 10". */
   compare(a: string, b: string): number;
@@ -45,6 +47,7 @@ export function createWording(choice: Choice): Wording {
     parse: {
       number: (text, measure) => parseNumber(text, measure && UNITS[units[measure]]),
       position: parsePosition,
+      timeOfDay: parseTimeOfDay,
     },
     compare: new Intl.Collator(locale.tag, { numeric: true }).compare,
     matches,

@@ -29,7 +29,7 @@ export type Services = Pick<
   Device,
   'clock' | 'newId' | 'share' | 'tiles' | 'sound' | 'notifications'
 > &
-  Pick<Stores, 'disk' | 'settings' | 'routes' | 'marks'> &
+  Pick<Stores, 'disk' | 'settings' | 'routes' | 'marks' | 'crew' | 'watchSlots'> &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
     wording: CurrentWording;
     position: Position;
@@ -90,6 +90,8 @@ export async function startServices(device: Device): Promise<Services> {
     settings,
     routes,
     marks,
+    crew: stores.crew,
+    watchSlots: stores.watchSlots,
     pulse,
     alarms,
     announcements: base.announcements,

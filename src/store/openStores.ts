@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
 import {
+  crewMemberSchema,
+  watchSlotSchema,
+  type CrewMember,
+  type WatchSlot,
+} from '../../contract/crew';
+import {
   latLonSchema,
   logEntrySchema,
   markSchema,
@@ -47,6 +53,8 @@ export type Stores = {
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   routes: Collection<Route>;
   marks: Collection<Mark>;
+  crew: Collection<CrewMember>;
+  watchSlots: Collection<WatchSlot>;
   vessels: Collection<Vessel>;
   tracks: Collection<Track>;
   logEntries: Collection<LogEntry>;
@@ -74,6 +82,8 @@ export async function openStores(device: Device): Promise<Stores> {
     }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema),
     marks: openCollection(device, disk, 'marks.jsonl', markSchema),
+    crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
+    watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),
     vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),
     tracks: openCollection(device, disk, 'tracks.jsonl', trackSchema),
     logEntries: openCollection(device, disk, 'log.jsonl', logEntrySchema, 'append'),

@@ -1,5 +1,6 @@
 export { Button } from './Button';
 export { Card } from './Card';
+export { CheckRow } from './CheckRow';
 export { Columns } from './Columns';
 export { Divider } from './Divider';
 export { Dot } from './Dot';
@@ -13,6 +14,7 @@ export { QuantityField } from './forms/QuantityField';
 export { RenameSheet } from './forms/RenameSheet';
 export { SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
+export { TimeOfDayField } from './forms/TimeOfDayField';
 export { useLeaveGuard } from './forms/useLeaveGuard';
 export { useSchemaForm } from './forms/useSchemaForm';
 export { Gauge } from './Gauge';

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '../../lib/measures';
+import { DAY_MIN, toHHMM, type DaySpan } from '../../lib/timeOfDay';
 import type { Translate } from '../keys';
 import type { Locale } from '../locale';
 import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';
@@ -11,6 +12,10 @@ export type Duration = Quantity & { parts: Quantity[] };
 export type TimeFormat = {
   /** On the 24-hour clock in every region. */
   time(utcMs: number | null): string;
+  /** Takes minutes since midnight. */
+  timeOfDay(minute: number): string;
+  /** "22:00–02:00". One that ends at midnight ends at "24:00". */
+  daySpan(span: DaySpan): string;
   /** For the radio: "13:44 UTC". */
   utcTime(utcMs: number): string;
   date(utcMs: number | null): string;
@@ -90,6 +95,11 @@ export function createTimeFormat(t: Translate, locale: Locale): TimeFormat {
       return clock
         ? `${padded(clock.getUTCHours(), 2)}:${padded(clock.getUTCMinutes(), 2)}`
         : UNKNOWN;
+    },
+    timeOfDay: toHHMM,
+    daySpan({ startMin, lengthMin }) {
+      const endMin = startMin + lengthMin;
+      return `${toHHMM(startMin)}–${endMin === DAY_MIN ? '24:00' : toHHMM(endMin)}`;
     },
     utcTime: (utcMs) => `${isoTime(utcMs).slice(11, 16)}${NO_BREAK}UTC`,
     date(utcMs) {

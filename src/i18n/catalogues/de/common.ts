@@ -14,6 +14,7 @@ export const common: Translation<'common'> = {
   name: 'Name',
   position: 'Position',
   readAs: 'Erkannt als %{position}',
+  readAsTime: 'Gelesen als %{time}',
   east: 'Ost',
   west: 'West',
   discard: {

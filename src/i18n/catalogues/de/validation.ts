@@ -13,6 +13,7 @@ export const validation: Translation<'validation'> = {
   notANumber: 'Geben Sie eine Zahl ein, etwa 12 oder 6,5.',
   ambiguousNumber: 'Tausender oder Dezimalstellen? Schreiben Sie zum Beispiel 1200 oder 1,2.',
   wrongUnit: 'Geben Sie den Wert in der Einheit dieses Felds ein.',
+  notATime: 'Geben Sie eine Uhrzeit von 00:00 bis 24:00 ein, etwa 8 oder 0830.',
   notAPosition:
     'Schreiben Sie die Position im Format 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W oder 50,76 -1,385.',
   halfAPosition: 'Geben Sie Breite und Länge ein.',

@@ -12,6 +12,7 @@ export const common = {
   name: 'Name',
   position: 'Position',
   readAs: 'Read as %{position}',
+  readAsTime: 'Read as %{time}',
   east: 'East',
   west: 'West',
   discard: {

@@ -8,6 +8,7 @@ export const validation = {
   notANumber: 'Enter a number, such as 12 or 6.5.',
   ambiguousNumber: 'Thousands or decimals? Write it like 1200, or like 1.2.',
   wrongUnit: 'Enter the figure in the unit that this field shows.',
+  notATime: 'Enter a time from 00:00 to 24:00, such as 8 or 0830.',
   notAPosition:
     'Write the position like 50°\u00a045.6′\u00a0N 001°\u00a023.1′\u00a0W, or like 50.76 -1.385.',
   halfAPosition: 'Enter both latitude and longitude.',

@@ -14,6 +14,7 @@ export const common: Translation<'common'> = {
   name: 'Nombre',
   position: 'Posición',
   readAs: 'Interpretada como %{position}',
+  readAsTime: 'Se lee como %{time}',
   east: 'Este',
   west: 'Oeste',
   discard: {

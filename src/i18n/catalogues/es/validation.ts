@@ -13,6 +13,7 @@ export const validation: Translation<'validation'> = {
   notANumber: 'Introduce un número, como 12 o 6,5.',
   ambiguousNumber: '¿Miles o decimales? Escríbelo como 1200 o como 1,2.',
   wrongUnit: 'Introduce el valor en la unidad que indica el campo.',
+  notATime: 'Escribe una hora entre 00:00 y 24:00, como 8 o 0830.',
   notAPosition:
     'Escribe la posición como 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W o como 50,76 -1,385.',
   halfAPosition: 'Introduce la latitud y la longitud.',

@@ -14,6 +14,7 @@ export const common: Translation<'common'> = {
   name: 'Nom',
   position: 'Position',
   readAs: 'Interprétée comme %{position}',
+  readAsTime: 'Lue comme %{time}',
   east: 'Est',
   west: 'Ouest',
   discard: {

@@ -4,6 +4,7 @@ import { anchor } from './anchor';
 import { chart } from './chart';
 import { cockpit } from './cockpit';
 import { common } from './common';
+import { crew } from './crew';
 import { distress } from './distress';
 import { emergency } from './emergency';
 import { firstRun } from './firstRun';
@@ -27,6 +28,7 @@ export const fr = {
   chart,
   cockpit,
   common,
+  crew,
   distress,
   emergency,
   firstRun,

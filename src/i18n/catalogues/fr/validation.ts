@@ -13,6 +13,7 @@ export const validation: Translation<'validation'> = {
   notANumber: 'Saisissez un nombre, comme 12 ou 6,5.',
   ambiguousNumber: 'Milliers ou décimales\u00a0? Écrivez sous la forme 1200 ou 1,2.',
   wrongUnit: 'Saisissez la valeur dans l’unité indiquée par le champ.',
+  notATime: 'Saisissez une heure entre 00:00 et 24:00, comme 8 ou 0830.',
   notAPosition:
     'Écrivez la position sous la forme 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W ou 50,76 -1,385.',
   halfAPosition: 'Saisissez la latitude et la longitude.',

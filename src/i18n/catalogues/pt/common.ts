@@ -14,6 +14,7 @@ export const common: Translation<'common'> = {
   name: 'Nome',
   position: 'Posição',
   readAs: 'Interpretada como %{position}',
+  readAsTime: 'Lida como %{time}',
   east: 'Leste',
   west: 'Oeste',
   discard: {

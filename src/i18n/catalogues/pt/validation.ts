@@ -10,6 +10,7 @@ export const validation: Translation<'validation'> = {
   notANumber: 'Introduza um número, como 12 ou 6,5.',
   ambiguousNumber: 'Milhares ou decimais? Escreva como 1200 ou como 1,2.',
   wrongUnit: 'Introduza o valor na unidade indicada no campo.',
+  notATime: 'Introduza uma hora entre 00:00 e 24:00, como 8 ou 0830.',
   notAPosition:
     'Escreva a posição como 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W ou como 50,76 -1,385.',
   halfAPosition: 'Introduza a latitude e a longitude.',

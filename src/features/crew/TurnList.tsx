@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { crewNames } from '../../i18n/scheduleText';
+import { isManned, type Turn } from '../../lib/crew/schedule';
+import { MINUTE_MS } from '../../lib/measures';
+import { Card, Row } from '../../ui';
+import { joined } from '../cockpit/readouts';
+import { RecordRow } from './RecordRow';
+import { SlotSheet } from './SlotSheet';
+
+type Props = { turns: Turn[]; onAdd: () => void };
+
+export function TurnList({ turns, onAdd }: Props): ReactNode {
+  const { t, format } = useWording();
+  const { watchSlots } = useServices();
+  return (
+    <Card list title={t('crew.watches.title')}>
+      {turns.map((turn) => (
+        <RecordRow
+          key={turn.slot.id}
+          id={turn.slot.id}
+          records={watchSlots}
+          testID="crew-watch"
+          icon={isManned(turn) ? 'clock-outline' : 'alert-outline'}
+          color={isManned(turn) ? undefined : 'port'}
+          title={format.daySpan(turn)}
+          subtitle={joined(
+            crewNames(t, turn.members),
+            format.duration(turn.lengthMin * MINUTE_MS).text,
+          )}
+          deletedText={t('crew.watches.deleted', { times: format.daySpan(turn) })}
+          renderEditor={(onClose) => <SlotSheet turn={turn} onClose={onClose} />}
+        />
+      ))}
+      <Row icon="plus" color="accent" title={t('crew.watches.add')} onPress={onAdd} />
+    </Card>
+  );
+}

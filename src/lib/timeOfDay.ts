@@ -1,0 +1,40 @@
+export const HOUR_MIN = 60;
+export const DAY_MIN = 24 * HOUR_MIN;
+
+/** A part of every day, counted from midnight. It may run on past the next one. */
+export type DaySpan = { startMin: number; lengthMin: number };
+
+/** On the device's own clock. */
+export function minuteOfDay(utcMs: number): number {
+  const local = new Date(utcMs);
+  return local.getHours() * HOUR_MIN + local.getMinutes();
+}
+
+export function fromHHMM(time: string): number {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * HOUR_MIN + minutes;
+}
+
+/** Wraps at midnight, which is "00:00". */
+export function toHHMM(minute: number): string {
+  return [Math.floor((minute % DAY_MIN) / HOUR_MIN), minute % HOUR_MIN]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+/** Forwards round the clock. */
+export function minutesBetween(fromMin: number, toMin: number): number {
+  return (toMin - fromMin + DAY_MIN) % DAY_MIN;
+}
+
+export function covers({ startMin, lengthMin }: DaySpan, minute: number): boolean {
+  return minutesBetween(startMin, minute) < lengthMin;
+}
+
+export function splitAtMidnight({ startMin, lengthMin }: DaySpan): DaySpan[] {
+  const beforeMin = Math.min(lengthMin, DAY_MIN - startMin);
+  return [
+    { startMin, lengthMin: beforeMin },
+    { startMin: 0, lengthMin: lengthMin - beforeMin },
+  ].filter((piece) => piece.lengthMin > 0);
+}

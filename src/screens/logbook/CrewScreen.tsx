@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { CrewList } from '../../features/crew/CrewList';
+import { WatchGrid } from '../../features/crew/grid/WatchGrid';
+import { MemberSheet } from '../../features/crew/MemberSheet';
+import { OnWatchCard } from '../../features/crew/OnWatchCard';
+import { ShareScheduleButton } from '../../features/crew/ShareScheduleButton';
+import { SlotSheet } from '../../features/crew/SlotSheet';
+import { TurnList } from '../../features/crew/TurnList';
+import { useSchedule } from '../../features/crew/useSchedule';
+import { useNow } from '../../hooks/useNow';
+import { useWording } from '../../hooks/useWording';
+import { MINUTE_MS } from '../../lib/measures';
+import { widths } from '../../theme';
+import { Card, Columns, EmptyState, Screen } from '../../ui';
+
+export function CrewScreen(): ReactNode {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const { crew, turns } = useSchedule();
+  const nowMs = useNow(MINUTE_MS);
+  const [adding, setAdding] = useState<'member' | 'watch' | null>(null);
+  const addMember = (): void => setAdding('member');
+  const addWatch = (): void => setAdding('watch');
+  const listed = crew.length > 0;
+  const scheduled = listed && turns.length > 0;
+
+  return (
+    <Screen
+      wide
+      title={t('crew.title')}
+      onBack={navigation.goBack}
+      footer={scheduled && <ShareScheduleButton />}
+    >
+      {scheduled && <OnWatchCard turns={turns} nowMs={nowMs} />}
+      {scheduled && <WatchGrid crew={crew} turns={turns} nowMs={nowMs} />}
+      {listed ? (
+        <Columns minWidth={widths.sidePane}>
+          <CrewList crew={crew} onAdd={addMember} />
+          {scheduled ? (
+            <TurnList turns={turns} onAdd={addWatch} />
+          ) : (
+            <Card list>
+              <EmptyState
+                icon="clock-outline"
+                title={t('crew.watches.empty.title')}
+                text={t('crew.watches.empty.text')}
+                action={{ icon: 'plus', label: t('crew.watches.add'), onPress: addWatch }}
+              />
+            </Card>
+          )}
+        </Columns>
+      ) : (
+        <EmptyState
+          icon="account-group-outline"
+          title={t('crew.members.empty.title')}
+          text={t('crew.members.empty.text')}
+          action={{ icon: 'plus', label: t('crew.members.add'), onPress: addMember }}
+        />
+      )}
+      {adding === 'member' && <MemberSheet onClose={() => setAdding(null)} />}
+      {adding === 'watch' && <SlotSheet onClose={() => setAdding(null)} />}
+    </Screen>
+  );
+}
