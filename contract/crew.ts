@@ -8,7 +8,7 @@ export const crewMemberSchema = stampSchema.extend({ name: nameSchema, role: z.e
 export type CrewMember = z.infer<typeof crewMemberSchema>;
 
 /** "00:00" to "23:59" on the ship's clock, whatever zone that keeps. */
-const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
 
 /** A watch that recurs daily. It ends the next day unless its end is after its start. */
 export const watchSlotSchema = stampSchema.extend({

@@ -13,6 +13,7 @@ type Shortcuts = Record<
   | 'openDistress'
   | 'openRoutes'
   | 'openVessel'
+  | 'openLogbook'
   | 'openAis'
   | 'openAnchor'
   | 'openPosition',
@@ -53,6 +54,7 @@ export function useShortcuts(): Shortcuts {
     openDistress: () => openSafety('Distress'),
     openRoutes: () => openVoyage('Routes'),
     openVessel: () => openVoyage('Vessel'),
+    openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
     openAis: () => openSafety('Ais'),
     openTarget: (target) => openSafety('Ais', { target }),
     openAnchor: () => openSafety('Anchor'),

@@ -1,14 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { Pill, useToast } from '../../ui';
+import { Pill } from '../../ui';
 import { useWatchSummary } from '../ais/useWatchSummary';
 import { AnchorPill } from '../anchor/AnchorPill';
-import { TrackSheet } from './sheets/TrackSheet';
+import { useSetEngine } from '../fuel/useSetEngine';
 
 type Props = { brief: boolean };
 
@@ -31,36 +31,26 @@ function AisPill(): ReactNode {
 function TrackPill({ brief }: Props): ReactNode {
   const { t, format } = useWording();
   const { track, distanceNm } = useStore(useServices().recorder.state);
-  const [open, setOpen] = useState(false);
+  const { openLogbook } = useShortcuts();
   if (!track) return null;
   const { text, spoken } = format.distance(distanceNm, 1);
   return (
-    <>
-      <Pill
-        label={brief ? text : t('cockpit.track.pill', { distance: text })}
-        spokenLabel={t('cockpit.track.pill', { distance: spoken })}
-        dot="port"
-        onPress={() => setOpen(true)}
-        testID="pill-track"
-      />
-      {open && <TrackSheet track={track} distanceNm={distanceNm} onClose={() => setOpen(false)} />}
-    </>
+    <Pill
+      label={brief ? text : t('cockpit.track.pill', { distance: text })}
+      spokenLabel={t('cockpit.track.pill', { distance: spoken })}
+      dot="port"
+      onPress={openLogbook}
+      testID="pill-track"
+    />
   );
 }
 
 function EnginePill({ brief }: Props): ReactNode {
   const { t } = useWording();
   const { fuel } = useServices();
-  const toast = useToast();
+  const setEngine = useSetEngine();
   const running = useStore(fuel.state, ({ engineRunning }) => engineRunning);
   const words = running ? 'cockpit.engineOn' : 'cockpit.engineOff';
-
-  function toggle(): void {
-    fuel.setEngine(!running);
-    const overruled = running && fuel.state.getState().engineRunning;
-    if (overruled) toast({ text: t('vessel.engine.makingWay'), atTop: true });
-  }
-
   return (
     <Pill
       label={t(brief ? `${words}.brief` : `${words}.full`)}
@@ -68,7 +58,7 @@ function EnginePill({ brief }: Props): ReactNode {
       icon={running ? 'engine-outline' : 'engine-off-outline'}
       color={running ? 'text' : 'muted'}
       checked={running}
-      onPress={toggle}
+      onPress={() => setEngine(!running)}
       testID="pill-engine"
     />
   );

@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
 
 import { useLayout } from '../../hooks/useLayout';
-import { useWording } from '../../hooks/useWording';
-import { Card, Columns, IconButton, Screen } from '../../ui';
+import { Card, Columns, Screen } from '../../ui';
+import { SettingsGear } from './SettingsGear';
 
 const COLUMN_WIDTH = 330;
 
@@ -18,8 +18,6 @@ type Props = {
 
 /** The first screen of an area. */
 export function Hub({ title, entries }: Props): ReactNode {
-  const { t } = useWording();
-  const { navigate } = useNavigation();
   const railed = useLayout().navigation !== 'tabBar';
   // A hub stays mounted under other screens, where glimpses would be drawn each second for nobody.
   const focused = useIsFocused();
@@ -45,16 +43,8 @@ export function Hub({ title, entries }: Props): ReactNode {
     );
   }
 
-  const gear = (
-    <IconButton
-      icon="cog-outline"
-      label={t('settings.title')}
-      onPress={() => navigate('Settings')}
-      testID="tab-settings"
-    />
-  );
   return (
-    <Screen title={title} actions={gear}>
+    <Screen title={title} actions={<SettingsGear />}>
       <Card list>
         {entries.flat().map(({ Link }, place) => (
           <Link key={place} />

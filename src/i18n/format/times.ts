@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '../../lib/measures';
 import { DAY_MIN, toHHMM, type DaySpan } from '../../lib/timeOfDay';
+import { offsetMin } from '../../lib/zone';
 import type { Translate } from '../keys';
 import type { Locale } from '../locale';
 import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';
@@ -31,8 +32,6 @@ export type TimeFormat = {
 
 /** Passages are reckoned in hours up to two days. */
 const LONGEST_IN_HOURS_MS = 2 * DAY_MS;
-
-const offsetMin = (utcMs: number): number => -new Date(utcMs).getTimezoneOffset();
 
 /** Shifted so that its UTC fields read local time. Null beyond the calendar, as a drifter's ETA. */
 function wallClock(utcMs: number | null): Date | null {

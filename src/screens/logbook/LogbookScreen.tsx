@@ -1,17 +1,59 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SettingsGear } from '../../features/hub/SettingsGear';
+import { EntryList } from '../../features/logbook/EntryList';
+import { LogButtons } from '../../features/logbook/LogButtons';
+import { TrackCard } from '../../features/logbook/TrackCard';
+import { useOpenTrack } from '../../features/logbook/useOpenTrack';
+import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
+import { space, widths } from '../../theme';
 import { EmptyState, Screen } from '../../ui';
 
 export function LogbookScreen(): ReactNode {
   const { t } = useWording();
+  const { navigation, split } = useLayout();
+  const track = useOpenTrack();
+  const narrow = navigation === 'tabBar';
+  const controls = (
+    <>
+      <TrackCard />
+      <LogButtons />
+    </>
+  );
+
   return (
-    <Screen title={t('logbook.title')}>
-      <EmptyState
-        icon="notebook-outline"
-        title={t('logbook.empty.title')}
-        text={t('logbook.empty.text')}
-      />
+    <Screen
+      title={t(narrow ? 'shell.areas.logbook' : 'logbook.title')}
+      actions={<>{narrow && <SettingsGear />}</>}
+      scroll={false}
+      wide={split}
+    >
+      <View style={styles.columns}>
+        {split && (
+          <View style={styles.side}>
+            <ScrollView contentContainerStyle={styles.controls}>{controls}</ScrollView>
+          </View>
+        )}
+        <EntryList
+          trackId={track?.id}
+          header={!split && controls}
+          empty={
+            <EmptyState
+              icon="notebook-outline"
+              title={t('logbook.empty.title')}
+              text={t('logbook.empty.text')}
+            />
+          }
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.lg },
+  side: { flex: 1, maxWidth: widths.sidePane },
+  controls: { gap: space.md },
+});

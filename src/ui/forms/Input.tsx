@@ -54,7 +54,7 @@ export function Input({ label, hint, unit, error, ...input }: Props): ReactNode 
           keyboardAppearance={palette === 'day' ? 'light' : 'dark'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, input.multiline && styles.lines, { color: colors.text }]}
         />
         {unit ? (
           <Text aria-hidden variant="strong" color="muted" style={styles.unit}>
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     minHeight: touch.normal,
     paddingHorizontal: space.md,
   },
+  lines: { minHeight: 2 * touch.normal, paddingVertical: space.md, textAlignVertical: 'top' },
   unit: { paddingRight: space.md },
 });

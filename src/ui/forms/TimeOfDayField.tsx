@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import { useWording } from '../../hooks/useWording';
 import { Input, type FieldProps } from './Input';
+import { wordError } from './useSchemaForm';
 import { useTypedText } from './useTypedText';
 
 /** The form holds "HH:MM". The field says how it read anything else, such as "830". */
@@ -27,7 +28,10 @@ export function TimeOfDayField<Values extends FieldValues>({
       inputMode="decimal"
       selectTextOnFocus
       hint={reworded ? t('common.readAsTime', { time: read.value }) : undefined}
-      error={fieldState.error && !read.ok ? t(`validation.${read.problem}`) : undefined}
+      error={
+        fieldState.error &&
+        (read.ok ? wordError(fieldState.error, t) : t(`validation.${read.problem}`))
+      }
     />
   );
 }

@@ -42,7 +42,6 @@ walk('chart', [
   },
   { name: 'route sheet', path, steps: ['#helm-route'], shows: 'cockpit.passage.stop' },
   { name: 'position sheet', path, steps: ['#helm-gps'], shows: 'cockpit.position.gateway.note' },
-  { name: 'track sheet', path, steps: ['#pill-track'], shows: 'cockpit.track.title' },
   { name: 'layers sheet', path, steps: ['#chart-layers'], shows: 'chart.layers.base' },
   { name: 'night sheet', path, steps: ['#chart-night'], shows: 'settings.night.brightness' },
   { name: 'sources sheet', path, steps: ['#chart-credits'], shows: 'chart.caution' },

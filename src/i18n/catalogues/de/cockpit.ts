@@ -52,7 +52,6 @@ export const cockpit: Translation<'cockpit'> = {
   arrived: 'Ziel erreicht',
   track: {
     pill: 'Track %{distance}',
-    title: 'Track wird aufgezeichnet',
     duration: 'Dauer',
     goesOn: 'Der Track wird aufgezeichnet, bis Sie ihn beenden.',
     end: 'Track beenden',

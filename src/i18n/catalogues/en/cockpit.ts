@@ -50,7 +50,6 @@ export const cockpit = {
   arrived: 'Arrived',
   track: {
     pill: 'Track %{distance}',
-    title: 'Recording the track',
     duration: 'Time',
     goesOn: 'The track is recorded until you end it.',
     end: 'End track',

@@ -52,7 +52,6 @@ export const cockpit: Translation<'cockpit'> = {
   arrived: 'En destino',
   track: {
     pill: 'Track %{distance}',
-    title: 'Grabando el track',
     duration: 'Duración',
     goesOn: 'El track se graba hasta que lo finalices.',
     end: 'Finalizar track',

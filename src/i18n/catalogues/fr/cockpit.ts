@@ -52,7 +52,6 @@ export const cockpit: Translation<'cockpit'> = {
   arrived: 'Arrivé',
   track: {
     pill: 'Trace %{distance}',
-    title: 'Trace en cours',
     duration: 'Durée',
     goesOn: 'La trace s’enregistre jusqu’à ce que vous la terminiez.',
     end: 'Terminer la trace',

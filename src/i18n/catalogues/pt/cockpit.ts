@@ -52,7 +52,6 @@ export const cockpit: Translation<'cockpit'> = {
   arrived: 'No destino',
   track: {
     pill: 'Trajeto %{distance}',
-    title: 'A gravar o trajeto',
     duration: 'Duração',
     goesOn: 'O trajeto é gravado até o terminar.',
     end: 'Terminar trajeto',

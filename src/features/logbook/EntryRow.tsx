@@ -1,0 +1,85 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LogEntry } from '../../../contract/records';
+import { useWording } from '../../hooks/useWording';
+import { entryText } from '../../i18n/entryText';
+import type { Wording } from '../../i18n/wording';
+import { figureStyles, space } from '../../theme';
+import { Icon, Text, Touchable } from '../../ui';
+import { ENTRY_ICONS } from './entryIcons';
+
+type Props = { entry: LogEntry; onOpen: (entry: LogEntry) => void };
+
+function boatFigures(
+  { position, sogKn, cogDeg, windKn, windDirDeg }: LogEntry,
+  { t, format }: Wording,
+): string[] {
+  const figures = position
+    ? [
+        format.position(position),
+        `SOG ${format.speed(sogKn).text} · COG ${format.bearing(cogDeg).text}`,
+      ]
+    : [t('logbook.noPosition')];
+  if (windKn === null) return figures;
+  const wind = { direction: format.bearing(windDirDeg).text, speed: format.speed(windKn).text };
+  return [...figures, t('logbook.wind', wind)];
+}
+
+export const EntryRow = memo(function EntryRow({ entry, onOpen }: Props): ReactNode {
+  const wording = useWording();
+  const { event } = entry;
+  const { title, details } = entryText(entry, wording);
+  const grave = event.type === 'mob' || event.type === 'distress';
+  return (
+    <Touchable testID="log-entry" onPress={() => onOpen(entry)} style={styles.row}>
+      <View style={styles.margin}>
+        <Text style={figureStyles.xs}>{wording.format.time(Date.parse(entry.t))}</Text>
+        <Icon
+          name={ENTRY_ICONS[event.type === 'manoeuvre' ? event.manoeuvre : event.type]}
+          size="sm"
+          color={grave ? 'port' : 'muted'}
+        />
+      </View>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="strong" color={grave ? 'port' : 'text'} style={styles.part}>
+            {title}
+          </Text>
+          {entry.corrected && (
+            <Text variant="captionStrong" color="warning">
+              {wording.t('logbook.corrected')}
+            </Text>
+          )}
+        </View>
+        {details.length > 0 && <Text>{details.join('\n')}</Text>}
+        <View style={styles.line}>
+          {boatFigures(entry, wording).map((figure) => (
+            <Text key={figure} variant="caption" color="muted" style={styles.part}>
+              {figure}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  margin: { alignItems: 'center' },
+  words: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  part: { flexShrink: 1 },
+});

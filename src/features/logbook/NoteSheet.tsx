@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { FormSheet, TextField, useSchemaForm } from '../../ui';
+import { noteSchema } from './entryForm';
+
+const schema = z.object({ text: noteSchema });
+
+type Props = { onClose: () => void };
+
+export function NoteSheet({ onClose }: Props): ReactNode {
+  const { t } = useWording();
+  const { logbook } = useServices();
+  const form = useSchemaForm(schema, { text: '' });
+  return (
+    <FormSheet
+      title={t('logbook.custom')}
+      form={form}
+      onSave={({ text }) => logbook.add({ type: 'custom' }, text)}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('logbook.entry.what')}
+        multiline
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

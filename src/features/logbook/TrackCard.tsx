@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { space } from '../../theme';
+import { Button, Card, ConfirmSheet, Dot, Figure, Text } from '../../ui';
+import { useEndTrack } from '../cockpit/useEndTrack';
+
+function Elapsed({ since }: { since: string }): ReactNode {
+  const { t, format } = useWording();
+  const elapsed = format.duration(useNow() - Date.parse(since));
+  return (
+    <Figure size="sm" label={t('cockpit.track.duration')} {...elapsed} style={styles.figure} />
+  );
+}
+
+function EndButton(): ReactNode {
+  const { t } = useWording();
+  const endTrack = useEndTrack();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('logbook.track.end')}
+        onPress={() => setAsking(true)}
+        testID="log-end"
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t('logbook.track.endQuestion')}
+          text={t('logbook.track.endResult')}
+          confirmLabel={t('cockpit.track.end')}
+          onConfirm={endTrack}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function TrackCard(): ReactNode {
+  const { t, format } = useWording();
+  const { recorder } = useServices();
+  const { track, distanceNm } = useStore(recorder.state);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Dot color={track ? 'port' : 'muted'} />
+        <Text variant="strong" style={styles.state}>
+          {t(track ? 'logbook.track.recording' : 'logbook.track.idle')}
+        </Text>
+      </View>
+      {track ? (
+        <View style={styles.line}>
+          <Figure
+            size="sm"
+            label={t('cockpit.distance')}
+            {...format.distance(distanceNm)}
+            style={styles.figure}
+          />
+          <Elapsed since={track.startedAt} />
+          <EndButton />
+        </View>
+      ) : (
+        <>
+          <Text variant="caption" color="muted">
+            {t('logbook.track.startsItself')}
+          </Text>
+          <Button
+            icon="record-circle-outline"
+            label={t('logbook.track.start')}
+            onPress={recorder.start}
+            testID="log-start"
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingVertical: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  state: { flex: 1 },
+  figure: { flexGrow: 1 },
+});
