@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CrewScreen } from '../screens/logbook/CrewScreen';
 import { LogbookScreen } from '../screens/logbook/LogbookScreen';
 import { AREA_STACK } from './areaStack';
 
@@ -8,5 +9,6 @@ export const logbookStack = createNativeStackNavigator({
   ...AREA_STACK,
   screens: {
     LogbookHome: { screen: LogbookScreen, linking: '' },
+    Crew: { screen: CrewScreen, linking: 'crew' },
   },
 });
