@@ -20,6 +20,7 @@ import { startPositionAlarm } from './positionAlarm';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
 import { startStoppedWarning } from './stoppedWarning';
+import { createTrips, type Trips } from './trips';
 import { startWatch, type Watch } from './watch';
 import { followWording, type CurrentWording } from './wording';
 
@@ -35,6 +36,7 @@ export type Services = Pick<
     position: Position;
     recorder: Recorder;
     logbook: Logbook;
+    trips: Trips;
     helm: Helm;
     mob: Mob;
     distressPositions: DistressPositions;
@@ -99,6 +101,7 @@ export async function startServices(device: Device): Promise<Services> {
     position,
     recorder,
     logbook,
+    trips: createTrips(base),
     helm,
     mob,
     distressPositions: createDistressPositions(base, logbook),
