@@ -3,6 +3,7 @@ import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
 import { signOnDemoCrew } from './demoCrew';
 import { DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
+import { sailPastTrip } from './pastTrip';
 import { noPosition } from './positions';
 
 /** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
@@ -21,6 +22,7 @@ function fitOut({ fuel, routes, helm, newId }: Services): void {
 export async function seed(device: Device, port: number, firstRunDone: boolean): Promise<boolean> {
   const seededPort = await device.files.read(MARKER_PATH);
   if (seededPort === String(port)) return false;
+  if (seededPort === null) await sailPastTrip(device);
 
   // With no ticks and no input, these services never write again once the app has its own.
   const services = await startServices({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Clock, Device, Stop } from '../../src/lib/ports';
 import { createMemoryFiles } from './files';
+import { createHandFedPosition } from './position';
 
 const nothing = (): void => {};
 const watchNothing = (): Stop => nothing;
@@ -12,12 +13,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     clock,
     newId: randomUUID,
     locales: { preferred: () => ['en-GB'], watch: watchNothing },
-    position: {
-      request: async () => {},
-      watch: watchNothing,
-      openSettings: null,
-      background: null,
-    },
+    position: createHandFedPosition(),
     gateway: null,
     files: createMemoryFiles(),
     share: { file: async () => {}, text: { openSheet: async () => {} } },

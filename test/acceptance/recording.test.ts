@@ -1,5 +1,6 @@
 import { countParts, readPart } from '../../src/store/trackPoints';
 import { launch } from '../fakes/app';
+import { fakeDevice } from '../fakes/device';
 
 async function pointsOf(app, { id }) {
   const parts = Array.from({ length: await countParts(app.disk, id) }, (_, part) =>
@@ -64,4 +65,48 @@ test('the jitter of a boat at its berth adds no distance', async () => {
     app.wait(10);
   }
   expect(app.recorder.state.getState().distanceNm).toBe(0);
+});
+
+describe.each([
+  ['points', ({ id }) => `tracks/${id}/0.jsonl`, pointsOf],
+  ['log entries', () => 'log.jsonl', (app) => app.logbook.state.getState().items],
+])('stored %s', (_, pathOf, valuesOf) => {
+  let texts, track, path, whole;
+
+  beforeAll(async () => {
+    const app = await launch();
+    track = app.recorder.start();
+    for (const text of ['Île d’Yeu', 'Böen', 'Cádiz ⛵']) {
+      app.sail(20, { lat: 50.1, lon: -1.2, sogKn: 6, cogDeg: 45 });
+      app.logbook.add({ type: 'custom' }, text);
+    }
+    await app.disk.flush();
+    [texts, path, whole] = [app.device.files.texts, pathOf(track), await valuesOf(app, track)];
+  });
+
+  async function expectSalvage(damaged, kept) {
+    const app = await launch(fakeDevice({ texts: new Map(texts).set(path, damaged) }));
+    expect(await valuesOf(app, track)).toEqual(kept);
+    expect(app.device.files.texts.get(`${path}.bak`)).toBe(damaged);
+    expect(app.disk.state.getState().troubles).toEqual([{ trouble: 'damaged', path }]);
+
+    app.fix();
+    app.logbook.add({ type: 'custom' }, 'Going on');
+    const again = await app.restart();
+    expect(await valuesOf(again, track)).toEqual([...kept, expect.anything()]);
+    expect(again.disk.state.getState().troubles).toEqual([]);
+  }
+
+  test('cut at any byte of the last write lose only that write', async () => {
+    const bytes = Buffer.from(texts.get(path));
+    for (let length = bytes.lastIndexOf('\n') + 1; length < bytes.length; length++) {
+      await expectSalvage(bytes.toString('utf8', 0, length), whole.slice(0, -1));
+    }
+  });
+
+  test('with a damaged line in the middle lose only that line', async () => {
+    const lines = texts.get(path).split('\n');
+    lines[2] = `${lines[2].slice(0, 9)}\0\0\0${lines[2].slice(12)}`;
+    await expectSalvage(lines.join('\n'), [whole[0], ...whole.slice(2)]);
+  });
 });

@@ -5,17 +5,22 @@ import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 
 /** How another screen has something shown: `navigate('Chart', { target: mmsi })`. */
-export type ChartRequest = { target?: string; mark?: string };
+export type ChartRequest = { target?: string; mark?: string; trip?: string };
 
 /** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
-export function useFraming({ target, mark }: ChartRequest, show: (points: LatLon[]) => void): void {
-  const { helm, lookout, marks, position } = useServices();
+export function useFraming(
+  { target, mark, trip }: ChartRequest,
+  show: (points: LatLon[]) => void,
+): void {
+  const { helm, lookout, marks, position, trips } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
   const showWithBoat = useEffectEvent((points: LatLon[]) => {
     const boat = position.liveFix();
     show(boat ? [boat, ...points] : points);
   });
+
+  const showAlone = useEffectEvent((points: LatLon[]) => show(points));
 
   useEffect(
     () =>
@@ -42,4 +47,12 @@ export function useFraming({ target, mark }: ChartRequest, show: (points: LatLon
     if (place) showWithBoat([place]);
     navigation.setParams({ mark: undefined });
   }, [mark, marks, navigation]);
+
+  useEffect(() => {
+    if (!trip) return;
+    trips.show(trip);
+    const summary = trips.state.getState().saved.find(({ id }) => id === trip)?.summary;
+    if (summary) showAlone(summary.outline.flat());
+    navigation.setParams({ trip: undefined });
+  }, [trip, trips, navigation]);
 }

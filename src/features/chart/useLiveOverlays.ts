@@ -13,9 +13,11 @@ import { encountersOverlay } from '../../map/overlays/encounters';
 import { mobOverlay } from '../../map/overlays/mob';
 import { bearingOverlay, routeOverlay } from '../../map/overlays/route';
 import { targetsOverlay } from '../../map/overlays/targets';
-import { trackOverlay } from '../../map/overlays/track';
+import { trackOverlay, tripOverlay } from '../../map/overlays/track';
 import { targetName } from '../ais/targetWords';
 import { useDistressMarks } from '../distress/useDistressMarks';
+import { useShownTrip } from '../trips/useTrip';
+import { useTripLine } from '../trips/useTripLine';
 
 function passageOverlay(passage: Passage | null): Overlay {
   if (passage?.stage !== 'steering') return routeOverlay(passage?.waypoints ?? []);
@@ -35,10 +37,12 @@ export function useLiveOverlays(): Overlay[] {
   const distressMarks = useDistressMarks();
   const anchorWatch = useStore(anchor.state);
   const { settled, tail } = useStore(recorder.state);
+  const shownTrip = useTripLine(useShownTrip());
   const liveFix = live ? fix : null;
   const waypoint = passage?.stage === 'steering' ? passage.waypoints[passage.toIndex] : null;
 
   return [
+    useMemo(() => tripOverlay(shownTrip, 'earlier'), [shownTrip]),
     useMemo(() => trackOverlay('settled', settled), [settled]),
     useMemo(() => trackOverlay('tail', [tail]), [tail]),
     useMemo(() => anchorOverlay(anchorWatch), [anchorWatch]),

@@ -9,6 +9,7 @@ import { Pill } from '../../ui';
 import { useWatchSummary } from '../ais/useWatchSummary';
 import { AnchorPill } from '../anchor/AnchorPill';
 import { useSetEngine } from '../fuel/useSetEngine';
+import { ShownTripPill } from '../trips/ShownTripPill';
 
 type Props = { brief: boolean };
 
@@ -89,6 +90,7 @@ export function StatusPills(): ReactNode {
       <EnginePill brief={brief} />
       <AnchorPill />
       <HarbourPill />
+      <ShownTripPill />
     </>
   );
 }

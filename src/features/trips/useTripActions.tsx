@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Track } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { tripName } from '../../i18n/tripName';
+import { RenameSheet, useToast, type MenuItem } from '../../ui';
+import { useGpxExport } from './useGpxExport';
+import { useTripLinks } from './useTripLinks';
+
+type TripActions = Record<'show' | 'rename' | 'remove', MenuItem> & {
+  exports: MenuItem[];
+  /** To be rendered beside the menu. */
+  sheets: ReactNode;
+};
+
+/** What can be done with a saved trip, from the list or from its own screen. */
+export function useTripActions(trip: Track): TripActions {
+  const { trips } = useServices();
+  const wording = useWording();
+  const { t } = wording;
+  const name = tripName(trip, wording);
+  const toast = useToast();
+  const { toChart } = useTripLinks();
+  const gpx = useGpxExport(trip, name);
+  const [renaming, setRenaming] = useState(false);
+  const disabled = !trip.summary?.pointCount;
+
+  function remove(): void {
+    trips.remove(trip.id);
+    toast({ text: t('trips.deleted', { name }), onUndo: () => trips.restore(trip.id) });
+  }
+
+  return {
+    show: {
+      label: t('trips.show'),
+      icon: 'map-outline',
+      disabled,
+      onPress: () => toChart(trip.id),
+    },
+    exports: [
+      { label: t('trips.exportGpx'), icon: 'export-variant', disabled, onPress: gpx.start },
+    ],
+    rename: { label: t('trips.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
+    remove: {
+      label: t('trips.delete'),
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: remove,
+    },
+    sheets: renaming ? (
+      <RenameSheet
+        title={t('trips.rename')}
+        name={name}
+        onSave={(typed) => trips.rename(trip.id, typed)}
+        onClose={() => setRenaming(false)}
+      />
+    ) : (
+      gpx.progressSheet
+    ),
+  };
+}
