@@ -15,6 +15,7 @@ import { createHelm, type Helm } from './helm';
 import { createLogbook, type Logbook } from './logbook';
 import { createLookout, type Lookout } from './lookout';
 import { createMob, type Mob } from './mob';
+import { createPaper, type Paper } from './paper';
 import { createPosition, type Position } from './position';
 import { startPositionAlarm } from './positionAlarm';
 import { createPulse } from './pulse';
@@ -41,6 +42,7 @@ export type Services = Pick<
     mob: Mob;
     distressPositions: DistressPositions;
     fuel: Fuel;
+    paper: Paper;
     harbourMode: HarbourMode;
     lookout: Lookout;
     anchor: Anchor;
@@ -106,6 +108,7 @@ export async function startServices(device: Device): Promise<Services> {
     mob,
     distressPositions: createDistressPositions(base, logbook),
     fuel,
+    paper: createPaper(base, wording, recorder, fuel),
     harbourMode,
     lookout,
     anchor,

@@ -3,13 +3,8 @@ import { logLines } from '../../src/lib/log/lines';
 import { movedTo } from '../../src/lib/log/times';
 import { launch } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
+import { setZone } from '../fakes/zone';
 
-/** Gives the device a zone whose offset, in minutes, changes at one moment. */
-function setZone(before, after = before, at = '2027-01-01T00:00Z') {
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(function (this: Date) {
-    return this.getTime() < Date.parse(at) ? -before : -after;
-  });
-}
 beforeEach(() => setZone(0));
 afterEach(() => jest.restoreAllMocks());
 

@@ -29,7 +29,7 @@ test('makes a PDF with the bundled font, though Expo’s decoder knows no Latin-
     title: 'Ærø',
     facts: [],
     tables: [],
-    notes: [],
+    notes: ['Ende'],
     pageNumber: String,
   });
 

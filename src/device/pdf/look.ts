@@ -13,6 +13,7 @@ const TINT = '#e9eff6';
 export const MARGIN = { top: 16, right: 14, bottom: 20, left: 18 };
 /** From the foot of the sheet up to the line with the page number. */
 export const FOOTER_MM = 15;
+export const LINE_HEIGHT = 1.25;
 export const BLOCK_GAP_MM = 5;
 
 function padding(top: number, bottom: number): Styles['cellPadding'] {

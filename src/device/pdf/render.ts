@@ -8,7 +8,7 @@ import {
 } from 'jspdf-autotable';
 
 import type { PrintedFact, PrintedTable, Printout } from '../../lib/printout';
-import { BLOCK_GAP_MM, FOOTER_MM, MARGIN, STYLES } from './look';
+import { BLOCK_GAP_MM, FOOTER_MM, LINE_HEIGHT, MARGIN, STYLES } from './look';
 import { embedFonts, printable, type FontFiles } from './typeface';
 
 const PAGE_NUMBER_MM = 36;
@@ -115,6 +115,7 @@ export async function renderPdf(printout: Printout, fonts: FontFiles): Promise<U
   const widthMm = doc.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
   const name = `${printout.kind} · ${printout.title}`;
   embedFonts(doc, fonts);
+  doc.setLineHeightFactor(LINE_HEIGHT);
   doc.setLanguage(printout.language);
   doc.setDocumentProperties({ title: name });
 

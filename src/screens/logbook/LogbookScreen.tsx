@@ -6,6 +6,7 @@ import { EntryList } from '../../features/logbook/EntryList';
 import { LogButtons } from '../../features/logbook/LogButtons';
 import { TrackCard } from '../../features/logbook/TrackCard';
 import { useOpenTrack } from '../../features/logbook/useOpenTrack';
+import { LogbookPdfButton } from '../../features/paper/LogbookPdfButton';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { space, widths } from '../../theme';
@@ -26,7 +27,12 @@ export function LogbookScreen(): ReactNode {
   return (
     <Screen
       title={t(narrow ? 'shell.areas.logbook' : 'logbook.title')}
-      actions={<>{narrow && <SettingsGear />}</>}
+      actions={
+        <>
+          {track && <LogbookPdfButton track={track} />}
+          {narrow && <SettingsGear />}
+        </>
+      }
       scroll={false}
       wide={split}
     >

@@ -10,6 +10,7 @@ import { emergency } from './emergency';
 import { firstRun } from './firstRun';
 import { logbook } from './logbook';
 import { mob } from './mob';
+import { paper } from './paper';
 import { permissions } from './permissions';
 import { routes } from './routes';
 import { settings } from './settings';
@@ -34,6 +35,7 @@ export const de = {
   firstRun,
   logbook,
   mob,
+  paper,
   permissions,
   routes,
   settings,

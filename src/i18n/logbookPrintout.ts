@@ -1,0 +1,130 @@
+import type { CrewMember } from '../../contract/crew';
+import type { LogEntry, Track, TrackSummary, Vessel } from '../../contract/records';
+import { logLines } from '../lib/log/lines';
+import type { PrintedFact, PrintedRow, PrintedTable, Printout } from '../lib/printout';
+import { entryText } from './entryText';
+import { NO_BREAK, UNKNOWN } from './numerals';
+import { tripName } from './tripName';
+import type { Wording } from './wording';
+
+type LoggedTrip = {
+  track: Track;
+  totals: Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
+  /** Those of other tracks are left out. */
+  entries: LogEntry[];
+  vessel: Vessel | null;
+  crew: CrewMember[];
+};
+
+function moment(utcMs: number, { format }: Wording): string {
+  return `${format.date(utcMs)}, ${format.time(utcMs)} ${format.utcOffset(utcMs)}`;
+}
+
+function vesselFacts(vessel: Vessel | null, { t, format }: Wording): PrintedFact[] {
+  if (!vessel) return [];
+  return [
+    { label: t(`vessel.types.${vessel.type}`), value: vessel.name },
+    { label: t('vessel.callSign'), value: vessel.callSign ?? UNKNOWN },
+    { label: t('vessel.mmsi'), value: format.mmsi(vessel.mmsi) },
+  ];
+}
+
+function timeFacts({ startedAt, endedAt }: Track, wording: Wording): PrintedFact[] {
+  const { t } = wording;
+  return [
+    { label: t('paper.logbook.start'), value: moment(Date.parse(startedAt), wording) },
+    {
+      label: t('paper.logbook.end'),
+      value: endedAt ? moment(Date.parse(endedAt), wording) : t('paper.logbook.running'),
+    },
+  ];
+}
+
+function totalFacts(totals: LoggedTrip['totals'], { t, format }: Wording): PrintedFact[] {
+  return [
+    { label: t('trips.distance'), value: format.distance(totals.distanceNm, 1).text },
+    { label: t('trips.duration'), value: format.duration(totals.durationMs).text },
+    { label: t('trips.engineHours'), value: format.duration(totals.engineMs).text },
+  ];
+}
+
+function crewFacts(
+  { crew, track }: LoggedTrip,
+  nowMs: number,
+  { t, format }: Wording,
+): PrintedFact[] {
+  if (crew.length === 0) return [];
+  // There is one crew list, and it may have changed since the trip ended.
+  const label = track.endedAt
+    ? t('paper.logbook.crewOn', { date: format.date(nowMs) })
+    : t('paper.logbook.crew');
+  const members = crew.map(({ name, role }) => `${name} (${t(`crew.roles.${role}`)})`);
+  return [{ label, value: members.map((member) => member.replaceAll(' ', NO_BREAK)).join(', ') }];
+}
+
+function entryRow(entry: LogEntry, wording: Wording): PrintedRow {
+  const { t, format } = wording;
+  const { title, details } = entryText(entry, wording);
+  const { event, windKn, windDirDeg } = entry;
+  return {
+    strong: event.type === 'mob' || event.type === 'distress',
+    cells: [
+      format.time(Date.parse(entry.t)),
+      [entry.corrected ? t('paper.logbook.corrected', { entry: title }) : title, ...details].join(
+        '\n',
+      ),
+      format.position(entry.position),
+      format.speed(entry.sogKn).value,
+      format.bearing(entry.cogDeg).value,
+      windKn === null
+        ? UNKNOWN
+        : `${format.bearing(windDirDeg).value} · ${format.speed(windKn).value}`,
+    ],
+  };
+}
+
+/** One table a day, and another when the clocks change, so that no time can be read in two ways. */
+function dayTables({ entries, track }: LoggedTrip, wording: Wording): PrintedTable[] {
+  const { t, format } = wording;
+  const unit = format.unit('speed');
+  const columns: PrintedTable['columns'] = [
+    { head: t('paper.logbook.columns.time'), share: 13, align: 'left' },
+    { head: t('paper.logbook.columns.entry'), share: 65, align: 'left' },
+    { head: t('common.position'), share: 45, align: 'left' },
+    { head: t('paper.logbook.columns.sog', { unit }), share: 20, align: 'right' },
+    { head: t('paper.logbook.columns.cog'), share: 12, align: 'right' },
+    { head: t('paper.logbook.columns.wind', { unit }), share: 23, align: 'right' },
+  ];
+  const tables: PrintedTable[] = [];
+  // Paper reads oldest first, so the line that closes a day on the screen opens it here.
+  for (const { entry, utcMs, closesDay } of logLines(entries, track.id).reverse()) {
+    if (closesDay) {
+      const caption = `${format.date(utcMs)} · ${format.utcOffset(utcMs)}`;
+      tables.push({ caption, columns, rows: [] });
+    }
+    tables[tables.length - 1].rows.push(entryRow(entry, wording));
+  }
+  return tables;
+}
+
+export function logbookPrintout(trip: LoggedTrip, nowMs: number, wording: Wording): Printout {
+  const { t, language } = wording;
+  const tables = dayTables(trip, wording);
+  return {
+    language,
+    kind: t('logbook.title'),
+    title: tripName(trip.track, wording),
+    facts: [
+      vesselFacts(trip.vessel, wording),
+      timeFacts(trip.track, wording),
+      totalFacts(trip.totals, wording),
+      crewFacts(trip, nowMs, wording),
+    ].filter((row) => row.length > 0),
+    tables,
+    notes: [
+      t(tables.length > 0 ? 'paper.logbook.legend' : 'paper.logbook.empty'),
+      t('paper.made', { moment: moment(nowMs, wording) }),
+    ],
+    pageNumber: (page, pages) => t('paper.page', { page, pages }),
+  };
+}
