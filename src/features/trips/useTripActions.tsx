@@ -5,6 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { tripName } from '../../i18n/tripName';
 import { RenameSheet, useToast, type MenuItem } from '../../ui';
+import { useLogbookPdf } from '../paper/useLogbookPdf';
 import { useGpxExport } from './useGpxExport';
 import { useTripLinks } from './useTripLinks';
 
@@ -22,6 +23,7 @@ export function useTripActions(trip: Track): TripActions {
   const name = tripName(trip, wording);
   const toast = useToast();
   const { toChart } = useTripLinks();
+  const logbookPdf = useLogbookPdf(trip);
   const gpx = useGpxExport(trip, name);
   const [renaming, setRenaming] = useState(false);
   const disabled = !trip.summary?.pointCount;
@@ -39,6 +41,7 @@ export function useTripActions(trip: Track): TripActions {
       onPress: () => toChart(trip.id),
     },
     exports: [
+      logbookPdf,
       { label: t('trips.exportGpx'), icon: 'export-variant', disabled, onPress: gpx.start },
     ],
     rename: { label: t('trips.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
