@@ -31,6 +31,10 @@ export function covers({ startMin, lengthMin }: DaySpan, minute: number): boolea
   return minutesBetween(startMin, minute) < lengthMin;
 }
 
+export function overlap(a: DaySpan, b: DaySpan): boolean {
+  return covers(a, b.startMin) || covers(b, a.startMin);
+}
+
 export function splitAtMidnight({ startMin, lengthMin }: DaySpan): DaySpan[] {
   const beforeMin = Math.min(lengthMin, DAY_MIN - startMin);
   return [

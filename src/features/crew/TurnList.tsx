@@ -4,9 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { crewNames } from '../../i18n/scheduleText';
 import { isManned, type Turn } from '../../lib/crew/schedule';
-import { MINUTE_MS } from '../../lib/measures';
 import { Card, Row } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { RecordRow } from './RecordRow';
 import { SlotSheet } from './SlotSheet';
 
@@ -26,10 +24,7 @@ export function TurnList({ turns, onAdd }: Props): ReactNode {
           icon={isManned(turn) ? 'clock-outline' : 'alert-outline'}
           color={isManned(turn) ? undefined : 'port'}
           title={format.daySpan(turn)}
-          subtitle={joined(
-            crewNames(t, turn.members),
-            format.duration(turn.lengthMin * MINUTE_MS).text,
-          )}
+          subtitle={crewNames(t, turn.members)}
           deletedText={t('crew.watches.deleted', { times: format.daySpan(turn) })}
           renderEditor={(onClose) => <SlotSheet turn={turn} onClose={onClose} />}
         />

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { space, useTheme, type ColorName } from '../../../theme';
-import { Text } from '../../../ui';
 
 /** They differ in shape too, as night leaves little colour. */
 const LOOKS = {
@@ -19,9 +18,9 @@ export type BarKind = keyof typeof LOOKS;
 
 export const BAR_HEIGHT = 28;
 
-type Props = { kind: BarKind; label?: string; style: StyleProp<ViewStyle> };
+type Props = { kind: BarKind; style: StyleProp<ViewStyle> };
 
-export function Bar({ kind, label, style }: Props): ReactNode {
+export function Bar({ kind, style }: Props): ReactNode {
   const { colors } = useTheme();
   const { color, opacity, shape }: Look = LOOKS[kind];
   return (
@@ -30,11 +29,6 @@ export function Bar({ kind, label, style }: Props): ReactNode {
         style={[styles.bar, shape, { borderColor: colors[color], backgroundColor: colors.surface }]}
       >
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors[color], opacity }]} />
-        {label ? (
-          <Text variant="small" color={kind === 'onNow' ? 'onAccent' : 'text'}>
-            {label}
-          </Text>
-        ) : null}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { splitAtMidnight, type DaySpan } from '../../../lib/timeOfDay';
 import { space, useTheme } from '../../../theme';
@@ -19,6 +19,11 @@ export function Lane({ spans, scale, nowMin }: Props): ReactNode {
   const pieces = spans.flatMap((span) =>
     splitAtMidnight(span).map((piece) => ({ ...span, ...piece })),
   );
+  const place = (span: DaySpan): ViewStyle => ({
+    left: x(span.startMin),
+    width: x(span.lengthMin),
+  });
+  const onAccent = { color: colors.onAccent, backgroundColor: colors.accent };
   const needle = { left: x(nowMin), backgroundColor: colors.text, borderColor: colors.surface };
 
   return (
@@ -29,15 +34,20 @@ export function Lane({ spans, scale, nowMin }: Props): ReactNode {
           style={[styles.tick, { left: x(minute), backgroundColor: colors.line }]}
         />
       ))}
-      {pieces.map(({ kind, label, startMin, lengthMin }, index) => (
-        <Bar
-          key={index}
-          kind={kind}
-          label={holdsLabel(lengthMin) ? label : undefined}
-          style={[styles.piece, { left: x(startMin), width: x(lengthMin) }]}
-        />
+      {pieces.map((piece, index) => (
+        <Bar key={index} kind={piece.kind} style={[styles.piece, place(piece)]} />
       ))}
       <View style={[styles.needle, needle]} />
+      {/* Last, so that the needle passes behind the figures. */}
+      {pieces
+        .filter(({ label, lengthMin }) => label && holdsLabel(lengthMin))
+        .map((piece, index) => (
+          <View key={index} style={[styles.piece, styles.label, place(piece)]}>
+            <Text variant="small" style={piece.kind === 'onNow' && onAccent}>
+              {piece.label}
+            </Text>
+          </View>
+        ))}
     </View>
   );
 }
@@ -46,6 +56,7 @@ const styles = StyleSheet.create({
   lane: { height: BAR_HEIGHT, borderRadius: space.xs },
   tick: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   piece: { position: 'absolute' },
+  label: { top: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
   needle: {
     position: 'absolute',
     top: -space.xs,

@@ -5,7 +5,7 @@ import type { CrewMember } from '../../../../contract/crew';
 import { useWording } from '../../../hooks/useWording';
 import { coverOf } from '../../../lib/crew/cover';
 import type { Turn } from '../../../lib/crew/schedule';
-import { covers, minuteOfDay } from '../../../lib/timeOfDay';
+import { covers, minuteOfDay, overlap } from '../../../lib/timeOfDay';
 import { space } from '../../../theme';
 import { Card, Text } from '../../../ui';
 import { joined } from '../../cockpit/readouts';
@@ -32,15 +32,15 @@ export function WatchGrid({ crew, turns, nowMs }: Props): ReactNode {
   const row = beside ? styles.beside : styles.above;
 
   function memberRow(member: CrewMember): ReactNode {
-    const spans: ComponentProps<typeof Lane>['spans'] = turns
-      .filter(({ members }) => members.includes(member))
-      .map((turn) => ({
-        ...turn,
-        // The needle would cross the label of the running watch.
-        ...(covers(turn, nowMin)
-          ? { kind: 'onNow' }
-          : { kind: 'watch', label: format.daySpan(turn) }),
-      }));
+    const own = turns.filter(({ members }) => members.includes(member));
+    const spans: ComponentProps<typeof Lane>['spans'] = own.map((turn) => ({
+      ...turn,
+      kind: covers(turn, nowMin) ? 'onNow' : 'watch',
+      // The labels of one person's overlapping watches would run into each other.
+      label: own.some((other) => other !== turn && overlap(turn, other))
+        ? undefined
+        : format.daySpan(turn),
+    }));
     const onNow = spans.some(({ kind }) => kind === 'onNow');
     const spoken = joined(member.name, ...spans.map(format.daySpan), onNow && t('crew.onNow'));
     return (
