@@ -6,7 +6,7 @@ import { createFiles } from './files';
 import { gateway } from './gateway';
 import { locales } from './locales';
 import { createNotifications } from './notifications';
-import { pdf } from './pdf';
+import { createPdf } from './pdf';
 import { createPosition } from './position';
 import { createShare } from './share';
 import { createSound } from './sound';
@@ -22,7 +22,7 @@ export function createDevice(): Device {
     gateway,
     files: createFiles('alidade'),
     share: createShare(),
-    pdf,
+    pdf: createPdf(),
     tiles: createTiles({
       baseUrl: process.env.EXPO_PUBLIC_BASE_TILES,
       seamarksUrl: process.env.EXPO_PUBLIC_SEAMARK_TILES,

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { pdf } from '../../src/device/pdf';
+import { createPdf } from '../../src/device/pdf';
 
 const mockFont = readFileSync(
   'node_modules/@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
@@ -23,7 +23,7 @@ test('makes a PDF with the bundled font, though Expo’s decoder knows no Latin-
   // React Native sets this as it starts, which Jest leaves out.
   globalThis.navigator ??= { product: 'ReactNative' };
 
-  const bytes = await pdf.render({
+  const bytes = await createPdf().render({
     language: 'de',
     kind: 'Logbuch',
     title: 'Ærø',

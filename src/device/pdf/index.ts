@@ -2,7 +2,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
 import type { Pdf } from '../../lib/ports';
-import { readFont } from './readFont';
+import { createFontReader } from './fontReader';
 
 /** Runs jsPDF's code on first use. A browser would need the network for `import()`. */
 function loadRenderer(): typeof import('./render') {
@@ -12,9 +12,13 @@ function loadRenderer(): typeof import('./render') {
   /* eslint-enable @typescript-eslint/no-require-imports */
 }
 
-export const pdf: Pdf = {
-  async render(printout) {
-    const [normal, bold] = await Promise.all([readFont(Inter_500Medium), readFont(Inter_700Bold)]);
-    return loadRenderer().renderPdf(printout, { normal, bold });
-  },
-};
+export function createPdf(): Pdf {
+  const readNormal = createFontReader(Inter_500Medium);
+  const readBold = createFontReader(Inter_700Bold);
+  return {
+    async render(printout) {
+      const [normal, bold] = await Promise.all([readNormal(), readBold()]);
+      return loadRenderer().renderPdf(printout, { normal, bold });
+    },
+  };
+}

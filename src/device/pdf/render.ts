@@ -111,7 +111,8 @@ function numberPages(doc: jsPDF, name: string, pageNumber: Printout['pageNumber'
 }
 
 export async function renderPdf(printout: Printout, fonts: FontFiles): Promise<Uint8Array> {
-  const doc = new jsPDF({ format: 'a4', unit: 'mm', compress: true, putOnlyUsedFonts: true });
+  // Not compressed: jsPDF does that in one piece, which would hold up an alarm for seconds.
+  const doc = new jsPDF({ format: 'a4', unit: 'mm', putOnlyUsedFonts: true });
   const widthMm = doc.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
   const name = `${printout.kind} · ${printout.title}`;
   embedFonts(doc, fonts);
