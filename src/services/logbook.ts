@@ -1,4 +1,4 @@
-import type { LogEntry, LogEvent, Track } from '../../contract/records';
+import type { LogEntry, LogEvent } from '../../contract/records';
 import { hourBefore } from '../lib/log/times';
 import { isoTime, MINUTE_MS } from '../lib/measures';
 import type { Collection, Draft } from '../store/collection';
@@ -12,15 +12,13 @@ const ON_THE_HOUR_MS = MINUTE_MS;
 type Correction = Pick<LogEntry, 't' | 'event' | 'text' | 'position' | 'sogKn' | 'cogDeg'>;
 
 export type Logbook = Pick<Collection<LogEntry>, 'state' | 'remove' | 'restore'> & {
-  /** The tracks that the entries belong to. */
-  tracks: Collection<Track>['state'];
   /** Stamps the event with the boat's figures. With no track running, it starts one. */
   add(event: LogEvent, text?: string): LogEntry;
   correct(entry: LogEntry, correction: Correction): void;
 };
 
 export function createLogbook(
-  { device, stores: { logEntries, tracks } }: Base,
+  { device, stores: { logEntries } }: Base,
   position: Position,
   recorder: Recorder,
 ): Logbook {
@@ -57,7 +55,6 @@ export function createLogbook(
 
   return {
     state: logEntries.state,
-    tracks: tracks.state,
     remove: logEntries.remove,
     restore: logEntries.restore,
     add: (event, text) => logEntries.save(stamped(event, text)),

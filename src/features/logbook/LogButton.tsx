@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { radius, space, touch, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
 import { ENTRY_ICONS } from './entryIcons';
@@ -19,7 +20,9 @@ type Props = {
 export function LogButton({ kind, label, onPress, checked }: Props): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const roomy = useLayout().navigation === 'rail';
   const look = {
+    minHeight: roomy ? 2 * touch.hurried : touch.hurried + space.lg,
     minWidth: LEAST_WIDTH * fontScale,
     backgroundColor: checked ? colors.raised : colors.surface,
     borderColor: checked ? colors.accent : colors.line,
@@ -33,8 +36,12 @@ export function LogButton({ kind, label, onPress, checked }: Props): ReactNode {
       testID={`log-${kind}`}
       style={[styles.button, look]}
     >
-      <Icon name={ENTRY_ICONS[kind]} color="accent" />
-      <Text variant="captionStrong" color={checked ? 'accent' : 'text'} style={styles.label}>
+      <Icon name={ENTRY_ICONS[kind]} color="accent" size={roomy ? 'lg' : 'md'} />
+      <Text
+        variant={roomy ? 'strong' : 'captionStrong'}
+        color={checked ? 'accent' : 'text'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -47,7 +54,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: touch.hurried + space.lg,
     padding: space.xs,
     borderRadius: radius.md,
     borderWidth: 1,

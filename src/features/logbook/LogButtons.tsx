@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,10 +7,11 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
 import { useToast } from '../../ui';
-import { WatchChangeSheet } from '../crew/WatchChangeSheet';
 import { useSetEngine } from '../fuel/useSetEngine';
 import { LogButton } from './LogButton';
-import { NoteSheet } from './NoteSheet';
+import type { LogSheet } from './LogSheets';
+
+type Props = { onOpen: (sheet: LogSheet) => void };
 
 function ManoeuvreButton({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactNode {
   const { t, format } = useWording();
@@ -23,6 +24,8 @@ function ManoeuvreButton({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactNode {
     toast({
       text: t('logbook.logged', { time: format.time(Date.parse(entry.t)), entry: label }),
       onUndo: () => logbook.remove(entry.id),
+      // Lower down, its undo would lie over a button on a small phone.
+      atTop: true,
     });
   }
 
@@ -44,10 +47,8 @@ function EngineButton({ on }: { on: boolean }): ReactNode {
   );
 }
 
-export function LogButtons(): ReactNode {
+export function LogButtons({ onOpen }: Props): ReactNode {
   const { t } = useWording();
-  const [sheet, setSheet] = useState<'custom' | 'watchChange' | null>(null);
-  const close = (): void => setSheet(null);
   return (
     <View style={styles.grid}>
       <ManoeuvreButton manoeuvre="sailsUp" />
@@ -60,11 +61,9 @@ export function LogButtons(): ReactNode {
       <LogButton
         kind="watchChange"
         label={t('logbook.watchChange')}
-        onPress={() => setSheet('watchChange')}
+        onPress={() => onOpen('watchChange')}
       />
-      <LogButton kind="custom" label={t('logbook.custom')} onPress={() => setSheet('custom')} />
-      {sheet === 'watchChange' && <WatchChangeSheet onClose={close} />}
-      {sheet === 'custom' && <NoteSheet onClose={close} />}
+      <LogButton kind="custom" label={t('logbook.custom')} onPress={() => onOpen('custom')} />
     </View>
   );
 }

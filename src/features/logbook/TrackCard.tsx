@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,8 +6,9 @@ import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
-import { Button, Card, ConfirmSheet, Dot, Figure, Text } from '../../ui';
-import { useEndTrack } from '../cockpit/useEndTrack';
+import { Button, Card, Dot, Figure, Text } from '../../ui';
+
+type Props = { onEnd: () => void };
 
 function Elapsed({ since }: { since: string }): ReactNode {
   const { t, format } = useWording();
@@ -17,32 +18,7 @@ function Elapsed({ since }: { since: string }): ReactNode {
   );
 }
 
-function EndButton(): ReactNode {
-  const { t } = useWording();
-  const endTrack = useEndTrack();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        label={t('logbook.track.end')}
-        onPress={() => setAsking(true)}
-        testID="log-end"
-      />
-      {asking && (
-        <ConfirmSheet
-          title={t('logbook.track.endQuestion')}
-          text={t('logbook.track.endResult')}
-          confirmLabel={t('cockpit.track.end')}
-          onConfirm={endTrack}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
-export function TrackCard(): ReactNode {
+export function TrackCard({ onEnd }: Props): ReactNode {
   const { t, format } = useWording();
   const { recorder } = useServices();
   const { track, distanceNm } = useStore(recorder.state);
@@ -63,7 +39,12 @@ export function TrackCard(): ReactNode {
             style={styles.figure}
           />
           <Elapsed since={track.startedAt} />
-          <EndButton />
+          <Button
+            variant="secondary"
+            label={t('logbook.track.end')}
+            onPress={onEnd}
+            testID="log-end"
+          />
         </View>
       ) : (
         <>

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SettingsGear } from '../../features/hub/SettingsGear';
 import { EntryList } from '../../features/logbook/EntryList';
+import { LogbookLinks } from '../../features/logbook/LogbookLinks';
 import { LogButtons } from '../../features/logbook/LogButtons';
+import { LogSheets, type LogSheet } from '../../features/logbook/LogSheets';
 import { TrackCard } from '../../features/logbook/TrackCard';
 import { useOpenTrack } from '../../features/logbook/useOpenTrack';
 import { LogbookPdfButton } from '../../features/paper/LogbookPdfButton';
@@ -16,11 +18,14 @@ export function LogbookScreen(): ReactNode {
   const { t } = useWording();
   const { navigation, split } = useLayout();
   const track = useOpenTrack();
+  const [sheet, setSheet] = useState<LogSheet | null>(null);
   const narrow = navigation === 'tabBar';
   const controls = (
     <>
-      <TrackCard />
-      <LogButtons />
+      {!split && <LogbookLinks />}
+      <TrackCard onEnd={() => setSheet('endTrack')} />
+      <LogButtons onOpen={setSheet} />
+      {split && <LogbookLinks />}
     </>
   );
 
@@ -54,12 +59,13 @@ export function LogbookScreen(): ReactNode {
           }
         />
       </View>
+      {sheet && <LogSheets open={sheet} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.lg },
-  side: { flex: 1, maxWidth: widths.sidePane },
+  side: { width: widths.sidePane, maxWidth: '52%' },
   controls: { gap: space.md },
 });
