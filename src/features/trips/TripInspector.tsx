@@ -21,7 +21,7 @@ export function TripInspector({ trip }: Props): ReactNode {
   const { t } = wording;
   const name = tripName(trip, wording);
   const { toTrips } = useTripLinks();
-  const { show, exports, rename, remove, sheets } = useTripActions(trip);
+  const { show, pdf, gpx, rename, remove, sheets } = useTripActions(trip);
 
   function leaveAndRemove(): void {
     toTrips();
@@ -32,8 +32,10 @@ export function TripInspector({ trip }: Props): ReactNode {
     <PlanningFrame
       title={name}
       onBack={toTrips}
-      actions={<MenuButton title={name} items={[rename, { ...remove, onPress: leaveAndRemove }]} />}
-      footer={<PlanningButtons primary={show} others={exports} />}
+      actions={
+        <MenuButton title={name} items={[gpx, rename, { ...remove, onPress: leaveAndRemove }]} />
+      }
+      footer={<PlanningButtons primary={show} others={[pdf]} />}
       chart={<TripChart trip={trip} />}
     >
       <View style={styles.entries}>

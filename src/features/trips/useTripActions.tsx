@@ -9,8 +9,7 @@ import { useLogbookPdf } from '../paper/useLogbookPdf';
 import { useGpxExport } from './useGpxExport';
 import { useTripLinks } from './useTripLinks';
 
-type TripActions = Record<'show' | 'rename' | 'remove', MenuItem> & {
-  exports: MenuItem[];
+type TripActions = Record<'show' | 'pdf' | 'gpx' | 'rename' | 'remove', MenuItem> & {
   /** To be rendered beside the menu. */
   sheets: ReactNode;
 };
@@ -23,7 +22,7 @@ export function useTripActions(trip: Track): TripActions {
   const name = tripName(trip, wording);
   const toast = useToast();
   const { toChart } = useTripLinks();
-  const logbookPdf = useLogbookPdf(trip);
+  const pdf = useLogbookPdf(trip);
   const gpx = useGpxExport(trip, name);
   const [renaming, setRenaming] = useState(false);
   const disabled = !trip.summary?.pointCount;
@@ -40,10 +39,8 @@ export function useTripActions(trip: Track): TripActions {
       disabled,
       onPress: () => toChart(trip.id),
     },
-    exports: [
-      logbookPdf,
-      { label: t('trips.exportGpx'), icon: 'export-variant', disabled, onPress: gpx.start },
-    ],
+    pdf,
+    gpx: { label: t('trips.exportGpx'), icon: 'export-variant', disabled, onPress: gpx.start },
     rename: { label: t('trips.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
     remove: {
       label: t('trips.delete'),
