@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { splitAtMidnight, type DaySpan } from '../../../lib/timeOfDay';
 import { space, useTheme } from '../../../theme';
+import { Text } from '../../../ui';
 import { Bar, BAR_HEIGHT, type BarKind } from './Bar';
 import type { DayScale } from './scale';
 
