@@ -65,12 +65,12 @@ test('the running log names the vessel, the crew and the totals so far', async (
 test('a saved trip prints its own entries and totals while another records', async () => {
   const app = await underWay();
   app.recorder.stop();
-  const [{ id }] = app.logbook.tracks.getState().items;
+  const [{ id }] = app.trips.state.getState().saved;
   app.trips.rename(id, 'Kiel Week');
   log(app, 'moored');
   app.sail(60);
 
-  const pdf = await app.paper.logbook(app.logbook.tracks.getState().items[0]);
+  const pdf = await app.paper.logbook(app.trips.state.getState().saved[0]);
 
   const [printout] = app.device.pdf.printouts;
   expect(pdf).toEqual({ name: 'Logbook – Kiel Week', content: FIXED_PDF });
