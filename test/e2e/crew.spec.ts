@@ -1,8 +1,5 @@
 import { expect, test } from './fixtures';
 import { field, tap } from './fixtures/controls';
-import { untilStored } from './fixtures/storage';
-
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('a first crew member gets a watch, which is shared and proposed at the change', async ({
   page,
@@ -16,8 +13,7 @@ test('a first crew member gets a watch, which is shared and proposed at the chan
   await tap(page, 'Log the watch change');
   await expect(page.getByTestId('log-entry').filter({ hasText: 'Ana, Ben' })).toBeVisible();
 
-  await untilStored(page, 'watchChange');
-  await page.goto('/logbook/crew?scenario=empty');
+  await tap(page, 'Crew and watches');
   await tap(page, 'Add crew member');
   await field(page, 'Name').fill('Émile');
   await tap(page, 'Save');
@@ -32,6 +28,7 @@ test('a first crew member gets a watch, which is shared and proposed at the chan
   await tap(page, 'Undo');
   await expect(page.getByText('Nobody on watch: 02:00–22:30')).toBeVisible();
 
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await tap(page, 'Share the schedule');
   await tap(page, 'Copy to the clipboard');
   await expect(page.getByText('Copied to the clipboard.')).toBeVisible();
