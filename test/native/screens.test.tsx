@@ -70,3 +70,20 @@ test('a limited watch shows a banner that opens the settings, until it is mended
   await act(async () => device.notifications.setAccess('granted'));
   expect(banner).not.toBeOnTheScreen();
 });
+
+test('a saved trip shows in the list, and opens with its figures and entries', async () => {
+  const services = await launchWithGateway();
+  services.settings.update({ firstRunDone: true });
+  services.fuel.setEngine(true);
+  services.sail(600, { sogKn: 6, cogDeg: 0 });
+  services.recorder.stop();
+  const [{ id }] = services.trips.state.getState().saved;
+  await renderAsync(<Root progress={createStore(() => ({ stage: 'running', services }))} />);
+  const [, follow] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+  await act(async () => follow({ url: 'alidade://logbook/trips' }));
+  expect(screen.getByTestId('trip-row')).toHaveTextContent(/1\.0\sNM.*Engine\s10\smin/s);
+  await act(async () => follow({ url: `alidade://logbook/trips/${id}` }));
+  expect(screen.getByTestId('trip-figures')).toHaveTextContent(/1\.0/);
+  expect(screen.getByTestId('log-entry')).toHaveTextContent(/Engine on/);
+});
