@@ -29,8 +29,17 @@ export type Stamp = z.infer<typeof stampSchema>;
 export const waypointSchema = latLonSchema.extend({ id: z.string(), name: nameSchema });
 export type Waypoint = z.infer<typeof waypointSchema>;
 
+/** Ascending. It may be a fraction, so that a move rewrites only the record that moved. */
+const sortIndexSchema = z.number();
+
+export const folderSchema = stampSchema.extend({ name: nameSchema, sortIndex: sortIndexSchema });
+export type Folder = z.infer<typeof folderSchema>;
+
 export const routeSchema = stampSchema.extend({
   name: nameSchema,
+  /** May name a folder that is deleted or has not arrived. The route then shows outside any. */
+  folderId: stampSchema.shape.id.nullable().default(null),
+  sortIndex: sortIndexSchema,
   waypoints: z.array(waypointSchema).min(MIN_WAYPOINTS).max(MAX_WAYPOINTS),
 });
 export type Route = z.infer<typeof routeSchema>;

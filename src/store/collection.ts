@@ -8,8 +8,13 @@ import { createSignal, type Listen } from '../lib/signal';
 import type { Disk } from './disk';
 import type { Readable } from './readable';
 
+/** Where a record stands in a list. Its schema gives a new one a place. */
+type PlaceKey = 'folderId' | 'sortIndex';
+
 /** A record before it is stamped. Without an id it is a new one. */
-export type Draft<T extends Stamp> = Omit<T, keyof Stamp> & { id?: string };
+export type Draft<T extends Stamp> = Omit<T, keyof Stamp | PlaceKey> & {
+  [Key in keyof T & PlaceKey]?: T[Key];
+} & { id?: string };
 
 export type Collection<T extends Stamp> = {
   /** The records that are not deleted, oldest first. */

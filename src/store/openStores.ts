@@ -7,12 +7,14 @@ import {
   type WatchSlot,
 } from '../../contract/crew';
 import {
+  folderSchema,
   latLonSchema,
   logEntrySchema,
   markSchema,
   routeSchema,
   trackSchema,
   vesselSchema,
+  type Folder,
   type LogEntry,
   type Mark,
   type Route,
@@ -22,6 +24,7 @@ import {
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
+import { newestFirst } from '../lib/library/order';
 import { mobEventSchema } from '../lib/mob';
 import type { Device } from '../lib/ports';
 import { chosenGoToSchema } from '../lib/route/goTo';
@@ -34,6 +37,7 @@ import { openDocument, type Document } from './document';
 const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
 const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
+const collapsedFoldersSchema = z.object({ ids: z.array(z.string()) });
 const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
@@ -52,6 +56,8 @@ export type Stores = {
   fuelCount: Document<FuelCount>;
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   routes: Collection<Route>;
+  folders: Collection<Folder>;
+  collapsedFolders: Document<z.infer<typeof collapsedFoldersSchema>>;
   marks: Collection<Mark>;
   crew: Collection<CrewMember>;
   watchSlots: Collection<WatchSlot>;
@@ -62,6 +68,7 @@ export type Stores = {
 
 export async function openStores(device: Device): Promise<Stores> {
   const disk = createDisk(device.files);
+  const onTop = { sortIndex: routeSchema.shape.sortIndex.default(newestFirst(device.clock)) };
   return allOf<Stores>({
     disk,
     settings: openDocument(disk, 'settings.jsonl', settingsSchema, DEFAULT_SETTINGS),
@@ -80,7 +87,11 @@ export async function openStores(device: Device): Promise<Stores> {
       ranMs: 0,
       countedTo: null,
     }),
-    routes: openCollection(device, disk, 'routes.jsonl', routeSchema),
+    routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
+    folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),
+    collapsedFolders: openDocument(disk, 'collapsed-folders.jsonl', collapsedFoldersSchema, {
+      ids: [],
+    }),
     marks: openCollection(device, disk, 'marks.jsonl', markSchema),
     crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
     watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),
