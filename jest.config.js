@@ -1,5 +1,5 @@
 // These ship only as ES modules.
-const ES_MODULES = '@exodus/bytes|geodesy|make-plural';
+const ES_MODULES = '@exodus/bytes|encoding-sniffer|geodesy|make-plural';
 // These ship untranspiled, for Metro.
 const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre|jspdf';
 

@@ -16,6 +16,7 @@ export function simulatedClock(real: Clock, simulator: Link['simulator']): Clock
   return {
     now: () => real.now() + aheadMs,
     monotonic: () => real.monotonic() + aheadMs,
+    nextTurn: real.nextTurn,
     everySecond(tick) {
       const stops = [
         real.everySecond(tick),

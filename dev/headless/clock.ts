@@ -18,6 +18,7 @@ export function createManualClock(startUtcMs: number): ManualClock {
   return {
     now: () => originMs + elapsedMs,
     monotonic: () => elapsedMs,
+    nextTurn: () => new Promise((resolve) => setImmediate(resolve)),
     everySecond: ticks.listen,
     advance(ms) {
       const endMs = elapsedMs + ms;

@@ -16,6 +16,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     position: createHandFedPosition(),
     gateway: null,
     files: createMemoryFiles(),
+    pickFile: async () => null,
     share: { file: async () => {}, text: { openSheet: async () => {} } },
     pdf: { render: () => Promise.reject(new Error('A headless device makes no PDF.')) },
     tiles: {

@@ -1,4 +1,5 @@
 import { inspectAlarms } from './alarms';
+import { inspectGpx } from './gpx';
 import { inspectNmea } from './nmea';
 
 /** Each command reads a file with the app's own code and hands `print` one row at a time. */
@@ -7,6 +8,7 @@ type Command = (file: string, print: (row: object) => void) => void | Promise<vo
 const COMMANDS = new Map<string, Command>([
   ['nmea', inspectNmea],
   ['alarms', inspectAlarms],
+  ['gpx', inspectGpx],
 ]);
 
 async function main([name, file]: string[]): Promise<void> {

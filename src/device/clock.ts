@@ -32,6 +32,7 @@ export function createClock(): Clock {
   return {
     now: () => Date.now(),
     monotonic,
+    nextTurn: () => new Promise((resolve) => setTimeout(resolve)),
     everySecond(tick) {
       const timer = setInterval(tick, SECOND_MS);
       return () => clearInterval(timer);

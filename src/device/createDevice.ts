@@ -7,6 +7,7 @@ import { gateway } from './gateway';
 import { locales } from './locales';
 import { createNotifications } from './notifications';
 import { createPdf } from './pdf';
+import { pickFile } from './picker';
 import { createPosition } from './position';
 import { createShare } from './share';
 import { createSound } from './sound';
@@ -21,6 +22,7 @@ export function createDevice(): Device {
     position: createPosition(),
     gateway,
     files: createFiles('alidade'),
+    pickFile,
     share: createShare(),
     pdf: createPdf(),
     tiles: createTiles({

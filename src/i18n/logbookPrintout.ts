@@ -2,6 +2,7 @@ import type { CrewMember } from '../../contract/crew';
 import type { LogEntry, Track, TrackSummary, Vessel } from '../../contract/records';
 import { logLines } from '../lib/log/lines';
 import type { PrintedFact, PrintedRow, PrintedTable, Printout } from '../lib/printout';
+import { isUntimed } from '../lib/track/untimed';
 import { entryText } from './entryText';
 import { NO_BREAK, UNKNOWN } from './numerals';
 import { tripName } from './tripName';
@@ -29,7 +30,9 @@ function vesselFacts(vessel: Vessel | null, { t, format }: Wording): PrintedFact
   ];
 }
 
-function timeFacts({ startedAt, endedAt }: Track, wording: Wording): PrintedFact[] {
+function timeFacts(track: Track, wording: Wording): PrintedFact[] {
+  if (isUntimed(track)) return [];
+  const { startedAt, endedAt } = track;
   const { t } = wording;
   return [
     { label: t('paper.logbook.start'), value: moment(Date.parse(startedAt), wording) },

@@ -11,6 +11,8 @@ export type Clock = {
   monotonic(): number;
   /** May pause in the background, so nothing may depend on it alone. */
   everySecond(tick: () => void): Stop;
+  /** Resolves once waiting fixes, timers and taps have had their turn. */
+  nextTurn(): Promise<void>;
 };
 
 /** One reading from a receiver. Unknown is null, never 0. */
@@ -104,6 +106,9 @@ export type Notifications = {
   dismiss(id: string): void;
 };
 
+/** A file that the user chose, shaped like a browser's. Its size, in bytes, is known unread. */
+export type PickedFile = { name: string; size: number; arrayBuffer(): Promise<ArrayBuffer> };
+
 export type SharedFile = { name: string; mediaType: string; content: string | Uint8Array };
 
 /** The body must stand alone, as messaging apps drop the subject. */
@@ -147,6 +152,8 @@ export type Device = {
   /** Null in a browser, which cannot open sockets. */
   gateway: Gateway | null;
   files: Files;
+  /** Opens the system's file picker. Null if the user closes it. */
+  pickFile(): Promise<PickedFile | null>;
   share: Share;
   pdf: Pdf;
   tiles: TileSource;

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlarmFrame } from '../features/alarms/AlarmFrame';
 import { NoticeBar } from '../features/alarms/NoticeBar';
+import { ExportSheet } from '../features/gpx/ExportSheet';
+import { ImportSheet } from '../features/gpx/ImportSheet';
 import { useLayout } from '../hooks/useLayout';
 import { InsetsTaken } from '../ui';
 import type { Area } from './areas';
@@ -34,7 +36,11 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
     <View style={[styles.frame, railed && styles.railed]}>
       {railed && <Rail current={current} onChoose={choose} />}
       <InsetsTaken left={railed} bottom={!railed}>
-        <AlarmFrame underBanner={<NoticeBar />}>{children}</AlarmFrame>
+        <AlarmFrame underBanner={<NoticeBar />}>
+          {children}
+          <ImportSheet />
+          <ExportSheet />
+        </AlarmFrame>
       </InsetsTaken>
       {!railed && <TabBar current={current} onChoose={choose} />}
     </View>

@@ -10,6 +10,8 @@ import { followDuties } from './duties';
 import { createFuel, type Fuel } from './fuel';
 import { startFuelWarning } from './fuelWarning';
 import { startGateway, type GatewayLink } from './gateway';
+import { createGpxExport, type GpxExport } from './gpxExport';
+import { createGpxImport, type GpxImport } from './gpxImport';
 import { createHarbourMode, type HarbourMode } from './harbourMode';
 import { createHelm, type Helm } from './helm';
 import { createLogbook, type Logbook } from './logbook';
@@ -43,6 +45,8 @@ export type Services = Pick<
     distressPositions: DistressPositions;
     fuel: Fuel;
     paper: Paper;
+    gpxImport: GpxImport;
+    gpxExport: GpxExport;
     harbourMode: HarbourMode;
     lookout: Lookout;
     anchor: Anchor;
@@ -109,6 +113,8 @@ export async function startServices(device: Device): Promise<Services> {
     distressPositions: createDistressPositions(base, logbook),
     fuel,
     paper: createPaper(base, wording, recorder, fuel),
+    gpxImport: createGpxImport(base, wording),
+    gpxExport: createGpxExport(base, wording),
     harbourMode,
     lookout,
     anchor,

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Track } from '../../contract/records';
-import { gpxFile, trackElement } from '../lib/gpx/write';
+import { MIN_WAYPOINTS, type Route, type Track } from '../../contract/records';
 import { HOUR_MS } from '../lib/measures';
-import type { Line } from '../lib/track/line';
+import { namedWaypoints } from '../lib/route/draft';
+import { routeAlong, type Line } from '../lib/track/line';
 import type { Collection } from '../store/collection';
 import type { Readable } from '../store/readable';
-import { eraseParts, readPart, tallyParts } from '../store/trackPoints';
+import { eraseParts, tallyParts } from '../store/trackPoints';
 import type { Base } from './base';
 
 /** Long after the offer to undo has gone. */
@@ -24,11 +24,11 @@ export type Trips = Pick<Collection<Track>, 'remove' | 'restore'> & {
   rename(id: string, name: string): void;
   show(id: string | null): void;
   readLine(track: Track): Promise<Line>;
-  /** `goOn` hears what fraction is done. If it answers false, the result is null. */
-  writeGpx(track: Track, name: string, goOn: (done: number) => boolean): Promise<string | null>;
+  /** Saves a simplified copy as a route. Null if the track is too short for one. */
+  makeRoute(track: Track, name: string): Promise<Route | null>;
 };
 
-export function createTrips({ device: { clock }, stores, pulse }: Base): Trips {
+export function createTrips({ device: { clock, newId }, stores, pulse }: Base): Trips {
   const { disk, tracks } = stores;
   const saved = (): Track[] =>
     tracks.state
@@ -46,6 +46,10 @@ export function createTrips({ device: { clock }, stores, pulse }: Base): Trips {
   void eraseDeleted();
   pulse.every(ERASE_AFTER_MS, eraseDeleted);
 
+  async function readLine({ id, summary }: Track): Promise<Line> {
+    return (await tallyParts(disk, id, summary?.partCount ?? 0)).line();
+  }
+
   return {
     state,
     remove: tracks.remove,
@@ -55,16 +59,12 @@ export function createTrips({ device: { clock }, stores, pulse }: Base): Trips {
       if (track) tracks.save({ ...track, name });
     },
     show: (shownId) => state.setState({ shownId }),
-    readLine: async ({ id, summary }) =>
-      (await tallyParts(disk, id, summary?.partCount ?? 0)).line(),
-    async writeGpx({ id, summary }, name, goOn) {
-      const partCount = summary?.partCount ?? 0;
-      const element = trackElement(name);
-      for (let part = 0; part < partCount; part++) {
-        element.add(await readPart(disk, id, part));
-        if (!goOn((part + 1) / partCount)) return null;
-      }
-      return gpxFile([element.text()]);
+    readLine,
+    async makeRoute(track, name) {
+      const path = routeAlong(await readLine(track));
+      if (path.length < MIN_WAYPOINTS) return null;
+      const points = path.map((position) => ({ ...position, id: newId(), name: null }));
+      return stores.routes.save({ name, waypoints: namedWaypoints(points) });
     },
   };
 }

@@ -21,6 +21,8 @@ export type Collection<T extends Stamp> = {
   state: Readable<{ items: T[] }>;
   get(id: string): T | undefined;
   save(draft: Draft<T>): T;
+  /** With one write and one change of state. If any draft is invalid, none is saved. */
+  saveAll(drafts: readonly Draft<T>[]): T[];
   remove(id: string): void;
   /** Undoes `remove`. */
   restore(id: string): void;
@@ -44,23 +46,28 @@ export async function openCollection<T extends Stamp>(
   const state = createStore(living);
   const edits = createSignal<T>();
 
-  function write(draft: Draft<T>, deleted: boolean): T {
+  function stamped(draft: Draft<T>, deleted: boolean): T {
     const id = draft.id ?? newId();
     const earlier = records.get(id);
     // Later than the version it replaces, even if the clock was set back.
     const stamp = Math.max(clock.now(), earlier ? Date.parse(earlier.updatedAt) + 1 : 0);
-    const record = schema.parse({ ...draft, id, updatedAt: isoTime(stamp), deleted });
-    records.set(id, record);
-    if (writing === 'append') file.append(record);
+    return schema.parse({ ...draft, id, updatedAt: isoTime(stamp), deleted });
+  }
+
+  function write(drafts: readonly Draft<T>[], deleted: boolean): T[] {
+    const written = drafts.map((draft) => stamped(draft, deleted));
+    if (written.length === 0) return written;
+    for (const record of written) records.set(record.id, record);
+    if (writing === 'append') written.forEach(file.append);
     else file.replace([...records.values()]);
     state.setState(living());
-    edits.emit(record);
-    return record;
+    for (const record of written) edits.emit(record);
+    return written;
   }
 
   function setDeleted(id: string, deleted: boolean): void {
     const record = records.get(id);
-    if (record) write(record, deleted);
+    if (record) write([record], deleted);
   }
 
   return {
@@ -69,7 +76,8 @@ export async function openCollection<T extends Stamp>(
       const record = records.get(id);
       return record?.deleted ? undefined : record;
     },
-    save: (draft) => write(draft, false),
+    save: (draft) => write([draft], false)[0],
+    saveAll: (drafts) => write(drafts, false),
     remove: (id) => setDeleted(id, true),
     restore: (id) => setDeleted(id, false),
     removed: () => [...records.values()].filter(({ deleted }) => deleted),

@@ -7,8 +7,10 @@ const settle = () => new Promise((resolve) => setImmediate(resolve));
 const saved = (app) => app.trips.state.getState().saved;
 const pointFiles = (app) =>
   [...app.device.files.texts.keys()].filter((path) => path.startsWith('tracks/'));
-const exported = async (app) =>
-  readGpx(await app.trips.writeGpx(saved(app)[0], 'Trip', () => true));
+async function exported(app) {
+  await app.gpxExport.send('Trip', { tracks: [saved(app)[0]] });
+  return readGpx(app.device.share.sent.at(-1).content);
+}
 const MOTOR_BOAT = {
   name: 'Tern',
   type: 'motor',

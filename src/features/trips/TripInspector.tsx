@@ -21,7 +21,7 @@ export function TripInspector({ trip }: Props): ReactNode {
   const { t } = wording;
   const name = tripName(trip, wording);
   const { toTrips } = useTripLinks();
-  const { show, pdf, gpx, rename, remove, sheets } = useTripActions(trip);
+  const { show, pdf, gpx, toRoute, rename, remove, sheets } = useTripActions(trip);
 
   function leaveAndRemove(): void {
     toTrips();
@@ -33,7 +33,10 @@ export function TripInspector({ trip }: Props): ReactNode {
       title={name}
       onBack={toTrips}
       actions={
-        <MenuButton title={name} items={[gpx, rename, { ...remove, onPress: leaveAndRemove }]} />
+        <MenuButton
+          title={name}
+          items={[gpx, toRoute, rename, { ...remove, onPress: leaveAndRemove }]}
+        />
       }
       footer={<PlanningButtons primary={show} others={[pdf]} />}
       chart={<TripChart trip={trip} />}

@@ -16,7 +16,7 @@ export function TripRow({ trip }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { toTrip } = useTripLinks();
-  const { show, pdf, gpx, rename, remove, sheets } = useTripActions(trip);
+  const { show, pdf, gpx, toRoute, rename, remove, sheets } = useTripActions(trip);
   const { distanceNm, durationMs, engineMs } = useServices().recorder.totals(trip);
   const lines = [
     tripSpan(trip, wording),
@@ -30,7 +30,7 @@ export function TripRow({ trip }: Props): ReactNode {
         title={tripName(trip, wording)}
         subtitle={(engineMs ? lines : lines.slice(0, -1)).join('\n')}
         leading={<Thumbnail paths={trip.summary?.outline ?? []} />}
-        menu={[show, pdf, gpx, rename, remove]}
+        menu={[show, pdf, gpx, toRoute, rename, remove]}
         onPress={() => toTrip(trip.id)}
       />
       {sheets}

@@ -5,11 +5,12 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { tripName } from '../../i18n/tripName';
 import { RenameSheet, useToast, type MenuItem } from '../../ui';
+import { useTripExport } from '../gpx/useGpxExports';
 import { useLogbookPdf } from '../paper/useLogbookPdf';
-import { useGpxExport } from './useGpxExport';
+import { MakeRouteSheet } from './MakeRouteSheet';
 import { useTripLinks } from './useTripLinks';
 
-type TripActions = Record<'show' | 'pdf' | 'gpx' | 'rename' | 'remove', MenuItem> & {
+type TripActions = Record<'show' | 'pdf' | 'gpx' | 'toRoute' | 'rename' | 'remove', MenuItem> & {
   /** To be rendered beside the menu. */
   sheets: ReactNode;
 };
@@ -23,8 +24,9 @@ export function useTripActions(trip: Track): TripActions {
   const toast = useToast();
   const { toChart } = useTripLinks();
   const pdf = useLogbookPdf(trip);
-  const gpx = useGpxExport(trip, name);
+  const gpx = useTripExport(trip);
   const [renaming, setRenaming] = useState(false);
+  const [makingRoute, setMakingRoute] = useState(false);
   const disabled = !trip.summary?.pointCount;
 
   function remove(): void {
@@ -40,7 +42,13 @@ export function useTripActions(trip: Track): TripActions {
       onPress: () => toChart(trip.id),
     },
     pdf,
-    gpx: { label: t('trips.exportGpx'), icon: 'export-variant', disabled, onPress: gpx.start },
+    gpx,
+    toRoute: {
+      label: t('gpx.toRoute.title'),
+      icon: 'vector-polyline',
+      disabled,
+      onPress: () => setMakingRoute(true),
+    },
     rename: { label: t('trips.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
     remove: {
       label: t('trips.delete'),
@@ -56,7 +64,9 @@ export function useTripActions(trip: Track): TripActions {
         onClose={() => setRenaming(false)}
       />
     ) : (
-      gpx.progressSheet
+      makingRoute && (
+        <MakeRouteSheet trip={trip} name={name} onClose={() => setMakingRoute(false)} />
+      )
     ),
   };
 }

@@ -1,6 +1,7 @@
-import type { TrackPoint } from '../../../contract/records';
+import type { Mark, Route, TrackPoint } from '../../../contract/records';
 import { isoTime } from '../measures';
 import { inOneSegment } from '../track/sampling';
+import { symOf } from './symbols';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 
@@ -9,12 +10,14 @@ const ILLEGAL = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 /** Smaller numbers are written with an exponent, which GPX does not allow. */
 const LEAST_PLAIN_DEG = 1e-6;
 
-function textElement(tag: string, text: string): string {
+function textElement(tag: string, text: string | null): string {
+  if (!text) return '';
   const escaped = text
     .replace(ILLEGAL, '')
     .replace(/&/g, '&amp;')
     .replace(/</g, '&lt;')
-    .replace(/>/g, '&gt;');
+    .replace(/>/g, '&gt;')
+    .replace(/\r/g, '&#13;');
   return `<${tag}>${escaped}</${tag}>`;
 }
 
@@ -22,6 +25,23 @@ function pointElement(tag: string, lat: number, lon: number, content: string): s
   const plain = (deg: number): number => (Math.abs(deg) < LEAST_PLAIN_DEG ? 0 : deg);
   // GPX knows the antimeridian only as −180.
   return `<${tag} lat="${plain(lat)}" lon="${lon === 180 ? -180 : plain(lon)}">${content}</${tag}>\n`;
+}
+
+export function markElement(mark: Mark): string {
+  const fields = { name: mark.name, desc: mark.note, sym: symOf(mark), type: mark.kind };
+  const content = Object.entries(fields).map(([tag, text]) => textElement(tag, text));
+  return pointElement('wpt', mark.lat, mark.lon, content.join('')).trimEnd();
+}
+
+/** GPX has no folders, so the folder's name travels in an extension that other programs pass over. */
+export function routeElement({ name, waypoints }: Route, folder?: string): string {
+  const extensions = folder
+    ? `<extensions xmlns:alidade="urn:alidade:gpx">${textElement('alidade:folder', folder)}</extensions>\n`
+    : '';
+  const points = waypoints.map((point) =>
+    pointElement('rtept', point.lat, point.lon, textElement('name', point.name)),
+  );
+  return `<rte>\n${textElement('name', name)}\n${extensions}${points.join('')}</rte>`;
 }
 
 /** Takes a track part by part, so that a long one holds nothing else up. */

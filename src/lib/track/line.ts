@@ -1,12 +1,14 @@
 import simplify from 'simplify-js';
 
-import type { LatLon } from '../../../contract/records';
+import { MAX_WAYPOINTS, type LatLon } from '../../../contract/records';
 import { wrap180 } from '../geo/angles';
 import { pathLengthNm } from '../geo/sphere';
 import { METRES_PER_NM, RADIANS_PER_DEGREE } from '../measures';
 
 /** About what a receiver's fixes wander by. */
 const FINEST_M = 3;
+/** Drops a helm's wandering, yet keeps the bends of a fairway. */
+const ROUTE_TOLERANCE_M = 25;
 const METRES_PER_DEGREE = 60 * METRES_PER_NM;
 
 /** A track as it is drawn: one path for each segment. */
@@ -46,4 +48,9 @@ export function thinned(line: Line, maxSize: number): Line {
     result = result.map((path) => simplified(path, toleranceM));
   }
   return result;
+}
+
+/** Few enough positions to steer by. Segments are joined in a straight line. */
+export function routeAlong(line: Line): LatLon[] {
+  return thinned([simplified(line.flat(), ROUTE_TOLERANCE_M)], MAX_WAYPOINTS)[0];
 }

@@ -25,7 +25,6 @@ export const trips: Translation<'trips'> = {
   hideBrief: 'Fahrt ausblenden',
   showWhole: 'Ganze Fahrt anzeigen',
   exportGpx: 'Track als GPX exportieren',
-  exporting: 'GPX-Datei wird erstellt\u00a0…',
   rename: 'Fahrt umbenennen',
   delete: 'Fahrt löschen',
   deleted: '„%{name}“ wurde mit allen Einträgen gelöscht.',

@@ -23,7 +23,6 @@ export const trips = {
   hideBrief: 'Hide trip',
   showWhole: 'Show the whole trip',
   exportGpx: 'Export track as GPX',
-  exporting: 'Preparing the GPX file…',
   rename: 'Rename trip',
   delete: 'Delete trip',
   deleted: '‘%{name}’ was deleted with its log entries.',

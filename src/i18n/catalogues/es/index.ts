@@ -8,6 +8,7 @@ import { crew } from './crew';
 import { distress } from './distress';
 import { emergency } from './emergency';
 import { firstRun } from './firstRun';
+import { gpx } from './gpx';
 import { logbook } from './logbook';
 import { mob } from './mob';
 import { paper } from './paper';
@@ -33,6 +34,7 @@ export const es = {
   distress,
   emergency,
   firstRun,
+  gpx,
   logbook,
   mob,
   paper,

@@ -25,7 +25,6 @@ export const trips: Translation<'trips'> = {
   hideBrief: 'Ocultar salida',
   showWhole: 'Ver toda la salida',
   exportGpx: 'Exportar track como GPX',
-  exporting: 'Preparando el archivo GPX…',
   rename: 'Renombrar salida',
   delete: 'Eliminar salida',
   deleted: 'Se ha eliminado «%{name}» con sus anotaciones.',

@@ -25,7 +25,6 @@ export const trips: Translation<'trips'> = {
   hideBrief: 'Masquer la sortie',
   showWhole: 'Voir toute la sortie',
   exportGpx: 'Exporter la trace en GPX',
-  exporting: 'Préparation du fichier GPX…',
   rename: 'Renommer la sortie',
   delete: 'Supprimer la sortie',
   deleted: '«\u00a0%{name}\u00a0» a été supprimée avec ses entrées.',

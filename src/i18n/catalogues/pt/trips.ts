@@ -25,7 +25,6 @@ export const trips: Translation<'trips'> = {
   hideBrief: 'Ocultar saída',
   showWhole: 'Ver toda a saída',
   exportGpx: 'Exportar trajeto como GPX',
-  exporting: 'A preparar o ficheiro GPX…',
   rename: 'Mudar o nome da saída',
   delete: 'Eliminar saída',
   deleted: 'A saída «%{name}» foi eliminada com os seus registos.',

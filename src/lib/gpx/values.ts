@@ -1,0 +1,43 @@
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type LatLon } from '../../../contract/records';
+
+const TIME =
+  /^((?:19|20)\d\d-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
+
+function degreesOf(text = ''): number {
+  const plain = text.replace(',', '.');
+  const degrees = Number(plain);
+  // Alone, the first takes "" for 0 and the second takes "50°46′" for 50.
+  return degrees === parseFloat(plain) ? degrees : NaN;
+}
+
+export function positionOf(attributes: Record<string, string>): LatLon | null {
+  const lat = degreesOf(attributes.lat);
+  const lon = degreesOf(attributes.lon);
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+}
+
+/** A time without a zone is UTC. Plotters write the year 1, or the start of 1970, for "unknown". */
+export function utcMsOf(text: string): number | null {
+  const parts = TIME.exec(text.trim());
+  if (!parts) return null;
+  const zone = parts[3] ? `${parts[3]}:${parts[4] ?? '00'}` : 'Z';
+  return Date.parse(`${parts[1]}T${parts[2]}${zone}`) || null;
+}
+
+/** Never cuts a surrogate pair in two. */
+function shortened(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}
+
+export function noteOf(text: string): string {
+  return shortened(text.trim(), MAX_NOTE_LENGTH);
+}
+
+/** On one line. Empty where the file gives none. */
+export function nameOf(text: string): string {
+  const lines = noteOf(text).split(/[\t\n\r]\s*/);
+  return shortened(lines.map((line) => line.trimEnd()).join(' '), MAX_NAME_LENGTH);
+}
