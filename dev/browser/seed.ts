@@ -3,6 +3,7 @@ import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
 import { signOnDemoCrew } from './demoCrew';
 import { DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
+import { dropDemoMarks } from './demoMarks';
 import { sailPastTrip } from './pastTrip';
 import { noPosition } from './positions';
 
@@ -34,6 +35,7 @@ export async function seed(device: Device, port: number, firstRunDone: boolean):
   if (seededPort === null) {
     fitOut(services);
     signOnDemoCrew(services);
+    dropDemoMarks(services);
     services.settings.update({ firstRunDone });
   }
   services.settings.update({ gatewayOn: true, gateway: { protocol: 'tcp', host: LOOPBACK, port } });

@@ -12,6 +12,7 @@ type Shortcuts = Record<
   | 'openMob'
   | 'openDistress'
   | 'openRoutes'
+  | 'openMarks'
   | 'openVessel'
   | 'openLogbook'
   | 'openAis'
@@ -37,7 +38,7 @@ export function useShortcuts(): Shortcuts {
     return from === area ? {} : { from };
   }
 
-  function openVoyage(screen: 'Routes' | 'Vessel'): void {
+  function openVoyage(screen: 'Routes' | 'Marks' | 'Vessel'): void {
     navigation.navigate('Voyage', { screen, params: origin('Voyage'), ...INTO_AREA });
   }
 
@@ -53,6 +54,7 @@ export function useShortcuts(): Shortcuts {
     openMob: () => navigation.navigate('Safety', { screen: 'Mob', ...INTO_AREA }),
     openDistress: () => openSafety('Distress'),
     openRoutes: () => openVoyage('Routes'),
+    openMarks: () => openVoyage('Marks'),
     openVessel: () => openVoyage('Vessel'),
     openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
     openAis: () => openSafety('Ais'),

@@ -11,7 +11,8 @@ const SPELLED_OUT: Record<string, string> = {
   ı: 'i',
 };
 
-function fold(text: string): string {
+/** A text as it is compared: without case, accents and punctuation between its words. */
+export function fold(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

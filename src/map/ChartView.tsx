@@ -27,6 +27,7 @@ import { OUTLINE_MAX_ZOOM, worldOverlay } from './overlays/world';
 import { rastersFor } from './rasters';
 import { ScaleBar } from './ScaleBar';
 import { type Draggable, useDrag } from './useDrag';
+import { useHarbourOverlay } from './useHarbourOverlay';
 
 export type ChartPress = { position: LatLon; hit: Hit | null };
 
@@ -38,6 +39,8 @@ type Props = {
   /** Kept in the middle, through zooms too. Clear it in `onUserMove`. */
   follow?: LatLon | null;
   draggable?: Draggable;
+  /** Draws the harbour database when zoomed in. */
+  withHarbours?: boolean;
   onPress?: (press: ChartPress) => void;
   /** A held finger or mouse button, or a right click. */
   onLongPress?: (press: ChartPress) => void;
@@ -52,7 +55,7 @@ const RestingCanvas = memo(Canvas, (before, now) => before.hidden && now.hidden)
 
 /** A north-up chart that fills its parent, with the tile layers that the settings choose. */
 export function ChartView(props: Props): ReactNode {
-  const { ref, overlays, follow = null, onPress, onLongPress, onUserMove } = props;
+  const { ref, withHarbours = false, follow = null, onPress, onLongPress, onUserMove } = props;
   const { settings, tiles } = useServices();
   const { t } = useWording();
   const theme = useTheme();
@@ -68,6 +71,8 @@ export function ChartView(props: Props): ReactNode {
   const ready = useStore(camera.state, ({ size }) => size !== null) && seen;
   const farOut = useStore(camera.state, (now) => now.viewpoint.zoom < OUTLINE_MAX_ZOOM + 1);
   const dragging = useDrag(camera, props.draggable);
+  const harbours = useHarbourOverlay(camera, withHarbours && ready);
+  const overlays = withHarbours ? [harbours, ...props.overlays] : props.overlays;
 
   useImperativeHandle(ref, () => camera, [camera]);
   useEffect(() => camera.follow(focused ? follow : null), [camera, focused, follow]);

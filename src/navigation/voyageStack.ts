@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { EditRouteScreen } from '../screens/voyage/EditRouteScreen';
+import { MarksScreen } from '../screens/voyage/MarksScreen';
 import { NewRouteScreen } from '../screens/voyage/NewRouteScreen';
 import { RouteScreen } from '../screens/voyage/RouteScreen';
 import { RoutesScreen } from '../screens/voyage/RoutesScreen';
@@ -18,6 +19,7 @@ export const voyageStack = createNativeStackNavigator({
     NewRoute: { screen: NewRouteScreen, linking: 'routes/new' },
     Route: { screen: RouteScreen, linking: 'routes/:id' },
     EditRoute: { screen: EditRouteScreen, linking: 'routes/:id/edit' },
+    Marks: { screen: MarksScreen, linking: 'marks' },
     Vessel: { screen: VesselScreen, linking: 'vessel' },
     VesselForm: { screen: VesselFormScreen, linking: 'vessel/edit' },
   },

@@ -3,7 +3,7 @@ import type { Signal } from '../lib/signal';
 /** News that is shown in passing and needs no answer. */
 export type Announcement =
   | { kind: 'waypoint'; name: string }
-  | { kind: 'arrived'; name: string }
+  | { kind: 'arrived'; name: string | null }
   | { kind: 'harbourModeEnded' }
   | { kind: 'fuelEstimated'; litres: number };
 

@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Route, Waypoint } from '../../contract/records';
+import type { LatLon, Route, Waypoint } from '../../contract/records';
 import { isoTime } from '../lib/measures';
-import type { ChosenGoTo, GoTo } from '../lib/route/goTo';
-import { guide, guideTo, type Guidance } from '../lib/route/guidance';
+import { followGoTo, goToPlace, isUnderWay, type ChosenGoTo, type GoTo } from '../lib/route/goTo';
+import { guide, guideGoTo, type Guidance } from '../lib/route/guidance';
 import { follow, paused, stepIndex, type Passage } from '../lib/route/passage';
 import type { Readable } from '../store/readable';
+import type { Announcement } from './announcements';
 import type { Base } from './base';
 import type { Position } from './position';
 import type { Recorder } from './recorder';
@@ -34,7 +35,7 @@ export type Helm = {
 };
 
 export function isSteering({ passage, goTo }: HelmState): boolean {
-  return goTo !== null || (passage !== null && passage.stage !== 'arrived');
+  return isUnderWay(goTo) || (passage !== null && passage.stage !== 'arrived');
 }
 
 export function createHelm(
@@ -63,7 +64,7 @@ export function createHelm(
     if (passage !== state.getState().passage) stores.navigation.update({ passage });
 
     const alongRoute = fix && passage?.stage === 'steering' ? guide(passage, fix) : null;
-    const guidance = fix && goTo?.to ? guideTo(goTo.to, fix) : alongRoute;
+    const guidance = fix && goTo ? guideGoTo(goTo, fix) : alongRoute;
     const offered =
       passage && guidance?.cutsTurn && passage !== declinedOn ? stepIndex(passage, 1) : null;
     state.setState({
@@ -75,12 +76,9 @@ export function createHelm(
     return passage;
   }
 
-  function announce({ stage, waypoints, toIndex }: Passage): void {
+  function announce(news: Announcement): void {
     device.sound.playOnce('waypoint');
-    announcements.emit({
-      kind: stage === 'arrived' ? 'arrived' : 'waypoint',
-      name: waypoints[toIndex].name,
-    });
+    announcements.emit(news);
   }
 
   function change(edit: (passage: Passage) => Passage): void {
@@ -90,20 +88,48 @@ export function createHelm(
     const switched =
       before.stage === 'joining' ||
       after.waypoints[after.toIndex].id !== before.waypoints[before.toIndex].id;
-    if (switched || (after.stage === 'arrived' && before.stage !== 'arrived')) announce(after);
+    const arrived = after.stage === 'arrived';
+    if (switched || (arrived && before.stage !== 'arrived')) {
+      announce({
+        kind: arrived ? 'arrived' : 'waypoint',
+        name: after.waypoints[after.toIndex].name,
+      });
+    }
   }
 
-  const refresh = (): void => change((passage) => passage);
+  /** Begins a plain go-to's leg at its first fix, and ends it on arrival. */
+  function advanceGoTo(): void {
+    const fix = position.liveFix();
+    const before = foremostGoTo();
+    if (!fix || before?.kind !== 'place') return;
+    const chosen = followGoTo(before, fix);
+    if (chosen === before) return;
+    stores.goTo.update({ chosen });
+    if (chosen.arrived) announce({ kind: 'arrived', name: chosen.to.name });
+  }
+
+  function refresh(): void {
+    advanceGoTo();
+    change((passage) => passage);
+  }
+
   position.onFix(refresh);
   position.onStale(refresh);
   stores.mob.state.subscribe(refresh);
   stores.goTo.state.subscribe(refresh);
 
-  // A beacon's mark drifts with it. Only a deletion made on this device ends the steering.
   stores.marks.onEdit((mark) => {
     const { chosen } = stores.goTo.state.getState();
     if (chosen?.to.id !== mark.id) return;
-    stores.goTo.update({ chosen: mark.deleted ? null : { ...chosen, to: mark } });
+    if (chosen.kind === 'distress') {
+      // A beacon's mark drifts with it. Only a deletion made on this device ends the steering.
+      stores.goTo.update({ chosen: mark.deleted ? null : { ...chosen, to: mark } });
+    } else if (!chosen.arrived) {
+      const anew = goToPlace(mark);
+      stores.goTo.update({
+        chosen: isSamePath([mark], [chosen.to]) ? { ...chosen, to: anew.to } : anew,
+      });
+    }
   });
 
   function endGoTo(): void {
@@ -150,7 +176,7 @@ function unjoined(route: Omit<Passage, 'stage' | 'toIndex' | 'directFrom'>): Pas
   return { ...route, stage: 'joining', toIndex: 0, directFrom: null };
 }
 
-function isSamePath(a: readonly Waypoint[], b: readonly Waypoint[]): boolean {
+function isSamePath(a: readonly LatLon[], b: readonly LatLon[]): boolean {
   return (
     a.length === b.length && a.every(({ lat, lon }, i) => lat === b[i].lat && lon === b[i].lon)
   );

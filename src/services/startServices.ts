@@ -13,6 +13,7 @@ import { startGateway, type GatewayLink } from './gateway';
 import { createGpxExport, type GpxExport } from './gpxExport';
 import { createGpxImport, type GpxImport } from './gpxImport';
 import { createHarbourMode, type HarbourMode } from './harbourMode';
+import { createHarbours, type Harbours } from './harbours';
 import { createHelm, type Helm } from './helm';
 import { createLogbook, type Logbook } from './logbook';
 import { createLookout, type Lookout } from './lookout';
@@ -48,6 +49,7 @@ export type Services = Pick<
     gpxImport: GpxImport;
     gpxExport: GpxExport;
     harbourMode: HarbourMode;
+    harbours: Harbours;
     lookout: Lookout;
     anchor: Anchor;
     gateway: GatewayLink;
@@ -116,6 +118,7 @@ export async function startServices(device: Device): Promise<Services> {
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),
     harbourMode,
+    harbours: createHarbours(),
     lookout,
     anchor,
     gateway,

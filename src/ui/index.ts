@@ -12,6 +12,7 @@ export { FormSheet } from './forms/FormSheet';
 export { PositionField } from './forms/PositionField';
 export { QuantityField } from './forms/QuantityField';
 export { RenameSheet } from './forms/RenameSheet';
+export { SearchField } from './forms/SearchField';
 export { SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
 export { TimeOfDayField } from './forms/TimeOfDayField';

@@ -10,7 +10,7 @@ function worded(news: Announcement, { t, format }: Wording): string {
   switch (news.kind) {
     case 'waypoint':
     case 'arrived':
-      return t(`shell.news.${news.kind}`, { name: news.name });
+      return news.name ? t(`shell.news.${news.kind}`, { name: news.name }) : t('cockpit.arrived');
     case 'harbourModeEnded':
       return t('shell.news.harbourModeEnded');
     case 'fuelEstimated':

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
@@ -11,8 +10,14 @@ import type { Hit } from '../../map/overlay';
 import type { Services } from '../../services/startServices';
 import { Sheet, useToast } from '../../ui';
 import { TargetSheet } from '../ais/TargetSheet';
+import { useMarkActions } from '../marks/useMarkActions';
+import type { Choice } from '../places/choice';
+import { PlaceChooser } from '../places/PlaceChooser';
+import { useChartPlaces } from '../places/useChartPlaces';
+import { useRequestedPlace } from '../places/useRequestedPlace';
 import { NightControls } from '../settings/NightControls';
 import { ChartControls } from './ChartControls';
+import { homeWaters } from './homeWaters';
 import { KeepAwake } from './KeepAwake';
 import { useFraming, type ChartRequest } from './useFraming';
 import { useLiveOverlays } from './useLiveOverlays';
@@ -22,12 +27,6 @@ type Props = {
   /** The status pills. */
   children?: ReactNode;
 };
-
-/** The skipper's waters, until there is a position to follow. */
-function homeWaters({ helm, routes }: Services): LatLon[] {
-  const route = helm.state.getState().passage ?? routes.state.getState().items.at(-1);
-  return route?.waypoints ?? [];
-}
 
 function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
   if (hit?.kind === 'distress') return marks.get(hit.id)?.beacon?.mmsi ?? null;
@@ -46,7 +45,11 @@ export function CockpitChart({ request, children }: Props): ReactNode {
   const [following, setFollowing] = useState(true);
   const [dimming, setDimming] = useState(false);
   const [openMmsi, setOpenMmsi] = useState<string | null>(null);
+  const [choosing, setChoosing] = useState(false);
+  const markActions = useMarkActions('cockpit');
+  const places = useChartPlaces(camera, markActions, () => setFollowing(false));
 
+  useRequestedPlace(request, places.aimAt);
   useFraming(request, (points) => {
     setFollowing(false);
     camera.current?.fit(points);
@@ -60,12 +63,20 @@ export function CockpitChart({ request, children }: Props): ReactNode {
   }, [mobPosition]);
 
   // The selection outlasts the sheet, which hides its courses. A press on open water clears it.
-  function select({ hit }: ChartPress): void {
+  function select(press: ChartPress): void {
+    if (places.press(press)) return;
+    const { hit } = press;
     const mmsi = mmsiOf(hit, services);
     if (hit?.kind === 'mob') return openMob();
     if (hit?.kind === 'distress' && !mmsi) return openDistress();
     lookout.select(mmsi);
     setOpenMmsi(mmsi);
+  }
+
+  // Only a mark is known to be where the skipper wants it. The rest is seen on the chart first.
+  function take(choice: Choice): void {
+    if (choice.source === 'mark' && choice.place) places.steerTo(choice.place);
+    else places.aimAt(choice);
   }
 
   function goToNight(): void {
@@ -82,11 +93,14 @@ export function CockpitChart({ request, children }: Props): ReactNode {
     <>
       <ChartView
         ref={camera}
-        overlays={overlays}
+        withHarbours
+        overlays={[...overlays, places.overlay]}
+        draggable={places.draggable}
         initialPoints={homeWaters(services)}
         follow={following ? fix : null}
         onUserMove={() => setFollowing(false)}
         onPress={select}
+        onLongPress={places.longPress}
       >
         <ChartControls
           camera={camera}
@@ -104,11 +118,22 @@ export function CockpitChart({ request, children }: Props): ReactNode {
               checked: following && fix !== null,
               onPress: toggleFollowing,
             },
+            {
+              testID: 'chart-go-to',
+              icon: 'navigation-variant-outline',
+              label: t('marks.goTo'),
+              onPress: () => setChoosing(true),
+            },
           ]}
         >
           {children}
         </ChartControls>
       </ChartView>
+      {places.views}
+      {markActions.sheets}
+      {choosing && (
+        <PlaceChooser title={t('marks.goTo')} onChoose={take} onClose={() => setChoosing(false)} />
+      )}
       <KeepAwake />
       {openMmsi && <TargetSheet mmsi={openMmsi} onClose={() => setOpenMmsi(null)} />}
       {dimming && (

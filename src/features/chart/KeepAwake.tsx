@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import type { Stop } from '../../lib/ports';
+import { isUnderWay } from '../../lib/route/goTo';
 
 function watchAppState(onChange: () => void): Stop {
   const subscription = AppState.addEventListener('change', onChange);
@@ -27,7 +28,7 @@ export function KeepAwake(): ReactNode {
   const anchored = useStore(anchor.state, ({ point }) => point !== null);
   const sailing = useStore(
     helm.state,
-    ({ passage, goTo }) => goTo !== null || passage?.stage === 'steering',
+    ({ passage, goTo }) => isUnderWay(goTo) || passage?.stage === 'steering',
   );
   // A browser drops the lock when its tab is hidden, so it is taken anew on each return.
   const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');

@@ -5,9 +5,16 @@ import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 
 /** How another screen has something shown: `navigate('Chart', { target: mmsi })`. */
-export type ChartRequest = { target?: string; mark?: string; trip?: string };
+export type ChartRequest = {
+  target?: string;
+  mark?: string;
+  trip?: string;
+  harbour?: string;
+  /** Any position, as "lat,lon" in degrees. */
+  at?: string;
+};
 
-/** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
+/** Calls `show` with the boat and a route or go-to that was just begun, or whatever a screen asked for. */
 export function useFraming(
   { target, mark, trip }: ChartRequest,
   show: (points: LatLon[]) => void,
@@ -24,10 +31,12 @@ export function useFraming(
 
   useEffect(
     () =>
-      helm.state.subscribe(({ passage }, before) => {
+      helm.state.subscribe(({ passage, goTo }, before) => {
         if (passage && passage.startedAt !== before.passage?.startedAt) {
           showWithBoat(passage.waypoints);
         }
+        const fresh = goTo?.to !== before.goTo?.to && before.goTo?.kind !== 'mob';
+        if (goTo?.kind === 'place' && fresh) showWithBoat([goTo.to]);
       }),
     [helm],
   );

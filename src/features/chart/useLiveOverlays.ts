@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { distressName } from '../../i18n/placeNames';
+import { distressName, goToName } from '../../i18n/placeNames';
 import type { Passage } from '../../lib/route/passage';
 import type { Overlay } from '../../map/overlay';
 import { anchorOverlay } from '../../map/overlays/anchor';
@@ -11,11 +11,13 @@ import { boatOverlay } from '../../map/overlays/boat';
 import { distressOverlay } from '../../map/overlays/distress';
 import { encountersOverlay } from '../../map/overlays/encounters';
 import { mobOverlay } from '../../map/overlays/mob';
+import { goalOverlay } from '../../map/overlays/places';
 import { bearingOverlay, routeOverlay } from '../../map/overlays/route';
 import { targetsOverlay } from '../../map/overlays/targets';
 import { trackOverlay, tripOverlay } from '../../map/overlays/track';
 import { targetName } from '../ais/targetWords';
 import { useDistressMarks } from '../distress/useDistressMarks';
+import { useMarksOverlay } from '../marks/useOwnMarks';
 import { useShownTrip } from '../trips/useTrip';
 import { useTripLine } from '../trips/useTripLine';
 
@@ -32,6 +34,7 @@ export function useLiveOverlays(): Overlay[] {
   const { fix, live } = useStore(position.state);
   const passage = useStore(helm.state, (state) => state.passage);
   const { targets, selectedMmsi } = useStore(lookout.state);
+  const leg = useStore(helm.state, ({ goTo }) => (goTo?.kind === 'place' ? goTo : null));
   const point = useStore(helm.state, ({ goTo }) => goTo && goTo.to);
   const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
   const distressMarks = useDistressMarks();
@@ -47,9 +50,15 @@ export function useLiveOverlays(): Overlay[] {
     useMemo(() => trackOverlay('tail', [tail]), [tail]),
     useMemo(() => anchorOverlay(anchorWatch), [anchorWatch]),
     useMemo(() => passageOverlay(passage), [passage]),
+    useMarksOverlay(),
     useMemo(
-      () => bearingOverlay(liveFix, point ?? waypoint, point ? 'activeLeg' : 'guide'),
-      [liveFix, point, waypoint],
+      () =>
+        goalOverlay('go-to', leg && { ...leg, label: leg.to.id ? null : goToName(leg, wording) }),
+      [leg, wording],
+    ),
+    useMemo(
+      () => bearingOverlay(liveFix, point ?? waypoint, point && !leg ? 'activeLeg' : 'guide'),
+      [liveFix, leg, point, waypoint],
     ),
     useMemo(
       () => encountersOverlay(liveFix, targets, (side) => wording.t(`ais.passes.${side}`)),

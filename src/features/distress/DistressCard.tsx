@@ -8,24 +8,22 @@ import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { distressName } from '../../i18n/placeNames';
-import { guideTo } from '../../lib/route/guidance';
 import { figureStyles, space } from '../../theme';
-import { Button, Card, Columns, Figure, MenuButton, Text, useToast } from '../../ui';
+import { Button, Card, MenuButton, Text, useToast } from '../../ui';
 import type { ChartRequest } from '../chart/useFraming';
+import { WayFigures } from '../places/WayFigures';
 
 type Props = { mark: Mark };
 
 export function DistressCard({ mark }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { helm, marks, position } = useServices();
+  const { helm, marks } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
   const now = useNow();
-  const boat = useStore(position.state, ({ fix, live }) => (live ? fix : null));
   const goTo = useStore(helm.state, (state) => state.goTo);
   const steered = goTo?.kind === 'distress' && goTo.to.id === mark.id;
-  const way = boat && guideTo(mark, boat);
   const name = distressName(mark, wording);
   const age = format.age(mark.receivedAt ? now - Date.parse(mark.receivedAt) : null);
 
@@ -70,25 +68,7 @@ export function DistressCard({ mark }: Props): ReactNode {
       </View>
       <Text style={figureStyles.xs}>{format.position(mark)}</Text>
       {mark.note !== '' && <Text>{mark.note}</Text>}
-      <Columns minWidth={88}>
-        <Figure
-          size="sm"
-          label={t('cockpit.distance')}
-          {...format.shortDistance(way && way.toWaypoint.distanceNm)}
-        />
-        <Figure
-          size="sm"
-          label="BRG"
-          spokenLabel={t('settings.help.terms.brg.name')}
-          {...format.bearing(way && way.bearingDeg)}
-        />
-        <Figure
-          size="sm"
-          label="TTG"
-          spokenLabel={t('settings.help.terms.ttg.name')}
-          {...format.duration(way && way.toWaypoint.ttgMs)}
-        />
-      </Columns>
+      <WayFigures to={mark} />
       {steered ? (
         <Button hurried variant="secondary" label={t('distress.stop')} onPress={helm.endGoTo} />
       ) : (

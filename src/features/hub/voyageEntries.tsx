@@ -15,6 +15,7 @@ import { useRouteLinks } from '../routes/useRouteLinks';
 import { VESSEL_ICONS } from '../vessel/vesselIcons';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
+import { MARKS_ENTRY } from './marksEntry';
 
 const NEWEST_ROUTES = 5;
 
@@ -92,7 +93,8 @@ function TankAndCurve(): ReactNode {
   );
 }
 
-export const VOYAGE_ENTRIES: HubEntry[] = [
-  { Link: RoutesLink, Glimpse: NewestRoutes },
-  { Link: VesselLink, Glimpse: TankAndCurve },
+/** Each list is a column, to which further entries are added. */
+export const VOYAGE_ENTRIES: HubEntry[][] = [
+  [{ Link: RoutesLink, Glimpse: NewestRoutes }, MARKS_ENTRY],
+  [{ Link: VesselLink, Glimpse: TankAndCurve }],
 ];

@@ -10,6 +10,11 @@ import { Card, Icon, Row, Text } from '../../ui';
 const CAUTIONS = ['charts', 'aid', 'skipper'] as const;
 const TILE_LAYERS = ['base', 'seamarks', 'satellite'] as const;
 const OUTLINE_CREDIT = { source: 'Natural Earth', url: 'https://www.naturalearthdata.com' };
+const PORTS_CREDIT = {
+  source: 'sea-ports, © 2016 marchah (MIT)',
+  url: 'https://github.com/marchah/sea-ports',
+};
+const TOWNS_CREDIT = { source: 'GeoNames (CC BY 4.0)', url: 'https://www.geonames.org' };
 
 export function About(): ReactNode {
   const { t } = useWording();
@@ -23,6 +28,8 @@ export function About(): ReactNode {
       })),
     ),
     { ...OUTLINE_CREDIT, use: t('settings.about.outline') },
+    { ...PORTS_CREDIT, use: t('marks.harbours.portsCredit') },
+    { ...TOWNS_CREDIT, use: t('marks.harbours.townsCredit') },
   ];
   return (
     <>

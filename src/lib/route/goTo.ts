@@ -1,10 +1,45 @@
 import { z } from 'zod';
 
-import { markSchema, type LatLon } from '../../../contract/records';
+import { latLonSchema, markSchema, nameSchema, type LatLon } from '../../../contract/records';
+import { distanceNm } from '../geo/sphere';
+import { ARRIVAL_NM } from './passage';
 
-/** A point that the skipper chose to steer to, with its own copy of the mark. */
-export const chosenGoToSchema = z.object({ kind: z.literal('distress'), to: markSchema });
+/** The id is that of the mark, if it is one. A bare position has no name either. */
+const placeSchema = latLonSchema.extend({ id: z.string().nullable(), name: nameSchema.nullable() });
+export type Place = z.infer<typeof placeSchema>;
+
+/** A temporary route of one leg. */
+const placeGoToSchema = z.object({
+  kind: z.literal('place'),
+  to: placeSchema,
+  /** Where it began. Null until there is a fix. */
+  from: latLonSchema.nullable(),
+  arrived: z.boolean(),
+});
+export type PlaceGoTo = z.infer<typeof placeGoToSchema>;
+
+/** A point that the skipper chose to steer to, with its own copy of the mark or place. */
+export const chosenGoToSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('distress'), to: markSchema }),
+  placeGoToSchema,
+]);
 export type ChosenGoTo = z.infer<typeof chosenGoToSchema>;
 
 /** Steering straight to one point while the route waits. Its name is worded from its kind. */
 export type GoTo = ChosenGoTo | { kind: 'mob'; to: LatLon | null };
+
+export function goToPlace({ id, name, lat, lon }: Place): PlaceGoTo {
+  return { kind: 'place', to: { id, name, lat, lon }, from: null, arrived: false };
+}
+
+/** The go-to after a fix: the same object if nothing changed. Passing abeam does not end it. */
+export function followGoTo(goTo: PlaceGoTo, { lat, lon }: LatLon): PlaceGoTo {
+  if (goTo.arrived) return goTo;
+  const arrived = distanceNm({ lat, lon }, goTo.to) <= ARRIVAL_NM;
+  return goTo.from && !arrived ? goTo : { ...goTo, from: goTo.from ?? { lat, lon }, arrived };
+}
+
+/** Whether there is still a point to steer to. Only a plain go-to ever arrives. */
+export function isUnderWay(goTo: GoTo | null): boolean {
+  return goTo !== null && !(goTo.kind === 'place' && goTo.arrived);
+}

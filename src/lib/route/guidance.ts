@@ -3,7 +3,8 @@ import { reliableCourseDeg, STEERAGE_KN, type Fix } from '../fix';
 import { wrap180 } from '../geo/angles';
 import { bearingDeg, crossTrackNm, distanceNm, pathLengthNm } from '../geo/sphere';
 import { HOUR_MS } from '../measures';
-import { distanceToLegNm, hasLength, legTo, offLegDeg } from './leg';
+import { isUnderWay, type GoTo } from './goTo';
+import { distanceToLegNm, hasLength, legTo, offLegDeg, type Leg } from './leg';
 import { activeLeg, stepIndex, type Passage } from './passage';
 
 export type Correction = {
@@ -48,13 +49,24 @@ export function guideTo(point: LatLon, fix: Fix): Guidance {
   };
 }
 
-export function guide(passage: Passage, fix: Fix): Guidance {
-  const leg = activeLeg(passage);
-  const direct = guideTo(leg.to, fix);
-  const { correction, toWaypoint } = direct;
+function guideAlong(leg: Leg, fix: Fix): Guidance {
   return {
-    ...direct,
+    ...guideTo(leg.to, fix),
     crossTrackNm: hasLength(leg) ? crossTrackNm(fix, leg.from, leg.to) : 0,
+  };
+}
+
+export function guideGoTo(goTo: GoTo, fix: Fix): Guidance | null {
+  if (!goTo.to || !isUnderWay(goTo)) return null;
+  const from = goTo.kind === 'place' && goTo.from;
+  return from ? guideAlong({ from, to: goTo.to }, fix) : guideTo(goTo.to, fix);
+}
+
+export function guide(passage: Passage, fix: Fix): Guidance {
+  const onLeg = guideAlong(activeLeg(passage), fix);
+  const { correction, toWaypoint } = onLeg;
+  return {
+    ...onLeg,
     toDestination: run(toWaypoint.distanceNm + onwardNm(passage), fix),
     cutsTurn: correction !== null && correction.deg > 90 && isOnNextLeg(passage, fix),
   };

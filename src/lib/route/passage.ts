@@ -12,8 +12,8 @@ import type { Reading } from '../ports';
 import { joinIndex } from './join';
 import { hasPassed, neighbourIndex, type Leg } from './leg';
 
-/** Steering straight at a last waypoint ends only this close to it. */
-const ARRIVAL_NM = 0.05;
+/** Steering straight at a place or a last waypoint ends only this close to it. */
+export const ARRIVAL_NM = 0.05;
 
 /** A route being followed, with its own copy of the waypoints. */
 export const passageSchema = z

@@ -13,7 +13,7 @@ type Emphasis = {
   selectedId?: string | null;
 };
 
-function layers(ink: ChartColors): OverlayLayer[] {
+export function routeLayers(ink: ChartColors): OverlayLayer[] {
   return [
     lineLayer(['leg'], { 'line-color': ink.route, 'line-width': 3 }),
     lineLayer(['otherLeg'], { 'line-color': ink.route, 'line-width': 2.5, 'line-opacity': 0.65 }),
@@ -68,7 +68,7 @@ export function routeOverlay(
       ink: 'label',
       urgent: filled(index),
     })),
-    layers,
+    layers: routeLayers,
   };
 }
 
@@ -79,7 +79,7 @@ export function bearingOverlay(
   look: 'guide' | 'activeLeg' = 'guide',
 ): Overlay {
   const features = boat && waypoint ? [lineFeature(waypoint, boat, { look })] : [];
-  return { id: 'bearing', features, layers };
+  return { id: 'bearing', features, layers: routeLayers };
 }
 
 /** A point on its way under the finger, tied to its neighbours. */
@@ -90,5 +90,5 @@ export function dragOverlay(held: { position: LatLon; neighbours: LatLon[] } | n
         pointFeature(held.position, { look: 'filledWaypoint' }),
       ]
     : [];
-  return { id: 'drag', features, layers };
+  return { id: 'drag', features, layers: routeLayers };
 }

@@ -16,8 +16,10 @@ function useDetail(): string {
   const { t, format } = wording;
   const { helm, position } = useServices();
   const progress = useStore(helm.state, ({ passage, goTo, guidance }) => {
-    if (goTo) return t(guidance ? 'distress.direct' : 'cockpit.progress.joining');
     const xte = guidance && `XTE\u00a0${format.distance(Math.abs(guidance.crossTrackNm)).text}`;
+    if (goTo?.kind === 'place' && goTo.arrived) return t('cockpit.arrived');
+    if (goTo && !guidance) return t('cockpit.progress.joining');
+    if (goTo) return goTo.kind === 'place' ? joined(t('marks.direct'), xte) : t('distress.direct');
     return passage && joined(passageProgress(passage, wording), xte);
   });
   return useStore(
@@ -34,7 +36,9 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
   const title = useStore(helm.state, ({ passage, goTo }) =>
     goTo ? goToName(goTo, wording) : passage && passageTitle(passage),
   );
-  const titleColor = useStore(helm.state, ({ goTo }) => (goTo ? 'port' : 'text'));
+  const titleColor = useStore(helm.state, ({ goTo }) =>
+    goTo && goTo.kind !== 'place' ? 'port' : 'text',
+  );
   const detail = useDetail();
   return (
     <Touchable

@@ -10,6 +10,7 @@ import { emergency } from './emergency';
 import { firstRun } from './firstRun';
 import { gpx } from './gpx';
 import { logbook } from './logbook';
+import { marks } from './marks';
 import { mob } from './mob';
 import { paper } from './paper';
 import { permissions } from './permissions';
@@ -36,6 +37,7 @@ export const fr = {
   firstRun,
   gpx,
   logbook,
+  marks,
   mob,
   paper,
   permissions,

@@ -1,0 +1,51 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space, widths } from '../../theme';
+import { Button, Card, Columns, Text } from '../../ui';
+
+type Answer = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'disabled'>;
+
+type Props = {
+  title: string;
+  text: string | null;
+  main: Answer;
+  other: Answer | null;
+  testID: string;
+};
+
+/** A question that lies on the foot of a chart, which stays in use behind it. */
+export function ChartPrompt({ title, text, main, other, testID }: Props): ReactNode {
+  return (
+    <View style={styles.place}>
+      <Card testID={testID} style={styles.card}>
+        <View role="alert">
+          <Text variant="strong">{title}</Text>
+          {text !== null && (
+            <Text variant="caption" color="muted">
+              {text}
+            </Text>
+          )}
+        </View>
+        <Columns minWidth={96}>
+          {other && <Button {...other} hurried variant="secondary" style={styles.answer} />}
+          <Button {...main} hurried style={styles.answer} />
+        </Columns>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    // Clear of the chart's attribution, which must stay in view.
+    bottom: space.xxl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: { width: '100%', maxWidth: widths.sidePane, padding: space.md, gap: space.sm },
+  answer: { flexGrow: 1, paddingHorizontal: space.sm },
+});

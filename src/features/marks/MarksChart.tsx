@@ -1,0 +1,81 @@
+import { useMemo, type ReactNode, type RefObject } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { markName } from '../../i18n/placeNames';
+import type { OwnMark } from '../../lib/marks';
+import type { ChartCamera } from '../../map/camera';
+import { ChartView } from '../../map/ChartView';
+import { boatOverlay } from '../../map/overlays/boat';
+import { goalOverlay } from '../../map/overlays/places';
+import { InsetsTaken } from '../../ui';
+import { ChartControls } from '../chart/ChartControls';
+import { ChartPrompt } from '../chart/ChartPrompt';
+import { homeWaters } from '../chart/homeWaters';
+import type { ChartPlaces } from '../places/useChartPlaces';
+import { useMarksOverlay, useOwnMarks } from './useOwnMarks';
+
+type Props = {
+  camera: RefObject<ChartCamera | null>;
+  places: ChartPlaces;
+  /** The mark picked in the list. */
+  selected: OwnMark | null;
+  onOpen: (id: string) => void;
+  onDeselect: () => void;
+};
+
+/** The chart beside the list of marks. */
+export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Props): ReactNode {
+  const services = useServices();
+  const wording = useWording();
+  const { t, format } = wording;
+  const { fix, live } = useStore(services.position.state);
+  const marks = useOwnMarks();
+  const overlays = [
+    useMarksOverlay(),
+    useMemo(() => goalOverlay('selected', selected && { to: selected, label: null }), [selected]),
+    useMemo(() => boatOverlay(fix, !live), [fix, live]),
+    places.overlay,
+  ];
+  const home = fix ? [fix] : homeWaters(services);
+
+  return (
+    <InsetsTaken left>
+      <ChartView
+        ref={camera}
+        withHarbours
+        overlays={overlays}
+        initialPoints={marks.length > 0 ? marks : home}
+        draggable={places.draggable}
+        onPress={(press) => {
+          onDeselect();
+          places.press(press);
+        }}
+        onLongPress={places.longPress}
+      >
+        <ChartControls
+          camera={camera}
+          buttons={[
+            {
+              icon: 'fit-to-screen-outline',
+              label: t('marks.showAll'),
+              disabled: marks.length === 0,
+              onPress: () => camera.current?.fit(marks),
+            },
+          ]}
+        />
+      </ChartView>
+      {selected && (
+        <ChartPrompt
+          title={markName(selected, wording)}
+          text={format.position(selected)}
+          main={{ label: t('marks.goHere'), onPress: () => places.steerTo(selected) }}
+          other={{ label: t('marks.details'), onPress: () => onOpen(selected.id) }}
+          testID="selected-mark"
+        />
+      )}
+      {places.views}
+    </InsetsTaken>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useWording } from '../../hooks/useWording';
+import { space } from '../../theme';
+import { Card, Note, Row, SearchField, Sheet } from '../../ui';
+import { harbourChoice, positionChoice, type Choice } from './choice';
+import { CoordinatesSheet } from './CoordinatesSheet';
+import { HarbourRow, MarkRow, PositionRow } from './PlaceRow';
+import { useFoundPlaces } from './useFoundPlaces';
+
+/** Rows of each sort, before and during a search. */
+const MAX_NEAREST = 5;
+const MAX_FOUND = 20;
+/** The sheet keeps this share of the window while results come and go, so its field stays put. */
+const STEADY_SHARE = 0.75;
+
+type Props = {
+  title: string;
+  /** A choice without a place asks for a point on the caller's chart: see `useAim`. */
+  onChoose: (choice: Choice) => void;
+  /** Also called just before `onChoose`. */
+  onClose: () => void;
+};
+
+/** Asks for a mark, a harbour, typed coordinates or a point on the chart. */
+export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
+  const { t } = useWording();
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  const [typing, setTyping] = useState(false);
+  const searching = query.trim() !== '';
+  const maxRows = searching ? MAX_FOUND : MAX_NEAREST;
+  const { marks, harbours, position } = useFoundPlaces(query, maxRows);
+
+  function choose(choice: Choice): void {
+    onClose();
+    onChoose(choice);
+  }
+
+  return (
+    <>
+      <Sheet title={title} onClose={onClose} testID="place-chooser">
+        <SearchField label={t('marks.search')} onChangeText={setQuery} />
+        <View style={[styles.results, { minHeight: height * STEADY_SHARE }]}>
+          {!searching && (
+            <Card list>
+              <Row
+                icon="gesture-tap"
+                title={t('marks.onChart')}
+                onPress={() => choose(positionChoice(null))}
+              />
+              <Row
+                icon="keyboard-outline"
+                title={t('marks.coordinates')}
+                onPress={() => setTyping(true)}
+              />
+            </Card>
+          )}
+          {position && (
+            <Card list>
+              <PositionRow position={position} onPress={() => choose(positionChoice(position))} />
+            </Card>
+          )}
+          {marks.length > 0 && (
+            <Card list title={t('marks.own')}>
+              {marks.slice(0, maxRows).map((mark) => (
+                <MarkRow
+                  key={mark.id}
+                  mark={mark}
+                  onPress={() => choose({ source: 'mark', place: mark })}
+                />
+              ))}
+            </Card>
+          )}
+          {harbours.length > 0 && (
+            <Card list title={t('marks.harbours.title')}>
+              {harbours.map((harbour) => (
+                <HarbourRow
+                  key={harbour.id}
+                  harbour={harbour}
+                  onPress={() => choose(harbourChoice(harbour))}
+                />
+              ))}
+            </Card>
+          )}
+          {searching && !position && marks.length + harbours.length === 0 && (
+            <Note text={t('marks.notFound')} />
+          )}
+        </View>
+      </Sheet>
+      {typing && (
+        <CoordinatesSheet
+          onEnter={(typed) => choose(positionChoice(typed))}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ results: { gap: space.md } });

@@ -1,0 +1,103 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { LatLon } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { markName } from '../../i18n/placeNames';
+import { distanceNm } from '../../lib/geo/sphere';
+import type { Harbour } from '../../lib/harbour';
+import { symbolOf, type OwnMark } from '../../lib/marks';
+import { GLYPHS } from '../../map/icons/glyphs';
+import { radius, space, useTheme } from '../../theme';
+import { Icon, Row, Text, type IconName } from '../../ui';
+import { joined } from '../cockpit/readouts';
+
+type Handling = Pick<ComponentProps<typeof Row>, 'onPress' | 'menu' | 'selected'>;
+type Props = Handling & {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  at: LatLon;
+  own?: boolean;
+};
+
+/** A place in a list, with its distance from the boat while there is a fix. */
+function PlaceRow({ icon, at, own, ...row }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { format } = useWording();
+  const away = useStore(useServices().position.state, ({ fix, live }) =>
+    live && fix ? format.distance(distanceNm(fix, at), 1).text : undefined,
+  );
+  return (
+    <Row
+      {...row}
+      testID={own ? 'mark-row' : 'place-row'}
+      leading={
+        <View style={[styles.badge, { backgroundColor: colors.raised }]}>
+          <Icon name={icon} size="sm" color={own ? 'accent' : 'muted'} />
+        </View>
+      }
+      trailing={
+        away && (
+          <Text
+            variant="captionStrong"
+            color="muted"
+            style={[styles.away, row.menu && styles.byMenu]}
+          >
+            {away}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+export function MarkRow({ mark, ...handling }: Handling & { mark: OwnMark }): ReactNode {
+  const wording = useWording();
+  const symbol = symbolOf(mark);
+  return (
+    <PlaceRow
+      {...handling}
+      own
+      at={mark}
+      icon={GLYPHS[symbol]}
+      title={markName(mark, wording)}
+      subtitle={wording.t(`marks.symbols.${symbol}`)}
+    />
+  );
+}
+
+export function HarbourRow({ harbour, ...handling }: Handling & { harbour: Harbour }): ReactNode {
+  const { t } = useWording();
+  const { name, type, country } = harbour;
+  return (
+    <PlaceRow
+      {...handling}
+      at={harbour}
+      icon={GLYPHS[type]}
+      title={name}
+      subtitle={joined(t(`marks.harbours.${type}`), country)}
+    />
+  );
+}
+
+export function PositionRow({ position, ...handling }: Handling & { position: LatLon }): ReactNode {
+  const { t, format } = useWording();
+  return (
+    <PlaceRow
+      {...handling}
+      at={position}
+      icon="crosshairs"
+      title={format.position(position)}
+      subtitle={t('common.position')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { padding: space.sm, borderRadius: radius.round },
+  away: { fontVariant: ['tabular-nums'] },
+  byMenu: { marginRight: -space.md },
+});

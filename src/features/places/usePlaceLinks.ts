@@ -1,0 +1,38 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { LatLon } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { goToPlace, type Place } from '../../lib/route/goTo';
+import { useToast } from '../../ui';
+import type { ChartRequest } from '../chart/useFraming';
+
+type PlaceLinks = {
+  showMark(id: string): void;
+  showHarbour(id: string): void;
+  showPosition(position: LatLon): void;
+  /** Starts steering, unless a MOB is running. */
+  goTo(place: Place): void;
+};
+
+/** Leads to a place on the cockpit's chart, from any screen. */
+export function usePlaceLinks(): PlaceLinks {
+  const navigation = useNavigation();
+  const { helm } = useServices();
+  const { t } = useWording();
+  const toast = useToast();
+  const toChart = (request: ChartRequest): void =>
+    navigation.dispatch(CommonActions.navigate('Chart', request));
+  return {
+    showMark: (mark) => toChart({ mark }),
+    showHarbour: (harbour) => toChart({ harbour }),
+    showPosition: ({ lat, lon }) => toChart({ at: `${lat},${lon}` }),
+    goTo(place) {
+      if (helm.state.getState().goTo?.kind === 'mob') {
+        return toast({ text: t('distress.mobFirst'), atTop: true });
+      }
+      helm.goTo(goToPlace(place));
+      toChart({});
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { latLonSchema } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import type { ChartRequest } from '../chart/useFraming';
+import { harbourChoice, positionChoice, type Choice } from './choice';
+
+/** Calls `show` with the harbour or position that a screen or a link asked for. */
+export function useRequestedPlace(
+  { harbour, at }: ChartRequest,
+  show: (choice: Choice) => void,
+): void {
+  const { harbours } = useServices();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const showChoice = useEffectEvent(show);
+
+  useEffect(() => {
+    if (!harbour && !at) return;
+    const found = harbour && harbours.get(harbour);
+    const [lat, lon] = at?.split(',').map(parseFloat) ?? [];
+    const position = latLonSchema.safeParse({ lat, lon }).data;
+    if (found) showChoice(harbourChoice(found));
+    else if (position) showChoice(positionChoice(position));
+    navigation.setParams({ harbour: undefined, at: undefined });
+  }, [harbour, at, harbours, navigation]);
+}

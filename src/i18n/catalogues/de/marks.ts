@@ -1,0 +1,73 @@
+import type { Translation } from '../../keys';
+
+export const marks: Translation<'marks'> = {
+  title: 'Markierungen und Häfen',
+  own: 'Markierungen und Hafeneinträge',
+  free: {
+    name: 'Markierung',
+    title: 'Markierungen',
+    count: {
+      one: '%{count} Markierung',
+      other: '%{count} Markierungen',
+    },
+    add: 'Neue Markierung',
+    edit: 'Markierung bearbeiten',
+  },
+  harbourEntry: {
+    name: 'Hafeneintrag',
+    title: 'Hafeneinträge',
+    count: {
+      one: '%{count} Hafeneintrag',
+      other: '%{count} Hafeneinträge',
+    },
+    add: 'Neuer Hafeneintrag',
+    edit: 'Hafeneintrag bearbeiten',
+  },
+  kind: 'Art',
+  symbol: 'Symbol: %{name}',
+  symbols: {
+    pin: 'Markierung',
+    anchorage: 'Ankerplatz',
+    buoy: 'Festmachetonne',
+    hazard: 'Gefahrenstelle',
+    fishing: 'Angelplatz',
+    flag: 'Treffpunkt',
+    marina: 'Yachthafen',
+    fuelDock: 'Bootstankstelle',
+    yard: 'Werft',
+    harbourMaster: 'Hafenmeister',
+    water: 'Trinkwasser',
+    shop: 'Proviant',
+  },
+  note: 'Notiz (optional)',
+  details: 'Details',
+  edit: 'Bearbeiten',
+  delete: 'Löschen',
+  deleted: '„%{name}“ gelöscht',
+  showAll: 'Alle Markierungen zeigen',
+  empty:
+    'Noch keine Markierungen. Drücken Sie lange auf die Karte, um eine Markierung oder einen Hafeneintrag anzulegen.',
+  search: 'Nach Name oder Position suchen',
+  notFound:
+    'Nichts gefunden. Versuchen Sie die örtliche Schreibweise oder einen Nachbarort: Kleine Häfen können fehlen.',
+  harbours: {
+    title: 'Häfen und Orte (ungefähre Lage)',
+    port: 'Hafen',
+    town: 'Küstenort',
+    offline: 'Häfen finden, auch offline',
+    portsCredit: 'Häfen in der Hafensuche',
+    townsCredit: 'Küstenorte, ausgewählt und mit gerundeten Positionen',
+  },
+  goTo: 'Ziel ansteuern',
+  goHere: 'Ansteuern',
+  direct: 'Direkt zum Ziel',
+  target: 'Gewählte Position',
+  onChart: 'Punkt auf der Karte',
+  coordinates: 'Koordinaten eingeben',
+  aim: {
+    first: 'Tippen Sie auf der Karte auf Ihr Ziel.',
+    position: 'Zum Verschieben das Ziel ziehen oder auf die Karte tippen.',
+    port: 'Ungefähre Position. Ziel auf die Hafeneinfahrt ziehen oder dort tippen.',
+    town: 'Ungefähre Ortsmitte, eventuell ohne Hafen. Ziel auf die Einfahrt ziehen.',
+  },
+};

@@ -1,0 +1,73 @@
+import type { Translation } from '../../keys';
+
+export const marks: Translation<'marks'> = {
+  title: 'Repères et ports',
+  own: 'Repères et fiches de port',
+  free: {
+    name: 'Repère',
+    title: 'Repères',
+    count: {
+      one: '%{count} repère',
+      other: '%{count} repères',
+    },
+    add: 'Nouveau repère',
+    edit: 'Modifier le repère',
+  },
+  harbourEntry: {
+    name: 'Fiche de port',
+    title: 'Fiches de port',
+    count: {
+      one: '%{count} fiche de port',
+      other: '%{count} fiches de port',
+    },
+    add: 'Nouvelle fiche de port',
+    edit: 'Modifier la fiche de port',
+  },
+  kind: 'Type',
+  symbol: 'Symbole\u00a0: %{name}',
+  symbols: {
+    pin: 'Repère',
+    anchorage: 'Mouillage',
+    buoy: 'Bouée de corps-mort',
+    hazard: 'Danger',
+    fishing: 'Coin de pêche',
+    flag: 'Point de rendez-vous',
+    marina: 'Port de plaisance',
+    fuelDock: 'Ponton carburant',
+    yard: 'Chantier naval',
+    harbourMaster: 'Capitainerie',
+    water: 'Eau potable',
+    shop: 'Avitaillement',
+  },
+  note: 'Note (facultative)',
+  details: 'Détails',
+  edit: 'Modifier',
+  delete: 'Supprimer',
+  deleted: 'Repère «\u00a0%{name}\u00a0» supprimé',
+  showAll: 'Afficher tous les repères',
+  empty:
+    'Aucun repère pour l’instant. Faites un appui long sur la carte pour ajouter un repère ou une fiche de port.',
+  search: 'Rechercher par nom ou position',
+  notFound:
+    'Aucun résultat. Essayez le nom local ou une ville voisine\u00a0: de petits ports peuvent manquer.',
+  harbours: {
+    title: 'Ports et villes (position approximative)',
+    port: 'Port',
+    town: 'Ville côtière',
+    offline: 'Trouvez un port, même hors ligne',
+    portsCredit: 'Ports de la recherche',
+    townsCredit: 'Villes côtières, sélectionnées, aux positions arrondies',
+  },
+  goTo: 'Aller à',
+  goHere: 'Aller ici',
+  direct: 'Route directe',
+  target: 'Position choisie',
+  onChart: 'Point sur la carte',
+  coordinates: 'Saisir des coordonnées',
+  aim: {
+    first: 'Touchez votre destination sur la carte.',
+    position: 'Pour déplacer le point, faites-le glisser ou touchez la carte.',
+    port: 'Position approximative. Glissez le point sur l’entrée du port ou touchez-la.',
+    town: 'Centre-ville approximatif, peut-être sans port. Glissez le point sur l’entrée.',
+  },
+};

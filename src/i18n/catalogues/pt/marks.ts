@@ -1,0 +1,73 @@
+import type { Translation } from '../../keys';
+
+export const marks: Translation<'marks'> = {
+  title: 'Marcas e portos',
+  own: 'Marcas e fichas de porto',
+  free: {
+    name: 'Marca',
+    title: 'Marcas',
+    count: {
+      one: '%{count} marca',
+      other: '%{count} marcas',
+    },
+    add: 'Nova marca',
+    edit: 'Editar marca',
+  },
+  harbourEntry: {
+    name: 'Ficha de porto',
+    title: 'Fichas de porto',
+    count: {
+      one: '%{count} ficha de porto',
+      other: '%{count} fichas de porto',
+    },
+    add: 'Nova ficha de porto',
+    edit: 'Editar ficha de porto',
+  },
+  kind: 'Tipo',
+  symbol: 'Símbolo: %{name}',
+  symbols: {
+    pin: 'Marca',
+    anchorage: 'Fundeadouro',
+    buoy: 'Boia de amarração',
+    hazard: 'Perigo',
+    fishing: 'Pesqueiro',
+    flag: 'Ponto de encontro',
+    marina: 'Marina',
+    fuelDock: 'Cais de combustível',
+    yard: 'Estaleiro',
+    harbourMaster: 'Receção da marina',
+    water: 'Água potável',
+    shop: 'Mantimentos',
+  },
+  note: 'Nota (opcional)',
+  details: 'Detalhes',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  deleted: 'Eliminou «%{name}»',
+  showAll: 'Mostrar todas as marcas',
+  empty:
+    'Ainda não há marcas. Toque sem soltar na carta para adicionar uma marca ou uma ficha de porto.',
+  search: 'Procurar por nome ou posição',
+  notFound:
+    'Sem resultados. Experimente o nome local ou uma localidade próxima: podem faltar portos pequenos.',
+  harbours: {
+    title: 'Portos e localidades (posição aproximada)',
+    port: 'Porto',
+    town: 'Localidade costeira',
+    offline: 'Procure portos, mesmo sem ligação',
+    portsCredit: 'Portos da pesquisa',
+    townsCredit: 'Localidades costeiras, selecionadas e com posições arredondadas',
+  },
+  goTo: 'Ir para',
+  goHere: 'Ir para aqui',
+  direct: 'Direto ao destino',
+  target: 'Posição escolhida',
+  onChart: 'Ponto na carta',
+  coordinates: 'Introduzir coordenadas',
+  aim: {
+    first: 'Toque no seu destino na carta.',
+    position: 'Para mover o destino, arraste-o ou toque na carta.',
+    port: 'Posição aproximada. Arraste o destino para a entrada do porto ou toque nela.',
+    town: 'Centro aproximado da localidade, talvez sem porto. Arraste o destino para a entrada.',
+  },
+};
