@@ -31,12 +31,16 @@ type Icon = {
 };
 
 const ICONS: Record<string, Icon> = {
-  icon: { sizePx: 1024, fill: 0.88, inks: BLUES, corner: 0 },
+  'assets/icon': { sizePx: 1024, fill: 0.88, inks: BLUES, corner: 0 },
   // Android's launchers may crop all but the middle 61 %.
-  'adaptive-icon': { sizePx: 1024, fill: 0.56, inks: BLUES },
-  'splash-icon': { sizePx: 1024, fill: 1, inks: BLUES },
-  'notification-icon': { sizePx: 96, fill: 1.08, inks: WHITE, small: true },
-  favicon: { sizePx: 96, fill: 0.96, inks: BLUES, corner: 0.2, small: true },
+  'assets/adaptive-icon': { sizePx: 1024, fill: 0.56, inks: BLUES },
+  'assets/splash-icon': { sizePx: 1024, fill: 1, inks: BLUES },
+  'assets/notification-icon': { sizePx: 96, fill: 1.08, inks: WHITE, small: true },
+  'assets/favicon': { sizePx: 96, fill: 0.96, inks: BLUES, corner: 0.2, small: true },
+  'public/icon-192': { sizePx: 192, fill: 0.88, inks: BLUES, corner: 0.2 },
+  'public/icon-512': { sizePx: 512, fill: 0.88, inks: BLUES, corner: 0.2 },
+  // A web app's launcher may crop all but the middle 80 %.
+  'public/icon-maskable': { sizePx: 512, fill: 0.76, inks: BLUES, corner: 0 },
 };
 
 function circle(radius: number): Path2D {
@@ -100,4 +104,4 @@ function draw(icon: Icon): Buffer {
   return canvas.toBuffer('image/png');
 }
 
-for (const [name, icon] of Object.entries(ICONS)) writeFileSync(`assets/${name}.png`, draw(icon));
+for (const [name, icon] of Object.entries(ICONS)) writeFileSync(`${name}.png`, draw(icon));
