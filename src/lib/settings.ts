@@ -33,6 +33,8 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGES).nullable(),
   units: unitsSchema,
   appearance: z.enum(['system', 'day', 'dark']),
+  /** Whether keys without Ctrl or ⌘ are shortcuts. */
+  characterKeys: z.boolean(),
   night: z.boolean(),
   nightBrightnessPercent: z.number().min(MIN_BRIGHTNESS_PERCENT).max(100),
   chartLayer: z.enum(['base', 'satellite']),
@@ -48,6 +50,7 @@ export const DEFAULT_SETTINGS: Settings = {
   language: null,
   units: { distance: 'nautical', volume: 'litres', length: 'metres' },
   appearance: 'system',
+  characterKeys: true,
   night: false,
   nightBrightnessPercent: 100,
   chartLayer: 'base',

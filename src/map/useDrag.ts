@@ -9,16 +9,23 @@ import { dragOverlay } from './overlays/route';
 
 type Point = LatLon & { id: string };
 
+/** Stands between two points. Dragged, it becomes a new point at `index`. */
+export type Handle = LatLon & { index: number; fromZoom: number };
+
+type Hold = { from: LatLon; neighbours: Point[]; land(position: LatLon): void; movedTo?: LatLon };
+
 export type Draggable = {
   /** In the order that joins them: a point in the hand stays tied to its neighbours. */
   points: readonly Point[];
   /** Called once, on letting go. Until then the chart draws the move itself. */
   onDrop(id: string, position: LatLon): void;
+  between?: { handles: readonly Handle[]; onDrop(position: LatLon, index: number): void };
 };
 
 export type Drag = {
   points: readonly Point[];
-  /** Takes hold of the point under a finger. False if there is none. */
+  handles: readonly Handle[] | undefined;
+  /** Takes hold of the point or handle under a finger. False if there is none. */
   grab(at: LatLon): boolean;
   /** By how far the finger has come, so that the point does not jump under it. */
   move(travel: Pixels): void;
@@ -26,16 +33,32 @@ export type Drag = {
   cancel(): void;
 };
 
+export function handlesAt(zoom: number, handles: readonly Handle[] = []): Handle[] {
+  return handles.filter(({ fromZoom }) => zoom >= fromZoom);
+}
+
+function holdAt({ points, onDrop, between }: Draggable, at: LatLon, zoom: number): Hold | null {
+  const point = pointAt(points, at, zoom);
+  if (point) {
+    const index = points.indexOf(point);
+    const neighbours = [points[index - 1], points[index + 1]].filter(Boolean);
+    return { from: point, neighbours, land: (to) => onDrop(point.id, to) };
+  }
+  const handle = pointAt(handlesAt(zoom, between?.handles), at, zoom);
+  if (!handle) return null;
+  const neighbours = points.slice(handle.index - 1, handle.index + 1);
+  return { from: handle, neighbours, land: (to) => between?.onDrop(to, handle.index) };
+}
+
 /** Updates only the point in the hand, so that a long route is not rebuilt on every move. */
 export function useDrag(
   camera: Camera,
   draggable: Draggable | undefined,
 ): { drag: Drag; overlay: Overlay } | null {
-  const hand = useRef<{ point: Point; neighbours: Point[]; movedTo: LatLon | null }>(null);
+  const hand = useRef<Hold>(null);
   const [shown, setShown] = useState<{ position: LatLon; neighbours: Point[] } | null>(null);
   const overlay = useMemo(() => dragOverlay(shown), [shown]);
   if (!draggable) return null;
-  const { points, onDrop } = draggable;
   const zoom = (): number => camera.state.getState().viewpoint.zoom;
 
   function cancel(): void {
@@ -44,24 +67,21 @@ export function useDrag(
   }
 
   const drag: Drag = {
-    points,
+    points: draggable.points,
+    handles: draggable.between?.handles,
     cancel,
     grab(at) {
-      const point = pointAt(points, at, zoom());
-      if (!point) return false;
-      const index = points.indexOf(point);
-      const neighbours = [points[index - 1], points[index + 1]].filter(Boolean);
-      hand.current = { point, neighbours, movedTo: null };
-      return true;
+      hand.current = holdAt(draggable, at, zoom());
+      return hand.current !== null;
     },
     move(travel) {
       if (!hand.current) return;
-      const position = positionAt({ centre: hand.current.point, zoom: zoom() }, travel);
+      const position = positionAt({ centre: hand.current.from, zoom: zoom() }, travel);
       hand.current.movedTo = position;
       setShown({ position, neighbours: hand.current.neighbours });
     },
     drop() {
-      if (hand.current?.movedTo) onDrop(hand.current.point.id, hand.current.movedTo);
+      if (hand.current?.movedTo) hand.current.land(hand.current.movedTo);
       cancel();
     },
   };

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlarmFrame } from '../features/alarms/AlarmFrame';
 import { NoticeBar } from '../features/alarms/NoticeBar';
+import { MenuBar } from '../features/desktop/MenuBar';
+import { WindowCommands } from '../features/desktop/WindowCommands';
 import { ExportSheet } from '../features/gpx/ExportSheet';
 import { ImportSheet } from '../features/gpx/ImportSheet';
 import { useLayout } from '../hooks/useLayout';
@@ -21,7 +23,8 @@ type Props = {
 
 /** The rail or the tab bar, and beside it the alarms above the screens and their sheets. */
 export function AreaFrame({ state, navigation, children }: Props): ReactNode {
-  const railed = useLayout().navigation !== 'tabBar';
+  const layout = useLayout();
+  const railed = layout.navigation !== 'tabBar';
   const { name, key } = state.routes[state.index];
   const current = name as Area;
 
@@ -33,16 +36,20 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.frame, railed && styles.railed]}>
-      {railed && <Rail current={current} onChoose={choose} />}
-      <InsetsTaken left={railed} bottom={!railed}>
-        <AlarmFrame underBanner={<NoticeBar />}>
-          {children}
-          <ImportSheet />
-          <ExportSheet />
-        </AlarmFrame>
-      </InsetsTaken>
-      {!railed && <TabBar current={current} onChoose={choose} />}
+    <View style={styles.frame}>
+      {layout.desktop && <MenuBar />}
+      <View style={[styles.frame, railed && styles.railed]}>
+        {railed && <Rail current={current} onChoose={choose} />}
+        <InsetsTaken left={railed} bottom={!railed}>
+          <AlarmFrame underBanner={<NoticeBar />}>
+            {children}
+            <WindowCommands />
+            <ImportSheet />
+            <ExportSheet />
+          </AlarmFrame>
+        </InsetsTaken>
+        {!railed && <TabBar current={current} onChoose={choose} />}
+      </View>
     </View>
   );
 }

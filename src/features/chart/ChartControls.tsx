@@ -5,6 +5,7 @@ import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import { space, touch } from '../../theme';
 import { IconButton } from '../../ui';
+import { useCommand } from '../desktop/useCommand';
 import { LayersSheet } from './LayersSheet';
 
 /** A floating button and the gap after it. */
@@ -35,6 +36,8 @@ export function ChartControls({ camera, buttons, children }: Props): ReactNode {
   const { t } = useWording();
   const [height, setHeight] = useState(Infinity);
   const [choosingLayers, setChoosingLayers] = useState(false);
+  useCommand('zoomIn', () => camera.current?.zoomBy(1));
+  useCommand('zoomOut', () => camera.current?.zoomBy(-1));
 
   const layers: ChartButton = {
     testID: 'chart-layers',

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
@@ -15,6 +16,7 @@ import type { Choice } from '../places/choice';
 import { PlaceChooser } from '../places/PlaceChooser';
 import { useChartPlaces } from '../places/useChartPlaces';
 import { useRequestedPlace } from '../places/useRequestedPlace';
+import { useRuler } from '../ruler/useRuler';
 import { NightControls } from '../settings/NightControls';
 import { ChartControls } from './ChartControls';
 import { homeWaters } from './homeWaters';
@@ -40,6 +42,7 @@ export function CockpitChart({ request, children }: Props): ReactNode {
   const toast = useToast();
   const { openMob, openDistress } = useShortcuts();
   const overlays = useLiveOverlays();
+  const ruler = useRuler(useLayout().desktop);
   const fix = useStore(position.state, (state) => state.fix);
   const camera = useRef<ChartCamera>(null);
   const [following, setFollowing] = useState(true);
@@ -94,17 +97,19 @@ export function CockpitChart({ request, children }: Props): ReactNode {
       <ChartView
         ref={camera}
         withHarbours
-        overlays={[...overlays, places.overlay]}
+        overlays={[...overlays, places.overlay, ...ruler.overlays]}
         draggable={places.draggable}
         initialPoints={homeWaters(services)}
         follow={following ? fix : null}
         onUserMove={() => setFollowing(false)}
         onPress={select}
         onLongPress={places.longPress}
+        {...ruler.gestures}
       >
         <ChartControls
           camera={camera}
           buttons={[
+            ...ruler.buttons,
             {
               testID: 'chart-night',
               icon: 'weather-night',
@@ -128,6 +133,7 @@ export function CockpitChart({ request, children }: Props): ReactNode {
         >
           {children}
         </ChartControls>
+        {ruler.card}
       </ChartView>
       {places.views}
       {markActions.sheets}

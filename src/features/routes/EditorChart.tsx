@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useMemo, useState, type ReactNode, type RefObject } from 'react';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
@@ -6,6 +6,7 @@ import { canSave, canUndo } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { ChartPress } from '../../map/ChartView';
 import { Pill } from '../../ui';
+import { legHandles } from './legHandles';
 import { RouteChart } from './RouteChart';
 import type { DraftEditing } from './useRouteDraft';
 
@@ -21,6 +22,7 @@ export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNo
   const { desktop } = useLayout();
   const { draft, waypoints, selectedId, select, edit, insert, undo } = editing;
   const [hasDragged, setHasDragged] = useState(false);
+  const handles = useMemo(() => legHandles(waypoints), [waypoints]);
   const howToAdd = desktop ? 'routes.editor.clickToAdd' : 'routes.editor.tapToAdd';
 
   const append = ({ position }: ChartPress): void => insert(position);
@@ -43,15 +45,14 @@ export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNo
       onLongPress={append}
       draggable={{
         points: waypoints,
+        between: { handles, onDrop: insert },
         onDrop(id, to) {
           edit({ type: 'change', id, to });
           select(id);
           setHasDragged(true);
         },
       }}
-      buttons={[
-        { icon: 'undo', label: t('common.undo'), disabled: !canUndo(draft), onPress: undo },
-      ]}
+      undo={{ disabled: !canUndo(draft), onPress: undo }}
     >
       {!canSave(draft) && <Pill icon="gesture-tap" label={t(howToAdd)} />}
       {canSave(draft) && !hasDragged && (

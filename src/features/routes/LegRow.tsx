@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-nat
 import type { LatLon, Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { bearingDeg, distanceNm } from '../../lib/geo/sphere';
-import { figureStyles, space, touch, useTheme } from '../../theme';
+import { figureStyles, space, touch } from '../../theme';
 import { Text, Touchable } from '../../ui';
 
 const FIGURE_WIDTH = 48;
@@ -18,12 +18,12 @@ function useFigureColumn(): TextStyle {
   return { minWidth: FIGURE_WIDTH * useWindowDimensions().fontScale, textAlign: 'right' };
 }
 
-export function LegHead(): ReactNode {
+export function LegHead({ gripped }: Pick<Props, 'gripped'>): ReactNode {
   const { t, format } = useWording();
   const column = useFigureColumn();
   return (
-    <View aria-hidden style={[styles.row, styles.head]}>
-      <Text variant="label" color="muted" style={styles.name}>
+    <View aria-hidden style={[styles.row, styles.head, gripped && styles.headPastGrip]}>
+      <Text variant="label" color="muted" style={styles.fill}>
         {t('routes.legs.waypoint')}
       </Text>
       <Text variant="small" color="muted" style={column}>
@@ -41,13 +41,14 @@ type Props = {
   from: LatLon | undefined;
   to: Waypoint;
   selected: boolean;
+  /** A grip stands before the row. */
+  gripped: boolean;
   onPress: (waypoint: Waypoint) => void;
 };
 
 /** A waypoint with the bearing and length of the leg that ends at it. */
-export function LegRow({ from, to, selected, onPress }: Props): ReactNode {
+export function LegRow({ from, to, selected, gripped, onPress }: Props): ReactNode {
   const { t, format } = useWording();
-  const { colors } = useTheme();
   const height = useLegRowHeight();
   const figure = [figureStyles.xs, useFigureColumn()];
   const leg = from && {
@@ -65,14 +66,9 @@ export function LegRow({ from, to, selected, onPress }: Props): ReactNode {
       aria-label={spoken}
       aria-current={selected}
       onPress={() => onPress(to)}
-      style={[
-        styles.row,
-        { height, borderColor: colors.line },
-        from && styles.divided,
-        selected && { backgroundColor: colors.raised },
-      ]}
+      style={[styles.row, styles.fill, { height }, gripped && styles.pastGrip]}
     >
-      <Text variant="strong" numberOfLines={2} style={styles.name}>
+      <Text variant="strong" numberOfLines={2} style={styles.fill}>
         {name}
       </Text>
       {leg && (
@@ -88,6 +84,7 @@ export function LegRow({ from, to, selected, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg },
   head: { paddingVertical: space.sm },
-  divided: { borderTopWidth: 1 },
-  name: { flex: 1 },
+  pastGrip: { paddingLeft: 0 },
+  headPastGrip: { paddingLeft: touch.normal },
+  fill: { flex: 1 },
 });

@@ -8,7 +8,9 @@ import { ChartView } from '../../map/ChartView';
 import { boatOverlay } from '../../map/overlays/boat';
 import { routeOverlay } from '../../map/overlays/route';
 import { ChartControls } from '../chart/ChartControls';
-import { legHandles } from './legHandles';
+import { useCommand } from '../desktop/useCommand';
+import { useRuler } from '../ruler/useRuler';
+import { handleOverlay } from './legHandles';
 
 type Controls = ComponentProps<typeof ChartControls>;
 
@@ -16,24 +18,25 @@ type Props = Pick<ComponentProps<typeof ChartView>, 'draggable' | 'onPress' | 'o
   Pick<Controls, 'camera' | 'children'> & {
     waypoints: readonly Waypoint[];
     selectedId: string | null;
-    buttons?: Controls['buttons'];
+    undo?: { disabled: boolean; onPress: () => void };
   };
 
-/** One route and the own boat. A route whose points can be dragged also gets its leg handles. */
+/** One route, the own boat and the ruler. While the ruler is out, the route cannot be changed here. */
 export function RouteChart({
   camera,
   waypoints,
   selectedId,
-  buttons = [],
+  undo,
   children,
   ...gestures
 }: Props): ReactNode {
   const { position, routes } = useServices();
   const { t } = useWording();
   const { fix, live } = useStore(position.state);
-  const editable = gestures.draggable !== undefined;
+  const ruler = useRuler();
+  const spots = gestures.draggable?.between?.handles;
   const route = useMemo(() => routeOverlay(waypoints, { selectedId }), [waypoints, selectedId]);
-  const handles = useMemo(() => legHandles(editable ? waypoints : []), [editable, waypoints]);
+  const handles = useMemo(() => handleOverlay(spots ?? []), [spots]);
   const boat = useMemo(() => boatOverlay(fix, !live), [fix, live]);
 
   // A chart that opened before the first fix goes to the boat, unless work on it has begun.
@@ -48,29 +51,38 @@ export function RouteChart({
   // At a desk with no position, the last route tells where the skipper sails.
   const home = fix ? [fix] : (routes.state.getState().items.at(-1)?.waypoints ?? []);
   const subject = waypoints.length > 0 ? waypoints : home;
+  const showWhole = (): void => camera.current?.fit(subject);
+  const canUndo = undo?.disabled === false && !ruler.measuring;
+  useCommand('wholeRoute', subject.length > 0 && showWhole);
+  useCommand('undo', canUndo && undo.onPress);
 
   return (
     <ChartView
       {...gestures}
+      {...ruler.gestures}
       ref={camera}
-      overlays={[route, handles, boat]}
+      overlays={[route, handles, boat, ...ruler.overlays]}
       initialPoints={subject}
       onUserMove={() => (awaitsBoat.current = false)}
     >
       <ChartControls
         camera={camera}
         buttons={[
+          ...ruler.buttons,
           {
             icon: 'fit-to-screen-outline',
             label: t('routes.showWhole'),
             disabled: subject.length === 0,
-            onPress: () => camera.current?.fit(subject),
+            onPress: showWhole,
           },
-          ...buttons,
+          ...(undo
+            ? [{ ...undo, icon: 'undo', label: t('common.undo'), disabled: !canUndo } as const]
+            : []),
         ]}
       >
-        {children}
+        {!ruler.measuring && children}
       </ChartControls>
+      {ruler.card}
     </ChartView>
   );
 }

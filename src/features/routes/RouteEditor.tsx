@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { hasChanges } from '../../lib/route/draft';
+import { canSave, hasChanges } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { Draft } from '../../store/collection';
 import { IconButton, Note, useLeaveGuard } from '../../ui';
+import { useCommand } from '../desktop/useCommand';
 import { EditorChart } from './EditorChart';
 import { EditorFooter } from './EditorFooter';
 import { EditorSheet, type Task } from './EditorSheet';
@@ -17,7 +17,6 @@ import { RouteFigures } from './RouteFigures';
 import { useActiveRouteId } from './useActiveRouteId';
 import { usePlanningLayout } from './usePlanningLayout';
 import { useRouteDraft } from './useRouteDraft';
-import { useUndoKey } from './useUndoKey';
 
 type Props = {
   /** What the editor opens with. Without an id, saving makes a new route. */
@@ -38,7 +37,9 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
   const [routeId] = useState(() => route.id ?? newId());
   const [task, setTask] = useState<Task | null>(null);
   const [listWanted, setListWanted] = useState(false);
-  useUndoKey(useIsFocused(), editing.undo);
+  useCommand('saveRoute', canSave(draft) && save);
+  useCommand('renameRoute', () => setTask({ kind: 'rename' }));
+  useCommand('reverseRoute', canSave(draft) && (() => editing.edit({ type: 'reverse' })));
 
   function save(): void {
     routes.save({ ...route, id: routeId, name: draft.current.name, waypoints });
@@ -90,6 +91,10 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
             waypoints={waypoints}
             selectedId={editing.selectedId}
             onPress={({ id }) => openWaypoint(id)}
+            onMove={({ id }, index) => {
+              editing.edit({ type: 'move', id, index });
+              editing.select(id);
+            }}
           />
         ) : (
           <Note text={t('routes.editor.howTo')} />

@@ -1,14 +1,17 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
+import { useLayout } from '../../hooks/useLayout';
 import type { ChartCamera } from '../../map/camera';
 import { MenuButton } from '../../ui';
+import { useCommand } from '../desktop/useCommand';
 import { LegTable } from './LegTable';
 import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
 import { RouteChart } from './RouteChart';
 import { RouteFigures } from './RouteFigures';
 import { useActiveRouteId } from './useActiveRouteId';
+import { useMoveWaypoint } from './useMoveWaypoint';
 import { useRouteActions } from './useRouteActions';
 import { useRouteLinks } from './useRouteLinks';
 
@@ -19,6 +22,8 @@ export function RouteInspector({ route }: Props): ReactNode {
   const { toLibrary } = useRouteLinks();
   const { activate, edit, rename, remove, renameSheet } = useRouteActions(route);
   const active = useActiveRouteId() === route.id;
+  const { desktop } = useLayout();
+  const moveWaypoint = useMoveWaypoint(route);
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
 
@@ -29,6 +34,10 @@ export function RouteInspector({ route }: Props): ReactNode {
     toLibrary();
     remove.onPress();
   }
+
+  useCommand('editRoute', edit.onPress);
+  useCommand('renameRoute', rename.onPress);
+  useCommand('deleteRoute', leaveAndRemove);
 
   return (
     <PlanningFrame
@@ -53,6 +62,8 @@ export function RouteInspector({ route }: Props): ReactNode {
           select(waypoint.id);
           camera.current?.centre(waypoint);
         }}
+        // At the helm, a finger that meant to scroll must not change a saved route.
+        onMove={desktop ? moveWaypoint : undefined}
       />
       {renameSheet}
     </PlanningFrame>

@@ -1,28 +1,31 @@
 import type { FilterSpecification } from '@maplibre/maplibre-react-native';
-import type { Feature } from 'geojson';
 
 import type { LatLon } from '../../../contract/records';
-import type { Leg } from '../../lib/route/leg';
 import { middleOf } from '../../lib/route/middle';
 import { pointFeature } from '../../map/features';
 import { offsetOf } from '../../map/mercator';
 import type { Overlay, OverlayLayer } from '../../map/overlay';
+import type { Handle } from '../../map/useDrag';
 import type { ChartColors } from '../../theme';
 
 /** On a shorter leg, a finger on the handle would press one of the waypoints. */
 const SHORTEST_LEG_PX = 52;
 
-function handle(leg: Leg): Feature {
-  const { x, y } = offsetOf({ centre: leg.from, zoom: 0 }, leg.to);
-  return pointFeature(middleOf(leg), { legAtZoom0Px: Math.hypot(x, y) });
+/** One at the middle of each leg that has a length. */
+export function legHandles(waypoints: readonly LatLon[]): Handle[] {
+  return waypoints.slice(1).flatMap((to, before) => {
+    const from = waypoints[before];
+    const { x, y } = offsetOf({ centre: from, zoom: 0 }, to);
+    // The chart's filters know only whole zoom levels.
+    const fromZoom = Math.ceil(Math.log2(SHORTEST_LEG_PX / Math.hypot(x, y)));
+    return Number.isFinite(fromZoom)
+      ? { ...middleOf({ from, to }), index: before + 1, fromZoom }
+      : [];
+  });
 }
 
 function layers(ink: ChartColors): OverlayLayer[] {
-  const filter: FilterSpecification = [
-    '>=',
-    ['*', ['get', 'legAtZoom0Px'], ['^', 2, ['zoom']]],
-    SHORTEST_LEG_PX,
-  ];
+  const filter: FilterSpecification = ['>=', ['zoom'], ['get', 'fromZoom']];
   return [
     {
       type: 'circle',
@@ -51,8 +54,8 @@ function layers(ink: ChartColors): OverlayLayer[] {
   ];
 }
 
-/** A + at the middle of each leg. It only invites the press, which the leg beneath it takes. */
-export function legHandles(waypoints: readonly LatLon[]): Overlay {
-  const features = waypoints.slice(1).map((to, index) => handle({ from: waypoints[index], to }));
+/** A + for each handle. A press on it is taken by the leg beneath. */
+export function handleOverlay(handles: readonly Handle[]): Overlay {
+  const features = handles.map((handle) => pointFeature(handle, { fromZoom: handle.fromZoom }));
   return { id: 'leg-handles', features, layers };
 }

@@ -20,6 +20,8 @@ export type RouteEdit =
   | { type: 'rename'; name: string }
   | { type: 'insert'; point: DraftPoint; index?: number }
   | { type: 'change'; id: string; to: LatLon & Partial<Pick<DraftPoint, 'name'>> }
+  | { type: 'move'; id: string; index: number }
+  | { type: 'reverse' }
   | { type: 'remove'; id: string };
 
 /** The same in every language, as it is stored and exported. */
@@ -82,6 +84,13 @@ function edited({ name, points }: Version, edit: RouteEdit): Version {
         name,
         points: points.map((point) => (point.id === edit.id ? { ...point, ...edit.to } : point)),
       };
+    case 'move': {
+      const others = points.filter(({ id }) => id !== edit.id);
+      others.splice(edit.index, 0, ...points.filter(({ id }) => id === edit.id));
+      return { name, points: others };
+    }
+    case 'reverse':
+      return { name, points: [...points].reverse() };
     case 'remove':
       return { name, points: points.filter(({ id }) => id !== edit.id) };
   }

@@ -6,7 +6,7 @@ import type { LatLon } from '../../../contract/records';
 import type { Camera } from '../camera';
 import { gripOffsets, POINT_REACH_PX } from '../hit';
 import { type Pixels, positionAt } from '../mercator';
-import type { Drag } from '../useDrag';
+import { type Drag, handlesAt } from '../useDrag';
 import { PRESS_SLOP_PX } from './props';
 
 type Props = { camera: Camera; drag: Drag; onPress(position: LatLon): void };
@@ -16,10 +16,11 @@ export function Grips({ camera, drag, onPress }: Props): ReactNode {
   const viewpoint = useStore(camera.state, (state) => (state.moving ? null : state.viewpoint));
   const size = useStore(camera.state, (state) => state.size);
   const contact = useRef<{ at: LatLon; start: Pixels; moved: boolean }>(null);
-  const offsets = useMemo(
-    () => (viewpoint && size ? gripOffsets(drag.points, viewpoint, size) : []),
-    [drag.points, viewpoint, size],
-  );
+  const offsets = useMemo(() => {
+    if (!viewpoint || !size) return [];
+    const spots = [...handlesAt(viewpoint.zoom, drag.handles), ...drag.points];
+    return gripOffsets(spots, viewpoint, size);
+  }, [drag.points, drag.handles, viewpoint, size]);
 
   function grab({ nativeEvent: touch }: GestureResponderEvent, grip: Pixels): void {
     const at = positionAt(camera.state.getState().viewpoint, {

@@ -12,6 +12,10 @@ export const SheetStack = createContext<[string[], Dispatch<SetStateAction<strin
   null,
 );
 
+export function useSheetOpen(): boolean {
+  return Boolean(useContext(SheetStack)?.[0].length);
+}
+
 /** Joins the stack of open sheets, and tells whether a later one lies on top. */
 export function useCovered(): boolean {
   const id = useId();

@@ -6,6 +6,8 @@ export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
   useEffect(() => {
     if (!enabled) return;
     function onKeyDown(event: KeyboardEvent): void {
+      // An open menu takes the key first.
+      if (document.activeElement?.closest('[role="menu"]')) return;
       if (event.key === 'Escape' && !event.repeat && !event.isComposing) dismiss();
     }
     // In the capture phase, since text fields stop their keys from bubbling.

@@ -5,6 +5,7 @@ import { chart } from './chart';
 import { cockpit } from './cockpit';
 import { common } from './common';
 import { crew } from './crew';
+import { desktop } from './desktop';
 import { distress } from './distress';
 import { emergency } from './emergency';
 import { firstRun } from './firstRun';
@@ -32,6 +33,7 @@ export const fr = {
   cockpit,
   common,
   crew,
+  desktop,
   distress,
   emergency,
   firstRun,

@@ -1,0 +1,80 @@
+import * as Menubar from '@radix-ui/react-menubar';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useWording } from '../../hooks/useWording';
+import { space } from '../../theme';
+import { Icon, Text } from '../../ui';
+import { COMMANDS, type CommandName, type Menu } from './commands';
+import { ariaKeys, printedKeys } from './keyNames';
+import { offers } from './useCommand';
+
+function Item({ name }: { name: CommandName }): ReactNode {
+  const { t } = useWording();
+  const offer = useStore(offers, (all) => all.find((each) => each.name === name));
+  const { words, keys } = COMMANDS[name];
+  const item = {
+    className: 'menu-item',
+    disabled: !offer,
+    textValue: t(words),
+    'aria-keyshortcuts': keys && ariaKeys(keys),
+    onSelect: offer?.run,
+  };
+  const line = (
+    <>
+      <Text style={styles.words}>{t(words)}</Text>
+      {keys && (
+        <Text aria-hidden variant="caption" color="muted">
+          {printedKeys(keys, t)}
+        </Text>
+      )}
+    </>
+  );
+
+  if (offer?.checked === undefined) return <Menubar.Item {...item}>{line}</Menubar.Item>;
+  return (
+    <Menubar.CheckboxItem {...item} checked={offer.checked}>
+      <Menubar.ItemIndicator className="menu-tick">
+        <Icon name="check" size="sm" color="accent" />
+      </Menubar.ItemIndicator>
+      {line}
+    </Menubar.CheckboxItem>
+  );
+}
+
+/** A closing menu takes the focus back to its title, but not from a sheet that it has opened. */
+function leaveFocusInSheet(event: Event): void {
+  if (document.activeElement?.closest('[role="dialog"]')) event.preventDefault();
+}
+
+type Props = { menu: Menu };
+
+export function BarMenu({ menu: { name, groups } }: Props): ReactNode {
+  const { t } = useWording();
+  return (
+    <Menubar.Menu value={name}>
+      <Menubar.Trigger className="menu-title">
+        <Text>{t(`desktop.menus.${name}`)}</Text>
+      </Menubar.Trigger>
+      {/* In a portal it would escape the night dimming. */}
+      <Menubar.Content
+        loop
+        className="menu"
+        collisionPadding={space.sm}
+        onCloseAutoFocus={leaveFocusInSheet}
+      >
+        {groups.map((group, place) => (
+          <Fragment key={place}>
+            {place > 0 && <Menubar.Separator className="menu-line" />}
+            {group.map((command) => (
+              <Item key={command} name={command} />
+            ))}
+          </Fragment>
+        ))}
+      </Menubar.Content>
+    </Menubar.Menu>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1 } });

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** Only a browser has one. */
+export function MenuBar(): ReactNode {
+  return null;
+}

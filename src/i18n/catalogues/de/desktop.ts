@@ -1,0 +1,36 @@
+import type { Translation } from '../../keys';
+
+export const desktop: Translation<'desktop'> = {
+  menuBar: 'Hauptmenü',
+  menus: {
+    file: 'Datei',
+    edit: 'Bearbeiten',
+    view: 'Ansicht',
+    help: 'Hilfe',
+  },
+  importGpx: 'GPX importieren',
+  exportRoute: 'Route als GPX exportieren',
+  exportAll: 'Alles als GPX exportieren',
+  reverse: 'Route umkehren',
+  join: 'Routen verbinden',
+  keys: {
+    title: 'Tastenkürzel',
+    control: 'Strg',
+    shift: 'Umschalt',
+    characters: 'Kürzel mit einer Taste',
+    charactersHint: 'Ausschalten, wenn sie Sprachsteuerung oder Screenreader stören',
+  },
+  ruler: {
+    title: 'Lineal',
+    first: 'Anfang der Messung in die Karte setzen',
+    next: 'Nächsten Punkt setzen',
+    total: 'Gesamt',
+    bearing: 'Peilung',
+    lastBearing: 'Letzte Peilung',
+    removeLast: 'Letzten Punkt entfernen',
+  },
+  order: {
+    grip: 'Platz von %{name} in der Route',
+    moved: '„%{name}“ ist jetzt Wegpunkt %{number}.',
+  },
+};

@@ -1,0 +1,36 @@
+import type { Translation } from '../../keys';
+
+export const desktop: Translation<'desktop'> = {
+  menuBar: 'Menu principal',
+  menus: {
+    file: 'Fichier',
+    edit: 'Édition',
+    view: 'Affichage',
+    help: 'Aide',
+  },
+  importGpx: 'Importer un GPX',
+  exportRoute: 'Exporter la route en GPX',
+  exportAll: 'Tout exporter en GPX',
+  reverse: 'Inverser la route',
+  join: 'Fusionner les routes',
+  keys: {
+    title: 'Raccourcis clavier',
+    control: 'Ctrl',
+    shift: 'Maj',
+    characters: 'Raccourcis à une touche',
+    charactersHint: 'Désactivez-les s’ils gênent la commande vocale ou le lecteur d’écran',
+  },
+  ruler: {
+    title: 'Règle',
+    first: 'Placez le début de la mesure sur la carte',
+    next: 'Placez le point suivant',
+    total: 'Total',
+    bearing: 'Relèvement',
+    lastBearing: 'Dernier relèvement',
+    removeLast: 'Retirer le dernier point',
+  },
+  order: {
+    grip: 'Rang de %{name} dans la route',
+    moved: '«\u00a0%{name}\u00a0» est maintenant le waypoint %{number}.',
+  },
+};
