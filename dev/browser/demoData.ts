@@ -12,12 +12,15 @@ export const DEMO_VESSEL = {
 
 export const DEMO_LEVEL_L = 86;
 
+export const DEMO_FOLDERS = ['Day sails', 'Needles Channel'];
+
 /** The first is the one that the simulated yacht sails. */
 export const DEMO_ROUTES = [
-  { name: 'Cowes – Needles', waypoints: DEMO_WAYPOINTS },
-  { name: 'Needles – Cowes', waypoints: [...DEMO_WAYPOINTS].reverse() },
+  { name: 'Cowes – Needles', folder: 'Needles Channel', waypoints: DEMO_WAYPOINTS },
+  { name: 'Needles – Cowes', folder: 'Needles Channel', waypoints: [...DEMO_WAYPOINTS].reverse() },
   {
     name: 'Lymington – Newtown',
+    folder: 'Day sails',
     waypoints: [
       { name: 'Jack in the Basket', lat: 50.7378, lon: -1.5095 },
       { name: 'Solent Bank', lat: 50.7385, lon: -1.456 },

@@ -2,17 +2,24 @@ import type { Device } from '../../src/lib/ports';
 import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
 import { signOnDemoCrew } from './demoCrew';
-import { DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
 import { dropDemoMarks } from './demoMarks';
+import { DEMO_FOLDERS, DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
 import { sailPastTrip } from './pastTrip';
 import { noPosition } from './positions';
 
 /** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
 const MARKER_PATH = 'scenario-port';
 
-function fitOut({ fuel, routes, helm, newId }: Services): void {
-  const [demoRoute] = DEMO_ROUTES.map(({ name, waypoints }) =>
-    routes.save({ name, waypoints: waypoints.map((point) => ({ ...point, id: newId() })) }),
+function fitOut({ fuel, folders, routes, helm, newId }: Services): void {
+  const folderIds = new Map<string | undefined, string>(
+    DEMO_FOLDERS.map((name) => [name, folders.save({ name }).id]),
+  );
+  const [demoRoute] = DEMO_ROUTES.map(({ name, folder, waypoints }) =>
+    routes.save({
+      name,
+      folderId: folderIds.get(folder),
+      waypoints: waypoints.map((point) => ({ ...point, id: newId() })),
+    }),
   );
   helm.activate(demoRoute);
   fuel.saveVessel(DEMO_VESSEL, DEMO_LEVEL_L);

@@ -15,6 +15,7 @@ import { createGpxImport, type GpxImport } from './gpxImport';
 import { createHarbourMode, type HarbourMode } from './harbourMode';
 import { createHarbours, type Harbours } from './harbours';
 import { createHelm, type Helm } from './helm';
+import { createLibrary, type Library } from './library';
 import { createLogbook, type Logbook } from './logbook';
 import { createLookout, type Lookout } from './lookout';
 import { createMob, type Mob } from './mob';
@@ -34,13 +35,14 @@ export type Services = Pick<
   Device,
   'clock' | 'newId' | 'share' | 'tiles' | 'sound' | 'notifications'
 > &
-  Pick<Stores, 'disk' | 'settings' | 'routes' | 'marks' | 'crew' | 'watchSlots'> &
+  Pick<Stores, 'disk' | 'settings' | 'routes' | 'folders' | 'marks' | 'crew' | 'watchSlots'> &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
     wording: CurrentWording;
     position: Position;
     recorder: Recorder;
     logbook: Logbook;
     trips: Trips;
+    library: Library;
     helm: Helm;
     mob: Mob;
     distressPositions: DistressPositions;
@@ -99,6 +101,7 @@ export async function startServices(device: Device): Promise<Services> {
     disk,
     settings,
     routes,
+    folders: stores.folders,
     marks,
     crew: stores.crew,
     watchSlots: stores.watchSlots,
@@ -110,6 +113,7 @@ export async function startServices(device: Device): Promise<Services> {
     recorder,
     logbook,
     trips: createTrips(base),
+    library: createLibrary(base),
     helm,
     mob,
     distressPositions: createDistressPositions(base, logbook),

@@ -24,6 +24,7 @@ import {
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
+import { DEFAULT_LIBRARY_VIEW, libraryViewSchema, type LibraryView } from '../lib/library/entries';
 import { newestFirst } from '../lib/library/order';
 import { mobEventSchema } from '../lib/mob';
 import type { Device } from '../lib/ports';
@@ -37,7 +38,6 @@ import { openDocument, type Document } from './document';
 const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
 const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
-const collapsedFoldersSchema = z.object({ ids: z.array(z.string()) });
 const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
@@ -57,7 +57,7 @@ export type Stores = {
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   routes: Collection<Route>;
   folders: Collection<Folder>;
-  collapsedFolders: Document<z.infer<typeof collapsedFoldersSchema>>;
+  libraryView: Document<LibraryView>;
   marks: Collection<Mark>;
   crew: Collection<CrewMember>;
   watchSlots: Collection<WatchSlot>;
@@ -89,9 +89,7 @@ export async function openStores(device: Device): Promise<Stores> {
     }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
     folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),
-    collapsedFolders: openDocument(disk, 'collapsed-folders.jsonl', collapsedFoldersSchema, {
-      ids: [],
-    }),
+    libraryView: openDocument(disk, 'library-view.jsonl', libraryViewSchema, DEFAULT_LIBRARY_VIEW),
     marks: openCollection(device, disk, 'marks.jsonl', markSchema),
     crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
     watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),

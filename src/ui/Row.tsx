@@ -25,7 +25,7 @@ export function Row({ menu, selected, trailing, ...body }: Props): ReactNode {
       style={[styles.row, menu && styles.withMenu, selected && { backgroundColor: colors.raised }]}
     >
       <View style={styles.body}>
-        <RowBody {...body} trailing={trailing ?? chevron} />
+        <RowBody {...body} trailing={trailing ?? chevron} flushEnd={Boolean(menu)} />
       </View>
       {menu && <MenuButton title={body.title} items={menu} />}
     </View>

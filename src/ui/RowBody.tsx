@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export type RowContent = {
   title: string;
   subtitle?: string;
+  /** Under the words, where it takes no width from them. */
+  badge?: ReactNode;
   icon?: IconName;
   /** In place of an icon: a dot, a thumbnail, a symbol. */
   leading?: ReactNode;
@@ -16,20 +18,26 @@ export type RowContent = {
   /** Colours the title and the icon. */
   color?: ColorName;
   disabled?: boolean;
+  'aria-expanded'?: boolean;
   testID?: string;
 };
 
 type Props = RowContent &
-  Partial<Pick<ComponentProps<typeof Touchable>, 'onPress' | 'role' | 'aria-checked'>>;
+  Partial<Pick<ComponentProps<typeof Touchable>, 'onPress' | 'role' | 'aria-checked'>> & {
+    /** A button follows, which brings its own margin. */
+    flushEnd?: boolean;
+  };
 
 /** The line that plain rows, switches, radio buttons and menu items share. */
 export function RowBody({
   title,
   subtitle,
+  badge,
   icon,
   leading,
   trailing,
   color,
+  flushEnd,
   onPress,
   ...rest
 }: Props): ReactNode {
@@ -46,16 +54,18 @@ export function RowBody({
             {subtitle}
           </Text>
         ) : null}
+        {badge}
       </View>
       {trailing}
     </>
   );
+  const style = [styles.row, flushEnd && styles.flushEnd];
   return onPress ? (
-    <Touchable {...rest} onPress={onPress} style={styles.row}>
+    <Touchable {...rest} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View testID={rest.testID} style={styles.row}>
+    <View testID={rest.testID} style={style}>
       {content}
     </View>
   );
@@ -70,5 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  flushEnd: { paddingRight: 0 },
   words: { flex: 1 },
 });

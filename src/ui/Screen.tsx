@@ -3,11 +3,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../hooks/useWording';
-import { space, touch, useTheme, widths } from '../theme';
+import { space, touch, useTheme, widths, type TextVariant } from '../theme';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
+
+/** A title that is someone's name for a thing may have 60 characters. Longer ones are set smaller. */
+const MAX_TITLE_LENGTH = 24;
+const MAX_HEADING_LENGTH = 36;
+
+function variantFor({ length }: string): TextVariant {
+  if (length <= MAX_TITLE_LENGTH) return 'title';
+  return length <= MAX_HEADING_LENGTH ? 'heading' : 'strong';
+}
 
 type Props = {
   title: string;
@@ -49,7 +58,11 @@ export function Screen({
       <KeyboardAvoider>
         <View style={[column, styles.header]}>
           {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-          <Text role="heading" variant="title" style={[styles.fill, !onBack && styles.firstInLine]}>
+          <Text
+            role="heading"
+            variant={variantFor(title)}
+            style={[styles.fill, !onBack && styles.firstInLine]}
+          >
             {title}
           </Text>
           {actions}

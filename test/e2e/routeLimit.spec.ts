@@ -1,7 +1,7 @@
 import { MAX_WAYPOINTS, type Route } from '../../contract/records';
-import { headerLine, valueLines } from '../../src/store/lines';
 import { expect, test } from './fixtures';
 import { tap } from './fixtures/controls';
+import { replaceRoutes } from './fixtures/storage';
 import { BOAT, shown, tapChart } from './routeSteps';
 
 test.use({ hasTouch: true });
@@ -11,6 +11,8 @@ const NEARLY_FULL: Route = {
   name: 'Long way',
   updatedAt: '2026-06-01T00:00:00Z',
   deleted: false,
+  folderId: null,
+  sortIndex: 0,
   waypoints: Array.from({ length: MAX_WAYPOINTS - 1 }, (_, i) => ({
     id: `w${i}`,
     name: `WP ${i + 1}`,
@@ -19,19 +21,6 @@ const NEARLY_FULL: Route = {
   })),
 };
 
-/** Runs in the page: replaces the routes' file, as tapping so many would take too long. */
-function storeRoutes(text: string): Promise<unknown> {
-  return new Promise((done) => {
-    const opening = indexedDB.open('alidade-external');
-    opening.onsuccess = () => {
-      const chunks = opening.result.transaction('chunks', 'readwrite').objectStore('chunks');
-      const finding = chunks.index('path').openCursor('routes.jsonl');
-      finding.onsuccess = () => finding.result!.update({ ...finding.result!.value, text });
-      chunks.transaction.oncomplete = () => done(null);
-    };
-  });
-}
-
 test('a route takes 2,000 waypoints and refuses the next', async ({
   page,
   gateway,
@@ -39,8 +28,7 @@ test('a route takes 2,000 waypoints and refuses the next', async ({
 }) => {
   gateway.setBoat(BOAT);
   await openExternal('/voyage/routes/long/edit');
-  await page.evaluate(storeRoutes, headerLine() + valueLines([NEARLY_FULL]));
-  await page.reload();
+  await replaceRoutes(page, [NEARLY_FULL]);
   await expect(shown(page, 'chart').locator('canvas')).toBeVisible();
 
   await tapChart(page, [0, 90], [-100, -90]);

@@ -1,13 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
-import type { Route } from '../../../contract/records';
+import { MAX_NAME_LENGTH, type Route } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { shortened } from '../../lib/names';
+import { reversedWaypoints } from '../../lib/route/combine';
 import { RenameSheet, useToast, type MenuItem } from '../../ui';
+import { useAddBeside } from '../library/useAddBeside';
 import { useActiveRouteId } from './useActiveRouteId';
 import { useRouteLinks } from './useRouteLinks';
 
-type RouteActions = Record<'activate' | 'edit' | 'rename' | 'remove', MenuItem> & {
+type RouteActions = Record<'activate' | 'edit' | 'rename' | 'reverse' | 'remove', MenuItem> & {
   /** To be rendered beside the menu. */
   renameSheet: ReactNode;
 };
@@ -17,6 +20,7 @@ export function useRouteActions(route: Route): RouteActions {
   const { routes, helm } = useServices();
   const { t } = useWording();
   const toast = useToast();
+  const addBeside = useAddBeside();
   const links = useRouteLinks();
   const active = useActiveRouteId() === route.id;
   const [renaming, setRenaming] = useState(false);
@@ -24,6 +28,13 @@ export function useRouteActions(route: Route): RouteActions {
   function activate(): void {
     helm.activate(route);
     links.toChart();
+  }
+
+  // A copy, as the old name would mislead and the boat may be following the original.
+  function reverse(): void {
+    const room = MAX_NAME_LENGTH - t('library.reversedName', { name: '' }).length;
+    const name = t('library.reversedName', { name: shortened(route.name, room) });
+    addBeside(route, { name, waypoints: reversedWaypoints(route) });
   }
 
   function remove(): void {
@@ -42,6 +53,7 @@ export function useRouteActions(route: Route): RouteActions {
       onPress: () => links.toEditor(route.id),
     },
     rename: { label: t('routes.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
+    reverse: { label: t('library.reverse'), icon: 'swap-horizontal', onPress: reverse },
     remove: {
       label: t('routes.delete'),
       icon: 'trash-can-outline',

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type LatLon } from '../../../contract/records';
+import { shortened } from '../names';
 
 const TIME =
   /^((?:19|20)\d\d-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
@@ -22,14 +23,6 @@ export function utcMsOf(text: string): number | null {
   if (!parts) return null;
   const zone = parts[3] ? `${parts[3]}:${parts[4] ?? '00'}` : 'Z';
   return Date.parse(`${parts[1]}T${parts[2]}${zone}`) || null;
-}
-
-/** Never cuts a surrogate pair in two. */
-function shortened(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
 }
 
 export function noteOf(text: string): string {

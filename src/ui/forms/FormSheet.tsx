@@ -15,6 +15,8 @@ type Props<Values extends FieldValues> = {
   onSave: (values: Values) => void;
   onClose: () => void;
   saveLabel?: string;
+  /** Something other than a field stands in the way, and the sheet says what. */
+  blocked?: boolean;
   children: ReactNode;
 };
 
@@ -25,6 +27,7 @@ export function FormSheet<Values extends FieldValues>({
   onSave,
   onClose,
   saveLabel,
+  blocked,
   children,
 }: Props<Values>): ReactNode {
   const { t } = useWording();
@@ -33,6 +36,7 @@ export function FormSheet<Values extends FieldValues>({
   useUnloadGuard(isDirty);
 
   const submit = form.handleSubmit((values) => {
+    if (blocked) return;
     onSave(values);
     onClose();
   });
@@ -42,7 +46,9 @@ export function FormSheet<Values extends FieldValues>({
       <Sheet
         title={title}
         onClose={isDirty ? () => setAsking(true) : onClose}
-        footer={<Button label={saveLabel ?? t('common.save')} onPress={submit} />}
+        footer={
+          <Button label={saveLabel ?? t('common.save')} disabled={blocked} onPress={submit} />
+        }
       >
         <SubmitForm value={submit}>{children}</SubmitForm>
       </Sheet>

@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, space, textStyles, touch, useTheme } from '../../theme';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
 /** What the Enter key does in the fields inside. */
@@ -15,10 +16,18 @@ export type FieldProps<Values extends FieldValues> = Shared & {
   name: FieldPath<Values>;
 };
 
-type Props = Shared & TextInputProps & { unit?: string; error?: string; ref: Ref<TextInput> };
+type Props = Shared &
+  TextInputProps & {
+    unit?: string;
+    error?: string;
+    ref?: Ref<TextInput>;
+    /** Stands inside the field, in place of the label above it. */
+    icon?: IconName;
+    trailing?: ReactNode;
+  };
 
 /** The look of every field: its label above, its unit inside, and its error or hint below. */
-export function Input({ label, hint, unit, error, ...input }: Props): ReactNode {
+export function Input({ label, hint, unit, error, icon, trailing, ...input }: Props): ReactNode {
   const { colors, palette } = useTheme();
   const submit = useContext(SubmitForm);
   const remarkId = useId();
@@ -28,16 +37,20 @@ export function Input({ label, hint, unit, error, ...input }: Props): ReactNode 
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="captionStrong" color="muted">
-        {label}
-      </Text>
+      {!icon && (
+        <Text aria-hidden variant="captionStrong" color="muted">
+          {label}
+        </Text>
+      )}
       <View
         style={[
           styles.box,
+          icon && styles.withIcon,
           { backgroundColor: colors.surface, borderColor: edge },
           focused && { boxShadow: `inset 0 0 0 1px ${edge}` },
         ]}
       >
+        {icon && <Icon name={icon} color="muted" />}
         <TextInput
           autoCorrect={false}
           autoComplete="off"
@@ -61,6 +74,7 @@ export function Input({ label, hint, unit, error, ...input }: Props): ReactNode 
             {unit}
           </Text>
         ) : null}
+        {trailing}
       </View>
       {remark ? (
         <Text
@@ -79,6 +93,7 @@ export function Input({ label, hint, unit, error, ...input }: Props): ReactNode 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.sm, borderWidth: 1 },
+  withIcon: { paddingLeft: space.md },
   input: {
     ...textStyles.input,
     flex: 1,

@@ -1,18 +1,35 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { useWording } from '../../hooks/useWording';
+import { IconButton } from '../IconButton';
 import { Input } from './Input';
 
 type Props = { label: string; onChangeText: (text: string) => void };
 
 /** Narrows a list as it is typed in. It holds its own text, so typing never waits for the list. */
-export function SearchField(props: Props): ReactNode {
+export function SearchField({ label, onChangeText }: Props): ReactNode {
+  const { t } = useWording();
+  const [value, setValue] = useState('');
+
+  function change(text: string): void {
+    setValue(text);
+    onChangeText(text);
+  }
+
   return (
     <Input
-      {...props}
-      ref={null}
-      inputMode="search"
+      icon="magnify"
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={change}
       autoCapitalize="none"
-      clearButtonMode="while-editing"
+      inputMode="search"
+      trailing={
+        value !== '' && (
+          <IconButton icon="close" label={t('common.clearSearch')} onPress={() => change('')} />
+        )
+      }
     />
   );
 }

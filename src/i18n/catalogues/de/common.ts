@@ -10,6 +10,7 @@ export const common: Translation<'common'> = {
   undo: 'Rückgängig',
   done: 'Fertig',
   moreFor: 'Weitere Aktionen für %{name}',
+  clearSearch: 'Suche löschen',
   retry: 'Erneut versuchen',
   name: 'Name',
   position: 'Position',

@@ -8,6 +8,7 @@ export const common = {
   undo: 'Undo',
   done: 'Done',
   moreFor: 'More actions for %{name}',
+  clearSearch: 'Clear the search',
   retry: 'Try again',
   name: 'Name',
   position: 'Position',

@@ -10,6 +10,7 @@ export const common: Translation<'common'> = {
   undo: 'Deshacer',
   done: 'Listo',
   moreFor: 'Más acciones para %{name}',
+  clearSearch: 'Borrar la búsqueda',
   retry: 'Reintentar',
   name: 'Nombre',
   position: 'Posición',

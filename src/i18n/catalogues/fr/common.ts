@@ -10,6 +10,7 @@ export const common: Translation<'common'> = {
   undo: 'Annuler',
   done: 'Terminé',
   moreFor: 'Autres actions pour %{name}',
+  clearSearch: 'Effacer la recherche',
   retry: 'Réessayer',
   name: 'Nom',
   position: 'Position',

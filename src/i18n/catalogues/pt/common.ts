@@ -10,6 +10,7 @@ export const common: Translation<'common'> = {
   undo: 'Anular',
   done: 'Concluído',
   moreFor: 'Mais ações para %{name}',
+  clearSearch: 'Limpar a pesquisa',
   retry: 'Tentar novamente',
   name: 'Nome',
   position: 'Posição',

@@ -10,6 +10,7 @@ import { distress } from './distress';
 import { emergency } from './emergency';
 import { firstRun } from './firstRun';
 import { gpx } from './gpx';
+import { library } from './library';
 import { logbook } from './logbook';
 import { marks } from './marks';
 import { mob } from './mob';
@@ -38,6 +39,7 @@ export const pt = {
   emergency,
   firstRun,
   gpx,
+  library,
   logbook,
   marks,
   mob,

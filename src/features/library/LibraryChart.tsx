@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import type { ShownShelf } from '../../lib/library/entries';
+import type { ChartCamera } from '../../map/camera';
+import { ChartView } from '../../map/ChartView';
+import { boatOverlay } from '../../map/overlays/boat';
+import { libraryOverlay } from '../../map/overlays/library';
+import { ChartControls } from '../chart/ChartControls';
+import { useActiveRouteId } from '../routes/useActiveRouteId';
+import { useRouteLinks } from '../routes/useRouteLinks';
+
+type Props = { shelves: readonly ShownShelf[] };
+
+/** The routes that the list shows, and faintly those of closed folders. A tap opens one. */
+export function LibraryChart({ shelves }: Props): ReactNode {
+  const { t } = useWording();
+  const { toRoute } = useRouteLinks();
+  const { fix, live } = useStore(useServices().position.state);
+  const activeId = useActiveRouteId();
+  const camera = useRef<ChartCamera>(null);
+  const routes = useMemo(() => libraryOverlay(shelves, activeId), [shelves, activeId]);
+  const boat = useMemo(() => boatOverlay(fix, !live), [fix, live]);
+  const { points, selection } = useMemo(() => {
+    const listed = shelves.filter((shelf) => shelf.open && shelf.routes.length > 0);
+    const framed = (listed.length > 0 ? listed : shelves).flatMap((shelf) => shelf.routes);
+    return {
+      points: framed.flatMap(({ waypoints }) => waypoints),
+      selection: framed
+        .map(({ id }) => id)
+        .sort()
+        .join(),
+    };
+  }, [shelves]);
+
+  // A search or an opened folder moves the chart. A change of order does not.
+  const refit = useEffectEvent(() => camera.current?.fit(points));
+  useEffect(() => {
+    if (selection) refit();
+  }, [selection]);
+
+  return (
+    <ChartView
+      ref={camera}
+      overlays={[routes, boat]}
+      initialPoints={!selection && fix ? [fix] : points}
+      onPress={({ hit }) => hit?.kind === 'route' && toRoute(hit.id)}
+    >
+      <ChartControls
+        camera={camera}
+        buttons={[
+          {
+            icon: 'fit-to-screen-outline',
+            label: t('library.showAll'),
+            disabled: !selection,
+            onPress: () => camera.current?.fit(points),
+          },
+        ]}
+      />
+    </ChartView>
+  );
+}
