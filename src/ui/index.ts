@@ -34,7 +34,7 @@ export { MenuSheet, type MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';
 export { useSheetOpen } from './sheets/sheetStack';
-export { Toast, useToast, type ToastMessage } from './sheets/Toast';
+export { Toast, useToast, useToastUndo, type ToastMessage } from './sheets/Toast';
 export { useDismissKey } from './sheets/useDismissKey';
 export { Slider } from './Slider';
 export { Split } from './Split';

@@ -69,6 +69,43 @@ test('a drag, an insert and a delete change the legs, and each can be undone', a
   await expectLegs(page, drawn);
 });
 
+test('a drag on a leg’s + inserts in one step, and a row’s grip reorders', async ({ page }) => {
+  await tapChart(page, WEST, SOUTH);
+  await expectLegs(page, ['WP 1', 'WP 2, 135°']);
+  await dragOnChart(page, [(WEST[0] + SOUTH[0]) / 2, (WEST[1] + SOUTH[1]) / 2], CORNER);
+  await expectLegs(page, ['WP 1', 'WP 2, 090°', 'WP 3, 180°']);
+
+  const grips = page.getByRole('slider');
+  await grips.first().dragTo(grips.last());
+  await expectLegs(page, ['WP 1', 'WP 2, 180°', 'WP 3, 315°']);
+  await grips.first().press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
+  await expectLegs(page, ['WP 1', 'WP 2, 315°', 'WP 3, 090°']);
+
+  for (let step = 0; step < 4; step++) await tap(page, 'Undo');
+  await expectLegs(page, ['WP 1', 'WP 2, 135°']);
+});
+
+test('the ruler measures without changing the route, until Escape', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Ruler' }).click();
+  await tapChart(page, WEST, CORNER);
+  await expect(shown(page, 'ruler-bearing')).toHaveText('090°T');
+  const lengthNm = async () => parseFloat(await shown(page, 'ruler-distance').innerText());
+  const sideNm = await lengthNm();
+  await tapChart(page, SOUTH);
+  await expect(shown(page, 'ruler-bearing')).toHaveText('180°T');
+  expect(await lengthNm()).toBeCloseTo(2 * sideNm, 1);
+  await dragOnChart(page, SOUTH, [WEST[0], SOUTH[1]]);
+  await expect(shown(page, 'ruler-bearing')).toHaveText('225°T');
+  await page.keyboard.press('Control+z');
+  await expect(shown(page, 'ruler-bearing')).toHaveText('090°T');
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('ruler')).toBeHidden();
+  await tapChart(page, WEST, CORNER);
+  await expect(shown(page, 'route-waypoint')).toHaveText(['WP 1', `WP 2090°${sideNm.toFixed(1)}`]);
+});
+
 test('the editor opens on the boat, and a tap on a waypoint renames it', async ({ page }) => {
   await tapChart(page, [0, 0], [100, 0]);
   await expectLegs(page, ['WP 1', 'WP 2, 090°']);

@@ -2,6 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
+import { useToastUndo } from '../../ui';
+import { useFullExport } from '../gpx/useGpxExports';
+import { useGpxImport } from '../gpx/useGpxImport';
+import { FileDrop } from './FileDrop';
 import { KeysSheet } from './KeysSheet';
 import { useCommand } from './useCommand';
 import { useCommandKeys } from './useCommandKeys';
@@ -11,12 +15,21 @@ import { usePlaceCommands } from './usePlaceCommands';
 export function WindowCommands(): ReactNode {
   const { settings } = useServices();
   const night = useStore(settings.state, (state) => state.night);
+  const everything = useFullExport();
   const [listingKeys, setListingKeys] = useState(false);
 
   useCommandKeys();
   usePlaceCommands();
+  useCommand('importGpx', useGpxImport().pick);
+  useCommand('exportAll', !everything.disabled && everything.onPress);
+  useCommand('undo', useToastUndo());
   useCommand('night', () => settings.update({ night: !night }), night);
   useCommand('keys', () => setListingKeys(true));
 
-  return <>{listingKeys && <KeysSheet onClose={() => setListingKeys(false)} />}</>;
+  return (
+    <>
+      <FileDrop />
+      {listingKeys && <KeysSheet onClose={() => setListingKeys(false)} />}
+    </>
+  );
 }

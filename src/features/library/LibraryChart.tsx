@@ -11,6 +11,7 @@ import { libraryOverlay } from '../../map/overlays/library';
 import { ChartControls } from '../chart/ChartControls';
 import { useActiveRouteId } from '../routes/useActiveRouteId';
 import { useRouteLinks } from '../routes/useRouteLinks';
+import { useRuler } from '../ruler/useRuler';
 
 type Props = { shelves: readonly ShownShelf[] };
 
@@ -20,6 +21,7 @@ export function LibraryChart({ shelves }: Props): ReactNode {
   const { toRoute } = useRouteLinks();
   const { fix, live } = useStore(useServices().position.state);
   const activeId = useActiveRouteId();
+  const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
   const routes = useMemo(() => libraryOverlay(shelves, activeId), [shelves, activeId]);
   const boat = useMemo(() => boatOverlay(fix, !live), [fix, live]);
@@ -44,13 +46,15 @@ export function LibraryChart({ shelves }: Props): ReactNode {
   return (
     <ChartView
       ref={camera}
-      overlays={[routes, boat]}
+      overlays={[routes, boat, ...ruler.overlays]}
       initialPoints={!selection && fix ? [fix] : points}
       onPress={({ hit }) => hit?.kind === 'route' && toRoute(hit.id)}
+      {...ruler.gestures}
     >
       <ChartControls
         camera={camera}
         buttons={[
+          ...ruler.buttons,
           {
             icon: 'fit-to-screen-outline',
             label: t('library.showAll'),
@@ -59,6 +63,7 @@ export function LibraryChart({ shelves }: Props): ReactNode {
           },
         ]}
       />
+      {ruler.card}
     </ChartView>
   );
 }

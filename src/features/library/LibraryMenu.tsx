@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { IconButton, MenuButton, RenameSheet } from '../../ui';
+import { useCommand } from '../desktop/useCommand';
 import { useFullExport } from '../gpx/useGpxExports';
 import { useGpxImport } from '../gpx/useGpxImport';
 import { JoinSheet } from './JoinSheet';
@@ -15,6 +16,7 @@ export function LibraryMenu(): ReactNode {
   const exportAll = useFullExport();
   const [sheet, setSheet] = useState<'folder' | 'join' | null>(null);
   const close = (): void => setSheet(null);
+  useCommand('joinRoutes', () => setSheet('join'));
   return (
     <>
       <IconButton

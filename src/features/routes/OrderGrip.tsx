@@ -63,6 +63,8 @@ export function OrderGrip({ name, index, count, onHover, onMove }: Props): React
       onResponderGrant={({ nativeEvent }) => {
         startY.current = nativeEvent.pageY;
         onHover(index);
+        // Or Android's list would take the gesture for a scroll.
+        return true;
       }}
       onResponderMove={(event) => onHover(placeAfter(stepsOf(event)))}
       onResponderRelease={(event) => moveBy(stepsOf(event))}

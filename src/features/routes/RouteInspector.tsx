@@ -2,9 +2,12 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
+import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import { MenuButton } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
+import { useRouteExport } from '../gpx/useGpxExports';
+import { JoinSheet } from '../library/JoinSheet';
 import { LegTable } from './LegTable';
 import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
@@ -19,11 +22,19 @@ type Props = { route: Route };
 
 export function RouteInspector({ route }: Props): ReactNode {
   const { name, waypoints } = route;
+  const { t } = useWording();
   const { toLibrary } = useRouteLinks();
-  const { activate, edit, rename, remove, renameSheet } = useRouteActions(route);
+  const { activate, edit, rename, reverse, remove, renameSheet } = useRouteActions(route);
   const active = useActiveRouteId() === route.id;
   const { desktop } = useLayout();
   const moveWaypoint = useMoveWaypoint(route);
+  const exportGpx = useRouteExport(route);
+  const [joining, setJoining] = useState(false);
+  const join = {
+    label: t('library.join.with'),
+    icon: 'call-merge',
+    onPress: () => setJoining(true),
+  } as const;
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
 
@@ -37,13 +48,21 @@ export function RouteInspector({ route }: Props): ReactNode {
 
   useCommand('editRoute', edit.onPress);
   useCommand('renameRoute', rename.onPress);
+  useCommand('reverseRoute', reverse.onPress);
+  useCommand('joinRoutes', join.onPress);
+  useCommand('exportRoute', exportGpx.onPress);
   useCommand('deleteRoute', leaveAndRemove);
 
   return (
     <PlanningFrame
       title={name}
       onBack={toLibrary}
-      actions={<MenuButton title={name} items={[rename, { ...remove, onPress: leaveAndRemove }]} />}
+      actions={
+        <MenuButton
+          title={name}
+          items={[rename, reverse, join, exportGpx, { ...remove, onPress: leaveAndRemove }]}
+        />
+      }
       footer={<PlanningButtons primary={activate} others={[edit]} />}
       chart={
         <RouteChart
@@ -66,6 +85,7 @@ export function RouteInspector({ route }: Props): ReactNode {
         onMove={desktop ? moveWaypoint : undefined}
       />
       {renameSheet}
+      {joining && <JoinSheet route={route} onClose={() => setJoining(false)} />}
     </PlanningFrame>
   );
 }

@@ -7,7 +7,6 @@ import { lineFeature, pointFeature } from '../../map/features';
 import { circleLayer, lineLayer } from '../../map/layers';
 import type { Overlay, OverlayLayer } from '../../map/overlay';
 import type { ChartColors } from '../../theme';
-import { joined } from '../cockpit/readouts';
 
 /** Dashed and in the labels' ink, so that it is never taken for a route. */
 function layers(ink: ChartColors): OverlayLayer[] {
@@ -38,10 +37,10 @@ export function rulerOverlay(points: readonly LatLon[], format: Wording['format'
     ],
     labels: spans.map(({ from, to }) => ({
       position: middleOf({ from, to }),
-      text: joined(
+      text: [
         format.shortDistance(distanceNm(from, to)).text,
         format.bearing(bearingDeg(from, to)).text,
-      ),
+      ].join('\n'),
       ink: 'label',
       urgent: true,
     })),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Layer } from './Layer';
 import { SheetStack } from './sheetStack';
-import { ShowToast, Toast, type ToastMessage } from './Toast';
+import { ShowToast, Toast, ToastUndo, type ToastMessage } from './Toast';
 
 type Props = { children: ReactNode };
 
@@ -16,13 +16,19 @@ export function SheetHost({ children }: Props): ReactNode {
   const stack = useState<string[]>([]);
   const sheetOpen = stack[0].length > 0;
   const [toast, setToast] = useState<ToastMessage | null>(null);
+
+  function undo(): void {
+    setToast(null);
+    toast?.onUndo?.();
+  }
+
   return (
     <View style={styles.fill}>
       <ShowToast value={setToast}>
         <SheetStack value={stack}>
           <PortalProvider>
             <Layer covered={sheetOpen} style={styles.fill}>
-              {children}
+              <ToastUndo value={toast?.onUndo && undo}>{children}</ToastUndo>
             </Layer>
           </PortalProvider>
         </SheetStack>

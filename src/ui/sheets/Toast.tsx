@@ -29,6 +29,13 @@ export function useToast(): (message: ToastMessage) => void {
   return show;
 }
 
+export const ToastUndo = createContext<(() => void) | undefined>(undefined);
+
+/** Does what the toast's Undo button does, for as long as that is shown. */
+export function useToastUndo(): (() => void) | undefined {
+  return useContext(ToastUndo);
+}
+
 type Props = {
   message: ToastMessage;
   /** Moves it to the top, off the sheet's buttons. */

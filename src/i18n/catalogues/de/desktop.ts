@@ -8,11 +8,10 @@ export const desktop: Translation<'desktop'> = {
     view: 'Ansicht',
     help: 'Hilfe',
   },
-  importGpx: 'GPX importieren',
-  exportRoute: 'Route als GPX exportieren',
-  exportAll: 'Alles als GPX exportieren',
-  reverse: 'Route umkehren',
-  join: 'Routen verbinden',
+  drop: {
+    title: 'GPX-Dateien hier ablegen',
+    text: 'Sie sehen den Inhalt, bevor etwas hinzugefügt wird.',
+  },
   keys: {
     title: 'Tastenkürzel',
     control: 'Strg',

@@ -6,11 +6,10 @@ export const desktop = {
     view: 'View',
     help: 'Help',
   },
-  importGpx: 'Import GPX',
-  exportRoute: 'Export route as GPX',
-  exportAll: 'Export everything as GPX',
-  reverse: 'Reverse route',
-  join: 'Join routes',
+  drop: {
+    title: 'Drop GPX files here',
+    text: 'You will see what they hold before anything is added.',
+  },
   keys: {
     title: 'Keyboard shortcuts',
     control: 'Ctrl',

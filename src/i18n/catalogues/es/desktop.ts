@@ -8,11 +8,10 @@ export const desktop: Translation<'desktop'> = {
     view: 'Ver',
     help: 'Ayuda',
   },
-  importGpx: 'Importar GPX',
-  exportRoute: 'Exportar ruta como GPX',
-  exportAll: 'Exportar todo como GPX',
-  reverse: 'Invertir ruta',
-  join: 'Unir rutas',
+  drop: {
+    title: 'Suelta aquí los archivos GPX',
+    text: 'Verás su contenido antes de añadir nada.',
+  },
   keys: {
     title: 'Atajos de teclado',
     control: 'Ctrl',

@@ -8,11 +8,10 @@ export const desktop: Translation<'desktop'> = {
     view: 'Affichage',
     help: 'Aide',
   },
-  importGpx: 'Importer un GPX',
-  exportRoute: 'Exporter la route en GPX',
-  exportAll: 'Tout exporter en GPX',
-  reverse: 'Inverser la route',
-  join: 'Fusionner les routes',
+  drop: {
+    title: 'Déposez les fichiers GPX ici',
+    text: 'Vous verrez leur contenu avant tout ajout.',
+  },
   keys: {
     title: 'Raccourcis clavier',
     control: 'Ctrl',

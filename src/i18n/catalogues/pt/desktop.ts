@@ -8,11 +8,10 @@ export const desktop: Translation<'desktop'> = {
     view: 'Ver',
     help: 'Ajuda',
   },
-  importGpx: 'Importar GPX',
-  exportRoute: 'Exportar rota como GPX',
-  exportAll: 'Exportar tudo como GPX',
-  reverse: 'Inverter rota',
-  join: 'Unir rotas',
+  drop: {
+    title: 'Largue aqui os ficheiros GPX',
+    text: 'Verá o conteúdo antes de adicionar seja o que for.',
+  },
   keys: {
     title: 'Atalhos de teclado',
     control: 'Ctrl',
