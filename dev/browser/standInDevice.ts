@@ -1,4 +1,5 @@
 import { createFiles } from '../../src/device/files';
+import { createTileStore } from '../../src/device/tileStore';
 import type { Device } from '../../src/lib/ports';
 import type { Ports } from '../addresses';
 import type { Link } from './link';
@@ -22,11 +23,13 @@ function withPreparedFiles(device: Device, prepare: (device: Device) => Promise<
 export function standInDevice(real: Device, scenario: Scenario, link: Link, ports: Ports): Device {
   // A capture from other waters would otherwise be joined to the demo's track.
   const replaying = scenario.name === 'demo' && !link.simulator.getState().status.yacht;
+  const storage = `alidade-${replaying ? 'replay' : scenario.name}`;
   const device: Device = {
     ...real,
     gateway: link.gateway,
-    files: createFiles(`alidade-${replaying ? 'replay' : scenario.name}`),
-    tiles: liveTilesChosen() ? real.tiles : simulatedTiles(ports),
+    files: createFiles(storage),
+    tileStore: createTileStore(`${storage}-tiles`),
+    tiles: liveTilesChosen() ? real.tiles : simulatedTiles(real.tiles, ports),
   };
 
   switch (scenario.name) {

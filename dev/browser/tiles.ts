@@ -3,11 +3,12 @@ import { LOOPBACK, type Ports } from '../addresses';
 
 const LIVE_KEY = 'alidade-dev-live-tiles';
 
-export function simulatedTiles(ports: Ports): TileSource {
+export function simulatedTiles(real: TileSource, ports: Ports): TileSource {
   const template = (layer: TileLayer): string =>
     `http://${LOOPBACK}:${ports.standIns}/tiles/${layer}/{z}/{x}/{y}.png`;
   const credits = [{ text: 'Simulated', url: null }];
   return {
+    ...real,
     templates: {
       base: template('base'),
       seamarks: template('seamarks'),

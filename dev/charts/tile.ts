@@ -1,8 +1,9 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
 import type { LatLon } from '../../contract/records';
+import { latitudeAt, mercatorY } from '../../src/lib/geo/mercator';
 import { METRES_PER_NM } from '../../src/lib/measures';
-import { latitudeAt, mercatorY, nmPerPixel, type Pixels } from '../../src/map/mercator';
+import { nmPerPixel, type Pixels } from '../../src/map/mercator';
 
 export const TILE_PX = 256;
 export const FONT = 'Chart';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Clock, Device, Stop } from '../../src/lib/ports';
 import { createMemoryFiles } from './files';
 import { createHandFedPosition } from './position';
+import { createMemoryTileStore } from './tileStore';
 
 const nothing = (): void => {};
 const watchNothing = (): Stop => nothing;
@@ -22,7 +23,9 @@ export function createHeadlessDevice(clock: Clock): Device {
     tiles: {
       templates: { base: '', seamarks: '', satellite: null },
       credits: { base: [], seamarks: [], satellite: [] },
+      fetch: () => Promise.reject(new Error('A headless device has no network.')),
     },
+    tileStore: createMemoryTileStore(),
     sound: { playOnce: nothing, repeat: nothing, watchBlocked: watchNothing },
     notifications: {
       request: async () => {},

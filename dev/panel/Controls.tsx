@@ -7,6 +7,7 @@ import { useServices } from '../../src/hooks/useServices';
 import { space } from '../../src/theme';
 import { Pill } from '../../src/ui';
 import type { Link } from '../browser/link';
+import { network } from '../browser/network';
 import { requestFuelUsed, runTankLow } from '../browser/tankPresets';
 import { chooseLiveTiles, liveTilesChosen } from '../browser/tiles';
 import { TIME_RATES } from '../simulator/feed';
@@ -44,6 +45,7 @@ export function Controls({ link: { simulator, command } }: Props): ReactNode {
       gpsLost: Boolean(status.yacht?.gpsLost),
     })),
   );
+  const { offline } = useStore(network);
 
   function dragAnchor(): void {
     if (!services.anchor.state.getState().point) services.anchor.start();
@@ -79,6 +81,7 @@ export function Controls({ link: { simulator, command } }: Props): ReactNode {
           on={silent}
           onChange={(on) => command({ type: 'silent', on })}
         />
+        <Toggle label="Offline" on={offline} onChange={(on) => network.setState({ offline: on })} />
       </View>
       <View style={styles.pills}>
         {TIME_RATES.map((choice) => (

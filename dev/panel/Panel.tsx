@@ -7,6 +7,7 @@ import { useServices } from '../../src/hooks/useServices';
 import { space, useTheme } from '../../src/theme';
 import { Icon, Text, Touchable } from '../../src/ui';
 import type { Link } from '../browser/link';
+import { network } from '../browser/network';
 import type { Status } from '../simulator/simulator';
 import { Controls } from './Controls';
 import { Dock } from './Dock';
@@ -14,12 +15,13 @@ import { useRejoinOnRestart } from './useRejoinOnRestart';
 
 type Props = { link: Link };
 
-function summarise({ yacht, rate, silent }: Status): string {
+function summarise({ yacht, rate, silent }: Status, offline: boolean): string {
   return [
     yacht ? 'Simulator' : 'Replay',
     rate > 1 && `time ×${rate}`,
     yacht?.gpsLost && 'no GPS',
     silent && 'gateway silent',
+    offline && 'offline',
   ]
     .filter(Boolean)
     .join(' · ');
@@ -34,7 +36,8 @@ export function Panel({ link }: Props): ReactNode {
   const opacity = useStore(useServices().settings.state, ({ night, nightBrightnessPercent }) =>
     night ? nightBrightnessPercent / 100 : 1,
   );
-  const summary = useStore(link.simulator, ({ status }) => summarise(status));
+  const { offline } = useStore(network);
+  const summary = useStore(link.simulator, ({ status }) => summarise(status, offline));
   const [open, setOpen] = useState(false);
   useRejoinOnRestart(link);
 

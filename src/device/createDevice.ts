@@ -11,7 +11,9 @@ import { pickFile } from './picker';
 import { createPosition } from './position';
 import { createShare } from './share';
 import { createSound } from './sound';
+import { tileHeaders } from './tileHeaders';
 import { createTiles } from './tiles';
+import { createTileStore } from './tileStore';
 
 /** The real phone, tablet or browser. */
 export function createDevice(): Device {
@@ -29,7 +31,9 @@ export function createDevice(): Device {
       baseUrl: process.env.EXPO_PUBLIC_BASE_TILES,
       seamarksUrl: process.env.EXPO_PUBLIC_SEAMARK_TILES,
       mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+      headers: tileHeaders,
     }),
+    tileStore: createTileStore('alidade-tiles'),
     sound: createSound(),
     notifications: createNotifications(),
   };

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../lib/measures';
 import type { TileSource } from '../lib/ports';
 
 const OPENSTREETMAP_URL = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
@@ -9,10 +10,23 @@ const OPENSTREETMAP_CREDIT = {
   url: 'https://www.openstreetmap.org/copyright',
 };
 
-/** An empty setting counts as unset, as it does in a `.env` file with its values left blank. */
-type BuildSettings = { baseUrl?: string; seamarksUrl?: string; mapboxToken?: string };
+/** A server that draws tiles on demand can take many seconds over the first. */
+const TIMEOUT_MS = 30 * SECOND_MS;
 
-export function createTiles({ baseUrl, seamarksUrl, mapboxToken }: BuildSettings): TileSource {
+/** An empty setting counts as unset, as it does in a `.env` file with its values left blank. */
+type BuildSettings = {
+  baseUrl?: string;
+  seamarksUrl?: string;
+  mapboxToken?: string;
+  headers?: Record<string, string>;
+};
+
+export function createTiles({
+  baseUrl,
+  seamarksUrl,
+  mapboxToken,
+  headers,
+}: BuildSettings): TileSource {
   return {
     templates: {
       base: baseUrl || OPENSTREETMAP_URL,
@@ -29,6 +43,21 @@ export function createTiles({ baseUrl, seamarksUrl, mapboxToken }: BuildSettings
         // Mapbox prescribes this link and its wording.
         { text: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
       ],
+    },
+    async fetch(url, signal) {
+      const response = await fetch(url, {
+        headers,
+        // A redirect could lead to a server that forbids downloads.
+        redirect: 'manual',
+        // A cached error page would fail every retry.
+        cache: 'no-store',
+        signal: AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]),
+      });
+      return {
+        status: response.status,
+        bytes: new Uint8Array(await response.arrayBuffer()),
+        retryAfter: response.headers.get('Retry-After'),
+      };
     },
   };
 }

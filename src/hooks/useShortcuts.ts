@@ -15,6 +15,7 @@ type Shortcuts = Record<
   | 'openMarks'
   | 'openVessel'
   | 'openLogbook'
+  | 'openChartSettings'
   | 'openAis'
   | 'openAnchor'
   | 'openPosition',
@@ -57,6 +58,12 @@ export function useShortcuts(): Shortcuts {
     openMarks: () => openVoyage('Marks'),
     openVessel: () => openVoyage('Vessel'),
     openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
+    openChartSettings: () =>
+      navigation.navigate('Settings', {
+        screen: 'SettingsTopic',
+        params: { ...origin('Settings'), topic: 'charts' },
+        ...INTO_AREA,
+      }),
     openAis: () => openSafety('Ais'),
     openTarget: (target) => openSafety('Ais', { target }),
     openAnchor: () => openSafety('Anchor'),

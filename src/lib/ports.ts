@@ -131,10 +131,27 @@ export type Pdf = {
 
 export type TileLayer = 'base' | 'seamarks' | 'satellite';
 
+export type Credit = { text: string; url: string | null };
+
+export type TileAnswer = { status: number; bytes: Uint8Array; retryAfter: string | null };
+
 export type TileSource = {
   /** The build's `{z}/{x}/{y}` addresses. Satellite is null without a Mapbox token. */
   templates: { base: string; seamarks: string; satellite: string | null };
-  credits: Record<TileLayer, { text: string; url: string | null }[]>;
+  credits: Record<TileLayer, Credit[]>;
+  /** Follows no redirect. Rejects if no whole answer comes in time. */
+  fetch(url: string, signal: AbortSignal): Promise<TileAnswer>;
+};
+
+/** Tiles on the device, under keys such as `base/8/127/85`. */
+export type TileStore = {
+  /** The `{z}/{x}/{y}` address at which the map finds them. */
+  template(layer: TileLayer): string;
+  /** In bytes. Null if it is not stored. */
+  sizeOf(key: string): Promise<number | null>;
+  /** All or nothing. A tile of no bytes counts as stored, and draws nothing. */
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  keepOnly(keys: ReadonlySet<string>): Promise<void>;
 };
 
 export type Locales = {
@@ -157,6 +174,7 @@ export type Device = {
   share: Share;
   pdf: Pdf;
   tiles: TileSource;
+  tileStore: TileStore;
   sound: Sound;
   notifications: Notifications;
 };

@@ -25,6 +25,13 @@ export const aisLimitsSchema = z.object({
 });
 export type AisLimits = z.infer<typeof aisLimitsSchema>;
 
+/** A tile server that the skipper has put in place of the build's. */
+export const ownSourceSchema = z.object({
+  template: z.string().min(1).max(2000),
+  credit: z.string().trim().min(1).max(60),
+});
+export type OwnSource = z.infer<typeof ownSourceSchema>;
+
 export const MIN_BRIGHTNESS_PERCENT = 10;
 
 export const settingsSchema = z.object({
@@ -39,6 +46,7 @@ export const settingsSchema = z.object({
   nightBrightnessPercent: z.number().min(MIN_BRIGHTNESS_PERCENT).max(100),
   chartLayer: z.enum(['base', 'satellite']),
   seamarksOnSatellite: z.boolean(),
+  ownSources: z.object({ base: ownSourceSchema.nullable(), seamarks: ownSourceSchema.nullable() }),
   gatewayOn: z.boolean(),
   gateway: gatewayAddressSchema,
   aisLimits: aisLimitsSchema,
@@ -55,6 +63,7 @@ export const DEFAULT_SETTINGS: Settings = {
   nightBrightnessPercent: 100,
   chartLayer: 'base',
   seamarksOnSatellite: true,
+  ownSources: { base: null, seamarks: null },
   gatewayOn: false,
   gateway: { protocol: 'tcp', host: '', port: 10110 },
   aisLimits: { cpaNm: 0.5, tcpaMin: 15 },

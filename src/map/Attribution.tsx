@@ -2,8 +2,9 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { type ReactNode, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { useServices } from '../hooks/useServices';
+import { useChartSources } from '../hooks/useChartSources';
 import { useWording } from '../hooks/useWording';
+import { distinctCredits } from '../lib/charts/sources';
 import type { TileLayer } from '../lib/ports';
 import { type ChartColors, fonts, iconSize, space } from '../theme';
 import { Card, Icon, Row, Sheet, Text, Touchable } from '../ui';
@@ -16,11 +17,10 @@ type Props = { layers: TileLayer[]; ink: ChartColors };
 
 /** Names the chart's sources. Their links are a tap away, so a stray finger cannot leave the app. */
 export function Attribution({ layers, ink }: Props): ReactNode {
-  const { tiles } = useServices();
+  const sources = useChartSources();
   const { t } = useWording();
   const [open, setOpen] = useState(false);
-  const all = layers.flatMap((layer) => tiles.credits[layer]);
-  const credits = [...new Map(all.map((credit) => [credit.text, credit])).values()];
+  const credits = distinctCredits(layers.flatMap((layer) => sources.credits[layer]));
   const names = [t('chart.unofficial'), ...credits.map(({ text }) => text)];
   const ground = { backgroundColor: `${ink.halo}${GROUND_ALPHA}` };
   const lettering = { color: ink.label };

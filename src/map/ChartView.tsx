@@ -1,13 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  memo,
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useState,
-} from 'react';
+import { memo, type ReactNode, type Ref, useEffect, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -24,10 +16,10 @@ import { Canvas } from './canvas/Canvas';
 import { hitAt } from './hit';
 import type { Hit, Overlay } from './overlay';
 import { OUTLINE_MAX_ZOOM, worldOverlay } from './overlays/world';
-import { rastersFor } from './rasters';
 import { ScaleBar } from './ScaleBar';
 import { type Draggable, useDrag } from './useDrag';
 import { useHarbourOverlay } from './useHarbourOverlay';
+import { useRasters } from './useRasters';
 
 export type ChartPress = { position: LatLon; hit: Hit | null };
 
@@ -56,7 +48,7 @@ const RestingCanvas = memo(Canvas, (before, now) => before.hidden && now.hidden)
 /** A north-up chart that fills its parent, with the tile layers that the settings choose. */
 export function ChartView(props: Props): ReactNode {
   const { ref, withHarbours = false, follow = null, onPress, onLongPress, onUserMove } = props;
-  const { settings, tiles } = useServices();
+  const { settings } = useServices();
   const { t } = useWording();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -64,7 +56,7 @@ export function ChartView(props: Props): ReactNode {
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
   const chosen = useStore(settings.state);
-  const rasters = useMemo(() => rastersFor(tiles.templates, chosen), [tiles, chosen]);
+  const rasters = useRasters();
   const ink = rasters[0].name === 'satellite' && !chosen.night ? satelliteChart : theme.chart;
   const [camera] = useState(() => createCamera(props.initialPoints));
   const [failed, setFailed] = useState(false);

@@ -1,7 +1,8 @@
 import type { LatLon } from '../../contract/records';
+import { latitudeAt, mercatorY } from '../lib/geo/mercator';
 import { clamp } from '../lib/measures';
 import { unwrap } from './features';
-import { latitudeAt, mercatorY, type Pixels, positionAt, type Size, type Viewpoint, worldPx } from './mercator';
+import { type Pixels, positionAt, type Size, type Viewpoint, worldPx } from './mercator';
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;

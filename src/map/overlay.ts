@@ -7,6 +7,7 @@ import type {
 import type { Feature } from 'geojson';
 
 import type { LatLon } from '../../contract/records';
+import { PACK_ZOOMS } from '../lib/charts/tile';
 import type { ChartColors } from '../theme';
 
 /** The chart's stack, from the bottom. A layer names its level, so overlays can come in any order. */
@@ -14,6 +15,10 @@ export const LEVELS = [
   'background',
   'ground',
   'tiles',
+  ...PACK_ZOOMS.flatMap(
+    (zoom) => [`stored-base-${zoom}`, `live-${zoom}`, `stored-seamarks-${zoom}`] as const,
+  ),
+  'closeTiles',
   'seamarks',
   'tracks',
   'lines',

@@ -1,6 +1,13 @@
 import type { RasterLayerSpecification } from '@maplibre/maplibre-react-native';
 
-import type { TileLayer, TileSource } from '../lib/ports';
+import {
+  layersAt,
+  PACK_MAX_ZOOM,
+  PACK_MIN_ZOOM,
+  PACK_ZOOMS,
+  SEAMARKS_MIN_ZOOM,
+} from '../lib/charts/tile';
+import type { TileLayer, TileSource, TileStore } from '../lib/ports';
 import type { Settings } from '../lib/settings';
 import type { Level } from './overlay';
 
@@ -10,9 +17,23 @@ export type Raster = {
   layer: RasterLayerSpecification & { beforeId: Level };
 };
 
-/** OpenSeaMap draws nothing farther out. */
-const SEAMARKS_MIN_ZOOM = 9;
+/** The packs on the device: each one's top zoom, and a number that changes with their tiles. */
+type Stored = Pick<TileStore, 'template'> & { topZooms: readonly number[]; revision: number };
+
+/** Tiles from one address and a range of zooms. */
+type Band = {
+  name: TileLayer;
+  id: string;
+  template: string;
+  level: Level;
+  zooms: [least: number, most: number];
+  /** The last tile zoom for which it stands in, magnified. Without it, there is no last. */
+  shownUpTo?: number;
+};
+
 const TILES_MAX_ZOOM = 18;
+/** The map's zoom counts in tiles of 512 px, and it takes the nearest zoom of our 256 px ones. */
+const mapZoomLeaving = (tileZoom: number): number => tileZoom - 0.5;
 
 // Spelt out, as the phone library keeps a property's last value when it is merely left out.
 const AS_SERVED = {
@@ -35,31 +56,87 @@ const AT_NIGHT: Record<TileLayer, Partial<typeof AS_SERVED>> = {
   satellite: { 'raster-brightness-max': 0.3 },
 };
 
-/** The tile layers that the settings ask for, from the bottom. */
+/**
+ * In place of a tile that fails, MapLibre magnifies any coarser one that it has. At sea, one cached
+ * overview tile would so hide a whole pack. Hence each zoom is a band of its own, with its stored
+ * tiles under its live ones but above all coarser ones.
+ */
+function baseWithPacks(live: string, { template, topZooms, revision }: Stored): Band[] {
+  function liveBand(level: Level, least: number, most: number): Band {
+    // It stays for one more zoom, to fill in while the next band loads.
+    const shownUpTo = most < TILES_MAX_ZOOM ? most + 1 : undefined;
+    return {
+      name: 'base',
+      id: `base-from-${least}`,
+      template: live,
+      level,
+      zooms: [least, most],
+      shownUpTo,
+    };
+  }
+
+  function storedBands(zoom: number): Band[] {
+    const top = topZooms.includes(zoom);
+    return layersAt(zoom).map((name) => ({
+      name,
+      // A source asks for a missing tile only once, so new tiles need a new source.
+      id: `stored-${name}-${zoom}-${top ? 'top' : 'inner'}-${revision}`,
+      template: template(name),
+      level: `stored-${name}-${zoom}`,
+      zooms: [zoom, zoom],
+      shownUpTo: top ? undefined : zoom,
+    }));
+  }
+
+  return [
+    liveBand('tiles', 0, PACK_MIN_ZOOM - 1),
+    ...PACK_ZOOMS.flatMap((zoom) => [...storedBands(zoom), liveBand(`live-${zoom}`, zoom, zoom)]),
+    liveBand('closeTiles', PACK_MAX_ZOOM + 1, TILES_MAX_ZOOM),
+  ];
+}
+
+function wholeLayer(name: TileLayer, template: string): Band {
+  const band = { name, id: `${name}-tiles`, template };
+  return name === 'seamarks'
+    ? { ...band, level: 'seamarks', zooms: [SEAMARKS_MIN_ZOOM, TILES_MAX_ZOOM] }
+    : { ...band, level: 'tiles', zooms: [0, TILES_MAX_ZOOM] };
+}
+
+/** The tile layers that the settings ask for, the lowest first. */
 export function rastersFor(
   templates: TileSource['templates'],
   settings: Pick<Settings, 'chartLayer' | 'seamarksOnSatellite' | 'night'>,
+  stored?: Stored,
 ): Raster[] {
-  function raster(name: TileLayer, template: string): Raster {
-    const id = `${name}-tiles`;
-    const minzoom = name === 'seamarks' ? SEAMARKS_MIN_ZOOM : 0;
+  function raster({
+    name,
+    id,
+    template,
+    level,
+    zooms: [minzoom, maxzoom],
+    shownUpTo,
+  }: Band): Raster {
     return {
       name,
-      source: { id, tiles: [template], tileSize: 256, minzoom, maxzoom: TILES_MAX_ZOOM },
+      source: { id, tiles: [template], tileSize: 256, minzoom, maxzoom },
       layer: {
         id,
         type: 'raster',
         source: id,
-        beforeId: name === 'seamarks' ? 'seamarks' : 'tiles',
+        beforeId: level,
+        ...(shownUpTo !== undefined && { maxzoom: mapZoomLeaving(shownUpTo) }),
         paint: { ...AS_SERVED, ...(settings.night && AT_NIGHT[name]) },
       },
     };
   }
 
-  const seamarks = raster('seamarks', templates.seamarks);
+  const seamarks = wholeLayer('seamarks', templates.seamarks);
   if (settings.chartLayer === 'base' || templates.satellite === null) {
-    return [raster('base', templates.base), seamarks];
+    const base = stored?.topZooms.length
+      ? baseWithPacks(templates.base, stored)
+      : [wholeLayer('base', templates.base)];
+    return [...base, seamarks].map(raster);
   }
-  const satellite = raster('satellite', templates.satellite);
-  return settings.seamarksOnSatellite ? [satellite, seamarks] : [satellite];
+  const satellite = wholeLayer('satellite', templates.satellite);
+  return (settings.seamarksOnSatellite ? [satellite, seamarks] : [satellite]).map(raster);
 }

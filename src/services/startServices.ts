@@ -19,6 +19,7 @@ import { createLibrary, type Library } from './library';
 import { createLogbook, type Logbook } from './logbook';
 import { createLookout, type Lookout } from './lookout';
 import { createMob, type Mob } from './mob';
+import { startPacks, type Packs } from './packs';
 import { createPaper, type Paper } from './paper';
 import { createPosition, type Position } from './position';
 import { startPositionAlarm } from './positionAlarm';
@@ -33,7 +34,7 @@ const RETRY_WRITES_MS = 10_000;
 
 export type Services = Pick<
   Device,
-  'clock' | 'newId' | 'share' | 'tiles' | 'sound' | 'notifications'
+  'clock' | 'newId' | 'share' | 'tiles' | 'tileStore' | 'sound' | 'notifications'
 > &
   Pick<Stores, 'disk' | 'settings' | 'routes' | 'folders' | 'marks' | 'crew' | 'watchSlots'> &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
@@ -48,6 +49,7 @@ export type Services = Pick<
     distressPositions: DistressPositions;
     fuel: Fuel;
     paper: Paper;
+    packs: Packs;
     gpxImport: GpxImport;
     gpxExport: GpxExport;
     harbourMode: HarbourMode;
@@ -96,6 +98,7 @@ export async function startServices(device: Device): Promise<Services> {
     newId,
     share: device.share,
     tiles,
+    tileStore: device.tileStore,
     sound,
     notifications,
     disk,
@@ -118,6 +121,7 @@ export async function startServices(device: Device): Promise<Services> {
     mob,
     distressPositions: createDistressPositions(base, logbook),
     fuel,
+    packs: startPacks(base),
     paper: createPaper(base, wording, recorder, fuel),
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),

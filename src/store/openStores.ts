@@ -22,6 +22,7 @@ import {
   type Vessel,
 } from '../../contract/records';
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
+import { chartPackSchema } from '../lib/charts/pack';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
 import { DEFAULT_LIBRARY_VIEW, libraryViewSchema, type LibraryView } from '../lib/library/entries';
@@ -42,6 +43,8 @@ const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
+/** `leftovers` is set while the tile store may hold tiles that no pack needs. */
+const chartPacksSchema = z.object({ packs: z.array(chartPackSchema), leftovers: z.boolean() });
 
 export type Stores = {
   disk: Disk;
@@ -55,6 +58,7 @@ export type Stores = {
   anchorTrail: Document<z.infer<typeof anchorTrailSchema>>;
   fuelCount: Document<FuelCount>;
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
+  chartPacks: Document<z.infer<typeof chartPacksSchema>>;
   routes: Collection<Route>;
   folders: Collection<Folder>;
   libraryView: Document<LibraryView>;
@@ -86,6 +90,10 @@ export async function openStores(device: Device): Promise<Stores> {
     engineMeter: openDocument(disk, 'engine-meter.jsonl', engineMeterSchema, {
       ranMs: 0,
       countedTo: null,
+    }),
+    chartPacks: openDocument(disk, 'chart-packs.jsonl', chartPacksSchema, {
+      packs: [],
+      leftovers: false,
     }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
     folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),

@@ -53,7 +53,8 @@ export async function launch(device = fakeDevice()) {
     async restart(afterSeconds = 1) {
       await services.disk.flush();
       const now = device.clock.now() + afterSeconds * 1000;
-      return launch(fakeDevice({ texts: new Map(device.files.texts), now }));
+      const stored = new Map(device.tileStore.stored);
+      return launch(fakeDevice({ texts: new Map(device.files.texts), stored, now }));
     },
   };
 }

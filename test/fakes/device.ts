@@ -1,8 +1,10 @@
 import { createManualClock } from '../../dev/headless/clock';
 import { createHeadlessDevice } from '../../dev/headless/device';
 import { createMemoryFiles } from '../../dev/headless/files';
+import { createMemoryTileStore } from '../../dev/headless/tileStore';
 import { createSignal } from '../../src/lib/signal';
 import { fakePdf } from './pdf';
+import { fakeTileSource } from './tiles';
 
 export const START = Date.parse('2027-06-01T10:15:00Z');
 
@@ -69,7 +71,7 @@ function fakeShare() {
   return { sent, file: send, text: { openSheet: send } };
 }
 
-export function fakeDevice({ texts = new Map(), now = START } = {}) {
+export function fakeDevice({ texts = new Map(), stored = new Map(), now = START } = {}) {
   const headless = createHeadlessDevice(createManualClock(now));
   const shown = new Map();
   const coming = new Map();
@@ -77,6 +79,8 @@ export function fakeDevice({ texts = new Map(), now = START } = {}) {
   return {
     ...headless,
     files: { ...createMemoryFiles(texts), texts },
+    tiles: fakeTileSource(),
+    tileStore: { ...createMemoryTileStore(stored), stored },
     pdf: fakePdf(),
     position: fakePosition(),
     gateway: fakeGateway(),

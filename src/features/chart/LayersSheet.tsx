@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { Card, RadioList, Sheet, SwitchRow } from '../../ui';
+import { Card, RadioList, Row, Sheet, SwitchRow } from '../../ui';
+import { StoreChartsRow } from '../packs/StoreChartsRow';
+import { StoreChartsSheet } from '../packs/StoreChartsSheet';
+import { useRouteInView } from '../packs/useRouteInView';
 
 type Props = { onClose: () => void };
 
@@ -13,6 +17,16 @@ export function LayersSheet({ onClose }: Props): ReactNode {
   const { chartLayer, seamarksOnSatellite } = useStore(settings.state);
   const hasSatellite = tiles.templates.satellite !== null;
   const shown = hasSatellite ? chartLayer : 'base';
+  const route = useRouteInView();
+  const { openRoutes } = useShortcuts();
+  const [storing, setStoring] = useState(false);
+
+  function chooseRoute(): void {
+    onClose();
+    openRoutes();
+  }
+
+  if (storing && route) return <StoreChartsSheet route={route} onClose={onClose} />;
   return (
     <Sheet title={t('chart.layers.title')} onClose={onClose}>
       <RadioList<typeof chartLayer>
@@ -45,6 +59,18 @@ export function LayersSheet({ onClose }: Props): ReactNode {
           />
         </Card>
       )}
+      <Card list>
+        {route ? (
+          <StoreChartsRow route={route} onPress={() => setStoring(true)} />
+        ) : (
+          <Row
+            icon="tray-arrow-down"
+            title={t('packs.title')}
+            subtitle={t('packs.chooseRoute')}
+            onPress={chooseRoute}
+          />
+        )}
+      </Card>
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
-import { useServices } from '../../hooks/useServices';
+import { useChartSources } from '../../hooks/useChartSources';
 import { useWording } from '../../hooks/useWording';
 import { UNKNOWN } from '../../i18n/numerals';
 import { Card, Icon, Row, Text } from '../../ui';
@@ -18,7 +18,7 @@ const TOWNS_CREDIT = { source: 'GeoNames (CC BY 4.0)', url: 'https://www.geoname
 
 export function About(): ReactNode {
   const { t } = useWording();
-  const { tiles } = useServices();
+  const tiles = useChartSources();
   const credits = [
     ...TILE_LAYERS.filter((layer) => tiles.templates[layer]).flatMap((layer) =>
       tiles.credits[layer].map(({ text, url }) => ({

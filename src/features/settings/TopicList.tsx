@@ -18,6 +18,7 @@ export function TopicList({ selected, onOpen }: Props): ReactNode {
     language: LANGUAGE_NAMES[language],
     units: MEASURES.map(format.unit).join(' · '),
     appearance: t(night ? 'settings.night.title' : `settings.appearance.${appearance}`),
+    charts: t('settings.charts.summary'),
     alarms: t('settings.alarms.summary'),
     help: t('settings.help.summary'),
     about: t('settings.about.summary'),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../../ui';
+import { ChartSettings } from '../packs/ChartSettings';
 import { About } from './About';
 import { AlarmTest } from './AlarmTest';
 import { AppearanceChoice } from './AppearanceChoice';
@@ -13,6 +14,7 @@ export const TOPICS = {
   language: { icon: 'translate', Body: LanguageChoice },
   units: { icon: 'ruler', Body: UnitChoice },
   appearance: { icon: 'theme-light-dark', Body: AppearanceChoice },
+  charts: { icon: 'map-outline', Body: ChartSettings },
   alarms: { icon: 'bell-ring-outline', Body: AlarmTest },
   help: { icon: 'help-circle-outline', Body: InstrumentHelp },
   about: { icon: 'information-outline', Body: About },

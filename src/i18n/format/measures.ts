@@ -19,6 +19,7 @@ export type MeasureFormat = {
   minutes(minutes: number | null): Quantity;
   /** Takes 0 to 100. */
   percent(percent: number | null): Quantity;
+  fileSize(bytes: number): Quantity;
   /** A limit or a field's contents, without trailing zeros: `parse.number` reads it back. */
   exact(stored: number, measure: Measure): Quantity;
   /** The symbol alone, for a field or a column head. */
@@ -29,6 +30,8 @@ export type MeasureFormat = {
 
 /** A quarter of a mile is about as far as an eye judges in metres. */
 const CLOSE_RANGE_NM = 0.25;
+
+const BYTES_PER_MB = 1_000_000;
 
 const PERCENT_GAP: Record<Language, string> = {
   en: '',
@@ -88,6 +91,11 @@ export function createMeasureFormat(
       if (!isKnown(percent)) return unknown;
       const share = rounded('percent', percent, 0);
       return { ...share, text: `${share.value}${PERCENT_GAP[language]}${share.unit}` };
+    },
+    fileSize(bytes) {
+      // Rounded up, so that something never reads as nothing.
+      const sizeMb = Math.ceil((bytes * 10) / BYTES_PER_MB) / 10;
+      return rounded('megabytes', sizeMb, sizeMb < 10 ? 1 : 0);
     },
     exact(stored, measure) {
       const shown = stored * perStored(measure);

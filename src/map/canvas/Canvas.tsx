@@ -16,6 +16,7 @@ import Constants from 'expo-constants';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { userAgent } from '../../lib/charts/address';
 import { type ChartColors, fonts } from '../../theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../fit';
 import { ICONS } from '../icons';
@@ -29,7 +30,7 @@ import type { CanvasProps } from './props';
 TransformRequestManager.addHeader({
   id: 'user-agent',
   name: 'User-Agent',
-  value: `Alidade/${Constants.expoConfig?.version} (${Platform.OS})`,
+  value: userAgent(Constants.expoConfig?.version, Platform.OS),
 });
 
 const IMAGES = Object.fromEntries(

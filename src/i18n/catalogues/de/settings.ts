@@ -33,6 +33,10 @@ export const settings: Translation<'settings'> = {
     hint: 'Bernstein auf Schwarz schont die Nachtsicht',
     brightness: 'Helligkeit bei Nacht',
   },
+  charts: {
+    title: 'Karten',
+    summary: 'Quellen und gespeicherte Karten',
+  },
   alarms: {
     title: 'Alarmtest',
     summary: 'Alle Töne anhören',

@@ -65,6 +65,10 @@ export const units: Translation<'units'> = {
     symbol: 'rw',
     spoken: { one: '%{count} Grad rechtweisend', other: '%{count} Grad rechtweisend' },
   },
+  megabytes: {
+    symbol: 'MB',
+    spoken: { one: '%{count} Megabyte', other: '%{count} Megabyte' },
+  },
   percent: {
     symbol: '%',
     spoken: { one: '%{count} Prozent', other: '%{count} Prozent' },

@@ -32,6 +32,10 @@ export const settings = {
     hint: 'Amber on black, to keep your night vision',
     brightness: 'Brightness at night',
   },
+  charts: {
+    title: 'Charts',
+    summary: 'Sources and stored charts',
+  },
   alarms: {
     title: 'Alarm test',
     summary: 'Hear each tone',

@@ -63,6 +63,10 @@ export const units = {
     symbol: 'T',
     spoken: { one: '%{count} degree true', other: '%{count} degrees true' },
   },
+  megabytes: {
+    symbol: 'MB',
+    spoken: { one: '%{count} megabyte', other: '%{count} megabytes' },
+  },
   percent: {
     symbol: '%',
     spoken: { one: '%{count} per cent', other: '%{count} per cent' },

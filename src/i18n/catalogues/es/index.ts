@@ -14,6 +14,7 @@ import { library } from './library';
 import { logbook } from './logbook';
 import { marks } from './marks';
 import { mob } from './mob';
+import { packs } from './packs';
 import { paper } from './paper';
 import { permissions } from './permissions';
 import { routes } from './routes';
@@ -43,6 +44,7 @@ export const es = {
   logbook,
   marks,
   mob,
+  packs,
   paper,
   permissions,
   routes,

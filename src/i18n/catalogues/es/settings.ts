@@ -34,6 +34,10 @@ export const settings: Translation<'settings'> = {
     hint: 'Ámbar sobre negro, para conservar la visión nocturna',
     brightness: 'Brillo de noche',
   },
+  charts: {
+    title: 'Cartas',
+    summary: 'Fuentes y cartas guardadas',
+  },
   alarms: {
     title: 'Prueba de alarmas',
     summary: 'Escucha cada tono',

@@ -68,6 +68,10 @@ export const units: Translation<'units'> = {
     symbol: 'v',
     spoken: { one: '%{count} grado verdadero', other: '%{count} grados verdaderos' },
   },
+  megabytes: {
+    symbol: 'MB',
+    spoken: { one: '%{count} megabyte', other: '%{count} megabytes' },
+  },
   percent: {
     symbol: '%',
     spoken: { one: '%{count} por ciento', other: '%{count} por ciento' },

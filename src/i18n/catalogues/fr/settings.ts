@@ -34,6 +34,10 @@ export const settings: Translation<'settings'> = {
     hint: 'Ambre sur noir, pour préserver la vision nocturne',
     brightness: 'Luminosité de nuit',
   },
+  charts: {
+    title: 'Cartes',
+    summary: 'Sources et cartes enregistrées',
+  },
   alarms: {
     title: 'Test des alarmes',
     summary: 'Écoutez chaque son',

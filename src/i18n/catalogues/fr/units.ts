@@ -68,6 +68,10 @@ export const units: Translation<'units'> = {
     symbol: 'v',
     spoken: { one: '%{count} degré vrai', other: '%{count} degrés vrais' },
   },
+  megabytes: {
+    symbol: 'Mo',
+    spoken: { one: '%{count} mégaoctet', other: '%{count} mégaoctets' },
+  },
   percent: {
     symbol: '%',
     spoken: { one: '%{count} pour cent', other: '%{count} pour cent' },

@@ -34,6 +34,10 @@ export const settings: Translation<'settings'> = {
     hint: 'Âmbar sobre preto, para preservar a visão noturna',
     brightness: 'Brilho à noite',
   },
+  charts: {
+    title: 'Cartas',
+    summary: 'Fontes e cartas guardadas',
+  },
   alarms: {
     title: 'Teste de alarmes',
     summary: 'Ouça cada som',

@@ -68,6 +68,10 @@ export const units: Translation<'units'> = {
     symbol: 'v',
     spoken: { one: '%{count} grau verdadeiro', other: '%{count} graus verdadeiros' },
   },
+  megabytes: {
+    symbol: 'MB',
+    spoken: { one: '%{count} megabyte', other: '%{count} megabytes' },
+  },
   percent: {
     symbol: '%',
     spoken: { one: '%{count} por cento', other: '%{count} por cento' },

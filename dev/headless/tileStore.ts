@@ -1,0 +1,12 @@
+import type { TileStore } from '../../src/lib/ports';
+
+export function createMemoryTileStore(tiles = new Map<string, Uint8Array>()): TileStore {
+  return {
+    template: (layer) => `memory://${layer}/{z}/{x}/{y}`,
+    sizeOf: async (key) => tiles.get(key)?.length ?? null,
+    put: async (key, bytes) => void tiles.set(key, bytes),
+    async keepOnly(keys) {
+      for (const key of tiles.keys()) if (!keys.has(key)) tiles.delete(key);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { userAgent } from '../lib/charts/address';
+
+export const tileHeaders: Record<string, string> = {
+  'User-Agent': userAgent(Constants.expoConfig?.version, Platform.OS),
+};

@@ -1,0 +1,58 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { TileStore } from '../lib/ports';
+
+/** MapLibre tells an image's format from its bytes. */
+const IMAGE = '.tile';
+/** An empty tile has a name of its own, since MapLibre would try to decode it. */
+const EMPTY = '.none';
+const UNFINISHED = '.part';
+
+/** The library's calls block, so long runs of them make way for fixes and alarms this often. */
+const CALLS_BETWEEN_BREAKS = 100;
+
+/** One file for each tile, in the named folder of the app's documents. */
+export function createTileStore(name: string): TileStore {
+  const root = (): Directory => new Directory(Paths.document, name);
+  const fileAt = (path: string): File => new File(Paths.document, name, path);
+  let calls = 0;
+
+  async function makeWay(): Promise<void> {
+    if (++calls % CALLS_BETWEEN_BREAKS === 0) await new Promise((resume) => setTimeout(resume));
+  }
+
+  async function prune(
+    folder: Directory,
+    prefix: string,
+    keys: ReadonlySet<string>,
+  ): Promise<void> {
+    for (const entry of folder.list()) {
+      await makeWay();
+      const path = `${prefix}${entry.name}`;
+      if (entry instanceof Directory) await prune(entry, `${path}/`, keys);
+      else if (!keys.has(path.replace(IMAGE, '').replace(EMPTY, ''))) entry.delete();
+    }
+    if (folder.list().length === 0) folder.delete();
+  }
+
+  return {
+    template: (layer) => `${root().uri.replace(/\/$/, '')}/${layer}/{z}/{x}/{y}${IMAGE}`,
+    async sizeOf(key) {
+      await makeWay();
+      const image = fileAt(key + IMAGE);
+      // A power cut can leave a file with its name and none of its bytes.
+      if (image.exists) return image.size || null;
+      return fileAt(key + EMPTY).exists ? 0 : null;
+    },
+    async put(key, bytes) {
+      const file = fileAt(key + UNFINISHED);
+      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      if (bytes.length === 0) return fileAt(key + EMPTY).create({ overwrite: true });
+      file.write(bytes);
+      await file.move(fileAt(key + IMAGE), { overwrite: true });
+    },
+    async keepOnly(keys) {
+      if (root().exists) await prune(root(), '', keys);
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useChartSources } from '../../hooks/useChartSources';
+import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { useWording } from '../../hooks/useWording';
+import { barToStoring, hostOf } from '../../lib/charts/address';
+import { PACK_LAYERS, type PackLayer } from '../../lib/charts/tile';
+import { Card, EmptyState, Note, Row, Text } from '../../ui';
+import { PackRow } from './PackRow';
+import { SourceSheet } from './SourceSheet';
+
+const ICONS = { base: 'map-outline', seamarks: 'lighthouse' } as const;
+
+export function ChartSettings(): ReactNode {
+  const { t } = useWording();
+  const { openRoutes } = useShortcuts();
+  const { templates } = useChartSources();
+  const { packs } = useStore(useServices().packs.state);
+  const [editing, setEditing] = useState<PackLayer | null>(null);
+  const bar = barToStoring(templates);
+
+  return (
+    <>
+      <Card list title={t('chart.sources')}>
+        {PACK_LAYERS.map((layer) => (
+          <Row
+            key={layer}
+            testID={`source-${layer}`}
+            icon={ICONS[layer]}
+            title={t(`chart.layers.${layer}`)}
+            subtitle={hostOf(templates[layer]) ?? templates[layer]}
+            onPress={() => setEditing(layer)}
+          />
+        ))}
+      </Card>
+      {bar && <Note tone="warning" text={t(`packs.barred.${bar}`)} />}
+      {packs.length === 0 ? (
+        <EmptyState
+          icon="tray-arrow-down"
+          title={t('packs.standing.none')}
+          text={t('packs.list.emptyHint')}
+          action={{ label: t('packs.chooseRoute'), onPress: openRoutes }}
+        />
+      ) : (
+        <>
+          <Card list title={t('packs.list.title')}>
+            {packs.map((pack) => (
+              <PackRow key={pack.routeId} pack={pack} />
+            ))}
+          </Card>
+          <Text variant="caption" color="muted">
+            {t('packs.list.hint')}
+          </Text>
+        </>
+      )}
+      {editing && <SourceSheet layer={editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}

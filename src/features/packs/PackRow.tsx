@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import type { ChartPack } from '../../lib/charts/pack';
+import { PACK_MIN_ZOOM } from '../../lib/charts/tile';
+import { Thumbnail } from '../../map/Thumbnail';
+import { Row, useToast } from '../../ui';
+import { StoreChartsSheet } from './StoreChartsSheet';
+import { usePack } from './usePack';
+
+type Props = { pack: ChartPack };
+
+export function PackRow({ pack }: Props): ReactNode {
+  const { packs, routes } = useServices();
+  const { t, format } = useWording();
+  const toast = useToast();
+  const [open, setOpen] = useState(false);
+  const saved = useStore(routes.state, () => routes.get(pack.routeId));
+  const route = saved ?? { id: pack.routeId, name: pack.name, waypoints: pack.path };
+  const { standing } = usePack(route);
+  const extent = t('packs.list.extent', {
+    size: format.fileSize(pack.bytes).text,
+    from: format.number(PACK_MIN_ZOOM),
+    to: format.number(pack.zoomMax),
+  });
+
+  function remove(): void {
+    const undo = packs.remove(route.id);
+    toast({ text: t('packs.list.deleted', { name: route.name }), onUndo: undo });
+  }
+
+  return (
+    <>
+      <Row
+        testID="pack-row"
+        leading={<Thumbnail paths={[pack.path]} />}
+        title={route.name}
+        subtitle={`${extent}\n${standing}`}
+        onPress={() => setOpen(true)}
+        menu={[
+          {
+            label: t('packs.list.delete'),
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: remove,
+          },
+        ]}
+      />
+      {open && <StoreChartsSheet route={route} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

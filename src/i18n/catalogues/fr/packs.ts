@@ -1,0 +1,74 @@
+import type { Translation } from '../../keys';
+
+export const packs: Translation<'packs'> = {
+  title: 'Enregistrer les cartes de la route',
+  store: 'Enregistrer les cartes',
+  storeUpTo: 'Enregistrer jusqu’au zoom %{zoom}',
+  cancel: 'Annuler le téléchargement',
+  resume: 'Reprendre le téléchargement',
+  openSettings: 'Changer de source',
+  chooseRoute: 'Choisir une route',
+  extent:
+    'Couvre le fond de carte et le balisage sur %{distance} de part et d’autre de la route. La vue satellite n’est pas enregistrée.',
+  goesOn:
+    'Vous pouvez fermer cette fenêtre. Le téléchargement continue tant que l’application est ouverte.',
+  capped:
+    'Avec tous les détails, cette route dépasse la limite de %{most} tuiles\u00a0: ses cartes s’arrêtent donc au zoom %{zoom}. Pour plus de détails près des côtes, enregistrez aussi des routes plus courtes.',
+  tooLong:
+    'Cette route dépasse la limite de %{most} tuiles ou de %{distance}. Divisez-la en routes plus courtes.',
+  outgrown:
+    'La route a changé et sort désormais de ses cartes enregistrées. Enregistrez-les de nouveau pour ajouter ce qui manque.',
+  figures: {
+    estimate: 'Taille estimée',
+    size: 'Taille',
+    tiles: 'Tuiles',
+    zoom: 'Zoom',
+  },
+  standing: {
+    none: 'Aucune carte enregistrée',
+    downloading: 'Enregistrement des cartes\u00a0: %{percent}',
+    failed: 'Cartes incomplètes\u00a0: %{percent}',
+    done: 'Cartes disponibles hors ligne',
+    outgrown: 'La route sort de ses cartes',
+  },
+  failure: {
+    cancelled: 'Le téléchargement a été annulé. Ce qui est déjà enregistré est conservé.',
+    unreachable:
+      'Le serveur de cartes est injoignable. Vérifiez la connexion à Internet, puis reprenez.',
+    busy: 'Le serveur de cartes reçoit trop de demandes. Reprenez plus tard.',
+    refused:
+      'Le serveur de cartes a refusé ou redirigé le téléchargement. Vérifiez son adresse et sa clé d’accès dans les réglages des cartes.',
+    notATile:
+      'La réponse reçue n’est pas une carte. Si ce Wi-Fi a une page de connexion, connectez-vous, puis reprenez.',
+    missing:
+      'Il manque au serveur une partie du fond de carte de cette route. Reprenez plus tard ou vérifiez son adresse dans les réglages des cartes.',
+    diskFull:
+      'Il n’y a plus de place pour les cartes sur cet appareil. Libérez de l’espace ou supprimez d’autres cartes, puis reprenez.',
+  },
+  barred: {
+    openStreetMap:
+      'La carte provient du serveur public d’OpenStreetMap, qui interdit le téléchargement pour un usage hors ligne. Pour enregistrer des cartes, indiquez une source qui l’autorise.',
+    mapbox:
+      'La carte provient de Mapbox, qui interdit le téléchargement en masse. Pour enregistrer des cartes, indiquez une source qui l’autorise.',
+    invalid: 'L’adresse d’une source n’est pas valide. Corrigez-la pour enregistrer des cartes.',
+  },
+  list: {
+    title: 'Cartes enregistrées',
+    extent: '%{size} · zoom %{from}–%{to}',
+    hint: 'Les routes partagent les cartes là où elles se recouvrent. Supprimer celles d’une route laisse les autres complètes.',
+    emptyHint:
+      'Avant d’appareiller, ouvrez une route et enregistrez ses cartes. Elles s’afficheront alors sans Internet.',
+    delete: 'Supprimer les cartes enregistrées',
+    deleted: 'Cartes de «\u00a0%{name}\u00a0» supprimées',
+  },
+  source: {
+    address: 'Adresse des tuiles',
+    addressHint: 'Par exemple %{example}. Les téléphones et les tablettes exigent https.',
+    addressError:
+      'Saisissez une adresse web avec z, x et y, chacun entre accolades, sans espace ni nom d’utilisateur.',
+    credit: 'Attribution',
+    creditHint: 'Affichée sur la carte. Reprenez la mention exigée par le fournisseur.',
+    reset: 'Rétablir la source d’origine',
+    wasReset: 'Source d’origine rétablie',
+  },
+};

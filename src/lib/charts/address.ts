@@ -1,0 +1,58 @@
+import { PACK_LAYERS, type PackLayer, type Tile } from './tile';
+
+const PLACEHOLDERS = ['{z}', '{x}', '{y}'];
+
+/** Their terms forbid storing tiles in bulk. */
+const OPENSTREETMAP_HOSTS = /(^|\.)(openstreetmap\.[a-z]+|osm\.org)$/;
+const MAPBOX_HOSTS = /(^|\.)mapbox\.(com|cn)$/;
+
+export function tileUrl(template: string, { z, x, y }: Omit<Tile, 'layer'>): string {
+  return template.replaceAll('{z}', `${z}`).replaceAll('{x}', `${x}`).replaceAll('{y}', `${y}`);
+}
+
+/** Reads an address as providers print it and as browsers copy it. */
+export function cleanTemplate(typed: string): string {
+  const template = typed
+    .trim()
+    .replace(/\$?(?:\{|%7B)(z|x|y|s|zoom)(?:\}|%7D)/gi, (_, name) => `{${name[0].toLowerCase()}}`)
+    // Leaflet's choice of mirrors, and its mark for sharper tiles.
+    .replace('{s}', 'a')
+    .replace('{r}', '')
+    .replace(/^https?:/i, (scheme) => scheme.toLowerCase());
+  return template === '' || template.includes('://') ? template : `https://${template}`;
+}
+
+/** The host that a request would go to, in its one plain spelling. Null if that is not certain. */
+export function hostOf(template: string): string | null {
+  try {
+    const url = new URL(tileUrl(template, { z: 0, x: 0, y: 0 }));
+    const host = url.hostname.toLowerCase().replace(/\.+$/, '');
+    const usable = /^https?:$/.test(url.protocol) && !url.username && !url.password;
+    return usable && /^[\w.:[\]-]+$/.test(host) ? host : null;
+  } catch {
+    return null;
+  }
+}
+
+export function isTemplate(template: string): boolean {
+  return (
+    hostOf(template) !== null &&
+    PLACEHOLDERS.every((placeholder) => template.split('#')[0].includes(placeholder)) &&
+    !/[{}\s]/.test(tileUrl(template, { z: 0, x: 0, y: 0 }))
+  );
+}
+
+/** Why no pack may be made from these addresses, or null if one may. */
+export function barToStoring(
+  templates: Record<PackLayer, string>,
+): 'openStreetMap' | 'mapbox' | 'invalid' | null {
+  const hosts = PACK_LAYERS.map((layer) => hostOf(templates[layer]) ?? '');
+  if (hosts.some((host) => OPENSTREETMAP_HOSTS.test(host))) return 'openStreetMap';
+  if (hosts.some((host) => MAPBOX_HOSTS.test(host))) return 'mapbox';
+  return PACK_LAYERS.every((layer) => isTemplate(templates[layer])) ? null : 'invalid';
+}
+
+/** Tile servers ask every app to name itself. */
+export function userAgent(version: string | undefined, system: string): string {
+  return `Alidade/${version} (${system})`;
+}

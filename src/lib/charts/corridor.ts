@@ -1,0 +1,63 @@
+import type { LatLon } from '../../../contract/records';
+import { latitudeAt, mercatorY } from '../geo/mercator';
+import { bearingDeg, destination, distanceNm, EARTH_RADIUS_NM } from '../geo/sphere';
+import { clamp, RADIANS_PER_DEGREE } from '../measures';
+
+/** To either side of the route. */
+export const CORRIDOR_NM = 5;
+const STEP_NM = 2;
+/** Circles this wide, a step apart, leave no gap at the corridor's edge. */
+export const GAPLESS_RADIUS_NM = Math.hypot(CORRIDOR_NM, STEP_NM / 2);
+
+/** The waypoints, and points at most a step apart on the great circles between them. */
+export function stepsAlong(path: readonly LatLon[]): LatLon[] {
+  return path.flatMap((from, index) => {
+    const to = path[index + 1] ?? from;
+    const courseDeg = bearingDeg(from, to);
+    if (courseDeg === null) return [from];
+    const length = Math.ceil(distanceNm(from, to) / STEP_NM);
+    return Array.from({ length }, (_, step) => destination(from, courseDeg, step * STEP_NM));
+  });
+}
+
+/** How far east and west a circle reaches between two parallels. */
+function reachDeg(centreLat: number, radiusRad: number, south: number, north: number): number {
+  const centre = centreLat * RADIANS_PER_DEGREE;
+  const widest = Math.asin(clamp(Math.sin(centre) / Math.cos(radiusRad), -1, 1));
+  const lat = clamp(widest, south * RADIANS_PER_DEGREE, north * RADIANS_PER_DEGREE);
+  const cosine =
+    (Math.cos(radiusRad) - Math.sin(centre) * Math.sin(lat)) / (Math.cos(centre) * Math.cos(lat));
+  return Math.acos(clamp(cosine, -1, 1)) / RADIANS_PER_DEGREE;
+}
+
+/**
+ * The tiles of one zoom that come within a radius of any point, each as `y * 2 ** zoom + x`.
+ * It gives up once it has more than `most`, so an ocean costs no more than a coast.
+ */
+export function cellsNear(
+  points: readonly LatLon[],
+  radiusNm: number,
+  zoom: number,
+  most = Infinity,
+): Set<number> {
+  const side = 2 ** zoom;
+  const radiusRad = radiusNm / EARTH_RADIUS_NM;
+  const radiusDeg = radiusRad / RADIANS_PER_DEGREE;
+  const rowAt = (lat: number): number => clamp(Math.floor(mercatorY(lat) * side), 0, side - 1);
+  const columnAt = (lon: number): number => Math.floor((lon / 360 + 0.5) * side);
+  const cells = new Set<number>();
+
+  for (const { lat, lon } of points) {
+    const lastRow = rowAt(lat - radiusDeg);
+    for (let y = rowAt(lat + radiusDeg); y <= lastRow; y++) {
+      const reach = reachDeg(lat, radiusRad, latitudeAt((y + 1) / side), latitudeAt(y / side));
+      const lastColumn = columnAt(lon + reach);
+      // Columns past 180° wrap round.
+      for (let x = columnAt(lon - reach); x <= lastColumn; x++) {
+        cells.add(y * side + ((x + side) % side));
+      }
+    }
+    if (cells.size > most) break;
+  }
+  return cells;
+}

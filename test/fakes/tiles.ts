@@ -1,0 +1,33 @@
+/** One clear pixel. */
+export const TILE = new Uint8Array(
+  Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNgYGBgAAAABQABeqhXUAAAAABJRU5ErkJggg==',
+    'base64',
+  ),
+);
+
+export const answer = (status, bytes = new Uint8Array(), retryAfter = null) => ({
+  status,
+  bytes,
+  retryAfter,
+});
+
+/** Gives one fixed tile for the base map and a 404 for seamarks, until `respond` is replaced. */
+export function fakeTileSource() {
+  const source = {
+    templates: {
+      base: 'https://base.test/{z}/{x}/{y}.png',
+      seamarks: 'https://seamarks.test/{z}/{x}/{y}.png',
+      satellite: null,
+    },
+    credits: { base: [{ text: '© Test', url: null }], seamarks: [], satellite: [] },
+    /** Every address ever asked for. */
+    asked: [],
+    respond: (url, _signal) => (url.includes('seamarks') ? answer(404) : answer(200, TILE)),
+    async fetch(url, signal) {
+      source.asked.push(url);
+      return source.respond(url, signal);
+    },
+  };
+  return source;
+}
