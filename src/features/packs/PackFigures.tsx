@@ -19,7 +19,7 @@ export function PackFigures({ figures, estimated }: Props): ReactNode {
         value={size.value}
         unit={size.unit}
       />
-      <Figure label={t('packs.figures.tiles')} value={format.number(figures.tileCount)} />
+      <Figure label={t('packs.figures.tiles')} value={format.count(figures.tileCount)} />
       <Figure
         label={t('packs.figures.zoom')}
         value={`${format.number(PACK_MIN_ZOOM)}–${format.number(figures.zoomMax)}`}

@@ -109,7 +109,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
         <Note
           tone="warning"
           text={t('packs.capped', {
-            most: format.number(MAX_PACK_TILES),
+            most: format.count(MAX_PACK_TILES),
             zoom: format.number(figures.zoomMax),
           })}
         />
@@ -118,7 +118,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
         <Note
           tone="error"
           text={t('packs.tooLong', {
-            most: format.number(MAX_PACK_TILES),
+            most: format.count(MAX_PACK_TILES),
             distance: format.distance(MAX_PACK_ROUTE_NM).text,
           })}
         />

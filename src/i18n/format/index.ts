@@ -11,6 +11,8 @@ export type Format = MeasureFormat &
   TimeFormat & {
     /** A figure without a unit: with exactly `decimals`, or else as few as it needs. */
     number(value: number | null, decimals?: number): string;
+    /** With its thousands grouped. */
+    count(value: number): string;
     /** In threes, as it is read over the radio. */
     mmsi(mmsi: string | null): string;
   };
@@ -29,6 +31,7 @@ export function createFormat(
       if (!isKnown(value)) return UNKNOWN;
       return decimals === undefined ? numerals.plain(value) : numerals.fixed(value, decimals);
     },
+    count: numerals.grouped,
     mmsi: (mmsi) => mmsi?.replace(/\d{3}(?=\d)/g, `$&${NO_BREAK}`) ?? UNKNOWN,
   };
 }
