@@ -68,14 +68,15 @@ export function startPacks(base: Base): Packs {
     turns = turns.then(job).catch(console.error);
   }
 
+  function sources(packs: ChartPack[] = []): ChartSources {
+    const packCredits = packs.map(({ credits }) => credits);
+    return chartSources(device.tiles, settings.state.getState().ownSources, packCredits);
+  }
+
   /** A pack also owes the credits of those whose tiles it takes over. */
-  function sourcesAlong(path: ChartPack['path']): ChartSources {
-    const neighbours = all().filter((pack) => shareTiles(pack.path, path));
-    return chartSources(
-      device.tiles,
-      settings.state.getState().ownSources,
-      neighbours.map(({ credits }) => credits),
-    );
+  function creditsAlong(path: ChartPack['path']): ChartPack['credits'] {
+    const { credits } = sources(all().filter((pack) => shareTiles(pack.path, path)));
+    return { base: credits.base, seamarks: credits.seamarks };
   }
 
   async function eraseLeftovers(): Promise<void> {
@@ -90,10 +91,10 @@ export function startPacks(base: Base): Packs {
   async function complete(routeId: string): Promise<void> {
     const pack = find(routeId);
     if (pack?.status !== 'downloading') return;
-    const { templates, credits } = sourcesAlong(pack.path);
+    const { templates } = sources();
     if (barToStoring(templates)) return save(changed(routeId, CANCELLED));
 
-    save(changed(routeId, { credits }));
+    save(changed(routeId, { credits: creditsAlong(pack.path) }));
     const download = startDownload(tilesOf(pack), templates);
     active = { routeId, download };
     const failure = await download.ended;
@@ -122,10 +123,9 @@ export function startPacks(base: Base): Packs {
 
   function store({ id: routeId, name, waypoints }: PackRoute): void {
     const estimate = estimatePack(waypoints);
-    if (!estimate) return;
+    if (!estimate || barToStoring(sources().templates)) return;
     const path = waypoints.map(({ lat, lon }) => ({ lat, lon }));
-    const { templates, credits } = sourcesAlong(path);
-    if (barToStoring(templates)) return;
+    const credits = creditsAlong(path);
     cancel(routeId);
     const pack = {
       routeId,

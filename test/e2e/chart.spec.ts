@@ -1,11 +1,10 @@
-import { createCanvas, loadImage } from '@napi-rs/canvas';
-
 import { aivdm } from '../../dev/simulator/sentences';
 import { COASTAL_ZOOM } from '../../src/map/fit';
 import { offsetOf } from '../../src/map/mercator';
 import { THEMES } from '../../src/theme/palettes';
 import { satelliteChart } from '../../src/theme/satelliteChart';
 import { expect, test } from './fixtures';
+import { pixelColour } from './fixtures/pixels';
 
 const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
 const SHIP = { type: 1, mmsi: '235000001', lat: 50.77, lon: -1.37, sogKn: 5, cogDeg: 60 };
@@ -21,13 +20,7 @@ async function spot(page, position = BOAT) {
   return { x: x + width / 2 + offset.x, y: y + height / 2 + offset.y };
 }
 
-async function colourAt(page, position) {
-  const clip = { ...(await spot(page, position)), width: 1, height: 1 };
-  const context = createCanvas(1, 1).getContext('2d');
-  context.drawImage(await loadImage(await page.screenshot({ clip })), 0, 0);
-  return `#${Buffer.from(context.getImageData(0, 0, 1, 1).data.slice(0, 3)).toString('hex')}`;
-}
-
+const colourAt = async (page, position) => pixelColour(page, await spot(page, position));
 const expectColour = (page, position) => expect.poll(() => colourAt(page, position));
 const lightness = (colour) => Buffer.from(colour.slice(1), 'hex').reduce((a, b) => a + b) / 765;
 

@@ -1,0 +1,212 @@
+import { estimatePack, tilesOf } from '../../src/lib/charts/pack';
+import { chartSources } from '../../src/lib/charts/sources';
+import { tileKey } from '../../src/lib/charts/tile';
+import { launch } from '../fakes/app';
+import { answer, TILE } from '../fakes/tiles';
+
+const LOGIN_PAGE = new TextEncoder().encode('<html>Welcome to the marina</html>');
+
+const settle = () => new Promise(setImmediate);
+const packsOf = (app) => app.packs.state.getState().packs;
+const packOf = (app) => packsOf(app)[0];
+const storedKeys = (app) => [...app.device.tileStore.stored.keys()].sort();
+const keysOf = (pack) => tilesOf(pack).map(tileKey).sort();
+const routeAt = (app, lon) => app.saveRoute([50.7, 50.72].map((lat) => [lat, lon]));
+
+async function pass(app, seconds = 1) {
+  await settle();
+  for (let second = 0; second < seconds; second++) {
+    app.wait(1);
+    await settle();
+  }
+}
+
+const hang = (_url, signal) => new Promise((_, fail) => signal.addEventListener('abort', fail));
+
+/** Starts a download whose source answers well `goodCount` times, and then as `fault` does. */
+async function storing(fault = undefined, goodCount = 100) {
+  const app = await launch();
+  const source = app.device.tiles;
+  const good = source.respond;
+  if (fault) source.respond = (...ask) => (source.asked.length > goodCount ? fault : good)(...ask);
+  const route = routeAt(app, -1.4);
+  app.packs.store(route);
+  await settle();
+  return { app, source, route, mend: () => (source.respond = good) };
+}
+
+function setSource(app, layer, template) {
+  const own = { [layer]: { template, credit: '© Own' } };
+  app.settings.update({ ownSources: { base: null, seamarks: null, ...own } });
+}
+
+test('a pack stores the estimated tiles once each, though all its seamarks are 404', async () => {
+  const { app, source, route } = await storing();
+  const { tileCount } = estimatePack(route.waypoints);
+  const bytes = source.asked.filter((url) => url.includes('base')).length * TILE.length;
+  expect(packOf(app)).toMatchObject({ status: 'done', zoomMax: 14, tileCount, bytes });
+  expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
+  expect(source.asked).toHaveLength(tileCount);
+  expect(packsOf(await app.restart())).toEqual(packsOf(app));
+});
+
+test.each([200, 204])('seamarks that come empty with status %i are no failure', async (status) => {
+  const { app } = await storing((url) =>
+    url.includes('seamarks') ? answer(status) : answer(200, TILE),
+  );
+  expect(packOf(app).status).toBe('done');
+});
+
+test.each([
+  ['a login page', 'notATile', () => answer(200, LOGIN_PAGE)],
+  ['half an image', 'notATile', () => answer(200, TILE.slice(0, 40))],
+  ['a picture that says "blocked"', 'refused', () => answer(403, TILE)],
+  ['a redirect', 'refused', () => answer(302)],
+  ['a server fault', 'unreachable', () => answer(503, LOGIN_PAGE)],
+  ['no connection', 'unreachable', () => Promise.reject(new Error('Offline'))],
+  ['endless 429s', 'busy', () => answer(429)],
+])('%s fails the pack, and resuming fetches only the rest', async (_what, failure, fault) => {
+  const { app, source, route, mend } = await storing(fault);
+  await pass(app, 60);
+  expect(packOf(app)).toMatchObject({ status: 'failed', failure, storedCount: 100 });
+  expect(storedKeys(app)).toHaveLength(100);
+
+  mend();
+  source.asked.length = 0;
+  app.packs.resume(route.id);
+  await pass(app, 60);
+  expect(packOf(app).status).toBe('done');
+  expect(source.asked).toHaveLength(packOf(app).tileCount - 100);
+});
+
+test('one missing base tile keeps a pack from being done, and the rest is stored', async () => {
+  let asks = 0;
+  const { app } = await storing(() => (asks++ === 0 ? answer(404) : answer(200, TILE)), 0);
+  const { failure, storedCount, tileCount } = packOf(app);
+  expect([failure, storedCount]).toEqual(['missing', tileCount - 1]);
+});
+
+test.each(['40', 'Tue, 01 Jun 2027 10:15:40 GMT'])(
+  'a 429 with Retry-After "%s" holds all requests, through a resume too',
+  async (retryAfter) => {
+    const { app, source, route, mend } = await storing(() => answer(429, LOGIN_PAGE, retryAfter));
+    mend();
+    source.asked.length = 0;
+    app.packs.cancel(route.id);
+    app.packs.resume(route.id);
+    await pass(app, 39);
+    expect(source.asked).toEqual([]);
+    await pass(app);
+    expect(packOf(app).status).toBe('done');
+  },
+);
+
+test('two packs keep four requests open between them, and cancelling ends those', async () => {
+  const { app, source, route } = await storing(hang);
+  const other = routeAt(app, -3);
+  app.packs.store(other);
+  await pass(app);
+  expect(packOf(app)).toMatchObject({ status: 'downloading', storedCount: 100 });
+  app.packs.cancel(other.id);
+  app.packs.cancel(route.id);
+  await pass(app, 10);
+  expect(source.asked).toHaveLength(104);
+  expect(packsOf(app).map(({ failure }) => failure)).toEqual(['cancelled', 'cancelled']);
+});
+
+test('a download goes on after a restart, without fetching stored tiles again', async () => {
+  const app = await (await storing(hang)).app.restart();
+  await settle();
+  expect(packOf(app).status).toBe('done');
+  expect(app.device.tiles.asked).toHaveLength(packOf(app).tileCount - 100);
+});
+
+test('a full disk fails the pack at once, and it can be resumed', async () => {
+  const app = await launch();
+  const put = jest.spyOn(app.device.tileStore, 'put').mockRejectedValue(new Error('ENOSPC'));
+  app.packs.store(routeAt(app, 0));
+  await settle();
+  expect(packOf(app)).toMatchObject({ status: 'failed', failure: 'diskFull', storedCount: 0 });
+  expect(app.device.tiles.asked).toHaveLength(4);
+  put.mockRestore();
+  app.packs.resume(packOf(app).routeId);
+  await settle();
+  expect(packOf(app).status).toBe('done');
+});
+
+test('packs share tiles, and deleting one leaves exactly the other', async () => {
+  const { app, source, route } = await storing();
+  app.packs.store(routeAt(app, -1.3));
+  await settle();
+  expect(new Set(source.asked).size).toBe(source.asked.length);
+  app.packs.remove(route.id);
+  await pass(app, 15);
+  expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
+});
+
+test('deleting can be undone, and is finished after a restart', async () => {
+  const { app, route } = await storing();
+  const undo = app.packs.remove(route.id);
+  await pass(app, 10);
+  undo();
+  await pass(app, 30);
+  expect(packOf(app).status).toBe('done');
+  expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
+
+  app.packs.remove(route.id);
+  const restarted = await app.restart();
+  await settle();
+  expect(storedKeys(restarted)).toEqual([]);
+});
+
+test('a pack that returns after its tiles were erased is not done', async () => {
+  const { app, route } = await storing();
+  const undo = app.packs.remove(route.id);
+  app.packs.store(routeAt(app, -3));
+  await settle();
+  undo();
+  expect(packsOf(app).map(({ status }) => status)).toEqual(['done', 'failed']);
+});
+
+test('storing an edited route fetches what is new and erases what is left behind', async () => {
+  const { app, source, route } = await storing();
+  app.packs.store({ ...routeAt(app, -1.3), id: route.id });
+  await settle();
+  expect(packsOf(app)).toMatchObject([{ status: 'done' }]);
+  expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
+  expect(new Set(source.asked).size).toBe(source.asked.length);
+});
+
+test('stored tiles keep their credit when the source changes', async () => {
+  const { app } = await storing();
+  setSource(app, 'base', 'https://own.test/{z}/{x}/{y}.png');
+  const { ownSources } = app.settings.state.getState();
+  const { credits } = chartSources(app.tiles, ownSources, [packOf(app).credits]);
+  expect(credits.base.map(({ text }) => text)).toEqual(['© Own', '© Test']);
+});
+
+describe.each(['base', 'seamarks'])('with the %s layer at', (layer) => {
+  test.each([
+    'https://tile.openstreetmap.org',
+    'http://b.tile.openstreetmap.org:80',
+    'HTTPS://Tile.OpenStreetMap.ORG.',
+    'https://{z}.tile.osm.org',
+    'https://tile.%6Fpenstreetmap.org',
+    'https://tile。ｏｐｅｎｓｔｒｅｅｔｍａｐ。org',
+    'https://own.test@tile.openstreetmap.org',
+    'https:\\\\tile.openstreetmap.org',
+    '//tile.openstreetmap.org',
+    'https://tile.openstreetmap.de',
+    'https://api.mapbox.com/v4/mapbox.satellite',
+    'https://a.tiles.mapbox.com',
+  ])('%s, neither a new pack nor a resumed one makes a request', async (origin) => {
+    const { app, source, route } = await storing(() => answer(403), 0);
+    source.asked.length = 0;
+    setSource(app, layer, `${origin}/{z}/{x}/{y}.png`);
+    app.packs.resume(route.id);
+    app.packs.store(routeAt(app, 0));
+    await pass(app);
+    expect(source.asked).toEqual([]);
+    expect(packsOf(app)).toMatchObject([{ status: 'failed' }]);
+  });
+});

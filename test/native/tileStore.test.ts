@@ -1,0 +1,45 @@
+import 'fake-indexeddb/auto';
+
+import { File } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+
+import { createMemoryTileStore } from '../../dev/headless/tileStore';
+import { createTileStore as createPhoneStore } from '../../src/device/tileStore.ts';
+import { createTileStore as createBrowserStore } from '../../src/device/tileStore.web.ts';
+import { barToStoring, tileUrl } from '../../src/lib/charts/address';
+import { TILE } from '../fakes/tiles';
+
+jest.mock('maplibre-gl', () => ({ addProtocol: jest.fn() }));
+
+test.each([
+  ['on a phone', () => createPhoneStore(randomUUID())],
+  ['in a browser', () => createBrowserStore(randomUUID())],
+  ['in memory', () => createMemoryTileStore()],
+])('tiles %s are stored, empty or absent, and only the unwanted are erased', async (_, create) => {
+  const store = create();
+  const keys = ['base/9/1/2', 'base/9/1/3', 'seamarks/9/1/2', 'seamarks/9/2/2'];
+  const sizes = () => Promise.all(keys.map(store.sizeOf));
+  await store.keepOnly(new Set());
+  expect(await sizes()).toEqual([null, null, null, null]);
+  for (const key of keys) await store.put(key, key.startsWith('base') ? TILE : new Uint8Array());
+  expect(await sizes()).toEqual([TILE.length, TILE.length, 0, 0]);
+  await store.keepOnly(new Set([keys[0], keys[2]]));
+  expect(await sizes()).toEqual([TILE.length, null, 0, null]);
+});
+
+test('a phone’s map finds a tile at its file address', async () => {
+  const store = createPhoneStore(randomUUID());
+  await store.put('base/9/1/2', TILE);
+  const url = tileUrl(store.template('base'), { z: 9, x: 1, y: 2 });
+  expect(url).toMatch(/^file:\/\//);
+  expect([...(await new File(url).bytes())]).toEqual([...TILE]);
+});
+
+test.each(['A.Tile.OSM.org.', 'tile.%6Fsm.org', 'tile。ｏｓｍ。org'])(
+  'a phone’s own URL parser also bars %s',
+  (host) => {
+    const seamarks = 'https://own.test/{z}/{x}/{y}';
+    expect(barToStoring({ base: seamarks, seamarks })).toBeNull();
+    expect(barToStoring({ base: `https://${host}/{z}/{x}/{y}`, seamarks })).not.toBeNull();
+  },
+);

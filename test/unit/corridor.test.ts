@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+
+import { cleanTemplate, isTemplate } from '../../src/lib/charts/address';
+import { covers, estimatePack, tilesOf } from '../../src/lib/charts/pack';
+import { tileKey } from '../../src/lib/charts/tile';
+import { destination } from '../../src/lib/geo/sphere';
+
+const pathOf = (...points) => points.map(([lat, lon]) => ({ lat, lon }));
+
+/** The slippy-map formula, written apart from the app's. */
+function keyAt({ lat, lon }, z) {
+  const y = (1 - Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360)) / Math.PI) / 2;
+  return `base/${z}/${Math.floor(((lon + 180) / 360) * 2 ** z) % 2 ** z}/${Math.floor(y * 2 ** z)}`;
+}
+
+test('a pack has every tile within 5 NM of a leg, and at zoom 14 none 7.5 NM off', () => {
+  const whole = (min, max) => fc.integer({ min, max });
+  const start = fc.record({ lat: whole(-75, 75), lon: whole(-180, 180) });
+  fc.assert(
+    fc.property(start, whole(0, 359), whole(0, 30), (from, course, length) => {
+      const path = [from, destination(from, course, length)];
+      const keys = new Set(tilesOf({ path, zoomMax: 14 }).map(tileKey));
+      const holes = [];
+      for (let run = 0; run <= length; run++) {
+        for (let bearing = 0; bearing < 360; bearing += 15) {
+          const edge = destination(destination(from, course, run), bearing, 4.99);
+          holes.push(...[8, 11, 14].map((z) => keyAt(edge, z)).filter((key) => !keys.has(key)));
+        }
+      }
+      expect(holes).toEqual([]);
+      for (const side of [90, 180, 270]) {
+        expect(keys.has(keyAt(destination(from, course + side, 7.5), 14))).toBe(false);
+      }
+    }),
+    { seed: 6, numRuns: 40 },
+  );
+});
+
+test('a leg across 180° goes the short way', () => {
+  const columns = tilesOf({ path: pathOf([0, 179], [0, -179]), zoomMax: 8 }).map(({ x }) => x);
+  expect(new Set(columns)).toEqual(new Set([255, 0]));
+});
+
+test('an ocean gets a lower top zoom, and exactly the tiles that were estimated', () => {
+  const path = pathOf([28.1, -15.4], [14.1, -61]);
+  const { zoomMax, tileCount } = estimatePack(path);
+  expect(tilesOf({ path, zoomMax })).toHaveLength(tileCount);
+  expect(tileCount).toBeLessThanOrEqual(20_000);
+  expect(tilesOf({ path, zoomMax: zoomMax + 1 }).length).toBeGreaterThan(20_000);
+});
+
+test('a route over the pole keeps to the cap, and one that crosses an ocean 2,000 times is refused', () => {
+  expect(estimatePack(pathOf([89, 0], [90, 0], [89, 180])).tileCount).toBeLessThanOrEqual(20_000);
+  const zigzag = Array.from({ length: 2000 }, (_, index) => ({ lat: 0, lon: (index % 2) * 50 }));
+  expect(estimatePack(zigzag)).toBeNull();
+});
+
+test('only an edit that takes the corridor beyond the pack outgrows it', () => {
+  const [from, to] = pathOf([50, -2], [50.5, -2]);
+  const pack = { path: [from, to], zoomMax: 14 };
+  expect(covers(pack, [to, from])).toBe(true);
+  expect(covers(pack, [from, { lat: 50.21, lon: -2 }, to])).toBe(true);
+  expect(covers(pack, [from, { lat: 50.21, lon: -2.05 }, to])).toBe(false);
+});
+
+test.each([
+  ' https://a.charts.test/{z}/{x}/{y}.png\n',
+  'HTTPS://a.charts.test/{Z}/{X}/{Y}.png',
+  'https://a.charts.test/%7Bz%7D/%7Bx%7D/%7By%7D.png',
+  'https://{s}.charts.test/{zoom}/{x}/{y}{r}.png',
+  'a.charts.test/${z}/${x}/${y}.png',
+])('the address %j is read as the clean one', (typed) => {
+  expect(cleanTemplate(typed)).toBe('https://a.charts.test/{z}/{x}/{y}.png');
+  expect(isTemplate(cleanTemplate(typed))).toBe(true);
+});
+
+test.each([
+  '',
+  'https://charts.test/8/127/85.png',
+  'https://charts.test/#map={z}/{x}/{y}',
+  'https://charts.test/{z}/{x}/{y}.png?key={key}',
+  'https://me:secret@charts.test/{z}/{x}/{y}.png',
+  'ftp://charts.test/{z}/{x}/{y}.png',
+])('the address %j is refused', (typed) => {
+  expect(isTemplate(cleanTemplate(typed))).toBe(false);
+});
