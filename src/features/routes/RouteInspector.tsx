@@ -8,6 +8,7 @@ import { MenuButton } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
 import { useRouteExport } from '../gpx/useGpxExports';
 import { JoinSheet } from '../library/JoinSheet';
+import { useStoreCharts } from '../packs/useStoreCharts';
 import { LegTable } from './LegTable';
 import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
@@ -25,6 +26,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   const { t } = useWording();
   const { toLibrary } = useRouteLinks();
   const { activate, edit, rename, reverse, remove, renameSheet } = useRouteActions(route);
+  const charts = useStoreCharts(route);
   const active = useActiveRouteId() === route.id;
   const { desktop } = useLayout();
   const moveWaypoint = useMoveWaypoint(route);
@@ -63,7 +65,7 @@ export function RouteInspector({ route }: Props): ReactNode {
           items={[rename, reverse, join, exportGpx, { ...remove, onPress: leaveAndRemove }]}
         />
       }
-      footer={<PlanningButtons primary={activate} others={[edit]} />}
+      footer={<PlanningButtons primary={activate} others={[edit, charts.action]} />}
       chart={
         <RouteChart
           camera={camera}
@@ -74,6 +76,7 @@ export function RouteInspector({ route }: Props): ReactNode {
       }
     >
       <RouteFigures waypoints={waypoints} active={active} />
+      {charts.view}
       <LegTable
         waypoints={waypoints}
         selectedId={selectedId}
