@@ -110,3 +110,17 @@ test('two routes are joined at their shared waypoint, unless that passes 2,000',
   await field(page, 'Name').press('Enter');
   await expect(button(page, 'Save as a new route')).toBeDisabled();
 });
+
+test('the longest name can be reversed, and fits a small screen as a title', async ({ page }) => {
+  const name = 'Von Kiel-Holtenau durch den Großen Belt bis nach Skagen Havn';
+  await replaceRoutes(page, [{ ...numbered(1, 2)[0], name }]);
+  await tap(page, `More actions for ${name}`);
+  await tap(page, 'Reverse route');
+  await expect(shown(page, 'route-row')).toHaveText([/^Von Kiel.*\(reversed\)/, /Havn/]);
+
+  await shown(page, 'route-row').last().click();
+  await page.setViewportSize({ width: 640, height: 360 });
+  const title = page.getByRole('heading', { name });
+  await expect.poll(async () => (await title.boundingBox())?.x).toBeGreaterThan(320);
+  expect((await title.boundingBox())!.height).toBeLessThan(70);
+});

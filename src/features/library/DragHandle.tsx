@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { space, touch } from '../../theme';
 import { Icon } from '../../ui';
+import { handleGesture } from './handleGesture';
 import type { RowDrag } from './rowDrag';
 
 type Props = { id: string; drag: RowDrag };
@@ -12,24 +13,8 @@ type Props = { id: string; drag: RowDrag };
 export function DragHandle({ id, drag }: Props): ReactNode {
   const pressed = useStore(drag.state, ({ pressedId }) => pressedId === id);
 
-  function take({ nativeEvent }: GestureResponderEvent): boolean {
-    drag.take(id, nativeEvent.pageY, nativeEvent.locationY);
-    // Keeps Android's list from taking the gesture for a scroll.
-    return true;
-  }
-
   return (
-    <View
-      aria-hidden
-      testID="drag-handle"
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={take}
-      onResponderMove={({ nativeEvent }) => drag.follow(nativeEvent.pageY)}
-      onResponderRelease={drag.release}
-      onResponderTerminate={drag.cancel}
-      style={styles.handle}
-    >
+    <View aria-hidden testID="drag-handle" {...handleGesture(drag, id)} style={styles.handle}>
       <Icon name="drag-vertical" color={pressed ? 'accent' : 'muted'} />
     </View>
   );

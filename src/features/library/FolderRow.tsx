@@ -37,8 +37,8 @@ export function FolderRow({ folder, routes, open, move }: Props): ReactNode {
         badge={!open && routes.some((route) => route.id === activeId) && <ActiveBadge />}
         leading={
           <View style={styles.icons}>
-            <Icon name={open ? 'chevron-down' : 'chevron-right'} color="muted" />
             <Icon name={open ? 'folder-open-outline' : 'folder-outline'} color="accent" />
+            <Icon name={open ? 'chevron-down' : 'chevron-right'} color="muted" />
           </View>
         }
         aria-expanded={open}

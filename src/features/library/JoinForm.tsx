@@ -65,6 +65,7 @@ export function JoinForm({ proposed, onClose }: Props): ReactNode {
       onSave={({ name }) => addBeside(pair[0].route, { name, waypoints })}
       onClose={onClose}
     >
+      <TextField control={form.control} name="name" label={t('common.name')} />
       <JoinPreview combination={combination} onSwap={swap} />
       {remark()}
       <Card list>
@@ -87,7 +88,6 @@ export function JoinForm({ proposed, onClose }: Props): ReactNode {
           />
         ))}
       </Card>
-      <TextField control={form.control} name="name" label={t('common.name')} />
     </FormSheet>
   );
 }

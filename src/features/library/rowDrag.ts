@@ -61,10 +61,12 @@ export function createRowDrag(): RowDrag {
   let list: List;
   let scrolledPx = 0;
   let pointerPageY = 0;
+  let frame: { topPx: number; heightPx: number } | null = null;
   let grip: { id: string; pageY: number; inRowPx: number; scrolledPx: number } | null = null;
 
-  function update(topPx: number, heightPx: number, elapsedMs: number): void {
-    if (!grip) return;
+  function update(elapsedMs: number): void {
+    if (!grip || !frame) return;
+    const { topPx, heightPx } = frame;
     const { id } = grip;
     const { entries } = list;
     const index = entries.findIndex((entry) => entry.id === id);
@@ -104,12 +106,14 @@ export function createRowDrag(): RowDrag {
     take(id, pageY, inRowPx) {
       const taken = (grip = { id, pageY, inRowPx, scrolledPx });
       pointerPageY = pageY;
+      frame = null;
       state.setState({ pressedId: id });
       list.measure((topPx, heightPx) => {
+        frame = { topPx, heightPx };
         let lastMs: number | undefined;
         requestAnimationFrame(function onFrame(nowMs) {
           if (grip !== taken) return;
-          update(topPx, heightPx, nowMs - (lastMs ?? nowMs));
+          update(nowMs - (lastMs ?? nowMs));
           lastMs = nowMs;
           requestAnimationFrame(onFrame);
         });
@@ -117,6 +121,8 @@ export function createRowDrag(): RowDrag {
     },
     follow: (pageY) => (pointerPageY = pageY),
     release() {
+      // A quick hand lets go before the next frame.
+      update(0);
       const { held, drop } = state.getState();
       const index = list.entries.findIndex(({ id }) => id === held?.id);
       cancel();

@@ -2,12 +2,9 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
-import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import { MenuButton } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
-import { useRouteExport } from '../gpx/useGpxExports';
-import { JoinSheet } from '../library/JoinSheet';
 import { useStoreCharts } from '../packs/useStoreCharts';
 import { LegTable } from './LegTable';
 import { PlanningButtons } from './PlanningButtons';
@@ -23,20 +20,13 @@ type Props = { route: Route };
 
 export function RouteInspector({ route }: Props): ReactNode {
   const { name, waypoints } = route;
-  const { t } = useWording();
   const { toLibrary } = useRouteLinks();
-  const { activate, edit, rename, reverse, remove, renameSheet } = useRouteActions(route);
+  const { activate, edit, rename, reverse, join, exportGpx, remove, sheets } =
+    useRouteActions(route);
   const charts = useStoreCharts(route);
   const active = useActiveRouteId() === route.id;
   const { desktop } = useLayout();
   const moveWaypoint = useMoveWaypoint(route);
-  const exportGpx = useRouteExport(route);
-  const [joining, setJoining] = useState(false);
-  const join = {
-    label: t('library.join.with'),
-    icon: 'call-merge',
-    onPress: () => setJoining(true),
-  } as const;
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
 
@@ -87,8 +77,7 @@ export function RouteInspector({ route }: Props): ReactNode {
         // At the helm, a finger that meant to scroll must not change a saved route.
         onMove={desktop ? moveWaypoint : undefined}
       />
-      {renameSheet}
-      {joining && <JoinSheet route={route} onClose={() => setJoining(false)} />}
+      {sheets}
     </PlanningFrame>
   );
 }

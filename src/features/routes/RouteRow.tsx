@@ -1,10 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
-import { useWording } from '../../hooks/useWording';
 import { Row, type MenuItem } from '../../ui';
-import { useRouteExport } from '../gpx/useGpxExports';
-import { JoinSheet } from '../library/JoinSheet';
 import { ActiveBadge } from './ActiveBadge';
 import { RouteThumbnail } from './RouteThumbnail';
 import { useRouteActions } from './useRouteActions';
@@ -19,17 +16,10 @@ type Props = {
 };
 
 export function RouteRow({ route, active, move }: Props): ReactNode {
-  const { t } = useWording();
   const { toRoute } = useRouteLinks();
-  const { activate, edit, rename, reverse, remove, renameSheet } = useRouteActions(route);
+  const { activate, edit, rename, reverse, join, exportGpx, remove, sheets } =
+    useRouteActions(route);
   const size = useRouteSize(route.waypoints);
-  const exportGpx = useRouteExport(route);
-  const [joining, setJoining] = useState(false);
-  const join: MenuItem = {
-    label: t('library.join.with'),
-    icon: 'call-merge',
-    onPress: () => setJoining(true),
-  };
   return (
     <>
       <Row
@@ -41,8 +31,7 @@ export function RouteRow({ route, active, move }: Props): ReactNode {
         menu={[activate, edit, rename, ...(move ? [move] : []), reverse, join, exportGpx, remove]}
         onPress={() => toRoute(route.id)}
       />
-      {renameSheet}
-      {joining && <JoinSheet route={route} onClose={() => setJoining(false)} />}
+      {sheets}
     </>
   );
 }

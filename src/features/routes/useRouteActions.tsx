@@ -6,13 +6,18 @@ import { useWording } from '../../hooks/useWording';
 import { shortened } from '../../lib/names';
 import { reversedWaypoints } from '../../lib/route/combine';
 import { RenameSheet, useToast, type MenuItem } from '../../ui';
+import { useRouteExport } from '../gpx/useGpxExports';
+import { JoinSheet } from '../library/JoinSheet';
 import { useAddBeside } from '../library/useAddBeside';
 import { useActiveRouteId } from './useActiveRouteId';
 import { useRouteLinks } from './useRouteLinks';
 
-type RouteActions = Record<'activate' | 'edit' | 'rename' | 'reverse' | 'remove', MenuItem> & {
+type RouteActions = Record<
+  'activate' | 'edit' | 'rename' | 'reverse' | 'join' | 'exportGpx' | 'remove',
+  MenuItem
+> & {
   /** To be rendered beside the menu. */
-  renameSheet: ReactNode;
+  sheets: ReactNode;
 };
 
 /** What can be done with a saved route, from the library or from its own screen. */
@@ -23,6 +28,8 @@ export function useRouteActions(route: Route): RouteActions {
   const addBeside = useAddBeside();
   const links = useRouteLinks();
   const active = useActiveRouteId() === route.id;
+  const exportGpx = useRouteExport(route);
+  const [joining, setJoining] = useState(false);
   const [renaming, setRenaming] = useState(false);
 
   function activate(): void {
@@ -54,19 +61,23 @@ export function useRouteActions(route: Route): RouteActions {
     },
     rename: { label: t('routes.rename'), icon: 'form-textbox', onPress: () => setRenaming(true) },
     reverse: { label: t('library.reverse'), icon: 'swap-horizontal', onPress: reverse },
+    join: { label: t('library.join.with'), icon: 'call-merge', onPress: () => setJoining(true) },
+    exportGpx,
     remove: {
       label: t('routes.delete'),
       icon: 'trash-can-outline',
       destructive: true,
       onPress: remove,
     },
-    renameSheet: renaming && (
+    sheets: renaming ? (
       <RenameSheet
         title={t('routes.rename')}
         name={route.name}
         onSave={(name) => routes.save({ ...route, name })}
         onClose={() => setRenaming(false)}
       />
+    ) : (
+      joining && <JoinSheet route={route} onClose={() => setJoining(false)} />
     ),
   };
 }
