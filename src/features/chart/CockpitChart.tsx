@@ -18,6 +18,7 @@ import { useChartPlaces } from '../places/useChartPlaces';
 import { useRequestedPlace } from '../places/useRequestedPlace';
 import { useRuler } from '../ruler/useRuler';
 import { NightControls } from '../settings/NightControls';
+import { BesideSmallChart } from './BesideSmallChart';
 import { ChartControls } from './ChartControls';
 import { homeWaters } from './homeWaters';
 import { KeepAwake } from './KeepAwake';
@@ -135,7 +136,8 @@ export function CockpitChart({ request, children }: Props): ReactNode {
         </ChartControls>
         {ruler.card}
       </ChartView>
-      {places.views}
+      {places.prompt && <BesideSmallChart>{places.prompt}</BesideSmallChart>}
+      {places.menu}
       {markActions.sheets}
       {choosing && (
         <PlaceChooser title={t('marks.goTo')} onChoose={take} onClose={() => setChoosing(false)} />

@@ -13,7 +13,7 @@ import { usePlaceLinks } from '../places/usePlaceLinks';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
 
-const NEAREST_PLACES = 4;
+const NEAREST_PLACES = 3;
 
 function MarksLink(): ReactNode {
   const { t } = useWording();

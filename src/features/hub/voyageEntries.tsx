@@ -17,7 +17,7 @@ import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
 import { MARKS_ENTRY } from './marksEntry';
 
-const NEWEST_ROUTES = 5;
+const NEWEST_ROUTES = 3;
 
 function RoutesLink(): ReactNode {
   const { t } = useWording();

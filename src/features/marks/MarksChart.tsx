@@ -75,7 +75,8 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
           testID="selected-mark"
         />
       )}
-      {places.views}
+      {places.prompt}
+      {places.menu}
     </InsetsTaken>
   );
 }

@@ -56,7 +56,11 @@ export function PlaceList({
 
   return (
     <>
-      <SearchField label={t('marks.search')} onChangeText={setQuery} />
+      <SearchField
+        label={t('marks.search')}
+        placeholder={t('marks.searchFor')}
+        onChangeText={setQuery}
+      />
       <SectionList<OwnMark | Harbour, { title: string }>
         sections={sections}
         style={styles.list}

@@ -41,7 +41,11 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
   return (
     <>
       <Sheet title={title} onClose={onClose} testID="place-chooser">
-        <SearchField label={t('marks.search')} onChangeText={setQuery} />
+        <SearchField
+          label={t('marks.search')}
+          placeholder={t('marks.searchFor')}
+          onChangeText={setQuery}
+        />
         <View style={[styles.results, { minHeight: height * STEADY_SHARE }]}>
           {!searching && (
             <Card list>

@@ -17,9 +17,6 @@ import { harbourChoice, type Choice } from './choice';
 import { useAim } from './useAim';
 import { usePlaceLinks } from './usePlaceLinks';
 
-/** Puts a target above the prompt. */
-const PROMPT_PADDING = { bottom: 200 };
-
 export type ChartPlaces = {
   /** Brings a choice into view, where it can be moved before steering starts. */
   aimAt(choice: Choice | null): void;
@@ -29,8 +26,9 @@ export type ChartPlaces = {
   longPress(press: ChartPress): void;
   overlay: Overlay;
   draggable: Draggable | undefined;
-  /** The prompt and the menu. They go after the chart, in the same parent. */
-  views: ReactNode;
+  /** It goes after the chart, in the same parent. */
+  prompt: ReactNode;
+  menu: ReactNode;
 };
 
 /** What presses on a chart do with marks, harbours and go-to targets. */
@@ -52,7 +50,7 @@ export function useChartPlaces(
   function aimAt(wanted: Choice | null): void {
     setChoice(wanted);
     onAim?.();
-    if (wanted?.place) camera.current?.fit([wanted.place], PROMPT_PADDING);
+    if (wanted?.place) camera.current?.fit([wanted.place]);
   }
 
   function steerTo(to: Place): void {
@@ -69,42 +67,37 @@ export function useChartPlaces(
     return true;
   }
 
-  const views = (
-    <>
-      {choice && (
-        <ChartPrompt
-          title={place ? (place.name ?? format.position(place)) : t('marks.onChart')}
-          text={t(
-            place && choice.source !== 'mark' ? `marks.aim.${choice.source}` : 'marks.aim.first',
-          )}
-          main={{
-            label: t('marks.goHere'),
-            disabled: !place,
-            onPress: () => place && steerTo(place),
-          }}
-          other={{ label: t('common.cancel'), onPress: () => setChoice(null) }}
-          testID="aim"
-        />
-      )}
-      {held && (
-        <MenuSheet
-          title={format.position(held)}
-          onClose={() => setHeld(null)}
-          items={[
-            ...OWN_KINDS.map((kind) => ({
-              label: t(`marks.${kind}.add`),
-              icon: GLYPHS[MARK_SYMBOLS[kind][0]],
-              onPress: () => marks.create(kind, held),
-            })),
-            {
-              label: t('marks.goHere'),
-              icon: 'navigation-variant-outline',
-              onPress: () => steerTo({ ...held, id: null, name: null }),
-            },
-          ]}
-        />
-      )}
-    </>
+  const prompt = choice && (
+    <ChartPrompt
+      title={place ? (place.name ?? format.position(place)) : t('marks.onChart')}
+      text={t(place && choice.source !== 'mark' ? `marks.aim.${choice.source}` : 'marks.aim.first')}
+      main={{
+        label: t('marks.goHere'),
+        disabled: !place,
+        onPress: () => place && steerTo(place),
+      }}
+      other={{ label: t('common.cancel'), onPress: () => setChoice(null) }}
+      testID="aim"
+    />
+  );
+
+  const menu = held && (
+    <MenuSheet
+      title={format.position(held)}
+      onClose={() => setHeld(null)}
+      items={[
+        ...OWN_KINDS.map((kind) => ({
+          label: t(`marks.${kind}.add`),
+          icon: GLYPHS[MARK_SYMBOLS[kind][0]],
+          onPress: () => marks.create(kind, held),
+        })),
+        {
+          label: t('marks.goHere'),
+          icon: 'navigation-variant-outline',
+          onPress: () => steerTo({ ...held, id: null, name: null }),
+        },
+      ]}
+    />
   );
 
   return {
@@ -114,6 +107,7 @@ export function useChartPlaces(
     longPress: ({ position }) => setHeld(position),
     overlay,
     draggable,
-    views,
+    prompt,
+    menu,
   };
 }

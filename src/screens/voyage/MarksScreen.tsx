@@ -1,6 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 
+import { useMarksExport } from '../../features/gpx/useGpxExports';
+import { useGpxImport } from '../../features/gpx/useGpxImport';
 import { MarksChart } from '../../features/marks/MarksChart';
 import { PlaceList } from '../../features/marks/PlaceList';
 import { useMarkActions } from '../../features/marks/useMarkActions';
@@ -14,7 +16,7 @@ import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import type { OwnMark } from '../../lib/marks';
 import type { ChartCamera } from '../../map/camera';
-import { Button, InsetsTaken, Screen, Split } from '../../ui';
+import { Button, InsetsTaken, MenuButton, Screen, Split } from '../../ui';
 
 type Props = StaticScreenProps<ShortcutParams | undefined>;
 
@@ -28,6 +30,7 @@ export function MarksScreen(_: Props): ReactNode {
   const links = usePlaceLinks();
   const actions = useMarkActions('list');
   const places = useChartPlaces(camera, actions);
+  const fileMenu = [useGpxImport().item, useMarksExport()];
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = useOwnMarks().find(({ id }) => id === selectedId) ?? null;
 
@@ -46,6 +49,7 @@ export function MarksScreen(_: Props): ReactNode {
     <Screen
       title={t('marks.title')}
       onBack={navigation.goBack}
+      actions={<MenuButton title={t('marks.title')} items={fileMenu} />}
       scroll={false}
       footer={
         <Button

@@ -4,7 +4,7 @@ import { useWording } from '../../hooks/useWording';
 import { IconButton } from '../IconButton';
 import { Input } from './Input';
 
-type Props = { label: string; onChangeText: (text: string) => void };
+type Props = { label: string; placeholder?: string; onChangeText: (text: string) => void };
 
 /** Narrows a list as it is typed in. It holds its own text, so typing never waits for the list. */
 export function SearchField({ label, onChangeText }: Props): ReactNode {
@@ -24,7 +24,7 @@ export function SearchField({ label, onChangeText }: Props): ReactNode {
       value={value}
       onChangeText={change}
       autoCapitalize="none"
-      inputMode="search"
+      returnKeyType="search"
       trailing={
         value !== '' && (
           <IconButton icon="close" label={t('common.clearSearch')} onPress={() => change('')} />

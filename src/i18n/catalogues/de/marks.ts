@@ -47,7 +47,8 @@ export const marks: Translation<'marks'> = {
   showAll: 'Alle Markierungen zeigen',
   empty:
     'Noch keine Markierungen. Drücken Sie lange auf die Karte, um eine Markierung oder einen Hafeneintrag anzulegen.',
-  search: 'Nach Name oder Position suchen',
+  search: 'Suche',
+  searchFor: 'Hafen, Markierung oder Position',
   notFound:
     'Nichts gefunden. Versuchen Sie die örtliche Schreibweise oder einen Nachbarort: Kleine Häfen können fehlen.',
   harbours: {

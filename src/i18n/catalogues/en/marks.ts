@@ -44,12 +44,13 @@ export const marks = {
   deleted: '‘%{name}’ deleted',
   showAll: 'Show all marks',
   empty: 'No marks yet. Press and hold the chart to add a mark or a harbour entry.',
-  search: 'Search by name or position',
+  search: 'Search',
+  searchFor: 'Harbour, mark or position',
   notFound:
     'Nothing found. Try the local spelling or a town nearby: small harbours may be missing.',
   harbours: {
-    title: 'Ports and towns (approximate)',
-    port: 'Port',
+    title: 'Harbours and towns (approximate)',
+    port: 'Harbour',
     town: 'Coastal town',
     offline: 'Find harbours, offline too',
     portsCredit: 'Ports in the harbour search',

@@ -46,7 +46,8 @@ export const marks: Translation<'marks'> = {
   deleted: 'Se ha eliminado «%{name}»',
   showAll: 'Mostrar todas las marcas',
   empty: 'Aún no hay marcas. Mantén pulsada la carta para añadir una marca o una ficha de puerto.',
-  search: 'Buscar por nombre o posición',
+  search: 'Buscar',
+  searchFor: 'Puerto, marca o posición',
   notFound:
     'Sin resultados. Prueba con el nombre local o una localidad cercana: pueden faltar puertos pequeños.',
   harbours: {

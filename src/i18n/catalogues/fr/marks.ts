@@ -47,7 +47,8 @@ export const marks: Translation<'marks'> = {
   showAll: 'Afficher tous les repères',
   empty:
     'Aucun repère pour l’instant. Faites un appui long sur la carte pour ajouter un repère ou une fiche de port.',
-  search: 'Rechercher par nom ou position',
+  search: 'Rechercher',
+  searchFor: 'Port, repère ou position',
   notFound:
     'Aucun résultat. Essayez le nom local ou une ville voisine\u00a0: de petits ports peuvent manquer.',
   harbours: {

@@ -47,7 +47,8 @@ export const marks: Translation<'marks'> = {
   showAll: 'Mostrar todas as marcas',
   empty:
     'Ainda não há marcas. Toque sem soltar na carta para adicionar uma marca ou uma ficha de porto.',
-  search: 'Procurar por nome ou posição',
+  search: 'Procurar',
+  searchFor: 'Porto, marca ou posição',
   notFound:
     'Sem resultados. Experimente o nome local ou uma localidade próxima: podem faltar portos pequenos.',
   harbours: {
