@@ -16,6 +16,7 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/|${PHONE_MODULES})`],
+      setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
       clearMocks: true,
     })),
   ],

@@ -4,6 +4,8 @@ import { useWording } from '../../hooks/useWording';
 import type { Wording } from '../../i18n/wording';
 import { pathLengthNm } from '../../lib/geo/sphere';
 import type { Kind, Plan } from '../../lib/gpx/plan';
+import { symbolOf } from '../../lib/marks';
+import { GLYPHS } from '../../map/icons/glyphs';
 import { Thumbnail } from '../../map/Thumbnail';
 import { Card, Row } from '../../ui';
 
@@ -29,7 +31,7 @@ function details(item: Item, { t, format }: Wording): Partial<ComponentProps<typ
       subtitle: `${length} · ${t('gpx.pointCount', { count: pointCount })}`,
     };
   }
-  return { icon: 'map-marker-outline', subtitle: format.position(item) };
+  return { icon: GLYPHS[symbolOf(item)], subtitle: format.position(item) };
 }
 
 /** The first few routes, tracks or marks that an import will add. */

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 
-import type { Folder, Mark, Route, Track } from '../../../contract/records';
+import type { Folder, Route, Track } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import type { PlainKey } from '../../i18n/keys';
 import { tripName } from '../../i18n/tripName';
 import type { Selection } from '../../services/gpxExport';
 import type { MenuItem } from '../../ui';
+import { useOwnMarks } from '../marks/useOwnMarks';
 
 const hasPoints = ({ summary }: Track): boolean => Boolean(summary?.pointCount);
 
@@ -19,11 +20,6 @@ function useExport(labelKey: PlainKey, name: string, selection: Selection): Menu
     disabled: Object.values(selection).every((records) => records.length === 0),
     onPress: () => gpxExport.send(name, selection),
   };
-}
-
-/** Distress positions belong to the logbook, and would come back as plain marks. */
-function useOwnMarks(): Mark[] {
-  return useStore(useServices().marks.state).items.filter(({ kind }) => kind !== 'distress');
 }
 
 /** Like the others, it is disabled while there is nothing to export. */

@@ -1,7 +1,8 @@
 import type { Mark } from '../../../contract/records';
+import { MARK_SYMBOLS, OWN_KINDS, type MarkSymbol } from '../marks';
 
 /** The first name is written, and is Garmin's where it has one, since most plotters know those. */
-const SYMS = {
+const SYMS: Record<MarkSymbol, string[]> = {
   pin: ['Pin, Blue'],
   anchorage: ['Anchor', 'Anchorage', 'Symbol-Anchor1', 'Symbol-Anchor2'],
   buoy: ['Buoy, White', 'Buoy', 'Mooring'],
@@ -34,5 +35,7 @@ export function lookOf({
   type: string;
 }): Pick<Mark, 'kind' | 'symbol'> {
   const symbol = SYMBOL_BY_SYM.get(sym.toLowerCase()) ?? sym;
-  return { kind: type === 'harbourEntry' ? type : 'free', symbol };
+  const inHarbour = MARK_SYMBOLS.harbourEntry.some((each) => each === symbol);
+  const kind = OWN_KINDS.find((each) => each === type) ?? (inHarbour ? 'harbourEntry' : 'free');
+  return { kind, symbol: symbol || MARK_SYMBOLS[kind][0] };
 }
