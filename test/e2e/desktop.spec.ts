@@ -16,6 +16,8 @@ test('menus work by keyboard, and act on the route in view', async ({ page, open
   await expect(item(page, 'New route')).toBeFocused();
   await expect(item(page, 'Export route as GPX')).toBeDisabled();
   await page.keyboard.press('ArrowLeft');
+  await expect(page.getByRole('menu', { name: 'Help' })).toBeFocused();
+  await page.keyboard.press('ArrowDown');
   await expect(item(page, 'Keyboard shortcuts')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Keyboard shortcuts' })).toBeFocused();

@@ -128,3 +128,13 @@ describe('undo', () => {
     fc.assert(retraces, { seed: 6 });
   });
 });
+
+test.each([
+  [{ type: 'move', id: 'w0', index: 2 }, ['WP 1', 'Hurst', 'Cowes']],
+  [{ type: 'move', id: 'w2', index: 1 }, ['Cowes', 'Hurst', 'WP 3']],
+  [{ type: 'reverse' }, ['Hurst', 'WP 2', 'Cowes']],
+])('%j reorders in one step, and numbers follow', (edit, names) => {
+  const changed = applyEdit(open(['Cowes', 'WP 2', 'Hurst']), edit);
+  expect(namesOf(changed)).toEqual(names);
+  expect(hasChanges(undoEdit(changed))).toBe(false);
+});

@@ -1,5 +1,5 @@
 import * as Menubar from '@radix-ui/react-menubar';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,9 @@ import { COMMANDS, type CommandName, type Menu } from './commands';
 import { ariaKeys, printedKeys } from './keyNames';
 import { offers } from './useCommand';
 
-function Item({ name }: { name: CommandName }): ReactNode {
+type ItemProps = { name: CommandName; onChoose: (run?: () => void) => void };
+
+function Item({ name, onChoose }: ItemProps): ReactNode {
   const { t } = useWording();
   const offer = useStore(offers, (all) => all.find((each) => each.name === name));
   const { words, keys } = COMMANDS[name];
@@ -19,7 +21,7 @@ function Item({ name }: { name: CommandName }): ReactNode {
     disabled: !offer,
     textValue: t(words),
     'aria-keyshortcuts': keys && ariaKeys(keys),
-    onSelect: offer?.run,
+    onSelect: () => onChoose(offer?.run),
   };
   const line = (
     <>
@@ -43,15 +45,18 @@ function Item({ name }: { name: CommandName }): ReactNode {
   );
 }
 
-/** A closing menu takes the focus back to its title, but not from a sheet that it has opened. */
-function leaveFocusInSheet(event: Event): void {
-  if (document.activeElement?.closest('[role="dialog"]')) event.preventDefault();
-}
-
 type Props = { menu: Menu };
 
 export function BarMenu({ menu: { name, groups } }: Props): ReactNode {
   const { t } = useWording();
+  const chosen = useRef<() => void>(undefined);
+
+  // Only once the focus is back on the menu's title, so that a sheet can borrow it from there.
+  function runChosen(): void {
+    if (chosen.current) queueMicrotask(chosen.current);
+    chosen.current = undefined;
+  }
+
   return (
     <Menubar.Menu value={name}>
       <Menubar.Trigger className="menu-title">
@@ -62,13 +67,13 @@ export function BarMenu({ menu: { name, groups } }: Props): ReactNode {
         loop
         className="menu"
         collisionPadding={space.sm}
-        onCloseAutoFocus={leaveFocusInSheet}
+        onCloseAutoFocus={runChosen}
       >
         {groups.map((group, place) => (
           <Fragment key={place}>
             {place > 0 && <Menubar.Separator className="menu-line" />}
             {group.map((command) => (
-              <Item key={command} name={command} />
+              <Item key={command} name={command} onChoose={(run) => (chosen.current = run)} />
             ))}
           </Fragment>
         ))}
