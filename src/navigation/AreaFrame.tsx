@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AlarmFrame } from '../features/alarms/AlarmFrame';
 import { NoticeBar } from '../features/alarms/NoticeBar';
@@ -10,6 +11,7 @@ import { WindowCommands } from '../features/desktop/WindowCommands';
 import { ExportSheet } from '../features/gpx/ExportSheet';
 import { ImportSheet } from '../features/gpx/ImportSheet';
 import { useLayout } from '../hooks/useLayout';
+import { useServices } from '../hooks/useServices';
 import { InsetsTaken } from '../ui';
 import type { Area } from './areas';
 import { Rail } from './Rail';
@@ -27,6 +29,9 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
   const railed = layout.navigation !== 'tabBar';
   const { name, key } = state.routes[state.index];
   const current = name as Area;
+  // The GPX sheets belong to no screen, so they would stay open over the MOB's figures.
+  const rescuing =
+    useStore(useServices().mob.state, ({ event }) => event !== null) && current === 'Safety';
 
   function choose(area: Area): void {
     if (area !== current) return navigation.navigate(area);
@@ -44,8 +49,8 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
           <AlarmFrame underBanner={<NoticeBar />}>
             {children}
             <WindowCommands />
-            <ImportSheet />
-            <ExportSheet />
+            {!rescuing && <ImportSheet />}
+            {!rescuing && <ExportSheet />}
           </AlarmFrame>
         </InsetsTaken>
         {!railed && <TabBar current={current} onChoose={choose} />}
