@@ -4,6 +4,8 @@ import type { Base } from './base';
 import { createTileFetcher } from './tileFetcher';
 
 const MAX_OPEN_REQUESTS = 4;
+/** One by one, each would wait for the chart to draw a frame. */
+const LOOKUPS_AT_ONCE = 250;
 /** A few holes in a source do not keep the rest from being stored. This many mean a wrong address. */
 const MAX_MISSING_TILES = 50;
 
@@ -40,11 +42,13 @@ export function createDownloader(base: Base): Downloader {
     }
 
     async function findLacking(): Promise<void> {
-      for (const tile of tiles) {
+      for (let first = 0; first < tiles.length; first += LOOKUPS_AT_ONCE) {
         if (failure) return;
-        const bytes = await tileStore.sizeOf(tileKey(tile));
-        if (bytes === null) lacking.push(tile);
-        else count(bytes);
+        const batch = tiles.slice(first, first + LOOKUPS_AT_ONCE);
+        const sizes = await Promise.all(batch.map((tile) => tileStore.sizeOf(tileKey(tile))));
+        sizes.forEach((bytes, index) =>
+          bytes === null ? lacking.push(batch[index]) : count(bytes),
+        );
       }
       lacking.reverse();
       counted = true;

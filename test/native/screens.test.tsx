@@ -71,6 +71,18 @@ test('a limited watch shows a banner that opens the settings, until it is mended
   expect(banner).not.toBeOnTheScreen();
 });
 
+test('with OpenStreetMap as the base, storing charts says why not and opens the setting', async () => {
+  const device = fakeDevice();
+  device.tiles.templates.base = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
+  await openUnderWay(device);
+  await fireEventAsync.press(screen.getByTestId('chart-layers'));
+  await fireEventAsync.press(screen.getByText('Store charts along route'));
+  expect(screen.getByText(/does not allow downloads/)).toBeOnTheScreen();
+  await fireEventAsync.press(screen.getByTestId('pack-action'));
+  expect(screen.getByTestId('source-base')).toHaveTextContent(/tile\.openstreetmap\.org/);
+  expect(device.tiles.asked).toEqual([]);
+});
+
 test('a saved trip shows in the list, and opens with its figures and entries', async () => {
   const services = await launchWithGateway();
   services.settings.update({ firstRunDone: true });
