@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { field, tap } from './fixtures/controls';
 import { replaceRoutes, untilStored } from './fixtures/storage';
-import { button, shown } from './routeSteps';
+import { BOAT, button, shown } from './routeSteps';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 960 } });
 
@@ -35,7 +35,10 @@ const numbered = (count: number, waypointCount: number) =>
     })),
   }));
 
-test.beforeEach(({ openExternal }) => openExternal('/voyage/routes'));
+test.beforeEach(async ({ gateway, openExternal }) => {
+  gateway.setBoat(BOAT);
+  await openExternal('/voyage/routes');
+});
 
 test('a route moves between folders by mouse and by keyboard', async ({ page }) => {
   const from = await pointOn(page, 'Hamble – Bembridge');

@@ -61,12 +61,12 @@ export function createRowDrag(): RowDrag {
   let list: List;
   let scrolledPx = 0;
   let pointerPageY = 0;
-  let frame: { topPx: number; heightPx: number } | null = null;
+  let frame: { firstTopPx: number; topPx: number; heightPx: number } | null = null;
   let grip: { id: string; pageY: number; inRowPx: number; scrolledPx: number } | null = null;
 
   function update(elapsedMs: number): void {
     if (!grip || !frame) return;
-    const { topPx, heightPx } = frame;
+    const { firstTopPx, topPx, heightPx } = frame;
     const { id } = grip;
     const { entries } = list;
     const index = entries.findIndex((entry) => entry.id === id);
@@ -80,7 +80,7 @@ export function createRowDrag(): RowDrag {
     const spot = spotAt(
       entries.map((entry) => heightsPx.get(entry.id) ?? ownPx),
       index,
-      grip.inRowPx + (topPx + y - grip.pageY) + awayPx,
+      grip.inRowPx + (firstTopPx + y - grip.pageY) + awayPx,
     );
     pointerY.setValue(y);
     state.setState({
@@ -90,6 +90,12 @@ export function createRowDrag(): RowDrag {
     });
     const stepPx = edgePull(y, heightPx) * FASTEST_PX_PER_MS * Math.min(elapsedMs, LONGEST_STEP_MS);
     if (stepPx !== 0) list.scrollTo(Math.max(0, scrolledPx + stepPx));
+  }
+
+  function measure(): void {
+    list.measure((topPx, heightPx) => {
+      frame = { firstTopPx: frame?.firstTopPx ?? topPx, topPx, heightPx };
+    });
   }
 
   function cancel(): void {
@@ -108,16 +114,16 @@ export function createRowDrag(): RowDrag {
       pointerPageY = pageY;
       frame = null;
       state.setState({ pressedId: id });
-      list.measure((topPx, heightPx) => {
-        frame = { topPx, heightPx };
-        let lastMs: number | undefined;
-        requestAnimationFrame(function onFrame(nowMs) {
-          if (grip !== taken) return;
-          update(nowMs - (lastMs ?? nowMs));
-          lastMs = nowMs;
-          requestAnimationFrame(onFrame);
-        });
+      let lastMs: number | undefined;
+      requestAnimationFrame(function onFrame(nowMs) {
+        if (grip !== taken) return;
+        update(nowMs - (lastMs ?? nowMs));
+        lastMs = nowMs;
+        // A banner may push the list down meanwhile.
+        measure();
+        requestAnimationFrame(onFrame);
       });
+      measure();
     },
     follow: (pageY) => (pointerPageY = pageY),
     release() {
