@@ -71,7 +71,7 @@ function locateField(page: Page, target: Target) {
   if (target.startsWith('#')) return locate(page, target);
   // A field's name may end in its unit.
   const name = new RegExp(patternOf(target, 'en').source.replace(/\$$/, '( \\(.+\\))?$'));
-  return page.getByRole('textbox', { name }).last();
+  return page.getByRole('textbox', { name }).or(page.getByRole('searchbox', { name })).last();
 }
 
 export async function openEntry(entry: Entry, tools: Tools) {
