@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readGpx } from '../../src/lib/gpx/read';
 import { GpxRefused } from '../../src/lib/gpx/refusal';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { gpxFile, trackElement } from '../../src/lib/gpx/write';
 import { readGpx } from '../readGpx';

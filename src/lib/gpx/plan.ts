@@ -1,12 +1,12 @@
 import {
   MAX_WAYPOINTS,
   MIN_WAYPOINTS,
-  type Mark,
   type TrackPoint,
   type TrackSummary,
   type Waypoint,
 } from '../../../contract/records';
 import { freeNames } from '../freeNames';
+import type { OwnMark } from '../marks';
 import { automaticName } from '../route/draft';
 import { eachInSteps, type EachInSteps, type Steps } from '../steps';
 import { createTally } from '../track/tally';
@@ -25,7 +25,7 @@ export type PlannedTrack = Planned & {
   startMs: number | null;
   summary: TrackSummary;
 };
-export type PlannedMark = Planned & Pick<Mark, 'lat' | 'lon' | 'kind' | 'symbol' | 'note'>;
+export type PlannedMark = Planned & Pick<OwnMark, 'lat' | 'lon' | 'kind' | 'symbol' | 'note'>;
 
 /** Something in the file that cannot be added as it stands. */
 export type Problem =
@@ -44,8 +44,8 @@ export type Plan = {
 
 type Planning = { plan: Plan; known: Known; each: EachInSteps };
 
-/** What a decoder puts for bytes that are not in the file's stated encoding. */
-const UNDECODED = '\ufffd';
+/** A word with the sign that stands for bytes outside the file's stated encoding. */
+const GARBLED_WORD = /\S{0,20}\ufffd\S{0,20}/;
 
 function* planRoute({ plan, known, each }: Planning, route: GpxRoute): Steps<unknown> {
   const { name, folder, points } = route;
@@ -106,13 +106,10 @@ function* planMarks(planning: Planning, marks: GpxPoint[], freeName: () => strin
   if (line) plan.problems.push({ reason: 'faultyMarks', line, count: faultyLines.length });
 }
 
-function findGarbled({ routes, tracks, marks }: Plan): Planned | undefined {
-  const garbled = ({ name }: { name: string }): boolean => name.includes(UNDECODED);
-  return (
-    routes.find((route) => garbled(route) || route.waypoints.some(garbled)) ??
-    tracks.find(garbled) ??
-    marks.find((mark) => garbled(mark) || mark.note.includes(UNDECODED))
-  );
+function findGarbledWord({ routes, tracks, marks }: Plan): string | undefined {
+  const named = [...routes, ...routes.flatMap(({ waypoints }) => waypoints), ...tracks, ...marks];
+  const texts = [...named.map(({ name }) => name), ...marks.map(({ note }) => note)];
+  return texts.find((text) => text.includes('\ufffd'))?.match(GARBLED_WORD)?.[0];
 }
 
 /** What importing a file would add, and what it could not. Nothing is stored. */
@@ -139,8 +136,8 @@ export function* planImport(
   for (const track of tracks) yield* planTrack(planning, track);
   yield* planMarks(planning, marks, markName);
 
-  const garbled = findGarbled(plan);
-  if (garbled) plan.problems.push({ reason: 'garbled', name: garbled.name });
+  const garbled = findGarbledWord(plan);
+  if (garbled) plan.problems.push({ reason: 'garbled', name: garbled });
   return plan;
 }
 

@@ -1,5 +1,5 @@
 import type { Mark } from '../../../contract/records';
-import { MARK_SYMBOLS, OWN_KINDS, type MarkSymbol } from '../marks';
+import { MARK_SYMBOLS, OWN_KINDS, type MarkSymbol, type OwnMark } from '../marks';
 
 /** The first name is written, and is Garmin's where it has one, since most plotters know those. */
 const SYMS: Record<MarkSymbol, string[]> = {
@@ -33,7 +33,7 @@ export function lookOf({
 }: {
   sym: string;
   type: string;
-}): Pick<Mark, 'kind' | 'symbol'> {
+}): Pick<OwnMark, 'kind' | 'symbol'> {
   const symbol = SYMBOL_BY_SYM.get(sym.toLowerCase()) ?? sym;
   const inHarbour = MARK_SYMBOLS.harbourEntry.some((each) => each === symbol);
   const kind = OWN_KINDS.find((each) => each === type) ?? (inHarbour ? 'harbourEntry' : 'free');
