@@ -6,6 +6,7 @@ import { canSave, canUndo } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { ChartPress } from '../../map/ChartView';
 import { Pill } from '../../ui';
+import type { Ruler } from '../ruler/useRuler';
 import { legHandles } from './legHandles';
 import { RouteChart } from './RouteChart';
 import type { DraftEditing } from './useRouteDraft';
@@ -13,11 +14,12 @@ import type { DraftEditing } from './useRouteDraft';
 type Props = {
   camera: RefObject<ChartCamera | null>;
   editing: DraftEditing;
+  ruler: Ruler;
   onOpenWaypoint: (id: string) => void;
 };
 
 /** Turns presses and drags on the chart into edits. */
-export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNode {
+export function EditorChart({ camera, editing, ruler, onOpenWaypoint }: Props): ReactNode {
   const { t } = useWording();
   const { desktop } = useLayout();
   const { draft, waypoints, selectedId, select, edit, insert, undo } = editing;
@@ -40,6 +42,7 @@ export function EditorChart({ camera, editing, onOpenWaypoint }: Props): ReactNo
       camera={camera}
       waypoints={waypoints}
       selectedId={selectedId}
+      ruler={ruler}
       onPress={tap}
       // Also on top of a leg, so that a route can come back the way it went.
       onLongPress={append}

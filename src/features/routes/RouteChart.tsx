@@ -9,7 +9,7 @@ import { boatOverlay } from '../../map/overlays/boat';
 import { routeOverlay } from '../../map/overlays/route';
 import { ChartControls } from '../chart/ChartControls';
 import { useCommand } from '../desktop/useCommand';
-import { useRuler } from '../ruler/useRuler';
+import type { Ruler } from '../ruler/useRuler';
 import { handleOverlay } from './legHandles';
 
 type Controls = ComponentProps<typeof ChartControls>;
@@ -18,6 +18,8 @@ type Props = Pick<ComponentProps<typeof ChartView>, 'draggable' | 'onPress' | 'o
   Pick<Controls, 'camera' | 'children'> & {
     waypoints: readonly Waypoint[];
     selectedId: string | null;
+    /** The screen holds it, since turning the device may mount the chart anew. */
+    ruler: Ruler;
     undo?: { disabled: boolean; onPress: () => void };
   };
 
@@ -26,6 +28,7 @@ export function RouteChart({
   camera,
   waypoints,
   selectedId,
+  ruler,
   undo,
   children,
   ...gestures
@@ -33,7 +36,6 @@ export function RouteChart({
   const { position, routes } = useServices();
   const { t } = useWording();
   const { fix, live } = useStore(position.state);
-  const ruler = useRuler();
   const spots = gestures.draggable?.between?.handles;
   const route = useMemo(() => routeOverlay(waypoints, { selectedId }), [waypoints, selectedId]);
   const handles = useMemo(() => handleOverlay(spots ?? []), [spots]);

@@ -8,6 +8,7 @@ import type { ChartCamera } from '../../map/camera';
 import type { Draft } from '../../store/collection';
 import { IconButton, Note, useLeaveGuard } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
+import { useRuler } from '../ruler/useRuler';
 import { EditorChart } from './EditorChart';
 import { EditorFooter } from './EditorFooter';
 import { EditorSheet, type Task } from './EditorSheet';
@@ -32,6 +33,7 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
   const editing = useRouteDraft(route);
   const { draft, waypoints } = editing;
   const guard = useLeaveGuard(hasChanges(draft));
+  const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
   // Chosen now, so that a double tap on Save cannot make two routes.
   const [routeId] = useState(() => route.id ?? newId());
@@ -71,7 +73,14 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
             onPress={() => setTask({ kind: 'rename' })}
           />
         }
-        chart={<EditorChart camera={camera} editing={editing} onOpenWaypoint={openWaypoint} />}
+        chart={
+          <EditorChart
+            camera={camera}
+            editing={editing}
+            ruler={ruler}
+            onOpenWaypoint={openWaypoint}
+          />
+        }
         only={listShown ? 'inspector' : 'chart'}
         footer={
           <EditorFooter

@@ -6,6 +6,7 @@ import type { ChartCamera } from '../../map/camera';
 import { MenuButton } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
 import { useStoreCharts } from '../packs/useStoreCharts';
+import { useRuler } from '../ruler/useRuler';
 import { LegTable } from './LegTable';
 import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
@@ -27,6 +28,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   const active = useActiveRouteId() === route.id;
   const { desktop } = useLayout();
   const moveWaypoint = useMoveWaypoint(route);
+  const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
 
@@ -59,6 +61,7 @@ export function RouteInspector({ route }: Props): ReactNode {
       chart={
         <RouteChart
           camera={camera}
+          ruler={ruler}
           waypoints={waypoints}
           selectedId={selectedId}
           onPress={({ hit }) => select(hit?.id ?? null)}

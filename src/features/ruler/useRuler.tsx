@@ -11,7 +11,7 @@ import { useCommand, useInFront } from '../desktop/useCommand';
 import { RulerCard } from './RulerCard';
 import { rulerOverlay } from './rulerOverlay';
 
-type Ruler = {
+export type Ruler = {
   measuring: boolean;
   buttons: ComponentProps<typeof ChartControls>['buttons'];
   overlays: Overlay[];
