@@ -30,6 +30,7 @@ export { Row } from './Row';
 export { Screen } from './Screen';
 export { Segmented } from './Segmented';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
+export { Layer } from './sheets/Layer';
 export { MenuSheet, type MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';

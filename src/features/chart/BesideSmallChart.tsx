@@ -1,35 +1,37 @@
 import { Portal } from '@gorhom/portal';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
-import { space } from '../../theme';
+import { useTheme } from '../../theme';
+
+/** Names the cockpit's portal host, which lies over its instruments. */
+export const OVER_INSTRUMENTS = 'instruments';
+
+/** Takes the hidden instruments out of the reach of the keyboard and screen readers. */
+export const CoverInstruments = createContext<((covered: boolean) => void) | null>(null);
 
 type Props = { children: ReactNode };
 
-/** A prompt would cover most of a phone's chart, so one that needs the chart lies on the instruments. */
+/**
+ * A prompt would cover most of a phone's chart, so one that needs the chart takes the instruments'
+ * place. It hides them whole, since half a figure can be misread.
+ */
 export function BesideSmallChart({ children }: Props): ReactNode {
-  const { navigation } = useLayout();
-  const { right } = useSafeAreaInsets();
-  const focused = useIsFocused();
-  if (navigation === 'rail') return children;
-  if (!focused) return null;
+  const { colors } = useTheme();
+  const small = useLayout().navigation !== 'rail';
+  const cover = use(CoverInstruments);
+  useEffect(() => {
+    cover?.(small);
+    return () => cover?.(false);
+  }, [cover, small]);
+
+  if (!small) return children;
   return (
-    <Portal>
-      <View
-        style={[styles.room, { right }, navigation === 'tabBar' ? styles.under : styles.beside]}
-      >
+    <Portal hostName={OVER_INSTRUMENTS}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
         {children}
       </View>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  room: { position: 'absolute', top: 0, pointerEvents: 'box-none' },
-  // There is no attribution to stay clear of.
-  under: { left: 0, bottom: -space.xl },
-  beside: { left: '54%', bottom: 0 },
-});

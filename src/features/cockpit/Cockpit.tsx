@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { PortalHost } from '@gorhom/portal';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme';
-import { InsetsTaken, useShrinkToFit } from '../../ui';
+import { InsetsTaken, Layer, useShrinkToFit } from '../../ui';
+import { CoverInstruments, OVER_INSTRUMENTS } from '../chart/BesideSmallChart';
 import { CrashGuard } from '../recovery/CrashGuard';
 import { InstrumentBar } from './InstrumentBar';
 import { PassagePrompt } from './PassagePrompt';
@@ -17,6 +19,7 @@ export function Cockpit({ chart }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const arrangement = useArrangement();
   const { onRoomLayout, onContentLayout, shrunk } = useShrinkToFit('height');
+  const [covered, setCovered] = useState(false);
   const beside = arrangement.shape === 'column';
   const ground = {
     backgroundColor: colors.surface,
@@ -28,16 +31,21 @@ export function Cockpit({ chart }: Props): ReactNode {
     <View style={[styles.cockpit, beside && styles.sideBySide, ground]}>
       <View style={styles.chart}>
         <InsetsTaken right bottom>
-          <CrashGuard>{chart}</CrashGuard>
+          <CoverInstruments value={setCovered}>
+            <CrashGuard>{chart}</CrashGuard>
+          </CoverInstruments>
         </InsetsTaken>
         <PassagePrompt />
       </View>
       <View style={[beside ? styles.beside : styles.under, { borderColor: colors.line }]}>
         <View onLayout={onRoomLayout} style={styles.room}>
           <View onLayout={onContentLayout} style={[styles.instruments, shrunk]}>
-            <InstrumentBar {...arrangement} />
+            <Layer covered={covered} style={null}>
+              <InstrumentBar {...arrangement} />
+            </Layer>
           </View>
         </View>
+        <PortalHost name={OVER_INSTRUMENTS} />
       </View>
     </View>
   );

@@ -41,11 +41,7 @@ function PlaceRow({ icon, at, own, ...row }: Props): ReactNode {
       }
       trailing={
         away && (
-          <Text
-            variant="captionStrong"
-            color="muted"
-            style={[styles.away, row.menu && styles.byMenu]}
-          >
+          <Text variant="captionStrong" color="muted" style={styles.away}>
             {away}
           </Text>
         )
@@ -99,5 +95,4 @@ export function PositionRow({ position, ...handling }: Handling & { position: La
 const styles = StyleSheet.create({
   badge: { padding: space.sm, borderRadius: radius.round },
   away: { fontVariant: ['tabular-nums'] },
-  byMenu: { marginRight: -space.md },
 });
