@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 /** One clear pixel. */
 export const TILE = new Uint8Array(
   Buffer.from(
