@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { latLonSchema, timeSchema } from './records';
+
+/** A station farther off says nothing about the tide at a place. */
+export const MAX_STATION_DISTANCE_NM = 100;
+const DEFAULT_DAYS = 7;
+const MAX_DAYS = 31;
+
+export const TIDE_ERROR_CODES = [
+  /** None within `MAX_STATION_DISTANCE_NM`. */
+  'noStation',
+  /** The server has no station with the id that was asked for. */
+  'unknownStation',
+] as const;
+
+const tideSampleSchema = z.object({ t: timeSchema, heightM: z.number() });
+export type TideSample = z.infer<typeof tideSampleSchema>;
+
+const tideEventSchema = tideSampleSchema.extend({ kind: z.enum(['HW', 'LW']) });
+export type TideEvent = z.infer<typeof tideEventSchema>;
+
+/** One station's prediction. `lat` and `lon` are the station's. */
+export const tideCacheSchema = latLonSchema.extend({
+  stationId: z.string().min(1),
+  name: z.string(),
+  /** From the place that was asked for. */
+  distanceNm: z.number().min(0),
+  /** The level that heights count from, as abbreviated on charts: LAT, MLLW, … */
+  datum: z.string(),
+  /** The station's licence requires showing it. */
+  attribution: z.string(),
+  fetchedAt: timeSchema,
+  validUntil: timeSchema,
+  /** In order of time, HW and LW by turns. A double tide is given once. */
+  events: z.array(tideEventSchema),
+  /** Evenly spaced, from the start to `validUntil`. */
+  curve: z.array(tideSampleSchema).min(2),
+});
+export type TideCache = z.infer<typeof tideCacheSchema>;
+
+/** `Number('')` is 0, which would turn a missing position into a real one. */
+const numberParameter = z.string().trim().min(1).transform(Number);
+
+export const tideQuerySchema = z.object({
+  lat: numberParameter.pipe(latLonSchema.shape.lat),
+  lon: numberParameter.pipe(latLonSchema.shape.lon),
+  days: numberParameter.pipe(z.int().min(1).max(MAX_DAYS)).default(DEFAULT_DAYS),
+  from: z
+    .string()
+    // An offset's plus sign arrives as a space unless it was escaped.
+    .transform((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+    .pipe(
+      z.union(
+        [
+          z.iso.datetime({ offset: true }),
+          z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+          z.iso.date(),
+        ],
+        'Expected a time such as 2025-06-01T04:00:00Z',
+      ),
+    )
+    .refine((text) => /^(19|20)/.test(text), 'Expected a year from 1900 to 2099')
+    .optional(),
+  station: z.string().min(1).optional(),
+});
+export type TideQuery = z.infer<typeof tideQuerySchema>;
