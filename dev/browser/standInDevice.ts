@@ -1,7 +1,8 @@
+import { createBackend } from '../../src/device/backend';
 import { createFiles } from '../../src/device/files';
 import { createTileStore } from '../../src/device/tileStore';
 import type { Device } from '../../src/lib/ports';
-import type { Ports } from '../addresses';
+import { LOOPBACK, type Ports } from '../addresses';
 import type { Link } from './link';
 import { noPosition, simulatedPosition } from './positions';
 import type { Scenario } from './scenario';
@@ -27,6 +28,7 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
   const device: Device = {
     ...real,
     gateway: link.gateway,
+    backend: createBackend(`http://${LOOPBACK}:${ports.standIns}`),
     files: createFiles(storage),
     tileStore: createTileStore(`${storage}-tiles`),
     tiles: liveTilesChosen() ? real.tiles : simulatedTiles(real.tiles, ports),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { failingBackend } from '../../src/lib/backend';
 import type { Clock, Device, Stop } from '../../src/lib/ports';
 import { createMemoryFiles } from './files';
 import { createHandFedPosition } from './position';
@@ -20,6 +21,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     pickFile: async () => null,
     share: { file: async () => {}, text: { openSheet: async () => {} } },
     pdf: { render: () => Promise.reject(new Error('A headless device makes no PDF.')) },
+    backend: failingBackend('unreachable'),
     tiles: {
       templates: { base: '', seamarks: '', satellite: null },
       credits: { base: [], seamarks: [], satellite: [] },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Device } from '../lib/ports';
+import { createBackend } from './backend';
 import { createClock } from './clock';
 import { createFiles } from './files';
 import { gateway } from './gateway';
@@ -9,6 +10,7 @@ import { createNotifications } from './notifications';
 import { createPdf } from './pdf';
 import { pickFile } from './picker';
 import { createPosition } from './position';
+import { serverUrl } from './serverUrl';
 import { createShare } from './share';
 import { createSound } from './sound';
 import { tileHeaders } from './tileHeaders';
@@ -27,6 +29,7 @@ export function createDevice(): Device {
     pickFile,
     share: createShare(),
     pdf: createPdf(),
+    backend: createBackend(serverUrl),
     tiles: createTiles({
       baseUrl: process.env.EXPO_PUBLIC_BASE_TILES,
       seamarksUrl: process.env.EXPO_PUBLIC_SEAMARK_TILES,

@@ -1,3 +1,4 @@
+import type { Backend } from './backend';
 import type { Printout } from './printout';
 import type { GatewayAddress } from './settings';
 
@@ -173,6 +174,7 @@ export type Device = {
   pickFile(): Promise<PickedFile | null>;
   share: Share;
   pdf: Pdf;
+  backend: Backend;
   tiles: TileSource;
   tileStore: TileStore;
   sound: Sound;

@@ -1,6 +1,7 @@
 import { ais } from './ais';
 import { alarms } from './alarms';
 import { anchor } from './anchor';
+import { backend } from './backend';
 import { chart } from './chart';
 import { cockpit } from './cockpit';
 import { common } from './common';
@@ -31,6 +32,7 @@ export const en = {
   ais,
   alarms,
   anchor,
+  backend,
   chart,
   cockpit,
   common,

@@ -1,0 +1,48 @@
+import { create, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+
+import { errorBodySchema } from '../../contract/errors';
+import { tideCacheSchema } from '../../contract/tides';
+import { windGridSchema } from '../../contract/wind';
+import { failingBackend, type Answer, type Backend } from '../lib/backend';
+import { MINUTE_MS, SECOND_MS } from '../lib/measures';
+
+const TIMEOUT_MS = 20 * SECOND_MS;
+/** A grid or a file of several megabytes must get through a harbour's WiFi. */
+const WIND_TIMEOUT_MS = MINUTE_MS;
+const GRIB_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** The app's own server. An empty address counts as unset. */
+export function createBackend(baseURL: string | undefined): Backend {
+  if (!baseURL) return failingBackend('noServer');
+  const http = create({ baseURL, adapter: 'fetch', timeout: TIMEOUT_MS, validateStatus: null });
+
+  async function ask<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<Answer<T>> {
+    const response = await http.request<unknown>(request).catch(() => null);
+    if (!response) return { ok: false, problem: 'unreachable' };
+    const refusal = errorBodySchema.safeParse(response.data);
+    if (refusal.success) return { ok: false, problem: refusal.data.error.code };
+    const answer = schema.safeParse(response.data);
+    return answer.success ? { ok: true, value: answer.data } : { ok: false, problem: 'badAnswer' };
+  }
+
+  return {
+    tides: (params) => ask(tideCacheSchema, { url: '/tides', params }),
+    wind: ({ bbox, ...times }) =>
+      ask(windGridSchema, {
+        url: '/wind',
+        params: { bbox: bbox.join(), ...times },
+        timeout: WIND_TIMEOUT_MS,
+      }),
+    grib: (data, { bbox, signal } = {}) =>
+      ask(windGridSchema, {
+        method: 'post',
+        url: '/grib',
+        params: { bbox: bbox?.join() },
+        headers: { 'Content-Type': 'application/octet-stream' },
+        data,
+        signal,
+        timeout: GRIB_TIMEOUT_MS,
+      }),
+  };
+}

@@ -1,0 +1,1 @@
+export const serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL;
