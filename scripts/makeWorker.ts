@@ -1,7 +1,7 @@
 import { generateSW } from 'workbox-build';
 
-/** The server answers these itself, and the app's page must never stand in for them. */
-const API_PATHS = /^\/(health|tides|wind|grib|sync)([/?]|$)/;
+import { API_PATHS } from '../contract/paths';
+
 const LARGEST_FILE_BYTES = 32 * 2 ** 20;
 
 async function makeWorker(): Promise<void> {

@@ -8,6 +8,7 @@ import { startSimulator } from '../simulator/simulator';
 import { createWorld } from '../simulator/world';
 import { serveExportedApp, serveLiveApp } from './app';
 import { assertPortsFree, chosenPorts } from './ports';
+import { serveApi } from './server';
 import { serveStandIns } from './standIns';
 
 async function launch(): Promise<void> {
@@ -17,10 +18,12 @@ async function launch(): Promise<void> {
   const capture = values.replay === undefined ? null : readCaptureLines(values.replay);
   const ports = chosenPorts();
   await assertPortsFree(ports);
+  await serveApi(ports.server);
   await serveStandIns(ports, startSimulator(capture ? () => createReplay(capture) : createWorld));
 
   console.log(`
   Alidade   http://localhost:${ports.app}
+  Server    http://${LOOPBACK}:${ports.server}
   Gateway   ${LOOPBACK}, TCP ${ports.gatewayTcp} or UDP ${ports.gatewayUdp}: ${values.replay ?? 'the simulated Solent'}
   Ctrl-C ends everything.
 `);

@@ -18,8 +18,8 @@ export function chosenPorts(): Ports {
   return portsFrom(port);
 }
 
-export async function assertPortsFree({ app, standIns, gatewayTcp }: Ports): Promise<void> {
-  for (const port of [app, standIns, gatewayTcp]) {
+export async function assertPortsFree({ app, standIns, gatewayTcp, server }: Ports): Promise<void> {
+  for (const port of [app, standIns, gatewayTcp, server]) {
     for (const host of LOOPBACK_NAMES) {
       const probe = net.createServer().listen(port, host);
       await once(probe, 'listening').catch(() => {

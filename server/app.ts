@@ -1,0 +1,49 @@
+import type { Database } from 'better-sqlite3';
+import compression from 'compression';
+import express, { type Express } from 'express';
+
+import { API_PATHS } from '../contract/paths';
+import type { Clock } from './clock';
+import { answerError, ApiError } from './errors';
+import { allowAnyOrigin, forbidCaching, limitRate, securityHeaders } from './guards';
+import { healthRoutes } from './routes/health';
+import { tideRoutes } from './routes/tides';
+import { webAppRoutes } from './routes/webApp';
+import type { Forecasts } from './wind/forecasts';
+
+/** A device makes a few requests a minute, but a whole marina may share one address. */
+const DEFAULT_REQUESTS_PER_MINUTE = 1200;
+
+type Parts = {
+  db: Database;
+  clock: Clock;
+  forecasts: Forecasts;
+  /** The folder of the built web app. Without it, only the API is served. */
+  webRoot?: string;
+  /** How many reverse proxies stand in front, whose word on the client's address is believed. */
+  trustedProxies?: number;
+  requestsPerMinute?: number;
+};
+
+export function createApp({
+  db,
+  clock,
+  webRoot,
+  trustedProxies = 0,
+  requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+}: Parts): Express {
+  const app = express();
+  app.set('trust proxy', trustedProxies);
+  app.use(securityHeaders, compression());
+  app.use(API_PATHS, allowAnyOrigin, forbidCaching);
+  // Before the limit, so that a busy server is not taken for a dead one.
+  app.use(healthRoutes(db));
+  app.use(API_PATHS, limitRate(requestsPerMinute));
+  app.use(tideRoutes(clock));
+  if (webRoot) app.use(webAppRoutes(webRoot));
+  app.use(() => {
+    throw new ApiError(404, 'notFound', 'There is nothing at this address.');
+  });
+  app.use(answerError);
+  return app;
+}

@@ -1,0 +1,4 @@
+export type Clock = {
+  /** UTC milliseconds. */
+  now(): number;
+};

@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createApp } from './app';
+import { openDatabase } from './db/open';
+import { readSettings } from './settings';
+
+const WEB_ROOT = path.resolve(__dirname, '../dist');
+/** For the requests under way. Docker kills a process ten seconds after asking it to stop. */
+const GRACE_MS = 8000;
+
+function untilAskedToStop(): Promise<unknown> {
+  // The listeners stay: Ctrl-C arrives twice, from the terminal and through npm.
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function serve(): Promise<void> {
+  const askedToStop = untilAskedToStop();
+  const settings = readSettings(process.env);
+  const db = openDatabase(settings.DATABASE_FILE);
+  const webRoot = existsSync(path.join(WEB_ROOT, 'index.html')) ? WEB_ROOT : undefined;
+  const app = createApp({
+    db,
+    clock: Date,
+    forecasts: { wind: async () => null },
+    webRoot,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+  });
+  const server = createServer(app).listen(settings.PORT, settings.HOST);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  console.log(`Alidade serves the API${webRoot ? ' and the web app' : ''} on port ${port}.`);
+
+  await askedToStop;
+  server.close();
+  console.log('Stopping.');
+  await Promise.race([once(server, 'close'), sleep(GRACE_MS)]);
+  db.close();
+}
+
+serve().then(
+  () => process.exit(),
+  (error: Error) => {
+    console.error(`The server cannot run. ${error.message}`);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,27 @@
+import { Router } from 'express';
+
+import { type TideCache, tideQuerySchema } from '../../contract/tides';
+import type { Clock } from '../clock';
+import { parseInput } from '../errors';
+import { predictTide } from '../tides/predict';
+import { findStation } from '../tides/stations';
+
+export function tideRoutes(clock: Clock): Router {
+  return Router().get('/tides', async (request, response) => {
+    const query = parseInput(tideQuerySchema, request.query);
+    const nowMs = clock.now();
+    const { station, datum, distanceNm } = await findStation(query);
+    const tide: TideCache = {
+      stationId: station.id,
+      name: station.name,
+      lat: station.latitude,
+      lon: station.longitude,
+      distanceNm: Number(distanceNm.toFixed(2)),
+      datum,
+      attribution: station.attribution,
+      fetchedAt: new Date(nowMs).toISOString(),
+      ...(await predictTide(station, query.from ? Date.parse(query.from) : nowMs, query.days)),
+    };
+    response.json(tide);
+  });
+}
