@@ -5,6 +5,7 @@ import type { Collection, Draft } from '../store/collection';
 import type { Base } from './base';
 import type { Position } from './position';
 import type { Recorder } from './recorder';
+import type { WindService } from './wind';
 
 /** A later fix is no longer where the boat was on the hour. */
 const ON_THE_HOUR_MS = MINUTE_MS;
@@ -12,7 +13,7 @@ const ON_THE_HOUR_MS = MINUTE_MS;
 type Correction = Pick<LogEntry, 't' | 'event' | 'text' | 'position' | 'sogKn' | 'cogDeg'>;
 
 export type Logbook = Pick<Collection<LogEntry>, 'state' | 'remove' | 'restore'> & {
-  /** Stamps the event with the boat's figures. With no track running, it starts one. */
+  /** Stamps the event with the boat's figures and the forecast wind. With no track running, it starts one. */
   add(event: LogEvent, text?: string): LogEntry;
   correct(entry: LogEntry, correction: Correction): void;
 };
@@ -21,11 +22,13 @@ export function createLogbook(
   { device, stores: { logEntries } }: Base,
   position: Position,
   recorder: Recorder,
+  wind: WindService,
 ): Logbook {
   let loggedHourMs: number | null = null;
 
   function stamped(event: LogEvent, text = ''): Draft<LogEntry> {
     const fix = position.liveFix();
+    const forecast = fix && wind.at(fix, device.clock.now());
     return {
       trackId: recorder.start().id,
       t: isoTime(device.clock.now()),
@@ -34,8 +37,8 @@ export function createLogbook(
       position: fix,
       sogKn: fix && fix.sogKn,
       cogDeg: fix && fix.cogDeg,
-      windKn: null,
-      windDirDeg: null,
+      windKn: forecast && forecast.speedKn,
+      windDirDeg: forecast && forecast.fromDeg,
       corrected: false,
     };
   }

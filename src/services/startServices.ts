@@ -28,6 +28,7 @@ import { openRecorder, type Recorder } from './recorder';
 import { startStoppedWarning } from './stoppedWarning';
 import { createTrips, type Trips } from './trips';
 import { startWatch, type Watch } from './watch';
+import { createWind, type WindService } from './wind';
 import { followWording, type CurrentWording } from './wording';
 
 const RETRY_WRITES_MS = 10_000;
@@ -41,6 +42,7 @@ export type Services = Pick<
     wording: CurrentWording;
     position: Position;
     recorder: Recorder;
+    wind: WindService;
     logbook: Logbook;
     trips: Trips;
     library: Library;
@@ -72,7 +74,8 @@ export async function startServices(device: Device): Promise<Services> {
   const wording = followWording(base);
   const position = createPosition(base);
   const recorder = await openRecorder(base, position);
-  const logbook = createLogbook(base, position, recorder);
+  const wind = createWind(base, position, recorder);
+  const logbook = createLogbook(base, position, recorder, wind);
   const helm = createHelm(base, position, recorder);
   const fuel = createFuel(base, position, recorder, logbook);
   const anchor = createAnchor(base, position);
@@ -114,6 +117,7 @@ export async function startServices(device: Device): Promise<Services> {
     wording,
     position,
     recorder,
+    wind,
     logbook,
     trips: createTrips(base),
     library: createLibrary(base),

@@ -32,6 +32,7 @@ import type { Device } from '../lib/ports';
 import { chosenGoToSchema } from '../lib/route/goTo';
 import { passageSchema } from '../lib/route/passage';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../lib/settings';
+import { gridHeadSchema } from '../lib/wind/grid';
 import { openCollection, type Collection } from './collection';
 import { createDisk, type Disk } from './disk';
 import { openDocument, type Document } from './document';
@@ -45,6 +46,11 @@ const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.numb
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
 /** `leftovers` is set while the tile store may hold tiles that no pack needs. */
 const chartPacksSchema = z.object({ packs: z.array(chartPackSchema), leftovers: z.boolean() });
+/** `leftovers` are grids whose files have still to be erased. */
+const windIndexSchema = z.object({
+  heads: z.array(gridHeadSchema),
+  leftovers: z.array(gridHeadSchema),
+});
 
 export type Stores = {
   disk: Disk;
@@ -59,6 +65,7 @@ export type Stores = {
   fuelCount: Document<FuelCount>;
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   chartPacks: Document<z.infer<typeof chartPacksSchema>>;
+  windIndex: Document<z.infer<typeof windIndexSchema>>;
   routes: Collection<Route>;
   folders: Collection<Folder>;
   libraryView: Document<LibraryView>;
@@ -95,6 +102,7 @@ export async function openStores(device: Device): Promise<Stores> {
       packs: [],
       leftovers: false,
     }),
+    windIndex: openDocument(disk, 'wind.jsonl', windIndexSchema, { heads: [], leftovers: [] }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
     folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),
     libraryView: openDocument(disk, 'library-view.jsonl', libraryViewSchema, DEFAULT_LIBRARY_VIEW),
