@@ -6,9 +6,11 @@ import { API_PATHS } from '../contract/paths';
 import type { Clock } from './clock';
 import { answerError, ApiError } from './errors';
 import { allowAnyOrigin, forbidCaching, limitRate, securityHeaders } from './guards';
+import { gribRoutes } from './routes/grib';
 import { healthRoutes } from './routes/health';
 import { tideRoutes } from './routes/tides';
 import { webAppRoutes } from './routes/webApp';
+import { windRoutes } from './routes/wind';
 import type { Forecasts } from './wind/forecasts';
 
 /** A device makes a few requests a minute, but a whole marina may share one address. */
@@ -28,6 +30,7 @@ type Parts = {
 export function createApp({
   db,
   clock,
+  forecasts,
   webRoot,
   trustedProxies = 0,
   requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
@@ -39,7 +42,7 @@ export function createApp({
   // Before the limit, so that a busy server is not taken for a dead one.
   app.use(healthRoutes(db));
   app.use(API_PATHS, limitRate(requestsPerMinute));
-  app.use(tideRoutes(clock));
+  app.use(tideRoutes(clock), windRoutes(forecasts), gribRoutes());
   if (webRoot) app.use(webAppRoutes(webRoot));
   app.use(() => {
     throw new ApiError(404, 'notFound', 'There is nothing at this address.');

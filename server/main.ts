@@ -8,6 +8,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from './app';
 import { openDatabase } from './db/open';
 import { readSettings } from './settings';
+import { folderForecasts } from './wind/folder';
+import { NO_FORECASTS } from './wind/forecasts';
 
 const WEB_ROOT = path.resolve(__dirname, '../dist');
 /** For the requests under way. Docker kills a process ten seconds after asking it to stop. */
@@ -26,7 +28,7 @@ async function serve(): Promise<void> {
   const app = createApp({
     db,
     clock: Date,
-    forecasts: { wind: async () => null },
+    forecasts: settings.WIND_DIR ? folderForecasts(settings.WIND_DIR) : NO_FORECASTS,
     webRoot,
     trustedProxies: settings.TRUSTED_PROXIES,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,

@@ -7,3 +7,5 @@ export type Forecasts = {
   /** The grid points and times that enclose the request, or null where nothing covers it. */
   wind(request: WindRequest): Promise<WindGrid | null>;
 };
+
+export const NO_FORECASTS: Forecasts = { wind: async () => null };

@@ -1,0 +1,44 @@
+import express, { Router, type Request, type Response } from 'express';
+import { promisify } from 'node:util';
+
+import { gribQuerySchema, MAX_GRIB_BYTES, MAX_GRIB_MB } from '../../contract/wind';
+import { ApiError, parseInput } from '../errors';
+import { GribError, tooLarge } from '../grib/error';
+import { ALLOWANCE, createDecoder } from '../wind/decoder';
+import { boundedQueue } from '../wind/queue';
+
+/** Four of the largest files, or a hundred small ones. */
+const MAX_QUEUED_BYTES = 4 * MAX_GRIB_BYTES;
+const LEAST_SHARE_BYTES = MAX_QUEUED_BYTES / 100;
+const SIZE_LIMIT = `${MAX_GRIB_MB} MB`;
+
+// Any content type will do: pickers report all sorts for a GRIB file.
+const parseBody = promisify(
+  express.raw({ type: () => true, limit: MAX_GRIB_BYTES, inflate: false }),
+);
+
+async function readBody(request: Request, response: Response): Promise<Uint8Array> {
+  await parseBody(request, response).catch((error: { status?: number }) => {
+    throw error.status === 413 ? tooLarge(SIZE_LIMIT) : error;
+  });
+  return request.body ?? new Uint8Array();
+}
+
+export function gribRoutes(): Router {
+  const decode = createDecoder(ALLOWANCE);
+  const admit = boundedQueue(MAX_QUEUED_BYTES);
+  return Router().post('/grib', async (request, response) => {
+    const { bbox } = parseInput(gribQuerySchema, request.query);
+    const announcedBytes = Number(request.get('Content-Length') ?? MAX_GRIB_BYTES);
+    try {
+      if (announcedBytes > MAX_GRIB_BYTES) throw tooLarge(SIZE_LIMIT);
+      const json = await admit(Math.max(announcedBytes, LEAST_SHARE_BYTES), async () =>
+        decode('upload', { bytes: await readBody(request, response), bbox }),
+      );
+      response.type('json').send(json);
+    } catch (error) {
+      if (!(error instanceof GribError)) throw error;
+      throw new ApiError(error.code === 'gribTooLarge' ? 413 : 422, error.code, error.message);
+    }
+  });
+}
