@@ -11,9 +11,10 @@ import { space, useTheme, widths } from '../theme';
 import { satelliteChart } from '../theme/satelliteChart';
 import { Note } from '../ui';
 import { Attribution } from './Attribution';
-import { type ChartCamera, createCamera } from './camera';
+import { type CameraState, type ChartCamera, createCamera } from './camera';
 import { Canvas } from './canvas/Canvas';
 import { hitAt } from './hit';
+import type { Size, Viewpoint } from './mercator';
 import type { Hit, Overlay } from './overlay';
 import { OUTLINE_MAX_ZOOM, worldOverlay } from './overlays/world';
 import { ScaleBar } from './ScaleBar';
@@ -38,6 +39,10 @@ type Props = {
   onLongPress?: (press: ChartPress) => void;
   /** The user has panned the chart. A zoom does not count. */
   onUserMove?: () => void;
+  /** Told what is in view: at once, and whenever the chart comes to rest. Memoise it. */
+  onRest?: (viewpoint: Viewpoint, size: Size) => void;
+  /** Lies above the scale, and takes its room from the controls. */
+  footer?: ReactNode;
   /** Controls. They get the chart's room above the scale, with its margin and the safe area kept. */
   children?: ReactNode;
 };
@@ -69,6 +74,15 @@ export function ChartView(props: Props): ReactNode {
   useImperativeHandle(ref, () => camera, [camera]);
   useEffect(() => camera.follow(focused ? follow : null), [camera, focused, follow]);
   useEffect(() => onUserMove && camera.onPan(onUserMove), [camera, onUserMove]);
+  const { onRest } = props;
+  useEffect(() => {
+    if (!onRest) return;
+    const report = ({ viewpoint, size, moving }: CameraState): void => {
+      if (size && !moving) onRest(viewpoint, size);
+    };
+    report(camera.state.getState());
+    return camera.state.subscribe(report);
+  }, [camera, onRest]);
 
   const drawn = [...overlays];
   if (ready && farOut) drawn.push(worldOverlay());
@@ -106,6 +120,7 @@ export function ChartView(props: Props): ReactNode {
       </View>
       <View style={[styles.furniture, insets]}>
         <View style={styles.controls}>{props.children}</View>
+        {!failed && props.footer}
         {!failed && (
           <View style={styles.foot}>
             <ScaleBar camera={camera} ink={ink} />

@@ -20,6 +20,7 @@ export const LEVELS = [
   ),
   'closeTiles',
   'seamarks',
+  'wind',
   'tracks',
   'lines',
   'labels',

@@ -1,19 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import { MAX_GRIB_BYTES } from '../../contract/wind';
-import type { BackendProblem } from '../lib/backend';
 import type { PickedFile } from '../lib/ports';
 import { headOf, type GridHead } from '../lib/wind/grid';
+import { MAX_IMPORTS, type GribRefusal } from '../lib/wind/refusal';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
 import type { WindShelf } from './windShelf';
 
-export const MAX_IMPORTS = 10;
 /** How much of the whole is done when each stage begins. */
 const SENDING_FROM = 0.2;
 const STORING_FROM = 0.7;
-
-export type GribRefusal = BackendProblem | 'unreadable' | 'empty' | 'overSize' | 'tooMany';
 
 type Stage =
   | { stage: 'reading' | 'sending' | 'storing'; done: number }

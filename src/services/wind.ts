@@ -21,7 +21,7 @@ const LOOK_BACK_MS = 6 * HOUR_MS;
 const LOOK_AHEAD_MS = 7 * DAY_MS;
 const MAX_FORECASTS = 12;
 
-export type WindService = Pick<WindShelf, 'state' | 'remove' | 'restore'> & {
+export type WindService = Pick<WindShelf, 'state' | 'load' | 'remove' | 'restore'> & {
   /** An import that the table and the chart show alone. `at` takes no notice of it. */
   choice: StoreApi<{ id: string | null }>;
   /** From the grids read so far. Null where none covers that place and time. */
@@ -101,6 +101,7 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
 
   return {
     state: shelf.state,
+    load: shelf.load,
     remove: shelf.remove,
     restore: shelf.restore,
     choice: createStore<{ id: string | null }>(() => ({ id: null })),

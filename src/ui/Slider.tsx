@@ -26,7 +26,16 @@ type Props = {
   onChange: (value: number) => void;
 };
 
-export function Slider({ label, value, valueText, min, max, step, onChange }: Props): ReactNode {
+/** A slider whose words are only spoken, for where the view sets them itself. */
+export function SliderTrack({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  onChange,
+}: Props): ReactNode {
   const { colors } = useTheme();
 
   // The library's web slider follows only the pointer.
@@ -38,32 +47,38 @@ export function Slider({ label, value, valueText, min, max, step, onChange }: Pr
   }
 
   return (
+    <PlatformSlider
+      {...Platform.select({ web: { tabIndex: 0, onKeyDown: stepByKey } as object })}
+      accessibilityLabel={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      onValueChange={onChange}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.line}
+      thumbTintColor={colors.accent}
+      style={styles.slider}
+    />
+  );
+}
+
+export function Slider(props: Props): ReactNode {
+  return (
     <View>
       <View style={styles.words}>
         <Text variant="strong" style={styles.label}>
-          {label}
+          {props.label}
         </Text>
         <Text variant="strong" color="muted">
-          {valueText}
+          {props.valueText}
         </Text>
       </View>
-      <PlatformSlider
-        {...Platform.select({ web: { tabIndex: 0, onKeyDown: stepByKey } as object })}
-        accessibilityLabel={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.line}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
-      />
+      <SliderTrack {...props} />
     </View>
   );
 }

@@ -37,7 +37,7 @@ export { SheetHost } from './sheets/SheetHost';
 export { useSheetOpen } from './sheets/sheetStack';
 export { Toast, useToast, useToastUndo, type ToastMessage } from './sheets/Toast';
 export { useDismissKey } from './sheets/useDismissKey';
-export { Slider } from './Slider';
+export { Slider, SliderTrack } from './Slider';
 export { Split } from './Split';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';

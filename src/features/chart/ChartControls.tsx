@@ -23,6 +23,8 @@ type Props = {
   camera: RefObject<ChartCamera | null>;
   /** The screen's own, which stand between layers and zoom. */
   buttons: ChartButton[];
+  /** The chart can draw the wind, so the layers sheet offers it. */
+  withWind?: boolean;
   /** Pills, at the top left. */
   children?: ReactNode;
 };
@@ -32,7 +34,7 @@ const drawButton = (button: ChartButton): ReactNode => (
 );
 
 /** Goes inside a ChartView. Buttons that do not fit the column join the pills, clear of the boat. */
-export function ChartControls({ camera, buttons, children }: Props): ReactNode {
+export function ChartControls({ camera, buttons, withWind = false, children }: Props): ReactNode {
   const { t } = useWording();
   const [height, setHeight] = useState(Infinity);
   const [choosingLayers, setChoosingLayers] = useState(false);
@@ -74,7 +76,9 @@ export function ChartControls({ camera, buttons, children }: Props): ReactNode {
             />
           ))}
       </View>
-      {choosingLayers && <LayersSheet onClose={() => setChoosingLayers(false)} />}
+      {choosingLayers && (
+        <LayersSheet withWind={withWind} onClose={() => setChoosingLayers(false)} />
+      )}
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { useChartPlaces } from '../places/useChartPlaces';
 import { useRequestedPlace } from '../places/useRequestedPlace';
 import { useRuler } from '../ruler/useRuler';
 import { NightControls } from '../settings/NightControls';
+import { useChartWind } from '../wind/useChartWind';
 import { BesideSmallChart } from './BesideSmallChart';
 import { ChartControls } from './ChartControls';
 import { homeWaters } from './homeWaters';
@@ -38,12 +39,13 @@ function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
 
 export function CockpitChart({ request, children }: Props): ReactNode {
   const services = useServices();
-  const { position, lookout, mob, settings } = services;
+  const { position, helm, lookout, mob, settings } = services;
   const { t } = useWording();
   const toast = useToast();
   const { openMob, openDistress } = useShortcuts();
   const overlays = useLiveOverlays();
   const ruler = useRuler(useLayout().desktop);
+  const wind = useChartWind(useStore(helm.state, ({ passage }) => passage?.waypoints));
   const fix = useStore(position.state, (state) => state.fix);
   const camera = useRef<ChartCamera>(null);
   const [following, setFollowing] = useState(true);
@@ -98,16 +100,18 @@ export function CockpitChart({ request, children }: Props): ReactNode {
       <ChartView
         ref={camera}
         withHarbours
-        overlays={[...overlays, places.overlay, ...ruler.overlays]}
+        overlays={[...wind.overlays, ...overlays, places.overlay, ...ruler.overlays]}
         draggable={places.draggable}
         initialPoints={homeWaters(services)}
         follow={following ? fix : null}
         onUserMove={() => setFollowing(false)}
         onPress={select}
         onLongPress={places.longPress}
+        {...wind.props}
         {...ruler.gestures}
       >
         <ChartControls
+          withWind
           camera={camera}
           buttons={[
             ...ruler.buttons,

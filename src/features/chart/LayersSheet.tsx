@@ -8,13 +8,15 @@ import { Card, RadioList, Row, Sheet, SwitchRow } from '../../ui';
 import { StoreChartsRow } from '../packs/StoreChartsRow';
 import { StoreChartsSheet } from '../packs/StoreChartsSheet';
 import { useRouteInView } from '../packs/useRouteInView';
+import { useWindLayer } from '../wind/useWindLayer';
 
-type Props = { onClose: () => void };
+type Props = { withWind: boolean; onClose: () => void };
 
-export function LayersSheet({ onClose }: Props): ReactNode {
+export function LayersSheet({ withWind, onClose }: Props): ReactNode {
   const { settings, tiles } = useServices();
   const { t } = useWording();
-  const { chartLayer, seamarksOnSatellite } = useStore(settings.state);
+  const { chartLayer, seamarksOnSatellite, windOnChart } = useStore(settings.state);
+  const setWindLayer = useWindLayer();
   const hasSatellite = tiles.templates.satellite !== null;
   const shown = hasSatellite ? chartLayer : 'base';
   const route = useRouteInView();
@@ -60,6 +62,16 @@ export function LayersSheet({ onClose }: Props): ReactNode {
         </Card>
       )}
       <Card list>
+        {withWind && (
+          <SwitchRow
+            testID="wind-layer"
+            icon="weather-windy"
+            title={t('wind.title')}
+            subtitle={t('wind.chart.hint')}
+            value={windOnChart}
+            onChange={setWindLayer}
+          />
+        )}
         {route ? (
           <StoreChartsRow route={route} onPress={() => setStoring(true)} />
         ) : (

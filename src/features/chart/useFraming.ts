@@ -3,12 +3,15 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
+import { onDiagonal } from '../../lib/wind/area';
 
 /** How another screen has something shown: `navigate('Chart', { target: mmsi })`. */
 export type ChartRequest = {
   target?: string;
   mark?: string;
   trip?: string;
+  /** An imported wind grid. */
+  grib?: string;
   harbour?: string;
   /** Any position, as "lat,lon" in degrees. */
   at?: string;
@@ -16,10 +19,10 @@ export type ChartRequest = {
 
 /** Calls `show` with the boat and a route or go-to that was just begun, or whatever a screen asked for. */
 export function useFraming(
-  { target, mark, trip }: ChartRequest,
+  { target, mark, trip, grib }: ChartRequest,
   show: (points: LatLon[]) => void,
 ): void {
-  const { helm, lookout, marks, position, trips } = useServices();
+  const { helm, lookout, marks, position, trips, wind } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
   const showWithBoat = useEffectEvent((points: LatLon[]) => {
@@ -64,4 +67,12 @@ export function useFraming(
     if (summary) showAlone(summary.outline.flat());
     navigation.setParams({ trip: undefined });
   }, [trip, trips, navigation]);
+
+  useEffect(() => {
+    if (!grib) return;
+    const area = wind.state.getState().heads.find(({ id }) => id === grib)?.bbox;
+    // By way of its middle, since an area may reach more than half round the world.
+    if (area) showAlone([0, 0.5, 1].map((share) => onDiagonal(area, share)));
+    navigation.setParams({ grib: undefined });
+  }, [grib, wind, navigation]);
 }

@@ -12,18 +12,29 @@ import { SummarySheet } from './SummarySheet';
 /** Follows an import over whichever screen is open, since a file can be dropped on any. */
 export function ImportSheet(): ReactNode {
   const wording = useWording();
-  const { state, close } = useServices().gpxImport;
+  const importer = useServices().gpxImport;
+  const { state, close } = importer;
   const { job } = useStore(state);
   if (!job) return null;
   const { fileName } = job;
   switch (job.stage) {
     case 'refused':
-      return <RefusalSheet fileName={fileName} reasons={[refusalText(job.refusal, wording)]} />;
+      return (
+        <RefusalSheet
+          importer={importer}
+          fileName={fileName}
+          reasons={[refusalText(job.refusal, wording)]}
+        />
+      );
     case 'summary':
       return countPlanned(job.plan) > 0 ? (
         <SummarySheet fileName={fileName} plan={job.plan} />
       ) : (
-        <RefusalSheet fileName={fileName} reasons={problemTexts(job.plan, wording)} />
+        <RefusalSheet
+          importer={importer}
+          fileName={fileName}
+          reasons={problemTexts(job.plan, wording)}
+        />
       );
     default:
       return (

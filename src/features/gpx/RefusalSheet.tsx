@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Button, Note, Sheet, Text } from '../../ui';
 
-type Props = { fileName: string; reasons: string[] };
+type Props = {
+  importer: { close(): void; pick(): Promise<void> };
+  fileName: string;
+  reasons: string[];
+};
 
-export function RefusalSheet({ fileName, reasons }: Props): ReactNode {
+export function RefusalSheet({ importer: { close, pick }, fileName, reasons }: Props): ReactNode {
   const { t } = useWording();
-  const { close, pick } = useServices().gpxImport;
 
   function pickAnother(): void {
     close();

@@ -10,6 +10,7 @@ import { routeOverlay } from '../../map/overlays/route';
 import { ChartControls } from '../chart/ChartControls';
 import { useCommand } from '../desktop/useCommand';
 import type { Ruler } from '../ruler/useRuler';
+import { useChartWind } from '../wind/useChartWind';
 import { handleOverlay } from './legHandles';
 
 type Controls = ComponentProps<typeof ChartControls>;
@@ -40,6 +41,7 @@ export function RouteChart({
   const route = useMemo(() => routeOverlay(waypoints, { selectedId }), [waypoints, selectedId]);
   const handles = useMemo(() => handleOverlay(spots ?? []), [spots]);
   const boat = useMemo(() => boatOverlay(fix, !live), [fix, live]);
+  const wind = useChartWind(waypoints);
 
   // A chart that opened before the first fix goes to the boat, unless work on it has begun.
   const awaitsBoat = useRef(!fix);
@@ -62,12 +64,14 @@ export function RouteChart({
     <ChartView
       {...gestures}
       {...ruler.gestures}
+      {...wind.props}
       ref={camera}
-      overlays={[route, handles, boat, ...ruler.overlays]}
+      overlays={[...wind.overlays, route, handles, boat, ...ruler.overlays]}
       initialPoints={subject}
       onUserMove={() => (awaitsBoat.current = false)}
     >
       <ChartControls
+        withWind
         camera={camera}
         buttons={[
           ...ruler.buttons,

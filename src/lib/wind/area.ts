@@ -4,6 +4,8 @@ import { wrap180, wrap360 } from '../geo/angles';
 
 /** Room to tack, and to sail on for some hours, without leaving a forecast. */
 const MARGIN_DEG = 0.5;
+/** A glance at a whole ocean must not cost megabytes. */
+const MAX_VIEW_DEG = 12;
 
 /** The box around one or more points, each reached the short way from the one before. */
 export function areaOf(points: readonly LatLon[]): Bbox {
@@ -44,4 +46,14 @@ export function overlaps(a: Bbox, b: Bbox): boolean {
 /** From 0 in the south-west corner to 1 in the north-east. */
 export function onDiagonal([west, south, east, north]: Bbox, share: number): LatLon {
   return { lat: south + (north - south) * share, lon: wrap180(west + (east - west) * share) };
+}
+
+/** What a chart needs wind for: the route's area while it looks there, or else its middle. */
+export function chartArea(view: Bbox, route: Bbox | null): Bbox {
+  if (route && overlaps(route, view)) return route;
+  const [west, south, east, north] = view;
+  const [across, up] = [east - west, north - south].map(
+    (spanDeg) => Math.max(0, spanDeg - MAX_VIEW_DEG) / 2,
+  );
+  return [west + across, south + up, east - across, north - up];
 }

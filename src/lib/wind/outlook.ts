@@ -1,8 +1,8 @@
 import type { LatLon } from '../../../contract/records';
 import type { Bbox } from '../../../contract/wind';
 import { DAY_MS } from '../measures';
-import { contains, overlaps } from './area';
-import { coverOf, coversTime, endMs, windAt, type Grid, type GridHead } from './grid';
+import { contains, onDiagonal, overlaps } from './area';
+import { coverOf, coversTime, endMs, NO_VALUE, windAt, type Grid, type GridHead } from './grid';
 import type { Wind } from './wind';
 
 /** The skipper picked that model, so it leads until the server's run is this much newer. */
@@ -60,4 +60,27 @@ export function outlookOver(grids: readonly Grid[], area: Bbox, fromMs: number):
     const grid = near.find((each) => coversTime(each, utcMs));
     return grid ? { utcMs, grid } : null;
   });
+}
+
+/** In runs of 24 hours from the first. */
+export function inDays(readings: readonly WindReading[]): WindReading[][] {
+  const days = new Map<number, WindReading[]>();
+  for (const reading of readings) {
+    const day = Math.floor((reading.utcMs - readings[0].utcMs) / DAY_MS);
+    days.set(day, [...(days.get(day) ?? []), reading]);
+  }
+  return [...days.values()];
+}
+
+/** The middle of a grid or, where that is masked, its first point with a value. */
+export function placeWithWind(grid: Grid): LatLon {
+  const { bbox, columns, rows, values, timesMs } = grid;
+  const middle = onDiagonal(bbox, 0.5);
+  const first = values.findIndex((value) => value !== NO_VALUE);
+  if (first < 0 || windAt(grid, middle, timesMs[0])) return middle;
+  const point = Math.floor(first / 2) % (columns * rows);
+  return {
+    lat: onDiagonal(bbox, Math.floor(point / columns) / (rows - 1 || 1)).lat,
+    lon: onDiagonal(bbox, (point % columns) / (columns - 1 || 1)).lon,
+  };
 }

@@ -27,6 +27,7 @@ import { units } from './units';
 import { validation } from './validation';
 import { vessel } from './vessel';
 import { watch } from './watch';
+import { wind } from './wind';
 
 export const de = {
   ais,
@@ -58,4 +59,5 @@ export const de = {
   validation,
   vessel,
   watch,
+  wind,
 };

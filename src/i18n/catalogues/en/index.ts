@@ -27,6 +27,7 @@ import { units } from './units';
 import { validation } from './validation';
 import { vessel } from './vessel';
 import { watch } from './watch';
+import { wind } from './wind';
 
 export const en = {
   ais,
@@ -58,4 +59,5 @@ export const en = {
   validation,
   vessel,
   watch,
+  wind,
 };

@@ -27,6 +27,7 @@ import { units } from './units';
 import { validation } from './validation';
 import { vessel } from './vessel';
 import { watch } from './watch';
+import { wind } from './wind';
 
 export const es = {
   ais,
@@ -58,4 +59,5 @@ export const es = {
   validation,
   vessel,
   watch,
+  wind,
 };

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWording } from '../../hooks/useWording';
+import { sourceText } from '../../i18n/windText';
+import type { Moment } from '../../lib/wind/outlook';
+import { space, widths } from '../../theme';
+import { Card, IconButton, SliderTrack, Text } from '../../ui';
+import type { lackOf } from './useWindGrids';
+import { useWindLayer } from './useWindLayer';
+
+type Props = {
+  moments: Moment[];
+  index: number;
+  nowMs: number;
+  /** What to say if there are no moments. */
+  lack: ReturnType<typeof lackOf>;
+  onPick: (index: number) => void;
+};
+
+/** Says for when and from where the chart's barbs are, and moves them through time. */
+export function WindBar({ moments, index, nowMs, lack, onPick }: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const setLayer = useWindLayer();
+  const moment = moments.at(index);
+
+  function titleOf({ utcMs }: Moment): string {
+    if (utcMs === nowMs) return t('wind.chart.now');
+    const when = { date: format.date(utcMs), time: format.time(utcMs) };
+    return t(utcMs < nowMs ? 'wind.chart.past' : 'wind.chart.later', when);
+  }
+  const title = moment ? titleOf(moment) : t(`wind.lack.${lack}`);
+
+  return (
+    <Card testID="wind-bar" style={styles.bar}>
+      <View style={styles.body}>
+        <View style={moments.length > 1 ? styles.overTrack : styles.alone}>
+          <Text variant="captionStrong" color={moment && moment.utcMs < nowMs ? 'warning' : 'text'}>
+            {title}
+          </Text>
+          {moment && (
+            <Text variant="small" color="muted">
+              {sourceText(moment.grid, nowMs, wording)}
+            </Text>
+          )}
+        </View>
+        {moments.length > 1 && (
+          <SliderTrack
+            label={t('wind.chart.time')}
+            value={index}
+            valueText={title}
+            min={0}
+            max={moments.length - 1}
+            step={1}
+            onChange={onPick}
+          />
+        )}
+      </View>
+      <IconButton icon="close" label={t('wind.chart.hide')} onPress={() => setLayer(false)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    maxWidth: widths.dialog,
+    marginHorizontal: space.sm,
+    marginTop: space.xs,
+    padding: 0,
+    paddingLeft: space.md,
+  },
+  body: { flex: 1 },
+  // The track's touch area reaches up over the words, which keeps the bar low on a small chart.
+  overTrack: { paddingTop: space.sm, marginBottom: -space.md },
+  alone: { paddingVertical: space.sm },
+});

@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Bbox } from '../../../contract/wind';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import type { BackendProblem } from '../../lib/backend';
+import { widened } from '../../lib/wind/area';
+import type { Grid } from '../../lib/wind/grid';
+import { ENSURE_WIND_MS } from '../../services/wind';
+
+export type WindGrids = {
+  /** All that have been read, the best first. */
+  grids: Grid[];
+  /** The import that the skipper asked to see alone. */
+  chosen: Grid | undefined;
+  loading: boolean;
+  /** Why the area's forecast could not be renewed. */
+  problem: BackendProblem | null;
+  retry(): void;
+};
+
+/** Keeps an area's wind at hand and fresh while the screen is in front. */
+export function useWindGrids(area: Bbox | null): WindGrids {
+  const { wind } = useServices();
+  const grids = useStore(wind.state, (state) => state.grids);
+  const chosenId = useStore(wind.choice, ({ id }) => id);
+  const focused = useIsFocused();
+  const round = useNow(ENSURE_WIND_MS);
+  const [attempt, setAttempt] = useState(0);
+  const key = area && [attempt, ...widened(area)].join();
+  const [answer, setAnswer] = useState<{ key: string; problem: BackendProblem | null }>();
+  const ensure = useEffectEvent(async () => area && wind.ensure(area));
+
+  useEffect(() => {
+    if (!key || !focused) return;
+    let wanted = true;
+    void ensure().then((problem) => wanted && setAnswer({ key, problem }));
+    return () => {
+      wanted = false;
+    };
+  }, [key, focused, round]);
+
+  const answered = answer?.key === key;
+  return {
+    grids,
+    chosen: grids.find(({ id }) => id === chosenId),
+    loading: !answered,
+    problem: answered ? answer.problem : null,
+    retry: () => setAttempt(attempt + 1),
+  };
+}
+
+/** Names the reason for having no wind to show. */
+export function lackOf({ loading, problem }: WindGrids): 'loading' | 'offline' | 'none' | 'failed' {
+  if (loading) return 'loading';
+  if (problem === 'unreachable') return 'offline';
+  return problem === null || problem === 'noForecast' ? 'none' : 'failed';
+}

@@ -1,0 +1,10 @@
+import { useServices } from '../../hooks/useServices';
+
+/** Gives the function that switches the chart's wind on or off. Off also lets go of a chosen import. */
+export function useWindLayer(): (on: boolean) => void {
+  const { settings, wind } = useServices();
+  return (windOnChart) => {
+    settings.update({ windOnChart });
+    if (!windOnChart) wind.choice.setState({ id: null });
+  };
+}

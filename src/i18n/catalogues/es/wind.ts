@@ -1,0 +1,57 @@
+import type { Translation } from '../../keys';
+
+export const wind: Translation<'wind'> = {
+  title: 'Viento',
+  now: 'Ahora',
+  from: 'Dirección',
+  beaufort: 'Bft',
+  spoken: '%{time}: del %{direction}, %{speed}, fuerza %{force}',
+  earlier: 'Viento un día antes',
+  later: 'Viento un día después',
+  caution: 'Viento medio de un modelo meteorológico. Las rachas son más fuertes.',
+  source: {
+    forecast: 'Previsión, emitida %{age}',
+    simulated: 'Simulado, emitido %{age}',
+    import: 'Archivo GRIB, emitido %{age}',
+  },
+  lack: {
+    loading: 'Cargando la previsión…',
+    offline: 'No hay datos sin conexión',
+    none: 'No hay previsión para esta zona',
+    failed: 'No se pudo cargar la previsión',
+  },
+  importInstead: 'Elige otro lugar o importa un archivo GRIB.',
+  notRenewed: 'No se pudo actualizar la previsión. Esta se guardó %{age}.',
+  showLatest: 'Ver el viento más reciente',
+  chart: {
+    hint: 'Media barba son 5\u00a0kn; una entera, 10; un banderín, 50',
+    now: 'Viento ahora',
+    later: 'Viento el %{date}, %{time}',
+    past: 'Caducado: %{date}, %{time}',
+    time: 'Hora de la previsión',
+    hide: 'Ocultar el viento',
+  },
+  grib: {
+    import: 'Importar archivo GRIB',
+    hint: 'Necesita internet una vez; luego funciona sin conexión',
+    reading: 'Leyendo el archivo GRIB…',
+    sending: 'Enviando y descodificando…',
+    storing: 'Guardando el viento…',
+    imported: 'Viento importado',
+    area: 'Zona',
+    corners: 'De %{from} a %{to}',
+    times: 'Periodo',
+    past: 'Este archivo ha caducado: todo su periodo ya ha pasado.',
+    alone: 'Solo se muestra el archivo GRIB elegido.',
+    elsewhere: 'El archivo no cubre el lugar elegido. Muéstralo para ir a su zona.',
+    inTable: 'Mostrar en la tabla',
+    remove: 'Quitar importación',
+    removed: 'Se ha quitado la importación.',
+    empty: 'El archivo está vacío. Vuelve a descargarlo.',
+    overSize:
+      'El archivo supera el límite de %{limit}\u00a0MB. Pide una zona más pequeña o menos días.',
+    tooMany: 'Este dispositivo guarda como máximo %{limit} archivos GRIB. Quita uno primero.',
+    unreachable:
+      'Los archivos GRIB se descodifican en el servidor, que no responde. Importa el archivo cuando tengas internet.',
+  },
+};
