@@ -1,5 +1,6 @@
 // These ship only as ES modules.
-const ES_MODULES = '@exodus/bytes|encoding-sniffer|geodesy|make-plural';
+const ES_MODULES =
+  '@exodus/bytes|encoding-sniffer|geodesy|make-plural|@neaps|geokdbush|kdbush|tinyqueue';
 // These ship untranspiled, for Metro.
 const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre|jspdf';
 
@@ -9,6 +10,10 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{unit,acceptance,server}/**/*.test.ts'],
       transform: { '\\.[jt]sx?$': '@swc/jest' },
+      // It exports itself only to `import`, which Jest turns into `require`.
+      moduleNameMapper: {
+        '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor',
+      },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
     },
     ...['ios', 'android'].map((platform) => ({

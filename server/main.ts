@@ -14,6 +14,7 @@ import { NO_FORECASTS } from './wind/forecasts';
 const WEB_ROOT = path.resolve(__dirname, '../dist');
 /** For the requests under way. Docker kills a process ten seconds after asking it to stop. */
 const GRACE_MS = 8000;
+const IDLE_CHECK_MS = 100;
 
 function untilAskedToStop(): Promise<unknown> {
   // The listeners stay: Ctrl-C arrives twice, from the terminal and through npm.
@@ -41,6 +42,8 @@ async function serve(): Promise<void> {
   await askedToStop;
   server.close();
   console.log('Stopping.');
+  // A connection is kept alive after its last answer, and would hold up the end.
+  setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
   await Promise.race([once(server, 'close'), sleep(GRACE_MS)]);
   db.close();
 }

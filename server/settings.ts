@@ -12,7 +12,7 @@ function isFolder(path: string): boolean {
 }
 
 const settingsSchema = z.object({
-  PORT: wholeNumber.pipe(z.number().max(HIGHEST_PORT)).default(8080),
+  PORT: wholeNumber.pipe(z.number().max(HIGHEST_PORT)).default(3000),
   HOST: z.string().optional(),
   DATABASE_FILE: z.string().default('data/alidade.db'),
   WIND_DIR: z.string().refine(isFolder, 'Expected a folder that exists').optional(),

@@ -13,6 +13,8 @@ const MIN_SHARE_FROM_MEAN = 0.1;
 const STAND_DEPTH_SHARE = 0.15;
 /** Of the range. The water stands when it rises less than this from one sample to the next. */
 const STAND_RISE_SHARE = 0.005;
+/** The same for a slackening after which the rise quickens again. */
+const PAUSE_RISE_SHARE = 0.012;
 /** Any tide is nearly level this close to its top. */
 const CREST_MS = HOUR_MS;
 
@@ -48,14 +50,14 @@ function isMainTurn(turn: Turn, curve: Level[]): boolean {
 /** On some days the first of two high waters is only a stand, from which the water rises again. */
 function atFirstStand(high: Turn, curve: Level[]): Turn {
   const { samples, rangeM } = tideAround(high, curve);
-  const stand = samples
-    .slice(1)
-    .find(
-      ({ time, level }, previous) =>
-        +high.time - +time > CREST_MS &&
-        high.level - level < STAND_DEPTH_SHARE * rangeM &&
-        level - samples[previous].level < STAND_RISE_SHARE * rangeM,
+  const riseShare = (i: number): number => (samples[i + 1].level - samples[i].level) / rangeM;
+  const stand = samples.find(({ time, level }, i) => {
+    if (+high.time - +time < CREST_MS || high.level - level > STAND_DEPTH_SHARE * rangeM)
+      return false;
+    return (
+      riseShare(i) < STAND_RISE_SHARE || riseShare(i) < Math.min(riseShare(i + 1), PAUSE_RISE_SHARE)
     );
+  });
   return { ...high, ...stand };
 }
 

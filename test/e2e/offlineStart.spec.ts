@@ -1,34 +1,15 @@
-import express from 'express';
-import { once } from 'node:events';
-import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { LOOPBACK } from '../../dev/addresses';
-import { expect, test } from './fixtures';
+import { expect } from './fixtures';
+import { test } from './fixtures/production';
 import { untilStored } from './fixtures/storage';
 import { locate, THROUGH_FIRST_RUN } from './walker/entry';
 
-const DIST = path.resolve(__dirname, '../../dist');
-const WORKER = path.join(DIST, 'worker.js');
-
-async function serveBuild() {
-  let release = 1;
-  const server = express()
-    .get('/worker.js', (_, reply) => reply.type('js').send(`${readFileSync(WORKER)}\n//${release}`))
-    .use(express.static(DIST, { setHeaders: (reply) => reply.set('Cache-Control', 'no-store') }))
-    .listen(0, LOOPBACK);
-  await once(server.unref(), 'listening');
-  return {
-    origin: `http://${LOOPBACK}:${server.address().port}`,
-    publishUpdate: () => release++,
-    stop: () => server.close().closeAllConnections(),
-  };
-}
-
 // The production build names the real tile servers, so this test stays off the chart.
-test('the production build starts offline on any address', async ({ page, context }) => {
-  expect(existsSync(WORKER), '`npm run build` has run').toBe(true);
-  const { origin, publishUpdate, stop } = await serveBuild();
+test('the production build starts offline on any address', async ({
+  page,
+  context,
+  production,
+}) => {
+  const { origin, publishUpdate, stop } = production;
   await page.goto(origin);
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
@@ -42,6 +23,8 @@ test('the production build starts offline on any address', async ({ page, contex
   });
 
   stop();
+  // Only the worker's own store may answer from here on.
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
   await page.goto(`${origin}/voyage/routes`);
   for (const step of THROUGH_FIRST_RUN) await locate(page, step).click();
   await expect(page.getByText('Tap + to create your first route.')).toBeVisible();

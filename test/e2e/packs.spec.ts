@@ -1,35 +1,16 @@
 import { THEMES } from '../../src/theme/palettes';
-import { test as base, expect } from './fixtures';
+import { expect } from './fixtures';
 import { pixelColour } from './fixtures/pixels';
 import { untilStored } from './fixtures/storage';
-import { startTileServer, TILE_COLOUR } from './fixtures/tileServer';
+import { enterTileAddresses, test, TILE_COLOUR } from './fixtures/tileServer';
 
 /** 4.5 NM south of the demo route's end, so the corridor's edge crosses the chart. */
 const BOAT = { lat: 50.585, lon: -1.62, sogKn: 0, cogDeg: 0 };
 const READY = 'Charts ready offline';
 
-const test = base.extend({
-  tileServer: async ({ problems }, provide) => {
-    const server = await startTileServer();
-    await provide(server);
-    server.stop();
-    // The browser logs each 404 and each refused connection.
-    const failedLoad = (text) => text.includes('Failed to load') && text.includes(server.origin);
-    problems.splice(0, Infinity, ...problems.filter((text) => !failedLoad(text)));
-  },
-});
-
 async function chooseServer(page, openExternal, { origin }) {
   await openExternal('/settings/charts', page);
-  for (const layer of ['base', 'seamarks']) {
-    await page.getByTestId(`source-${layer}`).click();
-    await page
-      .getByRole('textbox', { name: 'Tile address' })
-      .fill(`${origin}/${layer}/{z}/{x}/{y}`);
-    await page.getByRole('textbox', { name: 'Attribution' }).fill('© Club');
-    await page.getByRole('button', { name: 'Save' }).click();
-  }
-  await untilStored(page, `${origin}/seamarks`);
+  await enterTileAddresses(page, origin);
 }
 
 async function openSheet(page) {

@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+
+import { LOOPBACK } from '../dev/addresses';
+import { createApp } from '../server/app';
+import { openDatabase } from '../server/db/open';
+import { NO_FORECASTS } from '../server/wind/forecasts';
+
+/** The real server in this process, on a free port and with an empty database. */
+export async function startServer(parts: Partial<Parameters<typeof createApp>[0]> = {}) {
+  const db = openDatabase(':memory:');
+  const app = createApp({ db, clock: Date, forecasts: NO_FORECASTS, ...parts });
+  const server = app.listen(0, LOOPBACK);
+  await once(server, 'listening');
+  return {
+    origin: `http://${LOOPBACK}:${server.address().port}`,
+    db,
+    stop() {
+      server.close().closeAllConnections();
+      db.close();
+    },
+  };
+}
