@@ -26,7 +26,24 @@ export const stampSchema = z.object({
 });
 export type Stamp = z.infer<typeof stampSchema>;
 
-export const waypointSchema = latLonSchema.extend({ id: z.string(), name: nameSchema });
+const MAX_GATE_HOURS = 12;
+const gateHoursSchema = z.number().min(0).max(MAX_GATE_HOURS);
+
+/** A tidal gate is open for some hours around each high or low water at a station. */
+export const gateSchema = z.object({
+  /** Null stands for the nearest station, as for a gate that was marked offline. */
+  stationId: z.string().min(1).max(200).nullable(),
+  reference: z.enum(['HW', 'LW']),
+  hoursBefore: gateHoursSchema,
+  hoursAfter: gateHoursSchema,
+});
+export type Gate = z.infer<typeof gateSchema>;
+
+export const waypointSchema = latLonSchema.extend({
+  id: z.string(),
+  name: nameSchema,
+  gate: gateSchema.optional(),
+});
 export type Waypoint = z.infer<typeof waypointSchema>;
 
 /** Ascending. It may be a fraction, so that a move rewrites only the record that moved. */

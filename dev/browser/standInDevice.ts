@@ -28,7 +28,7 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
   const device: Device = {
     ...real,
     gateway: link.gateway,
-    backend: createBackend(`http://${LOOPBACK}:${ports.standIns}`),
+    backend: createBackend(`http://${LOOPBACK}:${ports.server}`),
     files: createFiles(storage),
     tileStore: createTileStore(`${storage}-tiles`),
     tiles: liveTilesChosen() ? real.tiles : simulatedTiles(real.tiles, ports),

@@ -13,6 +13,7 @@ type Shortcuts = Record<
   | 'openDistress'
   | 'openRoutes'
   | 'openMarks'
+  | 'openWeather'
   | 'openVessel'
   | 'openLogbook'
   | 'openChartSettings'
@@ -39,7 +40,7 @@ export function useShortcuts(): Shortcuts {
     return from === area ? {} : { from };
   }
 
-  function openVoyage(screen: 'Routes' | 'Marks' | 'Vessel'): void {
+  function openVoyage(screen: 'Routes' | 'Marks' | 'Weather' | 'Vessel'): void {
     navigation.navigate('Voyage', { screen, params: origin('Voyage'), ...INTO_AREA });
   }
 
@@ -56,6 +57,7 @@ export function useShortcuts(): Shortcuts {
     openDistress: () => openSafety('Distress'),
     openRoutes: () => openVoyage('Routes'),
     openMarks: () => openVoyage('Marks'),
+    openWeather: () => openVoyage('Weather'),
     openVessel: () => openVoyage('Vessel'),
     openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
     openChartSettings: () =>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MobButton } from '../features/mob/MobButton';
+import { TideWindow } from '../features/tides/TideWindow';
 import { useLayout } from '../hooks/useLayout';
 import { space, touch, useTheme } from '../theme';
 import { TABBED_AREAS, type AreaChoice } from './areas';
@@ -34,6 +35,7 @@ export function Rail(choice: AreaChoice): ReactNode {
             style={narrow ? styles.narrowTab : styles.tab}
           />
         ))}
+        {!narrow && <TideWindow />}
         <View style={styles.foot}>
           <AreaTab {...choice} area="Settings" />
         </View>

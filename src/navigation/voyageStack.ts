@@ -8,6 +8,7 @@ import { RoutesScreen } from '../screens/voyage/RoutesScreen';
 import { VesselFormScreen } from '../screens/voyage/VesselFormScreen';
 import { VesselScreen } from '../screens/voyage/VesselScreen';
 import { VoyageScreen } from '../screens/voyage/VoyageScreen';
+import { WeatherScreen } from '../screens/voyage/WeatherScreen';
 import { AREA_STACK } from './areaStack';
 
 /** Each link continues /voyage. */
@@ -19,6 +20,7 @@ export const voyageStack = createNativeStackNavigator({
     NewRoute: { screen: NewRouteScreen, linking: 'routes/new' },
     Route: { screen: RouteScreen, linking: 'routes/:id' },
     EditRoute: { screen: EditRouteScreen, linking: 'routes/:id/edit' },
+    Weather: { screen: WeatherScreen, linking: 'weather' },
     Marks: { screen: MarksScreen, linking: 'marks' },
     Vessel: { screen: VesselScreen, linking: 'vessel' },
     VesselForm: { screen: VesselFormScreen, linking: 'vessel/edit' },

@@ -26,6 +26,7 @@ import { startPositionAlarm } from './positionAlarm';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
 import { startStoppedWarning } from './stoppedWarning';
+import { createTides, type Tides } from './tides';
 import { createTrips, type Trips } from './trips';
 import { startWatch, type Watch } from './watch';
 import { createWind, type WindService } from './wind';
@@ -44,6 +45,8 @@ export type Services = Pick<
     recorder: Recorder;
     wind: WindService;
     logbook: Logbook;
+    tides: Tides;
+    weatherPlace: Stores['weatherPlace'];
     trips: Trips;
     library: Library;
     helm: Helm;
@@ -119,6 +122,8 @@ export async function startServices(device: Device): Promise<Services> {
     recorder,
     wind,
     logbook,
+    tides: createTides(base),
+    weatherPlace: stores.weatherPlace,
     trips: createTrips(base),
     library: createLibrary(base),
     helm,

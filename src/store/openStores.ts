@@ -29,9 +29,10 @@ import { DEFAULT_LIBRARY_VIEW, libraryViewSchema, type LibraryView } from '../li
 import { newestFirst } from '../lib/library/order';
 import { mobEventSchema } from '../lib/mob';
 import type { Device } from '../lib/ports';
-import { chosenGoToSchema } from '../lib/route/goTo';
+import { chosenGoToSchema, placeSchema } from '../lib/route/goTo';
 import { passageSchema } from '../lib/route/passage';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../lib/settings';
+import { storedTideSchema } from '../lib/tide/stored';
 import { gridHeadSchema } from '../lib/wind/grid';
 import { openCollection, type Collection } from './collection';
 import { createDisk, type Disk } from './disk';
@@ -41,6 +42,8 @@ const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
 const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
 const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
+const tidesSchema = z.object({ stored: z.array(storedTideSchema) });
+const weatherPlaceSchema = z.object({ last: placeSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
@@ -60,6 +63,8 @@ export type Stores = {
   goTo: Document<z.infer<typeof goToSchema>>;
   mob: Document<z.infer<typeof mobSchema>>;
   harbourMode: Document<z.infer<typeof harbourModeSchema>>;
+  tides: Document<z.infer<typeof tidesSchema>>;
+  weatherPlace: Document<z.infer<typeof weatherPlaceSchema>>;
   anchorWatch: Document<AnchorWatch>;
   anchorTrail: Document<z.infer<typeof anchorTrailSchema>>;
   fuelCount: Document<FuelCount>;
@@ -91,6 +96,8 @@ export async function openStores(device: Device): Promise<Stores> {
       on: false,
       origin: null,
     }),
+    tides: openDocument(disk, 'tides.jsonl', tidesSchema, { stored: [] }),
+    weatherPlace: openDocument(disk, 'weather-place.jsonl', weatherPlaceSchema, { last: null }),
     anchorWatch: openDocument(disk, 'anchor.jsonl', anchorWatchSchema, NO_ANCHOR_WATCH),
     anchorTrail: openDocument(disk, 'anchor-trail.jsonl', anchorTrailSchema, { trail: [] }),
     fuelCount: openDocument(disk, 'fuel.jsonl', fuelCountSchema, NO_FUEL_COUNT),

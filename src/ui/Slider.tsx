@@ -1,19 +1,11 @@
 import PlatformSlider from '@react-native-community/slider';
-import type { KeyboardEvent, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { clamp } from '../lib/measures';
 import { space, touch, useTheme } from '../theme';
+import { steppedByKeys } from './steppedByKeys';
 import { Text } from './Text';
-
-const STEPS_BY_KEY: Record<string, number | undefined> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  Home: -Infinity,
-  End: Infinity,
-};
 
 type Props = {
   label: string;
@@ -38,17 +30,10 @@ export function SliderTrack({
 }: Props): ReactNode {
   const { colors } = useTheme();
 
-  // The library's web slider follows only the pointer.
-  function stepByKey(event: KeyboardEvent): void {
-    const steps = STEPS_BY_KEY[event.key];
-    if (!steps) return;
-    event.preventDefault();
-    onChange(clamp(value + steps * step, min, max));
-  }
-
   return (
     <PlatformSlider
-      {...Platform.select({ web: { tabIndex: 0, onKeyDown: stepByKey } as object })}
+      // The library's web slider follows only the pointer.
+      {...steppedByKeys((steps) => onChange(clamp(value + steps * step, min, max)))}
       accessibilityLabel={label}
       aria-valuemin={min}
       aria-valuemax={max}

@@ -39,6 +39,7 @@ export { Toast, useToast, useToastUndo, type ToastMessage } from './sheets/Toast
 export { useDismissKey } from './sheets/useDismissKey';
 export { Slider, SliderTrack } from './Slider';
 export { Split } from './Split';
+export { steppedByKeys } from './steppedByKeys';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

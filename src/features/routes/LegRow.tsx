@@ -5,7 +5,8 @@ import type { LatLon, Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { bearingDeg, distanceNm } from '../../lib/geo/sphere';
 import { figureStyles, space, touch } from '../../theme';
-import { Text, Touchable } from '../../ui';
+import { Icon, Text, Touchable } from '../../ui';
+import { joined } from '../cockpit/readouts';
 
 const FIGURE_WIDTH = 48;
 
@@ -63,7 +64,7 @@ export function LegRow({ from, to, selected, gripped, onPress }: Props): ReactNo
   return (
     <Touchable
       testID="route-waypoint"
-      aria-label={spoken}
+      aria-label={to.gate ? joined(spoken, t('tides.form.gate')) : spoken}
       aria-current={selected}
       onPress={() => onPress(to)}
       style={[styles.row, styles.fill, { height }, gripped && styles.pastGrip]}
@@ -71,6 +72,7 @@ export function LegRow({ from, to, selected, gripped, onPress }: Props): ReactNo
       <Text variant="strong" numberOfLines={2} style={styles.fill}>
         {name}
       </Text>
+      {to.gate && <Icon name="waves" size="sm" color="accent" />}
       {leg && (
         <>
           <Text style={figure}>{leg.bearing.value}</Text>

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import { useController } from 'react-hook-form';
 
-import { latLonSchema, nameSchema, type LatLon } from '../../../contract/records';
+import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { automaticName, type DraftPoint } from '../../lib/route/draft';
-import { Card, FormSheet, PositionField, Row, TextField, useSchemaForm } from '../../ui';
+import { Card, FormSheet, PositionField, Row, SwitchRow, TextField, useSchemaForm } from '../../ui';
+import { GateFields } from './GateFields';
+import { NEW_GATE, waypointFormSchema, type WaypointValues } from './waypointForm';
 
-const schema = z.object({ name: nameSchema.nullable(), position: latLonSchema });
-
-type TypedPoint = LatLon & Pick<DraftPoint, 'name'>;
+type TypedPoint = LatLon & Pick<DraftPoint, 'name' | 'gate'>;
 
 type Props = {
   /** The waypoint's place in the route. */
@@ -23,11 +23,23 @@ type Props = {
 export function WaypointSheet({ index, existing, onSave, onClose }: Props): ReactNode {
   const { t } = useWording();
   const point = existing?.point;
-  const form = useSchemaForm(schema, {
+  const position = point && { lat: point.lat, lon: point.lon };
+  const openedGate = point?.gate ?? NEW_GATE;
+  const form = useSchemaForm(waypointFormSchema, {
     name: point?.name ?? null,
-    position: point && { lat: point.lat, lon: point.lon },
+    position,
+    isGate: point?.gate !== undefined,
+    gate: openedGate,
   });
-  const save = ({ name, position }: z.infer<typeof schema>): void => onSave({ ...position, name });
+  const { field: isGate } = useController({ control: form.control, name: 'isGate' });
+  const save = (typed: WaypointValues): void =>
+    onSave({ ...typed.position, name: typed.name, gate: typed.isGate ? typed.gate : undefined });
+
+  function switchGate(on: boolean): void {
+    // An error in a hidden field would block saving.
+    if (!on) form.setValue('gate', openedGate, { shouldValidate: true });
+    isGate.onChange(on);
+  }
 
   const saveAndInsert = form.handleSubmit((values) => {
     save(values);
@@ -56,6 +68,19 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
         label={t('common.position')}
         autoFocus={!point}
       />
+      {position && (
+        <>
+          <Card list>
+            <SwitchRow
+              icon="waves"
+              title={t('tides.form.gate')}
+              value={isGate.value}
+              onChange={switchGate}
+            />
+          </Card>
+          {isGate.value && <GateFields form={form} position={position} />}
+        </>
+      )}
       {existing && (
         <Card list>
           <Row

@@ -13,6 +13,8 @@ export type MeasureFormat = {
   /** In metres or feet at close range, otherwise as `distance`. */
   shortDistance(distanceNm: number | null): Quantity;
   length(lengthM: number | null): Quantity;
+  /** Of the tide: to a tenth. */
+  height(heightM: number | null): Quantity;
   volume(volumeL: number | null): Quantity;
   fuelRate(rateLph: number | null): Quantity;
   /** Whole minutes however many, as for TCPA. */
@@ -83,6 +85,7 @@ export function createMeasureFormat(
         ? length(distanceNm * METRES_PER_NM)
         : distance(distanceNm),
     length,
+    height: (heightM) => measured(heightM, 'length', () => 1),
     volume: (volumeL) => measured(volumeL, 'volume', (size) => (roundTo(size, 1) < 10 ? 1 : 0)),
     fuelRate: (rateLph) =>
       measured(rateLph, 'fuelRate', (size) => (roundTo(size, 1) < 100 ? 1 : 0)),

@@ -57,8 +57,9 @@ function* planRoute({ plan, known, each }: Planning, route: GpxRoute): Steps<unk
     return plan.problems.push({ reason: 'longRoute', name, count: MAX_WAYPOINTS });
   }
   const waypoints: PlannedRoute['waypoints'] = [];
-  yield* each(points, ({ position, name: given }, index) => {
-    if (position) waypoints.push({ name: given || automaticName(index), ...position });
+  yield* each(points, ({ position, name: given, gate }, index) => {
+    if (!position) return;
+    waypoints.push({ name: given || automaticName(index), ...position, ...(gate && { gate }) });
   });
   plan.routes.push({ name, folder, waypoints, known: known.route(waypoints) });
 }

@@ -1,7 +1,7 @@
-import type { LatLon, TrackPoint } from '../../../contract/records';
+import type { Gate, LatLon, TrackPoint } from '../../../contract/records';
 import type { Steps } from '../steps';
 import { GpxRefused, MAX_POINTS } from './refusal';
-import { nameOf, noteOf, positionOf, utcMsOf } from './values';
+import { gateOf, nameOf, noteOf, positionOf, utcMsOf } from './values';
 import { visitXml } from './xml';
 
 /** Texts that the file lacks are empty, and a position that makes no sense is null. */
@@ -13,6 +13,7 @@ export type GpxPoint = {
   cmt: string;
   sym: string;
   type: string;
+  gate?: Gate;
 };
 export type GpxRoute = { name: string; folder: string; points: GpxPoint[] };
 export type GpxTrack = {
@@ -36,6 +37,12 @@ function field<Key extends string>(owner: Record<Key, string>, key: Key, read = 
   return { text: (text) => void (owner[key] ||= read(text)) };
 }
 
+function addGate(point: GpxPoint, attributes: Record<string, string>): Scope {
+  point.gate = gateOf(attributes);
+  const station: Scope = { text: (text) => void (point.gate = gateOf(attributes, text)) };
+  return { child: (name) => (name === 'station' ? station : IGNORED) };
+}
+
 function addPoint(list: GpxPoint[], position: LatLon | null, line: number): Scope {
   const point: GpxPoint = { line, position, name: '', desc: '', cmt: '', sym: '', type: '' };
   list.push(point);
@@ -43,6 +50,11 @@ function addPoint(list: GpxPoint[], position: LatLon | null, line: number): Scop
     child(name) {
       if (name === 'name' || name === 'sym' || name === 'type') return field(point, name);
       if (name === 'desc' || name === 'cmt') return field(point, name, noteOf);
+      if (name === 'extensions') {
+        return {
+          child: (tag, attributes) => (tag === 'gate' ? addGate(point, attributes) : IGNORED),
+        };
+      }
     },
   };
 }

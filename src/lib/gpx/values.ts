@@ -1,20 +1,35 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type LatLon } from '../../../contract/records';
+import {
+  gateSchema,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  type Gate,
+  type LatLon,
+} from '../../../contract/records';
 import { shortened } from '../names';
 
 const TIME =
   /^((?:19|20)\d\d-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
 
-function degreesOf(text = ''): number {
+function decimalOf(text = ''): number {
   const plain = text.replace(',', '.');
-  const degrees = Number(plain);
+  const value = Number(plain);
   // Alone, the first takes "" for 0 and the second takes "50°46′" for 50.
-  return degrees === parseFloat(plain) ? degrees : NaN;
+  return value === parseFloat(plain) ? value : NaN;
 }
 
 export function positionOf(attributes: Record<string, string>): LatLon | null {
-  const lat = degreesOf(attributes.lat);
-  const lon = degreesOf(attributes.lon);
+  const lat = decimalOf(attributes.lat);
+  const lon = decimalOf(attributes.lon);
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+}
+
+export function gateOf(attributes: Record<string, string>, station = ''): Gate | undefined {
+  return gateSchema.safeParse({
+    stationId: station.trim() || null,
+    reference: attributes.reference,
+    hoursBefore: decimalOf(attributes.before),
+    hoursAfter: decimalOf(attributes.after),
+  }).data;
 }
 
 /** A time without a zone is UTC. Plotters write the year 1, or the start of 1970, for "unknown". */

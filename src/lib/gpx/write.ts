@@ -1,10 +1,11 @@
-import type { Mark, Route, TrackPoint } from '../../../contract/records';
+import type { Gate, Mark, Route, TrackPoint } from '../../../contract/records';
 import { isoTime } from '../measures';
 import { inOneSegment } from '../track/sampling';
 import { symOf } from './symbols';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 
+const NAMESPACE = 'xmlns:alidade="urn:alidade:gpx"';
 /** XML cannot carry these even as references: most controls, and halves of surrogate pairs. */
 const ILLEGAL = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 /** Smaller numbers are written with an exponent, which GPX does not allow. */
@@ -33,13 +34,25 @@ export function markElement(mark: Mark): string {
   return pointElement('wpt', mark.lat, mark.lon, content.join('')).trimEnd();
 }
 
-/** GPX has no folders, so the folder's name travels in an extension that other programs pass over. */
+function gateExtension(gate: Gate | undefined): string {
+  if (!gate) return '';
+  const hours = `reference="${gate.reference}" before="${gate.hoursBefore}" after="${gate.hoursAfter}"`;
+  const station = textElement('alidade:station', gate.stationId);
+  return `<extensions ${NAMESPACE}><alidade:gate ${hours}>${station}</alidade:gate></extensions>`;
+}
+
+/** GPX has no folders or tidal gates, so they travel in extensions that other programs pass over. */
 export function routeElement({ name, waypoints }: Route, folder?: string): string {
   const extensions = folder
-    ? `<extensions xmlns:alidade="urn:alidade:gpx">${textElement('alidade:folder', folder)}</extensions>\n`
+    ? `<extensions ${NAMESPACE}>${textElement('alidade:folder', folder)}</extensions>\n`
     : '';
   const points = waypoints.map((point) =>
-    pointElement('rtept', point.lat, point.lon, textElement('name', point.name)),
+    pointElement(
+      'rtept',
+      point.lat,
+      point.lon,
+      textElement('name', point.name) + gateExtension(point.gate),
+    ),
   );
   return `<rte>\n${textElement('name', name)}\n${extensions}${points.join('')}</rte>`;
 }

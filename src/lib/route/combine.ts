@@ -40,7 +40,8 @@ export function combine(pair: Pair): Combination {
   const linkNm = linkNmOf(pair);
   const lastIndex = first.length - 1;
   const meet = linkNm === 0;
-  const end = { ...first[lastIndex], name: first[lastIndex].name ?? second[0].name };
+  const last = first[lastIndex];
+  const end = { ...last, name: last.name ?? second[0].name, gate: last.gate ?? second[0].gate };
   const waypoints = namedWaypoints(
     meet ? [...first.slice(0, -1), end, ...second.slice(1)] : [...first, ...second],
   );

@@ -5,6 +5,7 @@ import {
   type Route,
   type Waypoint,
 } from '../../../contract/records';
+import { gateKey } from '../tide/gates';
 
 const UNDO_STEPS = 200;
 
@@ -19,7 +20,7 @@ export type RouteDraft = { opened: Version; earlier: readonly Version[]; current
 export type RouteEdit =
   | { type: 'rename'; name: string }
   | { type: 'insert'; point: DraftPoint; index?: number }
-  | { type: 'change'; id: string; to: LatLon & Partial<Pick<DraftPoint, 'name'>> }
+  | { type: 'change'; id: string; to: LatLon & Partial<Pick<DraftPoint, 'name' | 'gate'>> }
   | { type: 'move'; id: string; index: number }
   | { type: 'reverse' }
   | { type: 'remove'; id: string };
@@ -97,7 +98,10 @@ function edited({ name, points }: Version, edit: RouteEdit): Version {
 }
 
 function isSamePoint(a: DraftPoint, b: DraftPoint): boolean {
-  return a === b || (Object.keys(a) as (keyof DraftPoint)[]).every((key) => a[key] === b[key]);
+  const plain = ['id', 'name', 'lat', 'lon'] as const;
+  return (
+    a === b || (plain.every((key) => a[key] === b[key]) && gateKey(a.gate) === gateKey(b.gate))
+  );
 }
 
 function isSameVersion(a: Version, b: Version): boolean {

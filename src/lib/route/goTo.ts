@@ -5,7 +5,10 @@ import { distanceNm } from '../geo/sphere';
 import { ARRIVAL_NM } from './passage';
 
 /** The id is that of the mark, if it is one. A bare position has no name either. */
-const placeSchema = latLonSchema.extend({ id: z.string().nullable(), name: nameSchema.nullable() });
+export const placeSchema = latLonSchema.extend({
+  id: z.string().nullable(),
+  name: nameSchema.nullable(),
+});
 export type Place = z.infer<typeof placeSchema>;
 
 /** A temporary route of one leg. */

@@ -1,7 +1,8 @@
 import type { LatLon, Waypoint } from '../../../contract/records';
+import { gatesOf } from '../../lib/tide/gates';
 import type { ChartColors } from '../../theme';
 import { lineFeature, pointFeature } from '../features';
-import { circleLayer, lineLayer } from '../layers';
+import { circleLayer, lineLayer, ringLayer } from '../layers';
 import type { Overlay, OverlayLayer } from '../overlay';
 
 type Emphasis = {
@@ -19,6 +20,7 @@ export function routeLayers(ink: ChartColors): OverlayLayer[] {
     lineLayer(['otherLeg'], { 'line-color': ink.route, 'line-width': 2.5, 'line-opacity': 0.65 }),
     lineLayer(['activeLeg'], { 'line-color': ink.route, 'line-width': 5 }),
     lineLayer(['guide'], { 'line-color': ink.route, 'line-width': 2, 'line-dasharray': [0.2, 3] }),
+    ringLayer(['gate'], 14, ink.route),
     circleLayer(['waypoint'], {
       'circle-radius': 5,
       'circle-color': ink.halo,
@@ -59,9 +61,10 @@ export function routeOverlay(
       look: filled(index) ? 'filledWaypoint' : 'waypoint',
     }),
   );
+  const gates = gatesOf(waypoints).map((gate) => pointFeature(gate, { look: 'gate' }));
   return {
     id: 'route',
-    features: [...legs, ...points],
+    features: [...legs, ...gates, ...points],
     labels: waypoints.map((waypoint, index) => ({
       position: waypoint,
       text: waypoint.name,

@@ -22,6 +22,7 @@ import { routes } from './routes';
 import { settings } from './settings';
 import { share } from './share';
 import { shell } from './shell';
+import { tides } from './tides';
 import { trips } from './trips';
 import { units } from './units';
 import { validation } from './validation';
@@ -54,6 +55,7 @@ export const es = {
   settings,
   share,
   shell,
+  tides,
   trips,
   units,
   validation,

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LatLon } from '../../../contract/records';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+import { backendText } from '../../i18n/backendText';
+import { gateTarget } from '../../lib/tide/gates';
+import { space } from '../../theme';
+import { Card, EmptyState, Note } from '../../ui';
+import { GateList } from '../tides/GateList';
+import { TideCard } from '../tides/TideCard';
+import { lackText } from '../tides/tideWords';
+import { TurnTable } from '../tides/TurnTable';
+import { useGates } from '../tides/useGates';
+import { useShownDays } from '../tides/useShownDays';
+import { useTides } from '../tides/useTides';
+import { WindCard } from '../wind/WindCard';
+
+type Props = {
+  place: LatLon;
+  /** Comes last. */
+  children: ReactNode;
+};
+
+/** Tide, gates and wind at one place. */
+export function PlaceWeather({ place, children }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { tides } = useServices();
+  const { split } = useLayout();
+  const [{ tide, substitute, problem }] = useTides([place]);
+  const gates = useGates(place);
+  const days = useShownDays(tide);
+  const retry = {
+    label: t('common.retry'),
+    onPress: () => [place, ...gates.map(({ point }) => gateTarget(point))].forEach(tides.retry),
+  };
+
+  return (
+    <View style={[styles.stack, split && styles.beside]}>
+      <View style={[styles.stack, split && styles.main]}>
+        {substitute && problem && (
+          <Note tone="warning" text={t('tides.substitute')} action={retry} />
+        )}
+        {tide ? (
+          <TideCard tide={tide} place={place} gates={gates} days={days} />
+        ) : (
+          <Card testID="no-tide">
+            <EmptyState
+              icon="waves"
+              title={lackText(problem, wording)}
+              text={problem ? backendText(problem, wording) : t('tides.asking')}
+              action={
+                problem && problem !== 'noStation' && problem !== 'noServer' ? retry : undefined
+              }
+            />
+          </Card>
+        )}
+        {split && <WindCard place={place} />}
+      </View>
+      <View style={[styles.stack, split && styles.side]}>
+        <GateList gates={gates} days={days} />
+        {tide && <TurnTable tide={tide} span={days.span} />}
+        {!split && <WindCard place={place} />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  beside: { flexDirection: 'row' },
+  main: { flex: 5 },
+  side: { flex: 3 },
+});

@@ -1,0 +1,77 @@
+import type { Translation } from '../../keys';
+
+export const tides: Translation<'tides'> = {
+  title: 'Météo et marée',
+  summary: 'Courbe de marée, créneaux de passage et vent',
+  place: {
+    boat: 'Au bateau',
+    lastKnown: 'Dernière position connue',
+    choose: 'Choisir un lieu',
+    toBoat: 'Utiliser la position du bateau',
+    none: 'Aucun lieu choisi',
+    needed:
+      'Choisissez un port, un repère ou une position pour voir la marée et le vent. Le GPS n’est pas nécessaire.',
+    tap: 'Touchez le lieu dont vous voulez la marée et le vent.',
+  },
+  at: 'Marée à %{station}',
+  away: 'À %{distance}',
+  datum: 'Hauteurs au-dessus de %{datum}',
+  curve: 'Courbe de marée',
+  now: 'Maintenant',
+  earlier: 'Un jour plus tôt',
+  later: 'Un jour plus tard',
+  table: 'Pleines et basses mers',
+  short: {
+    HW: 'PM',
+    LW: 'BM',
+  },
+  long: {
+    HW: 'Pleine mer',
+    LW: 'Basse mer',
+  },
+  negligible: 'Marée négligeable',
+  negligibleRange: 'Marée négligeable\u00a0: le marnage est inférieur à %{range}.',
+  unofficial: 'Non officiel',
+  notOfficial:
+    'Une prédiction, pas un annuaire officiel. Le vent et la pression modifient heures et hauteurs.',
+  fetchedNow: 'Téléchargé à l’instant',
+  fetched: 'Téléchargé %{age}',
+  storedUntil: 'Enregistré jusqu’au %{date}, %{time}',
+  loading: 'Marée en attente…',
+  asking: 'Recherche de la station de marée la plus proche.',
+  offline: 'Aucune donnée hors ligne',
+  none: 'Aucune donnée de marée',
+  substitute:
+    'C’est la station la plus proche enregistrée sur cet appareil. Il peut en exister une plus proche, avec une autre marée.',
+  download: {
+    start: 'Télécharger 7 jours',
+    busy: 'Téléchargement…',
+    both: 'La marée et le vent sont enregistrés pour un usage hors ligne.',
+    tideOnly: 'La marée est enregistrée, mais pas le vent. %{reason}',
+    windOnly: 'Le vent est enregistré, mais il manque des données de marée. %{reason}',
+  },
+  gates: {
+    title: 'Passages soumis à la marée',
+    none: 'Aucun passage soumis à la marée à moins de %{distance}. Pour en définir un, ouvrez un waypoint dans l’éditeur de routes.',
+    lane: 'Créneaux de passage\u00a0: %{name}',
+    open: 'Ouvert en ce moment',
+    closed: 'Fermé en ce moment',
+    rule: {
+      HW: 'De %{before}\u00a0h avant à %{after}\u00a0h après la PM',
+      LW: 'De %{before}\u00a0h avant à %{after}\u00a0h après la BM',
+    },
+  },
+  form: {
+    gate: 'Passage soumis à la marée',
+    reference: 'Ouvert autour de',
+    before: 'Heures avant',
+    after: 'Heures après',
+    neverOpen: 'Saisissez plus de 0 avant ou après.',
+    station: 'Station de marée',
+    nearest: 'Station de marée la plus proche',
+    awaited: 'Déterminée dès que le serveur répond',
+    saved: 'Station de marée enregistrée',
+    advice:
+      'Les heures doivent correspondre à cette station et à votre sens de passage. Pour une autre station, consultez d’abord son port dans Météo et marée.',
+  },
+};

@@ -1,0 +1,58 @@
+import type { Gate, LatLon, Route, Waypoint } from '../../../contract/records';
+import type { TideCache } from '../../../contract/tides';
+import { distanceNm } from '../geo/sphere';
+import { HOUR_MS } from '../measures';
+import { isWithin, spanOf, turnsIn, type Span } from './prediction';
+import type { TideTarget } from './stored';
+
+/** About a day's sail. */
+export const NEAR_GATE_NM = 50;
+
+export type GatePoint = Waypoint & { gate: Gate };
+
+export function gatesOf(waypoints: readonly Waypoint[]): GatePoint[] {
+  return waypoints.filter((waypoint): waypoint is GatePoint => waypoint.gate !== undefined);
+}
+
+export function gateTarget({ lat, lon, gate }: GatePoint): TideTarget {
+  return { lat, lon, stationId: gate.stationId };
+}
+
+/** The same for gates that are set alike. */
+export function gateKey(gate: Gate | undefined): string {
+  return gate ? [gate.reference, gate.hoursBefore, gate.hoursAfter, gate.stationId].join() : '';
+}
+
+/** Nearest first. One that several routes share is given once. */
+export function gatesNear(routes: readonly Route[], place: LatLon): GatePoint[] {
+  const near = routes
+    .flatMap(({ waypoints }) => gatesOf(waypoints))
+    .filter((point) => distanceNm(place, point) <= NEAR_GATE_NM);
+  const distinct = new Map(near.map((at) => [[at.lat, at.lon, gateKey(at.gate)].join(), at]));
+  return [...distinct.values()].sort((a, b) => distanceNm(place, a) - distanceNm(place, b));
+}
+
+/** When the gate is open, in order. Windows that run into each other are one. */
+export function gateWindows(gate: Gate, tide: TideCache): Span[] {
+  const windows: Span[] = [];
+  for (const { kind, atMs } of turnsIn(tide, spanOf(tide))) {
+    if (kind !== gate.reference) continue;
+    const fromMs = atMs - gate.hoursBefore * HOUR_MS;
+    const toMs = atMs + gate.hoursAfter * HOUR_MS;
+    const last = windows.at(-1);
+    if (last && fromMs <= last.toMs) last.toMs = toMs;
+    else windows.push({ fromMs, toMs });
+  }
+  return windows;
+}
+
+/** Null where it cannot be told: near the data's ends, a tide beyond them could open the gate. */
+export function gateStateAt(gate: Gate, tide: TideCache, atMs: number): 'open' | 'closed' | null {
+  if (gateWindows(gate, tide).some((open) => isWithin(open, atMs))) return 'open';
+  const { fromMs, toMs } = spanOf(tide);
+  const certain = {
+    fromMs: fromMs + gate.hoursAfter * HOUR_MS,
+    toMs: toMs - gate.hoursBefore * HOUR_MS,
+  };
+  return isWithin(certain, atMs) ? 'closed' : null;
+}
