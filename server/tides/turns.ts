@@ -14,7 +14,7 @@ const STAND_DEPTH_SHARE = 0.15;
 /** Of the range. The water stands when it rises less than this from one sample to the next. */
 const STAND_RISE_SHARE = 0.005;
 /** The same for a slackening after which the rise quickens again. */
-const PAUSE_RISE_SHARE = 0.012;
+const PAUSE_RISE_SHARE = 0.02;
 /** Any tide is nearly level this close to its top. */
 const CREST_MS = HOUR_MS;
 
