@@ -17,7 +17,12 @@ export const DEMO_FOLDERS = ['Day sails', 'Needles Channel'];
 /** The first is the one that the simulated yacht sails. */
 export const DEMO_ROUTES = [
   { name: 'Cowes – Needles', folder: 'Needles Channel', waypoints: DEMO_WAYPOINTS },
-  { name: 'Needles – Cowes', folder: 'Needles Channel', waypoints: [...DEMO_WAYPOINTS].reverse() },
+  {
+    name: 'Needles – Cowes',
+    folder: 'Needles Channel',
+    // The gate's hours are for going west.
+    waypoints: DEMO_WAYPOINTS.map(({ gate, ...point }) => point).reverse(),
+  },
   {
     name: 'Lymington – Newtown',
     folder: 'Day sails',

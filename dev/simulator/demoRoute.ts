@@ -9,7 +9,13 @@ export const DEMO_WAYPOINTS: Omit<Waypoint, 'id'>[] = [
     name: 'Hurst Narrows',
     lat: 50.7025,
     lon: -1.543,
-    gate: { stationId: null, reference: 'HW', hoursBefore: 1, hoursAfter: 4.5 },
+    // The stream runs west from about an hour before high water at Portsmouth.
+    gate: {
+      stationId: 'ticon/portsmouth-ptm-gbr-bodc',
+      reference: 'HW',
+      hoursBefore: 1,
+      hoursAfter: 4.5,
+    },
   },
   { name: 'Needles', lat: 50.66, lon: -1.62 },
 ];

@@ -8,7 +8,9 @@ import { axisTicks } from '../fuel/axis';
 import { clockMarks, lightSpans, type Plot } from './plot';
 import { PlotLabel } from './PlotLabel';
 
-const SHADE = { day: 0, twilight: 0.22, night: 0.45 };
+const SHADE = { day: 0, twilight: 0.5, night: 1 };
+/** On a light ground, much less of the shade shows the night. */
+const LIGHT_GROUND_SHARE = 0.33;
 /** The room that a time and a date need. */
 const TIME_WIDTH = 48;
 const DATE_WIDTH = 84;
@@ -18,7 +20,8 @@ type Props = { plot: Plot; place: LatLon; top: number; floor: number };
 /** What lies behind the curve: day and night, heights, hours and dates. */
 export function PlotGround({ plot, place, top, floor }: Props): ReactNode {
   const { format } = useWording();
-  const { colors } = useTheme();
+  const { colors, palette } = useTheme();
+  const share = palette === 'day' ? LIGHT_GROUND_SHARE : 1;
   const { span, x, y } = plot;
   const light = useMemo(() => lightSpans(place, span), [place, span]);
   const [left, right] = [x(span.fromMs), x(span.toMs)];
@@ -43,7 +46,7 @@ export function PlotGround({ plot, place, top, floor }: Props): ReactNode {
           width={x(toMs) - x(fromMs)}
           height={floor - top}
           fill={colors.scrim}
-          opacity={SHADE[phase]}
+          opacity={SHADE[phase] * share}
         />
       ))}
       <PlotLabel x={left - space.xs} y={top - space.sm} anchor="end" text={format.unit('length')} />

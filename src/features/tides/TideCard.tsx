@@ -25,9 +25,10 @@ export function TideCard({ tide, place, gates, days }: Props): ReactNode {
   const { t, format } = wording;
   const { span, nowMs } = days;
   const lanes = gates.flatMap(({ point, tide: own }) => {
-    if (!own) return [];
-    const windows = gateWindows(point.gate, own).flatMap((open) => overlap(open, span) ?? []);
-    return { name: point.name, windows };
+    const known = own && overlap(spanOf(own), span);
+    if (!known) return [];
+    const windows = gateWindows(point.gate, own).flatMap((open) => overlap(open, known) ?? []);
+    return { name: point.name, known, windows };
   });
   const ageMs = nowMs - Date.parse(tide.fetchedAt);
   const endMs = spanOf(tide).toMs;
@@ -86,9 +87,6 @@ export function TideCard({ tide, place, gates, days }: Props): ReactNode {
         </Text>
         <Text variant="caption" color="muted">
           {t('tides.notOfficial')}
-        </Text>
-        <Text variant="caption" color="muted">
-          {tide.attribution}
         </Text>
       </View>
     </Card>

@@ -23,8 +23,8 @@ const HALF_LABEL_WIDTH = 20;
 const LANES_TOP = FLOOR + space.xl;
 const LANE_HEIGHT = 34;
 
-/** A gate, with the times within the span at which it is open. */
-export type Lane = { name: string; windows: Span[] };
+/** A gate, with the part of the span that its tide covers and the times at which it is open. */
+export type Lane = { name: string; known: Span; windows: Span[] };
 
 export function plotHeight(laneCount: number): number {
   return LANES_TOP + laneCount * LANE_HEIGHT;
@@ -56,7 +56,9 @@ export function TidePlot({ width, tide, place, span, lanes, nowMs, cursorMs }: P
       {isWithin(span, nowMs) && (
         <Line {...upright(nowMs)} stroke={colors.muted} strokeDasharray="3 3" />
       )}
-      <Line {...upright(cursorMs)} stroke={colors.accent} strokeWidth={1.5} strokeOpacity={0.6} />
+      {cursorMs !== nowMs && (
+        <Line {...upright(cursorMs)} stroke={colors.accent} strokeWidth={1.5} strokeOpacity={0.6} />
+      )}
       <Water plot={plot} floor={FLOOR} marked={levelAt(tide, cursorMs)} />
       {turns.map(({ kind, atMs, heightM }) => {
         const middle = clamp(x(atMs), AXIS_WIDTH + HALF_LABEL_WIDTH, width - HALF_LABEL_WIDTH);
@@ -70,7 +72,7 @@ export function TidePlot({ width, tide, place, span, lanes, nowMs, cursorMs }: P
           </G>
         );
       })}
-      {lanes.map(({ name, windows }, index) => {
+      {lanes.map(({ name, known, windows }, index) => {
         const top = plotHeight(index);
         const bar = { y: top + space.lg + space.xs, height: space.sm, rx: space.xs };
         return (
@@ -82,7 +84,7 @@ export function TidePlot({ width, tide, place, span, lanes, nowMs, cursorMs }: P
               color="starboard"
               text={t('tides.gates.lane', { name })}
             />
-            <Rect {...bar} {...across(span)} fill={colors.raised} />
+            <Rect {...bar} {...across(known)} fill={colors.raised} />
             {windows.map((open) => (
               <Rect key={open.fromMs} {...bar} {...across(open)} fill={colors.starboard} />
             ))}

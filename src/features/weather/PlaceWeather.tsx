@@ -8,7 +8,7 @@ import { useWording } from '../../hooks/useWording';
 import { backendText } from '../../i18n/backendText';
 import { gateTarget } from '../../lib/tide/gates';
 import { space } from '../../theme';
-import { Card, EmptyState, Note } from '../../ui';
+import { Card, EmptyState, Note, Text } from '../../ui';
 import { GateList } from '../tides/GateList';
 import { TideCard } from '../tides/TideCard';
 import { lackText } from '../tides/tideWords';
@@ -33,40 +33,50 @@ export function PlaceWeather({ place, children }: Props): ReactNode {
   const [{ tide, substitute, problem }] = useTides([place]);
   const gates = useGates(place);
   const days = useShownDays(tide);
+  const attributions = new Set(
+    [tide, ...gates.map((gate) => gate.tide)].flatMap((each) => each?.attribution ?? []),
+  );
   const retry = {
     label: t('common.retry'),
     onPress: () => [place, ...gates.map(({ point }) => gateTarget(point))].forEach(tides.retry),
   };
 
   return (
-    <View style={[styles.stack, split && styles.beside]}>
-      <View style={[styles.stack, split && styles.main]}>
-        {substitute && problem && (
-          <Note tone="warning" text={t('tides.substitute')} action={retry} />
-        )}
-        {tide ? (
-          <TideCard tide={tide} place={place} gates={gates} days={days} />
-        ) : (
-          <Card testID="no-tide">
-            <EmptyState
-              icon="waves"
-              title={lackText(problem, wording)}
-              text={problem ? backendText(problem, wording) : t('tides.asking')}
-              action={
-                problem && problem !== 'noStation' && problem !== 'noServer' ? retry : undefined
-              }
-            />
-          </Card>
-        )}
-        {split && <WindCard place={place} />}
+    <>
+      <View style={[styles.stack, split && styles.beside]}>
+        <View style={[styles.stack, split && styles.main]}>
+          {substitute && problem && (
+            <Note tone="warning" text={t('tides.substitute')} action={retry} />
+          )}
+          {tide ? (
+            <TideCard tide={tide} place={place} gates={gates} days={days} />
+          ) : (
+            <Card testID="no-tide">
+              <EmptyState
+                icon="waves"
+                title={lackText(problem, wording)}
+                text={problem ? backendText(problem, wording) : t('tides.asking')}
+                action={
+                  problem && problem !== 'noStation' && problem !== 'noServer' ? retry : undefined
+                }
+              />
+            </Card>
+          )}
+          {split && <WindCard place={place} />}
+        </View>
+        <View style={[styles.stack, split && styles.side]}>
+          <GateList gates={gates} days={days} />
+          {tide && <TurnTable tide={tide} span={days.span} />}
+          {!split && <WindCard place={place} />}
+          {children}
+        </View>
       </View>
-      <View style={[styles.stack, split && styles.side]}>
-        <GateList gates={gates} days={days} />
-        {tide && <TurnTable tide={tide} span={days.span} />}
-        {!split && <WindCard place={place} />}
-        {children}
-      </View>
-    </View>
+      {[...attributions].map((source) => (
+        <Text key={source} variant="caption" color="muted">
+          {t('tides.source', { source })}
+        </Text>
+      ))}
+    </>
   );
 }
 

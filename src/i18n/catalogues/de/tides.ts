@@ -34,6 +34,7 @@ export const tides: Translation<'tides'> = {
   unofficial: 'Nicht amtlich',
   notOfficial:
     'Eine Vorausberechnung, keine amtliche Gezeitentafel. Wind und Luftdruck verändern Zeiten und Höhen.',
+  source: 'Gezeitendaten: %{source}',
   fetchedNow: 'Gerade geladen',
   fetched: 'Geladen %{age}',
   storedUntil: 'Gespeichert bis %{date}, %{time}',

@@ -31,6 +31,7 @@ export const tides = {
   unofficial: 'Unofficial',
   notOfficial:
     'A prediction, not an official table. Wind and air pressure change times and heights.',
+  source: 'Tide data: %{source}',
   fetchedNow: 'Downloaded just now',
   fetched: 'Downloaded %{age}',
   storedUntil: 'Stored until %{date}, %{time}',

@@ -34,6 +34,7 @@ export const tides: Translation<'tides'> = {
   unofficial: 'No oficial',
   notOfficial:
     'Es una predicción, no una tabla oficial. El viento y la presión alteran horas y alturas.',
+  source: 'Datos de marea: %{source}',
   fetchedNow: 'Descargado ahora mismo',
   fetched: 'Descargado %{age}',
   storedUntil: 'Guardado hasta el %{date}, %{time}',

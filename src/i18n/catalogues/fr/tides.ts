@@ -34,6 +34,7 @@ export const tides: Translation<'tides'> = {
   unofficial: 'Non officiel',
   notOfficial:
     'Une prédiction, pas un annuaire officiel. Le vent et la pression modifient heures et hauteurs.',
+  source: 'Données de marée\u00a0: %{source}',
   fetchedNow: 'Téléchargé à l’instant',
   fetched: 'Téléchargé %{age}',
   storedUntil: 'Enregistré jusqu’au %{date}, %{time}',

@@ -34,6 +34,7 @@ export const tides: Translation<'tides'> = {
   unofficial: 'Não oficial',
   notOfficial:
     'É uma previsão, não uma tabela oficial. O vento e a pressão alteram horas e alturas.',
+  source: 'Dados de maré: %{source}',
   fetchedNow: 'Transferido agora mesmo',
   fetched: 'Transferido %{age}',
   storedUntil: 'Guardado até %{date}, %{time}',
