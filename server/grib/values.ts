@@ -34,13 +34,18 @@ function readIbmFloat(bytes: Buffer, at: number): number {
   return bytes[at] & 0x80 ? -magnitude : magnitude;
 }
 
+/** ecCodes and NCEP's library write a field of one value with that value, unscaled, as its reference. */
+function decimalScaleAt(section: Buffer, at: number, constant: boolean): number {
+  return constant ? 0 : readSigned(section, at, 2);
+}
+
 function unpackEdition1(product: Buffer, data: Buffer, count: number): Unpacked {
   if (data[3] & 0xc0) throw unsupported('spectral or second-order packing');
   return {
     numbers: unpackSimple(data.subarray(11), count, data[10]),
     reference: readIbmFloat(data, 6),
     binaryScale: readSigned(data, 4, 2),
-    decimalScale: readSigned(product, 26, 2),
+    decimalScale: decimalScaleAt(product, 26, data[10] === 0),
   };
 }
 
@@ -74,7 +79,11 @@ async function unpackEdition2(section: Buffer, data: Buffer, count: number): Pro
     numbers: await unpackNumbers(template, section, data, count),
     reference: section.readFloatBE(11),
     binaryScale: readSigned(section, 15, 2),
-    decimalScale: readSigned(section, 17, 2),
+    decimalScale: decimalScaleAt(
+      section,
+      17,
+      section[19] === 0 && data.every((byte) => byte === 0),
+    ),
   };
 }
 

@@ -1,38 +1,63 @@
 import loadOpenJpeg from '@cornerstonejs/codec-openjpeg/decodewasmjs';
 
+import { MAX_WIDTH_BITS } from '../bits';
 import { damaged, unsupported } from '../error';
 
 /** The start of a code stream, and the marker of the image's size that always follows it. */
 const STREAM_START = Buffer.from([0xff, 0x4f, 0xff, 0x51]);
 /** The library hands back no wider samples. */
 const MAX_DEPTH_BITS = 16;
+const DEPTH_OFFSET = 42;
+const MARKER = { quantisation: 0xff5c, componentQuantisation: 0xff5d, tile: 0xff90 };
+
+let library: ReturnType<typeof loadOpenJpeg> | null = null;
 
 function ignore(): void {}
 
+/**
+ * The same image without its lowest bits, which are far below a forecast's 0.1 m/s. Bit planes are
+ * coded from the top, so it is enough to lower the depth and each band's exponent in the header.
+ */
+function narrowed(original: Buffer, droppedBits: number): Buffer {
+  const stream = Buffer.from(original);
+  stream[DEPTH_OFFSET] -= droppedBits;
+  for (let at = 2, end; stream.readUInt16BE(at) !== MARKER.tile; at = end) {
+    const marker = stream.readUInt16BE(at);
+    end = at + 2 + stream.readUInt16BE(at + 2);
+    if (marker !== MARKER.quantisation && marker !== MARKER.componentQuantisation) continue;
+    const style = at + (marker === MARKER.quantisation ? 4 : 5);
+    const bytesEach = stream[style] & 0x1f ? 2 : 1;
+    for (let band = style + 1; band < end; band += bytesEach) stream[band] -= droppedBits << 3;
+  }
+  return stream;
+}
+
 /** Template 5.40. */
-export async function unpackJpeg2000(
-  data: Buffer,
-  count: number,
-): Promise<Uint8Array | Uint16Array> {
+export async function unpackJpeg2000(data: Buffer, count: number): Promise<Float32Array> {
   // Checked first, because the library sizes its buffers by this header.
   const stream = data.subarray(data.indexOf(STREAM_START));
   if (stream.readUInt32BE(8) * stream.readUInt32BE(12) !== count || stream.readUInt16BE(40) !== 1) {
     throw damaged('a JPEG 2000 image does not fit its field');
   }
-  const depth = stream.readUInt8(42) + 1;
-  if (depth > MAX_DEPTH_BITS) throw unsupported(`JPEG 2000 of more than ${MAX_DEPTH_BITS} bits`);
+  const depth = stream.readUInt8(DEPTH_OFFSET) + 1;
+  if (depth > MAX_WIDTH_BITS) throw unsupported('signed or overlong JPEG 2000 samples');
+  const droppedBits = Math.max(0, depth - MAX_DEPTH_BITS);
 
-  // An instance for each image, so that a damaged one cannot spoil the next.
-  const { J2KDecoder } = await loadOpenJpeg({ print: ignore, printErr: ignore });
+  library ??= loadOpenJpeg({ print: ignore, printErr: ignore });
+  const { J2KDecoder } = await library;
   const decoder = new J2KDecoder();
   try {
-    decoder.getEncodedBuffer(stream.length).set(stream);
+    decoder.getEncodedBuffer(stream.length).set(narrowed(stream, droppedBits));
     decoder.decode();
     const bytes = new Uint8Array(decoder.getDecodedBuffer());
+    decoder.delete();
     const values = depth > 8 ? new Uint16Array(bytes.buffer) : bytes;
     if (values.length !== count) throw damaged('a JPEG 2000 image cannot be read');
-    return values;
-  } finally {
-    decoder.delete();
+    const unit = 2 ** droppedBits;
+    return new Float32Array(values).map((value) => value * unit);
+  } catch (error) {
+    // A damaged image may have spoiled the library's memory.
+    library = null;
+    throw error;
   }
 }
