@@ -8,7 +8,7 @@ const STREAM_START = Buffer.from([0xff, 0x4f, 0xff, 0x51]);
 /** The library hands back no wider samples. */
 const MAX_DEPTH_BITS = 16;
 const DEPTH_OFFSET = 42;
-const MARKER = { quantisation: 0xff5c, componentQuantisation: 0xff5d, tile: 0xff90 };
+const MARKER = { quantisation: 0xff5c, componentQuantisation: 0xff5d, data: 0xff93 };
 
 let library: ReturnType<typeof loadOpenJpeg> | null = null;
 
@@ -16,18 +16,22 @@ function ignore(): void {}
 
 /**
  * The same image without its lowest bits, which are far below a forecast's 0.1 m/s. Bit planes are
- * coded from the top, so it is enough to lower the depth and each band's exponent in the header.
+ * coded from the top, so it is enough to lower the depth and each band's exponent in the headers.
  */
 function narrowed(original: Buffer, droppedBits: number): Buffer {
   const stream = Buffer.from(original);
+  const tiled = [8, 12].some((size) => stream.readUInt32BE(size + 16) < stream.readUInt32BE(size));
+  if (tiled) throw unsupported(`tiled JPEG 2000 of more than ${MAX_DEPTH_BITS} bits`);
   stream[DEPTH_OFFSET] -= droppedBits;
-  for (let at = 2, end; stream.readUInt16BE(at) !== MARKER.tile; at = end) {
+  for (let at = 2, end; stream.readUInt16BE(at) !== MARKER.data; at = end) {
     const marker = stream.readUInt16BE(at);
     end = at + 2 + stream.readUInt16BE(at + 2);
     if (marker !== MARKER.quantisation && marker !== MARKER.componentQuantisation) continue;
     const style = at + (marker === MARKER.quantisation ? 4 : 5);
     const bytesEach = stream[style] & 0x1f ? 2 : 1;
-    for (let band = style + 1; band < end; band += bytesEach) stream[band] -= droppedBits << 3;
+    for (let band = style + 1; band < end; band += bytesEach) {
+      stream[band] = Math.max(0, stream[band] - (droppedBits << 3));
+    }
   }
   return stream;
 }
@@ -47,7 +51,9 @@ export async function unpackJpeg2000(data: Buffer, count: number): Promise<Float
   const { J2KDecoder } = await library;
   const decoder = new J2KDecoder();
   try {
-    decoder.getEncodedBuffer(stream.length).set(narrowed(stream, droppedBits));
+    decoder
+      .getEncodedBuffer(stream.length)
+      .set(droppedBits ? narrowed(stream, droppedBits) : stream);
     decoder.decode();
     const bytes = new Uint8Array(decoder.getDecodedBuffer());
     decoder.delete();
