@@ -3,40 +3,52 @@ import { field, tap } from './fixtures/controls';
 import { untilStored } from './fixtures/storage';
 import { locate } from './walker/entry';
 
-test('check 11: downloaded tides show offline with their age', { tag: SIMULATOR_TAG }, async ({ page }) => {
-  const curve = page.getByRole('slider', { name: 'Tide curve' });
-  await page.goto('/voyage/weather');
-  for (const button of ['Continue', 'I understand', 'Continue', 'Save']) await tap(page, button);
-  await expect(curve).toBeVisible();
-  const download = page.waitForResponse(/\/tides\?.*days=8/);
-  await tap(page, 'Download 7 days');
-  await expect(page.getByText('Tide and wind are stored for use offline.')).toBeVisible();
-  await untilStored(page, (await (await download).json()).validUntil);
+test(
+  'check 11: downloaded tides show offline with their age',
+  { tag: SIMULATOR_TAG },
+  async ({ page }) => {
+    const curve = page.getByRole('slider', { name: 'Tide curve' });
+    await page.goto('/voyage/weather');
+    for (const button of ['Continue', 'I understand', 'Continue', 'Save']) await tap(page, button);
+    await expect(curve).toBeVisible();
+    const download = page.waitForResponse(/\/tides\?.*days=8/);
+    await tap(page, 'Download 7 days');
+    await expect(page.getByText('Tide and wind are stored for use offline.')).toBeVisible();
+    await untilStored(page, (await (await download).json()).validUntil);
 
-  await tap(page, 'Simulator');
-  await page.getByRole('switch', { name: 'Offline' }).click();
-  await page.reload();
-  await expect(curve).toHaveAttribute('aria-valuetext', /^Now · \d\d:\d\d · .+ metres?$/);
-  await expect(page.getByTestId('tide-age')).toHaveText(/^Downloaded (just now|.+ago)/);
-  await expect(page.getByTestId('tide-gate')).toHaveText(/Hurst Narrows(Open|Closed) now/);
+    await tap(page, 'Simulator');
+    await page.getByRole('switch', { name: 'Offline' }).click();
+    await page.reload();
+    await expect(curve).toHaveAttribute('aria-valuetext', /^Now · \d\d:\d\d · .+ metres?$/);
+    await expect(page.getByTestId('tide-age')).toHaveText(/^Downloaded (just now|.+ago)/);
+    await expect(page.getByTestId('tide-gate')).toHaveText(/Hurst Narrows(Open|Closed) now/);
 
-  for (let day = 0; day < 5; day++) await tap(page, 'A day later');
-  await curve.press('ArrowRight');
-  await expect(curve).toHaveAttribute('aria-valuenow', '10');
-  await curve.click();
-  await expect(curve).toHaveAttribute('aria-valuenow', /^1[23]\d0$/);
-  await expect(page.getByTestId('tide-height')).toHaveText(/\d\.\d/);
+    for (let day = 0; day < 5; day++) await tap(page, 'A day later');
+    await curve.press('ArrowRight');
+    await expect(curve).toHaveAttribute('aria-valuenow', '10');
+    await curve.click();
+    await expect(curve).toHaveAttribute('aria-valuenow', /^1[23]\d0$/);
+    await expect(page.getByTestId('tide-height')).toHaveText(/\d\.\d/);
 
-  await tap(page, 'Choose a place');
-  await page.getByRole('searchbox').fill('Lisbo');
-  await page.getByRole('button', { name: /^Lisbo/ }).first().click();
-  await expect(page.getByTestId('no-tide')).toContainText('No data offline');
-});
+    await tap(page, 'Choose a place');
+    await field(page, 'Search').fill('Lisbo');
+    await page
+      .getByRole('button', { name: /^Lisbo/ })
+      .first()
+      .click();
+    await expect(page.getByTestId('no-tide')).toContainText('No data offline');
+  },
+);
 
 test('a waypoint becomes a tidal gate at the proposed station', async ({ page, openExternal }) => {
   await openExternal('/voyage/routes');
   await page.getByTestId('route-row').filter({ hasText: 'Lymington' }).click();
-  for (const key of ['routes.edit', 'routes.editor.showList', '#route-waypoint', 'tides.form.gate']) {
+  for (const key of [
+    'routes.edit',
+    'routes.editor.showList',
+    '#route-waypoint',
+    'tides.form.gate',
+  ]) {
     await locate(page, key).click();
   }
   await expect(page.getByRole('radio', { name: /Nearest tide station.+away/ })).toBeChecked();
