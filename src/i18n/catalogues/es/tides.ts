@@ -14,7 +14,7 @@ export const tides: Translation<'tides'> = {
     tap: 'Toca el lugar del que quieres ver la marea y el viento.',
   },
   at: 'Marea en %{station}',
-  away: 'A %{distance}',
+  away: 'A\u00a0%{distance}',
   datum: 'Alturas sobre %{datum}',
   curve: 'Curva de marea',
   now: 'Ahora',

@@ -14,7 +14,7 @@ export const tides: Translation<'tides'> = {
     tap: 'Touchez le lieu dont vous voulez la marée et le vent.',
   },
   at: 'Marée à %{station}',
-  away: 'À %{distance}',
+  away: 'À\u00a0%{distance}',
   datum: 'Hauteurs au-dessus de %{datum}',
   curve: 'Courbe de marée',
   now: 'Maintenant',

@@ -14,7 +14,7 @@ export const tides: Translation<'tides'> = {
     tap: 'Toque no local de que quer ver a maré e o vento.',
   },
   at: 'Maré em %{station}',
-  away: 'A %{distance}',
+  away: 'A\u00a0%{distance}',
   datum: 'Alturas acima de %{datum}',
   curve: 'Curva de maré',
   now: 'Agora',
