@@ -1,4 +1,5 @@
 import type { LatLon, Manoeuvre } from '../../contract/records';
+import { failingBackend } from '../../src/lib/backend';
 import { bearingDeg, destination, distanceNm } from '../../src/lib/geo/sphere';
 import { DAY_MS, HOUR_MS } from '../../src/lib/measures';
 import type { Device } from '../../src/lib/ports';
@@ -37,6 +38,7 @@ export async function sailPastTrip(device: Device): Promise<void> {
   const { deliver, ...position } = createHandFedPosition();
   const { recorder, logbook, fuel, trips, disk } = await startServices({
     ...device,
+    backend: failingBackend('unreachable'),
     clock,
     files: createMemoryFiles(texts),
     gateway: null,
