@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { dropAt, spotAt } from '../../src/lib/library/drop';
 import { entriesOf, nameOf, shelve, shownShelves } from '../../src/lib/library/entries';

@@ -24,6 +24,7 @@ const colourAt = async (page, position) => pixelColour(page, await spot(page, po
 const expectColour = (page, position) => expect.poll(() => colourAt(page, position));
 const lightness = (colour) => Buffer.from(colour.slice(1), 'hex').reduce((a, b) => a + b) / 765;
 
+test.use({ paintsChart: true });
 test.beforeEach(({ gateway }) => gateway.setBoat(BOAT));
 
 test('following survives a zoom, ends on a pan and resumes', async ({

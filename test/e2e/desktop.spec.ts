@@ -1,12 +1,10 @@
 import { expect, test } from './fixtures';
 import { field, tap } from './fixtures/controls';
 import { BOAT, shown } from './routeSteps';
-import { skipChartDrawing } from './walker/browser';
 import { BEACON } from './walker/traffic';
 
 // The smallest window that has the menu bar.
 test.use({ viewport: { width: 1280, height: 600 } });
-test.beforeEach(({ page }) => skipChartDrawing(page));
 
 const item = (page, name: string) => page.getByRole('menuitem', { name, exact: true });
 

@@ -8,6 +8,8 @@ import { enterTileAddresses, test, TILE_COLOUR } from './fixtures/tileServer';
 const BOAT = { lat: 50.585, lon: -1.62, sogKn: 0, cogDeg: 0 };
 const READY = 'Charts ready offline';
 
+test.use({ paintsChart: true });
+
 async function chooseServer(page, openExternal, { origin }) {
   await openExternal('/settings/charts', page);
   await enterTileAddresses(page, origin);

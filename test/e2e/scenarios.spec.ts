@@ -1,5 +1,6 @@
 import { expect, SIMULATOR_TAG, test } from './fixtures';
 import { field, tap } from './fixtures/controls';
+import { untilStored } from './fixtures/storage';
 
 test.describe('the default scenario', { tag: SIMULATOR_TAG }, () => {
   const flip = (page, name) => page.getByRole('switch', { name, exact: true }).click();
@@ -85,7 +86,7 @@ test('a second tab takes over what the first saved, and another scenario sees no
   expect(gateway.clientCount()).toBe(1);
 
   await page.getByRole('switch', { name: 'Engine' }).uncheck();
-  await page.getByTestId('tab-safety').click();
+  await untilStored(page, '"engineSwitch":false');
   await page.close();
   await expect(second.getByRole('switch', { name: 'Engine' })).not.toBeChecked();
 });

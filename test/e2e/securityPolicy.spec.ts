@@ -7,6 +7,8 @@ import { test } from './fixtures/production';
 import { enterTileAddresses, TILE_COLOUR } from './fixtures/tileServer';
 import { locate, THROUGH_FIRST_RUN } from './walker/entry';
 
+test.use({ paintsChart: true });
+
 // The browser logs whatever the policy blocks as an error, which fails the test too.
 test('the server’s policy allows the chart on own tiles, and PDFs', async ({
   page,

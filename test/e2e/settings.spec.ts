@@ -1,5 +1,6 @@
 import { aivdm } from '../../dev/simulator/sentences';
 import { expect, test } from './fixtures';
+import { untilStored } from './fixtures/storage';
 
 const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
 
@@ -40,6 +41,7 @@ test('language and units reach the cockpit and survive a restart', async ({
   await page.getByRole('tab', { name: 'Karte' }).click();
   await expect(page.getByTestId('helm-sog')).toHaveText(/11,1\s*km\/h/);
 
+  await untilStored(page, '"distance":"metric"');
   await openExternal('/');
   await expect(page.getByTestId('helm-sog')).toHaveText(/11,1\s*km\/h/);
 });

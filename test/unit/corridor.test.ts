@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cleanTemplate, isTemplate } from '../../src/lib/charts/address';
 import { covers, estimatePack, tilesOf } from '../../src/lib/charts/pack';

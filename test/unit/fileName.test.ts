@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { safeFileName } from '../../src/lib/fileName';
 import { SEEDED } from './i18n/support';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { approachOf, motionOf } from '../../src/lib/ais/approach';
 import { wrap180 } from '../../src/lib/geo/angles';

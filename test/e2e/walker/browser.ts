@@ -11,14 +11,6 @@ export function setDeviceLanguage(page: Page, language: Language) {
   }, language);
 }
 
-/** The processor draws WebGL here. The chart keeps its layout and gestures, but paints nothing. */
-export function skipChartDrawing(page: Page) {
-  return page.context().addInitScript(() => {
-    for (const call of ['clear', 'drawArrays', 'drawElements', 'generateMipmap'])
-      WebGL2RenderingContext.prototype[call] = () => {};
-  });
-}
-
 /** A step for before a toast, which would otherwise leave in the middle of the walk. */
 export function keepToasts({ page }: { page: Page }) {
   return page.evaluate(() => {

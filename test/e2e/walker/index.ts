@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { LANGUAGES } from '../../../src/lib/settings';
 import { expect, test, VIEWPORTS } from '../fixtures';
-import { enlargeText, setDeviceLanguage, skipChartDrawing } from './browser';
+import { enlargeText, setDeviceLanguage } from './browser';
 import { saveContactSheet } from './contactSheet';
 import { type Entry, locate, openEntry } from './entry';
 import { findFaults } from './faults';
@@ -43,9 +43,9 @@ async function survey(page: Page, shows: string, { viewports = VIEWPORTS, textSc
 
 /** Declares one test for each of an area's entries. */
 export function walk(area: string, entries: Entry[], conditions: Conditions = {}) {
+  test.use({ paintsChart: Boolean(PICTURE_FOLDER) });
   for (const entry of entries) {
     test(`${area}: ${entry.name}`, async ({ page, gateway, openExternal, problems }) => {
-      if (!PICTURE_FOLDER) await skipChartDrawing(page);
       await openEntry(entry, { page, gateway, openExternal });
 
       const { faults, pictures } = await survey(page, entry.shows, conditions);
