@@ -58,7 +58,11 @@ export function createDecoder(allowance: Allowance): Decoder {
 
   async function run(name: keyof Jobs, input: unknown): Promise<unknown> {
     clearTimeout(idle);
-    const running = (worker ??= startWorker());
+    // Without a listener, a fault in an idle thread would end the server.
+    const running: Worker = (worker ??= startWorker().on(
+      'error',
+      () => worker === running && endWorker(),
+    ));
     running.postMessage({ name, input });
     const reply = await replyOf(running, allowance).catch((error: unknown) => {
       endWorker();
