@@ -3,20 +3,18 @@ import { onDiagonal } from '../lib/wind/area';
 import { endMs, type GridHead } from '../lib/wind/grid';
 import { MAX_IMPORTS, type GribRefusal } from '../lib/wind/refusal';
 import { backendText } from './backendText';
+import { NO_BREAK } from './numerals';
 import type { Wording } from './wording';
-
-export function momentText(utcMs: number, { format }: Wording): string {
-  return `${format.date(utcMs)}, ${format.time(utcMs)}`;
-}
 
 /** The age is the model run's: a forecast downloaded a minute ago can be days old. */
 export function sourceText(head: GridHead, nowMs: number, { t, format }: Wording): string {
   return t(`wind.source.${head.origin.kind}`, { age: format.age(nowMs - head.runMs) });
 }
 
-export function spanText(head: GridHead, wording: Wording): string {
-  const ends = [...new Set([head.timesMs[0], endMs(head)])];
-  return ends.map((ms) => `${momentText(ms, wording)} ${wording.format.utcOffset(ms)}`).join(' – ');
+export function spanText(head: GridHead, { format }: Wording): string {
+  const written = (ms: number): string =>
+    [`${format.date(ms)},`, format.time(ms), format.utcOffset(ms)].join(NO_BREAK);
+  return [...new Set([head.timesMs[0], endMs(head)])].map(written).join(' – ');
 }
 
 export function areaText({ bbox }: GridHead, { t, format }: Wording): string {

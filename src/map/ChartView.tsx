@@ -41,7 +41,7 @@ type Props = {
   onUserMove?: () => void;
   /** Told what is in view: at once, and whenever the chart comes to rest. Memoise it. */
   onRest?: (viewpoint: Viewpoint, size: Size) => void;
-  /** Lies above the scale, and takes its room from the controls. */
+  /** A bar under the chart. It keeps clear of the safe area's edges itself. */
   footer?: ReactNode;
   /** Controls. They get the chart's room above the scale, with its margin and the safe area kept. */
   children?: ReactNode;
@@ -95,39 +95,41 @@ export function ChartView(props: Props): ReactNode {
 
   return (
     <View style={[styles.chart, { backgroundColor: ink.missingTile }]}>
-      <View
-        testID="chart"
-        style={StyleSheet.absoluteFill}
-        onLayout={({ nativeEvent }) => camera.resize(nativeEvent.layout)}
-      >
-        {ready && !failed && (
-          <RestingCanvas
-            hidden={!focused}
-            scene={{ ink, rasters, overlays: drawn }}
-            camera={camera}
-            drag={dragging?.drag ?? null}
-            label={t('chart.name')}
-            onPress={(position) => onPress?.(pressAt(position))}
-            onLongPress={onLongPress && ((position) => onLongPress(pressAt(position)))}
-            onFail={() => setFailed(true)}
-          />
-        )}
-        {failed && (
-          <View style={styles.failure}>
-            <Note tone="warning" text={t('chart.cannotDraw')} />
-          </View>
-        )}
+      <View style={styles.chart}>
+        <View
+          testID="chart"
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent }) => camera.resize(nativeEvent.layout)}
+        >
+          {ready && !failed && (
+            <RestingCanvas
+              hidden={!focused}
+              scene={{ ink, rasters, overlays: drawn }}
+              camera={camera}
+              drag={dragging?.drag ?? null}
+              label={t('chart.name')}
+              onPress={(position) => onPress?.(pressAt(position))}
+              onLongPress={onLongPress && ((position) => onLongPress(pressAt(position)))}
+              onFail={() => setFailed(true)}
+            />
+          )}
+          {failed && (
+            <View style={styles.failure}>
+              <Note tone="warning" text={t('chart.cannotDraw')} />
+            </View>
+          )}
+        </View>
+        <View style={[styles.furniture, insets, Boolean(props.footer) && styles.onFooter]}>
+          <View style={styles.controls}>{props.children}</View>
+          {!failed && (
+            <View style={styles.foot}>
+              <ScaleBar camera={camera} ink={ink} />
+              <Attribution ink={ink} layers={rasters.map(({ name }) => name)} />
+            </View>
+          )}
+        </View>
       </View>
-      <View style={[styles.furniture, insets]}>
-        <View style={styles.controls}>{props.children}</View>
-        {!failed && props.footer}
-        {!failed && (
-          <View style={styles.foot}>
-            <ScaleBar camera={camera} ink={ink} />
-            <Attribution ink={ink} layers={rasters.map(({ name }) => name)} />
-          </View>
-        )}
-      </View>
+      {!failed && props.footer}
     </View>
   );
 }
@@ -136,6 +138,7 @@ const styles = StyleSheet.create({
   chart: { flex: 1, overflow: 'hidden' },
   failure: { margin: 'auto', width: '60%', maxWidth: widths.dialog },
   furniture: { position: 'absolute', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  onFooter: { bottom: 0 },
   controls: { flex: 1, margin: space.md, marginBottom: 0, pointerEvents: 'box-none' },
   foot: {
     flexDirection: 'row',

@@ -87,11 +87,12 @@ export function createWindShelf({ device, stores: { disk, windIndex } }: Base): 
       const parts = partCount(head);
       // A leftover until it is whole, so that the next start clears up after an interruption.
       remove(head);
-      for (let part = 0; part < parts; part++) {
+      for (let part = 0; part < parts && goOn(part / parts); part++) {
         if (part > 0) await device.clock.nextTurn();
-        await writePart(disk, grid, part, answer);
-        if (!goOn((part + 1) / parts)) return erase(head).then(() => false);
+        writePart(disk, grid, part, answer);
       }
+      await disk.flush();
+      if (!goOn(1)) return erase(head).then(() => false);
       readings.set(head.id, Promise.resolve());
       list(head);
       hold(grid);

@@ -37,7 +37,7 @@ export async function readPart(disk: Disk, grid: Grid, part: number): Promise<vo
 }
 
 /** Fills one part of the grid from the server's answer, and saves it. */
-export function writePart(disk: Disk, grid: Grid, part: number, { u, v }: WindGrid): Promise<void> {
+export function writePart(disk: Disk, grid: Grid, part: number, { u, v }: WindGrid): void {
   const points = grid.columns * grid.rows;
   const values = partOf(grid, part);
   for (let index = 0; index < values.length; index++) {
@@ -45,9 +45,7 @@ export function writePart(disk: Disk, grid: Grid, part: number, { u, v }: WindGr
     const mps = (index % 2 === 0 ? u : v)[Math.floor(pair / points)][pair % points];
     if (mps !== null && Math.abs(mps) <= MAX_MPS) values[index] = Math.round(mps * UNITS_PER_MPS);
   }
-  const file = partFile(disk, grid.id, part);
-  file.replace([Array.from(values)]);
-  return file.flush();
+  partFile(disk, grid.id, part).replace([Array.from(values)]);
 }
 
 /** Resolves to whether all are gone. */

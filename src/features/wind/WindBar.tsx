@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../../hooks/useWording';
 import { sourceText } from '../../i18n/windText';
 import type { Moment } from '../../lib/wind/outlook';
-import { space, widths } from '../../theme';
-import { Card, IconButton, SliderTrack, Text } from '../../ui';
+import { space, useTheme } from '../../theme';
+import { IconButton, SliderTrack, Text } from '../../ui';
 import type { lackOf } from './useWindGrids';
 import { useWindLayer } from './useWindLayer';
 
@@ -22,8 +23,17 @@ type Props = {
 export function WindBar({ moments, index, nowMs, lack, onPick }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const setLayer = useWindLayer();
   const moment = moments.at(index);
+  const ground = {
+    backgroundColor: colors.surface,
+    borderColor: colors.line,
+    paddingLeft: insets.left + space.md,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
 
   function titleOf({ utcMs }: Moment): string {
     if (utcMs === nowMs) return t('wind.chart.now');
@@ -33,7 +43,7 @@ export function WindBar({ moments, index, nowMs, lack, onPick }: Props): ReactNo
   const title = moment ? titleOf(moment) : t(`wind.lack.${lack}`);
 
   return (
-    <Card testID="wind-bar" style={styles.bar}>
+    <View testID="wind-bar" style={[styles.bar, ground]}>
       <View style={styles.body}>
         <View style={moments.length > 1 ? styles.overTrack : styles.alone}>
           <Text variant="captionStrong" color={moment && moment.utcMs < nowMs ? 'warning' : 'text'}>
@@ -58,7 +68,7 @@ export function WindBar({ moments, index, nowMs, lack, onPick }: Props): ReactNo
         )}
       </View>
       <IconButton icon="close" label={t('wind.chart.hide')} onPress={() => setLayer(false)} />
-    </Card>
+    </View>
   );
 }
 
@@ -66,15 +76,10 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 0,
-    maxWidth: widths.dialog,
-    marginHorizontal: space.sm,
-    marginTop: space.xs,
-    padding: 0,
-    paddingLeft: space.md,
+    borderTopWidth: 1,
   },
   body: { flex: 1 },
   // The track's touch area reaches up over the words, which keeps the bar low on a small chart.
-  overTrack: { paddingTop: space.sm, marginBottom: -space.md },
+  overTrack: { paddingTop: space.xs, marginBottom: -space.md },
   alone: { paddingVertical: space.sm },
 });

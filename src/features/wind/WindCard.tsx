@@ -9,7 +9,7 @@ import { MINUTE_MS } from '../../lib/measures';
 import { areaOf } from '../../lib/wind/area';
 import { outlookAt, startMs } from '../../lib/wind/outlook';
 import { Button, Card, Note, Text } from '../../ui';
-import { lackOf, useWindGrids } from './useWindGrids';
+import { lackOf, useChosenGrid, useWindGrids } from './useWindGrids';
 import { WindTable } from './WindTable';
 
 type Props = { place: LatLon };
@@ -20,7 +20,8 @@ export function WindCard({ place }: Props): ReactNode {
   const { t, format } = wording;
   const nowMs = useNow(MINUTE_MS);
   const source = useWindGrids(areaOf([place]));
-  const { grids, chosen, problem, retry } = source;
+  const chosen = useChosenGrid();
+  const { grids, problem, retry } = source;
   const ofChosen = chosen ? outlookAt([chosen], place, startMs(chosen, nowMs)) : [];
   const readings = ofChosen.length > 0 ? ofChosen : outlookAt(grids, place, nowMs);
 

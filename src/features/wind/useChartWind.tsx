@@ -13,7 +13,7 @@ import type { ChartView } from '../../map/ChartView';
 import type { Size, Viewpoint } from '../../map/mercator';
 import type { Overlay } from '../../map/overlay';
 import { latticeArea, latticeOf, windOverlay, type Lattice } from '../../map/overlays/wind';
-import { lackOf, useWindGrids } from './useWindGrids';
+import { lackOf, useChosenGrid, useWindGrids } from './useWindGrids';
 import { WindBar } from './WindBar';
 
 type ChartWind = {
@@ -35,15 +35,17 @@ export function useChartWind(waypoints: readonly LatLon[] | undefined): ChartWin
   const route = useMemo(() => (waypoints?.length ? areaOf(waypoints) : null), [waypoints]);
   const view = useMemo(() => (on && lattice ? latticeArea(lattice) : null), [on, lattice]);
   const area = useMemo(() => view && chartArea(view, route), [view, route]);
-  const source = useWindGrids(area);
-  const { grids, chosen } = source;
+  const chosen = useChosenGrid();
+  const alone = chosen && view && overlaps(coverOf(chosen), view) ? chosen : null;
+  const source = useWindGrids(alone ? null : area);
+  const { grids } = source;
 
   const moments = useMemo(() => {
     if (!view || !area) return [];
-    return chosen && overlaps(coverOf(chosen), view)
-      ? outlookOver([chosen], view, startMs(chosen, nowMs))
+    return alone
+      ? outlookOver([alone], view, startMs(alone, nowMs))
       : outlookOver(grids, area, nowMs);
-  }, [area, view, grids, chosen, nowMs]);
+  }, [area, view, grids, alone, nowMs]);
   const picked = moments.findIndex(({ utcMs }) => utcMs === pickedMs);
   const index = Math.max(0, picked);
   const moment = moments.at(index);

@@ -10,11 +10,9 @@ import { widened } from '../../lib/wind/area';
 import type { Grid } from '../../lib/wind/grid';
 import { ENSURE_WIND_MS } from '../../services/wind';
 
-export type WindGrids = {
+type WindGrids = {
   /** All that have been read, the best first. */
   grids: Grid[];
-  /** The import that the skipper asked to see alone. */
-  chosen: Grid | undefined;
   loading: boolean;
   /** Why the area's forecast could not be renewed. */
   problem: BackendProblem | null;
@@ -25,7 +23,6 @@ export type WindGrids = {
 export function useWindGrids(area: Bbox | null): WindGrids {
   const { wind } = useServices();
   const grids = useStore(wind.state, (state) => state.grids);
-  const chosenId = useStore(wind.choice, ({ id }) => id);
   const focused = useIsFocused();
   const round = useNow(ENSURE_WIND_MS);
   const [attempt, setAttempt] = useState(0);
@@ -45,11 +42,17 @@ export function useWindGrids(area: Bbox | null): WindGrids {
   const answered = answer?.key === key;
   return {
     grids,
-    chosen: grids.find(({ id }) => id === chosenId),
     loading: !answered,
     problem: answered ? answer.problem : null,
     retry: () => setAttempt(attempt + 1),
   };
+}
+
+/** The import that the skipper asked to see alone. */
+export function useChosenGrid(): Grid | undefined {
+  const { wind } = useServices();
+  const { id } = useStore(wind.choice);
+  return useStore(wind.state, ({ grids }) => grids.find((grid) => grid.id === id));
 }
 
 /** Names the reason for having no wind to show. */

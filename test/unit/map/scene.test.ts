@@ -9,6 +9,7 @@ import { distressOverlay } from '../../../src/map/overlays/distress';
 import { encountersOverlay } from '../../../src/map/overlays/encounters';
 import { routeOverlay } from '../../../src/map/overlays/route';
 import { targetsOverlay } from '../../../src/map/overlays/targets';
+import { latticeOf, windOverlay } from '../../../src/map/overlays/wind';
 import { worldOverlay } from '../../../src/map/overlays/world';
 import { rastersFor } from '../../../src/map/rasters';
 import { backgroundLayer, EMPTY_STYLE, sourcesOf } from '../../../src/map/scene';
@@ -158,6 +159,10 @@ test.each(['day', 'night'])('the whole %s scene is a valid MapLibre style', (pal
     anchorOverlay({ point: fix, radiusM: 50, trail: coastal }),
     boatOverlay(fix, false),
     targetsOverlay([ship({})], null, nameOf),
+    windOverlay(latticeOf({ centre: fix, zoom: 9 }, { width: 200, height: 200 }), () => ({
+      fromDeg: 0,
+      speedKn: 65,
+    })),
     encountersOverlay(fix, [], String),
     distressOverlay([{ id: 'm', name: 'MOB', lat: 50, lon: -1 }], nameOf),
   ].flatMap((overlay) => sourcesOf(overlay, chart));

@@ -1,0 +1,16 @@
+import { windGrid } from '../fakes/wind';
+
+export async function pickGrib(page, content) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByTestId('grib-import').click(),
+  ]);
+  await chooser.setFiles({ name: 'biscay.grb2', mimeType: '', buffer: Buffer.from(content) });
+}
+
+/** A northerly of 5 m/s, far from the demo's boat and long past. */
+export async function importBiscay(page) {
+  const json = windGrid({ runMs: Date.parse('2020-09-28T12:00:00Z'), bbox: [-4, 45, 0, 47] });
+  await page.route('**/grib', (route) => route.fulfill({ json }));
+  await pickGrib(page, 'GRIB');
+}
