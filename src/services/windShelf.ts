@@ -31,7 +31,6 @@ export function createWindShelf({ device, stores: { disk, windIndex } }: Base): 
   const readings = new Map<string, Promise<void>>();
 
   function hold(grid: Grid): void {
-    if (!index().heads.some(({ id }) => id === grid.id)) return;
     const grids = [grid, ...without(state.getState().grids, grid)].sort(bestFirst);
     state.setState({ grids });
   }
@@ -63,7 +62,7 @@ export function createWindShelf({ device, stores: { disk, windIndex } }: Base): 
       if (part > 0) await device.clock.nextTurn();
       await readPart(disk, grid, part);
     }
-    hold(grid);
+    if (index().heads.some(({ id }) => id === head.id)) hold(grid);
   }
 
   async function load(area: Bbox): Promise<void> {
@@ -91,11 +90,12 @@ export function createWindShelf({ device, stores: { disk, windIndex } }: Base): 
         if (part > 0) await device.clock.nextTurn();
         writePart(disk, grid, part, answer);
       }
+      // In use at once, but listed only when its files are safe.
+      if (goOn(1)) hold(grid);
       await disk.flush();
       if (!goOn(1)) return erase(head).then(() => false);
       readings.set(head.id, Promise.resolve());
       list(head);
-      hold(grid);
       return true;
     },
     restore(head) {

@@ -135,6 +135,14 @@ describe('forecasts', () => {
     expect(mps(app, 52, 0, RUN + 30 * HOUR_MS)).toBe(8.9);
   });
 
+  test('one is in use before a slow disk has taken it', async () => {
+    const app = await online();
+    app.device.files.write = () => new Promise(() => {});
+    void app.wind.ensure(areaOf([SOLENT]));
+    await settle();
+    expect(mps(app, 51, -1)).toBe(5);
+  });
+
   test('their number is bounded, and the boat’s is the last to go', async () => {
     const app = await online();
     app.fix(SOLENT);
