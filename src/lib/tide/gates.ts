@@ -47,12 +47,23 @@ export function gateWindows(gate: Gate, tide: TideCache): Span[] {
 }
 
 /** Null where it cannot be told: near the data's ends, a tide beyond them could open the gate. */
-export function gateStateAt(gate: Gate, tide: TideCache, atMs: number): 'open' | 'closed' | null {
-  if (gateWindows(gate, tide).some((open) => isWithin(open, atMs))) return 'open';
+type GateState = 'open' | 'closed' | null;
+
+/** Works the windows out once, for asking about many moments. */
+export function gateStates(gate: Gate, tide: TideCache): (atMs: number) => GateState {
+  const windows = gateWindows(gate, tide);
   const { fromMs, toMs } = spanOf(tide);
   const certain = {
     fromMs: fromMs + gate.hoursAfter * HOUR_MS,
     toMs: toMs - gate.hoursBefore * HOUR_MS,
   };
-  return isWithin(certain, atMs) ? 'closed' : null;
+  return (atMs) => {
+    if (!isWithin({ fromMs, toMs }, atMs)) return null;
+    if (windows.some((open) => isWithin(open, atMs))) return 'open';
+    return isWithin(certain, atMs) ? 'closed' : null;
+  };
+}
+
+export function gateStateAt(gate: Gate, tide: TideCache, atMs: number): GateState {
+  return gateStates(gate, tide)(atMs);
 }

@@ -18,6 +18,7 @@ import { mob } from './mob';
 import { packs } from './packs';
 import { paper } from './paper';
 import { permissions } from './permissions';
+import { plan } from './plan';
 import { routes } from './routes';
 import { settings } from './settings';
 import { share } from './share';
@@ -51,6 +52,7 @@ export const de = {
   packs,
   paper,
   permissions,
+  plan,
   routes,
   settings,
   share,

@@ -1,0 +1,70 @@
+import type { Translation } from '../../keys';
+
+export const plan: Translation<'plan'> = {
+  title: 'Törnplan',
+  summary: 'Ankunftszeiten, Gezeiten und Kraftstoff',
+  needsRoute: 'Ein Törnplan folgt einer Route. Legen Sie zuerst eine an.',
+  chooseRoute: 'Route wählen',
+  export: 'PDF erstellen',
+  time: 'Dauer',
+  speed: 'Fahrt',
+  plannedSpeed: 'Geplante Fahrt',
+  eta: 'ETA',
+  wind: 'Wind',
+  noStreams: 'Die Ankunftszeiten berücksichtigen keinen Gezeitenstrom.',
+  departure: {
+    title: 'Abfahrtszeit',
+    label: 'Abfahrt, %{offset}',
+    date: 'Datum',
+    time: 'Uhrzeit',
+    nowAt: 'Jetzt, %{time}',
+    now: 'Jetzt abfahren',
+    past: 'Diese Abfahrtszeit liegt in der Vergangenheit.',
+    skipped: 'Diese Uhrzeit entfällt an dem Tag durch die Zeitumstellung.',
+  },
+  live: {
+    title: 'Live',
+    about: 'Ab dem Boot, mit der mittleren SOG der letzten 10\u00a0Minuten',
+    from: 'Ab Boot, %{offset}',
+    speed: 'Mittlere SOG',
+    noFix: 'Der Live-Plan braucht eine Position. Bis dahin gilt der Plan ab dem ersten Wegpunkt.',
+    stopped: 'Ankunftszeiten erscheinen, sobald das Boot Fahrt macht.',
+  },
+  light: {
+    day: 'Tag',
+    twilight: 'Dämmerung',
+    night: 'Nacht',
+  },
+  gate: {
+    open: 'Passierbar %{from}–%{to}',
+    closed: 'Nicht passierbar',
+    closedUntil: 'Nicht passierbar bis %{time}',
+    noData: 'Für diese Passage und Zeit sind keine Gezeitendaten gespeichert.',
+    noEta: 'Ohne Ankunftszeit lässt sich diese Passage nicht prüfen.',
+    tooFar:
+      'Gezeitendaten reichen %{days}\u00a0Tage voraus. Prüfen Sie die Passagen später erneut.',
+  },
+  advice: {
+    earlier: 'Fahren Sie %{duration} früher ab, dann sind alle Passagen offen.',
+    later: 'Fahren Sie %{duration} später ab, dann sind alle Passagen offen.',
+    none: 'Bei dieser Fahrt sind bei keiner Abfahrt innerhalb eines Tages alle Passagen offen.',
+    unknown:
+      'Eine Passage ist nicht passierbar. Die gespeicherten Gezeitendaten reichen nicht, um eine bessere Abfahrt zu finden.',
+    apply: 'Abfahrt %{moment}',
+  },
+  fuel: {
+    title: 'Kraftstoff',
+    ifMotoring: 'Kraftstoff unter Motor',
+    motoring: 'Unter Motor',
+    of: 'von %{level}',
+    needs: 'Der Törn braucht %{needed}, im Tank sind %{level}.',
+    left: 'Bei der Ankunft bleiben %{left}.',
+    lowAlready: 'Der Füllstand liegt schon unter %{reserve}.',
+    lowBy: 'Bis %{name} fällt der Füllstand unter %{reserve}.',
+    emptyBy: 'Vor %{name} ist der Tank leer.',
+    beyondCurve:
+      'Diese Fahrt liegt weit über den Verbrauchspunkten, der Verbrauch kann viel höher sein.',
+    now: 'Jetzt im Tank',
+    onArrival: 'Bei Ankunft',
+  },
+};

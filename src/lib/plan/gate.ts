@@ -1,0 +1,44 @@
+import type { Gate } from '../../../contract/records';
+import type { TideCache } from '../../../contract/tides';
+import { gateStateAt, gateTarget, gateWindows, type GatePoint } from '../tide/gates';
+import { spanOf, turnsIn, type Span, type Turn } from '../tide/prediction';
+import { findTide, type StoredTide } from '../tide/stored';
+
+export type JudgedGate = {
+  state: 'open' | 'closed';
+  rule: Gate;
+  tide: TideCache;
+  arrivalMs: number;
+  /** The one that the boat arrives in, or else the next. Null if that lies beyond the data. */
+  window: Span | null;
+  /** The high or low water before the arrival, and the one after. */
+  turns: Turn[];
+};
+
+export type PlanGate = JudgedGate | { state: 'noData' | 'noEta'; tide: null };
+
+export function planGate(
+  point: GatePoint,
+  arrivalMs: number | null,
+  stored: readonly StoredTide[],
+): PlanGate {
+  if (arrivalMs === null) return { state: 'noEta', tide: null };
+  const found = findTide(stored, gateTarget(point), arrivalMs);
+  // Another station's tide would give wrong hours.
+  const tide = found && !found.substitute ? found.tide : null;
+  const state = tide && gateStateAt(point.gate, tide, arrivalMs);
+  if (!tide || !state) return { state: 'noData', tide: null };
+
+  const turns = turnsIn(tide, spanOf(tide));
+  return {
+    state,
+    rule: point.gate,
+    tide,
+    arrivalMs,
+    window: gateWindows(point.gate, tide).find(({ toMs }) => toMs >= arrivalMs) ?? null,
+    turns: [
+      ...turns.filter(({ atMs }) => atMs <= arrivalMs).slice(-1),
+      ...turns.filter(({ atMs }) => atMs > arrivalMs).slice(0, 1),
+    ],
+  };
+}
