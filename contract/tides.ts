@@ -17,7 +17,9 @@ export const TIDE_ERROR_CODES = [
 const tideSampleSchema = z.object({ t: timeSchema, heightM: z.number() });
 export type TideSample = z.infer<typeof tideSampleSchema>;
 
-const tideEventSchema = tideSampleSchema.extend({ kind: z.enum(['HW', 'LW']) });
+export const TIDE_KINDS = ['HW', 'LW'] as const;
+
+const tideEventSchema = tideSampleSchema.extend({ kind: z.enum(TIDE_KINDS) });
 export type TideEvent = z.infer<typeof tideEventSchema>;
 
 /** One station's prediction. `lat` and `lon` are the station's. */
@@ -34,6 +36,14 @@ export const tideCacheSchema = latLonSchema.extend({
   validUntil: timeSchema,
   /** In order of time, HW and LW by turns. A double tide is given once. */
   events: z.array(tideEventSchema),
+  /** Present where the time of a high or low water jumps from day to day, so it can time no gate. */
+  unsteady: z
+    .object({
+      kinds: z.array(z.enum(TIDE_KINDS)),
+      /** The nearest station at which neither jumps. */
+      steadyStationId: z.string().min(1).nullable(),
+    })
+    .optional(),
   /** Evenly spaced, from the start to `validUntil`. */
   curve: z.array(tideSampleSchema).min(2),
 });

@@ -5,12 +5,15 @@ import type { Clock } from '../clock';
 import { parseInput } from '../errors';
 import { predictTide } from '../tides/predict';
 import { findStation } from '../tides/stations';
+import { judgeSteadiness } from '../tides/steadiness';
 
 export function tideRoutes(clock: Clock): Router {
   return Router().get('/tides', async (request, response) => {
     const query = parseInput(tideQuerySchema, request.query);
     const nowMs = clock.now();
     const { station, datum, distanceNm } = await findStation(query);
+    const fromMs = query.from ? Date.parse(query.from) : nowMs;
+    const prediction = await predictTide(station, fromMs, query.days);
     const tide: TideCache = {
       stationId: station.id,
       name: station.name,
@@ -20,7 +23,8 @@ export function tideRoutes(clock: Clock): Router {
       datum,
       attribution: station.attribution,
       fetchedAt: new Date(nowMs).toISOString(),
-      ...(await predictTide(station, query.from ? Date.parse(query.from) : nowMs, query.days)),
+      ...prediction,
+      unsteady: await judgeSteadiness(station, prediction.events, query),
     };
     response.json(tide);
   });

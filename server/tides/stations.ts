@@ -1,9 +1,11 @@
 import type { Station } from '@neaps/tide-database';
 
+import type { LatLon } from '../../contract/records';
 import { MAX_STATION_DISTANCE_NM, type TideQuery } from '../../contract/tides';
 import { ApiError } from '../errors';
 
 const KM_PER_NM = 1.852;
+const REACH_KM = MAX_STATION_DISTANCE_NM * KM_PER_NM;
 
 type Found = { station: Station; datum: string; distanceNm: number };
 
@@ -23,7 +25,7 @@ export async function findStation({ lat, lon, station: id }: TideQuery): Promise
   const { nearest } = await import('@neaps/tide-database');
   const found = id
     ? nearest({ lat, lon, filter: (station) => station.id === id && isUsable(station) })
-    : nearest({ lat, lon, filter: isUsable, maxDistance: MAX_STATION_DISTANCE_NM * KM_PER_NM });
+    : nearest({ lat, lon, filter: isUsable, maxDistance: REACH_KM });
   if (!found) {
     throw id
       ? new ApiError(404, 'unknownStation', 'No tide station has that id.')
@@ -31,4 +33,11 @@ export async function findStation({ lat, lon, station: id }: TideQuery): Promise
   }
   const [station, distanceKm] = found;
   return { station, datum: station.chart_datum!, distanceNm: distanceKm / KM_PER_NM };
+}
+
+/** The stations in reach, nearest first. */
+export async function stationsAround({ lat, lon }: LatLon, maxResults: number): Promise<Station[]> {
+  const { near } = await import('@neaps/tide-database');
+  const found = near({ lat, lon, filter: isUsable, maxDistance: REACH_KM, maxResults });
+  return found.map(([station]) => station);
 }

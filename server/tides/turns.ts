@@ -31,8 +31,8 @@ function tideAround(
   turn: Turn,
   curve: Level[],
 ): { samples: Level[]; meanM: number; rangeM: number } {
-  const turnMs = turn.time.getTime();
-  const samples = curve.filter(({ time }) => Math.abs(time.getTime() - turnMs) <= HALF_TIDE_MS);
+  const [fromMs, toMs] = [+turn.time - HALF_TIDE_MS, +turn.time + HALF_TIDE_MS];
+  const samples = curve.filter(({ time }) => time.getTime() >= fromMs && time.getTime() <= toMs);
   const levels = samples.map(({ level }) => level);
   return {
     samples,

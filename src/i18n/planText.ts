@@ -36,6 +36,9 @@ function timeNear(utcMs: number, arrivalMs: number, { format }: Wording): string
 /** "Gate open 17:40–22:40". */
 export function gateText(gate: PlanGate, wording: Wording): string {
   const { t } = wording;
+  if (gate.state === 'unsteady') {
+    return t(`tides.unsteady.${gate.reference}`, { station: gate.station });
+  }
   if (!gate.tide) return t(`plan.gate.${gate.state}`);
   if (!gate.window) return t('plan.gate.closed');
   const from = timeNear(gate.window.fromMs, gate.arrivalMs, wording);

@@ -51,7 +51,11 @@ test('a waypoint becomes a tidal gate at the proposed station', async ({ page, o
   ]) {
     await locate(page, key).click();
   }
-  await expect(page.getByRole('radio', { name: /Nearest tide station.+away/ })).toBeChecked();
+  const steady = page.getByRole('radio', { name: /Nearest with steady times/ });
+  await expect(steady).toBeChecked();
+  await page.getByRole('radio', { name: /Nearest tide station.+away/ }).click();
+  await expect(page.getByText(/time of high water jumps from day to day/)).toBeVisible();
+  await steady.click();
   await page.getByRole('radio', { name: 'Low water' }).click();
   await field(page, 'Hours after').fill('13');
   await tap(page, 'Done');

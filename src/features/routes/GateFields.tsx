@@ -1,19 +1,20 @@
 import { useEffect, type ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contract/records';
+import { TIDE_KINDS } from '../../../contract/tides';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { backendText } from '../../i18n/backendText';
+import { unsteadyText } from '../../i18n/unsteadyText';
 import { distanceNm } from '../../lib/geo/sphere';
 import { stationsNear } from '../../lib/tide/stored';
-import { Columns, Note, QuantityField, RadioList, Segmented } from '../../ui';
+import { Columns, Note, QuantityField, RadioList, Segmented, Text } from '../../ui';
 import { joined } from '../cockpit/readouts';
 import { useTides } from '../tides/useTides';
 import type { WaypointValues } from './waypointForm';
 
-const REFERENCES = ['HW', 'LW'] as const;
 const MAX_STATIONS = 4;
 
 type Props = { form: UseFormReturn<WaypointValues>; position: LatLon };
@@ -25,21 +26,26 @@ function StationChoice({ form: { control, setValue }, position }: Props): ReactN
   const { field } = useController({ control, name: 'gate.stationId' });
   const stationId = field.value;
   const [nearest, chosen] = useTides([position, { ...position, stationId }]);
-  const proposed = nearest.substitute ? null : nearest.tide;
-  const proposedId = proposed?.stationId;
+  const closest = nearest.substitute ? null : nearest.tide;
+  const proposedId = closest?.unsteady ? closest.unsteady.steadyStationId : closest?.stationId;
+  const [proposed] = useTides([{ ...position, stationId: proposedId }]);
+  const reference = useWatch({ control, name: 'gate.reference' });
+  const unsteady = unsteadyText(reference, chosen.substitute ? null : chosen.tide, wording);
 
   useEffect(() => {
     if (stationId === null && proposedId) setValue('gate.stationId', proposedId);
   }, [stationId, proposedId, setValue]);
 
-  const known = [proposed, ...stationsNear(stored, position).slice(0, MAX_STATIONS), chosen.tide];
+  const nearby = stationsNear(stored, position).slice(0, MAX_STATIONS);
+  const known = [proposed.tide, closest, ...nearby, chosen.tide];
   const stations = [...new Set(known)]
     .filter((tide) => tide !== null)
     .map((tide) => ({
       value: tide.stationId,
       label: tide.name,
       subtitle: joined(
-        tide === proposed && t('tides.form.nearest'),
+        tide === closest && t('tides.form.nearest'),
+        tide.stationId === closest?.unsteady?.steadyStationId && t('tides.form.steady'),
         t('tides.away', { distance: format.distance(distanceNm(position, tide), 1).text }),
       ),
     }));
@@ -51,18 +57,25 @@ function StationChoice({ form: { control, setValue }, position }: Props): ReactN
   };
   const unlisted = stationId !== null && !stations.some(({ value }) => value === stationId);
   const options = [
-    ...(proposed ? [] : [awaited]),
+    ...(closest ? [] : [awaited]),
     ...stations,
     ...(unlisted ? [{ value: stationId, label: t('tides.form.saved'), subtitle: stationId }] : []),
   ];
 
   return (
-    <RadioList
-      label={t('tides.form.station')}
-      options={options}
-      value={stationId}
-      onChange={field.onChange}
-    />
+    <>
+      <RadioList
+        label={t('tides.form.station')}
+        options={options}
+        value={stationId}
+        onChange={field.onChange}
+      />
+      {unsteady && (
+        <Text role="alert" variant="captionStrong" color="warning">
+          {unsteady}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -75,7 +88,7 @@ export function GateFields(props: Props): ReactNode {
     <>
       <Segmented
         label={t('tides.form.reference')}
-        options={REFERENCES.map((value) => ({ value, label: t(`tides.long.${value}`) }))}
+        options={TIDE_KINDS.map((value) => ({ value, label: t(`tides.long.${value}`) }))}
         value={field.value}
         onChange={field.onChange}
       />

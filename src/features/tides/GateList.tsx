@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { backendText } from '../../i18n/backendText';
+import { unsteadyText } from '../../i18n/unsteadyText';
 import { gateStateAt, gateWindows, NEAR_GATE_NM } from '../../lib/tide/gates';
 import { overlap, spanOf } from '../../lib/tide/prediction';
 import { figureStyles, space } from '../../theme';
@@ -21,6 +22,7 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
     (open) => open.toMs >= nowMs && overlap(open, span),
   );
   const endMs = tide ? spanOf(tide).toMs : Infinity;
+  const unsteady = unsteadyText(point.gate.reference, tide, wording);
 
   return (
     <View style={styles.gate} testID="tide-gate">
@@ -46,6 +48,11 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
       {endMs < span.toMs && (
         <Text variant="caption" color="warning">
           {t('tides.storedUntil', { date: format.date(endMs), time: format.time(endMs) })}
+        </Text>
+      )}
+      {unsteady && (
+        <Text variant="captionStrong" color="warning">
+          {unsteady}
         </Text>
       )}
       {!tide && (

@@ -1,6 +1,6 @@
 import type { Gate } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
-import { gateStateAt, gateTarget, gateWindows, type GatePoint } from '../tide/gates';
+import { gateStateAt, gateTarget, gateWindows, isUnsteady, type GatePoint } from '../tide/gates';
 import { spanOf, turnsIn, type Span, type Turn } from '../tide/prediction';
 import { findTide, type StoredTide } from '../tide/stored';
 
@@ -15,7 +15,10 @@ export type JudgedGate = {
   turns: Turn[];
 };
 
-export type PlanGate = JudgedGate | { state: 'noData' | 'noEta'; tide: null };
+export type PlanGate =
+  | JudgedGate
+  | { state: 'noData' | 'noEta'; tide: null }
+  | { state: 'unsteady'; tide: null; station: string; reference: Gate['reference'] };
 
 export function planGate(
   point: GatePoint,
@@ -26,6 +29,10 @@ export function planGate(
   const found = findTide(stored, gateTarget(point), arrivalMs);
   // Another station's tide would give wrong hours.
   const tide = found && !found.substitute ? found.tide : null;
+  const { reference } = point.gate;
+  if (tide && isUnsteady(reference, tide)) {
+    return { state: 'unsteady', tide: null, station: tide.name, reference };
+  }
   const state = tide && gateStateAt(point.gate, tide, arrivalMs);
   if (!tide || !state) return { state: 'noData', tide: null };
 

@@ -32,8 +32,14 @@ export function gatesNear(routes: readonly Route[], place: LatLon): GatePoint[] 
   return [...distinct.values()].sort((a, b) => distanceNm(place, a) - distanceNm(place, b));
 }
 
-/** When the gate is open, in order. Windows that run into each other are one. */
+/** At a double or flat tide the time of a turn jumps by hours, while the stream's does not. */
+export function isUnsteady(reference: Gate['reference'], { unsteady }: TideCache): boolean {
+  return unsteady?.kinds.includes(reference) ?? false;
+}
+
+/** When the gate is known to be open, in order. Windows that run into each other are one. */
 export function gateWindows(gate: Gate, tide: TideCache): Span[] {
+  if (isUnsteady(gate.reference, tide)) return [];
   const windows: Span[] = [];
   for (const { kind, atMs } of turnsIn(tide, spanOf(tide))) {
     if (kind !== gate.reference) continue;
@@ -51,6 +57,7 @@ type GateState = 'open' | 'closed' | null;
 
 /** Works the windows out once, for asking about many moments. */
 export function gateStates(gate: Gate, tide: TideCache): (atMs: number) => GateState {
+  if (isUnsteady(gate.reference, tide)) return () => null;
   const windows = gateWindows(gate, tide);
   const { fromMs, toMs } = spanOf(tide);
   const certain = {

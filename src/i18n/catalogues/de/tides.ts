@@ -62,6 +62,10 @@ export const tides: Translation<'tides'> = {
       LW: 'Von %{before}\u00a0h vor bis %{after}\u00a0h nach NW',
     },
   },
+  unsteady: {
+    HW: 'In %{station} springt die Hochwasserzeit von Tag zu Tag, weil die Tide doppelt oder flach verläuft. Daraus ergibt sich kein verlässliches Tidenfenster. Wählen Sie eine andere Station.',
+    LW: 'In %{station} springt die Niedrigwasserzeit von Tag zu Tag, weil die Tide doppelt oder flach verläuft. Daraus ergibt sich kein verlässliches Tidenfenster. Wählen Sie eine andere Station.',
+  },
   form: {
     gate: 'Gezeitenabhängige Passage',
     reference: 'Offen um',
@@ -70,6 +74,7 @@ export const tides: Translation<'tides'> = {
     neverOpen: 'Davor oder danach mehr als 0 eingeben.',
     station: 'Pegelstation',
     nearest: 'Nächste Pegelstation',
+    steady: 'Nächste mit gleichmäßigen Zeiten',
     awaited: 'Wird ermittelt, sobald der Server antwortet',
     saved: 'Gespeicherte Pegelstation',
     advice:

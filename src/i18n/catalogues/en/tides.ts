@@ -59,6 +59,10 @@ export const tides = {
       LW: 'From %{before}\u00a0h before to %{after}\u00a0h after LW',
     },
   },
+  unsteady: {
+    HW: 'At %{station} the time of high water jumps from day to day, because the tide is double or flat. It cannot time a gate, so choose another station.',
+    LW: 'At %{station} the time of low water jumps from day to day, because the tide is double or flat. It cannot time a gate, so choose another station.',
+  },
   form: {
     gate: 'Tidal gate',
     reference: 'Open around',
@@ -67,6 +71,7 @@ export const tides = {
     neverOpen: 'Enter more than 0 before or after.',
     station: 'Tide station',
     nearest: 'Nearest tide station',
+    steady: 'Nearest with steady times',
     awaited: 'Found as soon as the server answers',
     saved: 'Saved tide station',
     advice:

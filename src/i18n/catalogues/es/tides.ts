@@ -62,6 +62,10 @@ export const tides: Translation<'tides'> = {
       LW: 'De %{before}\u00a0h antes a %{after}\u00a0h después de la BM',
     },
   },
+  unsteady: {
+    HW: 'En %{station} la hora de la pleamar salta de un día a otro, porque la marea es doble o plana. No sirve para calcular una ventana de paso: elige otra estación.',
+    LW: 'En %{station} la hora de la bajamar salta de un día a otro, porque la marea es doble o plana. No sirve para calcular una ventana de paso: elige otra estación.',
+  },
   form: {
     gate: 'Paso condicionado por la marea',
     reference: 'Abierto en torno a',
@@ -70,6 +74,7 @@ export const tides: Translation<'tides'> = {
     neverOpen: 'Introduce más de 0 antes o después.',
     station: 'Estación de mareas',
     nearest: 'Estación de mareas más cercana',
+    steady: 'La más cercana con horas regulares',
     awaited: 'Se busca en cuanto responda el servidor',
     saved: 'Estación de mareas guardada',
     advice:

@@ -62,6 +62,10 @@ export const tides: Translation<'tides'> = {
       LW: 'De %{before}\u00a0h avant à %{after}\u00a0h après la BM',
     },
   },
+  unsteady: {
+    HW: 'À %{station}, l’heure de la pleine mer saute d’un jour à l’autre, car la marée est double ou plate. Elle ne permet pas de calculer un créneau de passage. Choisissez une autre station.',
+    LW: 'À %{station}, l’heure de la basse mer saute d’un jour à l’autre, car la marée est double ou plate. Elle ne permet pas de calculer un créneau de passage. Choisissez une autre station.',
+  },
   form: {
     gate: 'Passage soumis à la marée',
     reference: 'Ouvert autour de',
@@ -70,6 +74,7 @@ export const tides: Translation<'tides'> = {
     neverOpen: 'Saisissez plus de 0 avant ou après.',
     station: 'Station de marée',
     nearest: 'Station de marée la plus proche',
+    steady: 'La plus proche aux heures régulières',
     awaited: 'Déterminée dès que le serveur répond',
     saved: 'Station de marée enregistrée',
     advice:

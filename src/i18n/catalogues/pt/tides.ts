@@ -62,6 +62,10 @@ export const tides: Translation<'tides'> = {
       LW: 'De %{before}\u00a0h antes a %{after}\u00a0h depois da BM',
     },
   },
+  unsteady: {
+    HW: 'Em %{station} a hora da preia-mar salta de um dia para o outro, porque a maré é dupla ou plana. Não serve para calcular uma janela de passagem: escolha outra estação.',
+    LW: 'Em %{station} a hora da baixa-mar salta de um dia para o outro, porque a maré é dupla ou plana. Não serve para calcular uma janela de passagem: escolha outra estação.',
+  },
   form: {
     gate: 'Passagem condicionada pela maré',
     reference: 'Aberta em torno de',
@@ -70,6 +74,7 @@ export const tides: Translation<'tides'> = {
     neverOpen: 'Introduza mais de 0 antes ou depois.',
     station: 'Estação de maré',
     nearest: 'Estação de maré mais próxima',
+    steady: 'A mais próxima com horas regulares',
     awaited: 'É determinada assim que o servidor responder',
     saved: 'Estação de maré guardada',
     advice:
