@@ -5,6 +5,7 @@ import type { PrintedFact, PrintedRow, PrintedTable, Printout } from '../lib/pri
 import { isUntimed } from '../lib/track/untimed';
 import { entryText } from './entryText';
 import { NO_BREAK, UNKNOWN } from './numerals';
+import { moment, vesselFacts } from './paperText';
 import { tripName } from './tripName';
 import type { Wording } from './wording';
 
@@ -16,19 +17,6 @@ type LoggedTrip = {
   vessel: Vessel | null;
   crew: CrewMember[];
 };
-
-function moment(utcMs: number, { format }: Wording): string {
-  return `${format.date(utcMs)}, ${format.time(utcMs)} ${format.utcOffset(utcMs)}`;
-}
-
-function vesselFacts(vessel: Vessel | null, { t, format }: Wording): PrintedFact[] {
-  if (!vessel) return [];
-  return [
-    { label: t(`vessel.types.${vessel.type}`), value: vessel.name },
-    { label: t('vessel.callSign'), value: vessel.callSign ?? UNKNOWN },
-    { label: t('vessel.mmsi'), value: format.mmsi(vessel.mmsi) },
-  ];
-}
 
 function timeFacts(track: Track, wording: Wording): PrintedFact[] {
   if (isUntimed(track)) return [];

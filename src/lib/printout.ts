@@ -15,6 +15,26 @@ export type PrintedRow = { cells: string[]; strong: boolean };
 /** The caption and the column heads repeat on each page that the table reaches. */
 export type PrintedTable = { caption: string; columns: PrintedColumn[]; rows: PrintedRow[] };
 
+/** As wide as the page's text. */
+export const SKETCH_MM = { width: 178, height: 60 };
+
+/** Millimetres from the sketch's top left corner. North is up. */
+export type SketchPoint = { x: number; y: number };
+
+type SketchMark = SketchPoint & {
+  /** The first that finds room is printed. */
+  labels: string[];
+  /** Drawn larger, and labelled before the others. */
+  major: boolean;
+  ringed: boolean;
+};
+
+export type PrintedSketch = {
+  line: SketchPoint[];
+  marks: SketchMark[];
+  scale: { text: string; lengthMm: number };
+};
+
 /** A document for paper, from top to bottom, with every text already worded. */
 export type Printout = {
   language: Language;
@@ -23,6 +43,7 @@ export type Printout = {
   title: string;
   /** Rows of a grid. The last fact of a short row takes the rest of the width. */
   facts: PrintedFact[][];
+  sketch?: PrintedSketch;
   tables: PrintedTable[];
   notes: string[];
   pageNumber(page: number, pages: number): string;

@@ -1,5 +1,6 @@
 import type { Track } from '../../contract/records';
 import { logbookPrintout } from '../i18n/logbookPrintout';
+import { planPrintout, type SketchedPlan } from '../i18n/planPrintout';
 import type { Printout } from '../lib/printout';
 import type { Base } from './base';
 import type { Fuel } from './fuel';
@@ -10,7 +11,10 @@ import type { CurrentWording } from './wording';
 export type NamedPdf = { name: string; content: Uint8Array };
 
 /** The documents that the app prints, in its present language. */
-export type Paper = { logbook(track: Track): Promise<NamedPdf> };
+export type Paper = {
+  logbook(track: Track): Promise<NamedPdf>;
+  plan(shown: SketchedPlan): Promise<NamedPdf>;
+};
 
 export function createPaper(
   { device, stores }: Base,
@@ -26,6 +30,10 @@ export function createPaper(
   }
 
   return {
+    async plan(shown) {
+      const { vessel } = fuel.state.getState();
+      return print(planPrintout(shown, vessel, device.clock.now(), wording.state.getState()));
+    },
     async logbook(track) {
       const trip = {
         track,

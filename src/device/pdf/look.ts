@@ -16,6 +16,19 @@ export const FOOTER_MM = 15;
 export const LINE_HEIGHT = 1.25;
 export const BLOCK_GAP_MM = 5;
 
+/** Dots and rings are given by their radius. */
+export const SKETCH = {
+  ink: INK,
+  frame: RULE,
+  route: ACCENT,
+  fontSize: 7.5,
+  thinMm: 0.25,
+  routeMm: 0.5,
+  dotMm: 0.6,
+  majorDotMm: 0.9,
+  ringMm: 1.7,
+};
+
 function padding(top: number, bottom: number): Styles['cellPadding'] {
   return { top, bottom, horizontal: 1.5 };
 }

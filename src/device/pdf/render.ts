@@ -7,8 +7,9 @@ import {
   type UserOptions,
 } from 'jspdf-autotable';
 
-import type { PrintedFact, PrintedTable, Printout } from '../../lib/printout';
+import { SKETCH_MM, type PrintedFact, type PrintedTable, type Printout } from '../../lib/printout';
 import { BLOCK_GAP_MM, FOOTER_MM, LINE_HEIGHT, MARGIN, STYLES } from './look';
+import { drawSketch } from './sketch';
 import { embedFonts, printable, type FontFiles } from './typeface';
 
 const PAGE_NUMBER_MM = 36;
@@ -121,6 +122,10 @@ export async function renderPdf(printout: Printout, fonts: FontFiles): Promise<U
   doc.setDocumentProperties({ title: name });
 
   let topMm = place(doc, MARGIN.top, headingBlock(doc, printout, widthMm));
+  if (printout.sketch) {
+    drawSketch(doc, printout.sketch, topMm);
+    topMm += SKETCH_MM.height + BLOCK_GAP_MM;
+  }
   for (const each of printout.tables) {
     // Fixes and alarms share this thread, and must not wait for a long document.
     await new Promise((resolve) => setTimeout(resolve));

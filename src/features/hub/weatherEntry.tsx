@@ -9,7 +9,7 @@ import { figureStyles } from '../../theme';
 import { Card, Note, Text } from '../../ui';
 import { joined } from '../cockpit/readouts';
 import { SmallCurve } from '../tides/SmallCurve';
-import { lackText, nextTurnTexts, stationText } from '../tides/tideWords';
+import { lackText, nextTurnTexts, stationText } from '../../i18n/tideText';
 import { useBoatPlace } from '../tides/useBoatPlace';
 import { useTides } from '../tides/useTides';
 import type { HubEntry } from './Hub';

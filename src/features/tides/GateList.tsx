@@ -9,7 +9,7 @@ import { overlap, spanOf } from '../../lib/tide/prediction';
 import { figureStyles, space } from '../../theme';
 import { Card, Note, Text } from '../../ui';
 import { joined } from '../cockpit/readouts';
-import { lackText, ruleText } from './tideWords';
+import { lackText, ruleText } from '../../i18n/tideText';
 import type { GateView } from './useGates';
 import type { ShownDays } from './useShownDays';
 

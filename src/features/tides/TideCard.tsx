@@ -11,7 +11,7 @@ import { space } from '../../theme';
 import { Card, IconButton, Note, Text } from '../../ui';
 import { joined } from '../cockpit/readouts';
 import { TideCurve } from './TideCurve';
-import { offsetText, stationText } from './tideWords';
+import { offsetText, stationText } from '../../i18n/tideText';
 import type { GateView } from './useGates';
 import type { ShownDays } from './useShownDays';
 

@@ -11,7 +11,7 @@ import { figureStyles, radius, space, useTheme } from '../../theme';
 import { Fitted, Icon, Text, Touchable } from '../../ui';
 import { joined } from '../cockpit/readouts';
 import { SmallCurve } from './SmallCurve';
-import { lackText, nextTurnTexts, stationText } from './tideWords';
+import { lackText, nextTurnTexts, stationText } from '../../i18n/tideText';
 import { useBoatPlace } from './useBoatPlace';
 import { useTides } from './useTides';
 

@@ -11,7 +11,7 @@ import { space } from '../../theme';
 import { Card, EmptyState, Note, Text } from '../../ui';
 import { GateList } from '../tides/GateList';
 import { TideCard } from '../tides/TideCard';
-import { lackText } from '../tides/tideWords';
+import { lackText } from '../../i18n/tideText';
 import { TurnTable } from '../tides/TurnTable';
 import { useGates } from '../tides/useGates';
 import { useShownDays } from '../tides/useShownDays';

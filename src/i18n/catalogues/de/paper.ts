@@ -5,6 +5,22 @@ export const paper: Translation<'paper'> = {
   making: 'PDF wird erstellt…',
   failed: 'Das PDF ließ sich nicht erstellen. Versuchen Sie es erneut.',
   made: 'Erstellt mit Alidade am %{moment}.',
+  plan: {
+    number: 'Nr.',
+    bearing: 'BRG',
+    leg: 'Abschnitt',
+    light: 'Licht',
+    arrival: 'Ankunft',
+    boat: 'Eigenes Schiff',
+    liveAt: 'Live-Plan, ab Schiffsposition',
+    window: 'Tidenfenster',
+    legend:
+      'BRG ist die rechtweisende Peilung des Abschnitts zum Wegpunkt. Der Kraftstoff zählt ab der Abfahrt. Ein Ring in der Skizze ist eine gezeitenabhängige Passage.',
+    tides:
+      'Die Gezeiten sind vorausberechnet und keine amtliche Tafel. Wind und Luftdruck ändern Zeiten und Höhen.',
+    disclaimer:
+      'Dieser Plan ist eine Navigationshilfe. Die Route ist nicht auf Tiefen oder Gefahren geprüft, und die Karten sind nicht amtlich. Die Verantwortung bleibt beim Skipper.',
+  },
   logbook: {
     export: 'Logbuch als PDF',
     start: 'Beginn',

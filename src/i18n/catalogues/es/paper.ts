@@ -5,6 +5,22 @@ export const paper: Translation<'paper'> = {
   making: 'Creando el PDF…',
   failed: 'No se pudo crear el PDF. Vuelve a intentarlo.',
   made: 'Creado con Alidade el %{moment}.',
+  plan: {
+    number: 'N.º',
+    bearing: 'BRG',
+    leg: 'Tramo',
+    light: 'Luz',
+    arrival: 'Llegada',
+    boat: 'Barco propio',
+    liveAt: 'Plan en directo, desde el barco',
+    window: 'Ventana de paso',
+    legend:
+      'BRG es la demora verdadera del tramo hasta ese waypoint. El combustible se cuenta desde la salida. Un círculo en el croquis es un paso condicionado por la marea.',
+    tides:
+      'Las mareas son una predicción, no una tabla oficial. El viento y la presión cambian las horas y las alturas.',
+    disclaimer:
+      'Este plan es una ayuda a la navegación. No se comprueban sondas ni peligros en la ruta, y las cartas no son oficiales. El patrón sigue siendo el responsable.',
+  },
   logbook: {
     export: 'Diario en PDF',
     start: 'Inicio',

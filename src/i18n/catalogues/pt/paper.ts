@@ -5,6 +5,22 @@ export const paper: Translation<'paper'> = {
   making: 'A criar o PDF…',
   failed: 'Não foi possível criar o PDF. Tente de novo.',
   made: 'Criado com o Alidade em %{moment}.',
+  plan: {
+    number: 'N.º',
+    bearing: 'BRG',
+    leg: 'Pernada',
+    light: 'Luz',
+    arrival: 'Chegada',
+    boat: 'A minha embarcação',
+    liveAt: 'Plano em direto, desde a embarcação',
+    window: 'Janela de passagem',
+    legend:
+      'BRG é o azimute verdadeiro da pernada até esse waypoint. O combustível conta desde a largada. Um círculo no esboço é uma passagem condicionada pela maré.',
+    tides:
+      'As marés são uma previsão, não uma tabela oficial. O vento e a pressão alteram as horas e as alturas.',
+    disclaimer:
+      'Este plano é uma ajuda à navegação. A rota não é verificada quanto a profundidades ou perigos, e as cartas não são oficiais. O comandante continua a ser o responsável.',
+  },
   logbook: {
     export: 'Diário em PDF',
     start: 'Início',

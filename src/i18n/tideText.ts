@@ -1,17 +1,16 @@
-import type { Gate, LatLon } from '../../../contract/records';
-import type { TideCache } from '../../../contract/tides';
-import type { Wording } from '../../i18n/wording';
-import type { BackendProblem } from '../../lib/backend';
-import { distanceNm } from '../../lib/geo/sphere';
-import { isNegligible, nextTurn, type Span } from '../../lib/tide/prediction';
-import { joined } from '../cockpit/readouts';
+import type { Gate, LatLon } from '../../contract/records';
+import type { TideCache } from '../../contract/tides';
+import type { Wording } from './wording';
+import type { BackendProblem } from '../lib/backend';
+import { distanceNm } from '../lib/geo/sphere';
+import { isNegligible, nextTurn, type Span } from '../lib/tide/prediction';
 
 /** "12 NM away · Heights above LAT". */
 export function stationText(tide: TideCache, place: LatLon, { t, format }: Wording): string {
-  return joined(
+  return [
     t('tides.away', { distance: format.distance(distanceNm(place, tide), 1).text }),
     t('tides.datum', { datum: tide.datum }),
-  );
+  ].join(' · ');
 }
 
 /** "LW 16:52" and "0.8 m". */

@@ -1,0 +1,72 @@
+import { SKETCH_MM, type PrintedSketch, type SketchPoint } from '../../lib/printout';
+
+const HALF_LINE_MM = 1.2;
+const GAP_MM = 3;
+/** Between two labels on one line, so that 4 and 5 are not read as 45. */
+const SPACING_MM = 1;
+/** Clear of the frame, the north arrow and the scale. */
+const ROOM = { left: 1.5, top: 2.5, right: SKETCH_MM.width - 8, bottom: SKETCH_MM.height - 8 };
+
+/** At its left end, half-way up. */
+type Label = SketchPoint & { text: string };
+
+/** The sketch is divided into square millimetres, which are taken or free. */
+const cellAt = (x: number, y: number): number => Math.round(y) * SKETCH_MM.width + Math.round(x);
+
+function cellsUnder({ x, y }: SketchPoint, widthMm: number): number[] {
+  const cells: number[] = [];
+  for (let across = Math.round(x); across <= Math.round(x + widthMm); across++) {
+    for (let down = Math.round(y - HALF_LINE_MM); down <= Math.round(y + HALF_LINE_MM); down++) {
+      cells.push(cellAt(across, down));
+    }
+  }
+  return cells;
+}
+
+function cellsAlong(from: SketchPoint, to: SketchPoint): number[] {
+  const [across, down] = [to.x - from.x, to.y - from.y];
+  const steps = Math.ceil(Math.hypot(across, down));
+  return Array.from({ length: steps }, (_, step) =>
+    cellAt(from.x + (across * step) / steps, from.y + (down * step) / steps),
+  );
+}
+
+function placesAround({ x, y }: SketchPoint, widthMm: number): SketchPoint[] {
+  const beside = [x + GAP_MM, x - GAP_MM - widthMm].map((left) => ({ x: left, y }));
+  const overOrUnder = [x - widthMm / 2, x, x - widthMm].flatMap((left) =>
+    [-1, 1].map((side) => ({ x: left, y: y + side * (GAP_MM + HALF_LINE_MM / 2) })),
+  );
+  return [...beside, ...overOrUnder].filter(
+    (at) =>
+      at.x >= ROOM.left && at.x + widthMm <= ROOM.right && at.y >= ROOM.top && at.y <= ROOM.bottom,
+  );
+}
+
+/** No label covers the route, a mark or another label. A mark with no room goes without. */
+export function placeLabels(
+  { line, marks }: PrintedSketch,
+  widthOf: (text: string) => number,
+): Label[] {
+  const taken = new Set([
+    ...line.slice(1).flatMap((to, index) => cellsAlong(line[index], to)),
+    ...marks.flatMap(({ x, y }) => cellsUnder({ x: x - HALF_LINE_MM, y }, 2 * HALF_LINE_MM)),
+  ]);
+  return [...marks]
+    .sort((a, b) => Number(b.major) - Number(a.major))
+    .flatMap((mark) => {
+      for (const text of mark.labels) {
+        const widthMm = widthOf(text);
+        const free = placesAround(mark, widthMm).find(
+          (at) => !cellsUnder(at, widthMm).some((cell) => taken.has(cell)),
+        );
+        if (!free) continue;
+        for (const cell of cellsUnder(
+          { ...free, x: free.x - SPACING_MM },
+          widthMm + 2 * SPACING_MM,
+        ))
+          taken.add(cell);
+        return { ...free, text };
+      }
+      return [];
+    });
+}

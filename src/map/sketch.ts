@@ -1,0 +1,46 @@
+import type { LatLon } from '../../contract/records';
+import type { Wording } from '../i18n/wording';
+import type { Plan } from '../lib/plan/plan';
+import { SKETCH_MM, type PrintedSketch, type SketchPoint } from '../lib/printout';
+import { lineFeature } from './features';
+import { fitViewpoint } from './fit';
+import { fromLngLat, offsetOf } from './mercator';
+import { scaleFor } from './scale';
+
+const PX_PER_MM = 4;
+const SIZE = { width: SKETCH_MM.width * PX_PER_MM, height: SKETCH_MM.height * PX_PER_MM };
+/** Room for names at the sides, and for the scale below. */
+const PADDING = { top: 32, right: 90, bottom: 52, left: 90 };
+/** A longer route has names only at its ends and gates. */
+const MAX_NAMED = 12;
+
+/** The route as the chart would draw it, with the waypoints numbered as in the plan's table. */
+export function sketchPlan({ boat, rows }: Plan, { t, format }: Wording): PrintedSketch {
+  const stops = [...(boat ? [boat] : []), ...rows.map(({ waypoint }) => waypoint)];
+  const path = stops.flatMap((to, index) =>
+    lineFeature(stops[index - 1] ?? to, to)
+      .geometry.coordinates.slice(1)
+      .map(fromLngLat),
+  );
+  const viewpoint = fitViewpoint(path, SIZE, PADDING);
+  const scale = scaleFor(viewpoint, format);
+
+  function onPaper(position: LatLon): SketchPoint {
+    const { x, y } = offsetOf(viewpoint, position);
+    return { x: (x + SIZE.width / 2) / PX_PER_MM, y: (y + SIZE.height / 2) / PX_PER_MM };
+  }
+
+  const marks = rows.map(({ waypoint, gate }, index) => {
+    const major = gate !== null || index === 0 || index === rows.length - 1;
+    const number = format.number(index + 1);
+    const named = major || rows.length <= MAX_NAMED ? [`${number} ${waypoint.name}`] : [];
+    return { ...onPaper(waypoint), labels: [...named, number], major, ringed: gate !== null };
+  });
+  if (boat)
+    marks.push({ ...onPaper(boat), labels: [t('paper.plan.boat')], major: true, ringed: false });
+  return {
+    line: path.map(onPaper),
+    marks,
+    scale: { text: scale.text, lengthMm: scale.widthPx / PX_PER_MM },
+  };
+}
