@@ -52,12 +52,17 @@ const sortIndexSchema = z.number();
 export const folderSchema = stampSchema.extend({ name: nameSchema, sortIndex: sortIndexSchema });
 export type Folder = z.infer<typeof folderSchema>;
 
+export const plannedSpeedSchema = z.number().min(0.5).max(80);
+
 export const routeSchema = stampSchema.extend({
   name: nameSchema,
   /** May name a folder that is deleted or has not arrived. The route then shows outside any. */
   folderId: stampSchema.shape.id.nullable().default(null),
   sortIndex: sortIndexSchema,
   waypoints: z.array(waypointSchema).min(MIN_WAYPOINTS).max(MAX_WAYPOINTS),
+  /** Without one, the passage plan leaves now. */
+  departureAt: timeSchema.optional(),
+  plannedSpeedKn: plannedSpeedSchema.optional(),
 });
 export type Route = z.infer<typeof routeSchema>;
 

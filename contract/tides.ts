@@ -5,7 +5,7 @@ import { latLonSchema, timeSchema } from './records';
 /** A station farther off says nothing about the tide at a place. */
 export const MAX_STATION_DISTANCE_NM = 100;
 const DEFAULT_DAYS = 7;
-const MAX_DAYS = 31;
+export const MAX_TIDE_DAYS = 31;
 
 export const TIDE_ERROR_CODES = [
   /** None within `MAX_STATION_DISTANCE_NM`. */
@@ -55,7 +55,7 @@ const numberParameter = z.string().trim().min(1).transform(Number);
 export const tideQuerySchema = z.object({
   lat: numberParameter.pipe(latLonSchema.shape.lat),
   lon: numberParameter.pipe(latLonSchema.shape.lon),
-  days: numberParameter.pipe(z.int().min(1).max(MAX_DAYS)).default(DEFAULT_DAYS),
+  days: numberParameter.pipe(z.int().min(1).max(MAX_TIDE_DAYS)).default(DEFAULT_DAYS),
   from: z
     .string()
     // An offset's plus sign arrives as a space unless it was escaped.

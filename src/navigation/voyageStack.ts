@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { EditRouteScreen } from '../screens/voyage/EditRouteScreen';
 import { MarksScreen } from '../screens/voyage/MarksScreen';
 import { NewRouteScreen } from '../screens/voyage/NewRouteScreen';
+import { PlanScreen } from '../screens/voyage/PlanScreen';
 import { RouteScreen } from '../screens/voyage/RouteScreen';
 import { RoutesScreen } from '../screens/voyage/RoutesScreen';
 import { VesselFormScreen } from '../screens/voyage/VesselFormScreen';
@@ -20,6 +21,7 @@ export const voyageStack = createNativeStackNavigator({
     NewRoute: { screen: NewRouteScreen, linking: 'routes/new' },
     Route: { screen: RouteScreen, linking: 'routes/:id' },
     EditRoute: { screen: EditRouteScreen, linking: 'routes/:id/edit' },
+    Plan: { screen: PlanScreen, linking: 'plan' },
     Weather: { screen: WeatherScreen, linking: 'weather' },
     Marks: { screen: MarksScreen, linking: 'marks' },
     Vessel: { screen: VesselScreen, linking: 'vessel' },

@@ -23,6 +23,7 @@ import { startPacks, type Packs } from './packs';
 import { createPaper, type Paper } from './paper';
 import { createPosition, type Position } from './position';
 import { startPositionAlarm } from './positionAlarm';
+import { followProgress, type Progress } from './progress';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
 import { startStoppedWarning } from './stoppedWarning';
@@ -50,6 +51,7 @@ export type Services = Pick<
     trips: Trips;
     library: Library;
     helm: Helm;
+    progress: Progress;
     mob: Mob;
     distressPositions: DistressPositions;
     fuel: Fuel;
@@ -127,6 +129,7 @@ export async function startServices(device: Device): Promise<Services> {
     trips: createTrips(base),
     library: createLibrary(base),
     helm,
+    progress: followProgress(base, position, helm),
     mob,
     distressPositions: createDistressPositions(base, logbook),
     fuel,

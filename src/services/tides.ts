@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LatLon } from '../../contract/records';
+import { MAX_TIDE_DAYS } from '../../contract/tides';
 import type { BackendProblem } from '../lib/backend';
-import { HOUR_MS, isoTime, MINUTE_MS } from '../lib/measures';
+import { clamp, DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../lib/measures';
 import { gatesNear, gatesOf, gateTarget } from '../lib/tide/gates';
 import { spanOf } from '../lib/tide/prediction';
 import {
@@ -19,18 +20,18 @@ import type { Base } from './base';
 /** Far enough back for the tide that holds a gate open now. */
 const LOOK_BACK_MS = 12 * HOUR_MS;
 const NEEDED_AHEAD_MS = 48 * HOUR_MS;
-/** Each is a day more than lies ahead, for the look back. */
-const LOOK_DAYS = 3;
+/** A day more than lies ahead, for the look back. */
 const DOWNLOAD_DAYS = 8;
+export const TIDE_REACH_DAYS = MAX_TIDE_DAYS - 1;
 const RETRY_MS = 5 * MINUTE_MS;
 
-type Attempt = { at: number; loading: boolean; problem: BackendProblem | null };
+type Attempt = { at: number; days: number; loading: boolean; problem: BackendProblem | null };
 
 export type Tides = {
   state: Readable<{ stored: StoredTide[] }>;
   /** The last request under each `targetKey`. */
   attempts: Readable<Record<string, Attempt | undefined>>;
-  /** Fetches the next two days unless they are stored or were just asked for. Cheap to repeat. */
+  /** Fetches the days that are needed unless they are stored or were just asked for. Cheap to repeat. */
   want(target: TideTarget): void;
   /** As `want`, but at once. */
   retry(target: TideTarget): void;
@@ -42,13 +43,15 @@ export function createTides({ device: { backend, clock }, stores }: Base): Tides
   const { tides, routes, navigation } = stores;
   const attempts = createStore<Record<string, Attempt | undefined>>(() => ({}));
 
+  const startMs = (): number => Math.floor(clock.now() / HOUR_MS) * HOUR_MS - LOOK_BACK_MS;
+
   async function fetchDays(target: TideTarget, days: number): Promise<BackendProblem | null> {
     const note = (loading: boolean, problem: BackendProblem | null): void =>
-      attempts.setState({ [targetKey(target)]: { at: clock.monotonic(), loading, problem } });
+      attempts.setState({ [targetKey(target)]: { at: clock.monotonic(), days, loading, problem } });
     note(true, null);
     const answer = await backend.tides({
       ...roundedPosition(target),
-      from: isoTime(Math.floor(clock.now() / HOUR_MS) * HOUR_MS - LOOK_BACK_MS),
+      from: isoTime(startMs()),
       days,
       station: target.stationId ?? undefined,
     });
@@ -64,10 +67,14 @@ export function createTides({ device: { backend, clock }, stores }: Base): Tides
 
   function fetchIfLacking(target: TideTarget, pauseMs: number): void {
     const last = attempts.getState()[targetKey(target)];
-    if (last && (last.loading || clock.monotonic() - last.at < pauseMs)) return;
+    const aheadMs = (target.untilMs ?? 0) - clock.now();
+    const untilMs = clock.now() + clamp(aheadMs, NEEDED_AHEAD_MS, TIDE_REACH_DAYS * DAY_MS);
+    const days = Math.ceil((untilMs - startMs()) / DAY_MS);
+    if (last?.loading) return;
+    if (last && days <= last.days && clock.monotonic() - last.at < pauseMs) return;
     const found = findTide(tides.state.getState().stored, target, clock.now());
-    const enough = found && spanOf(found.tide).toMs >= clock.now() + NEEDED_AHEAD_MS;
-    if (!enough || found.substitute) void fetchDays(target, LOOK_DAYS);
+    const enough = found && spanOf(found.tide).toMs >= untilMs;
+    if (!enough || found.substitute) void fetchDays(target, days);
   }
 
   return {

@@ -1,45 +1,16 @@
-import { failingBackend } from '../../src/lib/backend';
-import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../../src/lib/measures';
+import { DAY_MS, HOUR_MS, isoTime } from '../../src/lib/measures';
 import { combine, reversedWaypoints } from '../../src/lib/route/combine';
 import { applyEdit, hasChanges, openDraft } from '../../src/lib/route/draft';
 import { gatesNear, gateStateAt, gateWindows } from '../../src/lib/tide/gates';
 import { isNegligible, levelAt, levelsIn, spanOf } from '../../src/lib/tide/prediction';
 import { findTide } from '../../src/lib/tide/stored';
 import { launch } from '../fakes/app';
-import { fakeDevice, START } from '../fakes/device';
+import { START } from '../fakes/device';
+import { launchOnline, predict } from '../fakes/tides';
 
 const COWES = { lat: 50.7791, lon: -1.2973 };
 const GATE = { stationId: 'a&b/<1>', reference: 'HW', hoursBefore: 1, hoursAfter: 4.5 };
 const hours = (count) => START + count * HOUR_MS;
-
-/** A tide of twelve hours with high water at START, at a station just where it is asked for. */
-function predict({ lat, lon, from, days, station }, amplitudeM = 2) {
-  const curve = Array.from({ length: days * 96 + 1 }, (_, step) => {
-    const atMs = Date.parse(from) + step * 15 * MINUTE_MS;
-    return {
-      t: isoTime(atMs),
-      heightM: amplitudeM * Math.cos(((atMs - START) / (6 * HOUR_MS)) * Math.PI),
-    };
-  });
-  const events = curve
-    .filter(({ heightM }) => Math.abs(heightM) > amplitudeM * 0.9999)
-    .map((sample) => ({ ...sample, kind: sample.heightM > 0 ? 'HW' : 'LW' }));
-  const about = { name: 'Quay', datum: 'LAT', attribution: 'Test', distanceNm: 0, fetchedAt: from };
-  return {
-    ...about,
-    stationId: station ?? `at ${lat}`,
-    lat,
-    lon,
-    validUntil: curve.at(-1).t,
-    curve,
-    events,
-  };
-}
-
-async function launchOnline() {
-  const tides = jest.fn(async (query) => ({ ok: true, value: predict(query) }));
-  return launch({ ...fakeDevice(), backend: { ...failingBackend('unreachable'), tides } });
-}
 
 const found = (app, target = COWES) =>
   findTide(app.tides.state.getState().stored, target, app.clock.now());

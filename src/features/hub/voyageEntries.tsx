@@ -16,6 +16,7 @@ import { VESSEL_ICONS } from '../vessel/vesselIcons';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
 import { MARKS_ENTRY } from './marksEntry';
+import { PLAN_ENTRY } from './planEntry';
 import { WEATHER_ENTRY } from './weatherEntry';
 
 const NEWEST_ROUTES = 3;
@@ -96,6 +97,6 @@ function TankAndCurve(): ReactNode {
 
 /** Each list is a column, to which further entries are added. */
 export const VOYAGE_ENTRIES: HubEntry[][] = [
-  [{ Link: RoutesLink, Glimpse: NewestRoutes }, MARKS_ENTRY],
+  [{ Link: RoutesLink, Glimpse: NewestRoutes }, PLAN_ENTRY, MARKS_ENTRY],
   [WEATHER_ENTRY, { Link: VesselLink, Glimpse: TankAndCurve }],
 ];

@@ -8,18 +8,18 @@ import { figureStyles, space, touch } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
 import { joined } from '../cockpit/readouts';
 
-const FIGURE_WIDTH = 48;
+const FIGURE_WIDTH = 42;
 
-/** Rows are all as high, so that a list of thousands can jump to any of them. */
+/** Known beforehand, so that a list of thousands can jump to any row. */
 export function useLegRowHeight(): number {
   return Math.ceil(touch.normal * Math.max(1, useWindowDimensions().fontScale));
 }
 
-function useFigureColumn(): TextStyle {
+export function useFigureColumn(): TextStyle {
   return { minWidth: FIGURE_WIDTH * useWindowDimensions().fontScale, textAlign: 'right' };
 }
 
-export function LegHead({ gripped }: Pick<Props, 'gripped'>): ReactNode {
+export function LegHead({ gripped, children }: Pick<Props, 'gripped' | 'children'>): ReactNode {
   const { t, format } = useWording();
   const column = useFigureColumn();
   return (
@@ -33,6 +33,7 @@ export function LegHead({ gripped }: Pick<Props, 'gripped'>): ReactNode {
       <Text variant="small" color="muted" style={column}>
         {format.unit('distance')}
       </Text>
+      {children}
     </View>
   );
 }
@@ -45,10 +46,21 @@ type Props = {
   /** A grip stands before the row. */
   gripped: boolean;
   onPress: (waypoint: Waypoint) => void;
+  /** Further columns, and what a screen reader says for them. */
+  children?: ReactNode;
+  spokenMore?: string;
 };
 
 /** A waypoint with the bearing and length of the leg that ends at it. */
-export function LegRow({ from, to, selected, gripped, onPress }: Props): ReactNode {
+export function LegRow({
+  from,
+  to,
+  selected,
+  gripped,
+  onPress,
+  children,
+  spokenMore = '',
+}: Props): ReactNode {
   const { t, format } = useWording();
   const height = useLegRowHeight();
   const figure = [figureStyles.xs, useFigureColumn()];
@@ -64,7 +76,7 @@ export function LegRow({ from, to, selected, gripped, onPress }: Props): ReactNo
   return (
     <Touchable
       testID="route-waypoint"
-      aria-label={to.gate ? joined(spoken, t('tides.form.gate')) : spoken}
+      aria-label={joined(spoken, spokenMore, to.gate !== undefined && t('tides.form.gate'))}
       aria-current={selected}
       onPress={() => onPress(to)}
       style={[styles.row, styles.fill, { height }, gripped && styles.pastGrip]}
@@ -72,13 +84,14 @@ export function LegRow({ from, to, selected, gripped, onPress }: Props): ReactNo
       <Text variant="strong" numberOfLines={2} style={styles.fill}>
         {name}
       </Text>
-      {to.gate && <Icon name="waves" size="sm" color="accent" />}
+      {to.gate && !children && <Icon name="waves" size="sm" color="accent" />}
       {leg && (
         <>
           <Text style={figure}>{leg.bearing.value}</Text>
           <Text style={figure}>{leg.distance.value}</Text>
         </>
       )}
+      {children}
     </Touchable>
   );
 }

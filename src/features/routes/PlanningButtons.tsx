@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
-import { Button, IconButton, type IconName } from '../../ui';
+import { Button, Columns, IconButton, type IconName } from '../../ui';
 import { usePlanningLayout } from './usePlanningLayout';
 
 type Action = { label: string; icon: IconName; onPress: () => void; disabled?: boolean };
@@ -13,9 +13,11 @@ type Props = { primary: Action; others: Action[] };
 export function PlanningButtons({ primary, others }: Props): ReactNode {
   return usePlanningLayout() === 'wide' ? (
     <>
-      {others.map((action) => (
-        <Button key={action.icon} {...action} variant="secondary" />
-      ))}
+      <Columns>
+        {others.map((action) => (
+          <Button key={action.icon} {...action} variant="secondary" style={styles.level} />
+        ))}
+      </Columns>
       <Button {...primary} />
     </>
   ) : (
@@ -30,5 +32,6 @@ export function PlanningButtons({ primary, others }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
+  level: { flexGrow: 1 },
   fill: { flex: 1 },
 });

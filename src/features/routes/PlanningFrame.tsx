@@ -1,12 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { space, useTheme, widths } from '../../theme';
 import { InsetsTaken, Screen } from '../../ui';
 import { usePlanningLayout } from './usePlanningLayout';
 
 /** Leaves the chart about half of a small phone on its side. */
 const LOW_PANE_WIDTH = 300;
+/** Holds the plan's columns beside a grip and a name. */
+const DESKTOP_PANE_WIDTH = 460;
 
 type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'onBack' | 'actions' | 'footer'> & {
   chart: ReactNode;
@@ -18,6 +21,7 @@ type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'onBack' | 'actions' 
 /** A route's chart with its inspector. */
 export function PlanningFrame({ chart, only, children, ...screen }: Props): ReactNode {
   const layout = usePlanningLayout();
+  const paneWidth = useLayout().desktop ? DESKTOP_PANE_WIDTH : widths.sidePane;
   const edge = { borderColor: useTheme().colors.line };
 
   if (layout === 'stacked') {
@@ -38,9 +42,7 @@ export function PlanningFrame({ chart, only, children, ...screen }: Props): Reac
   return (
     <View style={styles.panes}>
       <InsetsTaken right>{chart}</InsetsTaken>
-      <View
-        style={[styles.pane, edge, { width: layout === 'low' ? LOW_PANE_WIDTH : widths.sidePane }]}
-      >
+      <View style={[styles.pane, edge, { width: layout === 'low' ? LOW_PANE_WIDTH : paneWidth }]}>
         <InsetsTaken left>
           <Screen {...screen} scroll={false}>
             <View style={[styles.column, styles.toFooter]}>{children}</View>

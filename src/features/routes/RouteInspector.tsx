@@ -1,17 +1,25 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
+import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
-import { MenuButton } from '../../ui';
+import { IconButton, MenuButton } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
 import { useStoreCharts } from '../packs/useStoreCharts';
+import { FuelCard } from '../plan/FuelCard';
+import { PlanInputs } from '../plan/PlanInputs';
+import { PlanNotes } from '../plan/PlanNotes';
+import { PlanTable } from '../plan/PlanTable';
+import { PlanTotals } from '../plan/PlanTotals';
+import { usePlan } from '../plan/usePlan';
+import { usePlanExport } from '../plan/usePlanExport';
 import { useRuler } from '../ruler/useRuler';
-import { LegTable } from './LegTable';
+import { ActiveBadge } from './ActiveBadge';
 import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
 import { RouteChart } from './RouteChart';
-import { RouteFigures } from './RouteFigures';
 import { useActiveRouteId } from './useActiveRouteId';
 import { useMoveWaypoint } from './useMoveWaypoint';
 import { useRouteActions } from './useRouteActions';
@@ -21,10 +29,18 @@ type Props = { route: Route };
 
 export function RouteInspector({ route }: Props): ReactNode {
   const { name, waypoints } = route;
-  const { toLibrary } = useRouteLinks();
+  const { t } = useWording();
+  const { toLibrary, toPlan } = useRouteLinks();
   const { activate, edit, rename, reverse, join, exportGpx, remove, sheets } =
     useRouteActions(route);
   const charts = useStoreCharts(route);
+  const plan = usePlan(route, null);
+  const exportPdf = usePlanExport(name, plan);
+  const openPlan = {
+    label: t('plan.title'),
+    icon: 'timetable',
+    onPress: () => toPlan(route.id),
+  } as const;
   const active = useActiveRouteId() === route.id;
   const { desktop } = useLayout();
   const moveWaypoint = useMoveWaypoint(route);
@@ -32,8 +48,10 @@ export function RouteInspector({ route }: Props): ReactNode {
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
 
-  // An edit may have taken the route out of view.
-  useEffect(() => camera.current?.fit(waypoints), [waypoints]);
+  // An edit may have taken the route out of view. A new departure leaves the chart as it is.
+  const path = waypoints.map(({ lat, lon }) => [lat, lon]).join();
+  const fit = useEffectEvent(() => camera.current?.fit(waypoints));
+  useEffect(() => fit(), [path]);
 
   function leaveAndRemove(): void {
     toLibrary();
@@ -52,12 +70,22 @@ export function RouteInspector({ route }: Props): ReactNode {
       title={name}
       onBack={toLibrary}
       actions={
-        <MenuButton
-          title={name}
-          items={[rename, reverse, join, exportGpx, { ...remove, onPress: leaveAndRemove }]}
-        />
+        <>
+          <IconButton {...edit} />
+          <MenuButton
+            title={name}
+            items={[
+              openPlan,
+              rename,
+              reverse,
+              join,
+              exportGpx,
+              { ...remove, onPress: leaveAndRemove },
+            ]}
+          />
+        </>
       }
-      footer={<PlanningButtons primary={activate} others={[edit, charts.action]} />}
+      footer={<PlanningButtons primary={activate} others={[charts.action, exportPdf]} />}
       chart={
         <RouteChart
           camera={camera}
@@ -68,10 +96,22 @@ export function RouteInspector({ route }: Props): ReactNode {
         />
       }
     >
-      <RouteFigures waypoints={waypoints} active={active} />
-      {charts.view}
-      <LegTable
-        waypoints={waypoints}
+      <PlanTable
+        plan={plan}
+        above={
+          <>
+            {active && (
+              <View style={styles.badge}>
+                <ActiveBadge />
+              </View>
+            )}
+            <PlanTotals plan={plan} />
+            {charts.view}
+            <PlanInputs route={route} plan={plan} />
+            <PlanNotes route={route} plan={plan} />
+            {(plan.fuel?.lowBy || plan.fuel?.beyondCurve) && <FuelCard fuel={plan.fuel} />}
+          </>
+        }
         selectedId={selectedId}
         onPress={(waypoint) => {
           select(waypoint.id);
@@ -84,3 +124,5 @@ export function RouteInspector({ route }: Props): ReactNode {
     </PlanningFrame>
   );
 }
+
+const styles = StyleSheet.create({ badge: { flexDirection: 'row' } });

@@ -6,6 +6,8 @@ type RouteLinks = {
   toRoute(id: string): void;
   toNewRoute(): void;
   toEditor(id: string): void;
+  /** Without an id, the plan of the active route. */
+  toPlan(id?: string): void;
   toChart(): void;
 };
 
@@ -16,6 +18,7 @@ export function useRouteLinks(): RouteLinks {
     toRoute: (id) => navigation.navigate('Voyage', { screen: 'Route', params: { id } }),
     toNewRoute: () => navigation.navigate('Voyage', { screen: 'NewRoute' }),
     toEditor: (id) => navigation.navigate('Voyage', { screen: 'EditRoute', params: { id } }),
+    toPlan: (id) => navigation.navigate('Voyage', { screen: 'Plan', params: id ? { id } : {} }),
     toChart: () => navigation.navigate('Chart'),
   };
 }

@@ -23,7 +23,7 @@ export type PlanFuel = {
 export function planFuel(
   rows: readonly { waypoint: Waypoint; fuelL: number | null }[],
   { type, fuel: system }: Vessel,
-  { levelL }: Tank,
+  { levelL }: Pick<Tank, 'levelL'>,
   speedKn: number,
 ): PlanFuel | null {
   const neededL = rows.at(-1)?.fuelL ?? null;

@@ -22,7 +22,7 @@ export type PlanInput = {
   /** Only a later departure than this is advised. */
   nowMs: number;
   vessel: Vessel | null;
-  tank: Tank | null;
+  tank: Pick<Tank, 'levelL' | 'calibrationFactor'> | null;
   tides: readonly StoredTide[];
   /** The best first. */
   grids: readonly Grid[];

@@ -18,7 +18,11 @@ export const storedTideSchema = z.object({
 export type StoredTide = z.infer<typeof storedTideSchema>;
 
 /** A place, with its nearest station unless one is named. */
-export type TideTarget = LatLon & { stationId?: string | null };
+export type TideTarget = LatLon & {
+  stationId?: string | null;
+  /** For a tide that is needed beyond the next two days. */
+  untilMs?: number;
+};
 
 /** A `substitute` is only the nearest of those that happen to be stored. */
 export type FoundTide = { tide: TideCache; substitute: boolean };

@@ -41,6 +41,7 @@ export const plan: Translation<'plan'> = {
     closedUntil: 'Nicht passierbar bis %{time}',
     noData: 'Für diese Passage und Zeit sind keine Gezeitendaten gespeichert.',
     noEta: 'Ohne Ankunftszeit lässt sich diese Passage nicht prüfen.',
+    predicted: 'Die Gezeiten sind Vorhersagen, keine amtliche Tafel.',
     tooFar:
       'Gezeitendaten reichen %{days}\u00a0Tage voraus. Prüfen Sie die Passagen später erneut.',
   },

@@ -40,6 +40,7 @@ export const plan = {
     closedUntil: 'Gate closed until %{time}',
     noData: 'No tide data is stored for this gate at that time.',
     noEta: 'Without an ETA, this tidal gate cannot be checked.',
+    predicted: 'Tides are predictions, not an official table.',
     tooFar: 'Tide data reaches %{days}\u00a0days ahead. Check the gates again nearer the time.',
   },
   advice: {

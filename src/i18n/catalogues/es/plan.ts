@@ -42,6 +42,7 @@ export const plan: Translation<'plan'> = {
     closedUntil: 'Paso cerrado hasta %{time}',
     noData: 'No hay datos de marea guardados para este paso a esa hora.',
     noEta: 'Sin hora de llegada no se puede comprobar este paso.',
+    predicted: 'Las mareas son predicciones, no una tabla oficial.',
     tooFar:
       'Los datos de marea cubren los próximos %{days}\u00a0días. Comprueba los pasos más adelante.',
   },

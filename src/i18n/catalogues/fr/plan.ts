@@ -42,6 +42,7 @@ export const plan: Translation<'plan'> = {
     closedUntil: 'Passage fermé jusqu’à %{time}',
     noData: 'Aucune donnée de marée enregistrée pour ce passage à cette heure.',
     noEta: 'Sans heure d’arrivée, ce passage ne peut pas être vérifié.',
+    predicted: 'Les marées sont des prédictions, pas un annuaire officiel.',
     tooFar:
       'Les données de marée couvrent les %{days}\u00a0prochains jours. Vérifiez les passages à l’approche du départ.',
   },

@@ -42,6 +42,7 @@ export const plan: Translation<'plan'> = {
     closedUntil: 'Passagem fechada até %{time}',
     noData: 'Não há dados de maré guardados para esta passagem a essa hora.',
     noEta: 'Sem hora de chegada não é possível verificar esta passagem.',
+    predicted: 'As marés são previsões, não uma tabela oficial.',
     tooFar:
       'Os dados de maré cobrem os próximos %{days}\u00a0dias. Verifique as passagens mais perto da data.',
   },

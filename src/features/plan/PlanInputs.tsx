@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Route } from '../../../contract/records';
+import { useWording } from '../../hooks/useWording';
+import { momentText } from '../../i18n/planText';
+import type { Plan } from '../../lib/plan/plan';
+import { radius, space, useTheme } from '../../theme';
+import { Text, Touchable } from '../../ui';
+import { joined } from '../cockpit/readouts';
+import { DepartureSheet } from './DepartureSheet';
+import { SpeedSheet } from './SpeedSheet';
+
+type BoxProps = { label: string; value: string; testID: string; onPress: (() => void) | null };
+
+function Box({ label, value, testID, onPress }: BoxProps): ReactNode {
+  const { colors } = useTheme();
+  const ground = {
+    backgroundColor: onPress ? colors.surface : colors.raised,
+    borderColor: colors.line,
+  };
+  const box = {
+    testID,
+    style: [styles.box, ground],
+    children: (
+      <>
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+        <Text>{value}</Text>
+      </>
+    ),
+  };
+  return onPress ? (
+    <Touchable {...box} aria-label={joined(label, value)} onPress={onPress} />
+  ) : (
+    <View {...box} accessible />
+  );
+}
+
+type Props = { route: Route; plan: Plan };
+
+/** Departure and speed. In live mode the boat sets both. */
+export function PlanInputs({ route, plan }: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { boat, departureMs, speedKn } = plan;
+  const [editing, edit] = useState<'departure' | 'speed' | null>(null);
+  const offset = format.utcOffset(departureMs);
+  const sheet = { route, onClose: () => edit(null) };
+  return (
+    <View style={styles.line}>
+      <Box
+        testID="plan-departure"
+        label={t(boat ? 'plan.live.from' : 'plan.departure.label', { offset })}
+        value={
+          route.departureAt && !boat
+            ? momentText(departureMs, wording)
+            : t('plan.departure.nowAt', { time: format.time(departureMs) })
+        }
+        onPress={boat ? null : () => edit('departure')}
+      />
+      <Box
+        testID="plan-speed"
+        label={t(boat ? 'plan.live.speed' : 'plan.speed')}
+        value={format.speed(speedKn).text}
+        onPress={boat ? null : () => edit('speed')}
+      />
+      {editing === 'departure' && <DepartureSheet {...sheet} departureMs={departureMs} />}
+      {editing === 'speed' && speedKn !== null && <SpeedSheet {...sheet} speedKn={speedKn} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  box: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  },
+});

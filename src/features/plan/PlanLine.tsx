@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Waypoint } from '../../../contract/records';
+import { useWording } from '../../hooks/useWording';
+import { UNKNOWN } from '../../i18n/numerals';
+import { lightText, newDayText, planWindText } from '../../i18n/planText';
+import type { Plan } from '../../lib/plan/plan';
+import { figureStyles, iconSize, space } from '../../theme';
+import { Icon, Text } from '../../ui';
+import { joined } from '../cockpit/readouts';
+import { LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
+import { GateDetails } from './GateDetails';
+
+const LIGHT_ICONS = {
+  day: { name: 'weather-sunny', color: 'warning' },
+  twilight: { name: 'weather-sunset', color: 'warning' },
+  night: { name: 'weather-night', color: 'muted' },
+} as const;
+const ETA_WIDTH = 52;
+const WIND_WIDTH = 128;
+
+type Props = {
+  plan: Plan;
+  index: number;
+  /** Where the forecast stands, if it is shown. */
+  wind?: 'beside' | 'below';
+  selected: boolean;
+  grip: ReactNode;
+  onPress: (waypoint: Waypoint) => void;
+};
+
+export function PlanHead({
+  plan,
+  wind,
+  gripped,
+}: Pick<Props, 'plan' | 'wind'> & { gripped: boolean }): ReactNode {
+  const { t, format } = useWording();
+  const column = useFigureColumn();
+  const head = { variant: 'small', color: 'muted' } as const;
+  return (
+    <LegHead gripped={gripped}>
+      <Text {...head} style={styles.eta}>
+        {t('plan.eta')}
+      </Text>
+      <View style={styles.light} />
+      {plan.fuel && (
+        <Text {...head} style={column}>
+          {format.unit('volume')}
+        </Text>
+      )}
+      {wind === 'beside' && (
+        <Text {...head} variant="label" style={styles.wind}>
+          {t('plan.wind')}
+        </Text>
+      )}
+    </LegHead>
+  );
+}
+
+export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const column = useFigureColumn();
+  const row = plan.rows[index];
+  const newDay = newDayText(plan, index, wording);
+  const eta = format.time(row.etaMs);
+  const fuel = plan.fuel && row.leg && format.volume(row.fuelL);
+  const forecast = row.wind && planWindText(row.wind, wording);
+
+  return (
+    <>
+      {newDay && (
+        <Text variant="captionStrong" color="accent" style={styles.day}>
+          {newDay}
+        </Text>
+      )}
+      <View style={styles.line}>
+        {grip}
+        <LegRow
+          from={plan.rows[index - 1]?.waypoint ?? plan.boat ?? undefined}
+          to={row.waypoint}
+          selected={selected}
+          gripped={Boolean(grip)}
+          onPress={onPress}
+          spokenMore={joined(
+            `${t('plan.eta')} ${eta}`,
+            row.light && lightText(row.light, wording),
+            fuel && fuel.spoken,
+            wind === 'beside' && forecast && `${t('plan.wind')} ${forecast}`,
+          )}
+        >
+          <Text style={[figureStyles.xs, styles.eta]}>{eta}</Text>
+          <View style={styles.light}>
+            {row.light && <Icon {...LIGHT_ICONS[row.light]} size="sm" />}
+          </View>
+          {plan.fuel && <Text style={[figureStyles.xs, column]}>{fuel?.value}</Text>}
+          {wind === 'beside' && (
+            <Text style={[figureStyles.xs, styles.wind]}>{forecast ?? UNKNOWN}</Text>
+          )}
+        </LegRow>
+      </View>
+      {wind === 'below' && forecast && (
+        <Text
+          variant="caption"
+          color="muted"
+          style={styles.below}
+        >{`${t('plan.wind')} ${forecast}`}</Text>
+      )}
+      {row.gate && <GateDetails gate={row.gate} place={row.waypoint} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  day: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  eta: { minWidth: ETA_WIDTH, textAlign: 'right' },
+  light: { width: iconSize.sm, marginRight: -space.sm },
+  wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
+  below: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import type { Route } from '../../../contract/records';
+import { useNow } from '../../hooks/useNow';
+import { useWording } from '../../hooks/useWording';
+import { adviceText, momentText } from '../../i18n/planText';
+import { DAY_MS, MINUTE_MS } from '../../lib/measures';
+import type { Plan } from '../../lib/plan/plan';
+import { TIDE_REACH_DAYS } from '../../services/tides';
+import { Note } from '../../ui';
+import { useSetDeparture } from './useSetDeparture';
+
+type Props = { route: Route; plan: Plan };
+
+/** What stands in the plan's way, each with its remedy. */
+export function PlanNotes({ route, plan }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const setDeparture = useSetDeparture(route);
+  const nowMs = useNow(MINUTE_MS);
+  const { boat, departureMs, speedKn, rows, advice } = plan;
+  const beyondTides = rows.some(
+    ({ gate, etaMs }) =>
+      gate?.state === 'noData' && (etaMs ?? 0) > nowMs + TIDE_REACH_DAYS * DAY_MS,
+  );
+  return (
+    <>
+      {!boat && departureMs < nowMs && (
+        <Note
+          tone="warning"
+          text={t('plan.departure.past')}
+          action={{ label: t('plan.departure.now'), onPress: () => setDeparture(null) }}
+        />
+      )}
+      {speedKn === null && <Note text={t('plan.live.stopped')} />}
+      {advice && (
+        <Note
+          testID="plan-advice"
+          tone="warning"
+          text={adviceText(advice, wording)}
+          action={
+            'departureMs' in advice
+              ? {
+                  label: t('plan.advice.apply', {
+                    moment: momentText(advice.departureMs, wording),
+                  }),
+                  onPress: () => setDeparture(advice.departureMs),
+                }
+              : undefined
+          }
+        />
+      )}
+      {beyondTides && <Note text={t('plan.gate.tooFar', { days: TIDE_REACH_DAYS })} />}
+    </>
+  );
+}

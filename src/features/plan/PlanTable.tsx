@@ -1,0 +1,79 @@
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space, useTheme } from '../../theme';
+import { WaypointList } from '../routes/WaypointList';
+import { PlanHead, PlanLine } from './PlanLine';
+import { PlanSources } from './PlanSources';
+
+type Props = Pick<ComponentProps<typeof PlanLine>, 'plan' | 'wind' | 'onPress'> &
+  Pick<ComponentProps<typeof WaypointList>, 'selectedId' | 'onMove'> & {
+    /** Scrolls away with the table, which is why the rows draw their own card. */
+    above: ReactNode;
+    below?: ReactNode;
+  };
+
+export function PlanTable({
+  plan,
+  wind,
+  selectedId,
+  onPress,
+  onMove,
+  above,
+  below,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { rows } = plan;
+  const waypoints = useMemo(() => rows.map(({ waypoint }) => waypoint), [rows]);
+  const card = { backgroundColor: colors.surface, borderColor: colors.line };
+  return (
+    <WaypointList
+      waypoints={waypoints}
+      selectedId={selectedId}
+      onMove={onMove}
+      head={
+        <View style={styles.above}>
+          {above}
+          <View style={[styles.head, card]}>
+            <PlanHead plan={plan} wind={wind} gripped={onMove !== undefined} />
+          </View>
+        </View>
+      }
+      foot={
+        <View style={styles.below}>
+          {below}
+          <PlanSources plan={plan} withWind={wind !== undefined} />
+        </View>
+      }
+      rowStyle={(index) => [
+        styles.row,
+        card,
+        rows[index].gate && { backgroundColor: colors.raised },
+        index === rows.length - 1 && styles.last,
+      ]}
+      drawRow={(index, grip) => (
+        <PlanLine
+          plan={plan}
+          index={index}
+          wind={wind}
+          selected={waypoints[index].id === selectedId}
+          grip={grip}
+          onPress={onPress}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { gap: space.md },
+  below: { gap: space.md, paddingVertical: space.md },
+  head: { borderWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  row: { borderLeftWidth: 1, borderRightWidth: 1 },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.md,
+    borderBottomRightRadius: radius.md,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import type { PlainKey } from '../../i18n/keys';
+import { fromHHMM, minuteOfDay, toHHMM } from '../../lib/timeOfDay';
+
+/** `dayMs` is any moment of the day, and `time` is on the device's clock. */
+export type DepartureValues = { dayMs: number; time: string };
+
+export function departureValues(utcMs: number): DepartureValues {
+  return { dayMs: utcMs, time: toHHMM(minuteOfDay(utcMs)) };
+}
+
+export function departureOf({ dayMs, time }: DepartureValues): number {
+  // An untouched time keeps its half of the hour that the clocks repeat.
+  if (minuteOfDay(dayMs) === fromHHMM(time)) return dayMs;
+  return new Date(dayMs).setHours(0, fromHHMM(time), 0, 0);
+}
+
+export const departureSchema = z
+  .object({ dayMs: z.number(), time: z.iso.time({ precision: -1, abort: true }) })
+  .refine((values) => minuteOfDay(departureOf(values)) === fromHHMM(values.time), {
+    error: 'plan.departure.skipped' satisfies PlainKey,
+    path: ['time'],
+  });

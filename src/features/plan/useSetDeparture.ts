@@ -1,0 +1,10 @@
+import type { Route } from '../../../contract/records';
+import { useServices } from '../../hooks/useServices';
+import { isoTime } from '../../lib/measures';
+
+/** Null is "now", which moves on with the clock. */
+export function useSetDeparture(route: Route): (utcMs: number | null) => void {
+  const { routes } = useServices();
+  return (utcMs) =>
+    void routes.save({ ...route, departureAt: utcMs === null ? undefined : isoTime(utcMs) });
+}

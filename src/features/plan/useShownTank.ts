@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useServices } from '../../hooks/useServices';
+import type { PlanInput } from '../../lib/plan/plan';
+
+const STEPS_PER_LITRE = 10;
+
+/** In steps, or a running engine would have the plan worked out again at every fix. */
+export function useShownTank(): PlanInput['tank'] {
+  return useStore(
+    useServices().fuel.state,
+    useShallow(
+      ({ tank }) =>
+        tank && {
+          levelL: Math.round(tank.levelL * STEPS_PER_LITRE) / STEPS_PER_LITRE,
+          calibrationFactor: tank.calibrationFactor,
+        },
+    ),
+  );
+}
