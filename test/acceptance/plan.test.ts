@@ -12,14 +12,25 @@ const wording = wordingFor('en-GB');
 const hours = (count) => START + count * HOUR_MS;
 const GATE = { stationId: 'quay', reference: 'HW', hoursBefore: 1, hoursAfter: 1 };
 const stored = (fromH, days) => [
-  { tide: predict({ lat: 0, lon: 0, from: isoTime(hours(fromH)), days, station: 'quay' }), squares: [] },
+  {
+    tide: predict({ lat: 0, lon: 0, from: isoTime(hours(fromH)), days, station: 'quay' }),
+    squares: [],
+  },
 ];
 /** Six miles, and so an hour, apart. */
-const route = (...gates) => gates.map((gate, i) => ({ id: `${i}`, name: `WP ${i}`, lat: 0, lon: i / 10, gate }));
+const route = (...gates) =>
+  gates.map((gate, i) => ({ id: `${i}`, name: `WP ${i}`, lat: 0, lon: i / 10, gate }));
 const plan = (input) =>
   computePlan({
-    waypoints: route(undefined, GATE), departureMs: hours(-1), speedKn: 6, nowMs: hours(-30),
-    vessel: null, tank: null, tides: stored(-48, 5), grids: [], ...input,
+    waypoints: route(undefined, GATE),
+    departureMs: hours(-1),
+    speedKn: 6,
+    nowMs: hours(-30),
+    vessel: null,
+    tank: null,
+    tides: stored(-48, 5),
+    grids: [],
+    ...input,
   });
 const states = ({ rows }) => rows.flatMap(({ gate }) => gate?.state ?? []);
 
@@ -27,17 +38,34 @@ afterEach(() => jest.restoreAllMocks());
 
 test('the hour that the clocks repeat is told apart, and so is a new day', () => {
   setZone(120, 60, '2027-10-31T01:00Z');
-  const made = plan({ waypoints: route(...Array(5)), departureMs: Date.parse('2027-10-30T21:30Z') });
-  expect(made.rows.map(({ etaMs }, i) => [wording.format.time(etaMs), visible(newDayText(made, i, wording) ?? '')])).toEqual([
-    ['23:30', ''], ['00:30', '31_Oct_2027, UTC+2'], ['01:30', ''], ['02:30', ''], ['02:30', '31_Oct_2027, UTC+1'],
+  const made = plan({
+    waypoints: route(...Array(5)),
+    departureMs: Date.parse('2027-10-30T21:30Z'),
+  });
+  expect(
+    made.rows.map(({ etaMs }, i) => [
+      wording.format.time(etaMs),
+      visible(newDayText(made, i, wording) ?? ''),
+    ]),
+  ).toEqual([
+    ['23:30', ''],
+    ['00:30', '31_Oct_2027, UTC+2'],
+    ['01:30', ''],
+    ['02:30', ''],
+    ['02:30', '31_Oct_2027, UTC+1'],
   ]);
 });
 
 test('a leg across 180° goes the short way, in the light of that place', () => {
   const { rows, durationMs } = plan({
-    waypoints: [179, -179].map((lon) => ({ lat: 0, lon })), departureMs: Date.parse('2027-03-20T00:00Z'), speedKn: 10,
+    waypoints: [179, -179].map((lon) => ({ lat: 0, lon })),
+    departureMs: Date.parse('2027-03-20T00:00Z'),
+    speedKn: 10,
   });
-  expect(rows[1].leg).toEqual({ bearingDeg: expect.closeTo(90), distanceNm: expect.closeTo(120, 0) });
+  expect(rows[1].leg).toEqual({
+    bearingDeg: expect.closeTo(90),
+    distanceNm: expect.closeTo(120, 0),
+  });
   expect(durationMs / HOUR_MS).toBeCloseTo(12, 1);
   expect(rows.map(({ light }) => light)).toEqual(['day', 'night']);
 });
@@ -45,9 +73,13 @@ test('a leg across 180° goes the short way, in the light of that place', () => 
 describe('a gate', () => {
   test('gives its window and the tides either side of the arrival', () => {
     const { rows, advice } = plan({ departureMs: hours(-0.5) });
-    expect(rows[1].gate).toMatchObject({ state: 'open', window: { fromMs: hours(-1), toMs: hours(1) } });
+    expect(rows[1].gate).toMatchObject({
+      state: 'open',
+      window: { fromMs: hours(-1), toMs: hours(1) },
+    });
     expect(turnTexts(rows[1].gate, wording).map((text) => text.slice(0, 8))).toEqual([
-      `HW ${wording.format.time(hours(0))}`, `LW ${wording.format.time(hours(6))}`,
+      `HW ${wording.format.time(hours(0))}`,
+      `LW ${wording.format.time(hours(6))}`,
     ]);
     expect(advice).toBeNull();
   });
@@ -55,7 +87,10 @@ describe('a gate', () => {
   test.each([
     ['nothing is stored', { tides: [] }],
     ['the data ends too soon', { departureMs: hours(200) }],
-    ['only another station is stored', { waypoints: route(undefined, { ...GATE, stationId: null }) }],
+    [
+      'only another station is stored',
+      { waypoints: route(undefined, { ...GATE, stationId: null }) },
+    ],
   ])('says so when %s, and the rest stands', (_, input) => {
     const { rows, advice, departureMs } = plan(input);
     expect(gateText(rows[1].gate, wording)).toMatch(/^No tide data/);
@@ -76,8 +111,14 @@ describe('a gate', () => {
 
 describe('the advice', () => {
   test('is the smallest change, unless that has passed', () => {
-    expect(plan({ departureMs: hours(1) }).advice).toMatchObject({ kind: 'earlier', byMs: 61 * MINUTE_MS });
-    expect(plan({ departureMs: hours(1), nowMs: hours(0.5) }).advice).toMatchObject({ kind: 'later', departureMs: hours(10) });
+    expect(plan({ departureMs: hours(1) }).advice).toMatchObject({
+      kind: 'earlier',
+      byMs: 61 * MINUTE_MS,
+    });
+    expect(plan({ departureMs: hours(1), nowMs: hours(0.5) }).advice).toMatchObject({
+      kind: 'later',
+      departureMs: hours(10),
+    });
   });
 
   test.each([0, 1.3, 4, 7.77, 9.9])('opens every gate from a departure at %s h', (atH) => {
@@ -107,7 +148,10 @@ test.each([
 ])('the fuel verdict with %s L in the tank', (levelL, verdict) => {
   const { fuel } = plan({
     waypoints: route(...Array(4)),
-    vessel: { type: 'sail', fuel: { tankL: 100, displacement: { speedKn: 6, lph: 8 }, planing: null } },
+    vessel: {
+      type: 'sail',
+      fuel: { tankL: 100, displacement: { speedKn: 6, lph: 8 }, planing: null },
+    },
     tank: { levelL, calibrationFactor: 1.25 },
   });
   expect(fuel.ifMotoring).toBe(true);
@@ -122,7 +166,12 @@ test('a departure needs a time of day', () => {
 describe('under way', () => {
   async function underWay() {
     const app = await launch();
-    const saved = app.saveRoute([[0, 0], [0, 0.1], [0, 0.2], [0, 0.3]]);
+    const saved = app.saveRoute([
+      [0, 0],
+      [0, 0.1],
+      [0, 0.2],
+      [0, 0.3],
+    ]);
     app.fix({ lon: 0.11, sogKn: 4, cogDeg: 90 });
     app.helm.activate(saved);
     return { app, saved, live: () => plan(app.progress.getState().start) };

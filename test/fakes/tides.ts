@@ -31,4 +31,3 @@ export async function launchOnline() {
   const tides = jest.fn(async (query) => ({ ok: true, value: predict(query) }));
   return launch({ ...fakeDevice(), backend: { ...failingBackend('unreachable'), tides } });
 }
-

@@ -4,15 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { gateText, turnTexts } from '../../i18n/planText';
+import { stationText } from '../../i18n/tideText';
 import type { PlanGate } from '../../lib/plan/gate';
 import { space } from '../../theme';
 import { Text } from '../../ui';
 import { joined } from '../cockpit/readouts';
 import { SmallCurve } from '../tides/SmallCurve';
-import { stationText } from '../tides/tideWords';
 
 const CURVE_HEIGHT = 52;
-const COLORS = { open: 'starboard', closed: 'port', noData: 'warning', noEta: 'muted' } as const;
+const COLORS = {
+  open: 'starboard',
+  closed: 'port',
+  noData: 'warning',
+  unsteady: 'warning',
+  noEta: 'muted',
+} as const;
 
 type Props = { gate: PlanGate; place: LatLon };
 

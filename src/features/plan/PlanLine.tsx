@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import type { Waypoint } from '../../../contract/records';
+import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { UNKNOWN } from '../../i18n/numerals';
 import { lightText, newDayText, planWindText } from '../../i18n/planText';
@@ -17,8 +18,12 @@ const LIGHT_ICONS = {
   twilight: { name: 'weather-sunset', color: 'warning' },
   night: { name: 'weather-night', color: 'muted' },
 } as const;
-const ETA_WIDTH = 52;
+const ETA_WIDTH = { tight: 52, roomy: 62 };
 const WIND_WIDTH = 128;
+
+function useEtaColumn(): TextStyle {
+  return useFigureColumn(useLayout().split ? ETA_WIDTH.roomy : ETA_WIDTH.tight);
+}
 
 type Props = {
   plan: Plan;
@@ -37,10 +42,11 @@ export function PlanHead({
 }: Pick<Props, 'plan' | 'wind'> & { gripped: boolean }): ReactNode {
   const { t, format } = useWording();
   const column = useFigureColumn();
+  const etaColumn = useEtaColumn();
   const head = { variant: 'small', color: 'muted' } as const;
   return (
     <LegHead gripped={gripped}>
-      <Text {...head} style={styles.eta}>
+      <Text {...head} style={etaColumn}>
         {t('plan.eta')}
       </Text>
       <View style={styles.light} />
@@ -62,6 +68,7 @@ export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props):
   const wording = useWording();
   const { t, format } = wording;
   const column = useFigureColumn();
+  const etaColumn = useEtaColumn();
   const row = plan.rows[index];
   const newDay = newDayText(plan, index, wording);
   const eta = format.time(row.etaMs);
@@ -75,7 +82,7 @@ export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props):
           {newDay}
         </Text>
       )}
-      <View style={styles.line}>
+      <View style={[styles.line, wind === 'below' && styles.airy]}>
         {grip}
         <LegRow
           from={plan.rows[index - 1]?.waypoint ?? plan.boat ?? undefined}
@@ -90,13 +97,15 @@ export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props):
             wind === 'beside' && forecast && `${t('plan.wind')} ${forecast}`,
           )}
         >
-          <Text style={[figureStyles.xs, styles.eta]}>{eta}</Text>
+          <Text style={[figureStyles.xs, etaColumn]}>{eta}</Text>
           <View style={styles.light}>
             {row.light && <Icon {...LIGHT_ICONS[row.light]} size="sm" />}
           </View>
           {plan.fuel && <Text style={[figureStyles.xs, column]}>{fuel?.value}</Text>}
           {wind === 'beside' && (
-            <Text style={[figureStyles.xs, styles.wind]}>{forecast ?? UNKNOWN}</Text>
+            <Text color="muted" style={styles.wind}>
+              {forecast ?? UNKNOWN}
+            </Text>
           )}
         </LegRow>
       </View>
@@ -114,8 +123,8 @@ export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props):
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
+  airy: { paddingTop: space.xs },
   day: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  eta: { minWidth: ETA_WIDTH, textAlign: 'right' },
   light: { width: iconSize.sm, marginRight: -space.sm },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
   below: { paddingHorizontal: space.lg, paddingBottom: space.sm },

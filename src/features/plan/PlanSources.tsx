@@ -6,6 +6,7 @@ import { sourceText } from '../../i18n/windText';
 import { MINUTE_MS } from '../../lib/measures';
 import type { Plan } from '../../lib/plan/plan';
 import { Text } from '../../ui';
+import { joined } from '../cockpit/readouts';
 
 type Props = { plan: Plan; withWind: boolean };
 
@@ -18,7 +19,7 @@ export function PlanSources({ plan: { rows }, withWind }: Props): ReactNode {
   const lines = [
     t('plan.noStreams'),
     ...(rows.some(({ gate }) => gate?.tide) ? [t('plan.gate.predicted')] : []),
-    ...[...grids].map((grid) => sourceText(grid, nowMs, wording)),
+    ...[...grids].map((grid) => joined(t('plan.wind'), sourceText(grid, nowMs, wording))),
   ];
   return (
     <Text variant="caption" color="muted">

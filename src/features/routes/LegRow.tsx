@@ -15,8 +15,8 @@ export function useLegRowHeight(): number {
   return Math.ceil(touch.normal * Math.max(1, useWindowDimensions().fontScale));
 }
 
-export function useFigureColumn(): TextStyle {
-  return { minWidth: FIGURE_WIDTH * useWindowDimensions().fontScale, textAlign: 'right' };
+export function useFigureColumn(width = FIGURE_WIDTH): TextStyle {
+  return { minWidth: width * useWindowDimensions().fontScale, textAlign: 'right' };
 }
 
 export function LegHead({ gripped, children }: Pick<Props, 'gripped' | 'children'>): ReactNode {

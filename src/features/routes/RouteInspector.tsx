@@ -22,6 +22,7 @@ import { PlanningFrame } from './PlanningFrame';
 import { RouteChart } from './RouteChart';
 import { useActiveRouteId } from './useActiveRouteId';
 import { useMoveWaypoint } from './useMoveWaypoint';
+import { usePlanningLayout } from './usePlanningLayout';
 import { useRouteActions } from './useRouteActions';
 import { useRouteLinks } from './useRouteLinks';
 
@@ -43,6 +44,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   } as const;
   const active = useActiveRouteId() === route.id;
   const { desktop } = useLayout();
+  const wide = usePlanningLayout() === 'wide';
   const moveWaypoint = useMoveWaypoint(route);
   const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
@@ -71,11 +73,12 @@ export function RouteInspector({ route }: Props): ReactNode {
       onBack={toLibrary}
       actions={
         <>
-          <IconButton {...edit} />
+          {wide && <IconButton {...edit} />}
           <MenuButton
             title={name}
             items={[
               openPlan,
+              ...(wide ? [] : [exportPdf]),
               rename,
               reverse,
               join,
@@ -85,7 +88,12 @@ export function RouteInspector({ route }: Props): ReactNode {
           />
         </>
       }
-      footer={<PlanningButtons primary={activate} others={[charts.action, exportPdf]} />}
+      footer={
+        <PlanningButtons
+          primary={activate}
+          others={wide ? [charts.action, exportPdf] : [edit, charts.action]}
+        />
+      }
       chart={
         <RouteChart
           camera={camera}
