@@ -1,10 +1,11 @@
 import type { Vessel } from '../../contract/records';
 import type { PrintedFact } from '../lib/printout';
 import { UNKNOWN } from './numerals';
+import { momentText } from './planText';
 import type { Wording } from './wording';
 
-export function moment(utcMs: number, { format }: Wording): string {
-  return `${format.date(utcMs)}, ${format.time(utcMs)} ${format.utcOffset(utcMs)}`;
+export function moment(utcMs: number, wording: Wording): string {
+  return `${momentText(utcMs, wording)} ${wording.format.utcOffset(utcMs)}`;
 }
 
 export function vesselFacts(vessel: Vessel | null, { t, format }: Wording): PrintedFact[] {

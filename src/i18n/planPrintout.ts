@@ -7,6 +7,7 @@ import type {
   PrintedTable,
   Printout,
 } from '../lib/printout';
+import type { PlainKey } from './keys';
 import { UNKNOWN } from './numerals';
 import { moment, vesselFacts } from './paperText';
 import {
@@ -29,33 +30,31 @@ export type SketchedPlan = { name: string; plan: Plan; sketch: PrintedSketch };
 
 type Column = PrintedColumn & { text: (row: PlanRow, index: number) => string };
 
-function passageFacts(plan: Plan, wording: Wording): PrintedFact[][] {
+function planFacts(plan: Plan, vessel: Vessel | null, wording: Wording): PrintedFact[][] {
   const { t, format } = wording;
   const { boat, fuel, advice, rows } = plan;
   const arrivalMs = rows[rows.length - 1].etaMs;
+  const identity = vesselFacts(vessel, wording);
+  const fact = (key: PlainKey, value: string): PrintedFact => ({ label: t(key), value });
+  const speed = fact(
+    boat ? 'plan.live.speed' : 'plan.plannedSpeed',
+    format.speed(plan.speedKn).text,
+  );
   return [
+    identity.slice(0, 2),
+    [...identity.slice(2), speed],
     [
-      {
-        label: t(boat ? 'paper.plan.liveAt' : 'plan.departure.title'),
-        value: moment(plan.departureMs, wording),
-      },
-      {
-        label: t('paper.plan.arrival'),
-        value: arrivalMs === null ? UNKNOWN : moment(arrivalMs, wording),
-      },
-      { label: t('trips.duration'), value: format.duration(plan.durationMs).text },
+      fact(boat ? 'paper.plan.liveAt' : 'plan.departure.title', moment(plan.departureMs, wording)),
+      fact('paper.plan.arrival', arrivalMs === null ? UNKNOWN : moment(arrivalMs, wording)),
     ],
+    boat ? [fact('common.position', format.position(boat))] : [],
     [
-      { label: t('routes.figures.distance'), value: format.distance(plan.distanceNm, 1).text },
-      {
-        label: t(boat ? 'plan.live.speed' : 'plan.plannedSpeed'),
-        value: format.speed(plan.speedKn).text,
-      },
-      ...(boat ? [{ label: t('common.position'), value: format.position(boat) }] : []),
+      fact('routes.figures.distance', format.distance(plan.distanceNm, 1).text),
+      fact('trips.duration', format.duration(plan.durationMs).text),
     ],
     fuel ? [{ label: fuelTitle(fuel, wording), value: fuelVerdict(fuel, wording) }] : [],
-    advice ? [{ label: t('tides.gates.title'), value: adviceText(advice, wording) }] : [],
-  ];
+    advice ? [fact('tides.gates.title', adviceText(advice, wording))] : [],
+  ].filter((row) => row.length > 0);
 }
 
 /** Fuel and wind are left out where no row has any. */
@@ -70,7 +69,7 @@ function waypointColumns({ rows, fuel }: Plan, wording: Wording): Column[] {
     },
     {
       head: t('routes.legs.waypoint'),
-      share: 33,
+      share: 31,
       align: 'left',
       text: ({ waypoint }) => waypoint.name,
     },
@@ -116,7 +115,7 @@ function waypointColumns({ rows, fuel }: Plan, wording: Wording): Column[] {
   if (rows.some(({ wind }) => wind)) {
     columns.push({
       head: t('plan.wind'),
-      share: 23,
+      share: 26,
       align: 'right',
       text: ({ wind }) => (wind ? planWindText(wind, wording) : UNKNOWN),
     });
@@ -149,10 +148,10 @@ function gateTable({ rows }: Plan, wording: Wording): PrintedTable {
     caption: t('tides.gates.title'),
     columns: [
       { head: t('paper.plan.number'), share: 11, align: 'right' },
-      { head: t('routes.legs.waypoint'), share: 46, align: 'left' },
-      { head: t('paper.plan.window'), share: 48, align: 'left' },
+      { head: t('routes.legs.waypoint'), share: 35, align: 'left' },
+      { head: t('paper.plan.window'), share: 54, align: 'left' },
       { head: t('tides.table'), share: 34, align: 'left' },
-      { head: t('tides.form.station'), share: 45, align: 'left' },
+      { head: t('tides.form.station'), share: 50, align: 'left' },
     ],
     rows: rows.flatMap(({ waypoint, etaMs, gate }, index) => {
       if (!gate || !waypoint.gate) return [];
@@ -173,7 +172,7 @@ function sourceNotes({ rows }: Plan, nowMs: number, wording: Wording): string[] 
   const tides = new Set(rows.flatMap(({ gate }) => gate?.tide?.attribution ?? []));
   const grids = new Set(rows.flatMap(({ wind }) => wind?.grid ?? []));
   return [
-    ...[...grids].map((grid) => `${t('wind.caution')} ${sourceText(grid, nowMs, wording)}`),
+    ...[...grids].map((grid) => `${t('wind.caution')} ${sourceText(grid, nowMs, wording)}.`),
     ...(tides.size > 0 ? [t('paper.plan.tides')] : []),
     ...[...tides].map((source) => t('tides.source', { source })),
   ];
@@ -190,9 +189,7 @@ export function planPrintout(
     language,
     kind: t('plan.title'),
     title: name,
-    facts: [vesselFacts(vessel, wording), ...passageFacts(plan, wording)].filter(
-      (row) => row.length > 0,
-    ),
+    facts: planFacts(plan, vessel, wording),
     sketch,
     tables: [...waypointTables(plan, wording), gateTable(plan, wording)].filter(
       ({ rows }) => rows.length > 0,

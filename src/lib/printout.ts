@@ -15,16 +15,16 @@ export type PrintedRow = { cells: string[]; strong: boolean };
 /** The caption and the column heads repeat on each page that the table reaches. */
 export type PrintedTable = { caption: string; columns: PrintedColumn[]; rows: PrintedRow[] };
 
-/** As wide as the page's text. */
-export const SKETCH_MM = { width: 178, height: 60 };
+/** It stands beside the facts. */
+export const SKETCH_MM = { width: 77, height: 64 };
 
 /** Millimetres from the sketch's top left corner. North is up. */
 export type SketchPoint = { x: number; y: number };
 
 type SketchMark = SketchPoint & {
-  /** The first that finds room is printed. */
+  /** The first that finds room is printed. A mark with none is drawn small. */
   labels: string[];
-  /** Drawn larger, and labelled before the others. */
+  /** Labelled before the others. */
   major: boolean;
   ringed: boolean;
 };

@@ -9,9 +9,9 @@ import { scaleFor } from './scale';
 
 const PX_PER_MM = 4;
 const SIZE = { width: SKETCH_MM.width * PX_PER_MM, height: SKETCH_MM.height * PX_PER_MM };
-/** Room for names at the sides, and for the scale below. */
-const PADDING = { top: 32, right: 90, bottom: 52, left: 90 };
-/** A longer route has names only at its ends and gates. */
+/** Room for labels, the north arrow and the scale. */
+const PADDING = { top: 36, right: 56, bottom: 56, left: 40 };
+/** A longer route has names only at its ends and gates, and about this many numbers. */
 const MAX_NAMED = 12;
 
 /** The route as the chart would draw it, with the waypoints numbered as in the plan's table. */
@@ -30,11 +30,13 @@ export function sketchPlan({ boat, rows }: Plan, { t, format }: Wording): Printe
     return { x: (x + SIZE.width / 2) / PX_PER_MM, y: (y + SIZE.height / 2) / PX_PER_MM };
   }
 
+  const numberEvery = Math.ceil(rows.length / MAX_NAMED);
   const marks = rows.map(({ waypoint, gate }, index) => {
     const major = gate !== null || index === 0 || index === rows.length - 1;
     const number = format.number(index + 1);
     const named = major || rows.length <= MAX_NAMED ? [`${number} ${waypoint.name}`] : [];
-    return { ...onPaper(waypoint), labels: [...named, number], major, ringed: gate !== null };
+    const labels = major || (index + 1) % numberEvery === 0 ? [...named, number] : [];
+    return { ...onPaper(waypoint), labels, major, ringed: gate !== null };
   });
   if (boat)
     marks.push({ ...onPaper(boat), labels: [t('paper.plan.boat')], major: true, ringed: false });

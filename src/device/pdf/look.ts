@@ -24,8 +24,8 @@ export const SKETCH = {
   fontSize: 7.5,
   thinMm: 0.25,
   routeMm: 0.5,
-  dotMm: 0.6,
-  majorDotMm: 0.9,
+  smallDotMm: 0.3,
+  dotMm: 0.8,
   ringMm: 1.7,
 };
 

@@ -47,7 +47,7 @@ function place(doc: jsPDF, topMm: number, block: UserOptions): number {
   return bottomMm + BLOCK_GAP_MM;
 }
 
-function headingBlock(doc: jsPDF, { kind, title, facts }: Printout, widthMm: number): UserOptions {
+function factsBlock(doc: jsPDF, facts: PrintedFact[][], widthMm: number): UserOptions {
   const columns = Math.max(1, ...facts.map((row) => row.length));
   const line = (row: PrintedFact[], part: keyof PrintedFact, styles: Partial<Styles>): CellDef[] =>
     row.map((fact, index) =>
@@ -55,15 +55,27 @@ function headingBlock(doc: jsPDF, { kind, title, facts }: Printout, widthMm: num
     );
   return {
     columnStyles: columnWidths(Array(columns).fill(1), widthMm),
-    body: [
-      [cell(doc, kind, STYLES.kind, columns)],
-      [cell(doc, title, STYLES.title, columns)],
-      ...facts.flatMap((row) => [
-        line(row, 'label', STYLES.factLabel),
-        line(row, 'value', STYLES.factValue),
-      ]),
-    ],
+    tableWidth: 'wrap',
+    body: facts.flatMap((row) => [
+      line(row, 'label', STYLES.factLabel),
+      line(row, 'value', STYLES.factValue),
+    ]),
   };
+}
+
+/** Gives the top of the next block. */
+function placeHeading(
+  doc: jsPDF,
+  { kind, title, facts, sketch }: Printout,
+  widthMm: number,
+): number {
+  const body = [[cell(doc, kind, STYLES.kind)], [cell(doc, title, STYLES.title)]];
+  const topMm = place(doc, MARGIN.top, { body });
+  const factsMm = sketch ? widthMm - SKETCH_MM.width - BLOCK_GAP_MM : widthMm;
+  const belowFactsMm = place(doc, topMm - BLOCK_GAP_MM, factsBlock(doc, facts, factsMm));
+  if (!sketch) return belowFactsMm;
+  drawSketch(doc, sketch, { x: MARGIN.left + widthMm - SKETCH_MM.width, y: topMm });
+  return Math.max(belowFactsMm, topMm + SKETCH_MM.height + BLOCK_GAP_MM);
 }
 
 function tableBlock(
@@ -121,11 +133,7 @@ export async function renderPdf(printout: Printout, fonts: FontFiles): Promise<U
   doc.setLanguage(printout.language);
   doc.setDocumentProperties({ title: name });
 
-  let topMm = place(doc, MARGIN.top, headingBlock(doc, printout, widthMm));
-  if (printout.sketch) {
-    drawSketch(doc, printout.sketch, topMm);
-    topMm += SKETCH_MM.height + BLOCK_GAP_MM;
-  }
+  let topMm = placeHeading(doc, printout, widthMm);
   for (const each of printout.tables) {
     // Fixes and alarms share this thread, and must not wait for a long document.
     await new Promise((resolve) => setTimeout(resolve));

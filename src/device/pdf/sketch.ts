@@ -1,7 +1,7 @@
 import type { jsPDF } from 'jspdf';
 
 import { SKETCH_MM, type PrintedSketch, type SketchPoint } from '../../lib/printout';
-import { MARGIN, SKETCH } from './look';
+import { SKETCH } from './look';
 import { placeLabels } from './sketchLabels';
 import { FONT, printable } from './typeface';
 
@@ -29,14 +29,14 @@ function drawScale(
   doc.text(printable(doc, text), x + lengthMm + 2, y);
 }
 
-export function drawSketch(doc: jsPDF, sketch: PrintedSketch, topMm: number): void {
+export function drawSketch(doc: jsPDF, sketch: PrintedSketch, corner: SketchPoint): void {
   const { width, height } = SKETCH_MM;
-  const onPage = ({ x, y }: SketchPoint): SketchPoint => ({ x: x + MARGIN.left, y: y + topMm });
+  const onPage = ({ x, y }: SketchPoint): SketchPoint => ({ x: x + corner.x, y: y + corner.y });
   doc.setFont(FONT, 'normal').setFontSize(SKETCH.fontSize).setTextColor(SKETCH.ink);
   doc
     .setDrawColor(SKETCH.frame)
     .setLineWidth(SKETCH.thinMm)
-    .rect(MARGIN.left, topMm, width, height);
+    .rect(corner.x, corner.y, width, height);
 
   const [start, ...rest] = sketch.line.map(onPage);
   doc.setDrawColor(SKETCH.route).setLineWidth(SKETCH.routeMm).setLineJoin('round');
@@ -47,7 +47,7 @@ export function drawSketch(doc: jsPDF, sketch: PrintedSketch, topMm: number): vo
   doc.setDrawColor(SKETCH.ink).setFillColor(SKETCH.ink).setLineWidth(SKETCH.thinMm);
   for (const mark of sketch.marks) {
     const { x, y } = onPage(mark);
-    doc.circle(x, y, mark.major ? SKETCH.majorDotMm : SKETCH.dotMm, 'F');
+    doc.circle(x, y, mark.labels.length > 0 ? SKETCH.dotMm : SKETCH.smallDotMm, 'F');
     if (mark.ringed) doc.circle(x, y, SKETCH.ringMm, 'S');
   }
   drawNorth(doc, onPage({ x: width - INSET_MM, y: INSET_MM }));

@@ -1,9 +1,12 @@
+import { clamp } from '../../lib/measures';
 import { SKETCH_MM, type PrintedSketch, type SketchPoint } from '../../lib/printout';
 
 const HALF_LINE_MM = 1.2;
 const GAP_MM = 3;
 /** Between two labels on one line, so that 4 and 5 are not read as 45. */
 const SPACING_MM = 1;
+/** Marks this close, such as the ends of a round trip, look like one. */
+const SAME_SPOT_MM = 0.3;
 /** Clear of the frame, the north arrow and the scale. */
 const ROOM = { left: 1.5, top: 2.5, right: SKETCH_MM.width - 8, bottom: SKETCH_MM.height - 8 };
 
@@ -36,28 +39,40 @@ function placesAround({ x, y }: SketchPoint, widthMm: number): SketchPoint[] {
   const overOrUnder = [x - widthMm / 2, x, x - widthMm].flatMap((left) =>
     [-1, 1].map((side) => ({ x: left, y: y + side * (GAP_MM + HALF_LINE_MM / 2) })),
   );
-  return [...beside, ...overOrUnder].filter(
+  const corners = beside.flatMap((at) =>
+    [-1, 1].map((side) => ({ ...at, y: y + side * HALF_LINE_MM })),
+  );
+  return [...beside, ...corners, ...overOrUnder].filter(
     (at) =>
       at.x >= ROOM.left && at.x + widthMm <= ROOM.right && at.y >= ROOM.top && at.y <= ROOM.bottom,
   );
 }
 
-/** No label covers the route, a mark or another label. A mark with no room goes without. */
+function gapMm(mark: SketchPoint, label: SketchPoint, widthMm: number): number {
+  return Math.hypot(mark.x - clamp(mark.x, label.x, label.x + widthMm), mark.y - label.y);
+}
+
+/** A label covers nothing, and lies nearest to its own mark. A mark with no room goes without. */
 export function placeLabels(
   { line, marks }: PrintedSketch,
   widthOf: (text: string) => number,
 ): Label[] {
+  const labelled = marks.filter(({ labels }) => labels.length > 0);
   const taken = new Set([
     ...line.slice(1).flatMap((to, index) => cellsAlong(line[index], to)),
-    ...marks.flatMap(({ x, y }) => cellsUnder({ x: x - HALF_LINE_MM, y }, 2 * HALF_LINE_MM)),
+    ...labelled.flatMap(({ x, y }) => cellsUnder({ x: x - HALF_LINE_MM, y }, 2 * HALF_LINE_MM)),
   ]);
-  return [...marks]
+  return labelled
     .sort((a, b) => Number(b.major) - Number(a.major))
     .flatMap((mark) => {
       for (const text of mark.labels) {
         const widthMm = widthOf(text);
         const free = placesAround(mark, widthMm).find(
-          (at) => !cellsUnder(at, widthMm).some((cell) => taken.has(cell)),
+          (at) =>
+            !cellsUnder(at, widthMm).some((cell) => taken.has(cell)) &&
+            labelled.every(
+              (other) => gapMm(other, at, widthMm) >= gapMm(mark, at, widthMm) - SAME_SPOT_MM,
+            ),
         );
         if (!free) continue;
         for (const cell of cellsUnder(
