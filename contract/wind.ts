@@ -37,8 +37,17 @@ const instant = z.iso.datetime({ offset: true });
 const bboxSchema = z.tuple([z.number(), latitude, z.number(), latitude]);
 export type Bbox = z.infer<typeof bboxSchema>;
 
+/** A plain loop: a schema for each of a million values would hold up alarms for a second. */
+function isField(values: unknown): boolean {
+  if (!Array.isArray(values)) return false;
+  for (let i = 0; i < values.length; i++) {
+    if (typeof values[i] !== 'number' && values[i] !== null) return false;
+  }
+  return true;
+}
+
 /** `[time][row * columns + column]` in m/s, or null. Row 0 is the south, column 0 the west. */
-const componentSchema = z.array(z.array(z.number().nullable()));
+const componentSchema = z.array(z.custom<(number | null)[]>(isField));
 
 export const windGridSchema = z
   .object({
