@@ -6,7 +6,8 @@ import { SIMULATOR_TAG, VIEWPORTS } from './fixtures';
 
 const baseURL = `http://localhost:${chosenPorts().app}`;
 
-const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell comes first: it builds no window and toolbar around each test's page.
+const executablePath = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
   .map((name) => which.sync(name, { nothrow: true }))
   .find(Boolean);
 if (!executablePath) throw new Error('The browser tests need Chromium or Chrome on PATH.');
