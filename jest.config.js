@@ -5,6 +5,8 @@ const ES_MODULES =
 const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre|jspdf';
 
 module.exports = {
+  // Only there to end a test that hangs: a busy machine must not fail one.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -5,9 +5,6 @@ import { FIXED_PDF } from '../fakes/pdf';
 import { setZone } from '../fakes/zone';
 import { readPdf } from '../readPdf';
 
-// A real PDF takes seconds on a busy machine.
-jest.setTimeout(60_000);
-
 const SUMMER_ENDS = '2027-10-31T01:00Z';
 const VESSEL = {
   name: 'Möwe',

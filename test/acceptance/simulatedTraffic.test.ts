@@ -19,7 +19,7 @@ test('the fleet raises no alarm in the first half hour', async () => {
   sail(30 * 60);
   expect(targets().filter(({ kind }) => kind === 'ship')).toHaveLength(12);
   expect(app.raised).toEqual([]);
-}, 60_000);
+});
 
 test.each([6.4, 0])('at %d kn the collision course has CPA 0.2 and TCPA 8', async (sogKn) => {
   const { app, world, sail, targets } = await setSail();

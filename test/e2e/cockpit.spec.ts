@@ -64,8 +64,9 @@ test('extreme figures stay whole under an alarm at every size', async ({
   gateway,
   openExternal,
 }) => {
-  gateway.setBoat({ lat: 64, lon: 30, sogKn: 18.5, cogDeg: 60, hdop: 25 });
-  gateway.setTraffic(aivdm({ type: 1, mmsi: '972000001', lat: 64.1, lon: 30 }));
+  // Off Vardø: far from the route, but with a tide station for the tablet's mini window.
+  gateway.setBoat({ lat: 70.4, lon: 31.3, sogKn: 18.5, cogDeg: 60, hdop: 25 });
+  gateway.setTraffic(aivdm({ type: 1, mmsi: '972000001', lat: 70.5, lon: 31.3 }));
   await openExternal();
   await expect(page.getByTestId('helm-dtw')).toHaveText(/^\d{4}NM$/);
   await expect(page.getByTestId('helm-eta')).toContainText(/\+\d\sd/);

@@ -10,7 +10,6 @@ jest.mock(
 );
 jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
 jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
-jest.setTimeout(120_000);
 
 const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);

@@ -12,7 +12,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.setTimeout(120_000);
 
 const schema = z.object({ tankL: fuelSystemSchema.shape.tankL, position: latLonSchema });
 const STORED = { tankL: 123.456789, position: { lat: 50.123456789, lon: -1.987654321 } };

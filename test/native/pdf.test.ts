@@ -2,9 +2,6 @@ import { readFileSync } from 'node:fs';
 
 import { createPdf } from '../../src/device/pdf';
 
-// A real PDF takes seconds on a busy machine.
-jest.setTimeout(60_000);
-
 const mockFont = readFileSync(
   'node_modules/@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
   'base64',

@@ -13,7 +13,6 @@ jest.mock(
 );
 jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
 jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
-jest.setTimeout(180_000);
 // The navigators' own timers would otherwise fire between two steps.
 jest.useFakeTimers();
 

@@ -35,8 +35,6 @@ async function open(device = fakeDevice()) {
 
 const hushErrors = () => jest.spyOn(console, 'error').mockImplementation(() => {});
 
-jest.setTimeout(120_000);
-
 afterEach(() => {
   mockBroken = null;
   console.error.mockRestore?.();

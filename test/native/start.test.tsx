@@ -45,4 +45,4 @@ test('a new install leads through the first run to a cockpit on the phone’s ow
 
   expect(screen.getByTestId('helm-sog')).toHaveTextContent(/5\.8/);
   expect(screen.getByTestId('helm-gps')).toHaveTextContent(/±4/);
-}, 180_000);
+});

@@ -1,9 +1,6 @@
 import { nodePdf } from '../../dev/headless/pdf';
 import { readPdf } from '../readPdf';
 
-// A real PDF takes seconds on a busy machine.
-jest.setTimeout(60_000);
-
 const tableOf = (texts, caption = 'Monday') => ({
   caption,
   columns: [

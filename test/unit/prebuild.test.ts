@@ -28,7 +28,7 @@ beforeAll(() => {
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
   });
-}, 180_000);
+});
 
 afterAll(() => rmSync(project, { recursive: true }));
 
