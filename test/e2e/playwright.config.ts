@@ -17,7 +17,8 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // One more than CI has cores, since tests wait for real seconds to pass.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   projects: [
