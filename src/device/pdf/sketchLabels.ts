@@ -42,7 +42,7 @@ function placesAround({ x, y }: SketchPoint, widthMm: number): SketchPoint[] {
   const corners = beside.flatMap((at) =>
     [-1, 1].map((side) => ({ ...at, y: y + side * HALF_LINE_MM })),
   );
-  return [...beside, ...corners, ...overOrUnder].filter(
+  return [...beside, ...overOrUnder, ...corners].filter(
     (at) =>
       at.x >= ROOM.left && at.x + widthMm <= ROOM.right && at.y >= ROOM.top && at.y <= ROOM.bottom,
   );
