@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '../../../contract/records';
@@ -8,8 +8,7 @@ import type { Plan } from '../../lib/plan/plan';
 import { radius, space, useTheme } from '../../theme';
 import { Text, Touchable } from '../../ui';
 import { joined } from '../cockpit/readouts';
-import { DepartureSheet } from './DepartureSheet';
-import { SpeedSheet } from './SpeedSheet';
+import type { PlanChoice } from './usePlanSheets';
 
 type BoxProps = { label: string; value: string; testID: string; onPress: (() => void) | null };
 
@@ -38,16 +37,14 @@ function Box({ label, value, testID, onPress }: BoxProps): ReactNode {
   );
 }
 
-type Props = { route: Route; plan: Plan };
+type Props = { route: Route; plan: Plan; onEdit: (choice: PlanChoice) => void };
 
 /** Departure and speed. In live mode the boat sets both. */
-export function PlanInputs({ route, plan }: Props): ReactNode {
+export function PlanInputs({ route, plan, onEdit }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { boat, departureMs, speedKn } = plan;
-  const [editing, edit] = useState<'departure' | 'speed' | null>(null);
   const offset = format.utcOffset(departureMs);
-  const sheet = { route, onClose: () => edit(null) };
   return (
     <View style={styles.line}>
       <Box
@@ -58,16 +55,14 @@ export function PlanInputs({ route, plan }: Props): ReactNode {
             ? momentText(departureMs, wording)
             : t('plan.departure.nowAt', { time: format.time(departureMs) })
         }
-        onPress={boat ? null : () => edit('departure')}
+        onPress={boat ? null : () => onEdit('departure')}
       />
       <Box
         testID="plan-speed"
         label={t(boat ? 'plan.live.speed' : 'plan.speed')}
         value={format.speed(speedKn).text}
-        onPress={boat ? null : () => edit('speed')}
+        onPress={boat ? null : () => onEdit('speed')}
       />
-      {editing === 'departure' && <DepartureSheet {...sheet} departureMs={departureMs} />}
-      {editing === 'speed' && speedKn !== null && <SpeedSheet {...sheet} speedKn={speedKn} />}
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { PlanTotals } from './PlanTotals';
 import { RouteChoice } from './RouteChoice';
 import { usePlan } from './usePlan';
 import { usePlanExport } from './usePlanExport';
+import { usePlanSheets } from './usePlanSheets';
 
 type Props = { route: Route; onChoose: (route: Route) => void; onBack: () => void };
 
@@ -31,6 +32,7 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
   const start = useStore(useServices().progress, (state) => (live ? state.start : null));
   const plan = usePlan(route, start);
   const exportPdf = usePlanExport(route.name, plan);
+  const planSheets = usePlanSheets(route, plan);
 
   const choices = (
     <>
@@ -46,7 +48,7 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
         )}
       </Card>
       {live && !start && <Note tone="warning" text={t('plan.live.noFix')} />}
-      <PlanInputs route={route} plan={plan} />
+      <PlanInputs route={route} plan={plan} onEdit={planSheets.open} />
       <PlanNotes route={route} plan={plan} />
     </>
   );
@@ -84,6 +86,7 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
           />
         </View>
       </View>
+      {planSheets.view}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { PlanTable } from '../plan/PlanTable';
 import { PlanTotals } from '../plan/PlanTotals';
 import { usePlan } from '../plan/usePlan';
 import { usePlanExport } from '../plan/usePlanExport';
+import { usePlanSheets } from '../plan/usePlanSheets';
 import { useRuler } from '../ruler/useRuler';
 import { ActiveBadge } from './ActiveBadge';
 import { PlanningButtons } from './PlanningButtons';
@@ -37,6 +38,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   const charts = useStoreCharts(route);
   const plan = usePlan(route, null);
   const exportPdf = usePlanExport(name, plan);
+  const planSheets = usePlanSheets(route, plan);
   const openPlan = {
     label: t('plan.title'),
     icon: 'timetable',
@@ -68,68 +70,71 @@ export function RouteInspector({ route }: Props): ReactNode {
   useCommand('deleteRoute', leaveAndRemove);
 
   return (
-    <PlanningFrame
-      title={name}
-      onBack={toLibrary}
-      actions={
-        <>
-          {wide && <IconButton {...edit} />}
-          <MenuButton
-            title={name}
-            items={[
-              openPlan,
-              ...(wide ? [] : [exportPdf]),
-              rename,
-              reverse,
-              join,
-              exportGpx,
-              { ...remove, onPress: leaveAndRemove },
-            ]}
-          />
-        </>
-      }
-      footer={
-        <PlanningButtons
-          primary={activate}
-          others={wide ? [charts.action, exportPdf] : [edit, charts.action]}
-        />
-      }
-      chart={
-        <RouteChart
-          camera={camera}
-          ruler={ruler}
-          waypoints={waypoints}
-          selectedId={selectedId}
-          onPress={({ hit }) => select(hit?.id ?? null)}
-        />
-      }
-    >
-      <PlanTable
-        plan={plan}
-        above={
+    <>
+      <PlanningFrame
+        title={name}
+        onBack={toLibrary}
+        actions={
           <>
-            {active && (
-              <View style={styles.badge}>
-                <ActiveBadge />
-              </View>
-            )}
-            <PlanTotals plan={plan} />
-            {charts.view}
-            <PlanInputs route={route} plan={plan} />
-            <PlanNotes route={route} plan={plan} />
-            {(plan.fuel?.lowBy || plan.fuel?.beyondCurve) && <FuelCard fuel={plan.fuel} />}
+            {wide && <IconButton {...edit} />}
+            <MenuButton
+              title={name}
+              items={[
+                openPlan,
+                ...(wide ? [] : [exportPdf]),
+                rename,
+                reverse,
+                join,
+                exportGpx,
+                { ...remove, onPress: leaveAndRemove },
+              ]}
+            />
           </>
         }
-        selectedId={selectedId}
-        onPress={(waypoint) => {
-          select(waypoint.id);
-          camera.current?.centre(waypoint);
-        }}
-        // At the helm, a finger that meant to scroll must not change a saved route.
-        onMove={desktop ? moveWaypoint : undefined}
-      />
-      {sheets}
-    </PlanningFrame>
+        footer={
+          <PlanningButtons
+            primary={activate}
+            others={wide ? [charts.action, exportPdf] : [edit, charts.action]}
+          />
+        }
+        chart={
+          <RouteChart
+            camera={camera}
+            ruler={ruler}
+            waypoints={waypoints}
+            selectedId={selectedId}
+            onPress={({ hit }) => select(hit?.id ?? null)}
+          />
+        }
+      >
+        <PlanTable
+          plan={plan}
+          above={
+            <>
+              {active && (
+                <View style={styles.badge}>
+                  <ActiveBadge />
+                </View>
+              )}
+              <PlanTotals plan={plan} />
+              {charts.view}
+              <PlanInputs route={route} plan={plan} onEdit={planSheets.open} />
+              <PlanNotes route={route} plan={plan} />
+              {(plan.fuel?.lowBy || plan.fuel?.beyondCurve) && <FuelCard fuel={plan.fuel} />}
+            </>
+          }
+          selectedId={selectedId}
+          onPress={(waypoint) => {
+            select(waypoint.id);
+            camera.current?.centre(waypoint);
+          }}
+          // At the helm, a finger that meant to scroll must not change a saved route.
+          onMove={desktop ? moveWaypoint : undefined}
+        />
+        {sheets}
+      </PlanningFrame>
+      {planSheets.view}
+    </>
   );
 }
 
