@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { SYNC_ERROR_CODES } from './sync';
 import { TIDE_ERROR_CODES } from './tides';
 import { WIND_ERROR_CODES } from './wind';
 
@@ -8,6 +9,7 @@ const errorCodeSchema = z.enum([
   'notFound',
   'rateLimited',
   'serverError',
+  ...SYNC_ERROR_CODES,
   ...TIDE_ERROR_CODES,
   ...WIND_ERROR_CODES,
 ]);

@@ -2,6 +2,7 @@ import { create, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
 import { errorBodySchema } from '../../contract/errors';
+import { SYNC_STATUS, syncPageSchema, syncReceiptSchema } from '../../contract/sync';
 import { tideCacheSchema } from '../../contract/tides';
 import { windGridSchema } from '../../contract/wind';
 import { failingBackend, type Answer, type Backend } from '../lib/backend';
@@ -11,6 +12,14 @@ const TIMEOUT_MS = 20 * SECOND_MS;
 /** A grid or a file of several megabytes must get through a harbour's WiFi. */
 const WIND_TIMEOUT_MS = MINUTE_MS;
 const GRIB_TIMEOUT_MS = 5 * MINUTE_MS;
+const RECORDS_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** A proxy may send these with a page of its own, so their status alone counts. */
+const KNOWN_BY_STATUS = ['unknownKey', 'unknownCursor', 'pushTooLarge'] as const;
+
+function asHolderOf(key: string, method: string, url: string): AxiosRequestConfig {
+  return { method, url, headers: { Authorization: `Bearer ${key}` } };
+}
 
 /** The app's own server. An empty address counts as unset. */
 export function createBackend(baseURL: string | undefined): Backend {
@@ -20,6 +29,8 @@ export function createBackend(baseURL: string | undefined): Backend {
   async function ask<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<Answer<T>> {
     const response = await http.request<unknown>(request).catch(() => null);
     if (!response) return { ok: false, problem: 'unreachable' };
+    const problem = KNOWN_BY_STATUS.find((code) => SYNC_STATUS[code] === response.status);
+    if (problem && request.headers?.Authorization) return { ok: false, problem };
     const refusal = errorBodySchema.safeParse(response.data);
     if (refusal.success) return { ok: false, problem: refusal.data.error.code };
     const answer = schema.safeParse(response.data);
@@ -44,5 +55,19 @@ export function createBackend(baseURL: string | undefined): Backend {
         signal,
         timeout: GRIB_TIMEOUT_MS,
       }),
+    register: (key) => ask(syncReceiptSchema, asHolderOf(key, 'put', '/sync')),
+    push: (key, records, pushed) =>
+      ask(syncReceiptSchema, {
+        ...asHolderOf(key, 'post', '/sync/records'),
+        data: { records, pushed },
+        timeout: RECORDS_TIMEOUT_MS,
+      }),
+    pull: (key, since, pushed) =>
+      ask(syncPageSchema, {
+        ...asHolderOf(key, 'get', '/sync/records'),
+        params: { since, pushed },
+        timeout: RECORDS_TIMEOUT_MS,
+      }),
+    erase: (key) => ask(syncReceiptSchema, asHolderOf(key, 'delete', '/sync')),
   };
 }

@@ -12,6 +12,10 @@ export function backendText(problem: BackendProblem, { t, format }: Wording): st
       return t('backend.gribTooLarge', { size: format.number(MAX_GRIB_MB) });
     case 'badRequest':
     case 'notFound':
+    case 'unknownKey':
+    case 'unknownCursor':
+    case 'pushTooLarge':
+    case 'quotaFull':
       return t('backend.refused');
     case 'rateLimited':
       return t('backend.busy');

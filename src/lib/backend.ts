@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../../contract/errors';
 import type { LatLon } from '../../contract/records';
+import type { SyncPage, SyncReceipt, SyncRecord } from '../../contract/sync';
 import type { TideCache } from '../../contract/tides';
 import type { Bbox, WindGrid } from '../../contract/wind';
 
@@ -18,10 +19,30 @@ export type Backend = {
     file: ArrayBuffer,
     options?: { bbox?: Bbox; signal?: AbortSignal },
   ): Promise<Answer<WindGrid>>;
+  /** Harmless for a key that is known. The other sync calls refuse any other with `unknownKey`. */
+  register(key: string): Promise<Answer<SyncReceipt>>;
+  /**
+   * Stores the winners, all or none. `pushed` is the cursor that answered this device's last push,
+   * or `FIRST_CURSOR`: a server that has lost that push in a restore says `unknownCursor`. It is
+   * never a `since`, as other devices' records may lie before it.
+   */
+  push(key: string, records: SyncRecord[], pushed: string): Promise<Answer<SyncReceipt>>;
+  /** The page after the cursor `since`, this device's own records included. Checks `pushed` too. */
+  pull(key: string, since: string, pushed: string): Promise<Answer<SyncPage>>;
+  /** Forgets the key as well, so a repeat gets `unknownKey`. */
+  erase(key: string): Promise<Answer<SyncReceipt>>;
 };
 
 /** A backend whose every call meets the same problem. */
 export function failingBackend(problem: BackendProblem): Backend {
   const fail = async (): Promise<Answer<never>> => ({ ok: false, problem });
-  return { tides: fail, wind: fail, grib: fail };
+  return {
+    tides: fail,
+    wind: fail,
+    grib: fail,
+    register: fail,
+    push: fail,
+    pull: fail,
+    erase: fail,
+  };
 }
