@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Stamp } from '../../contract/records';
 import { isoTime } from '../lib/measures';
 import type { Device } from '../lib/ports';
-import { createSignal, type Listen } from '../lib/signal';
+import { createSignal, type Listen, type Signal } from '../lib/signal';
 import type { Disk } from './disk';
 import type { Readable } from './readable';
 
@@ -30,6 +30,14 @@ export type Collection<T extends Stamp> = {
   removed(): T[];
   /** Each change made on this device. */
   onEdit: Listen<T>;
+  /** Each change that came from another device. */
+  onPull: Listen<T>;
+  /** Every record by its id, deleted or not. */
+  versions: ReadonlyMap<string, T>;
+  /** Stores other devices' records as they are stamped, with one write and one change of state. */
+  takeIn(pulled: readonly T[]): void;
+  /** Has edits stamped later than a version that was seen but not taken in. */
+  outdate(version: Pick<Stamp, 'id' | 'updatedAt'>): void;
 };
 
 export async function openCollection<T extends Stamp>(
@@ -45,23 +53,29 @@ export async function openCollection<T extends Stamp>(
   const living = (): { items: T[] } => ({ items: [...records.values()].filter((r) => !r.deleted) });
   const state = createStore(living);
   const edits = createSignal<T>();
+  const pulls = createSignal<T>();
+  const seenAt = new Map<string, string>();
 
   function stamped(draft: Draft<T>, deleted: boolean): T {
     const id = draft.id ?? newId();
-    const earlier = records.get(id);
-    // Later than the version it replaces, even if the clock was set back.
-    const stamp = Math.max(clock.now(), earlier ? Date.parse(earlier.updatedAt) + 1 : 0);
+    // Later than every version seen, even if the clock is slow or was set back.
+    const seen = [records.get(id)?.updatedAt, seenAt.get(id)];
+    const stamp = Math.max(clock.now(), ...seen.map((at) => (at ? Date.parse(at) + 1 : 0)));
     return schema.parse({ ...draft, id, updatedAt: isoTime(stamp), deleted });
+  }
+
+  function keep(changed: readonly T[], signal: Signal<T>): void {
+    if (changed.length === 0) return;
+    for (const record of changed) records.set(record.id, record);
+    if (writing === 'append') changed.forEach(file.append);
+    else file.replace([...records.values()]);
+    state.setState(living());
+    for (const record of changed) signal.emit(record);
   }
 
   function write(drafts: readonly Draft<T>[], deleted: boolean): T[] {
     const written = drafts.map((draft) => stamped(draft, deleted));
-    if (written.length === 0) return written;
-    for (const record of written) records.set(record.id, record);
-    if (writing === 'append') written.forEach(file.append);
-    else file.replace([...records.values()]);
-    state.setState(living());
-    for (const record of written) edits.emit(record);
+    keep(written, edits);
     return written;
   }
 
@@ -82,5 +96,9 @@ export async function openCollection<T extends Stamp>(
     restore: (id) => setDeleted(id, false),
     removed: () => [...records.values()].filter(({ deleted }) => deleted),
     onEdit: edits.listen,
+    onPull: pulls.listen,
+    versions: records,
+    takeIn: (pulled) => keep(pulled, pulls),
+    outdate: ({ id, updatedAt }) => void seenAt.set(id, updatedAt),
   };
 }

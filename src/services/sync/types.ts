@@ -1,0 +1,39 @@
+import type { BackendProblem } from '../../lib/backend';
+import type { Readable } from '../../store/readable';
+
+export type SyncStatus =
+  /** `starting` lasts until the key can be read, which a locked phone does not allow. */
+  | { phase: 'starting' | 'off' | 'syncing' | 'inSync' }
+  /** It tries again by itself. */
+  | { phase: 'waiting'; reason: BackendProblem }
+  /** The server's 401 and 409. Nothing is tried until the skipper asks. */
+  | { phase: 'paused'; reason: 'unknownKey' | 'unknownCursor' };
+
+export type SyncState = {
+  status: SyncStatus;
+  key: string | null;
+  /** When the last exchange was completed, in UTC milliseconds. */
+  syncedAt: number | null;
+  waitingCount: number;
+  /** Pulled records that are bad, or of a kind that this release does not know. */
+  setAsideCount: number;
+};
+
+/** `notAKey` is text of the wrong shape, and `storage` a device that would not keep the change. */
+export type SyncProblem = BackendProblem | 'notAKey' | 'storage';
+
+/** No action rejects: each gives what stood in its way, or null. */
+export type Sync = {
+  state: Readable<SyncState>;
+  createKey(): Promise<SyncProblem | null>;
+  /** Takes the key as typed. It resolves once the key is accepted, and the merge follows. */
+  join(typed: string): Promise<SyncProblem | null>;
+  /** Exchanges now, and resolves when that has ended. The state tells how. */
+  retry(): Promise<void>;
+  /** For a key that the server no longer knows. */
+  registerAgain(): Promise<SyncProblem | null>;
+  /** Forgets the key. This device's data and the server's stay. */
+  stopHere(): Promise<SyncProblem | null>;
+  /** Also stops syncing here. */
+  eraseServerCopy(): Promise<SyncProblem | null>;
+};
