@@ -23,6 +23,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // The sync key is not guarded by a fingerprint.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   // Push messages.
   'com.google.android.c2dm.permission.RECEIVE',
   // Badges on the icon, for each maker's launcher.
@@ -130,6 +133,8 @@ export default withoutUnusedClaims({
         sounds: ALARM_TONES.map((tone) => `./assets/sounds/${tone}.wav`),
       },
     ],
+    // Its backup rules would leave the routes and the logbook out of Android's backups.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: START_COLOUR },

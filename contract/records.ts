@@ -130,6 +130,31 @@ export const tankSchema = z.object({
 });
 export type Tank = z.infer<typeof tankSchema>;
 
+/** What a level rests on, in UTC milliseconds. */
+export const reckoningSchema = z.object({
+  /** When the skipper last filled the tank or set its level. */
+  statedAt: z.number(),
+  /** When and where that level, or the last use since, was counted. */
+  countedAt: z.number(),
+  position: latLonSchema.nullable(),
+});
+export type Reckoning = z.infer<typeof reckoningSchema>;
+
+/**
+ * The tank as one device has published it. Each device writes only its own report, so one that has
+ * not yet heard of a refuel cannot overwrite it.
+ */
+export const tankReportSchema = stampSchema.extend({
+  /** The device with the latest claim is the one that publishes. */
+  claimedAt: z.number(),
+  tank: tankSchema,
+  reckoning: reckoningSchema,
+  /** What it was counted with, and that vessel record's `updatedAt`. */
+  system: fuelSystemSchema,
+  vesselAt: timeSchema,
+});
+export type TankReport = z.infer<typeof tankReportSchema>;
+
 /** All that a list or a report says of a saved track, so that neither reads its points. */
 const trackSummarySchema = z.object({
   /** Null until all the points have been counted. Their number and the outline wait with it. */

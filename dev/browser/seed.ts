@@ -38,6 +38,7 @@ export async function seed(device: Device, port: number, firstRunDone: boolean):
     clock: { ...device.clock, everySecond: () => () => {} },
     position: noPosition,
     gateway: null,
+    secrets: { ...device.secrets, readKey: async () => null },
   });
   if (seededPort === null) {
     fitOut(services);

@@ -1,5 +1,6 @@
 import { createBackend } from '../../src/device/backend';
 import { createFiles } from '../../src/device/files';
+import { createSecrets } from '../../src/device/secrets';
 import { createTileStore } from '../../src/device/tileStore';
 import type { Device } from '../../src/lib/ports';
 import { LOOPBACK, type Ports } from '../addresses';
@@ -30,6 +31,7 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
     gateway: link.gateway,
     backend: createBackend(`http://${LOOPBACK}:${ports.server}`),
     files: createFiles(storage),
+    secrets: createSecrets(`${storage}-secrets`),
     tileStore: createTileStore(`${storage}-tiles`),
     tiles: liveTilesChosen() ? real.tiles : simulatedTiles(real.tiles, ports),
   };

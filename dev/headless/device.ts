@@ -4,6 +4,7 @@ import { failingBackend } from '../../src/lib/backend';
 import type { Clock, Device, Stop } from '../../src/lib/ports';
 import { createMemoryFiles } from './files';
 import { createHandFedPosition } from './position';
+import { createMemorySecrets } from './secrets';
 import { createMemoryTileStore } from './tileStore';
 
 const nothing = (): void => {};
@@ -18,6 +19,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     position: createHandFedPosition(),
     gateway: null,
     files: createMemoryFiles(),
+    secrets: createMemorySecrets(),
     pickFile: async () => null,
     share: { file: async () => {}, text: { openSheet: async () => {} } },
     pdf: { render: () => Promise.reject(new Error('A headless device makes no PDF.')) },

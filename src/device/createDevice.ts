@@ -10,6 +10,7 @@ import { createNotifications } from './notifications';
 import { createPdf } from './pdf';
 import { pickFile } from './picker';
 import { createPosition } from './position';
+import { createSecrets } from './secrets';
 import { serverUrl } from './serverUrl';
 import { createShare } from './share';
 import { createSound } from './sound';
@@ -26,6 +27,7 @@ export function createDevice(): Device {
     position: createPosition(),
     gateway,
     files: createFiles('alidade'),
+    secrets: createSecrets('alidade-secrets'),
     pickFile,
     share: createShare(),
     pdf: createPdf(),

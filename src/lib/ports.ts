@@ -155,6 +155,16 @@ export type TileStore = {
   keepOnly(keys: ReadonlySet<string>): Promise<void>;
 };
 
+/** The sync key, kept apart from the files. */
+export type Secrets = {
+  /** Null if there is none. A locked phone may reject: ask again later, and never wait at start-up. */
+  readKey(): Promise<string | null>;
+  writeKey(key: string): Promise<void>;
+  eraseKey(): Promise<void>;
+  /** From the system's secure generator. */
+  randomBytes(count: number): Uint8Array;
+};
+
 export type Locales = {
   /** The user's language tags, best first. */
   preferred(): string[];
@@ -170,6 +180,7 @@ export type Device = {
   /** Null in a browser, which cannot open sockets. */
   gateway: Gateway | null;
   files: Files;
+  secrets: Secrets;
   /** Opens the system's file picker. Null if the user closes it. */
   pickFile(): Promise<PickedFile | null>;
   share: Share;

@@ -12,12 +12,14 @@ import {
   logEntrySchema,
   markSchema,
   routeSchema,
+  tankReportSchema,
   trackSchema,
   vesselSchema,
   type Folder,
   type LogEntry,
   type Mark,
   type Route,
+  type TankReport,
   type Track,
   type Vessel,
 } from '../../contract/records';
@@ -78,6 +80,7 @@ export type Stores = {
   crew: Collection<CrewMember>;
   watchSlots: Collection<WatchSlot>;
   vessels: Collection<Vessel>;
+  tankReports: Collection<TankReport>;
   tracks: Collection<Track>;
   logEntries: Collection<LogEntry>;
 };
@@ -117,6 +120,7 @@ export async function openStores(device: Device): Promise<Stores> {
     crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
     watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),
     vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),
+    tankReports: openCollection(device, disk, 'tank-reports.jsonl', tankReportSchema),
     tracks: openCollection(device, disk, 'tracks.jsonl', trackSchema),
     logEntries: openCollection(device, disk, 'log.jsonl', logEntrySchema, 'append'),
   });

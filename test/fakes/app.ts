@@ -54,7 +54,8 @@ export async function launch(device = fakeDevice()) {
       await services.disk.flush();
       const now = device.clock.now() + afterSeconds * 1000;
       const stored = new Map(device.tileStore.stored);
-      return launch(fakeDevice({ texts: new Map(device.files.texts), stored, now }));
+      const keychain = { ...device.secrets.keychain };
+      return launch(fakeDevice({ texts: new Map(device.files.texts), stored, keychain, now }));
     },
   };
 }

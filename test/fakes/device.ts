@@ -1,6 +1,7 @@
 import { createManualClock } from '../../dev/headless/clock';
 import { createHeadlessDevice } from '../../dev/headless/device';
 import { createMemoryFiles } from '../../dev/headless/files';
+import { createMemorySecrets } from '../../dev/headless/secrets';
 import { createMemoryTileStore } from '../../dev/headless/tileStore';
 import { createSignal } from '../../src/lib/signal';
 import { fakePdf } from './pdf';
@@ -71,7 +72,12 @@ function fakeShare() {
   return { sent, file: send, text: { openSheet: send } };
 }
 
-export function fakeDevice({ texts = new Map(), stored = new Map(), now = START } = {}) {
+export function fakeDevice({
+  texts = new Map(),
+  stored = new Map(),
+  keychain = { key: null },
+  now = START,
+} = {}) {
   const headless = createHeadlessDevice(createManualClock(now));
   const shown = new Map();
   const coming = new Map();
@@ -79,6 +85,7 @@ export function fakeDevice({ texts = new Map(), stored = new Map(), now = START 
   return {
     ...headless,
     files: { ...createMemoryFiles(texts), texts },
+    secrets: { ...createMemorySecrets(keychain), keychain },
     tiles: fakeTileSource(),
     tileStore: { ...createMemoryTileStore(stored), stored },
     pdf: fakePdf(),
