@@ -42,10 +42,9 @@ module.exports = defineConfig([
   { ignores: ['dist/', '.build/', '**/.expo/', 'dev/public/'] },
   expo,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // These are slow, and the type check finds the same.
       'import/export': 'off',
       'import/namespace': 'off',
@@ -53,6 +52,12 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The zones leave room for a cycle only inside a folder, so the slow search stays in each.
+  ...[...LAYERS, 'src/device', 'server', 'dev', 'test', 'bench', 'scripts'].map((folder) => ({
+    files: [`${folder}/**`],
+    settings: { 'import/ignore': ['node_modules', `^(?!.*/${folder}/)`] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
+  })),
   {
     files: ['src/**', 'contract/**'],
     rules: {
