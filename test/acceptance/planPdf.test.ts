@@ -1,3 +1,4 @@
+import { DEMO_VESSEL } from '../../dev/browser/demoData';
 import { nodePdf } from '../../dev/headless/pdf';
 import { computePlan } from '../../src/lib/plan/plan';
 import { SKETCH_MM } from '../../src/lib/printout';
@@ -12,11 +13,8 @@ jest.setTimeout(60_000);
 
 const GATE = { stationId: 'quay', reference: 'HW', hoursBefore: 1, hoursAfter: 4 };
 const VESSEL = {
+  ...DEMO_VESSEL,
   name: 'Möwe',
-  type: 'sail',
-  callSign: 'DA1234',
-  mmsi: '211000001',
-  personsOnBoard: 2,
   fuel: { tankL: 100, displacement: { speedKn: 6, lph: 3 }, planing: null },
 };
 
