@@ -8,6 +8,8 @@ export const SYNC_QUOTA_MB = 200;
 export const SYNC_QUOTA_BYTES = SYNC_QUOTA_MB * 2 ** 20;
 export const SYNC_KEY_LENGTH = 26;
 
+/** More sound records do not fit in a request. Millions of faulty ones do, and are not read. */
+const MAX_PUSH_RECORDS = 80_000;
 const MAX_PAGE_RECORDS = 1000;
 /** A phone parses a page in one piece, and a weak link must finish it. */
 const MAX_PAGE_BYTES = 2 ** 20;
@@ -72,12 +74,17 @@ function nestsWithin(value: unknown, depth: number): boolean {
 const askedCursorSchema = z.string().default(FIRST_CURSOR);
 
 export const pushSchema = z.object({
-  records: z.array(
-    syncRecordSchema.refine(
-      ({ data }) => nestsWithin(data, MAX_DATA_DEPTH),
-      `Expected data of at most ${MAX_DATA_DEPTH} levels`,
+  records: z
+    .array(z.unknown())
+    .max(MAX_PUSH_RECORDS)
+    .pipe(
+      z.array(
+        syncRecordSchema.refine(
+          ({ data }) => nestsWithin(data, MAX_DATA_DEPTH),
+          `Expected data of at most ${MAX_DATA_DEPTH} levels`,
+        ),
+      ),
     ),
-  ),
   pushed: askedCursorSchema,
 });
 

@@ -3,11 +3,14 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 
 import { API_PATHS } from '../contract/paths';
+import { SYNC_QUOTA_BYTES } from '../contract/sync';
 import type { Clock } from './clock';
+import { createSyncStore } from './db/syncStore';
 import { answerError, ApiError } from './errors';
 import { allowAnyOrigin, forbidCaching, limitRate, securityHeaders } from './guards';
 import { gribRoutes } from './routes/grib';
 import { healthRoutes } from './routes/health';
+import { syncRoutes } from './routes/sync';
 import { tideRoutes } from './routes/tides';
 import { webAppRoutes } from './routes/webApp';
 import { windRoutes } from './routes/wind';
@@ -15,6 +18,8 @@ import type { Forecasts } from './wind/forecasts';
 
 /** A device makes a few requests a minute, but a whole marina may share one address. */
 const DEFAULT_REQUESTS_PER_MINUTE = 1200;
+/** A boat needs one key, once, and each may take a whole quota of the disk. */
+const DEFAULT_NEW_KEYS_PER_HOUR = 20;
 
 type Parts = {
   db: Database;
@@ -25,6 +30,8 @@ type Parts = {
   /** How many reverse proxies stand in front, whose word on the client's address is believed. */
   trustedProxies?: number;
   requestsPerMinute?: number;
+  newKeysPerHour?: number;
+  quotaBytes?: number;
 };
 
 export function createApp({
@@ -34,6 +41,8 @@ export function createApp({
   webRoot,
   trustedProxies = 0,
   requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+  newKeysPerHour = DEFAULT_NEW_KEYS_PER_HOUR,
+  quotaBytes = SYNC_QUOTA_BYTES,
 }: Parts): Express {
   const app = express();
   app.set('trust proxy', trustedProxies);
@@ -43,6 +52,7 @@ export function createApp({
   app.use(healthRoutes(db));
   app.use(API_PATHS, limitRate(requestsPerMinute));
   app.use(tideRoutes(clock), windRoutes(forecasts), gribRoutes());
+  app.use(syncRoutes(createSyncStore(db, quotaBytes), newKeysPerHour));
   if (webRoot) app.use(webAppRoutes(webRoot));
   app.use(() => {
     throw new ApiError(404, 'notFound', 'There is nothing at this address.');

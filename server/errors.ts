@@ -3,6 +3,17 @@ import { STATUS_CODES } from 'node:http';
 import type { z } from 'zod';
 
 import type { ErrorBody, ErrorCode } from '../contract/errors';
+import { MAX_SYNC_REQUEST_MB, SYNC_STATUS, type SyncErrorCode } from '../contract/sync';
+
+/** A push may hold thousands of records with the same fault. */
+const MAX_NAMED_ISSUES = 20;
+
+const SYNC_MESSAGES: Record<SyncErrorCode, string> = {
+  unknownKey: 'The bearer key is missing or not registered.',
+  unknownCursor: 'The server does not know this cursor. Exchange everything again.',
+  pushTooLarge: `The limit is ${MAX_SYNC_REQUEST_MB} MB a request.`,
+  quotaFull: 'These records would take the key past its quota. None was stored.',
+};
 
 /** Thrown anywhere under a route, it becomes the answer. */
 export class ApiError extends Error {
@@ -15,8 +26,15 @@ export class ApiError extends Error {
   }
 }
 
+export function syncRefusal(code: SyncErrorCode): ApiError {
+  return new ApiError(SYNC_STATUS[code], code, SYNC_MESSAGES[code]);
+}
+
 export function describeIssues({ issues }: z.ZodError): string {
-  return issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; ');
+  return issues
+    .slice(0, MAX_NAMED_ISSUES)
+    .map(({ path, message }) => `${path.join('.')}: ${message}`)
+    .join('; ');
 }
 
 /** A request's query or body, or a 400 that names each wrong field. */
@@ -49,6 +67,7 @@ export const answerError: ErrorRequestHandler = (error, _request, response, _nex
     response.destroy();
     return;
   }
+  if (code === 'unknownKey') response.set('WWW-Authenticate', 'Bearer');
   const body: ErrorBody = { error: { code, message } };
   response.status(status).type('json').set('Cache-Control', 'no-store').json(body);
 };

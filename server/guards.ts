@@ -1,11 +1,12 @@
 import cors from 'cors';
 import type { RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { rateLimit, type Options } from 'express-rate-limit';
 import helmet from 'helmet';
 
 import { ApiError } from './errors';
 
 const RATE_WINDOW_MS = 60_000;
+const NEW_KEY_WINDOW_MS = 3_600_000;
 const PREFLIGHT_LIFE_S = 7200;
 
 /** The skipper may name any tile server, and one on the boat's network has no certificate. */
@@ -31,18 +32,27 @@ export const securityHeaders = helmet({
 /** The API uses no cookies, so a foreign page gains nothing by calling it from a user's browser. */
 export const allowAnyOrigin = cors({ maxAge: PREFLIGHT_LIFE_S, exposedHeaders: 'Retry-After' });
 
-export function limitRate(requestsPerMinute: number): RequestHandler {
+function limitEachAddress(limit: number, unit: string, options: Partial<Options>): RequestHandler {
   return rateLimit({
-    windowMs: RATE_WINDOW_MS,
-    limit: requestsPerMinute,
+    ...options,
+    limit,
     standardHeaders: true,
     legacyHeaders: false,
     // Its warnings print the client's address.
     validate: false,
     handler: (_request, _response, next) =>
-      next(
-        new ApiError(429, 'rateLimited', `The limit is ${requestsPerMinute} requests a minute.`),
-      ),
+      next(new ApiError(429, 'rateLimited', `The limit is ${limit} ${unit}.`)),
+  });
+}
+
+export function limitRate(requestsPerMinute: number): RequestHandler {
+  return limitEachAddress(requestsPerMinute, 'requests a minute', { windowMs: RATE_WINDOW_MS });
+}
+
+export function limitNewKeys(perHour: number, hasKnownKey: Options['skip']): RequestHandler {
+  return limitEachAddress(perHour, 'new keys an hour', {
+    windowMs: NEW_KEY_WINDOW_MS,
+    skip: hasKnownKey,
   });
 }
 

@@ -33,6 +33,7 @@ async function serve(): Promise<void> {
     webRoot,
     trustedProxies: settings.TRUSTED_PROXIES,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+    newKeysPerHour: settings.NEW_KEYS_PER_HOUR,
   });
   const server = createServer(app).listen(settings.PORT, settings.HOST);
   await once(server, 'listening');

@@ -18,6 +18,7 @@ const settingsSchema = z.object({
   WIND_DIR: z.string().refine(isFolder, 'Expected a folder that exists').optional(),
   TRUSTED_PROXIES: wholeNumber.optional(),
   REQUESTS_PER_MINUTE: wholeNumber.pipe(z.number().min(1)).optional(),
+  NEW_KEYS_PER_HOUR: wholeNumber.optional(),
 });
 
 /** An empty variable counts as unset. Throws one message that names every wrong one. */

@@ -5,4 +5,27 @@
 export const MIGRATIONS = [
   // 1: "ALDD" marks the file as ours.
   'PRAGMA application_id = 0x414c4444',
+  // 2: sync. Each key numbers its own writes, so a cursor tells nothing about other keys.
+  `CREATE TABLE sync_keys (
+    id INTEGER PRIMARY KEY,
+    hash BLOB NOT NULL UNIQUE,
+    last_seq INTEGER NOT NULL DEFAULT 0,
+    used_bytes INTEGER NOT NULL DEFAULT 0
+  ) STRICT;
+  CREATE TABLE sync_records (
+    key_id INTEGER NOT NULL REFERENCES sync_keys ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    seq INTEGER NOT NULL,
+    bytes INTEGER NOT NULL,
+    json TEXT NOT NULL,
+    PRIMARY KEY (key_id, kind, id),
+    UNIQUE (key_id, seq)
+  ) STRICT;
+  CREATE TABLE sync_pushes (
+    key_id INTEGER NOT NULL REFERENCES sync_keys ON DELETE CASCADE,
+    last_seq INTEGER NOT NULL,
+    tag TEXT NOT NULL,
+    PRIMARY KEY (key_id, last_seq)
+  ) STRICT, WITHOUT ROWID`,
 ];

@@ -14,6 +14,9 @@ export function openDatabase(file: string): Database {
     db.pragma('journal_mode = WAL');
     // What the server has confirmed must outlast a power cut.
     db.pragma('synchronous = FULL');
+    db.pragma('foreign_keys = ON');
+    // What a user erases must not linger in the file's free pages.
+    db.pragma('secure_delete = ON');
     return db;
   } catch (cause) {
     throw new Error(`The database ${file} cannot be opened: ${(cause as Error).message}.`, {

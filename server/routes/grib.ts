@@ -1,7 +1,7 @@
-import express, { Router, type Request, type Response } from 'express';
-import { promisify } from 'node:util';
+import express, { Router } from 'express';
 
 import { gribQuerySchema, MAX_GRIB_BYTES, MAX_GRIB_MB } from '../../contract/wind';
+import { bodyReader } from '../body';
 import { ApiError, parseInput } from '../errors';
 import { GribError, tooLarge } from '../grib/error';
 import { ALLOWANCE, createDecoder } from '../wind/decoder';
@@ -13,16 +13,10 @@ const LEAST_SHARE_BYTES = MAX_QUEUED_BYTES / 100;
 const SIZE_LIMIT = `${MAX_GRIB_MB} MB`;
 
 // Any content type will do: pickers report all sorts for a GRIB file.
-const parseBody = promisify(
+const readBody = bodyReader<Uint8Array>(
   express.raw({ type: () => true, limit: MAX_GRIB_BYTES, inflate: false }),
+  () => tooLarge(SIZE_LIMIT),
 );
-
-async function readBody(request: Request, response: Response): Promise<Uint8Array> {
-  await parseBody(request, response).catch((error: { status?: number }) => {
-    throw error.status === 413 ? tooLarge(SIZE_LIMIT) : error;
-  });
-  return request.body ?? new Uint8Array();
-}
 
 export function gribRoutes(): Router {
   const decode = createDecoder(ALLOWANCE);
@@ -33,7 +27,7 @@ export function gribRoutes(): Router {
     try {
       if (announcedBytes > MAX_GRIB_BYTES) throw tooLarge(SIZE_LIMIT);
       const json = await admit(Math.max(announcedBytes, LEAST_SHARE_BYTES), async () =>
-        decode('upload', { bytes: await readBody(request, response), bbox }),
+        decode('upload', { bytes: (await readBody(request, response)) ?? new Uint8Array(), bbox }),
       );
       response.type('json').send(json);
     } catch (error) {

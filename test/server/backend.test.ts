@@ -3,8 +3,17 @@ import { once } from 'node:events';
 
 import { LOOPBACK } from '../../dev/addresses';
 import { createBackend } from '../../src/device/backend';
+import { randomKey } from '../fakes/syncRecords';
 
 const QUERY = { lat: 50.8, lon: -1.3, from: '2027-06-01T00:00:00Z', days: 3 };
+
+async function answerFrom(handler, call) {
+  const server = express().use(handler).listen(0, LOOPBACK);
+  await once(server, 'listening');
+  const answer = await call(createBackend(`http://${LOOPBACK}:${server.address().port}`));
+  server.close().closeAllConnections();
+  return answer;
+}
 
 test.each([
   [
@@ -17,12 +26,21 @@ test.each([
   ['a dropped connection', 'unreachable', (request) => request.socket.destroy()],
 ])('%s reads as %s, and is not asked for again', async (_, problem, respond) => {
   const handler = jest.fn(respond);
-  const server = express().get('/tides', handler).listen(0, LOOPBACK);
-  await once(server, 'listening');
-  const answer = await createBackend(`http://${LOOPBACK}:${server.address().port}`).tides(QUERY);
-  server.close().closeAllConnections();
+  const answer = await answerFrom(handler, (backend) => backend.tides(QUERY));
   expect(answer).toEqual({ ok: false, problem });
   expect(handler).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [401, 'unknownKey'],
+  [409, 'unknownCursor'],
+  [413, 'pushTooLarge'],
+])('a bare %d reads as %s, but only for sync', async (status, problem) => {
+  const answers = await answerFrom(
+    (_, reply) => reply.sendStatus(status),
+    (backend) => Promise.all([backend.push(randomKey(), [], '0'), backend.tides(QUERY)]),
+  );
+  expect(answers.map((answer) => answer.problem)).toEqual([problem, 'badAnswer']);
 });
 
 test('a build without an address says so', async () => {
