@@ -27,6 +27,8 @@ import { followProgress, type Progress } from './progress';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
 import { startStoppedWarning } from './stoppedWarning';
+import { openSync } from './sync/openSync';
+import type { Sync } from './sync/types';
 import { createTides, type Tides } from './tides';
 import { createTrips, type Trips } from './trips';
 import { startWatch, type Watch } from './watch';
@@ -65,6 +67,7 @@ export type Services = Pick<
     anchor: Anchor;
     gateway: GatewayLink;
     watch: Watch;
+    sync: Sync;
   };
 
 /** Builds all that runs without a screen. Views only subscribe. */
@@ -100,6 +103,7 @@ export async function startServices(device: Device): Promise<Services> {
   });
   position.start();
   const gateway = startGateway(base, position, lookout);
+  const sync = await openSync(base);
 
   return {
     clock,
@@ -143,5 +147,6 @@ export async function startServices(device: Device): Promise<Services> {
     anchor,
     gateway,
     watch,
+    sync,
   };
 }

@@ -40,7 +40,9 @@ export function createTrips({ device: { clock, newId }, stores, pulse }: Base): 
 
   async function eraseDeleted(): Promise<void> {
     for (const { id, updatedAt } of tracks.removed()) {
-      if (clock.now() - Date.parse(updatedAt) >= ERASE_AFTER_MS) await eraseParts(disk, id);
+      const isDue = clock.now() - Date.parse(updatedAt) >= ERASE_AFTER_MS;
+      // Another device may have brought it back while an earlier one was being erased.
+      if (isDue && !tracks.get(id)) await eraseParts(disk, id);
     }
   }
   void eraseDeleted();

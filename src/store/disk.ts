@@ -16,8 +16,8 @@ export type Disk = {
   state: Readable<DiskState>;
   /** A file is either replaced whole or appended to, never both. */
   file<T>(path: string, schema: z.ZodType<T>): StoredFile<T>;
-  /** Retries failed writes, and resolves when every file is at rest. */
-  flush(): Promise<void>;
+  /** Retries failed writes, and resolves when every file is at rest: to true if all is written. */
+  flush(): Promise<boolean>;
   dismiss(trouble: FileTrouble): void;
 };
 
@@ -47,6 +47,7 @@ export function createDisk(files: Files): Disk {
     },
     async flush() {
       await Promise.all([...opened.values()].map((file) => file.flush()));
+      return failing.size === 0;
     },
     dismiss: (dismissed) =>
       state.setState(({ troubles }) => ({

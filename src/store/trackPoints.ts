@@ -8,21 +8,61 @@ const POINTS_PER_PART = 2000;
 
 export type PointWriter = { write(point: TrackPoint): void; partCount(): number };
 
+const partPath = (trackId: string, index: number): string => `tracks/${trackId}/${index}.jsonl`;
+
 function partFile(disk: Disk, trackId: string, index: number): StoredFile<TrackPoint> {
-  return disk.file(`tracks/${trackId}/${index}.jsonl`, trackPointSchema);
+  return disk.file(partPath(trackId, index), trackPointSchema);
+}
+
+export function partAtPath(path: string): { trackId: string; index: number } | null {
+  const match = /^tracks\/(.+)\/(\d+)\.jsonl$/.exec(path);
+  return match && { trackId: match[1], index: Number(match[2]) };
+}
+
+export function hasPart(disk: Disk, trackId: string, index: number): Promise<boolean> {
+  return partFile(disk, trackId, index).exists();
 }
 
 /** Parts are numbered without gaps. Start-up waits for this, so it strides over them. */
 export async function countParts(disk: Disk, trackId: string): Promise<number> {
   let count = 0;
   for (const stride of [64, 8, 1]) {
-    while (await partFile(disk, trackId, count + stride - 1).exists()) count += stride;
+    while (await hasPart(disk, trackId, count + stride - 1)) count += stride;
   }
   return count;
 }
 
 export function readPart(disk: Disk, trackId: string, index: number): Promise<TrackPoint[]> {
   return partFile(disk, trackId, index).read();
+}
+
+/** Null if the file may not hold the whole part: it is missing or unreadable, or writes wait. */
+export async function readStoredPart(
+  disk: Disk,
+  trackId: string,
+  index: number,
+): Promise<TrackPoint[] | null> {
+  if (!(await hasPart(disk, trackId, index)) || disk.state.getState().writeFailed) return null;
+  const points = await readPart(disk, trackId, index);
+  const unread = disk.state
+    .getState()
+    .troubles.some(
+      ({ trouble, path }) => trouble !== 'damaged' && path === partPath(trackId, index),
+    );
+  return unread && points.length === 0 ? null : points;
+}
+
+/** Stores another device's copy of a part, unless as much of it is here already. */
+export async function mendPart(
+  disk: Disk,
+  trackId: string,
+  index: number,
+  points: readonly TrackPoint[],
+): Promise<void> {
+  const file = partFile(disk, trackId, index);
+  if ((await file.exists()) && (await file.read()).length >= points.length) return;
+  file.replace(points);
+  await file.flush();
 }
 
 export async function readLastPoint(

@@ -1,3 +1,4 @@
+import type { SyncRecord } from '../../../contract/sync';
 import type { BackendProblem } from '../../lib/backend';
 import type { Readable } from '../../store/readable';
 
@@ -21,6 +22,17 @@ export type SyncState = {
 
 /** `notAKey` is text of the wrong shape, and `storage` a device that would not keep the change. */
 export type SyncProblem = BackendProblem | 'notAKey' | 'storage';
+
+/** One record in the queue. */
+export type Outgoing = {
+  /** What the skipper would count as one change. */
+  change: string;
+  version: string;
+  /** When the server refuses one record, the others of its lot are put off with it. */
+  lot: string;
+  /** Null if it cannot be read now. */
+  load(): Promise<SyncRecord | null>;
+};
 
 /** No action rejects: each gives what stood in its way, or null. */
 export type Sync = {

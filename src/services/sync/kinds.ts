@@ -1,0 +1,100 @@
+import type { z } from 'zod';
+
+import { crewMemberSchema, watchSlotSchema } from '../../../contract/crew';
+import {
+  folderSchema,
+  logEntrySchema,
+  markSchema,
+  routeSchema,
+  tankReportSchema,
+  trackSchema,
+  vesselSchema,
+  type Stamp,
+  type Track,
+  type Vessel,
+} from '../../../contract/records';
+import type { SyncRecord } from '../../../contract/sync';
+import { isoTime } from '../../lib/measures';
+import type { Collection } from '../../store/collection';
+import type { Stores } from '../../store/openStores';
+import { versionOf } from '../../store/syncLedger';
+
+export const TRACK = 'track';
+
+/** More than fit under a key. A record that claims millions must not be walked through. */
+const MAX_PARTS = 20_000;
+
+export type Kind<T extends Stamp = Stamp> = {
+  store: Pick<Collection<T>, 'versions' | 'takeIn' | 'outdate' | 'onEdit'>;
+  schema: z.ZodType<T>;
+  staysHere?(record: T): boolean;
+  /** Settles the first meeting after a key was entered, in place of the stamps. */
+  onJoin?(own: T, shared: T): T;
+};
+
+export type Kinds = ReadonlyMap<string, Kind>;
+
+export function isFinished(track: Track | undefined): boolean {
+  return track?.status === 'saved' && typeof track.summary?.distanceNm === 'number';
+}
+
+/** A first run's vessel is always the newest. So it only fills blanks, and only of the same boat. */
+function joinVessels(own: Vessel, shared: Vessel): Vessel {
+  if (own.name.toLowerCase() !== shared.name.toLowerCase()) return shared;
+  const filled = Object.entries(own).filter(
+    ([field, value]) => value !== null && shared[field as keyof Vessel] === null,
+  );
+  if (filled.length === 0) return shared;
+  const updatedAt = isoTime(Date.parse(shared.updatedAt) + 1);
+  return { ...shared, ...Object.fromEntries(filled), updatedAt };
+}
+
+/** By their names on the wire, in the order they are sent: a trip's log goes before the trip. */
+export function syncedKinds(stores: Stores): Kinds {
+  const kinds = new Map<string, Kind>();
+  const add = <T extends Stamp>(name: string, kind: Kind<T>): void => void kinds.set(name, kind);
+  add('vessel', { store: stores.vessels, schema: vesselSchema, onJoin: joinVessels });
+  add('tank', { store: stores.tankReports, schema: tankReportSchema });
+  add('folder', { store: stores.folders, schema: folderSchema });
+  add('route', { store: stores.routes, schema: routeSchema });
+  add('mark', { store: stores.marks, schema: markSchema });
+  add('crew', { store: stores.crew, schema: crewMemberSchema });
+  add('watch', { store: stores.watchSlots, schema: watchSlotSchema });
+  add('logEntry', {
+    store: stores.logEntries,
+    schema: logEntrySchema,
+    staysHere: ({ trackId }) => !isFinished(stores.tracks.get(trackId)),
+  });
+  add(TRACK, {
+    store: stores.tracks,
+    schema: trackSchema.refine(
+      (track) => isFinished(track) && (track.summary?.partCount ?? 0) <= MAX_PARTS,
+    ),
+    staysHere: (track) => !isFinished(track),
+  });
+  return kinds;
+}
+
+/** The versions that `onJoin` is to settle. */
+export function broughtAlong(kinds: Kinds): string[] {
+  return [...kinds]
+    .filter(([, kind]) => kind.onJoin)
+    .flatMap(([name, { store }]) =>
+      [...store.versions.values()].map((own) => versionOf(name, own)),
+    );
+}
+
+export function toWire(kind: string, { id, updatedAt, deleted, ...data }: Stamp): SyncRecord {
+  return { kind, id, updatedAt, deleted, data };
+}
+
+/** No edit could be stamped later than the calendar's last moment. */
+export const canBeOutdated = ({ updatedAt }: SyncRecord): boolean => !updatedAt.startsWith('9999');
+
+/** Undefined if the record is bad. A delete needs no data where the record is known. */
+export function fromWire({ schema, store }: Kind, record: SyncRecord): Stamp | undefined {
+  const { id, updatedAt, deleted } = record;
+  const data = record.data ?? (deleted ? store.versions.get(id) : undefined);
+  if (typeof data !== 'object' || !canBeOutdated(record)) return undefined;
+  return schema.safeParse({ ...data, id, updatedAt, deleted }).data;
+}
