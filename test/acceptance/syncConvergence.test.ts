@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+
+import { HOUR_MS } from '../../src/lib/measures';
+import { breakingAfter, exchange, fleet, losingReplies, makeTrip } from '../fakes/fleet';
+
+const IDS = ['a', 'b', 'c'];
+
+const versionOn = ({ crew }, id) => crew.get(id) ?? crew.removed().find((each) => each.id === id);
+
+async function exchangeOver(app, carry) {
+  app.link.carry = carry;
+  await exchange(app);
+  app.link.carry = (send) => send();
+}
+
+const ACTIONS = {
+  edit: (app, { id, name }) => app.crew.save({ id, name, role: 'hand' }),
+  remove: (app, { id }) => app.crew.remove(id),
+  restore: (app, { id }) => app.crew.restore(id),
+  renameTrip: (app, { trip, name }) => app.trips.rename(trip.id, name),
+  removeTrip: (app, { trip }) => app.trips.remove(trip.id),
+  restoreTrip: (app, { trip }) => app.trips.restore(trip.id),
+  idle: (app) => app.idle(2),
+  exchange: (app) => exchange(app),
+  loseReply: (app) => exchangeOver(app, losingReplies),
+  breakOff: (app) => exchangeOver(app, breakingAfter(2)),
+  repeat: (app) => exchangeOver(app, (send) => send().then(send)),
+};
+
+/** Few distinct clocks, so that equal stamps are common. */
+const clockError = fc.constantFrom(-12 * HOUR_MS, 0, 12 * HOUR_MS);
+const step = fc.record({
+  device: fc.nat(2),
+  action: fc.oneof(fc.constantFrom('edit', 'exchange', 'kill'), fc.constantFrom(...Object.keys(ACTIONS))),
+  id: fc.constantFrom(...IDS),
+});
+
+async function play(clockErrors, steps) {
+  const { apps, onServer } = await fleet(clockErrors);
+  const trip = makeTrip(apps[0]);
+  const line = await apps[0].trips.readLine(trip);
+  await apps[0].disk.flush();
+  const edits = [];
+
+  for (const [index, { device, action, id }] of steps.entries()) {
+    const app = apps[device];
+    const seen = versionOn(app, id);
+    const stop = app.crew.onEdit((made) => edits.push({ seen, made }));
+    if (action === 'kill') apps[device] = await app.kill();
+    else await ACTIONS[action](app, { id, trip, name: `Edit ${index}` });
+    stop();
+    await app.disk.flush();
+  }
+  await exchange(...apps, ...apps, ...apps);
+
+  for (const id of IDS) {
+    const [final, ...others] = apps.map((app) => versionOn(app, id));
+    expect(others).toEqual([final, final]);
+    for (const { seen, made } of edits.filter((edit) => edit.made.id === id)) {
+      expect(made.updatedAt > (seen?.updatedAt ?? '')).toBe(true);
+      expect(final.updatedAt >= made.updatedAt).toBe(true);
+    }
+  }
+  const trips = apps[0].savedTrips();
+  expect(await onServer('trackPart').then((parts) => parts.filter((p) => !p.deleted))).toHaveLength(trips.length);
+  for (const app of apps) {
+    expect(app.syncState()).toMatchObject({ status: { phase: 'inSync' }, waitingCount: 0 });
+    expect(app.savedTrips()).toEqual(trips);
+    for (const each of trips) expect(await app.trips.readLine(each)).toEqual(line);
+  }
+}
+
+test('three devices always end equal, and no edit loses to a version that it had seen', async () => {
+  const clocks = fc.tuple(clockError, clockError, clockError);
+  const steps = fc.array(step, { minLength: 10, maxLength: 50, size: 'max' });
+  await fc.assert(fc.asyncProperty(clocks, steps, play), { seed: 1852, numRuns: 60 });
+});
