@@ -4,8 +4,15 @@ import { launch } from '../fakes/app';
 import { fakeDevice, START } from '../fakes/device';
 import { aboard, exchange, fleet, LEG } from '../fakes/fleet';
 
-const BOAT = { name: 'Tern', type: 'sail', callSign: null, mmsi: null, personsOnBoard: null, fuel: null };
-const vesselOf = (app) => app.fuel.state.getState().vessel;
+const BOAT = {
+  name: 'Tern',
+  type: 'sail',
+  callSign: null,
+  mmsi: null,
+  personsOnBoard: null,
+  fuel: null,
+};
+const storedVessel = async (app) => (await app.restart()).fuel.state.getState().vessel;
 
 test('nothing is sent while sync is off, and a mistyped key does not turn it on', async () => {
   const app = await aboard((await fleet([0])).server);
@@ -20,7 +27,10 @@ test('nothing is sent while sync is off, and a mistyped key does not turn it on'
 });
 
 test('an edit leaves within a second, and is pulled within ten', async () => {
-  const { apps: [desk, helm], onServer } = await fleet();
+  const {
+    apps: [desk, helm],
+    onServer,
+  } = await fleet();
   desk.saveRoute(LEG, 'Needles');
   await desk.idle(1);
   expect(await onServer('route')).toHaveLength(1);
@@ -33,7 +43,11 @@ test.each([
   ['another name is replaced', 'My boat', null],
   ['the same name fills the blanks', 'tern', 'MABC7'],
 ])('joining merges, and a newer vessel of %s', async (_, name, callSign) => {
-  const { apps: [helm], server, key } = await fleet([0]);
+  const {
+    apps: [helm],
+    server,
+    key,
+  } = await fleet([0]);
   helm.fuel.saveVessel({ ...BOAT, mmsi: '235000001' });
   helm.saveRoute(LEG, 'Needles');
   await exchange(helm);
@@ -45,20 +59,25 @@ test.each([
   await exchange(phone, helm);
   for (const app of [helm, phone]) {
     expect(app.routeNames()).toEqual(['Cowes', 'Needles']);
-    expect(vesselOf(app)).toMatchObject({ name: 'Tern', mmsi: '235000001', callSign });
+    expect(await storedVessel(app)).toMatchObject({ name: 'Tern', mmsi: '235000001', callSign });
   }
-  phone.fuel.saveVessel({ ...vesselOf(phone), name: 'Petrel' });
+  phone.fuel.saveVessel({ ...BOAT, name: 'Petrel' });
   await exchange(phone, helm);
-  expect(vesselOf(helm).name).toBe('Petrel');
+  expect((await storedVessel(helm)).name).toBe('Petrel');
 });
 
 test('offline it backs off, and the queue outlives the app', async () => {
-  const { apps: [desk, helm] } = await fleet();
+  const {
+    apps: [desk, helm],
+  } = await fleet();
   Object.assign(desk.link, { offline: true, calls: [] });
   desk.saveRoute(LEG, 'Needles');
   await desk.idle(190);
   expect(desk.link.calls.map(({ at }) => at / 1000)).toEqual([1, 3, 7, 15, 31, 63, 123, 183]);
-  expect(desk.syncState()).toMatchObject({ status: { phase: 'waiting', reason: 'unreachable' }, waitingCount: 1 });
+  expect(desk.syncState()).toMatchObject({
+    status: { phase: 'waiting', reason: 'unreachable' },
+    waitingCount: 1,
+  });
 
   await (await desk.kill()).idle(1);
   await exchange(helm);
@@ -66,7 +85,12 @@ test('offline it backs off, and the queue outlives the app', async () => {
 });
 
 test('the app starts on a locked phone, and syncs once the key can be read', async () => {
-  const { apps: [first], server, key, onServer } = await fleet([0]);
+  const {
+    apps: [first],
+    server,
+    key,
+    onServer,
+  } = await fleet([0]);
   const device = { ...fakeDevice({ texts: new Map(first.device.files.texts) }), backend: server };
   device.secrets.readKey = () => new Promise(() => {});
   const app = await launch(device);
@@ -80,7 +104,10 @@ test('the app starts on a locked phone, and syncs once the key can be read', asy
 });
 
 test('an erased key pauses the other devices, which keep their data and can register again', async () => {
-  const { apps: [desk, helm], onServer } = await fleet();
+  const {
+    apps: [desk, helm],
+    onServer,
+  } = await fleet();
   desk.saveRoute(LEG, 'Needles');
   await exchange(desk, helm);
   expect(await desk.sync.eraseServerCopy()).toBeNull();
@@ -92,7 +119,10 @@ test('an erased key pauses the other devices, which keep their data and can regi
   helm.saveRoute(LEG, 'Cowes');
   await helm.idle(90);
   expect(helm.link.calls).toEqual([]);
-  expect(helm.syncState()).toMatchObject({ status: { phase: 'paused', reason: 'unknownKey' }, waitingCount: 1 });
+  expect(helm.syncState()).toMatchObject({
+    status: { phase: 'paused', reason: 'unknownKey' },
+    waitingCount: 1,
+  });
 
   expect(await helm.sync.registerAgain()).toBeNull();
   await helm.idle(1);
@@ -100,7 +130,9 @@ test('an erased key pauses the other devices, which keep their data and can regi
 });
 
 test('an answer that arrives after stopping changes nothing', async () => {
-  const { apps: [desk, helm] } = await fleet();
+  const {
+    apps: [desk, helm],
+  } = await fleet();
   desk.saveRoute(LEG);
   await exchange(desk);
   helm.link.carry = (send) => helm.sync.stopHere().then(send);
@@ -110,7 +142,10 @@ test('an answer that arrives after stopping changes nothing', async () => {
 });
 
 test('bad and unknown records are set aside, and a later edit beats them', async () => {
-  const { apps: [desk, helm], put } = await fleet();
+  const {
+    apps: [desk, helm],
+    put,
+  } = await fleet();
   const route = desk.saveRoute(LEG, 'Needles');
   await exchange(desk, helm);
   const later = { updatedAt: isoTime(START + HOUR_MS), deleted: false };
@@ -135,9 +170,13 @@ test('bad and unknown records are set aside, and a later edit beats them', async
 });
 
 test('a record that the server refuses blocks no other', async () => {
-  const { apps: [desk, helm] } = await fleet();
+  const {
+    apps: [desk, helm],
+  } = await fleet();
   desk.link.carry = (send, name, [, records]) =>
-    name === 'push' && records.some(({ data }) => data.name === 'B') ? { ok: false, problem: 'badRequest' } : send();
+    name === 'push' && records.some(({ data }) => data.name === 'B')
+      ? { ok: false, problem: 'badRequest' }
+      : send();
   const [, refused] = ['A', 'B', 'C', 'D'].map((name) => desk.saveRoute(LEG, name));
   await exchange(desk, helm);
   expect(helm.routeNames()).toEqual(['A', 'C', 'D']);

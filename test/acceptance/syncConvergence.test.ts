@@ -31,7 +31,10 @@ const ACTIONS = {
 const clockError = fc.constantFrom(-12 * HOUR_MS, 0, 12 * HOUR_MS);
 const step = fc.record({
   device: fc.nat(2),
-  action: fc.oneof(fc.constantFrom('edit', 'exchange', 'kill'), fc.constantFrom(...Object.keys(ACTIONS))),
+  action: fc.oneof(
+    fc.constantFrom('edit', 'exchange', 'kill'),
+    fc.constantFrom(...Object.keys(ACTIONS)),
+  ),
   id: fc.constantFrom(...IDS),
 });
 
@@ -62,7 +65,9 @@ async function play(clockErrors, steps) {
     }
   }
   const trips = apps[0].savedTrips();
-  expect(await onServer('trackPart').then((parts) => parts.filter((p) => !p.deleted))).toHaveLength(trips.length);
+  expect(await onServer('trackPart').then((parts) => parts.filter((p) => !p.deleted))).toHaveLength(
+    trips.length,
+  );
   for (const app of apps) {
     expect(app.syncState()).toMatchObject({ status: { phase: 'inSync' }, waitingCount: 0 });
     expect(app.savedTrips()).toEqual(trips);

@@ -6,7 +6,10 @@ import { aboard, breakingAfter, exchange, fleet, LEG, makeTrip } from '../fakes/
 import { startServer } from '../startServer';
 
 test('a kill after any single write loses neither a stored edit nor a pulled record', async () => {
-  const { apps: [desk, helm], server } = await fleet();
+  const {
+    apps: [desk, helm],
+    server,
+  } = await fleet();
   desk.saveRoute(LEG, 'Theirs');
   const trip = makeTrip(desk);
   await exchange(desk);
@@ -40,7 +43,9 @@ test('a kill after any single write loses neither a stored edit nor a pulled rec
 });
 
 test('on a full disk sync goes on, and the cursor stays behind what was not written', async () => {
-  const { apps: [desk, helm] } = await fleet();
+  const {
+    apps: [desk, helm],
+  } = await fleet();
   await helm.disk.flush();
   const ledger = helm.device.files.texts.get('sync.jsonl');
   helm.storage.full = (path) => path.startsWith('routes');
@@ -66,7 +71,9 @@ test('a full disk refuses to turn sync on', async () => {
 test.each(['routes.jsonl', 'log.jsonl', 'tracks.jsonl', 'sync.jsonl', '/0.jsonl'])(
   'a damaged %s is healed from the server',
   async (name) => {
-    const { apps: [helm] } = await fleet([0]);
+    const {
+      apps: [helm],
+    } = await fleet([0]);
     helm.saveRoute(LEG, 'Needles');
     const trip = makeTrip(helm);
     await exchange(helm);
@@ -109,7 +116,11 @@ describe('after a restore from an older backup', () => {
     ['the stand-in', createMemorySyncBackend],
     ['the real server', realServer],
   ])('the devices pause, and a retry brings back what %s lost', async (_, start) => {
-    const { apps: [desk, helm], server, key } = await fleet([0, 0], await start());
+    const {
+      apps: [desk, helm],
+      server,
+      key,
+    } = await fleet([0, 0], await start());
     const old = desk.saveRoute(LEG, 'Deleted since');
     await exchange(desk, helm);
     const restore = server.backUp();
@@ -134,7 +145,11 @@ describe('after a restore from an older backup', () => {
   });
 
   test('a push that was confirmed but never pulled back is sent again', async () => {
-    const { apps: [desk], server, onServer } = await fleet([0]);
+    const {
+      apps: [desk],
+      server,
+      onServer,
+    } = await fleet([0]);
     const restore = server.backUp();
     desk.saveRoute(LEG);
     desk.link.carry = breakingAfter(2);

@@ -33,7 +33,9 @@ async function afterPassage(server, pointCount) {
 }
 
 test('a running track stays on its device, and leaves with its log once it is saved', async () => {
-  const { apps: [helm, desk] } = await fleet();
+  const {
+    apps: [helm, desk],
+  } = await fleet();
   helm.logbook.add({ type: 'custom' }, 'Cast off');
   helm.sail(30, { sogKn: 6, cogDeg: 90 });
   await exchange(helm);
@@ -47,7 +49,12 @@ test('a running track stays on its device, and leaves with its log once it is sa
 });
 
 test('a long track travels in parts, shows only when whole, and is not sent again', async () => {
-  const { apps: [desk], server, key, onServer } = await fleet([0]);
+  const {
+    apps: [desk],
+    server,
+    key,
+    onServer,
+  } = await fleet([0]);
   const helm = await afterPassage(server, 60_000);
   expect(pointsOf(helm).join().length).toBeGreaterThan(MAX_SYNC_REQUEST_BYTES);
   helm.link.carry = breakingAfter(8);
@@ -71,7 +78,11 @@ test('a long track travels in parts, shows only when whole, and is not sent agai
 });
 
 test('a trip that overfills the quota holds up nothing else, and deleting it ends the wait', async () => {
-  const { apps: [desk], server, key } = await fleet([0], createMemorySyncBackend(300_000));
+  const {
+    apps: [desk],
+    server,
+    key,
+  } = await fleet([0], createMemorySyncBackend(300_000));
   const helm = await afterPassage(server, 8000);
   await helm.sync.join(key);
   await exchange(helm);
@@ -95,7 +106,10 @@ describe('a deleted trip', () => {
   }
 
   beforeEach(async () => {
-    ({ apps: [helm, desk], onServer } = await fleet([0, HOUR_MS]));
+    ({
+      apps: [helm, desk],
+      onServer,
+    } = await fleet([0, HOUR_MS]));
     trip = makeTrip(helm);
     await exchange(helm, desk);
     points = pointsOf(helm);

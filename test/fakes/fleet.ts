@@ -35,7 +35,11 @@ export async function aboard(server, options = {}) {
     link,
     storage,
     syncState: app.sync.state.getState,
-    routeNames: () => app.routes.state.getState().items.map(({ name }) => name).sort(),
+    routeNames: () =>
+      app.routes.state
+        .getState()
+        .items.map(({ name }) => name)
+        .sort(),
     savedTrips: () => app.trips.state.getState().saved,
     /** Time passes, and sync is left to itself. */
     async idle(seconds) {
@@ -70,7 +74,7 @@ export async function fleet(clockErrorsMs = [0, 0], server = createMemorySyncBac
     put: (...records) => server.push(key, records, FIRST_CURSOR),
     async onServer(kind) {
       const records = [];
-      for (let page = { cursor: FIRST_CURSOR, more: true }; page.more; ) {
+      for (let page = { cursor: FIRST_CURSOR, more: true }; page.more;) {
         page = (await server.pull(key, page.cursor, FIRST_CURSOR)).value;
         records.push(...page.records);
       }

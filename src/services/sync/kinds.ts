@@ -25,7 +25,7 @@ export const TRACK = 'track';
 const MAX_PARTS = 20_000;
 
 export type Kind<T extends Stamp = Stamp> = {
-  store: Pick<Collection<T>, 'versions' | 'takeIn' | 'outdate' | 'onEdit'>;
+  store: Pick<Collection<T>, 'versions' | 'takeIn' | 'outdate' | 'onEdit' | 'onPull'>;
   schema: z.ZodType<T>;
   staysHere?(record: T): boolean;
   /** Settles the first meeting after a key was entered, in place of the stamps. */

@@ -36,7 +36,14 @@ export function createOutbox(
 ): Outbox {
   const refused = new Map<string, { problem: BackendProblem; untilMs: number }>();
 
-  function* waiting(): Generator<Outgoing> {
+  /** Where the ledger stood when nothing waited, so that an idle poll walks no library. */
+  let emptyAt: object | null = null;
+
+  for (const { store } of kinds.values()) {
+    for (const listen of [store.onEdit, store.onPull]) listen(() => (emptyAt = null));
+  }
+
+  function* newerHere(): Generator<Outgoing> {
     for (const [name, kind] of kinds) {
       for (const record of kind.store.versions.values()) {
         const change = refOf(name, record.id);
@@ -46,7 +53,13 @@ export function createOutbox(
         yield { change, version, lot: version, load: async () => toWire(name, record) };
       }
     }
-    yield* parts.waiting();
+  }
+
+  function waiting(): Outgoing[] {
+    if (emptyAt === ledger.place()) return [];
+    const all = [...newerHere(), ...parts.waiting()];
+    if (all.length === 0) emptyAt = ledger.place();
+    return all;
   }
 
   const send: Outbox['send'] = async (key, batch, signal) => {
