@@ -1,10 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { LatLon, Route, Waypoint } from '../../contract/records';
+import type { Route, Waypoint } from '../../contract/records';
 import { isoTime } from '../lib/measures';
 import { followGoTo, goToPlace, isUnderWay, type ChosenGoTo, type GoTo } from '../lib/route/goTo';
 import { guide, guideGoTo, type Guidance } from '../lib/route/guidance';
-import { follow, paused, stepIndex, type Passage } from '../lib/route/passage';
+import {
+  follow,
+  isRedrawn,
+  isSamePath,
+  paused,
+  stepIndex,
+  unjoined,
+  type Passage,
+} from '../lib/route/passage';
+import { createSignal, type Listen } from '../lib/signal';
 import type { Readable } from '../store/readable';
 import type { Announcement } from './announcements';
 import type { Base } from './base';
@@ -19,14 +28,19 @@ export type HelmState = {
   guidance: Guidance | null;
   /** The next waypoint, offered after a cut turn. `step(1)` takes it. */
   offer: Waypoint | null;
+  /** The route as another device has redrawn it. Steering stays on the passage's own copy. */
+  redrawn: Route | null;
 };
 
 export type Helm = {
   state: Readable<HelmState>;
   /** Joins at the nearest leg, at once or with the first fix, and starts the track. */
   activate(route: Route): void;
+  onActivate: Listen<void>;
   step(step: 1 | -1): void;
   declineOffer(): void;
+  followRedrawn(): void;
+  declineRedrawn(): void;
   rejoin(): void;
   stop(): void;
   /** Steers to a point until `endGoTo` or `activate`. A MOB outranks it, and only its own end ends that. */
@@ -48,7 +62,11 @@ export function createHelm(
     goTo: foremostGoTo(),
     guidance: null,
     offer: null,
+    redrawn: null,
   }));
+  const activations = createSignal();
+  /** The passage's route as the library last had it. */
+  let stored: Route | undefined;
   let declinedOn: Passage | null = null;
 
   function foremostGoTo(): GoTo | null {
@@ -72,6 +90,7 @@ export function createHelm(
       goTo,
       guidance,
       offer: passage && offered !== null ? passage.waypoints[offered] : null,
+      ...((!passage || passage.stage === 'arrived') && { redrawn: null }),
     });
     return passage;
   }
@@ -136,21 +155,43 @@ export function createHelm(
     if (stores.goTo.state.getState().chosen) stores.goTo.update({ chosen: null });
   }
 
-  stores.routes.onEdit(({ id, name, waypoints, deleted }) =>
+  function offerRedrawn(): void {
+    const { passage } = state.getState();
+    const route = passage ? stores.routes.get(passage.routeId) : undefined;
+    stored = route ?? stored;
+    state.setState({ redrawn: passage && route && isRedrawn(passage, route) ? route : null });
+  }
+
+  function takeChange(route: Route, rejoins: boolean): void {
+    if (route.id !== state.getState().passage?.routeId) return;
+    const { name, waypoints, deleted } = route;
     change((passage) => {
-      if (deleted || id !== passage.routeId || passage.stage === 'arrived') return passage;
-      const renamed = { ...passage, name, waypoints };
-      return isSamePath(waypoints, passage.waypoints) ? renamed : unjoined(renamed);
-    }),
+      if (deleted || passage.stage === 'arrived') return passage;
+      if (isSamePath(waypoints, passage.waypoints)) return { ...passage, name, waypoints };
+      return rejoins
+        ? unjoined({ ...passage, name, waypoints, declinedPath: undefined })
+        : { ...passage, name };
+    });
+    offerRedrawn();
+  }
+
+  // Renaming or filing a route here is no consent to a path that was drawn elsewhere.
+  stores.routes.onEdit((route) =>
+    takeChange(route, !isSamePath(route.waypoints, stored?.waypoints ?? [])),
   );
+  stores.routes.onPull((route) => takeChange(route, false));
+  offerRedrawn();
 
   return {
     state,
     activate({ id, name, waypoints }) {
       endGoTo();
       steer(unjoined({ routeId: id, name, waypoints, startedAt: isoTime(device.clock.now()) }));
+      offerRedrawn();
       recorder.start();
+      activations.emit();
     },
+    onActivate: activations.listen,
     step: (step) =>
       change((passage) => {
         const toIndex = stepIndex(passage, step);
@@ -162,6 +203,15 @@ export function createHelm(
       declinedOn = state.getState().passage;
       refresh();
     },
+    followRedrawn() {
+      const { redrawn } = state.getState();
+      if (redrawn) takeChange(redrawn, true);
+    },
+    declineRedrawn() {
+      const { redrawn } = state.getState();
+      if (redrawn) change((passage) => ({ ...passage, declinedPath: redrawn.waypoints }));
+      offerRedrawn();
+    },
     rejoin: () => change(unjoined),
     stop: () => void steer(null),
     goTo(chosen) {
@@ -170,14 +220,4 @@ export function createHelm(
     },
     endGoTo,
   };
-}
-
-function unjoined(route: Omit<Passage, 'stage' | 'toIndex' | 'directFrom'>): Passage {
-  return { ...route, stage: 'joining', toIndex: 0, directFrom: null };
-}
-
-function isSamePath(a: readonly LatLon[], b: readonly LatLon[]): boolean {
-  return (
-    a.length === b.length && a.every(({ lat, lon }, i) => lat === b[i].lat && lon === b[i].lon)
-  );
 }

@@ -28,6 +28,8 @@ export const passageSchema = z
     toIndex: z.number().int().min(0),
     /** Set when the boat makes straight for the waypoint from here, not along the route's leg. */
     directFrom: latLonSchema.nullable(),
+    /** Another device's change to the route, which the skipper chose not to follow. */
+    declinedPath: z.array(latLonSchema).optional(),
   })
   .refine(({ toIndex, waypoints }) => toIndex < waypoints.length);
 export type Passage = z.infer<typeof passageSchema>;
@@ -88,4 +90,20 @@ function hasArrived(passage: Passage, boat: LatLon): boolean {
   if (stepIndex(passage, 1) !== null) return false;
   const leg = activeLeg(passage);
   return passage.directFrom ? distanceNm(boat, leg.to) <= ARRIVAL_NM : hasPassed(boat, leg);
+}
+
+export function unjoined(route: Omit<Passage, 'stage' | 'toIndex' | 'directFrom'>): Passage {
+  return { ...route, stage: 'joining', toIndex: 0, directFrom: null };
+}
+
+export function isSamePath(a: readonly LatLon[], b: readonly LatLon[]): boolean {
+  return (
+    a.length === b.length && a.every(({ lat, lon }, i) => lat === b[i].lat && lon === b[i].lon)
+  );
+}
+
+/** Whether the route now takes a path that the skipper neither follows nor has turned down. */
+export function isRedrawn(passage: Passage, route: { waypoints: readonly LatLon[] }): boolean {
+  const known = [passage.waypoints, passage.declinedPath ?? []];
+  return passage.stage !== 'arrived' && !known.some((path) => isSamePath(path, route.waypoints));
 }
