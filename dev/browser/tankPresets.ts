@@ -40,6 +40,7 @@ export async function storeRequestedFuelUse(device: Device): Promise<void> {
   sessionStorage.removeItem(PENDING_KEY);
   const { fuelCount, disk } = await openStores(device);
   const tank = burn(fullTank(TANK_L, 1, isoTime(device.clock.now())), USED_L, false);
-  fuelCount.update({ tank, countedTo: null });
+  const { ledger } = fuelCount.state.getState();
+  fuelCount.update({ ledger: ledger && { ...ledger, tank }, countedTo: null });
   await disk.flush();
 }

@@ -38,6 +38,7 @@ export function createBackend(baseURL: string | undefined): Backend {
   }
 
   return {
+    hasServer: true,
     tides: (params) => ask(tideCacheSchema, { url: '/tides', params }),
     wind: ({ bbox, ...times }) =>
       ask(windGridSchema, {

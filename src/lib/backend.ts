@@ -11,6 +11,8 @@ export type Answer<T> = { ok: true; value: T } | { ok: false; problem: BackendPr
 
 /** Being offline is normal at sea, so no call rejects, and none is repeated. Times are ISO. */
 export type Backend = {
+  /** False in a build with no server address. */
+  hasServer: boolean;
   tides(
     query: LatLon & { from: string; days: number; station?: string },
   ): Promise<Answer<TideCache>>;
@@ -37,6 +39,7 @@ export type Backend = {
 export function failingBackend(problem: BackendProblem): Backend {
   const fail = async (): Promise<Answer<never>> => ({ ok: false, problem });
   return {
+    hasServer: problem !== 'noServer',
     tides: fail,
     wind: fail,
     grib: fail,

@@ -1,17 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Tank, Vessel } from '../../contract/records';
+import type { FuelSystem, Tank, Vessel } from '../../contract/records';
 import { reviveFix, type Fix } from '../lib/fix';
 import { fuelFigures, type FuelFigures } from '../lib/fuel/figures';
+import { charged, fitted, openLedger } from '../lib/fuel/ledger';
 import { fuelBetween } from '../lib/fuel/stretch';
-import { burn, fullTank, refit, refuel, setLevel, type Refuel } from '../lib/fuel/tank';
+import { fullTank, refuel, setLevel, type Refuel } from '../lib/fuel/tank';
 import { isoTime } from '../lib/measures';
 import type { Draft } from '../store/collection';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
+import type { Helm } from './helm';
 import type { Logbook } from './logbook';
 import type { Position } from './position';
 import type { Recorder } from './recorder';
+import { createTankReports } from './tankReports';
 
 const VESSEL_ID = 'vessel';
 const SAVE_COUNT_MS = 10_000;
@@ -36,13 +39,17 @@ export type Fuel = {
 };
 
 export function createFuel(
-  { device: { clock }, stores, pulse, announcements }: Base,
+  base: Base,
   position: Position,
   recorder: Recorder,
   logbook: Logbook,
+  helm: Helm,
 ): Fuel {
+  const { stores, pulse, announcements } = base;
+  const { clock } = base.device;
+  const reports = createTankReports(base);
   const saved = stores.fuelCount.state.getState();
-  let { tank, engineSwitch } = saved;
+  let { ledger, engineSwitch } = saved;
   let countedTo = saved.countedTo && reviveFix(saved.countedTo, clock);
   // An engine stopped during a gap in the fixes still ran for part of it.
   let switchedOnSinceCount = engineSwitch;
@@ -51,7 +58,7 @@ export function createFuel(
 
   function snapshot(): FuelState {
     const boat = vessel();
-    const gauged = boat?.fuel ? tank : null;
+    const gauged = boat?.fuel && ledger ? ledger.tank : null;
     const sogKn = position.liveFix()?.sogKn ?? null;
     return {
       vessel: boat,
@@ -63,65 +70,87 @@ export function createFuel(
 
   const state = createStore(snapshot);
   const show = (): void => state.setState(snapshot());
-  const save = (): void => stores.fuelCount.update({ tank, engineSwitch, countedTo });
+  const save = (): void => stores.fuelCount.update({ ledger, engineSwitch, countedTo });
 
-  function changeTank(edit: (present: Tank, tankL: number) => Tank): void {
-    const system = vessel()?.fuel;
-    if (system && tank) tank = edit(tank, system.tankL);
+  /** Makes this the device that publishes the level. */
+  function claim(): void {
+    const boat = vessel();
+    if (boat?.fuel && ledger) reports.claim(ledger, boat);
     save();
     show();
   }
 
+  function keepUp(settled: boolean): void {
+    const boat = vessel();
+    if (boat?.fuel && ledger) reports.keepUp(ledger, boat, settled);
+  }
+
+  /** Brings the count in line with the vessel and the other devices' reports. */
+  function reconcile(): void {
+    const boat = vessel();
+    if (boat?.fuel) {
+      const taken = reports.takeIn(ledger && fitted(ledger, boat.fuel), boat);
+      ledger = taken && fitted(taken, boat.fuel);
+    }
+    show();
+  }
+
+  function reconcileAndSave(): void {
+    reconcile();
+    save();
+  }
+
+  /** A level that the skipper states already holds whatever was burnt in a gap. */
+  function countFrom(tank: Tank, system: FuelSystem): void {
+    countedTo = position.liveFix();
+    // Later than the statement it replaces, even on a slow clock.
+    const at = Math.max(clock.now(), (ledger?.reckoning.statedAt ?? 0) + 1);
+    ledger = openLedger(tank, system, at, countedTo);
+  }
+
   function count(fix: Fix): void {
     const boat = vessel();
-    if (boat?.fuel && tank && countedTo) {
+    if (boat?.fuel && ledger && countedTo) {
       const engine = { type: boat.type, switchedOn: switchedOnSinceCount };
-      const use = fuelBetween(
-        countedTo,
-        fix,
-        boat.fuel,
-        engine,
-        recorder.state.getState().track !== null,
-      );
+      const recording = recorder.state.getState().track !== null;
+      const use = fuelBetween(countedTo, fix, boat.fuel, engine, recording);
       if (!use) return;
-      const litres = use.calculatedL * tank.calibrationFactor;
-      if (litres > 0 || use.estimated) tank = burn(tank, use.calculatedL, use.estimated);
-      if (use.estimated && litres >= LEAST_ANNOUNCED_L)
-        announcements.emit({ kind: 'fuelEstimated', litres });
+      const before = ledger.tank;
+      ledger = charged(ledger, use, countedTo, fix);
+      const litres = ledger.tank.estimatedL - before.estimatedL;
+      if (litres >= LEAST_ANNOUNCED_L) announcements.emit({ kind: 'fuelEstimated', litres });
     }
     countedTo = fix;
     switchedOnSinceCount = engineSwitch;
   }
 
-  /** A level that the skipper states already holds whatever was burnt in a gap. */
-  function countFromNow(): void {
-    countedTo = position.liveFix();
-  }
-
+  reconcile();
+  stores.vessels.onPull(reconcileAndSave);
+  stores.tankReports.onPull(reconcileAndSave);
+  helm.onActivate(claim);
   position.onFix((fix) => {
     count(fix);
     show();
   });
   position.onStale(show);
   pulse.every(SAVE_COUNT_MS, () => {
-    if (tank && countedTo?.t !== stores.fuelCount.state.getState().countedTo?.t) save();
+    if (ledger && countedTo?.t !== stores.fuelCount.state.getState().countedTo?.t) save();
+    keepUp(false);
   });
 
   return {
     state,
     saveVessel(draft, levelL) {
-      const before = vessel()?.fuel;
-      const after = stores.vessels.save({ ...draft, id: VESSEL_ID }).fuel;
-      if (after && before && tank) {
-        tank = refit(tank, before, after);
-      } else if (after) {
-        tank = fullTank(after.tankL, 1, isoTime(clock.now()));
-        if (levelL !== undefined && levelL < after.tankL)
-          tank = { ...setLevel(tank, after.tankL, levelL), lastRefuelAt: null };
-        countFromNow();
-      }
-      save();
-      show();
+      const described = vessel()?.fuel;
+      const system = stores.vessels.save({ ...draft, id: VESSEL_ID }).fuel;
+      if (!system || (described && ledger)) return reconcileAndSave();
+      const full = fullTank(system.tankL, 1, isoTime(clock.now()));
+      const partly = levelL !== undefined && levelL < system.tankL;
+      const tank = partly ? { ...setLevel(full, system.tankL, levelL), lastRefuelAt: null } : full;
+      // A known tank's level may still be on its way, so this one gives way to any report.
+      if (described) ledger = openLedger(tank, system, 0, null);
+      else countFrom(tank, system);
+      claim();
     },
     setEngine(on) {
       if (on === engineSwitch) return;
@@ -129,15 +158,21 @@ export function createFuel(
       switchedOnSinceCount ||= on;
       save();
       show();
+      if (on) claim();
+      else keepUp(true);
       logbook.add({ type: 'manoeuvre', manoeuvre: on ? 'engineOn' : 'engineOff' });
     },
     refuel(taken) {
-      if (taken.toFull) countFromNow();
-      changeTank((present, tankL) => refuel(present, tankL, taken, isoTime(clock.now())));
+      if (!ledger) return;
+      const tank = refuel(ledger.tank, ledger.system.tankL, taken, isoTime(clock.now()));
+      if (taken.toFull) countFrom(tank, ledger.system);
+      else ledger = { ...ledger, tank };
+      claim();
     },
     setLevel(levelL) {
-      countFromNow();
-      changeTank((present, tankL) => setLevel(present, tankL, levelL));
+      if (!ledger) return;
+      countFrom(setLevel(ledger.tank, ledger.system.tankL, levelL), ledger.system);
+      claim();
     },
   };
 }

@@ -43,6 +43,7 @@ export type Services = Pick<
 > &
   Pick<Stores, 'disk' | 'settings' | 'routes' | 'folders' | 'marks' | 'crew' | 'watchSlots'> &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
+    hasServer: boolean;
     wording: CurrentWording;
     position: Position;
     recorder: Recorder;
@@ -85,7 +86,7 @@ export async function startServices(device: Device): Promise<Services> {
   const wind = createWind(base, position, recorder);
   const logbook = createLogbook(base, position, recorder, wind);
   const helm = createHelm(base, position, recorder);
-  const fuel = createFuel(base, position, recorder, logbook);
+  const fuel = createFuel(base, position, recorder, logbook, helm);
   const anchor = createAnchor(base, position);
   const harbourMode = createHarbourMode(base, position);
   const lookout = createLookout(base, position, logbook);
@@ -109,6 +110,7 @@ export async function startServices(device: Device): Promise<Services> {
     clock,
     newId,
     share: device.share,
+    hasServer: device.backend.hasServer,
     tiles,
     tileStore: device.tileStore,
     sound,

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { tankSchema } from '../../../contract/records';
 import { pastFixSchema } from '../fix';
+import { ledgerSchema } from './ledger';
 
 /** This device's own count. Level and fix are saved together, so a restart charges no mile twice. */
 export const fuelCountSchema = z.object({
   engineSwitch: z.boolean(),
   warningArmed: z.boolean(),
-  tank: tankSchema.nullable(),
+  /** Of the tank report that this device writes, once it has published one. */
+  reportId: z.string().nullable(),
+  ledger: ledgerSchema.nullable(),
   countedTo: pastFixSchema.nullable(),
 });
 export type FuelCount = z.infer<typeof fuelCountSchema>;
@@ -15,6 +17,7 @@ export type FuelCount = z.infer<typeof fuelCountSchema>;
 export const NO_FUEL_COUNT: FuelCount = {
   engineSwitch: false,
   warningArmed: true,
-  tank: null,
+  reportId: null,
+  ledger: null,
   countedTo: null,
 };
