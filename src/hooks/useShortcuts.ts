@@ -17,6 +17,7 @@ type Shortcuts = Record<
   | 'openVessel'
   | 'openLogbook'
   | 'openChartSettings'
+  | 'openSyncSettings'
   | 'openAis'
   | 'openAnchor'
   | 'openPosition',
@@ -52,6 +53,11 @@ export function useShortcuts(): Shortcuts {
     navigation.navigate('Safety', { screen, params, ...INTO_AREA });
   }
 
+  function openSettings(topic: 'charts' | 'sync'): void {
+    const params = { ...origin('Settings'), topic };
+    navigation.navigate('Settings', { screen: 'SettingsTopic', params, ...INTO_AREA });
+  }
+
   return {
     openMob: () => navigation.navigate('Safety', { screen: 'Mob', ...INTO_AREA }),
     openDistress: () => openSafety('Distress'),
@@ -60,12 +66,8 @@ export function useShortcuts(): Shortcuts {
     openWeather: () => openVoyage('Weather'),
     openVessel: () => openVoyage('Vessel'),
     openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
-    openChartSettings: () =>
-      navigation.navigate('Settings', {
-        screen: 'SettingsTopic',
-        params: { ...origin('Settings'), topic: 'charts' },
-        ...INTO_AREA,
-      }),
+    openChartSettings: () => openSettings('charts'),
+    openSyncSettings: () => openSettings('sync'),
     openAis: () => openSafety('Ais'),
     openTarget: (target) => openSafety('Ais', { target }),
     openAnchor: () => openSafety('Anchor'),

@@ -46,7 +46,9 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
       <View style={[styles.frame, railed && styles.railed]}>
         {railed && <Rail current={current} onChoose={choose} />}
         <InsetsTaken left={railed} bottom={!railed}>
-          <AlarmFrame underBanner={<NoticeBar />}>
+          <AlarmFrame
+            underBanner={<NoticeBar onWatch={current === 'Chart' || current === 'Safety'} />}
+          >
             {children}
             <WindowCommands />
             {!rescuing && <ImportSheet />}

@@ -5,14 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../hooks/useWording';
 import { useTheme } from '../../theme';
 import { Text, Touchable } from '../../ui';
+import { useSyncNotices } from '../sync/useSyncNotices';
 import { NoticeStrip } from './NoticeStrip';
 import { useNotices, type Notice } from './useNotices';
 
 const WIDTH_PER_NOTICE = 380;
 
-type Props = { notices: Notice[] };
+type Props = {
+  /** The screen is for steering or for an emergency, so what can wait is left out. */
+  onWatch: boolean;
+};
 
-function NoticePages({ notices }: Props): ReactNode {
+function NoticePages({ notices }: { notices: Notice[] }): ReactNode {
   const { t, format } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -46,8 +50,9 @@ function NoticePages({ notices }: Props): ReactNode {
 }
 
 /** Always one line high, so that no number of notices can crowd out the instruments. */
-export function NoticeBar(): ReactNode {
-  const notices = useNotices();
+export function NoticeBar({ onWatch }: Props): ReactNode {
+  const canWait = useSyncNotices();
+  const notices = [...useNotices(), ...(onWatch ? [] : canWait)];
   if (notices.length === 0) return null;
   // Any change in what is wrong turns back to the most pressing.
   return <NoticePages key={notices.map(({ id }) => id).join()} notices={notices} />;

@@ -13,6 +13,8 @@ export function PassagePrompt(): ReactNode {
   const { helm, recorder } = useServices();
   const endTrack = useEndTrack();
   const offer = useStore(helm.state, (state) => state.offer);
+  // Not during a go-to or a MOB: the route waits then, and so can the question.
+  const redrawn = useStore(helm.state, (state) => state.redrawn !== null && !state.goTo);
   const arrived = useStore(helm.state, ({ passage, goTo }) =>
     goTo ? !isUnderWay(goTo) : passage?.stage === 'arrived',
   );
@@ -27,6 +29,17 @@ export function PassagePrompt(): ReactNode {
         main={{ label: t('cockpit.offer.accept'), onPress: () => helm.step(1) }}
         other={{ label: t('cockpit.offer.decline'), onPress: helm.declineOffer }}
         testID="helm-offer"
+      />
+    );
+  }
+  if (redrawn) {
+    return (
+      <ChartPrompt
+        title={t('sync.redrawn.title')}
+        text={t('sync.redrawn.text')}
+        main={{ label: t('sync.redrawn.accept'), onPress: helm.followRedrawn }}
+        other={{ label: t('sync.redrawn.decline'), onPress: helm.declineRedrawn }}
+        testID="helm-redrawn"
       />
     );
   }

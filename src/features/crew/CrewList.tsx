@@ -4,7 +4,6 @@ import type { CrewMember } from '../../../contract/crew';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Card, Row, type IconName } from '../../ui';
-import { MemberSheet } from './MemberSheet';
 import { RecordRow } from './RecordRow';
 
 const ROLE_ICONS: Record<CrewMember['role'], IconName> = {
@@ -15,9 +14,9 @@ const ROLE_ICONS: Record<CrewMember['role'], IconName> = {
   guest: 'bag-personal-outline',
 };
 
-type Props = { crew: CrewMember[]; onAdd: () => void };
+type Props = { crew: CrewMember[]; onAdd: () => void; onEdit: (member: CrewMember) => void };
 
-export function CrewList({ crew, onAdd }: Props): ReactNode {
+export function CrewList({ crew, onAdd, onEdit }: Props): ReactNode {
   const { t } = useWording();
   const records = useServices().crew;
   return (
@@ -32,7 +31,7 @@ export function CrewList({ crew, onAdd }: Props): ReactNode {
           title={member.name}
           subtitle={t(`crew.roles.${member.role}`)}
           deletedText={t('crew.members.deleted', { name: member.name })}
-          renderEditor={(onClose) => <MemberSheet member={member} onClose={onClose} />}
+          onEdit={() => onEdit(member)}
         />
       ))}
       <Row icon="plus" color="accent" title={t('crew.members.add')} onPress={onAdd} />

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import type { Stamp } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
@@ -9,15 +9,13 @@ type Props = Omit<ComponentProps<typeof Row>, 'onPress' | 'menu'> & {
   id: string;
   records: Pick<Collection<Stamp>, 'remove' | 'restore'>;
   deletedText: string;
-  renderEditor: (onClose: () => void) => ReactNode;
+  onEdit: () => void;
 };
 
 /** A crew member or a watch in its list: a tap edits it, and its menu can delete it. */
-export function RecordRow({ id, records, deletedText, renderEditor, ...row }: Props): ReactNode {
+export function RecordRow({ id, records, deletedText, onEdit, ...row }: Props): ReactNode {
   const { t } = useWording();
   const toast = useToast();
-  const [editing, setEditing] = useState(false);
-  const edit = (): void => setEditing(true);
 
   function remove(): void {
     records.remove(id);
@@ -25,21 +23,18 @@ export function RecordRow({ id, records, deletedText, renderEditor, ...row }: Pr
   }
 
   return (
-    <>
-      <Row
-        {...row}
-        onPress={edit}
-        menu={[
-          { label: t('crew.edit'), icon: 'pencil-outline', onPress: edit },
-          {
-            label: t('crew.delete'),
-            icon: 'trash-can-outline',
-            destructive: true,
-            onPress: remove,
-          },
-        ]}
-      />
-      {editing && renderEditor(() => setEditing(false))}
-    </>
+    <Row
+      {...row}
+      onPress={onEdit}
+      menu={[
+        { label: t('crew.edit'), icon: 'pencil-outline', onPress: onEdit },
+        {
+          label: t('crew.delete'),
+          icon: 'trash-can-outline',
+          destructive: true,
+          onPress: remove,
+        },
+      ]}
+    />
   );
 }

@@ -6,11 +6,10 @@ import { crewNames } from '../../i18n/scheduleText';
 import { isManned, type Turn } from '../../lib/crew/schedule';
 import { Card, Row } from '../../ui';
 import { RecordRow } from './RecordRow';
-import { SlotSheet } from './SlotSheet';
 
-type Props = { turns: Turn[]; onAdd: () => void };
+type Props = { turns: Turn[]; onAdd: () => void; onEdit: (turn: Turn) => void };
 
-export function TurnList({ turns, onAdd }: Props): ReactNode {
+export function TurnList({ turns, onAdd, onEdit }: Props): ReactNode {
   const { t, format } = useWording();
   const { watchSlots } = useServices();
   return (
@@ -26,7 +25,7 @@ export function TurnList({ turns, onAdd }: Props): ReactNode {
           title={format.daySpan(turn)}
           subtitle={crewNames(t, turn.members)}
           deletedText={t('crew.watches.deleted', { times: format.daySpan(turn) })}
-          renderEditor={(onClose) => <SlotSheet turn={turn} onClose={onClose} />}
+          onEdit={() => onEdit(turn)}
         />
       ))}
       <Row icon="plus" color="accent" title={t('crew.watches.add')} onPress={onAdd} />

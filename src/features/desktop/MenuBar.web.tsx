@@ -6,6 +6,7 @@ import { useWording } from '../../hooks/useWording';
 import { space, useTheme } from '../../theme';
 import { Text } from '../../ui';
 import { useSounding } from '../alarms/useSounding';
+import { SyncBadge } from '../sync/SyncBadge';
 import { BarMenu } from './BarMenu';
 import { MENUS } from './commands';
 import { MenuStyle } from './MenuStyle';
@@ -43,6 +44,7 @@ export function MenuBar(): ReactNode {
           <BarMenu key={menu.name} menu={menu} />
         ))}
       </Menubar.Root>
+      <SyncBadge />
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { PlanningFrame } from './PlanningFrame';
 import { RouteFigures } from './RouteFigures';
 import { useActiveRouteId } from './useActiveRouteId';
 import { usePlanningLayout } from './usePlanningLayout';
+import { usePulledChange } from './usePulledChange';
 import { useRouteDraft } from './useRouteDraft';
 
 type Props = {
@@ -37,6 +38,7 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
   const camera = useRef<ChartCamera>(null);
   // Chosen now, so that a double tap on Save cannot make two routes.
   const [routeId] = useState(() => route.id ?? newId());
+  const pulled = usePulledChange(routeId);
   const [task, setTask] = useState<Task | null>(null);
   const [listWanted, setListWanted] = useState(false);
   useCommand('saveRoute', canSave(draft) && save);
@@ -83,14 +85,17 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
         }
         only={listShown ? 'inspector' : 'chart'}
         footer={
-          <EditorFooter
-            editing={editing}
-            active={active}
-            listShown={listShown}
-            onToggleList={() => setListWanted(!listShown)}
-            onAdd={addByCoordinates}
-            onSave={save}
-          />
+          <>
+            {pulled && <Note tone="warning" text={t(`sync.editor.${pulled}`)} />}
+            <EditorFooter
+              editing={editing}
+              active={active}
+              listShown={listShown}
+              onToggleList={() => setListWanted(!listShown)}
+              onAdd={addByCoordinates}
+              onSave={save}
+            />
+          </>
         }
       >
         {wide && <RouteFigures waypoints={waypoints} active={active} />}

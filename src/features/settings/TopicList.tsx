@@ -5,6 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { LANGUAGE_NAMES } from '../../i18n/locale';
 import { Card, Row } from '../../ui';
+import { useSyncSummary } from '../sync/useSyncSummary';
 import { TOPIC_NAMES, TOPICS, type Topic } from './topics';
 
 const MEASURES = ['speed', 'distance', 'volume', 'length'] as const;
@@ -20,6 +21,7 @@ export function TopicList({ selected, onOpen }: Props): ReactNode {
     appearance: t(night ? 'settings.night.title' : `settings.appearance.${appearance}`),
     charts: t('settings.charts.summary'),
     alarms: t('settings.alarms.summary'),
+    sync: useSyncSummary().label,
     help: t('settings.help.summary'),
     about: t('settings.about.summary'),
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../../ui';
 import { ChartSettings } from '../packs/ChartSettings';
+import { SyncSettings } from '../sync/SyncSettings';
 import { About } from './About';
 import { AlarmTest } from './AlarmTest';
 import { AppearanceChoice } from './AppearanceChoice';
@@ -16,6 +17,7 @@ export const TOPICS = {
   appearance: { icon: 'theme-light-dark', Body: AppearanceChoice },
   charts: { icon: 'map-outline', Body: ChartSettings },
   alarms: { icon: 'bell-ring-outline', Body: AlarmTest },
+  sync: { icon: 'cloud-sync-outline', Body: SyncSettings },
   help: { icon: 'help-circle-outline', Body: InstrumentHelp },
   about: { icon: 'information-outline', Body: About },
 } satisfies Record<string, { icon: IconName; Body: ComponentType }>;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import type { CrewMember } from '../../../contract/crew';
 import { CrewList } from '../../features/crew/CrewList';
 import { WatchGrid } from '../../features/crew/grid/WatchGrid';
 import { MemberSheet } from '../../features/crew/MemberSheet';
@@ -11,18 +12,23 @@ import { TurnList } from '../../features/crew/TurnList';
 import { useSchedule } from '../../features/crew/useSchedule';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
+import type { Turn } from '../../lib/crew/schedule';
 import { MINUTE_MS } from '../../lib/measures';
 import { widths } from '../../theme';
 import { Card, Columns, EmptyState, Screen } from '../../ui';
+
+/** Held here and not in a row, which goes when another device deletes its record. */
+type Editing = { kind: 'member'; member?: CrewMember } | { kind: 'watch'; turn?: Turn };
 
 export function CrewScreen(): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const { crew, turns } = useSchedule();
   const nowMs = useNow(MINUTE_MS);
-  const [adding, setAdding] = useState<'member' | 'watch' | null>(null);
-  const addMember = (): void => setAdding('member');
-  const addWatch = (): void => setAdding('watch');
+  const [editing, setEditing] = useState<Editing | null>(null);
+  const addMember = (): void => setEditing({ kind: 'member' });
+  const addWatch = (): void => setEditing({ kind: 'watch' });
+  const close = (): void => setEditing(null);
   const listed = crew.length > 0;
   const scheduled = listed && turns.length > 0;
 
@@ -37,9 +43,17 @@ export function CrewScreen(): ReactNode {
       {scheduled && <WatchGrid crew={crew} turns={turns} nowMs={nowMs} />}
       {listed ? (
         <Columns minWidth={widths.sidePane}>
-          <CrewList crew={crew} onAdd={addMember} />
+          <CrewList
+            crew={crew}
+            onAdd={addMember}
+            onEdit={(member) => setEditing({ kind: 'member', member })}
+          />
           {scheduled ? (
-            <TurnList turns={turns} onAdd={addWatch} />
+            <TurnList
+              turns={turns}
+              onAdd={addWatch}
+              onEdit={(turn) => setEditing({ kind: 'watch', turn })}
+            />
           ) : (
             <Card list>
               <EmptyState
@@ -59,8 +73,8 @@ export function CrewScreen(): ReactNode {
           action={{ icon: 'plus', label: t('crew.members.add'), onPress: addMember }}
         />
       )}
-      {adding === 'member' && <MemberSheet onClose={() => setAdding(null)} />}
-      {adding === 'watch' && <SlotSheet onClose={() => setAdding(null)} />}
+      {editing?.kind === 'member' && <MemberSheet member={editing.member} onClose={close} />}
+      {editing?.kind === 'watch' && <SlotSheet turn={editing.turn} onClose={close} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { MissingRoute } from '../../features/routes/MissingRoute';
 import { RouteEditor } from '../../features/routes/RouteEditor';
@@ -7,9 +7,15 @@ import { useStoredRoute } from '../../features/routes/useStoredRoute';
 
 type Props = StaticScreenProps<{ id: string }>;
 
-export function EditRouteScreen({ route: { params } }: Props): ReactNode {
+/** The draft outlives whatever another device does to the route meanwhile. */
+function OpenedRoute({ id }: { id: string }): ReactNode {
   const navigation = useNavigation();
-  const route = useStoredRoute(params.id);
-  if (!route) return <MissingRoute />;
-  return <RouteEditor key={route.id} route={route} onLeave={navigation.goBack} />;
+  const stored = useStoredRoute(id);
+  const [route, setRoute] = useState(stored);
+  if (stored && stored !== route) setRoute(stored);
+  return route ? <RouteEditor route={route} onLeave={navigation.goBack} /> : <MissingRoute />;
+}
+
+export function EditRouteScreen({ route: { params } }: Props): ReactNode {
+  return <OpenedRoute key={params.id} id={params.id} />;
 }

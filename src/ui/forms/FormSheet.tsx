@@ -13,6 +13,8 @@ type Props<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   /** Gets valid values only. The sheet closes afterwards. */
   onSave: (values: Values) => void;
+  /** Comes before `onSave`, for what a server may refuse. False keeps the sheet open. */
+  attempt?: (values: Values) => Promise<boolean>;
   onClose: () => void;
   saveLabel?: string;
   /** Something other than a field stands in the way, and the sheet says what. */
@@ -25,18 +27,20 @@ export function FormSheet<Values extends FieldValues>({
   title,
   form,
   onSave,
+  attempt,
   onClose,
   saveLabel,
   blocked,
   children,
 }: Props<Values>): ReactNode {
   const { t } = useWording();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
+  const attempting = attempt && isSubmitting;
   useUnloadGuard(isDirty);
 
-  const submit = form.handleSubmit((values) => {
-    if (blocked) return;
+  const submit = form.handleSubmit(async (values) => {
+    if (blocked || (attempt && !(await attempt(values)))) return;
     onSave(values);
     onClose();
   });
@@ -47,10 +51,14 @@ export function FormSheet<Values extends FieldValues>({
         title={title}
         onClose={isDirty ? () => setAsking(true) : onClose}
         footer={
-          <Button label={saveLabel ?? t('common.save')} disabled={blocked} onPress={submit} />
+          <Button
+            label={saveLabel ?? t('common.save')}
+            disabled={blocked || attempting}
+            onPress={submit}
+          />
         }
       >
-        <SubmitForm value={submit}>{children}</SubmitForm>
+        <SubmitForm value={attempting ? undefined : submit}>{children}</SubmitForm>
       </Sheet>
       {asking && <DiscardSheet onDiscard={onClose} onClose={() => setAsking(false)} />}
     </>

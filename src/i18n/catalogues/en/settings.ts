@@ -32,6 +32,7 @@ export const settings = {
     hint: 'Amber on black, to keep your night vision',
     brightness: 'Brightness at night',
   },
+  sync: { title: 'Sync' },
   charts: {
     title: 'Charts',
     summary: 'Sources and stored charts',

@@ -23,6 +23,7 @@ import { routes } from './routes';
 import { settings } from './settings';
 import { share } from './share';
 import { shell } from './shell';
+import { sync } from './sync';
 import { tides } from './tides';
 import { trips } from './trips';
 import { units } from './units';
@@ -57,6 +58,7 @@ export const fr = {
   settings,
   share,
   shell,
+  sync,
   tides,
   trips,
   units,

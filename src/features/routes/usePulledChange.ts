@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+
+type PulledChange = 'changed' | 'deleted' | null;
+
+/** What another device has done to a route since this view opened. */
+export function usePulledChange(routeId: string): PulledChange {
+  const { routes } = useServices();
+  const [change, setChange] = useState<PulledChange>(null);
+  useEffect(
+    () =>
+      routes.onPull(({ id, deleted }) => {
+        if (id === routeId) setChange(deleted ? 'deleted' : 'changed');
+      }),
+    [routes, routeId],
+  );
+  return change;
+}

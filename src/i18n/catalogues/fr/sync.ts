@@ -1,0 +1,100 @@
+import type { Translation } from '../../keys';
+
+export const sync: Translation<'sync'> = {
+  start: {
+    title: 'Préparer à terre, naviguer à bord',
+    text: 'Créez une clé sur un appareil et saisissez-la sur les autres. Aucun compte n’est nécessaire.',
+    create: 'Créer une clé',
+  },
+  join: {
+    title: 'Saisir une clé',
+    hint: 'Saisissez ou collez celle de l’autre appareil. Majuscules et tirets sont sans importance.',
+    merges:
+      'Les données de cet appareil sont fusionnées avec celles des autres. De deux bateaux, le dernier modifié est conservé.',
+    confirm: 'Lancer la synchronisation',
+    unknown: 'Le serveur ne connaît pas cette clé. Comparez-la à celle de l’autre appareil.',
+    done: 'La clé a été acceptée.',
+  },
+  key: {
+    title: 'Clé de synchronisation',
+    hint: 'Saisissez-la sur vos autres appareils. Quiconque la détient peut lire, modifier et effacer vos données, et une clé perdue est irrécupérable.',
+    copy: 'Copier',
+    share: 'Partager',
+    copyFailed: 'La clé n’a pas pu être copiée. Sélectionnez-la et copiez-la à la main.',
+    message: 'Clé de synchronisation Alidade\u00a0: %{key}',
+  },
+  state: {
+    off: 'Désactivée',
+    starting: 'Lecture de la clé…',
+    syncing: 'Synchronisation…',
+    synced: 'Synchronisé %{when}',
+    waiting: 'En attente du serveur',
+    paused: 'Synchronisation en pause',
+  },
+  pause: {
+    unknownKey: 'Clé inconnue',
+    unknownCursor: 'Serveur réinitialisé',
+    quotaFull: 'Plus de place sur le serveur',
+  },
+  last: 'Dernière fois\u00a0: %{date}, %{time}',
+  never: 'Pas encore synchronisé',
+  waiting: {
+    one: '%{count} modification en attente',
+    other: '%{count} modifications en attente',
+  },
+  noneWaiting: 'Aucune modification en attente',
+  setAside: {
+    one: '%{count} élément d’un autre appareil est illisible. Cherchez une mise à jour de l’application.',
+    other:
+      '%{count} éléments d’autres appareils sont illisibles. Cherchez une mise à jour de l’application.',
+  },
+  now: 'Synchroniser maintenant',
+  busy: 'Un instant…',
+  registerAgain: 'Réenregistrer la clé',
+  problems: {
+    notAKey: 'Une clé compte 26 lettres et chiffres, sans aucun U. Vérifiez votre saisie.',
+    storage:
+      'L’appareil n’a pas pu enregistrer la modification. Vérifiez l’espace libre, puis réessayez.',
+    noServer:
+      'Cette version de l’application n’a pas d’adresse de serveur et ne peut pas synchroniser. Vous pouvez transmettre routes, traces et repères en fichiers GPX.',
+    unknownKey:
+      'Le serveur ne connaît plus cette clé. Sa copie a peut-être été effacée depuis un autre appareil. Vos données sont toujours ici, et réenregistrer la clé les lui renvoie.',
+    unknownCursor:
+      'Le serveur est revenu à un état antérieur. Vos données sont toujours ici. Réessayer les échange toutes.',
+    quotaFull:
+      'Les %{size}\u00a0Mo de cette clé sur le serveur sont pleins. Exportez d’anciennes sorties, puis supprimez-les.',
+    pushTooLarge:
+      'Le serveur a refusé un envoi trop volumineux. Demandez à son exploitant d’autoriser %{size}\u00a0Mo.',
+  },
+  privacy: {
+    title: 'Ce que le serveur peut lire',
+    sent: 'Avec la synchronisation, il conserve vos routes, repères, sorties terminées avec leurs entrées, équipage, tableau des quarts, données du bateau et le niveau du réservoir avec la position où il a été calculé.',
+    readable: 'Ces données n’y sont pas chiffrées\u00a0: l’exploitant du serveur peut les lire.',
+    kept: 'L’enregistrement en cours, les cibles AIS, les cartes enregistrées et les réglages restent sur cet appareil.',
+  },
+  stopHere: {
+    action: 'Ne plus synchroniser cet appareil',
+    question: 'Ne plus synchroniser ici\u00a0?',
+    text: 'Cet appareil garde ses données et oublie la clé, et les modifications en attente ne sont pas envoyées. Les autres continuent. Il vous faudra la clé pour reprendre ou pour effacer la copie du serveur.',
+    confirm: 'Ne plus synchroniser',
+    done: 'Cet appareil n’est plus synchronisé.',
+  },
+  eraseServerCopy: {
+    action: 'Effacer la copie du serveur',
+    question: 'Effacer la copie du serveur\u00a0?',
+    text: 'Le serveur efface la clé et tout ce qui s’y rattache. C’est irréversible. Chaque appareil garde ses données et cesse de se synchroniser.',
+    confirm: 'Effacer la copie',
+    done: 'La copie du serveur a été effacée.',
+  },
+  redrawn: {
+    title: 'Route modifiée sur un autre appareil',
+    text: 'Vous suivez toujours l’ancien tracé.',
+    accept: 'Rejoindre la nouvelle',
+    decline: 'Garder celle-ci',
+  },
+  editor: {
+    changed:
+      'Un autre appareil a modifié cette route. Enregistrer remplace sa version par la vôtre.',
+    deleted: 'Un autre appareil a supprimé cette route. Enregistrer la rétablit.',
+  },
+};
