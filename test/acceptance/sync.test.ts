@@ -12,7 +12,7 @@ const BOAT = {
   personsOnBoard: null,
   fuel: null,
 };
-const storedVessel = async (app) => (await app.restart()).fuel.state.getState().vessel;
+const vesselOf = (app) => app.fuel.state.getState().vessel;
 
 test('nothing is sent while sync is off, and a mistyped key does not turn it on', async () => {
   const app = await aboard((await fleet([0])).server);
@@ -59,11 +59,33 @@ test.each([
   await exchange(phone, helm);
   for (const app of [helm, phone]) {
     expect(app.routeNames()).toEqual(['Cowes', 'Needles']);
-    expect(await storedVessel(app)).toMatchObject({ name: 'Tern', mmsi: '235000001', callSign });
+    expect(vesselOf(app)).toMatchObject({ name: 'Tern', mmsi: '235000001', callSign });
   }
   phone.fuel.saveVessel({ ...BOAT, name: 'Petrel' });
   await exchange(phone, helm);
-  expect((await storedVessel(helm)).name).toBe('Petrel');
+  expect(vesselOf(helm).name).toBe('Petrel');
+});
+
+test('joining does not hand the others a first run’s full tank', async () => {
+  const {
+    apps: [helm],
+    server,
+    key,
+  } = await fleet([0]);
+  const fuel = { tankL: 200, displacement: { speedKn: 6, lph: 3 }, planing: null };
+  helm.fuel.saveVessel({ ...BOAT, fuel }, 40);
+  await exchange(helm);
+  const phone = await aboard(server, { now: START + HOUR_MS });
+  phone.fuel.saveVessel({ ...BOAT, fuel });
+  await phone.sync.join(key);
+  await exchange(phone);
+
+  phone.fuel.saveVessel({ ...BOAT, fuel, name: 'Petrel' });
+  await exchange(phone, helm);
+  expect(helm.fuel.state.getState()).toMatchObject({
+    vessel: { name: 'Petrel' },
+    tank: { levelL: 40 },
+  });
 });
 
 test('offline it backs off, and the queue outlives the app', async () => {

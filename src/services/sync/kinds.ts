@@ -53,7 +53,19 @@ function joinVessels(own: Vessel, shared: Vessel): Vessel {
 export function syncedKinds(stores: Stores): Kinds {
   const kinds = new Map<string, Kind>();
   const add = <T extends Stamp>(name: string, kind: Kind<T>): void => void kinds.set(name, kind);
-  add('vessel', { store: stores.vessels, schema: vesselSchema, onJoin: joinVessels });
+  add('vessel', {
+    store: stores.vessels,
+    schema: vesselSchema,
+    onJoin(own, shared) {
+      const joined = joinVessels(own, shared);
+      const { reportId } = stores.fuelCount.state.getState();
+      // A first run's full tank would be the newest level too, so it goes with its vessel.
+      const gaveWay =
+        joined.fuel !== own.fuel && Date.parse(own.updatedAt) > Date.parse(shared.updatedAt);
+      if (gaveWay && reportId) stores.tankReports.remove(reportId);
+      return joined;
+    },
+  });
   add('tank', { store: stores.tankReports, schema: tankReportSchema });
   add('folder', { store: stores.folders, schema: folderSchema });
   add('route', { store: stores.routes, schema: routeSchema });
