@@ -15,6 +15,8 @@ const WEB_ROOT = path.resolve(__dirname, '../dist');
 /** For the requests under way. Docker kills a process ten seconds after asking it to stop. */
 const GRACE_MS = 8000;
 const IDLE_CHECK_MS = 100;
+/** Longer than proxies keep an idle connection, so that no request meets one that is closing. */
+const KEEP_ALIVE_MS = 130_000;
 
 function untilAskedToStop(): Promise<unknown> {
   // The listeners stay: Ctrl-C arrives twice, from the terminal and through npm.
@@ -35,7 +37,10 @@ async function serve(): Promise<void> {
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     newKeysPerHour: settings.NEW_KEYS_PER_HOUR,
   });
-  const server = createServer(app).listen(settings.PORT, settings.HOST);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(
+    settings.PORT,
+    settings.HOST,
+  );
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   console.log(`Alidade serves the API${webRoot ? ' and the web app' : ''} on port ${port}.`);
