@@ -19,6 +19,8 @@ export { TimeOfDayField } from './forms/TimeOfDayField';
 export { useLeaveGuard } from './forms/useLeaveGuard';
 export { useSchemaForm } from './forms/useSchemaForm';
 export { Gauge } from './Gauge';
+export { gripStyle, type PagePoint } from './grips/grip';
+export { gripGesture } from './grips/gripGesture';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { InsetsTaken } from './InsetsTaken';

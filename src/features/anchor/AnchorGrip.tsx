@@ -1,9 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { PRESS_SLOP_PX } from '../../map/canvas/props';
 import type { Pixels } from '../../map/mercator';
 import { touch } from '../../theme';
+import { gripStyle } from '../../ui';
 
 type Props = {
   /** How far the finger has come, and null once it is lifted. */
@@ -50,6 +51,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: touch.hurried,
     height: touch.hurried,
-    ...Platform.select({ web: { cursor: 'grab', touchAction: 'none' } as object }),
+    ...gripStyle,
   },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { space, touch } from '../../theme';
-import { Icon } from '../../ui';
-import { handleGesture } from './handleGesture';
+import { gripGesture, gripStyle, Icon } from '../../ui';
 import type { RowDrag } from './rowDrag';
 
 type Props = { id: string; drag: RowDrag };
@@ -12,9 +11,15 @@ type Props = { id: string; drag: RowDrag };
 /** For a finger or a mouse. Keyboards and screen readers move a row from its menu. */
 export function DragHandle({ id, drag }: Props): ReactNode {
   const pressed = useStore(drag.state, ({ pressedId }) => pressedId === id);
+  const gesture = gripGesture({
+    take: ({ pageY }, inRowPx) => drag.take(id, pageY, inRowPx),
+    follow: ({ pageY }) => drag.follow(pageY),
+    release: drag.release,
+    cancel: drag.cancel,
+  });
 
   return (
-    <View aria-hidden testID="drag-handle" {...handleGesture(drag, id)} style={styles.handle}>
+    <View aria-hidden testID="drag-handle" {...gesture} style={styles.handle}>
       <Icon name="drag-vertical" color={pressed ? 'accent' : 'muted'} />
     </View>
   );
@@ -30,8 +35,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: space.xs / 2,
     pointerEvents: 'box-only',
-    ...Platform.select({
-      web: { cursor: 'grab', touchAction: 'none', userSelect: 'none' } as object,
-    }),
+    ...gripStyle,
   },
 });

@@ -1,10 +1,10 @@
-import { useRef, type KeyboardEvent, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { clamp } from '../../lib/measures';
 import { touch } from '../../theme';
-import { Icon } from '../../ui';
+import { gripGesture, gripStyle, Icon, type PagePoint } from '../../ui';
 import { useLegRowHeight } from './LegRow';
 
 /** By the name of a key, or of a screen reader's action. */
@@ -30,13 +30,27 @@ type Props = {
 export function OrderGrip({ name, index, count, onHover, onMove }: Props): ReactNode {
   const { t } = useWording();
   const rowHeight = useLegRowHeight();
-  const startY = useRef(0);
+  const [startY, setStartY] = useState<number | null>(null);
   const placeAfter = (steps: number): number => clamp(index + steps, 0, count - 1);
-  const stepsOf = ({ nativeEvent }: GestureResponderEvent): number =>
-    Math.round((nativeEvent.pageY - startY.current) / rowHeight);
+  const stepsTo = ({ pageY }: PagePoint): number =>
+    Math.round((pageY - (startY ?? pageY)) / rowHeight);
+
+  function take({ pageY }: PagePoint): void {
+    setStartY(pageY);
+    onHover(index);
+  }
+
+  function follow(at: PagePoint): void {
+    if (startY !== null) onHover(placeAfter(stepsTo(at)));
+  }
+
+  function cancel(): void {
+    setStartY(null);
+    onHover(null);
+  }
 
   function moveBy(steps = 0): void {
-    onHover(null);
+    cancel();
     if (placeAfter(steps) !== index) onMove(placeAfter(steps));
   }
 
@@ -58,17 +72,7 @@ export function OrderGrip({ name, index, count, onHover, onMove }: Props): React
       aria-valuenow={index + 1}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => moveBy(STEPS[nativeEvent.actionName])}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={({ nativeEvent }) => {
-        startY.current = nativeEvent.pageY;
-        onHover(index);
-        // Or Android's list would take the gesture for a scroll.
-        return true;
-      }}
-      onResponderMove={(event) => onHover(placeAfter(stepsOf(event)))}
-      onResponderRelease={(event) => moveBy(stepsOf(event))}
-      onResponderTerminate={() => onHover(null)}
+      {...gripGesture({ take, follow, release: (at) => moveBy(stepsTo(at)), cancel })}
       style={styles.grip}
     >
       <Icon name="drag-vertical" color="muted" />
@@ -81,8 +85,6 @@ const styles = StyleSheet.create({
     width: touch.normal,
     alignItems: 'center',
     justifyContent: 'center',
-    ...Platform.select({
-      web: { cursor: 'grab', touchAction: 'none', userSelect: 'none' } as object,
-    }),
+    ...gripStyle,
   },
 });

@@ -1,18 +1,18 @@
 import type { ViewProps } from 'react-native';
 
-import type { RowDrag } from './rowDrag';
+import type { GripListener } from './grip';
 
-export function handleGesture(drag: RowDrag, id: string): ViewProps {
+export function gripGesture(drag: GripListener): ViewProps {
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent }) {
-      drag.take(id, nativeEvent.pageY, nativeEvent.locationY);
+      drag.take(nativeEvent, nativeEvent.locationY);
       // Keeps Android's list from taking the gesture for a scroll.
       return true;
     },
-    onResponderMove: ({ nativeEvent }) => drag.follow(nativeEvent.pageY),
-    onResponderRelease: drag.release,
+    onResponderMove: ({ nativeEvent }) => drag.follow(nativeEvent),
+    onResponderRelease: ({ nativeEvent }) => drag.release(nativeEvent),
     onResponderTerminate: drag.cancel,
   };
 }

@@ -1,0 +1,17 @@
+import type { DOMAttributes } from 'react';
+
+import type { GripListener } from './grip';
+
+/** Captures the pointer, since react-native-web's list contests the responder at each scroll step. */
+export function gripGesture(drag: GripListener): DOMAttributes<HTMLElement> {
+  return {
+    onPointerDown({ button, isPrimary, currentTarget, pointerId, clientY, pageX, pageY }) {
+      if (button !== 0 || !isPrimary) return;
+      currentTarget.setPointerCapture(pointerId);
+      drag.take({ pageX, pageY }, clientY - currentTarget.getBoundingClientRect().top);
+    },
+    onPointerMove: (event) => event.isPrimary && drag.follow(event),
+    onPointerUp: (event) => event.isPrimary && drag.release(event),
+    onLostPointerCapture: drag.cancel,
+  };
+}
