@@ -3,10 +3,9 @@ import type { RequestHandler } from 'express';
 import { rateLimit, type Options } from 'express-rate-limit';
 import helmet from 'helmet';
 
+import { HOUR_MS, MINUTE_MS } from '../contract/measures';
 import { ApiError } from './errors';
 
-const RATE_WINDOW_MS = 60_000;
-const NEW_KEY_WINDOW_MS = 3_600_000;
 const PREFLIGHT_LIFE_S = 7200;
 
 /** The skipper may name any tile server, and one on the boat's network has no certificate. */
@@ -46,12 +45,12 @@ function limitEachAddress(limit: number, unit: string, options: Partial<Options>
 }
 
 export function limitRate(requestsPerMinute: number): RequestHandler {
-  return limitEachAddress(requestsPerMinute, 'requests a minute', { windowMs: RATE_WINDOW_MS });
+  return limitEachAddress(requestsPerMinute, 'requests a minute', { windowMs: MINUTE_MS });
 }
 
 export function limitNewKeys(perHour: number, hasKnownKey: Options['skip']): RequestHandler {
   return limitEachAddress(perHour, 'new keys an hour', {
-    windowMs: NEW_KEY_WINDOW_MS,
+    windowMs: HOUR_MS,
     skip: hasKnownKey,
   });
 }

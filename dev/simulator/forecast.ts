@@ -1,7 +1,7 @@
 import type { Grid } from '../../server/grib/grid';
 import { bboxOf, latticeFor } from '../../server/wind/area';
 import type { Forecasts } from '../../server/wind/forecasts';
-import { HOUR_MS } from '../../src/lib/measures';
+import { HOUR_MS, isoTime, RADIANS_PER_DEGREE } from '../../src/lib/measures';
 
 const STEP_MS = 3 * HOUR_MS;
 const RUN_EVERY_MS = 6 * HOUR_MS;
@@ -22,7 +22,7 @@ function windAt(lat: number, lon: number, timeMs: number): [u: number, v: number
   const hours = timeMs / HOUR_MS;
   const phase = 2 * Math.PI * (hours / 62 - lon / 12 + lat / 20);
   const speed = 7.5 + 3.5 * Math.sin(phase) + Math.sin(2 * Math.PI * (hours / 24 + lon + lat));
-  const fromRad = ((240 - 45 * Math.cos(phase)) * Math.PI) / 180;
+  const fromRad = (240 - 45 * Math.cos(phase)) * RADIANS_PER_DEGREE;
   return [-speed * Math.sin(fromRad), -speed * Math.cos(fromRad)];
 }
 
@@ -47,11 +47,11 @@ export const simulatedForecasts: Forecasts = {
     return {
       source: 'forecast',
       simulated: true,
-      runAt: new Date(Math.floor(Date.now() / RUN_EVERY_MS) * RUN_EVERY_MS).toISOString(),
+      runAt: isoTime(Math.floor(Date.now() / RUN_EVERY_MS) * RUN_EVERY_MS),
       bbox: bboxOf(lattice),
       columns,
       rows,
-      times: times.map((timeMs) => new Date(timeMs).toISOString()),
+      times: times.map((timeMs) => isoTime(timeMs)),
       u,
       v,
     };

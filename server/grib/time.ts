@@ -1,12 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../contract/measures';
 import { damaged, unsupported } from './error';
-
-const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 const SHARED_UNITS_MS = {
   0: MINUTE_MS,
   1: HOUR_MS,
-  2: 24 * HOUR_MS,
+  2: DAY_MS,
   10: 3 * HOUR_MS,
   11: 6 * HOUR_MS,
   12: 12 * HOUR_MS,
@@ -14,8 +12,8 @@ const SHARED_UNITS_MS = {
 
 /** WMO code tables 4 and 4.4, which disagree about 13. */
 const UNITS_MS: Record<1 | 2, Partial<Record<number, number>>> = {
-  1: { ...SHARED_UNITS_MS, 13: 15 * MINUTE_MS, 14: 30 * MINUTE_MS, 254: 1000 },
-  2: { ...SHARED_UNITS_MS, 13: 1000 },
+  1: { ...SHARED_UNITS_MS, 13: 15 * MINUTE_MS, 14: 30 * MINUTE_MS, 254: SECOND_MS },
+  2: { ...SHARED_UNITS_MS, 13: SECOND_MS },
 };
 
 const EARLIEST_MS = Date.UTC(1800, 0);

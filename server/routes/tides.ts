@@ -1,5 +1,6 @@
 import { Router } from 'express';
 
+import { isoTime, roundTo } from '../../contract/measures';
 import { type TideCache, tideQuerySchema } from '../../contract/tides';
 import type { Clock } from '../clock';
 import { parseInput } from '../errors';
@@ -19,10 +20,10 @@ export function tideRoutes(clock: Clock): Router {
       name: station.name,
       lat: station.latitude,
       lon: station.longitude,
-      distanceNm: Number(distanceNm.toFixed(2)),
+      distanceNm: roundTo(distanceNm, 2),
       datum,
       attribution: station.attribution,
-      fetchedAt: new Date(nowMs).toISOString(),
+      fetchedAt: isoTime(nowMs),
       ...prediction,
       unsteady: await judgeSteadiness(station, prediction.events, query),
     };

@@ -1,18 +1,18 @@
 import type { Station } from '@neaps/tide-database';
 
+import { DAY_MS, isoTime, MINUTE_MS, roundTo, SECOND_MS } from '../../contract/measures';
 import type { TideCache, TideSample } from '../../contract/tides';
 import { type Level, tableTurns } from './turns';
 
-const DAY_MS = 86_400_000;
-const SAMPLE_MS = 600_000;
+const SAMPLE_MS = 10 * MINUTE_MS;
 /** Beyond both ends, so that no tide depends on where the request happens to start. */
 const MARGIN_MS = 1.5 * DAY_MS;
 
 type Prediction = Pick<TideCache, 'validUntil' | 'events' | 'curve'>;
 
 function toSample({ time, level }: Level): TideSample {
-  const wholeSecond = new Date(Math.round(time.getTime() / 1000) * 1000);
-  return { t: wholeSecond.toISOString().replace('.000', ''), heightM: Number(level.toFixed(3)) };
+  const wholeSecond = new Date(Math.round(time.getTime() / SECOND_MS) * SECOND_MS);
+  return { t: wholeSecond.toISOString().replace('.000', ''), heightM: roundTo(level, 3) };
 }
 
 /** Heights above the station's chart datum. The span is widened to whole samples. */
@@ -30,12 +30,12 @@ export async function predictTide(
   const widened = {
     start: new Date(startMs - MARGIN_MS),
     end: new Date(endMs + MARGIN_MS),
-    timeFidelity: SAMPLE_MS / 1000,
+    timeFidelity: SAMPLE_MS / SECOND_MS,
   };
   const { timeline } = predictor.getTimelinePrediction(widened);
   const { extremes } = predictor.getExtremesPrediction(widened);
   return {
-    validUntil: new Date(endMs).toISOString(),
+    validUntil: isoTime(endMs),
     events: tableTurns(station, extremes, timeline)
       .filter(isInSpan)
       .map((turn) => ({ ...toSample(turn), kind: turn.high ? 'HW' : 'LW' })),

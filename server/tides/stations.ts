@@ -1,10 +1,11 @@
 import type { Station } from '@neaps/tide-database';
 
+import { METRES_PER_NM } from '../../contract/measures';
 import type { LatLon } from '../../contract/records';
 import { MAX_STATION_DISTANCE_NM, type TideQuery } from '../../contract/tides';
 import { ApiError } from '../errors';
 
-const KM_PER_NM = 1.852;
+const KM_PER_NM = METRES_PER_NM / 1000;
 const REACH_KM = MAX_STATION_DISTANCE_NM * KM_PER_NM;
 
 type Found = { station: Station; datum: string; distanceNm: number };

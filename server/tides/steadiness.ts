@@ -2,13 +2,14 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { Station } from '@neaps/tide-database';
 
+import { MINUTE_MS } from '../../contract/measures';
 import type { LatLon } from '../../contract/records';
 import { TIDE_KINDS, type TideCache, type TideEvent } from '../../contract/tides';
 import { predictTide } from './predict';
 import { stationsAround } from './stations';
 
 /** A plain tide's lag at dead neaps stays under this; a move to the other peak exceeds it. */
-const MAX_JUMP_MS = 75 * 60_000;
+const MAX_JUMP_MS = 75 * MINUTE_MS;
 /** Two spring–neap cycles at an equinox, when neaps are weakest and turns vanish soonest. */
 const TRIAL = { fromMs: Date.UTC(2026, 2, 5), days: 30 };
 /** A day's two tides may differ by hours, so each is compared with its like. */

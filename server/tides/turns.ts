@@ -1,9 +1,10 @@
 import type { Station } from '@neaps/tide-database';
 
+import { HOUR_MS } from '../../contract/measures';
+
 export type Level = { time: Date; level: number };
 type Turn = Level & { high: boolean };
 
-const HOUR_MS = 3_600_000;
 const HALF_TIDE_MS = 6.21 * HOUR_MS;
 /** With stronger daily constituents than this, a small hump may be a tide of its own. */
 const MAX_SEMIDIURNAL_FORM = 0.5;

@@ -1,3 +1,4 @@
+import { roundTo } from '../../contract/measures';
 import { MAX_WIND_VALUES, type Bbox } from '../../contract/wind';
 import type { Grid, Lattice } from '../grib/grid';
 
@@ -85,7 +86,7 @@ export function latticeFor(grids: Grid[], bbox: Bbox, timeCount: number): Lattic
 }
 
 export function bboxOf({ west, south, lonStepDeg, latStepDeg, columns, rows }: Lattice): Bbox {
-  const tidy = (deg: number): number => Number(deg.toFixed(6));
+  const tidy = (deg: number): number => roundTo(deg, 6);
   return [
     tidy(west),
     tidy(Math.max(-90, south)),

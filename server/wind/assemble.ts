@@ -1,3 +1,4 @@
+import { isoTime } from '../../contract/measures';
 import type { WindGrid } from '../../contract/wind';
 import type { Field } from '../grib/field';
 import { bboxOf, latticeFor } from './area';
@@ -34,11 +35,11 @@ export async function assembleWind<F extends Field>(
   return {
     source,
     // Where runs are joined, the wind must not look fresher than its oldest part.
-    runAt: new Date(Math.min(...used.map(({ runMs }) => runMs))).toISOString(),
+    runAt: isoTime(Math.min(...used.map(({ runMs }) => runMs))),
     bbox: bboxOf(lattice),
     columns,
     rows,
-    times: steps.map(({ validMs }) => new Date(validMs).toISOString()),
+    times: steps.map(({ validMs }) => isoTime(validMs)),
     u,
     v,
   };

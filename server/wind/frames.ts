@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../../contract/measures';
 import type { Field, Quantity } from '../grib/field';
 
 /** The wind on one grid at one time: U and V, or speed and direction. */
@@ -38,8 +39,8 @@ export async function readVectors<F extends Field>(
   const v = new Int16Array(first.length);
   for (let i = 0; i < first.length; i++) {
     // A direction says where the wind comes from.
-    const east = polar ? -first[i] * Math.sin((second[i] * Math.PI) / 180) : first[i];
-    const north = polar ? -first[i] * Math.cos((second[i] * Math.PI) / 180) : second[i];
+    const east = polar ? -first[i] * Math.sin(second[i] * RADIANS_PER_DEGREE) : first[i];
+    const north = polar ? -first[i] * Math.cos(second[i] * RADIANS_PER_DEGREE) : second[i];
     const known = Math.abs(east) <= MAX_COMPONENT_MPS && Math.abs(north) <= MAX_COMPONENT_MPS;
     u[i] = known ? Math.floor(east * 10 + 0.5) : NO_VALUE;
     v[i] = known ? Math.floor(north * 10 + 0.5) : NO_VALUE;

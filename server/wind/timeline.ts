@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../../contract/measures';
 import type { Bbox } from '../../contract/wind';
 import type { Field } from '../grib/field';
-import { HOUR_MS } from '../grib/time';
 import { cellArea, coverage, overlaps } from './area';
 import type { WindRequest } from './forecasts';
 import { gridKey, type Frame } from './frames';

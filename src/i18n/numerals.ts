@@ -1,3 +1,4 @@
+import { roundTo } from '../lib/measures';
 import type { Locale } from './locale';
 
 export const NO_BREAK = '\u00a0';
@@ -16,10 +17,6 @@ export type Numerals = {
 
 export function isKnown(value: number | null): value is number {
   return Number.isFinite(value);
-}
-
-export function roundTo(value: number, decimals: number): number {
-  return Number(value.toFixed(decimals));
 }
 
 /** Three decimals only below 1, where they cannot be taken for a group of thousands. */

@@ -1,16 +1,10 @@
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { METRES_PER_NM } from '../../contract/measures';
 
-export const METRES_PER_NM = 1852;
+// Those that the server needs too.
+export * from '../../contract/measures';
+
 export const KNOTS_PER_MPS = 3600 / METRES_PER_NM;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
-}
-
-export function isoTime(utcMs: number): string {
-  return new Date(utcMs).toISOString();
 }

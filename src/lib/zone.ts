@@ -5,8 +5,12 @@ export function offsetMin(utcMs: number): number {
   return -new Date(utcMs).getTimezoneOffset();
 }
 
+/** The device's clock at that moment, counted as if it were UTC. */
+export function wallMs(utcMs: number): number {
+  return utcMs + offsetMin(utcMs) * MINUTE_MS;
+}
+
 export function isSameDayAndOffset(aMs: number, bMs: number): boolean {
-  const localDay = (utcMs: number): number =>
-    Math.floor((utcMs + offsetMin(utcMs) * MINUTE_MS) / DAY_MS);
+  const localDay = (utcMs: number): number => Math.floor(wallMs(utcMs) / DAY_MS);
   return offsetMin(aMs) === offsetMin(bMs) && localDay(aMs) === localDay(bMs);
 }

@@ -13,7 +13,7 @@ import {
   type RouteDraft,
   type RouteEdit,
 } from '../../src/lib/route/draft';
-import { middleOf } from '../../src/lib/route/middle';
+import { middleOf } from '../../src/lib/route/leg';
 
 const open = (names: string[]) =>
   openDraft({

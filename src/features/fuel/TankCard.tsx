@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Tank } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { LOW_FUEL_SHARE } from '../../lib/fuel/tank';
+import { isLowFuel, LOW_FUEL_SHARE } from '../../lib/fuel/tank';
 import { space } from '../../theme';
 import { Card, Columns, Figure, Gauge, Note, Text } from '../../ui';
 
@@ -15,7 +15,7 @@ export function TankCard({ tank, tankL }: Props): ReactNode {
   const { t, format } = useWording();
   const figures = useStore(useServices().fuel.state);
   const share = figures.share ?? 0;
-  const low = share < LOW_FUEL_SHARE;
+  const low = isLowFuel(share);
   const color = low ? 'port' : undefined;
   const rate = format.fuelRate(figures.rateLph);
   const range = format.distance(figures.rangeNm, 1);

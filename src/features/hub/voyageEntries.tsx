@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { LOW_FUEL_SHARE } from '../../lib/fuel/tank';
+import { isLowFuel } from '../../lib/fuel/tank';
 import { Button, Card, Note } from '../../ui';
 import { joined } from '../cockpit/readouts';
 import { ConsumptionCard } from '../fuel/ConsumptionCard';
@@ -65,7 +65,7 @@ function VesselLink(): ReactNode {
   const { openVessel } = useShortcuts();
   const { state } = useServices().fuel;
   const vessel = useStore(state, (fuel) => fuel.vessel);
-  const low = useStore(state, ({ share }) => share !== null && share < LOW_FUEL_SHARE);
+  const low = useStore(state, ({ share }) => isLowFuel(share));
   const volume = useStore(state, ({ tank }) => tank && format.volume(tank.levelL).text);
   return (
     <HubRow

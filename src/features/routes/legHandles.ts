@@ -1,7 +1,7 @@
 import type { FilterSpecification } from '@maplibre/maplibre-react-native';
 
 import type { LatLon } from '../../../contract/records';
-import { middleOf } from '../../lib/route/middle';
+import { middleOf } from '../../lib/route/leg';
 import { pointFeature } from '../../map/features';
 import { offsetOf } from '../../map/mercator';
 import type { Overlay, OverlayLayer } from '../../map/overlay';

@@ -1,8 +1,7 @@
 import type { LatLon } from '../../../contract/records';
 import type { Wording } from '../../i18n/wording';
 import { bearingDeg, distanceNm } from '../../lib/geo/sphere';
-import { legTo } from '../../lib/route/leg';
-import { middleOf } from '../../lib/route/middle';
+import { legTo, middleOf } from '../../lib/route/leg';
 import { lineFeature, pointFeature } from '../../map/features';
 import { circleLayer, lineLayer } from '../../map/layers';
 import type { Overlay, OverlayLayer } from '../../map/overlay';

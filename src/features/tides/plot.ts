@@ -3,7 +3,7 @@ import type { TideCache } from '../../../contract/tides';
 import { HOUR_MS, MINUTE_MS } from '../../lib/measures';
 import { sunAt, type LightPhase } from '../../lib/sun';
 import { levelsIn, rangeOf, type Span } from '../../lib/tide/prediction';
-import { offsetMin } from '../../lib/zone';
+import { wallMs } from '../../lib/zone';
 
 /** A small tide is drawn small. */
 const LEAST_RANGE_M = 1;
@@ -50,9 +50,7 @@ function stepsIn({ fromMs, toMs }: Span, stepMs: number): number[] {
 
 /** The moments at which the local clock shows a multiple of so many hours. */
 export function clockMarks(span: Span, hours: number): number[] {
-  return stepsIn(span, ZONE_STEP_MS).filter(
-    (atMs) => (atMs + offsetMin(atMs) * MINUTE_MS) % (hours * HOUR_MS) === 0,
-  );
+  return stepsIn(span, ZONE_STEP_MS).filter((atMs) => wallMs(atMs) % (hours * HOUR_MS) === 0);
 }
 
 type LightSpan = Span & { phase: LightPhase };

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
-import { roundTo } from '../../i18n/numerals';
+import { roundTo } from '../../lib/measures';
 
 /** About 100 m, so that curves are not drawn anew with each fix. */
 const DECIMALS = 3;

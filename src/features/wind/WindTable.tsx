@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { sourceText } from '../../i18n/windText';
-import { shareHeading } from '../../lib/log/times';
 import { inDays, type WindReading } from '../../lib/wind/outlook';
+import { isSameDayAndOffset } from '../../lib/zone';
 import { space } from '../../theme';
 import { Divider, IconButton, Text } from '../../ui';
 import { WindColumnHeads, WindRow } from './WindRow';
@@ -55,7 +55,7 @@ export function WindTable({ readings, lat, nowMs }: Props): ReactNode {
       </View>
       {rows.map(({ utcMs, speedKn, fromDeg }, index) => (
         <Fragment key={utcMs}>
-          {index > 0 && !shareHeading(rows[index - 1].utcMs, utcMs) && (
+          {index > 0 && !isSameDayAndOffset(rows[index - 1].utcMs, utcMs) && (
             <Text variant="strong" style={styles.heading}>
               {headingOf(utcMs)}
             </Text>

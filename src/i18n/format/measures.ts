@@ -1,7 +1,7 @@
-import { METRES_PER_NM } from '../../lib/measures';
+import { METRES_PER_NM, roundTo } from '../../lib/measures';
 import type { Language } from '../../lib/settings';
 import type { Translate } from '../keys';
-import { isKnown, NO_BREAK, roundTo, type Numerals } from '../numerals';
+import { isKnown, NO_BREAK, type Numerals } from '../numerals';
 import { UNITS, type Measure, type ShownUnits } from '../units';
 import { quantity, unknownQuantity, type Quantity, type UnitName } from './quantity';
 

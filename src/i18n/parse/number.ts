@@ -1,4 +1,5 @@
-import { roundAsTyped, roundTo } from '../numerals';
+import { roundTo } from '../../lib/measures';
+import { roundAsTyped } from '../numerals';
 import { MAX_TYPED_LENGTH, refuse, tidy, type Parsed } from './typed';
 
 export type ParsedNumber = Parsed<

@@ -76,3 +76,7 @@ export function refit(tank: Tank, before: FuelSystem, after: FuelSystem): Tank {
     flaw: tank.flaw ?? (tank.calculatedL > 0 ? 'curveChanged' : null),
   };
 }
+
+export function isLowFuel(share: number | null): boolean {
+  return share !== null && share < LOW_FUEL_SHARE;
+}

@@ -1,5 +1,5 @@
 import type { LogEntry } from '../../../contract/records';
-import { shareHeading } from './times';
+import { isSameDayAndOffset } from '../zone';
 
 export type LogLine = { entry: LogEntry; utcMs: number; opensDay: boolean; closesDay: boolean };
 
@@ -11,7 +11,7 @@ export function logLines(entries: LogEntry[], trackId: string | undefined): LogL
     .sort((a, b) => a.utcMs - b.utcMs)
     .reverse();
   const opens = timed.map(
-    ({ utcMs }, index) => index === 0 || !shareHeading(utcMs, timed[index - 1].utcMs),
+    ({ utcMs }, index) => index === 0 || !isSameDayAndOffset(utcMs, timed[index - 1].utcMs),
   );
   return timed.map((line, index) => ({
     ...line,

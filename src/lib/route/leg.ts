@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../contract/records';
 import { angleBetweenDeg } from '../geo/angles';
-import { bearingDeg, crossTrackNm, distanceNm } from '../geo/sphere';
+import { bearingDeg, crossTrackNm, destination, distanceNm } from '../geo/sphere';
 
 /** About 20 cm: shorter legs have no direction to speak of. */
 const ZERO_LENGTH_NM = 0.0001;
@@ -51,4 +51,9 @@ export function neighbourIndex(
     if (hasLength({ from: waypoints[index], to: waypoints[other] })) return other;
   }
   return null;
+}
+
+/** Halfway along the leg's great circle. */
+export function middleOf({ from, to }: Leg): LatLon {
+  return destination(from, bearingDeg(from, to) ?? 0, distanceNm(from, to) / 2);
 }

@@ -1,7 +1,7 @@
 import type { TrackPoint } from '../../../contract/records';
 import { STEERAGE_KN, type Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
-import { METRES_PER_NM, MINUTE_MS } from '../measures';
+import { METRES_PER_NM, MINUTE_MS, roundTo } from '../measures';
 
 const POINT_EVERY_MS = 10_000;
 const POINT_EVERY_NM = 20 / METRES_PER_NM;
@@ -27,13 +27,12 @@ export function inOneSegment(a: TrackPoint, b: TrackPoint): boolean {
 
 /** Rounded to what a receiver can know, which halves the file. */
 export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix, segment: number): TrackPoint {
-  const round = (value: number, digits: number): number => Number(value.toFixed(digits));
   return [
     Math.round(t),
-    round(lat, 6),
-    round(lon, 6),
-    sogKn && round(sogKn, 1),
-    cogDeg && round(cogDeg, 1) % 360,
+    roundTo(lat, 6),
+    roundTo(lon, 6),
+    sogKn && roundTo(sogKn, 1),
+    cogDeg && roundTo(cogDeg, 1) % 360,
     segment,
   ];
 }

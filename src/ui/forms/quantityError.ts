@@ -2,6 +2,7 @@ import type { FieldError } from 'react-hook-form';
 
 import type { Measure } from '../../i18n/units';
 import type { Wording } from '../../i18n/wording';
+import { roundTo } from '../../lib/measures';
 import { wordError } from './useSchemaForm';
 
 const STEPS_PER_UNIT = 100;
@@ -14,7 +15,7 @@ function limitText(
   measure?: Measure,
 ): string {
   if (!measure) return format.number(stored);
-  const steps = Number((format.toShown(stored, measure) * STEPS_PER_UNIT).toFixed(6));
+  const steps = roundTo(format.toShown(stored, measure) * STEPS_PER_UNIT, 6);
   return format.exact(format.toStored(round(steps) / STEPS_PER_UNIT, measure), measure).text;
 }
 

@@ -5,7 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import type { Quantity } from '../../../i18n/format/quantity';
 import type { Wording } from '../../../i18n/wording';
-import { LOW_FUEL_SHARE } from '../../../lib/fuel/tank';
+import { isLowFuel } from '../../../lib/fuel/tank';
 import type { FuelState } from '../../../services/fuel';
 import { Gauge } from '../../../ui';
 import { joined } from '../readouts';
@@ -35,7 +35,7 @@ export function FuelFigures({ large, onPress }: InstrumentProps): ReactNode {
   const { t, format } = wording;
   const fuel = useStore(useServices().fuel.state);
   const { share, rateLph, beyondCurve } = fuel;
-  const restColor = share !== null && share < LOW_FUEL_SHARE ? 'port' : undefined;
+  const restColor = isLowFuel(share) ? 'port' : undefined;
   const shared = { size: large ? 'md' : 'sm', onPress } as const;
   return (
     <>
