@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useWording } from '../hooks/useWording';
-import { type ChartColors, space } from '../theme';
+import { MAX_FONT_SCALE, space, type ChartColors } from '../theme';
 import { Text } from '../ui';
 import type { Camera } from './camera';
 import { MAX_SCALE_PX, scaleFor } from './scale';
@@ -27,7 +27,7 @@ export function ScaleBar({ camera, ink }: Props): ReactNode {
     >
       <Text
         variant="small"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.distance, { color: ink.label, backgroundColor: ink.halo }]}
       >
         {text}

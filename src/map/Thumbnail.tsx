@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { LatLon } from '../../contract/records';
 import { radius, useTheme } from '../theme';
-import { Icon } from '../ui';
+import { Icon, svgLines } from '../ui';
 import { fitInSquare } from './fit';
 
 const SIZE = 56;
@@ -18,7 +18,7 @@ export function Thumbnail({ paths }: Props): ReactNode {
   const { accent, raised } = useTheme().colors;
   const drawn = fitInSquare(paths, SIZE, MARGIN);
   const [start, end] = [drawn.at(0)?.at(0), drawn.at(-1)?.at(-1)];
-  const outline = drawn.map((path) => `M${path.map(({ x, y }) => `${x} ${y}`).join('L')}`).join('');
+  const outline = svgLines(drawn);
   const pen = { stroke: accent, strokeWidth: 1.5 };
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: raised }]}>

@@ -37,6 +37,9 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** How far instruments follow the system's text size: they are large already, and cannot scroll. */
+export const MAX_FONT_SCALE = 1.3;
+
 function figureStyle(fontSize: number): TextStyle {
   return {
     fontFamily: fonts.figures,

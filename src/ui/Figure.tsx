@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { figureStyles, space, type ColorName, type FigureSize } from '../theme';
+import { figureStyles, MAX_FONT_SCALE, space, type ColorName, type FigureSize } from '../theme';
 import { Text } from './Text';
-
-/** Figures are large already, and the cockpit cannot scroll. */
-const MAX_FONT_SCALE = 1.3;
 
 type Props = {
   value: string;

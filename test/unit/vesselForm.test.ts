@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { axisTicks } from '../../src/features/fuel/axis';
+import { axisTicks } from '../../src/ui/plots/axis';
 import {
   fromFormValues,
   toFormValues,

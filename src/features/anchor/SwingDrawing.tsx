@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { reliableCourseDeg } from '../../lib/fix';
 import { offsetOf, type Pixels, type Size } from '../../map/mercator';
 import { useTheme } from '../../theme';
+import { svgPoints } from '../../ui';
 import { OwnBoat } from '../chart/OwnBoat';
 import type { SwingView } from './swingView';
 import { useSwing } from './useSwing';
@@ -57,7 +58,7 @@ export function SwingDrawing({ view, size, anchorAt }: Props): ReactNode {
           )}
         </G>
         <Polyline
-          points={wake.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
+          points={svgPoints(wake)}
           stroke={colors.accent}
           strokeOpacity={0.5}
           strokeWidth={2}

@@ -7,7 +7,6 @@ import { distressName, goToName } from '../../i18n/placeNames';
 import type { Passage } from '../../lib/route/passage';
 import type { Overlay } from '../../map/overlay';
 import { anchorOverlay } from '../../map/overlays/anchor';
-import { boatOverlay } from '../../map/overlays/boat';
 import { distressOverlay } from '../../map/overlays/distress';
 import { encountersOverlay } from '../../map/overlays/encounters';
 import { mobOverlay } from '../../map/overlays/mob';
@@ -20,6 +19,7 @@ import { useDistressMarks } from '../distress/useDistressMarks';
 import { useMarksOverlay } from '../marks/useOwnMarks';
 import { useShownTrip } from '../trips/useTrip';
 import { useTripLine } from '../trips/useTripLine';
+import { useBoatOverlay } from './useBoatOverlay';
 
 function passageOverlay(passage: Passage | null): Overlay {
   if (passage?.stage !== 'steering') return routeOverlay(passage?.waypoints ?? []);
@@ -73,6 +73,6 @@ export function useLiveOverlays(): Overlay[] {
       [distressMarks, wording],
     ),
     useMemo(() => mobOverlay(mobPosition, wording.t('mob.short')), [mobPosition, wording]),
-    useMemo(() => boatOverlay(fix, !live), [fix, live]),
+    useBoatOverlay(),
   ];
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import type { FuelSystem } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { curveLph } from '../../lib/fuel/curve';
 import { space, textStyles, useTheme } from '../../theme';
-import { axisTicks } from './axis';
+import { axisTicks, PlotLabel, svgLines } from '../../ui';
 
 export const PLOT_HEIGHT = 200;
 const MARGIN = { top: space.xxl, right: space.lg, bottom: space.xl, left: space.xxl + space.xs };
@@ -42,34 +42,39 @@ export function ConsumptionPlot({ width, system, factor, sogKn }: Props): ReactN
 
   function curve(scale: number): string {
     const samplesKn = Array.from({ length: SAMPLES + 1 }, (_, index) => (topKn * index) / SAMPLES);
-    return `M${samplesKn.map((kn) => `${x(kn)},${y(curveLph(system, kn) * scale)}`).join('L')}`;
+    return svgLines([samplesKn.map((kn) => ({ x: x(kn), y: y(curveLph(system, kn) * scale) }))]);
   }
 
   const calibrated = curve(factor);
-  const { fontFamily, fontSize } = textStyles.small;
-  const label = { fontFamily, fontSize, fill: colors.muted };
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      <SvgText {...label} x={0} y={fontSize}>
-        {format.unit('fuelRate')}
-      </SvgText>
+      <PlotLabel
+        x={0}
+        y={textStyles.small.fontSize}
+        anchor="start"
+        text={format.unit('fuelRate')}
+      />
       {ratesLph.map((lph) => (
         <G key={lph}>
           <Line x1={x(0)} x2={x(topKn)} y1={y(lph)} y2={y(lph)} stroke={colors.line} />
-          <SvgText {...label} x={x(0) - space.sm} y={y(lph) + space.xs} textAnchor="end">
-            {format.exact(lph, 'fuelRate').value}
-          </SvgText>
+          <PlotLabel
+            x={x(0) - space.sm}
+            y={y(lph) + space.xs}
+            anchor="end"
+            text={format.exact(lph, 'fuelRate').value}
+          />
         </G>
       ))}
       {speedsKn.slice(1, -1).map((kn) => (
-        <SvgText key={kn} {...label} x={x(kn)} y={PLOT_HEIGHT - space.xs} textAnchor="middle">
-          {format.exact(kn, 'speed').value}
-        </SvgText>
+        <PlotLabel
+          key={kn}
+          x={x(kn)}
+          y={PLOT_HEIGHT - space.xs}
+          text={format.exact(kn, 'speed').value}
+        />
       ))}
-      <SvgText {...label} x={x(topKn)} y={PLOT_HEIGHT - space.xs} textAnchor="middle">
-        {format.unit('speed')}
-      </SvgText>
+      <PlotLabel x={x(topKn)} y={PLOT_HEIGHT - space.xs} text={format.unit('speed')} />
 
       <Path d={`${calibrated}V${y(0)}Z`} fill={colors.accent} fillOpacity={0.14} />
       <Path d={curve(1)} fill="none" stroke={colors.muted} strokeDasharray="4 4" />

@@ -5,16 +5,13 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { useWording } from '../../hooks/useWording';
 import type { Combination } from '../../lib/route/combine';
 import { fitInSquare } from '../../map/fit';
-import type { Pixels } from '../../map/mercator';
 import { iconSize, radius, space, useTheme } from '../../theme';
-import { Button, Card, Figure, Text } from '../../ui';
+import { Button, Card, Figure, svgPoints, Text } from '../../ui';
 import { useRouteSize } from '../routes/useRouteSize';
 
 const SIDE = 148;
 const END_RADIUS = 4.5;
 const PART_COLORS = ['accent', 'starboard'] as const;
-
-const pointsOf = (path: Pixels[]): string => path.map(({ x, y }) => `${x},${y}`).join(' ');
 
 /** Ties a part's row to its line in the picture. */
 export function PartNumber({ index }: { index: number }): ReactNode {
@@ -49,13 +46,13 @@ export function JoinPreview({ combination: { waypoints, stretches }, onSwap }: P
         <View aria-hidden style={[styles.picture, { backgroundColor: colors.raised }]}>
           <Svg width={SIDE} height={SIDE}>
             <Polyline
-              points={pointsOf([first[first.length - 1], second[0]])}
+              points={svgPoints([first[first.length - 1], second[0]])}
               stroke={colors.warning}
               strokeWidth={2}
               strokeDasharray="4 4"
             />
-            <Polyline {...firstPen} points={pointsOf(first)} />
-            <Polyline {...secondPen} points={pointsOf(second)} />
+            <Polyline {...firstPen} points={svgPoints(first)} />
+            <Polyline {...secondPen} points={svgPoints(second)} />
             <Circle {...firstPen} cx={start.x} cy={start.y} r={END_RADIUS} fill={colors.raised} />
             <Circle {...secondPen} cx={end.x} cy={end.y} r={END_RADIUS} fill={secondPen.stroke} />
           </Svg>

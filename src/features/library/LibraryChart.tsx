@@ -6,9 +6,9 @@ import { useWording } from '../../hooks/useWording';
 import type { ShownShelf } from '../../lib/library/entries';
 import type { ChartCamera } from '../../map/camera';
 import { ChartView } from '../../map/ChartView';
-import { boatOverlay } from '../../map/overlays/boat';
 import { libraryOverlay } from '../../map/overlays/library';
 import { ChartControls } from '../chart/ChartControls';
+import { useBoatOverlay } from '../chart/useBoatOverlay';
 import { useActiveRouteId } from '../routes/useActiveRouteId';
 import { useRouteLinks } from '../routes/useRouteLinks';
 import { useRuler } from '../ruler/useRuler';
@@ -19,12 +19,12 @@ type Props = { shelves: readonly ShownShelf[] };
 export function LibraryChart({ shelves }: Props): ReactNode {
   const { t } = useWording();
   const { toRoute } = useRouteLinks();
-  const { fix, live } = useStore(useServices().position.state);
+  const { fix } = useStore(useServices().position.state);
   const activeId = useActiveRouteId();
   const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
   const routes = useMemo(() => libraryOverlay(shelves, activeId), [shelves, activeId]);
-  const boat = useMemo(() => boatOverlay(fix, !live), [fix, live]);
+  const boat = useBoatOverlay();
   const { points, selection } = useMemo(() => {
     const listed = shelves.filter((shelf) => shelf.open && shelf.routes.length > 0);
     const framed = (listed.length > 0 ? listed : shelves).flatMap((shelf) => shelf.routes);

@@ -7,12 +7,12 @@ import { markName } from '../../i18n/placeNames';
 import type { OwnMark } from '../../lib/marks';
 import type { ChartCamera } from '../../map/camera';
 import { ChartView } from '../../map/ChartView';
-import { boatOverlay } from '../../map/overlays/boat';
 import { goalOverlay } from '../../map/overlays/places';
 import { InsetsTaken } from '../../ui';
 import { ChartControls } from '../chart/ChartControls';
 import { ChartPrompt } from '../chart/ChartPrompt';
 import { homeWaters } from '../chart/homeWaters';
+import { useBoatOverlay } from '../chart/useBoatOverlay';
 import type { ChartPlaces } from '../places/useChartPlaces';
 import { useMarksOverlay, useOwnMarks } from './useOwnMarks';
 
@@ -30,12 +30,12 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
   const services = useServices();
   const wording = useWording();
   const { t, format } = wording;
-  const { fix, live } = useStore(services.position.state);
+  const { fix } = useStore(services.position.state);
   const marks = useOwnMarks();
   const overlays = [
     useMarksOverlay(),
     useMemo(() => goalOverlay('selected', selected && { to: selected, label: null }), [selected]),
-    useMemo(() => boatOverlay(fix, !live), [fix, live]),
+    useBoatOverlay(),
     places.overlay,
   ];
   const home = fix ? [fix] : homeWaters(services);

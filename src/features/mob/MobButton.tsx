@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { radius, space, touch, useTheme } from '../../theme';
+import { MAX_FONT_SCALE, radius, space, touch, useTheme } from '../../theme';
 import { Fitted, Icon, Text } from '../../ui';
 import { HoldRing } from './HoldRing';
 import { useElapsed } from './useElapsed';
@@ -45,7 +45,11 @@ export function MobButton({ large, testID = 'mob-hold' }: Props): ReactNode {
       <HoldRing progress={progress} />
       <Icon name="lifebuoy" size={large ? 'lg' : 'md'} color="onAlarm" />
       <Fitted centred>
-        <Text variant={large ? 'strong' : 'small'} color="onAlarm" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={large ? 'strong' : 'small'}
+          color="onAlarm"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {event ? <Elapsed since={event.t} /> : t('mob.short')}
         </Text>
       </Fitted>

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
@@ -7,17 +6,18 @@ import type { ChartPack } from '../../lib/charts/pack';
 import { PACK_MIN_ZOOM } from '../../lib/charts/tile';
 import { Thumbnail } from '../../map/Thumbnail';
 import { Row, useToast } from '../../ui';
+import { useStoredRoute } from '../routes/useStoredRoute';
 import { StoreChartsSheet } from './StoreChartsSheet';
 import { usePack } from './usePack';
 
 type Props = { pack: ChartPack };
 
 export function PackRow({ pack }: Props): ReactNode {
-  const { packs, routes } = useServices();
+  const { packs } = useServices();
   const { t, format } = useWording();
   const toast = useToast();
   const [open, setOpen] = useState(false);
-  const saved = useStore(routes.state, () => routes.get(pack.routeId));
+  const saved = useStoredRoute(pack.routeId);
   const route = saved ?? { id: pack.routeId, name: pack.name, waypoints: pack.path };
   const { standing } = usePack(route);
   const extent = t('packs.list.extent', {

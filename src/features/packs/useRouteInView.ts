@@ -3,12 +3,13 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import type { PackRoute } from '../../lib/charts/pack';
+import { useStoredRoute } from '../routes/useStoredRoute';
 
 /** The saved route whose screen this is, or else the one that is being followed. */
 export function useRouteInView(): PackRoute | null {
-  const { routes, helm } = useServices();
+  const { helm } = useServices();
   const { id = '' }: { id?: string } = useRoute().params ?? {};
-  const opened = useStore(routes.state, () => routes.get(id));
+  const opened = useStoredRoute(id);
   const passage = useStore(helm.state, (state) => state.passage);
   return opened ?? (passage && { ...passage, id: passage.routeId });
 }

@@ -8,11 +8,5 @@ import { usePdfExport } from './usePdfExport';
 export function useLogbookPdf(track: Track): MenuItem {
   const { paper } = useServices();
   const { t } = useWording();
-  const { busy, exportPdf } = usePdfExport();
-  return {
-    label: t(busy ? 'paper.making' : 'paper.logbook.export'),
-    icon: 'file-pdf-box',
-    disabled: busy,
-    onPress: () => exportPdf(() => paper.logbook(track)),
-  };
+  return usePdfExport(t('paper.logbook.export'), () => paper.logbook(track));
 }

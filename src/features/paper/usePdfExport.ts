@@ -2,19 +2,17 @@ import { useState } from 'react';
 
 import { useWording } from '../../hooks/useWording';
 import type { NamedPdf } from '../../services/paper';
-import { useToast } from '../../ui';
+import { useToast, type MenuItem } from '../../ui';
 import { useShareFile } from '../share/useShareFile';
 
-type PdfExport = { busy: boolean; exportPdf: (make: () => Promise<NamedPdf>) => Promise<void> };
-
-/** Makes a PDF and shares or downloads it, saying that it is under way and if it fails. */
-export function usePdfExport(): PdfExport {
+/** The action that makes and shares a PDF, saying that it is under way and if it fails. */
+export function usePdfExport(label: string, make: () => Promise<NamedPdf>): MenuItem {
   const { t } = useWording();
   const toast = useToast();
   const shareFile = useShareFile();
   const [busy, setBusy] = useState(false);
 
-  async function exportPdf(make: () => Promise<NamedPdf>): Promise<void> {
+  async function exportPdf(): Promise<void> {
     setBusy(true);
     toast({ text: t('paper.making') });
     await make().then(
@@ -24,5 +22,10 @@ export function usePdfExport(): PdfExport {
     setBusy(false);
   }
 
-  return { busy, exportPdf };
+  return {
+    label: busy ? t('paper.making') : label,
+    icon: 'file-pdf-box',
+    disabled: busy,
+    onPress: exportPdf,
+  };
 }

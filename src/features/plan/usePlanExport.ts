@@ -9,11 +9,7 @@ import { usePdfExport } from '../paper/usePdfExport';
 export function usePlanExport(name: string, plan: Plan): MenuItem {
   const { paper } = useServices();
   const wording = useWording();
-  const { busy, exportPdf } = usePdfExport();
-  return {
-    label: wording.t(busy ? 'paper.making' : 'plan.export'),
-    icon: 'file-pdf-box',
-    disabled: busy,
-    onPress: () => exportPdf(() => paper.plan({ name, plan, sketch: sketchPlan(plan, wording) })),
-  };
+  return usePdfExport(wording.t('plan.export'), () =>
+    paper.plan({ name, plan, sketch: sketchPlan(plan, wording) }),
+  );
 }

@@ -5,9 +5,9 @@ import type { Waypoint } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { ChartView } from '../../map/ChartView';
-import { boatOverlay } from '../../map/overlays/boat';
 import { routeOverlay } from '../../map/overlays/route';
 import { ChartControls } from '../chart/ChartControls';
+import { useBoatOverlay } from '../chart/useBoatOverlay';
 import { useCommand } from '../desktop/useCommand';
 import type { Ruler } from '../ruler/useRuler';
 import { useChartWind } from '../wind/useChartWind';
@@ -36,11 +36,11 @@ export function RouteChart({
 }: Props): ReactNode {
   const { position, routes } = useServices();
   const { t } = useWording();
-  const { fix, live } = useStore(position.state);
+  const { fix } = useStore(position.state);
   const spots = gestures.draggable?.between?.handles;
   const route = useMemo(() => routeOverlay(waypoints, { selectedId }), [waypoints, selectedId]);
   const handles = useMemo(() => handleOverlay(spots ?? []), [spots]);
-  const boat = useMemo(() => boatOverlay(fix, !live), [fix, live]);
+  const boat = useBoatOverlay();
   const wind = useChartWind(waypoints);
 
   // A chart that opened before the first fix goes to the boat, unless work on it has begun.

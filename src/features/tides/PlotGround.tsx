@@ -4,9 +4,8 @@ import { G, Line, Rect } from 'react-native-svg';
 import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { space, useTheme } from '../../theme';
-import { axisTicks } from '../fuel/axis';
+import { axisTicks, PlotLabel } from '../../ui';
 import { clockMarks, lightSpans, type Plot } from './plot';
-import { PlotLabel } from './PlotLabel';
 
 const SHADE = { day: 0, twilight: 0.5, night: 1 };
 /** On a light ground, much less of the shade shows the night. */

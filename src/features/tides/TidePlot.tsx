@@ -8,9 +8,9 @@ import { useWording } from '../../hooks/useWording';
 import { clamp } from '../../lib/measures';
 import { isNegligible, isWithin, levelAt, turnsIn, type Span } from '../../lib/tide/prediction';
 import { space, useTheme } from '../../theme';
+import { PlotLabel } from '../../ui';
 import { plotTide } from './plot';
 import { PlotGround } from './PlotGround';
-import { PlotLabel } from './PlotLabel';
 import { Water } from './Water';
 
 export const AXIS_WIDTH = 28;

@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '../../lib/measures';
 import { sunAt, type LightPhase } from '../../lib/sun';
 import { levelsIn, rangeOf, type Span } from '../../lib/tide/prediction';
 import { wallMs } from '../../lib/zone';
+import { svgLines } from '../../ui';
 
 /** A small tide is drawn small. */
 const LEAST_RANGE_M = 1;
@@ -34,11 +35,7 @@ export function plotTide(tide: TideCache, span: Span, { left, right, top, bottom
   const y = (heightM: number): number =>
     top + ((highM - heightM) / (highM - lowM)) * (bottom - top);
   const levels = levelsIn(tide, span);
-  const line = levels
-    .map(
-      ({ atMs, heightM }, at) => `${at ? 'L' : 'M'}${x(atMs).toFixed(1)},${y(heightM).toFixed(1)}`,
-    )
-    .join('');
+  const line = svgLines([levels.map(({ atMs, heightM }) => ({ x: x(atMs), y: y(heightM) }))]);
   const area = (floor: number): string => line && `${line}V${floor}H${x(levels[0].atMs)}Z`;
   return { span, lowM, highM, x, y, line, area };
 }

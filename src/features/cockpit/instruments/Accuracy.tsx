@@ -6,7 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { accuracyReadout } from '../readouts';
 import { Instrument } from './Instrument';
-import type { InstrumentProps } from './sizing';
+import type { InstrumentProps } from './props';
 
 /** How good the position is, or once it is stale, how old. */
 export function Accuracy({ large, onPress }: InstrumentProps): ReactNode {

@@ -10,7 +10,7 @@ import type { FuelState } from '../../../services/fuel';
 import { Gauge } from '../../../ui';
 import { joined } from '../readouts';
 import { Instrument } from './Instrument';
-import type { InstrumentProps } from './sizing';
+import type { InstrumentProps } from './props';
 
 function restReadout(
   { vessel, tank, share, rangeNm }: FuelState,

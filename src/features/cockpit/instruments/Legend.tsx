@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { ColorName, TextVariant } from '../../../theme';
+import { MAX_FONT_SCALE, type ColorName, type TextVariant } from '../../../theme';
 import { Fitted, Text } from '../../../ui';
-import { MAX_TEXT_SCALE } from './sizing';
 
 type Props = { text: string; variant?: TextVariant; color?: ColorName; centred?: boolean };
 
@@ -10,7 +9,7 @@ type Props = { text: string; variant?: TextVariant; color?: ColorName; centred?:
 export function Legend({ text, variant = 'label', color = 'muted', centred }: Props): ReactNode {
   return (
     <Fitted centred={centred}>
-      <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </Text>
     </Fitted>

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { goToName } from '../../../i18n/placeNames';
-import { space } from '../../../theme';
+import { MAX_FONT_SCALE, space } from '../../../theme';
 import { Icon, Text, Touchable } from '../../../ui';
 import { joined, passageProgress, passageTitle } from '../readouts';
-import { MAX_TEXT_SCALE, type InstrumentProps } from './sizing';
+import { type InstrumentProps } from './props';
 
 /** The leg and how far the boat is off it, or with no route, where the boat is. */
 function useDetail(): string {
@@ -52,7 +52,7 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
           testID="helm-waypoint"
           variant={large ? 'heading' : 'strong'}
           color={title ? titleColor : 'accent'}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.wrapping}
         >
           {title ?? t('cockpit.chooseRoute')}
@@ -60,7 +60,7 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
         <Text
           variant="caption"
           color="muted"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.detail, large ? styles.wrapping : styles.ownLine]}
         >
           {detail}

@@ -6,7 +6,7 @@ import { useWording } from '../../../hooks/useWording';
 import { reliableCourseDeg } from '../../../lib/fix';
 import { Instrument } from './Instrument';
 import { Legend } from './Legend';
-import type { InstrumentProps } from './sizing';
+import type { InstrumentProps } from './props';
 
 export function Speed({ large, onPress }: InstrumentProps): ReactNode {
   const { t, format } = useWording();

@@ -9,7 +9,7 @@ import { useWording } from '../../../hooks/useWording';
 import { space, useTheme } from '../../../theme';
 import { Figure, Fitted, Touchable } from '../../../ui';
 import { Legend } from './Legend';
-import type { InstrumentProps } from './sizing';
+import type { InstrumentProps } from './props';
 import { SteeringScale } from './SteeringScale';
 
 const ARROWS = { port: '0,2 3,0 3,4', starboard: '3,2 0,0 0,4' };

@@ -7,7 +7,7 @@ import { useWording } from '../../../hooks/useWording';
 import { MINUTE_MS } from '../../../lib/measures';
 import { etaReadout } from '../readouts';
 import { Instrument } from './Instrument';
-import type { InstrumentProps } from './sizing';
+import type { InstrumentProps } from './props';
 
 export function WaypointFigures({ large, onPress }: InstrumentProps): ReactNode {
   const wording = useWording();

@@ -1,0 +1,1 @@
+export type InstrumentProps = { large: boolean; onPress: () => void };
