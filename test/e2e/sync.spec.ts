@@ -6,6 +6,8 @@ import { skipChartDrawing } from './fixtures/graphics';
 import { watchProblems } from './fixtures/problems';
 import { CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
 
+const SYNC_CALLS = '**/sync/records*';
+
 test.use({ hasTouch: true, viewport: VIEWPORTS.desktop });
 
 async function openSync(page: Page) {
@@ -55,14 +57,15 @@ test('a desktop and a tablet keep the same routes', async ({
   });
 
   await test.step('edits made offline on both settle on the later one', async () => {
-    await both((page) => page.context().setOffline(true));
+    // Only the server is cut off: the dev entry has no service worker to serve the app's own files.
+    await both((page) => page.route(SYNC_CALLS, (call) => call.abort('internetdisconnected')));
     for (const [name, page] of Object.entries({ desktop, tablet })) {
       await choose(page, 'Rename route');
       await field(page, 'Name').fill(`Route of the ${name}`);
       await page.keyboard.press('Enter');
       await expect(shown(page, 'route-row')).toContainText(name);
     }
-    await both((page) => page.context().setOffline(false));
+    await both((page) => page.unroute(SYNC_CALLS));
     await bothList([/^Route of the tablet/]);
   });
 

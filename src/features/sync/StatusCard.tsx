@@ -18,6 +18,7 @@ export function StatusCard(): ReactNode {
   const { icon, label } = useSyncSummary();
   const { busy, run, note } = useSyncTask();
   const pause = pauseOf(status);
+  const upToDate = status.phase === 'inSync' && waitingCount === 0;
   const failed = 'reason' in status;
 
   return (
@@ -25,7 +26,7 @@ export function StatusCard(): ReactNode {
       <View style={styles.head}>
         <Icon name={icon} size="lg" color={pause ? 'warning' : 'accent'} />
         <View style={styles.words}>
-          <Text variant="heading">{label}</Text>
+          <Text variant="heading">{upToDate ? t('sync.upToDate') : label}</Text>
           <Text variant="caption" color="muted">
             {syncedAt === null
               ? t('sync.never')

@@ -8,6 +8,17 @@ const forgetKey = ({ page }) =>
     route.fulfill({ status: 401, json: { error: { code: 'unknownKey', message: 'Unknown key' } } }),
   );
 
+/** The server gets each route as if another device had since moved it north. */
+const redrawRoutes = ({ page }) =>
+  page.route('**/sync/records', (route) => {
+    const push = route.request().postDataJSON();
+    for (const record of push.records.filter(({ kind }) => kind === 'route')) {
+      record.updatedAt = new Date(Date.parse(record.updatedAt) + 1).toISOString();
+      record.data.waypoints.forEach((waypoint) => (waypoint.lat += 0.001));
+    }
+    return route.continue({ postData: push });
+  });
+
 walk('sync', [
   { name: 'off', path, shows: 'sync.start.create' },
   {
@@ -28,5 +39,11 @@ walk('sync', [
     steps: [forgetKey, 'sync.start.create'],
     shows: 'sync.registerAgain',
     provokes: /401/,
+  },
+  {
+    name: 'route changed elsewhere',
+    path,
+    steps: [redrawRoutes, 'sync.start.create', '#sync-now', '#tab-chart'],
+    shows: '#helm-redrawn',
   },
 ]);

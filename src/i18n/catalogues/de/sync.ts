@@ -38,6 +38,7 @@ export const sync: Translation<'sync'> = {
     quotaFull: 'Kein Platz auf dem Server',
   },
   last: 'Zuletzt: %{date}, %{time}',
+  upToDate: 'Auf dem neuesten Stand',
   never: 'Noch nicht abgeglichen',
   waiting: {
     one: '%{count} Änderung wartet',

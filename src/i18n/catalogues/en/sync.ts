@@ -35,6 +35,7 @@ export const sync = {
     quotaFull: 'No room on the server',
   },
   last: 'Last sync: %{date}, %{time}',
+  upToDate: 'Up to date',
   never: 'Not synced yet',
   waiting: {
     one: '%{count} change waiting',

@@ -37,6 +37,7 @@ export const sync: Translation<'sync'> = {
     quotaFull: 'Sin espacio en el servidor',
   },
   last: 'Última vez: %{date}, %{time}',
+  upToDate: 'Al día',
   never: 'Aún sin sincronizar',
   waiting: {
     one: '%{count} cambio pendiente',

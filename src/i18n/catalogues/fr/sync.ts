@@ -37,6 +37,7 @@ export const sync: Translation<'sync'> = {
     quotaFull: 'Plus de place sur le serveur',
   },
   last: 'Dernière fois\u00a0: %{date}, %{time}',
+  upToDate: 'À jour',
   never: 'Pas encore synchronisé',
   waiting: {
     one: '%{count} modification en attente',

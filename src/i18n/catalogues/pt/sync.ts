@@ -37,6 +37,7 @@ export const sync: Translation<'sync'> = {
     quotaFull: 'Sem espaço no servidor',
   },
   last: 'Última vez: %{date}, %{time}',
+  upToDate: 'Em dia',
   never: 'Ainda por sincronizar',
   waiting: {
     one: '%{count} alteração pendente',
