@@ -105,3 +105,12 @@ test('a start that fails says that the alarms are not working', async () => {
   await open(device);
   expect(screen.getByText(/The alarms are not working/)).toBeVisible();
 });
+
+test('a toast does not stay behind in the old language', async () => {
+  const { announcements, settings } = await open();
+  await act(async () => announcements.emit({ kind: 'waypoint', name: 'Gurnard' }));
+  await act(async () => settings.update({ night: true }));
+  expect(screen.getByText(/Gurnard/)).toBeVisible();
+  await act(async () => settings.update({ language: 'de' }));
+  expect(screen.queryByText(/Gurnard/)).toBeNull();
+});

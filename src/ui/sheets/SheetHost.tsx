@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Layer } from './Layer';
 import { SheetStack } from './sheetStack';
-import { ShowToast, Toast, ToastUndo, type ToastMessage } from './Toast';
+import { ShowToast, Toast, ToastHeight, ToastUndo, type ToastMessage } from './Toast';
 
 type Props = { children: ReactNode };
 
@@ -16,6 +16,7 @@ export function SheetHost({ children }: Props): ReactNode {
   const stack = useState<string[]>([]);
   const sheetOpen = stack[0].length > 0;
   const [toast, setToast] = useState<ToastMessage | null>(null);
+  const [toastHeight, setToastHeight] = useState(0);
 
   function undo(): void {
     setToast(null);
@@ -26,14 +27,23 @@ export function SheetHost({ children }: Props): ReactNode {
     <View style={styles.fill}>
       <ShowToast value={setToast}>
         <SheetStack value={stack}>
-          <PortalProvider>
-            <Layer covered={sheetOpen} style={styles.fill}>
-              <ToastUndo value={toast?.onUndo && undo}>{children}</ToastUndo>
-            </Layer>
-          </PortalProvider>
+          <ToastHeight value={toast ? toastHeight : 0}>
+            <PortalProvider>
+              <Layer covered={sheetOpen} style={styles.fill}>
+                <ToastUndo value={toast?.onUndo && undo}>{children}</ToastUndo>
+              </Layer>
+            </PortalProvider>
+          </ToastHeight>
         </SheetStack>
       </ShowToast>
-      {toast && <Toast message={toast} sheetOpen={sheetOpen} onDone={() => setToast(null)} />}
+      {toast && (
+        <Toast
+          message={toast}
+          sheetOpen={sheetOpen}
+          onHeight={setToastHeight}
+          onDone={() => setToast(null)}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { KeyboardAvoider } from '../KeyboardAvoider';
 import { Text } from '../Text';
 import { Layer } from './Layer';
 import { useCovered } from './sheetStack';
+import { ToastHeight } from './Toast';
 import { useBorrowedFocus } from './useBorrowedFocus';
 import { useDismissKey } from './useDismissKey';
 
@@ -24,12 +25,21 @@ type Props = {
   children?: ReactNode;
 };
 
+/** Kept after the toast has gone, so that nothing moves under a finger. */
+function useRoomForToast(): number {
+  const height = useContext(ToastHeight);
+  const [tallest, setTallest] = useState(height);
+  if (height > tallest) setTallest(height);
+  return tallest && tallest + space.sm;
+}
+
 export function SheetPanel({ title, onClose, footer, testID, children }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const atBottom = useLayout().navigation === 'tabBar';
   const covered = useCovered();
+  const roomForToast = useRoomForToast();
   const heading = useRef<View>(null);
   useBorrowedFocus(heading);
   useDismissKey(!covered, onClose);
@@ -46,9 +56,8 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoider>
-        <View
-          style={[styles.place, atBottom && styles.atBottom, { paddingTop: insets.top + space.md }]}
-        >
+        <View style={[styles.place, { paddingTop: insets.top + space.md }]}>
+          <View style={[styles.spacer, { minHeight: roomForToast }]} />
           <View
             role="dialog"
             aria-label={title}
@@ -71,6 +80,7 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
             </ScrollView>
             <Footer>{footer}</Footer>
           </View>
+          {!atBottom && <View style={styles.spacer} />}
         </View>
       </KeyboardAvoider>
     </Layer>
@@ -78,8 +88,8 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
 }
 
 const styles = StyleSheet.create({
-  place: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  atBottom: { justifyContent: 'flex-end' },
+  place: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  spacer: { flex: 1, pointerEvents: 'none' },
   panel: { flexShrink: 1, width: '100%', overflow: 'hidden' },
   bottomSheet: {
     borderTopWidth: 1,

@@ -1,4 +1,11 @@
-import { createContext, useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,18 +43,28 @@ export function useToastUndo(): (() => void) | undefined {
   return useContext(ToastUndo);
 }
 
+/** The height of the toast that is showing, which a tall sheet leaves free above itself. */
+export const ToastHeight = createContext(0);
+
 type Props = {
   message: ToastMessage;
   /** Moves it to the top, off the sheet's buttons. */
   sheetOpen?: boolean;
+  onHeight?: (height: number) => void;
   onDone: () => void;
 };
 
-export function Toast({ message, sheetOpen, onDone }: Props): ReactNode {
-  const { t } = useWording();
+export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNode {
+  const { t, language } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const expire = useEffectEvent(onDone);
+  const wordedIn = useRef(language);
+
+  // Its text came ready worded, so it cannot follow a change of language.
+  useEffect(() => {
+    if (language !== wordedIn.current) expire();
+  }, [language]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -66,6 +83,7 @@ export function Toast({ message, sheetOpen, onDone }: Props): ReactNode {
     <View style={[styles.place, edge, !message.onUndo && styles.untouchable]}>
       <View
         role="status"
+        onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
         style={[styles.toast, { backgroundColor: colors.raised, borderColor: colors.muted }]}
       >
         <Text style={styles.text}>{message.text}</Text>
