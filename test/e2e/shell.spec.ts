@@ -110,4 +110,8 @@ test('alarms lift the dimming, stand above a sheet, and stay once acknowledged',
   await page.getByRole('button', { name: 'Show 1 more notice' }).click();
   await page.getByTestId('notice-distress-972000002').click();
   await expect.poll(pathOf(page)).toBe('/safety/ais');
+  await expect(page.getByRole('dialog')).toContainText('972 000 002');
+  await page.getByRole('button', { name: 'Show 1 more notice' }).click();
+  await page.getByTestId('notice-distress-972000001').click();
+  await expect(page.getByRole('dialog')).toContainText('972 000 001');
 });

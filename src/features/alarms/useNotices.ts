@@ -48,12 +48,13 @@ function useSoundNotices(): Notice[] {
 function useAcknowledgedAlarms(): Notice[] {
   const wording = useWording();
   const { alarms } = useServices();
-  const { openAis, openAnchor, openPosition, openVessel } = useShortcuts();
+  const { openAis, openAnchor, openPosition, openTarget, openVessel } = useShortcuts();
 
   function openSubject(cause: AlarmCause): void {
     if (cause.kind === 'anchor' || cause.kind === 'anchorAccuracy') return openAnchor();
     if (cause.kind === 'fuel') return openVessel();
     if (cause.kind === 'positionLost') return openPosition();
+    if ('mmsi' in cause) return openTarget(cause.mmsi);
     openAis();
   }
 

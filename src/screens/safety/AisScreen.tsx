@@ -22,6 +22,12 @@ export function AisScreen({ route: { params } }: Props): ReactNode {
   const navigation = useNavigation();
   const { lookout } = useServices();
   const [tappedMmsi, setTappedMmsi] = useState(params?.target ?? null);
+  // A notice may ask for a target while this screen is open already.
+  const [answered, setAnswered] = useState(params);
+  if (params !== answered) {
+    setAnswered(params);
+    if (params?.target) setTappedMmsi(params.target);
+  }
   const tapped = useTarget(tappedMmsi);
   const gravest = useStore(lookout.state, ({ targets }) => (split ? targets.at(0) : undefined));
   const shown = tapped ?? gravest;
