@@ -175,3 +175,16 @@ test('a motor boat found under way after a night without fixes is charged for th
   expect(tankOf(app).levelL).toBeCloseTo(640, 0);
   expect(app.announced).toMatchObject([{ kind: 'fuelEstimated' }]);
 });
+
+test.each([
+  ['motor', 6, 640],
+  ['motor', 0.1, 1000],
+  ['sail', 6, 1000],
+])('a %s boat found at rest %d NM away after a night keeps %d L', async (type, runNm, levelL) => {
+  const atBerth = await motoring({ tankL: 1000, type, engine: false });
+  atBerth.recorder.start();
+  atBerth.sail(11);
+  const app = await atBerth.restart(10 * 3600);
+  app.fix({ lat: runNm / 60.04 });
+  expect(tankOf(app).levelL).toBeCloseTo(levelL, 0);
+});

@@ -6,6 +6,8 @@ import { curveLph } from './curve';
 
 /** A motor boat does not drift faster than this. */
 const UNDER_POWER_KN = 2;
+/** Farther than a boat swings at anchor. */
+const MOVED_ON_NM = 0.5;
 /** Without a speed, positions must be this far apart in time before their jitter averages out. */
 const IMPLIED_SPEED_MS = 10_000;
 
@@ -46,7 +48,10 @@ export function fuelBetween(
   if (!recording) return NOTHING;
   const fastestKn = Math.max(from.sogKn ?? 0, impliedKn);
   // A gap that began at the berth implies a crawl, however fast the boat has gone since it left.
-  if (!isRunning(engine, Math.max(fastestKn, to.sogKn ?? 0))) return NOTHING;
+  const seenRunning = isRunning(engine, Math.max(fastestKn, to.sogKn ?? 0));
+  // From one berth to another no speed tells of the run, but a motor boat has no other way there.
+  const movedOn = engine.type === 'motor' && runNm > MOVED_ON_NM;
+  if (!seenRunning && !movedOn) return NOTHING;
   const speedKn = Math.max(fastestKn, system.displacement.speedKn);
   return { calculatedL: (curveLph(system, speedKn) * runNm) / speedKn, estimated: true };
 }
