@@ -1,4 +1,4 @@
-import type { PositionSource } from '../../src/lib/ports';
+import type { PositionSource, Reading } from '../../src/lib/ports';
 import type { Link } from './link';
 
 const DEVICE_ACCURACY_M = 8;
@@ -14,6 +14,10 @@ export const noPosition: PositionSource = {
   background: null,
 };
 
+export function deviceReading({ lat, lon, sogKn, cogDeg }: Omit<Reading, 'accuracyM'>): Reading {
+  return { lat, lon, sogKn, cogDeg, accuracyM: DEVICE_ACCURACY_M };
+}
+
 /** The GPS of a tablet on board the simulated yacht. */
 export function simulatedPosition(simulator: Link['simulator']): PositionSource {
   return {
@@ -21,9 +25,7 @@ export function simulatedPosition(simulator: Link['simulator']): PositionSource 
     watch({ onAccess, onReading }) {
       onAccess('granted');
       return simulator.subscribe(({ status: { yacht } }) => {
-        if (!yacht || yacht.gpsLost) return;
-        const { lat, lon, sogKn, cogDeg } = yacht;
-        onReading({ lat, lon, sogKn, cogDeg, accuracyM: DEVICE_ACCURACY_M }, 0);
+        if (yacht && !yacht.gpsLost) onReading(deviceReading(yacht), 0);
       });
     },
   };

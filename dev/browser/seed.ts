@@ -1,14 +1,17 @@
-import type { Device } from '../../src/lib/ports';
+import type { Device, Reading } from '../../src/lib/ports';
 import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
+import { createHandFedPosition } from '../headless/position';
 import { signOnDemoCrew } from './demoCrew';
 import { dropDemoMarks } from './demoMarks';
 import { DEMO_FOLDERS, DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
 import { sailPastTrip } from './pastTrip';
-import { noPosition } from './positions';
 
 /** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
 const MARKER_PATH = 'scenario-port';
+
+/** `start` is where the boat sets out, if that is known beforehand. */
+type Opening = { port: number; firstRunDone: boolean; start: Reading | null };
 
 function fitOut({ fuel, folders, routes, helm, newId }: Services): void {
   const folderIds = new Map<string | undefined, string>(
@@ -27,20 +30,25 @@ function fitOut({ fuel, folders, routes, helm, newId }: Services): void {
 }
 
 /** Fills new storage through the app's own services. Resolves to whether it was new. */
-export async function seed(device: Device, port: number, firstRunDone: boolean): Promise<boolean> {
+export async function seed(
+  device: Device,
+  { port, firstRunDone, start }: Opening,
+): Promise<boolean> {
   const seededPort = await device.files.read(MARKER_PATH);
   if (seededPort === String(port)) return false;
   if (seededPort === null) await sailPastTrip(device);
 
+  const { deliver, ...position } = createHandFedPosition();
   // With no ticks and no input, these services never write again once the app has its own.
   const services = await startServices({
     ...device,
     clock: { ...device.clock, everySecond: () => () => {} },
-    position: noPosition,
+    position,
     gateway: null,
     secrets: { ...device.secrets, readKey: async () => null },
   });
   if (seededPort === null) {
+    if (start) deliver(start);
     fitOut(services);
     signOnDemoCrew(services);
     dropDemoMarks(services);

@@ -4,8 +4,9 @@ import { createSecrets } from '../../src/device/secrets';
 import { createTileStore } from '../../src/device/tileStore';
 import type { Device } from '../../src/lib/ports';
 import { LOOPBACK, type Ports } from '../addresses';
+import { START } from '../simulator/yacht';
 import type { Link } from './link';
-import { noPosition, simulatedPosition } from './positions';
+import { deviceReading, noPosition, simulatedPosition } from './positions';
 import type { Scenario } from './scenario';
 import { seed } from './seed';
 import { simulatedClock } from './simulatedClock';
@@ -41,14 +42,16 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
       return device;
     case 'external':
       return withPreparedFiles({ ...device, position: noPosition }, (it) =>
-        seed(it, scenario.port, true),
+        seed(it, { port: scenario.port, firstRunDone: true, start: null }),
       );
     case 'demo': {
       const clock = simulatedClock(real.clock, link.simulator);
       const position = simulatedPosition(link.simulator);
+      const start = replaying ? null : deviceReading(START);
+      const opening = { port: ports.gatewayTcp, firstRunDone: false, start };
       return withPreparedFiles({ ...device, clock, position }, async (it) => {
         // A newcomer finds the yacht at her start, however long the launcher has run.
-        if (await seed(it, ports.gatewayTcp, false)) link.command({ type: 'restart' });
+        if (await seed(it, opening)) link.command({ type: 'restart' });
         await storeRequestedFuelUse(it);
       });
     }

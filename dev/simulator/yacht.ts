@@ -6,7 +6,7 @@ import { afterOneSecond, boundFor, type Pilot, shuttlePilot } from './sailing';
 
 export const YACHT = { name: 'Morgenstern', callSign: 'MZQX7', mmsi: '235098765' };
 
-const START = boundFor({ lat: 50.76, lon: -1.379 }, DEMO_WAYPOINTS[2], 6.4);
+export const START = boundFor({ lat: 50.76, lon: -1.379 }, DEMO_WAYPOINTS[2], 6.4);
 
 /** She turns round a little beyond either end, so that the last waypoint comes abeam. */
 const PATH = [{ lat: 50.7797, lon: -1.2933 }, ...DEMO_WAYPOINTS, { lat: 50.6583, lon: -1.623 }];
