@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-import { nameSchema, stampSchema } from './records';
+import { personSchema, stampSchema } from './records';
 
-export const CREW_ROLES = ['skipper', 'mate', 'watchLeader', 'hand', 'guest'] as const;
-
-export const crewMemberSchema = stampSchema.extend({ name: nameSchema, role: z.enum(CREW_ROLES) });
+export const crewMemberSchema = stampSchema.extend(personSchema.shape);
 export type CrewMember = z.infer<typeof crewMemberSchema>;
 
 /** "00:00" to "23:59" on the ship's clock, whatever zone that keeps. */

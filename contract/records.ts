@@ -169,6 +169,15 @@ const trackSummarySchema = z.object({
 });
 export type TrackSummary = z.infer<typeof trackSummarySchema>;
 
+export const CREW_ROLES = ['skipper', 'mate', 'watchLeader', 'hand', 'guest'] as const;
+export const personSchema = z.object({ name: nameSchema, role: z.enum(CREW_ROLES) });
+
+const aboardSchema = z.object({
+  vessel: vesselSchema.pick({ name: true, type: true, callSign: true, mmsi: true }).nullable(),
+  crew: z.array(personSchema),
+});
+export type Aboard = z.infer<typeof aboardSchema>;
+
 export const trackSchema = stampSchema.extend({
   /** Null until the skipper names it: it is then shown by its date. */
   name: nameSchema.nullable(),
@@ -177,6 +186,8 @@ export const trackSchema = stampSchema.extend({
   status: z.enum(['recording', 'saved']),
   /** Null while it is being recorded. */
   summary: trackSummarySchema.nullable(),
+  /** The vessel and the crew as they were when it ended. An imported track has none. */
+  aboard: aboardSchema.optional(),
 });
 export type Track = z.infer<typeof trackSchema>;
 

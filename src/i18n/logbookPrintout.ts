@@ -1,5 +1,4 @@
-import type { CrewMember } from '../../contract/crew';
-import type { LogEntry, Track, TrackSummary, Vessel } from '../../contract/records';
+import type { Aboard, LogEntry, Track, TrackSummary } from '../../contract/records';
 import { logLines } from '../lib/log/lines';
 import type { PrintedFact, PrintedRow, PrintedTable, Printout } from '../lib/printout';
 import { isUntimed } from '../lib/track/untimed';
@@ -9,13 +8,11 @@ import { moment, vesselFacts } from './paperText';
 import { tripName } from './tripName';
 import type { Wording } from './wording';
 
-type LoggedTrip = {
+type LoggedTrip = Aboard & {
   track: Track;
   totals: Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
   /** Those of other tracks are left out. */
   entries: LogEntry[];
-  vessel: Vessel | null;
-  crew: CrewMember[];
 };
 
 function timeFacts(track: Track, wording: Wording): PrintedFact[] {
@@ -39,16 +36,9 @@ function totalFacts(totals: LoggedTrip['totals'], { t, format }: Wording): Print
   ];
 }
 
-function crewFacts(
-  { crew, track }: LoggedTrip,
-  nowMs: number,
-  { t, format }: Wording,
-): PrintedFact[] {
+function crewFacts({ crew }: LoggedTrip, { t }: Wording): PrintedFact[] {
   if (crew.length === 0) return [];
-  // There is one crew list, and it may have changed since the trip ended.
-  const label = track.endedAt
-    ? t('paper.logbook.crewOn', { date: format.date(nowMs) })
-    : t('paper.logbook.crew');
+  const label = t('paper.logbook.crew');
   const members = crew.map(({ name, role }) => `${name} (${t(`crew.roles.${role}`)})`);
   return [{ label, value: members.map((member) => member.replaceAll(' ', NO_BREAK)).join(', ') }];
 }
@@ -109,7 +99,7 @@ export function logbookPrintout(trip: LoggedTrip, nowMs: number, wording: Wordin
       vesselFacts(trip.vessel, wording),
       timeFacts(trip.track, wording),
       totalFacts(trip.totals, wording),
-      crewFacts(trip, nowMs, wording),
+      crewFacts(trip, wording),
     ].filter((row) => row.length > 0),
     tables,
     notes: [

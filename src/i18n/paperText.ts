@@ -1,4 +1,4 @@
-import type { Vessel } from '../../contract/records';
+import type { Aboard } from '../../contract/records';
 import type { PrintedFact } from '../lib/printout';
 import { UNKNOWN } from './numerals';
 import { momentText } from './planText';
@@ -8,7 +8,7 @@ export function moment(utcMs: number, wording: Wording): string {
   return `${momentText(utcMs, wording)} ${wording.format.utcOffset(utcMs)}`;
 }
 
-export function vesselFacts(vessel: Vessel | null, { t, format }: Wording): PrintedFact[] {
+export function vesselFacts(vessel: Aboard['vessel'], { t, format }: Wording): PrintedFact[] {
   if (!vessel) return [];
   return [
     { label: t(`vessel.types.${vessel.type}`), value: vessel.name },

@@ -39,8 +39,7 @@ export function createPaper(
         track,
         totals: recorder.totals(track),
         entries: stores.logEntries.state.getState().items,
-        vessel: fuel.state.getState().vessel,
-        crew: stores.crew.state.getState().items,
+        ...recorder.aboard(track),
       };
       return print(logbookPrintout(trip, device.clock.now(), wording.state.getState()));
     },

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Track, TrackPoint, TrackSummary } from '../../contract/records';
+import type { Aboard, Track, TrackPoint, TrackSummary } from '../../contract/records';
 import type { Fix } from '../lib/fix';
 import { isoTime } from '../lib/measures';
 import { isPointDue, pointOf, segmentOf } from '../lib/track/sampling';
@@ -17,7 +17,11 @@ import type { Base } from './base';
 import { createEngineMeter } from './engineMeter';
 import type { Position } from './position';
 
-export type RecorderState = Progress & { track: Track | null };
+export type RecorderState = Omit<Progress, 'distanceNm'> & {
+  track: Track | null;
+  /** Null after a restart, until the earlier points have been read. */
+  distanceNm: number | null;
+};
 
 export type TrackTotals = Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
 
@@ -28,6 +32,8 @@ export type Recorder = {
   stop(): void;
   /** Of a saved track, or of the running one up to now. */
   totals(track: Track): TrackTotals;
+  /** As a saved track ended, or as they are now on the running one. */
+  aboard(track: Track): Aboard;
 };
 
 type Recording = {
@@ -44,12 +50,16 @@ const IDLE: RecorderState = { track: null, distanceNm: 0, settled: [], tail: [] 
 
 export async function openRecorder(base: Base, position: Position): Promise<Recorder> {
   const { clock } = base.device;
-  const { disk, tracks } = base.stores;
+  const { disk, tracks, vessels, crew } = base.stores;
   const stored = tracks.state.getState().items;
   const interrupted = stored.find(({ status }) => status === 'recording');
   const engine = createEngineMeter(base, position, interrupted !== undefined);
   const state = createStore<RecorderState>(() => IDLE);
   let recording: Recording | null = null;
+
+  function show({ tally, sinceRestart }: Recording): void {
+    state.setState({ ...tally.progress(), ...(sinceRestart && { distanceNm: null }) });
+  }
 
   function record(fix: Fix | null): void {
     if (!recording || !fix || !isPointDue(recording.writtenFix, fix)) return;
@@ -59,7 +69,7 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
     recording.sinceRestart?.push(point);
     recording.writtenFix = fix;
     recording.last = point;
-    state.setState(recording.tally.progress());
+    show(recording);
   }
 
   function begin(track: Track, firstPart: number, last: TrackPoint | null): Recording {
@@ -72,10 +82,11 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
   /** Reads what was recorded before a restart, while the recording goes on. */
   async function catchUp(resumed: Recording, partCount: number): Promise<void> {
     resumed.sinceRestart = [];
+    show(resumed);
     resumed.tally = await tallyParts(disk, resumed.track.id, partCount);
     resumed.sinceRestart.forEach(resumed.tally.add);
     resumed.sinceRestart = null;
-    if (recording === resumed) state.setState(resumed.tally.progress());
+    if (recording === resumed) show(resumed);
   }
 
   /** Completes the summary of a track that was ended before all its points had been read. */
@@ -90,11 +101,20 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
     const { startedAt, summary } = tracks.get(track.id) ?? track;
     return (
       summary ?? {
-        distanceNm: recording?.sinceRestart ? null : state.getState().distanceNm,
+        distanceNm: state.getState().distanceNm,
         durationMs: Math.max(0, clock.now() - Date.parse(startedAt)),
         engineMs: Math.round(engine.readMs()),
       }
     );
+  }
+
+  function aboard(track: Track): Aboard {
+    const latest = tracks.get(track.id) ?? track;
+    if (latest.status === 'saved') return latest.aboard ?? { vessel: null, crew: [] };
+    return {
+      vessel: vessels.state.getState().items.at(0) ?? null,
+      crew: crew.state.getState().items,
+    };
   }
 
   if (interrupted) {
@@ -108,6 +128,7 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
   return {
     state,
     totals,
+    aboard,
     start() {
       if (recording) return recording.track;
       engine.start();
@@ -133,6 +154,7 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
         endedAt: isoTime(clock.now()),
         status: 'saved',
         summary,
+        aboard: aboard(track),
       });
       state.setState(IDLE);
       void finishSaving(saved);

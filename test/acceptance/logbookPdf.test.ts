@@ -59,11 +59,13 @@ test('the running log names the vessel, the crew and the totals so far', async (
   ]);
 });
 
-test('a saved trip prints its own entries and totals while another records', async () => {
+test('a saved trip prints its own entries, totals, vessel and crew while another records', async () => {
   const app = await underWay();
   app.recorder.stop();
   const [{ id }] = app.trips.state.getState().saved;
   app.trips.rename(id, 'Kiel Week');
+  app.fuel.saveVessel({ ...VESSEL, name: 'Tern' });
+  app.crew.save({ name: 'Newcomer', role: 'hand' });
   log(app, 'moored');
   app.sail(60);
 
@@ -76,7 +78,8 @@ test('a saved trip prints its own entries and totals while another records', asy
     expect.arrayContaining([
       'End: 1 Jun 2027, 12:25 UTC+2',
       'Distance: 1.0 NM',
-      'Crew, as listed on 1 Jun 2027: Łucja Żak (Skipper), Νίκος (Guest)',
+      'Sailing boat: Möwe',
+      'Crew: Łucja Żak (Skipper), Νίκος (Guest)',
     ]),
   );
 });

@@ -33,6 +33,32 @@ test('check 9: the same track goes on after a restart, with every point', async 
   expect(app.recorder.state.getState()).toMatchObject({ track, distanceNm: expect.closeTo(2, 1) });
 });
 
+test('after a restart the distance is unknown, not short, until the old points are read', async () => {
+  let before = await launch();
+  const { id } = before.recorder.start();
+  before.sail(600, { sogKn: 6, cogDeg: 0 });
+  const boat = before.position.liveFix();
+  before = await before.restart();
+  before.fix(boat);
+  await before.disk.flush();
+
+  const device = fakeDevice({ texts: before.device.files.texts, now: before.clock.now() + 1000 });
+  const { read } = device.files;
+  let release;
+  const slowDisk = new Promise((resolve) => (release = resolve));
+  device.files.read = async (path) => {
+    if (path === `tracks/${id}/0.jsonl`) await slowDisk;
+    return read(path);
+  };
+  const app = await launch(device);
+  expect(app.recorder.state.getState().distanceNm).toBeNull();
+  app.sail(60, boat);
+  expect(app.recorder.state.getState().distanceNm).toBeNull();
+  release();
+  await app.clock.nextTurn();
+  expect(app.recorder.state.getState().distanceNm).toBeCloseTo(1.1, 1);
+});
+
 test('a gap of over five minutes adds no distance', async () => {
   const app = await launch();
   app.recorder.start();

@@ -27,7 +27,6 @@ export const paper: Translation<'paper'> = {
     end: 'Ende',
     running: 'Aufzeichnung läuft',
     crew: 'Crew',
-    crewOn: 'Crew laut Liste vom %{date}',
     columns: {
       time: 'Zeit',
       entry: 'Eintrag',

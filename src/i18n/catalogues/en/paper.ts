@@ -25,7 +25,6 @@ export const paper = {
     end: 'End',
     running: 'Still recording',
     crew: 'Crew',
-    crewOn: 'Crew, as listed on %{date}',
     columns: {
       time: 'Time',
       entry: 'Entry',

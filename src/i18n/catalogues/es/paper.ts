@@ -27,7 +27,6 @@ export const paper: Translation<'paper'> = {
     end: 'Fin',
     running: 'Grabación en curso',
     crew: 'Tripulación',
-    crewOn: 'Tripulación según la lista del %{date}',
     columns: {
       time: 'Hora',
       entry: 'Anotación',

@@ -27,7 +27,6 @@ export const paper: Translation<'paper'> = {
     end: 'Fin',
     running: 'Enregistrement en cours',
     crew: 'Équipage',
-    crewOn: 'Équipage selon la liste du %{date}',
     columns: {
       time: 'Heure',
       entry: 'Entrée',

@@ -27,7 +27,6 @@ export const paper: Translation<'paper'> = {
     end: 'Fim',
     running: 'Gravação em curso',
     crew: 'Tripulação',
-    crewOn: 'Tripulação segundo a lista de %{date}',
     columns: {
       time: 'Hora',
       entry: 'Registo',
