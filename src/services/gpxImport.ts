@@ -5,7 +5,7 @@ import { readGpx } from '../lib/gpx/read';
 import { GpxRefused, MAX_FILE_MB, type Refusal } from '../lib/gpx/refusal';
 import type { PickedFile } from '../lib/ports';
 import { between, type Steps } from '../lib/steps';
-import { storeImported } from '../store/imported';
+import { clearUpImport, storeImported } from '../store/imported';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
 import type { CurrentWording } from './wording';
@@ -36,6 +36,7 @@ export function createGpxImport({ device, stores }: Base, wording: CurrentWordin
   const state = createStore<{ job: ImportJob | null }>(() => ({ job: null }));
   /** The first is the open one. */
   const queue: { file: PickedFile }[] = [];
+  void clearUpImport(stores, stores.importing.state.getState().trackIds);
 
   function show(stage: Stage): void {
     state.setState({ job: { ...stage, fileName: queue[0].file.name } });

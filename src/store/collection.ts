@@ -16,6 +16,9 @@ export type Draft<T extends Stamp> = Omit<T, keyof Stamp | PlaceKey> & {
   [Key in keyof T & PlaceKey]?: T[Key];
 } & { id?: string };
 
+/** Records that are checked and stamped one by one, and then saved together or never. */
+type Batch<T extends Stamp> = { add(draft: Draft<T>): T; save(): void };
+
 export type Collection<T extends Stamp> = {
   /** The records that are not deleted, oldest first. */
   state: Readable<{ items: T[] }>;
@@ -23,6 +26,8 @@ export type Collection<T extends Stamp> = {
   save(draft: Draft<T>): T;
   /** With one write and one change of state. If any draft is invalid, none is saved. */
   saveAll(drafts: readonly Draft<T>[]): T[];
+  /** For more new records than can be checked in one turn. */
+  batch(): Batch<T>;
   remove(id: string): void;
   /** Undoes `remove`. */
   restore(id: string): void;
@@ -92,6 +97,17 @@ export async function openCollection<T extends Stamp>(
     },
     save: (draft) => write([draft], false)[0],
     saveAll: (drafts) => write(drafts, false),
+    batch() {
+      const added: T[] = [];
+      return {
+        add(draft) {
+          const record = stamped(draft, false);
+          added.push(record);
+          return record;
+        },
+        save: () => keep(added, edits),
+      };
+    },
     remove: (id) => setDeleted(id, true),
     restore: (id) => setDeleted(id, false),
     removed: () => [...records.values()].filter(({ deleted }) => deleted),

@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import type { Files } from '../lib/ports';
 import type { Readable } from './readable';
-import { createStoredFile, type FileTrouble, type StoredFile } from './storedFile';
+import { createStoredFile, type FileDevice, type FileTrouble, type StoredFile } from './storedFile';
 
 export type DiskState = {
   /** Some change is held only in memory. */
@@ -21,13 +20,13 @@ export type Disk = {
   dismiss(trouble: FileTrouble): void;
 };
 
-export function createDisk(files: Files): Disk {
+export function createDisk(device: FileDevice): Disk {
   const state = createStore<DiskState>(() => ({ writeFailed: false, troubles: [] }));
   const opened = new Map<string, StoredFile<unknown>>();
   const failing = new Set<string>();
 
   function open<T>(path: string, schema: z.ZodType<T>): StoredFile<T> {
-    return createStoredFile(files, path, schema, {
+    return createStoredFile(device, path, schema, {
       onTrouble: (trouble) =>
         state.setState(({ troubles }) => ({ troubles: [...troubles, { trouble, path }] })),
       onWrite(succeeded) {

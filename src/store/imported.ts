@@ -1,8 +1,8 @@
-import type { Track } from '../../contract/records';
+import type { Track, Waypoint } from '../../contract/records';
 import type { Plan, PlannedRoute, PlannedTrack } from '../lib/gpx/plan';
 import { isoTime } from '../lib/measures';
 import type { Device } from '../lib/ports';
-import { eachInSteps, type Steps } from '../lib/steps';
+import { eachInSteps, type EachInSteps, type Steps } from '../lib/steps';
 import type { Draft } from './collection';
 import type { Stores } from './openStores';
 import { createPointWriter, eraseParts } from './trackPoints';
@@ -18,40 +18,72 @@ function trackDraft(track: PlannedTrack, partCount: number, nowMs: number): Draf
   };
 }
 
-function saveRoutes({ newId }: Device, { routes, folders }: Stores, planned: PlannedRoute[]): void {
-  // The library lists the newest on top, so this keeps the file's order.
-  const lastFirst = [...planned].reverse();
-  const folderIds = new Map(folders.state.getState().items.map(({ name, id }) => [name, id]));
-  const missing = [...new Set(lastFirst.map(({ folder }) => folder))]
-    .filter((name) => name && !folderIds.has(name))
-    .map((name) => ({ name }));
-  for (const { name, id } of folders.saveAll(missing)) folderIds.set(name, id);
-  routes.saveAll(
-    lastFirst.map(({ name, folder, waypoints }) => ({
-      name,
-      folderId: folderIds.get(folder),
-      waypoints: waypoints.map((waypoint) => ({ ...waypoint, id: newId() })),
-    })),
+/** Gives the function that saves them. */
+function* prepareRoutes(
+  { newId }: Device,
+  stores: Stores,
+  planned: PlannedRoute[],
+  each: EachInSteps,
+): Steps<() => void> {
+  const [folders, routes] = [stores.folders.batch(), stores.routes.batch()];
+  const folderIds = new Map(
+    stores.folders.state.getState().items.map(({ name, id }) => [name, id]),
   );
+  // The library lists the newest on top, so this keeps the file's order.
+  for (const { name, folder, waypoints: points } of [...planned].reverse()) {
+    if (folder && !folderIds.has(folder)) folderIds.set(folder, folders.add({ name: folder }).id);
+    const waypoints: Waypoint[] = [];
+    yield* each(points, (point) => waypoints.push({ ...point, id: newId() }));
+    routes.add({ name, folderId: folderIds.get(folder), waypoints });
+  }
+  return () => {
+    folders.save();
+    routes.save();
+  };
+}
+
+function noteImporting({ importing }: Stores, change: (trackIds: string[]) => string[]): void {
+  importing.update({ trackIds: change(importing.state.getState().trackIds) });
+}
+
+/** Erases the points of those tracks that were never saved, after a cancel or a crash. */
+export async function clearUpImport(stores: Stores, trackIds: string[]): Promise<void> {
+  if (trackIds.length === 0) return;
+  for (const id of trackIds) {
+    if (!stores.tracks.versions.has(id)) await eraseParts(stores.disk, id);
+  }
+  const cleared = new Set(trackIds);
+  if (await stores.disk.flush())
+    noteImporting(stores, (ids) => ids.filter((id) => !cleared.has(id)));
 }
 
 /** The records are saved in the last step, so that breaking off earlier leaves nothing behind. */
 export function* storeImported(device: Device, stores: Stores, plan: Plan): Steps<void> {
-  const each = eachInSteps(plan.tracks.reduce((sum, { points }) => sum + points.length, 0));
-  const begun: string[] = [];
-  const drafts: Draft<Track>[] = [];
+  const each = eachInSteps(
+    plan.tracks.reduce((sum, { points }) => sum + points.length, 0) +
+      plan.routes.reduce((sum, { waypoints }) => sum + waypoints.length, 0) +
+      plan.marks.length,
+  );
+  const [tracks, marks] = [stores.tracks.batch(), stores.marks.batch()];
+  const trackIds = plan.tracks.map(() => device.newId());
   try {
-    for (const track of plan.tracks) {
-      const id = device.newId();
-      const writer = createPointWriter(stores.disk, id, 0);
-      begun.push(id);
-      yield* each(track.points, writer.write);
-      drafts.push({ id, ...trackDraft(track, writer.partCount(), device.clock.now()) });
+    if (trackIds.length > 0) {
+      noteImporting(stores, (ids) => [...ids, ...trackIds]);
+      // The note reaches the disk before the first point does.
+      yield 0;
     }
+    for (const [index, track] of plan.tracks.entries()) {
+      const id = trackIds[index];
+      const writer = createPointWriter(stores.disk, id, 0);
+      yield* each(track.points, writer.write);
+      tracks.add({ id, ...trackDraft(track, writer.partCount(), device.clock.now()) });
+    }
+    const saveRoutes = yield* prepareRoutes(device, stores, plan.routes, each);
+    yield* each(plan.marks, (mark) => marks.add({ ...mark, receivedAt: null, beacon: null }));
+    tracks.save();
+    saveRoutes();
+    marks.save();
   } finally {
-    if (drafts.length < plan.tracks.length) begun.forEach((id) => eraseParts(stores.disk, id));
+    void clearUpImport(stores, trackIds);
   }
-  stores.tracks.saveAll(drafts);
-  saveRoutes(device, stores, plan.routes);
-  stores.marks.saveAll(plan.marks.map((mark) => ({ ...mark, receivedAt: null, beacon: null })));
 }

@@ -56,6 +56,8 @@ const windIndexSchema = z.object({
   heads: z.array(gridHeadSchema),
   leftovers: z.array(gridHeadSchema),
 });
+/** The tracks whose points a GPX import is writing, ahead of their records. */
+const importingSchema = z.object({ trackIds: z.array(trackSchema.shape.id) });
 
 export type Stores = {
   disk: Disk;
@@ -73,6 +75,7 @@ export type Stores = {
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   chartPacks: Document<z.infer<typeof chartPacksSchema>>;
   windIndex: Document<z.infer<typeof windIndexSchema>>;
+  importing: Document<z.infer<typeof importingSchema>>;
   routes: Collection<Route>;
   folders: Collection<Folder>;
   libraryView: Document<LibraryView>;
@@ -86,7 +89,7 @@ export type Stores = {
 };
 
 export async function openStores(device: Device): Promise<Stores> {
-  const disk = createDisk(device.files);
+  const disk = createDisk(device);
   const onTop = { sortIndex: routeSchema.shape.sortIndex.default(newestFirst(device.clock)) };
   return allOf<Stores>({
     disk,
@@ -113,6 +116,7 @@ export async function openStores(device: Device): Promise<Stores> {
       leftovers: false,
     }),
     windIndex: openDocument(disk, 'wind.jsonl', windIndexSchema, { heads: [], leftovers: [] }),
+    importing: openDocument(disk, 'importing.jsonl', importingSchema, { trackIds: [] }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
     folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),
     libraryView: openDocument(disk, 'library-view.jsonl', libraryViewSchema, DEFAULT_LIBRARY_VIEW),

@@ -1,7 +1,12 @@
 import type { z } from 'zod';
 
-import type { Files } from '../lib/ports';
+import type { Device } from '../lib/ports';
 import { headerLine, readLines, valueLines } from './lines';
+
+/** A longer file is written in pieces, with a turn for the alarms between them. */
+const PIECE_LENGTH = 500_000;
+
+export type FileDevice = Pick<Device, 'files' | 'clock'>;
 
 export type FileTrouble = 'damaged' | 'newer' | 'unreadable';
 
@@ -21,7 +26,7 @@ export type StoredFile<T> = {
 type Reports = { onTrouble(trouble: FileTrouble): void; onWrite(succeeded: boolean): void };
 
 export function createStoredFile<T>(
-  files: Files,
+  { files, clock }: FileDevice,
   path: string,
   schema: z.ZodType<T>,
   reports: Reports,
@@ -41,8 +46,19 @@ export function createStoredFile<T>(
     return result;
   }
 
-  function writeDraft(values: readonly T[], count?: number): Promise<void> {
-    return files.write(draftPath, headerLine(count) + valueLines(values));
+  async function writeDraft(values: readonly T[], count?: number): Promise<void> {
+    let next = 0;
+    function piece(): string {
+      let text = '';
+      while (next < values.length && text.length < PIECE_LENGTH)
+        text += valueLines([values[next++]]);
+      return text;
+    }
+    await files.write(draftPath, headerLine(count) + piece());
+    while (next < values.length) {
+      await clock.nextTurn();
+      await files.append(draftPath, piece());
+    }
   }
 
   async function finishInterruptedWrite(): Promise<void> {

@@ -2,6 +2,7 @@ import { problemTexts } from '../../src/i18n/gpxText';
 import { countPlanned, withoutKnown } from '../../src/lib/gpx/plan';
 import { MARK_SYMBOLS } from '../../src/lib/marks';
 import { launch } from '../fakes/app';
+import { fakeDevice } from '../fakes/device';
 import { launchWithGateway } from '../fakes/watch';
 
 const job = (app) => app.gpxImport.state.getState().job;
@@ -186,12 +187,40 @@ test('cancelling while it is stored leaves nothing behind', async () => {
   const app = await launch();
   await open(app, LONG);
   const adding = app.gpxImport.add(job(app).plan);
-  await app.clock.nextTurn();
-  expect(pointFiles(app)).not.toEqual([]);
+  while (pointFiles(app).length === 0) await app.clock.nextTurn();
   app.gpxImport.close();
   expect(await adding).toBe(false);
   await app.clock.nextTurn();
   expect([job(app), trips(app), pointFiles(app)]).toEqual([null, [], []]);
+});
+
+test('the next start erases the points that a crash left, and no others', async () => {
+  const app = await launch();
+  await importAll(app, MIXED);
+  const kept = pointFiles(app);
+  await open(app, LONG);
+  const adding = app.gpxImport.add(job(app).plan);
+  while (pointFiles(app).length < 3) await app.clock.nextTurn();
+
+  const later = await launch(fakeDevice({ texts: new Map(app.device.files.texts) }));
+  await later.clock.nextTurn();
+  expect(pointFiles(later)).toEqual(kept);
+  await adding;
+});
+
+test('many marks are checked and written over many turns, and appear at once', async () => {
+  const app = await launch();
+  await open(app, `<gpx>${points('wpt', 10_000)}</gpx>`);
+  void app.gpxImport.add(job(app).plan);
+  const counts = [];
+  while (!app.device.files.texts.has('marks.jsonl')) {
+    counts.push(items(app.marks).length);
+    await app.clock.nextTurn();
+  }
+  expect([...new Set(counts)]).toEqual([0, 10_000]);
+  expect(counts.indexOf(10_000)).toBeGreaterThan(5);
+  expect(counts.length - counts.indexOf(10_000)).toBeGreaterThan(1);
+  expect(items((await app.restart()).marks)).toHaveLength(10_000);
 });
 
 test('an export can be cancelled, and one that fails says so', async () => {

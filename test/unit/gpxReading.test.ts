@@ -27,11 +27,28 @@ test.each([
   ['\ufeff', 'utf8'],
   [`\n\n${declared('UTF-8')}`, 'utf8'],
   [declared('ISO-8859-1'), 'latin1'],
+  ['', 'latin1'],
+  [declared('UTF-8'), 'latin1'],
   [declared('UTF-16'), 'utf8'],
   [declared('UTF-16'), 'utf16le'],
   [`\ufeff${declared('UTF-8')}`, 'utf16le'],
 ])('a file that starts %j, saved as %s and padded, keeps its letters', (start, encoding) => {
   expect(read(`${start}<gpx>${mark('Ærø')}</gpx>\r\n\0\0`, encoding).marks[0].name).toBe('Ærø');
+});
+
+test.each(['utf8', 'latin1'])('undeclared %s keeps a letter at the edge of a step', (encoding) => {
+  const before = `<gpx>${mark('Î')}`.indexOf('Î');
+  for (let offset = 65_533; offset <= 65_537; offset++) {
+    const file = `<gpx>${' '.repeat(offset - before)}${mark('Île')}</gpx>`;
+    expect(read(file, encoding).marks[0].name).toBe('Île');
+  }
+});
+
+test.each([
+  ['Windows-1252 has its own signs', 'L\x92\x8cuf', 'L’Œuf'],
+  ['a letter that a plotter cut in half spoils no other', 'K\xc3\xb8ge \xc3', 'Køge \ufffd'],
+])('%s', (_, bytes, name) => {
+  expect(read(`<gpx>${mark(bytes)}</gpx>`, 'latin1').marks[0].name).toBe(name);
 });
 
 test('prefixes are passed over, and names elsewhere are not taken for the route’s', () => {

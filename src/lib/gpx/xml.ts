@@ -1,11 +1,9 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { getEncoding } from 'encoding-sniffer/sniffer';
 import { SaxesParser } from 'saxes';
 
 import type { Steps } from '../steps';
 import { GpxRefused, MAX_NESTING, type Refusal } from './refusal';
+import { textChunks } from './text';
 
-const BYTES_PER_STEP = 64 * 1024;
 /** An ampersand that starts no reference, or the filler that memory cards leave after a file. */
 const SUSPECT = /&(?!#?\w+;)|[\0\x1a]+/g;
 const SPACE_BEFORE_DECLARATION = /^(\s+)(<\?xml[^>]*>)/;
@@ -86,14 +84,10 @@ function opening(chunk: string): string {
 
 /** Goes through a file's elements without ever holding its whole text. Throws `GpxRefused`. */
 export function* visitXml(bytes: Uint8Array, visitor: XmlVisitor): Steps<void> {
-  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' }));
-  const chunkAt = (start: number): string =>
-    decoder.decode(bytes.subarray(start, start + BYTES_PER_STEP), { stream: true });
   const reader = createXmlReader(visitor);
-  reader.write(opening(chunkAt(0)));
-  for (let start = BYTES_PER_STEP; start < bytes.length; start += BYTES_PER_STEP) {
-    yield start / bytes.length;
-    reader.write(chunkAt(start));
+  for (const { text, start } of textChunks(bytes)) {
+    if (start > 0) yield start / bytes.length;
+    reader.write(start > 0 ? text : opening(text));
   }
   reader.end();
 }
