@@ -3,7 +3,7 @@ import type { Translation } from '../../keys';
 export const backend: Translation<'backend'> = {
   unreachable:
     'Der Server ist nicht erreichbar. Versuchen Sie es erneut, sobald Sie Internet haben.',
-  noServer: 'Diese Ausgabe der App wurde ohne Serveradresse erstellt.',
+  noServer: 'Diese Version der App wurde ohne Serveradresse erstellt.',
   badAnswer:
     'Die Antwort des Servers ist nicht lesbar. Im Hafen-WLAN ist vielleicht erst eine Anmeldung nötig.',
   refused: 'Der Server hat die Anfrage nicht verstanden. Suchen Sie nach einem Update der App.',

@@ -59,7 +59,7 @@ export const cockpit: Translation<'cockpit'> = {
   },
   ais: {
     off: 'AIS aus',
-    connecting: 'AIS\u00a0…',
+    connecting: 'AIS…',
     lost: 'Kein AIS',
   },
   engineOn: {

@@ -15,7 +15,7 @@ export const common: Translation<'common'> = {
   name: 'Name',
   position: 'Position',
   readAs: 'Erkannt als %{position}',
-  readAsTime: 'Gelesen als %{time}',
+  readAsTime: 'Erkannt als %{time}',
   east: 'Ost',
   west: 'West',
   discard: {

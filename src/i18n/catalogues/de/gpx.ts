@@ -2,9 +2,9 @@ import type { Translation } from '../../keys';
 
 export const gpx: Translation<'gpx'> = {
   import: 'GPX-Datei importieren',
-  reading: 'GPX-Datei wird gelesen\u00a0…',
-  storing: 'Import läuft\u00a0…',
-  writing: 'GPX-Datei wird erstellt\u00a0…',
+  reading: 'GPX-Datei wird gelesen…',
+  storing: 'Import läuft…',
+  writing: 'GPX-Datei wird erstellt…',
   count: {
     routes: {
       one: '%{count} Route',

@@ -40,7 +40,7 @@ export const library: Translation<'library'> = {
     swap: 'Reihenfolge tauschen',
     shared: 'Die Routen treffen sich bei %{name}. Beide Originale bleiben erhalten.',
     linked:
-      'Ein neuer Abschnitt von %{distance} führt von %{from} nach %{to}. Prüfen Sie ihn vor der Fahrt in der Karte.',
+      'Ein neuer Abschnitt von %{distance} führt von %{from} nach %{to}. Prüfen Sie ihn vor der Fahrt auf der Karte.',
     tooLong: 'Eine Route hat höchstens %{count} Wegpunkte. Kürzen Sie zuerst eine der beiden.',
     save: 'Als neue Route speichern',
   },

@@ -16,7 +16,7 @@ export const logbook: Translation<'logbook'> = {
   watchChange: 'Wachwechsel',
   onWatch: 'Auf Wache: %{names}',
   heard: 'Notruf empfangen',
-  distressAt: 'Notposition: %{position}',
+  distressAt: 'Seenotposition: %{position}',
   mob: {
     located: 'MOB-Position festgehalten',
     ended: 'MOB beendet',
@@ -37,10 +37,10 @@ export const logbook: Translation<'logbook'> = {
   },
   empty: {
     title: 'Noch keine Einträge',
-    text: 'Ein Tipp auf ein Manöver trägt es ein. Solange ein Track läuft, wird die Position zu jeder vollen Stunde eingetragen.',
+    text: 'Zum Eintragen ein Manöver antippen. Solange ein Track läuft, wird die Position zu jeder vollen Stunde eingetragen.',
   },
   entry: {
-    what: 'Was ist passiert',
+    what: 'Ereignis',
     correct: 'Eintrag korrigieren',
     manoeuvre: 'Manöver',
     time: 'Uhrzeit',

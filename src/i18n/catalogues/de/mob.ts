@@ -16,8 +16,8 @@ export const mob: Translation<'mob'> = {
     north: 'Nord oben',
     none: 'Keine Peilung',
   },
-  stale: 'Veraltete Position: Sie stammt von %{duration} vor dem Alarm.',
-  late: 'Verspätete Position: Sie stammt von %{duration} nach dem Alarm.',
+  stale: 'Veraltete Position: %{duration} vor dem Alarm ermittelt.',
+  late: 'Verspätete Position: %{duration} nach dem Alarm ermittelt.',
   awaitingFix: 'Noch keine Position. Die erste wird markiert.',
   boatUnknown: 'Die eigene Position ist unbekannt. Person im Blick behalten.',
   manoeuvre: {
@@ -27,7 +27,7 @@ export const mob: Translation<'mob'> = {
   },
   steps: {
     shout: '„Mensch über Bord“ rufen. Rettungsring werfen.',
-    point: 'Ohne Pause auf die Person zeigen.',
+    point: 'Ständig auf die Person zeigen.',
     mayday: 'MAYDAY senden lassen.',
     tack: 'Sofort wenden, Fock back, Groß dicht.',
     circle: 'Abfallen und Fock einrollen. Halsen und zur Person anluven.',
@@ -38,7 +38,7 @@ export const mob: Translation<'mob'> = {
   mayday: 'MAYDAY-Ruf',
   end: {
     ask: 'MOB beenden…',
-    title: 'Mensch über Bord beenden?',
+    title: 'MOB-Manöver beenden?',
     text: 'Die Uhr stoppt, und die Position wird nicht mehr angezeigt oder angesteuert. Sie bleibt im Logbuch.',
     confirm: 'MOB beenden',
     keep: 'Weitersuchen',

@@ -49,7 +49,7 @@ export const packs: Translation<'packs'> = {
     openStreetMap:
       'Die Karte kommt vom öffentlichen OpenStreetMap-Server, der keine Downloads für die Offline-Nutzung erlaubt. Tragen Sie zum Speichern eine Quelle ein, die das gestattet.',
     mapbox:
-      'Die Karte kommt von Mapbox, das keine Massendownloads erlaubt. Tragen Sie zum Speichern eine Quelle ein, die das gestattet.',
+      'Die Karte kommt von Mapbox. Dort sind Massendownloads untersagt. Tragen Sie zum Speichern eine Quelle ein, die das gestattet.',
     invalid:
       'Die Adresse einer Kartenquelle ist ungültig. Korrigieren Sie sie, um Karten zu speichern.',
   },

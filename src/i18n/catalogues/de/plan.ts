@@ -41,16 +41,16 @@ export const plan: Translation<'plan'> = {
     closedUntil: 'Nicht passierbar bis %{time}',
     noData: 'Für diese Passage und Zeit sind keine Gezeitendaten gespeichert.',
     noEta: 'Ohne Ankunftszeit lässt sich diese Passage nicht prüfen.',
-    predicted: 'Die Gezeiten sind Vorhersagen, keine amtliche Tafel.',
+    predicted: 'Vorausberechnung, keine amtliche Gezeitentafel.',
     tooFar:
       'Gezeitendaten reichen %{days}\u00a0Tage voraus. Prüfen Sie die Passagen später erneut.',
   },
   advice: {
     earlier: 'Fahren Sie %{duration} früher ab, dann sind alle Passagen offen.',
     later: 'Fahren Sie %{duration} später ab, dann sind alle Passagen offen.',
-    none: 'Bei dieser Fahrt sind bei keiner Abfahrt innerhalb eines Tages alle Passagen offen.',
+    none: 'Bei diesem Tempo passt keine Abfahrtszeit binnen eines Tages zu allen Tidenfenstern.',
     unknown:
-      'Eine Passage ist nicht passierbar. Die gespeicherten Gezeitendaten reichen nicht, um eine bessere Abfahrt zu finden.',
+      'Ein Tidenfenster wird verpasst. Die gespeicherten Gezeitendaten reichen nicht, um eine bessere Abfahrt zu finden.',
     apply: 'Abfahrt %{moment}',
   },
   fuel: {
@@ -60,11 +60,11 @@ export const plan: Translation<'plan'> = {
     of: 'von %{level}',
     needs: 'Der Törn braucht %{needed}, im Tank sind %{level}.',
     left: 'Bei der Ankunft bleiben %{left}.',
-    lowAlready: 'Der Füllstand liegt schon unter %{reserve}.',
-    lowBy: 'Bis %{name} fällt der Füllstand unter %{reserve}.',
+    lowAlready: 'Der Tankinhalt ist schon unter %{reserve}.',
+    lowBy: 'Bis %{name} fällt der Tankinhalt unter %{reserve}.',
     emptyBy: 'Vor %{name} ist der Tank leer.',
     beyondCurve:
-      'Diese Fahrt liegt weit über den Verbrauchspunkten, der Verbrauch kann viel höher sein.',
+      'Dieses Tempo liegt weit über den Verbrauchspunkten. Der Verbrauch kann viel höher sein.',
     now: 'Jetzt im Tank',
     onArrival: 'Bei Ankunft',
   },

@@ -41,10 +41,10 @@ export const sync: Translation<'sync'> = {
   upToDate: 'Auf dem neuesten Stand',
   never: 'Noch nicht abgeglichen',
   waiting: {
-    one: '%{count} Änderung wartet',
-    other: '%{count} Änderungen warten',
+    one: '%{count} Änderung offen',
+    other: '%{count} Änderungen offen',
   },
-  noneWaiting: 'Keine Änderung wartet',
+  noneWaiting: 'Keine Änderung offen',
   setAside: {
     one: '%{count} Datensatz eines anderen Geräts war nicht lesbar. Suchen Sie nach einem Update der App.',
     other:
@@ -58,26 +58,26 @@ export const sync: Translation<'sync'> = {
     storage:
       'Das Gerät konnte die Änderung nicht speichern. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
     noServer:
-      'Diese Ausgabe der App hat keine Serveradresse und kann daher nicht abgleichen. Routen, Tracks und Markierungen lassen sich als GPX-Dateien weitergeben.',
+      'Diese Version der App hat keine Serveradresse und kann daher nicht abgleichen. Routen, Tracks und Markierungen lassen sich als GPX-Dateien weitergeben.',
     unknownKey:
-      'Der Server kennt diesen Schlüssel nicht mehr. Vielleicht hat ein anderes Gerät seine Kopie gelöscht. Ihre Daten sind noch hier und gehen beim Neuanmelden wieder an den Server.',
+      'Der Server kennt diesen Schlüssel nicht mehr. Vielleicht hat ein anderes Gerät die Serverkopie gelöscht. Ihre Daten sind noch hier und gehen beim Neuanmelden wieder an den Server.',
     unknownCursor:
       'Der Server wurde auf einen früheren Stand zurückgesetzt. Ihre Daten sind noch hier. Ein neuer Versuch gleicht alles ab.',
     quotaFull:
       'Die %{size}\u00a0MB dieses Schlüssels auf dem Server sind voll. Exportieren und löschen Sie alte Fahrten.',
     pushTooLarge:
-      'Der Server hat eine Sendung als zu groß abgelehnt. Bitten Sie den Betreiber, %{size}\u00a0MB zuzulassen.',
+      'Der Server hat einen Upload als zu groß abgelehnt. Bitten Sie den Betreiber, %{size}\u00a0MB zuzulassen.',
   },
   privacy: {
     title: 'Was der Server lesen kann',
-    sent: 'Bei aktivem Abgleich speichert er Routen, Markierungen, beendete Fahrten samt Einträgen, Crew, Wachplan, Schiffsdaten und den Tankstand mit der Position, an der er berechnet wurde.',
+    sent: 'Bei aktivem Abgleich speichert er Routen, Markierungen, beendete Fahrten samt Einträgen, Crew, Wachplan, Schiffsdaten und den Tankinhalt mit der Position, an der er berechnet wurde.',
     readable: 'Die Daten liegen dort unverschlüsselt. Wer den Server betreibt, kann sie lesen.',
     kept: 'Die laufende Aufzeichnung, AIS-Ziele, gespeicherte Karten und Einstellungen bleiben auf diesem Gerät.',
   },
   stopHere: {
     action: 'Abgleich auf diesem Gerät beenden',
     question: 'Abgleich hier beenden?',
-    text: 'Dieses Gerät behält seine Daten und vergisst den Schlüssel. Wartende Änderungen werden nicht gesendet. Die anderen Geräte machen weiter. Zum Fortsetzen oder zum Löschen der Serverkopie brauchen Sie den Schlüssel.',
+    text: 'Dieses Gerät behält seine Daten und vergisst den Schlüssel. Offene Änderungen werden nicht gesendet. Die anderen Geräte machen weiter. Zum Fortsetzen oder zum Löschen der Serverkopie brauchen Sie den Schlüssel.',
     confirm: 'Abgleich beenden',
     done: 'Dieses Gerät gleicht nicht mehr ab.',
   },
@@ -91,7 +91,7 @@ export const sync: Translation<'sync'> = {
   redrawn: {
     title: 'Route auf anderem Gerät geändert',
     text: 'Sie folgen noch dem bisherigen Verlauf.',
-    accept: 'In die neue einsteigen',
+    accept: 'Neue übernehmen',
     decline: 'Bisherige behalten',
   },
   editor: {

@@ -4,10 +4,10 @@ export const tides: Translation<'tides'> = {
   title: 'Wetter und Gezeiten',
   summary: 'Gezeitenkurve, Tidenfenster und Wind',
   place: {
-    boat: 'Am Boot',
+    boat: 'An Bord',
     lastKnown: 'Letzte bekannte Position',
     choose: 'Ort wählen',
-    toBoat: 'Position des Boots verwenden',
+    toBoat: 'Eigene Position verwenden',
     none: 'Kein Ort gewählt',
     needed:
       'Wählen Sie einen Hafen, eine Markierung oder eine Position, um Gezeiten und Wind zu sehen. GPS ist nicht nötig.',
@@ -78,6 +78,6 @@ export const tides: Translation<'tides'> = {
     awaited: 'Wird ermittelt, sobald der Server antwortet',
     saved: 'Gespeicherte Pegelstation',
     advice:
-      'Die Stunden müssen zu dieser Station und Ihrer Fahrtrichtung passen. Für eine andere Station rufen Sie zuerst deren Hafen unter Wetter und Gezeiten auf.',
+      'Die Stunden müssen zu dieser Station und Ihrer Fahrtrichtung passen. Für eine andere Station rufen Sie zuerst deren Hafen unter „Wetter und Gezeiten“ auf.',
   },
 };

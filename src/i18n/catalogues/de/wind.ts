@@ -21,7 +21,7 @@ export const wind: Translation<'wind'> = {
     failed: 'Die Vorhersage ließ sich nicht laden',
   },
   importInstead: 'Wählen Sie einen anderen Ort oder importieren Sie eine GRIB-Datei.',
-  notRenewed: 'Die Vorhersage ließ sich nicht erneuern. Diese wurde %{age} gespeichert.',
+  notRenewed: 'Die Vorhersage ließ sich nicht neu laden. Diese wurde %{age} gespeichert.',
   showLatest: 'Neuesten Wind zeigen',
   chart: {
     hint: 'Halbe Fieder 5\u00a0kn, ganze 10, Wimpel 50',

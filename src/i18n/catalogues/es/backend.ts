@@ -2,7 +2,7 @@ import type { Translation } from '../../keys';
 
 export const backend: Translation<'backend'> = {
   unreachable: 'No se puede conectar con el servidor. Inténtalo de nuevo cuando tengas internet.',
-  noServer: 'Esta copia de la aplicación se compiló sin dirección de servidor.',
+  noServer: 'Esta versión de la aplicación se compiló sin dirección de servidor.',
   badAnswer:
     'No se pudo leer la respuesta del servidor. En el wifi del puerto quizá debas iniciar sesión antes.',
   refused: 'El servidor no entendió la petición. Busca una actualización de la aplicación.',

@@ -15,7 +15,7 @@ export const common: Translation<'common'> = {
   name: 'Nombre',
   position: 'Posición',
   readAs: 'Interpretada como %{position}',
-  readAsTime: 'Se lee como %{time}',
+  readAsTime: 'Leída como %{time}',
   east: 'Este',
   west: 'Oeste',
   discard: {

@@ -19,7 +19,7 @@ export const distress: Translation<'distress'> = {
   received: 'Última recepción %{age}',
   entered: 'Introducida %{age}',
   steer: 'Ir a la posición',
-  stop: 'Dejar de ir a la posición',
+  stop: 'Detener el guiado',
   direct: 'Directo a la posición',
   routeWaits: 'La ruta «%{name}» se reanuda después.',
   mobFirst: 'Los instrumentos guían a tu posición MOB hasta que termines el MOB.',

@@ -35,7 +35,7 @@ export const library: Translation<'library'> = {
     ends: 'De %{from} a %{to}',
     turn: 'Invertir el sentido de %{name}',
     swap: 'Cambiar el orden',
-    shared: 'Las rutas se encuentran en %{name}. Se conservan las dos originales.',
+    shared: 'Las rutas se unen en %{name}. Se conservan las dos originales.',
     linked:
       'Un tramo nuevo de %{distance} va de %{from} a %{to}. Compruébalo en la carta antes de navegar.',
     tooLong: 'Una ruta admite como máximo %{count} waypoints. Acorta primero una de las dos.',

@@ -19,7 +19,7 @@ export const logbook: Translation<'logbook'> = {
   distressAt: 'Posición de socorro: %{position}',
   mob: {
     located: 'Posición MOB fijada',
-    ended: 'MOB finalizado',
+    ended: 'MOB terminado',
     at: 'Posición MOB: %{position}',
   },
   corrected: 'Corregida',
@@ -28,7 +28,7 @@ export const logbook: Translation<'logbook'> = {
   logged: 'Anotado a las %{time}: %{entry}',
   track: {
     recording: 'Grabando el track',
-    idle: 'No se graba ningún track',
+    idle: 'Ningún track en curso',
     startsItself: 'Un track también empieza con una ruta o una anotación.',
     start: 'Iniciar track',
     end: 'Finalizar',
@@ -37,7 +37,7 @@ export const logbook: Translation<'logbook'> = {
   },
   empty: {
     title: 'Aún no hay anotaciones',
-    text: 'Un toque en una maniobra la anota. Mientras se graba un track, la posición se anota cada hora en punto.',
+    text: 'Toca una maniobra para anotarla. Mientras se graba un track, la posición se anota cada hora en punto.',
   },
   entry: {
     what: 'Qué ha pasado',

@@ -9,7 +9,7 @@ export const mob: Translation<'mob'> = {
   since: 'En el agua desde las %{time}',
   about: 'MOB fija la posición, da la alarma y te guía de vuelta. No pide auxilio.',
   elapsed: 'Tiempo en el agua',
-  place: 'Posición de la caída',
+  place: 'Posición MOB',
   pointer: {
     course: 'Respecto al rumbo',
     north: 'Norte arriba',
@@ -37,8 +37,8 @@ export const mob: Translation<'mob'> = {
   mayday: 'Llamada MAYDAY',
   end: {
     ask: 'Terminar MOB…',
-    title: '¿Terminar el hombre al agua?',
-    text: 'El reloj se detiene y la posición deja de mostrarse y de guiar el rumbo. Queda en el diario.',
+    title: '¿Terminar la maniobra MOB?',
+    text: 'El cronómetro y el guiado se detienen y la posición deja de mostrarse. Queda en el diario.',
     confirm: 'Terminar MOB',
     keep: 'Seguir buscando',
   },

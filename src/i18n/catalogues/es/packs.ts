@@ -38,7 +38,7 @@ export const packs: Translation<'packs'> = {
     refused:
       'El servidor de cartas ha rechazado o redirigido la descarga. Comprueba su dirección y su clave de acceso en los ajustes de las cartas.',
     notATile:
-      'Ha llegado algo que no es una carta. Si esta wifi tiene página de acceso, inicia sesión y reanuda la descarga.',
+      'Ha llegado algo que no es una carta. Si este wifi tiene página de acceso, inicia sesión y reanuda la descarga.',
     missing:
       'Al servidor le falta parte del mapa base de esta ruta. Reanuda la descarga más tarde o comprueba su dirección en los ajustes de las cartas.',
     diskFull:

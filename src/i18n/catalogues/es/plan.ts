@@ -49,9 +49,9 @@ export const plan: Translation<'plan'> = {
   advice: {
     earlier: 'Sal %{duration} antes para encontrar todos los pasos abiertos.',
     later: 'Sal %{duration} más tarde para encontrar todos los pasos abiertos.',
-    none: 'A esta velocidad, ninguna salida en el margen de un día encuentra todos los pasos abiertos.',
+    none: 'A esta velocidad, no hay hora de salida, en un margen de un día, con todos los pasos abiertos.',
     unknown:
-      'Hay un paso cerrado. Los datos de marea guardados no bastan para encontrar una salida mejor.',
+      'Hay un paso cerrado. Los datos de marea guardados no bastan para proponer otra hora de salida.',
     apply: 'Salir el %{moment}',
   },
   fuel: {

@@ -57,11 +57,11 @@ export const sync: Translation<'sync'> = {
     storage:
       'El dispositivo no ha podido guardar el cambio. Comprueba que tiene espacio libre y vuelve a intentarlo.',
     noServer:
-      'Esta copia de la aplicación no tiene dirección de servidor y no puede sincronizar. Puedes pasar rutas, tracks y marcas como archivos GPX.',
+      'Esta versión de la aplicación no tiene dirección de servidor y no puede sincronizar. Puedes pasar rutas, tracks y marcas como archivos GPX.',
     unknownKey:
-      'El servidor ya no conoce esta clave. Puede que su copia se haya borrado desde otro dispositivo. Tus datos siguen aquí y se envían al servidor si vuelves a registrarla.',
+      'El servidor ya no conoce esta clave. Puede que su copia se haya borrado desde otro dispositivo. Tus datos siguen aquí y se envían al servidor al registrar de nuevo la clave.',
     unknownCursor:
-      'El servidor ha vuelto a un estado anterior. Tus datos siguen aquí. Al reintentar se intercambian todos.',
+      'El servidor ha vuelto a un estado anterior. Tus datos siguen aquí. Al reintentar se sincroniza todo.',
     quotaFull:
       'Los %{size}\u00a0MB de esta clave en el servidor están llenos. Exporta salidas antiguas y elimínalas.',
     pushTooLarge:

@@ -30,7 +30,7 @@ export const tides: Translation<'tides'> = {
     LW: 'Bajamar',
   },
   negligible: 'Marea inapreciable',
-  negligibleRange: 'Marea inapreciable: la amplitud es menor de %{range}.',
+  negligibleRange: 'Marea inapreciable: la amplitud es inferior a %{range}.',
   unofficial: 'No oficial',
   notOfficial:
     'Es una predicción, no una tabla oficial. El viento y la presión alteran horas y alturas.',
@@ -40,7 +40,7 @@ export const tides: Translation<'tides'> = {
   storedUntil: 'Guardado hasta el %{date}, %{time}',
   loading: 'Cargando la marea…',
   asking: 'Buscando la estación de mareas más cercana.',
-  offline: 'Sin datos sin conexión',
+  offline: 'Sin conexión ni datos',
   none: 'Sin datos de marea',
   substitute:
     'Es la estación más cercana guardada en este dispositivo. Puede haber otra más próxima, con distinta marea.',
@@ -78,6 +78,6 @@ export const tides: Translation<'tides'> = {
     awaited: 'Se busca en cuanto responda el servidor',
     saved: 'Estación de mareas guardada',
     advice:
-      'Las horas deben corresponder a esta estación y a tu sentido de navegación. Para otra estación, consulta antes su puerto en Tiempo y marea.',
+      'Las horas deben corresponder a esta estación y a tu sentido de navegación. Para otra estación, consulta antes su puerto en «Tiempo y marea».',
   },
 };

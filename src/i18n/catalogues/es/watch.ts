@@ -34,5 +34,5 @@ export const watch: Translation<'watch'> = {
     },
   },
   browser:
-    'El navegador solo vigila mientras esta pestaña está en primer plano y la pantalla encendida. Para la noche, usa la aplicación del teléfono o la tableta.',
+    'El navegador solo vigila mientras esta pestaña está en primer plano y la pantalla encendida. Para la noche, usa la aplicación del móvil o la tableta.',
 };

@@ -16,7 +16,7 @@ export const wind: Translation<'wind'> = {
   },
   lack: {
     loading: 'Cargando la previsión…',
-    offline: 'No hay datos sin conexión',
+    offline: 'Sin conexión ni datos',
     none: 'No hay previsión para esta zona',
     failed: 'No se pudo cargar la previsión',
   },

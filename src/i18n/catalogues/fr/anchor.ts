@@ -10,7 +10,7 @@ export const anchor: Translation<'anchor'> = {
     edge: 'En limite du cercle d’évitage',
     outside: 'Hors du cercle d’évitage',
   },
-  distance: 'À l’ancre',
+  distance: 'Distance',
   bearing: 'Relèvement de l’ancre',
   plot: 'Le cercle d’évitage, avec le bateau et sa trace',
   radius: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../keys';
 
 export const backend: Translation<'backend'> = {
   unreachable: 'Le serveur est injoignable. Réessayez quand vous aurez Internet.',
-  noServer: 'Cette copie de l’application a été compilée sans adresse de serveur.',
+  noServer: 'Cette version de l’application a été compilée sans adresse de serveur.',
   badAnswer:
     'La réponse du serveur est illisible. Sur le Wi-Fi du port, il faut peut-être d’abord s’identifier.',
   refused: 'Le serveur n’a pas compris la demande. Cherchez une mise à jour de l’application.',

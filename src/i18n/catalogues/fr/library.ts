@@ -35,7 +35,7 @@ export const library: Translation<'library'> = {
     more: 'Utilisez la recherche pour trouver les autres routes.',
     ends: 'De %{from} à %{to}',
     turn: 'Inverser le sens de %{name}',
-    swap: 'Permuter l’ordre',
+    swap: 'Changer l’ordre',
     shared: 'Les routes se rejoignent à %{name}. Les deux routes d’origine sont conservées.',
     linked:
       'Un nouveau segment de %{distance} relie %{from} à %{to}. Vérifiez-le sur la carte avant de partir.',

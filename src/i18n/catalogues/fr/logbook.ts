@@ -40,11 +40,11 @@ export const logbook: Translation<'logbook'> = {
     text: 'Touchez une manœuvre pour la noter. Tant qu’une trace est en cours, la position est notée à chaque heure ronde.',
   },
   entry: {
-    what: 'Ce qui s’est passé',
+    what: 'Événement',
     correct: 'Corriger l’entrée',
     manoeuvre: 'Manœuvre',
     time: 'Heure',
-    future: 'Cette heure est encore à venir.',
+    future: 'Cette heure est dans le futur.',
     remark: 'Observations',
     delete: 'Supprimer l’entrée',
     deleted: 'Entrée supprimée',

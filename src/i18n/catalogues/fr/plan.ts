@@ -20,7 +20,7 @@ export const plan: Translation<'plan'> = {
     nowAt: 'Maintenant, %{time}',
     now: 'Partir maintenant',
     past: 'Cette heure de départ est passée.',
-    skipped: 'Ce jour-là, le changement d’heure saute cette heure.',
+    skipped: 'Cette heure n’existe pas ce jour-là (heure d’été).',
   },
   live: {
     title: 'En direct',
@@ -29,7 +29,7 @@ export const plan: Translation<'plan'> = {
     speed: 'SOG moyenne',
     noFix:
       'Le plan en direct a besoin d’une position. En attendant, voici le plan depuis le premier waypoint.',
-    stopped: 'Les heures d’arrivée s’affichent dès que le bateau a de l’erre.',
+    stopped: 'Les heures d’arrivée s’affichent dès que le bateau fait route.',
   },
   light: {
     day: 'Jour',
@@ -49,7 +49,7 @@ export const plan: Translation<'plan'> = {
   advice: {
     earlier: 'Partez %{duration} plus tôt pour trouver tous les passages ouverts.',
     later: 'Partez %{duration} plus tard pour trouver tous les passages ouverts.',
-    none: 'À cette vitesse, aucun départ à un jour près ne trouve tous les passages ouverts.',
+    none: 'À cette vitesse, aucun départ, à un jour près, ne respecte tous les créneaux.',
     unknown:
       'Un passage est fermé. Les données de marée enregistrées ne suffisent pas à trouver un meilleur départ.',
     apply: 'Partir le %{moment}',

@@ -25,7 +25,7 @@ export const shell: Translation<'shell'> = {
     other: '%{count} autres alarmes',
   },
   news: {
-    waypoint: 'Nouveau waypoint\u00a0: %{name}',
+    waypoint: 'Waypoint suivant\u00a0: %{name}',
     arrived: 'Arrivée à destination\u00a0: %{name}',
     harbourModeEnded:
       'Le mode port a pris fin. Les navires à l’arrêt déclenchent de nouveau l’alarme.',

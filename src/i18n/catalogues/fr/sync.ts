@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Saisir une clé',
     hint: 'Saisissez ou collez celle de l’autre appareil. Majuscules et tirets sont sans importance.',
     merges:
-      'Les données de cet appareil sont fusionnées avec celles des autres. De deux bateaux, le dernier modifié est conservé.',
+      'Les données de cet appareil sont fusionnées avec celles des autres. S’il y a deux bateaux, le dernier modifié l’emporte.',
     confirm: 'Lancer la synchronisation',
     unknown: 'Le serveur ne connaît pas cette clé. Comparez-la à celle de l’autre appareil.',
     done: 'La clé a été acceptée.',
@@ -61,7 +61,7 @@ export const sync: Translation<'sync'> = {
     unknownKey:
       'Le serveur ne connaît plus cette clé. Sa copie a peut-être été effacée depuis un autre appareil. Vos données sont toujours ici, et réenregistrer la clé les lui renvoie.',
     unknownCursor:
-      'Le serveur est revenu à un état antérieur. Vos données sont toujours ici. Réessayer les échange toutes.',
+      'Le serveur est revenu à un état antérieur. Vos données sont toujours ici. Réessayez pour tout synchroniser.',
     quotaFull:
       'Les %{size}\u00a0Mo de cette clé sur le serveur sont pleins. Exportez d’anciennes sorties, puis supprimez-les.',
     pushTooLarge:

@@ -4,7 +4,7 @@ export const tides: Translation<'tides'> = {
   title: 'Météo et marée',
   summary: 'Courbe de marée, créneaux de passage et vent',
   place: {
-    boat: 'Au bateau',
+    boat: 'À bord',
     lastKnown: 'Dernière position connue',
     choose: 'Choisir un lieu',
     toBoat: 'Utiliser la position du bateau',
@@ -38,7 +38,7 @@ export const tides: Translation<'tides'> = {
   fetchedNow: 'Téléchargé à l’instant',
   fetched: 'Téléchargé %{age}',
   storedUntil: 'Enregistré jusqu’au %{date}, %{time}',
-  loading: 'Marée en attente…',
+  loading: 'Chargement…',
   asking: 'Recherche de la station de marée la plus proche.',
   offline: 'Aucune donnée hors ligne',
   none: 'Aucune donnée de marée',
@@ -78,6 +78,6 @@ export const tides: Translation<'tides'> = {
     awaited: 'Déterminée dès que le serveur répond',
     saved: 'Station de marée enregistrée',
     advice:
-      'Les heures doivent correspondre à cette station et à votre sens de passage. Pour une autre station, consultez d’abord son port dans Météo et marée.',
+      'Les heures doivent correspondre à cette station et à votre sens de passage. Pour une autre station, consultez d’abord son port dans «\u00a0Météo et marée\u00a0».',
   },
 };

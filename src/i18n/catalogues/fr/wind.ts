@@ -33,7 +33,7 @@ export const wind: Translation<'wind'> = {
   },
   grib: {
     import: 'Importer un fichier GRIB',
-    hint: 'Demande Internet une fois, puis fonctionne hors ligne',
+    hint: 'Internet requis une fois, puis utilisable hors ligne',
     reading: 'Lecture du fichier GRIB…',
     sending: 'Envoi et décodage…',
     storing: 'Enregistrement du vent…',

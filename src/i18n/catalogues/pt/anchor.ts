@@ -29,7 +29,7 @@ export const anchor: Translation<'anchor'> = {
     moved: 'Âncora deslocada %{distance}',
   },
   start: 'Iniciar a vigia aqui',
-  startHint: 'Inicie ao largar a âncora. Depois pode corrigir a sua posição.',
+  startHint: 'Inicie ao fundear. Depois pode corrigir a posição da âncora.',
   needsFix: 'A vigia de fundeio precisa de uma posição GPS.',
   checkGps: 'Verificar o GPS',
   end: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../keys';
 
 export const backend: Translation<'backend'> = {
   unreachable: 'Não é possível contactar o servidor. Tente de novo quando tiver internet.',
-  noServer: 'Esta cópia da aplicação foi compilada sem endereço de servidor.',
+  noServer: 'Esta versão da aplicação foi compilada sem endereço de servidor.',
   badAnswer:
     'Não foi possível ler a resposta do servidor. No Wi-Fi do porto, pode ter de iniciar sessão primeiro.',
   refused: 'O servidor não compreendeu o pedido. Procure uma atualização da aplicação.',

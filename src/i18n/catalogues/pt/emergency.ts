@@ -32,7 +32,7 @@ export const emergency: Translation<'emergency'> = {
   },
   blank: {
     name: '[nome da embarcação]',
-    position: '[azimute e distância de um ponto conhecido]',
+    position: '[azimute e distância desde um ponto conhecido]',
     nature: '[natureza do perigo]',
     persons: '[número]',
   },
@@ -75,7 +75,7 @@ export const emergency: Translation<'emergency'> = {
     us: 'Estados Unidos: emergência geral',
   },
   radioFirst: {
-    title: 'O rádio está primeiro',
+    title: 'Primeiro, o rádio',
     text: 'Um telefone precisa de rede e as embarcações próximas não o ouvem. Os números curtos só funcionam nas redes de cada país. Podem mudar: confirme-os antes de largar.',
   },
 };

@@ -37,7 +37,7 @@ export const logbook: Translation<'logbook'> = {
   },
   empty: {
     title: 'Ainda sem registos',
-    text: 'Um toque numa manobra regista-a. Durante a gravação de um trajeto, a posição é registada a cada hora certa.',
+    text: 'Toque numa manobra para a registar. Durante a gravação de um trajeto, a posição é registada a cada hora certa.',
   },
   entry: {
     what: 'O que aconteceu',

@@ -55,7 +55,7 @@ export const marks: Translation<'marks'> = {
     title: 'Portos e localidades (posição aproximada)',
     port: 'Porto',
     town: 'Localidade costeira',
-    offline: 'Procure portos, mesmo sem ligação',
+    offline: 'Procure portos, mesmo offline',
     portsCredit: 'Portos da pesquisa',
     townsCredit: 'Localidades costeiras, selecionadas e com posições arredondadas',
   },

@@ -9,7 +9,7 @@ export const mob: Translation<'mob'> = {
   since: 'Na água desde as %{time}',
   about: 'O MOB fixa a posição, dá o alarme e indica o rumo de regresso. Não pede socorro.',
   elapsed: 'Tempo na água',
-  place: 'Posição da queda',
+  place: 'Posição MOB',
   pointer: {
     course: 'Relativo ao rumo',
     north: 'Norte para cima',
@@ -26,7 +26,7 @@ export const mob: Translation<'mob'> = {
   },
   steps: {
     shout: 'Gritar «Homem ao mar». Lançar a boia.',
-    point: 'Não deixar de apontar para a pessoa.',
+    point: 'Apontar sempre para a pessoa.',
     mayday: 'Mandar emitir o MAYDAY.',
     tack: 'Virar já por davante, com a vela de proa aquartelada e a grande caçada.',
     circle: 'Arribar e enrolar a vela de proa. Virar em roda e orçar para a pessoa.',
@@ -37,8 +37,8 @@ export const mob: Translation<'mob'> = {
   mayday: 'Chamada MAYDAY',
   end: {
     ask: 'Terminar MOB…',
-    title: 'Terminar o homem ao mar?',
-    text: 'O relógio para e a posição deixa de ser mostrada e de guiar o rumo. Fica no diário.',
+    title: 'Terminar a manobra MOB?',
+    text: 'A contagem termina e a posição deixa de ser mostrada e seguida. Fica no diário.',
     confirm: 'Terminar MOB',
     keep: 'Continuar a busca',
   },

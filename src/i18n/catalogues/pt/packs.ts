@@ -27,7 +27,7 @@ export const packs: Translation<'packs'> = {
     none: 'Sem cartas guardadas',
     downloading: 'A guardar as cartas: %{percent}',
     failed: 'Cartas incompletas: %{percent}',
-    done: 'Cartas disponíveis sem ligação',
+    done: 'Cartas disponíveis offline',
     outgrown: 'A rota sai das suas cartas',
   },
   failure: {
@@ -46,7 +46,7 @@ export const packs: Translation<'packs'> = {
   },
   barred: {
     openStreetMap:
-      'A carta vem do servidor público do OpenStreetMap, que não permite transferências para uso sem ligação. Para guardar cartas, indique uma fonte que o permita.',
+      'A carta vem do servidor público do OpenStreetMap, que não permite transferências para uso offline. Para guardar cartas, indique uma fonte que o permita.',
     mapbox:
       'A carta vem da Mapbox, que não permite transferências em massa. Para guardar cartas, indique uma fonte que as permita.',
     invalid: 'O endereço de uma fonte não é válido. Corrija-o para guardar cartas.',

@@ -37,6 +37,6 @@ export const paper: Translation<'paper'> = {
     corrected: '%{entry} (registo corrigido)',
     empty: 'Não há registos.',
     legend:
-      'SOG é a velocidade e COG o rumo verdadeiro em relação ao fundo. O vento é uma previsão, não uma medição.',
+      'SOG é a velocidade e COG o rumo verdadeiro, ambos em relação ao fundo. O vento é uma previsão, não uma medição.',
   },
 };

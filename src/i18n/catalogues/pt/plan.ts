@@ -13,22 +13,22 @@ export const plan: Translation<'plan'> = {
   wind: 'Vento',
   noStreams: 'As horas de chegada não consideram as correntes de maré.',
   departure: {
-    title: 'Hora de partida',
-    label: 'Partida, %{offset}',
+    title: 'Hora de largada',
+    label: 'Largada, %{offset}',
     date: 'Data',
     time: 'Hora',
     nowAt: 'Agora, %{time}',
-    now: 'Partir agora',
-    past: 'Esta hora de partida já passou.',
+    now: 'Largar agora',
+    past: 'Esta hora de largada já passou.',
     skipped: 'Nesse dia o relógio adianta e esta hora não existe.',
   },
   live: {
-    title: 'Em tempo real',
+    title: 'Em direto',
     about: 'A partir do barco, com a SOG média dos últimos 10\u00a0minutos',
     from: 'Do barco, %{offset}',
     speed: 'SOG média',
     noFix:
-      'O plano em tempo real precisa de uma posição. Até lá, mostra-se o plano desde o primeiro waypoint.',
+      'O plano em direto precisa de uma posição. Até lá, mostra-se o plano desde o primeiro waypoint.',
     stopped: 'As horas de chegada aparecem quando o barco tiver seguimento.',
   },
   light: {
@@ -47,12 +47,12 @@ export const plan: Translation<'plan'> = {
       'Os dados de maré cobrem os próximos %{days}\u00a0dias. Verifique as passagens mais perto da data.',
   },
   advice: {
-    earlier: 'Parta %{duration} mais cedo para encontrar todas as passagens abertas.',
-    later: 'Parta %{duration} mais tarde para encontrar todas as passagens abertas.',
-    none: 'A esta velocidade, nenhuma partida no espaço de um dia encontra todas as passagens abertas.',
+    earlier: 'Largue %{duration} mais cedo para encontrar todas as passagens abertas.',
+    later: 'Largue %{duration} mais tarde para encontrar todas as passagens abertas.',
+    none: 'A esta velocidade, não há hora de largada, no espaço de um dia, com todas as passagens abertas.',
     unknown:
-      'Há uma passagem fechada. Os dados de maré guardados não bastam para encontrar uma partida melhor.',
-    apply: 'Partir: %{moment}',
+      'Há uma passagem fechada. Os dados de maré guardados não bastam para sugerir outra hora de largada.',
+    apply: 'Largar: %{moment}',
   },
   fuel: {
     title: 'Combustível',

@@ -57,9 +57,9 @@ export const sync: Translation<'sync'> = {
     storage:
       'O dispositivo não conseguiu guardar a alteração. Verifique se tem espaço livre e tente de novo.',
     noServer:
-      'Esta cópia da aplicação não tem endereço de servidor e não pode sincronizar. Pode passar rotas, trajetos e marcas em ficheiros GPX.',
+      'Esta versão da aplicação não tem endereço de servidor e não pode sincronizar. Pode passar rotas, trajetos e marcas em ficheiros GPX.',
     unknownKey:
-      'O servidor já não conhece esta chave. A cópia pode ter sido apagada noutro dispositivo. Os seus dados continuam aqui e seguem para o servidor se voltar a registá-la.',
+      'O servidor já não conhece esta chave. Outro dispositivo pode ter apagado a cópia do servidor. Os seus dados continuam aqui e seguem para o servidor se voltar a registar a chave.',
     unknownCursor:
       'O servidor voltou a um estado anterior. Os seus dados continuam aqui. Uma nova tentativa sincroniza tudo.',
     quotaFull:

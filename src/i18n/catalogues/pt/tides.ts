@@ -78,6 +78,6 @@ export const tides: Translation<'tides'> = {
     awaited: 'É determinada assim que o servidor responder',
     saved: 'Estação de maré guardada',
     advice:
-      'As horas devem corresponder a esta estação e ao sentido da viagem. Para outra estação, consulte primeiro o seu porto em Tempo e maré.',
+      'As horas devem corresponder a esta estação e ao sentido da viagem. Para outra estação, consulte primeiro o seu porto em «Tempo e maré».',
   },
 };

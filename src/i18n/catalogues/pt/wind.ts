@@ -43,7 +43,7 @@ export const wind: Translation<'wind'> = {
     times: 'Período',
     past: 'Este ficheiro expirou: todo o seu período já passou.',
     alone: 'Só é mostrado o ficheiro GRIB escolhido.',
-    elsewhere: 'O ficheiro não abrange o local escolhido. Mostre-o para ir para a sua zona.',
+    elsewhere: 'O ficheiro não abrange o local escolhido. Mostre-o para ir para a zona dele.',
     inTable: 'Mostrar na tabela',
     remove: 'Remover importação',
     removed: 'A importação foi removida.',
