@@ -134,6 +134,8 @@ export type Tank = z.infer<typeof tankSchema>;
 export const reckoningSchema = z.object({
   /** When the skipper last filled the tank or set its level. */
   statedAt: z.number(),
+  /** That was only the level given when the tank was first described. */
+  setUp: z.boolean(),
   /** When and where that level, or the last use since, was counted. */
   countedAt: z.number(),
   position: latLonSchema.nullable(),

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { FuelSystem, Tank, Vessel } from '../../contract/records';
 import { reviveFix, type Fix } from '../lib/fix';
 import { fuelFigures, type FuelFigures } from '../lib/fuel/figures';
-import { charged, fitted, openLedger } from '../lib/fuel/ledger';
+import { charged, fitted, isOnlySetUp, openLedger } from '../lib/fuel/ledger';
 import { fuelBetween } from '../lib/fuel/stretch';
 import { fullTank, refuel, setLevel, type Refuel } from '../lib/fuel/tank';
 import { isoTime } from '../lib/measures';
@@ -103,9 +103,7 @@ export function createFuel(
   /** A level that the skipper states already holds whatever was burnt in a gap. */
   function countFrom(tank: Tank, system: FuelSystem): void {
     countedTo = position.liveFix();
-    // Later than the statement it replaces, even on a slow clock.
-    const at = Math.max(clock.now(), (ledger?.reckoning.statedAt ?? 0) + 1);
-    ledger = openLedger(tank, system, at, countedTo);
+    ledger = openLedger(ledger, tank, system, clock.now(), countedTo);
   }
 
   function count(fix: Fix): void {
@@ -127,6 +125,10 @@ export function createFuel(
   reconcile();
   stores.vessels.onPull(reconcileAndSave);
   stores.tankReports.onPull(reconcileAndSave);
+  // Joining withdraws the report of a vessel that gives way to the shared one.
+  stores.tankReports.onEdit(({ deleted }) => {
+    if (deleted && ledger && isOnlySetUp(ledger)) ledger = null;
+  });
   helm.onActivate(claim);
   position.onFix((fix) => {
     count(fix);
@@ -147,9 +149,7 @@ export function createFuel(
       const full = fullTank(system.tankL, 1, isoTime(clock.now()));
       const partly = levelL !== undefined && levelL < system.tankL;
       const tank = partly ? { ...setLevel(full, system.tankL, levelL), lastRefuelAt: null } : full;
-      // A known tank's level may still be on its way, so this one gives way to any report.
-      if (described) ledger = openLedger(tank, system, 0, null);
-      else countFrom(tank, system);
+      countFrom(tank, system);
       claim();
     },
     setEngine(on) {

@@ -134,6 +134,24 @@ describe('fuel', () => {
     expect(push.mock.calls.flatMap(([, records]) => records)).toHaveLength(2);
   });
 
+  test.each(['creates', 'enters'])('a new device that %s the key fills no tank', async (role) => {
+    const backend = createMemorySyncBackend();
+    const tablet = await launch({ ...fakeDevice(), backend });
+    tablet.fuel.saveVessel(VESSEL);
+    motor(70, [tablet]);
+    tablet.wait(80);
+    const desktop = await launch({ ...fakeDevice({ now: tablet.clock.now() }), backend });
+    desktop.fuel.saveVessel(VESSEL);
+    const [first, second] = role === 'creates' ? [desktop, tablet] : [tablet, desktop];
+    await first.sync.createKey();
+    await exchange(first);
+    await second.sync.join(first.sync.state.getState().key);
+    await exchange(second, first);
+    desktop.fuel.setEngine(true);
+    await exchange(desktop, tablet);
+    expect(levels(tablet, desktop)).toEqual([30, 30]);
+  });
+
   test('a pulled vessel changes the gauges', async () => {
     const { tablet, phone } = await aboard();
     phone.fuel.saveVessel({ ...VESSEL, name: 'Skua', fuel: { ...fuel, tankL: 200 } });

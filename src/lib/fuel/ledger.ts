@@ -19,14 +19,29 @@ export const ledgerSchema = tankReportSchema
   .extend({ burns: z.array(burnSchema) });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
-/** Begins at a level that the skipper vouches for. */
+/** Two counts of the same miles differ by their rounding. */
+const SAME_USE_L = 0.01;
+
+/** Begins anew at a level that the skipper gives. */
 export function openLedger(
+  before: Ledger | null,
   tank: Tank,
   system: FuelSystem,
   at: number,
   position: LatLon | null,
 ): Ledger {
-  return { tank, system, reckoning: { statedAt: at, countedAt: at, position }, burns: [] };
+  // Later than the statement it replaces, even on a slow clock.
+  const statedAt = before ? Math.max(at, before.reckoning.statedAt + 1) : at;
+  return {
+    tank,
+    system,
+    reckoning: { statedAt, setUp: !before, countedAt: at, position },
+    burns: [],
+  };
+}
+
+export function isOnlySetUp({ reckoning, tank }: Ledger): boolean {
+  return reckoning.setUp && tank.calculatedL === 0;
 }
 
 export function fitted(ledger: Ledger, system: FuelSystem): Ledger {
@@ -54,6 +69,12 @@ function estimatedL(burns: readonly Burn[]): number {
   return burns.reduce((sum, { gap, calculatedL }) => sum + (gap ? calculatedL : 0), 0);
 }
 
+/** A new device's set-up is always the newest level and often a guess, so it outranks nothing. */
+function outranks(a: Ledger, b: Ledger): boolean {
+  if (a.reckoning.setUp) return b.reckoning.setUp && a.tank.levelL < b.tank.levelL;
+  return b.reckoning.setUp || a.reckoning.statedAt > b.reckoning.statedAt;
+}
+
 /** Adds the part fills that only the other count has heard of. */
 function withFillsOf(ledger: Ledger, { addedL, lastRefuelAt }: Tank): Ledger {
   const { tank, system } = ledger;
@@ -67,7 +88,6 @@ function withFillsOf(ledger: Ledger, { addedL, lastRefuelAt }: Tank): Ledger {
  * level, use that was measured here is never given back: the reporter may have slept through it.
  */
 export function adopted(own: Ledger, { tank, reckoning, system }: TankReport): Ledger {
-  if (reckoning.statedAt < own.reckoning.statedAt) return own;
   const burns = own.burns.flatMap((each) => partAfter(each, reckoning) ?? []);
   const reported: Ledger = {
     ...own,
@@ -78,10 +98,11 @@ export function adopted(own: Ledger, { tank, reckoning, system }: TankReport): L
       refit(tank, system, own.system),
     ),
   };
-  if (reckoning.statedAt > own.reckoning.statedAt) return reported;
+  if (reckoning.statedAt !== own.reckoning.statedAt)
+    return outranks(reported, own) ? reported : own;
 
   const replacedL = estimatedL(own.burns) - estimatedL(burns);
-  return reported.tank.calculatedL > own.tank.calculatedL - replacedL
+  return reported.tank.calculatedL > own.tank.calculatedL - replacedL + SAME_USE_L
     ? withFillsOf(reported, own.tank)
     : withFillsOf(own, tank);
 }

@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Schlüssel eingeben',
     hint: 'Vom anderen Gerät abtippen oder einfügen. Großschreibung und Bindestriche spielen keine Rolle.',
     merges:
-      'Die Daten dieses Geräts werden mit denen der anderen zusammengeführt. Von zwei Schiffen bleibt das zuletzt bearbeitete.',
+      'Die Daten dieses Geräts werden mit denen der anderen zusammengeführt. Von zwei Schiffen bleibt das bereits geteilte.',
     confirm: 'Abgleich starten',
     unknown:
       'Der Server kennt diesen Schlüssel nicht. Vergleichen Sie ihn mit dem auf dem anderen Gerät.',

@@ -8,7 +8,7 @@ export const sync = {
     title: 'Enter a key',
     hint: 'Type or paste it from the other device. Capitals and hyphens do not matter.',
     merges:
-      'The data on this device is merged with that on the others. Of two vessels, the one edited last is kept.',
+      'The data on this device is merged with that on the others. Of two vessels, the one already shared is kept.',
     confirm: 'Start syncing',
     unknown: 'The server does not know this key. Compare it with the one on the other device.',
     done: 'The key was accepted.',

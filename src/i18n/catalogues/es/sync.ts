@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Introducir una clave',
     hint: 'Escribe o pega la del otro dispositivo. Las mayúsculas y los guiones no importan.',
     merges:
-      'Los datos de este dispositivo se combinan con los de los demás. Si hay dos barcos, se conserva el último editado.',
+      'Los datos de este dispositivo se combinan con los de los demás. Si hay dos barcos, se conserva el ya compartido.',
     confirm: 'Empezar a sincronizar',
     unknown: 'El servidor no conoce esta clave. Compárala con la del otro dispositivo.',
     done: 'Se ha aceptado la clave.',

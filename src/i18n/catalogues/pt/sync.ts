@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Introduzir uma chave',
     hint: 'Escreva ou cole a do outro dispositivo. As maiúsculas e os hífenes são indiferentes.',
     merges:
-      'Os dados deste dispositivo juntam-se aos dos outros. Havendo duas embarcações, fica a última editada.',
+      'Os dados deste dispositivo juntam-se aos dos outros. Havendo duas embarcações, fica a já partilhada.',
     confirm: 'Começar a sincronizar',
     unknown: 'O servidor não conhece esta chave. Compare-a com a do outro dispositivo.',
     done: 'A chave foi aceite.',
