@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Saisir une clé',
     hint: 'Saisissez ou collez celle de l’autre appareil. Majuscules et tirets sont sans importance.',
     merges:
-      'Les données de cet appareil sont fusionnées avec celles des autres. S’il y a deux bateaux, le dernier modifié l’emporte.',
+      'Les données de cet appareil sont fusionnées avec celles des autres. S’il y a deux bateaux, celui déjà partagé l’emporte.',
     confirm: 'Lancer la synchronisation',
     unknown: 'Le serveur ne connaît pas cette clé. Comparez-la à celle de l’autre appareil.',
     done: 'La clé a été acceptée.',
