@@ -1,7 +1,7 @@
 export const NATURES_OF_DISTRESS = ['sinking', 'flooding', 'fire', 'aground', 'mob'] as const;
 export type NatureOfDistress = (typeof NATURES_OF_DISTRESS)[number];
 
-/** Only numbers with a published source. docs/safety.md names them. */
+/** Only numbers with a published source. docs/credits.md names them. */
 export const EMERGENCY_NUMBERS = [
   { service: 'eu', number: '112' },
   { service: 'uk', number: '999' },
