@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { aivdm, rmc, sentence } from '../../dev/simulator/sentences';
 import { launch } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';

@@ -8,8 +8,6 @@ import { launchWithGateway } from '../fakes/watch';
 const job = (app) => app.gpxImport.state.getState().job;
 const items = (collection) => collection.state.getState().items;
 const trips = (app) => app.trips.state.getState().saved;
-const pointFiles = (app) =>
-  [...app.device.files.texts.keys()].filter((path) => path.startsWith('tracks/'));
 const points = (tag, count) =>
   Array.from({ length: count }, (_, i) => `<${tag} lat="${i / 1e4}" lon="1"/>`).join('');
 const track = (count) => `<trk><trkseg>${points('trkpt', count)}</trkseg></trk>`;
@@ -45,7 +43,7 @@ test('nothing is stored before the summary is accepted, and unnamed things get f
     'Route 1',
   );
   await open(app, MIXED);
-  expect([items(app.routes).length, items(app.marks), pointFiles(app)]).toEqual([1, [], []]);
+  expect([items(app.routes).length, items(app.marks), app.filesIn('tracks')]).toEqual([1, [], []]);
 
   await app.gpxImport.add(job(app).plan);
   const later = await app.restart();
@@ -187,24 +185,24 @@ test('cancelling while it is stored leaves nothing behind', async () => {
   const app = await launch();
   await open(app, LONG);
   const adding = app.gpxImport.add(job(app).plan);
-  while (pointFiles(app).length === 0) await app.clock.nextTurn();
+  while (app.filesIn('tracks').length === 0) await app.clock.nextTurn();
   app.gpxImport.close();
   expect(await adding).toBe(false);
   await app.clock.nextTurn();
-  expect([job(app), trips(app), pointFiles(app)]).toEqual([null, [], []]);
+  expect([job(app), trips(app), app.filesIn('tracks')]).toEqual([null, [], []]);
 });
 
 test('the next start erases the points that a crash left, and no others', async () => {
   const app = await launch();
   await importAll(app, MIXED);
-  const kept = pointFiles(app);
+  const kept = app.filesIn('tracks');
   await open(app, LONG);
   const adding = app.gpxImport.add(job(app).plan);
-  while (pointFiles(app).length < 3) await app.clock.nextTurn();
+  while (app.filesIn('tracks').length < 3) await app.clock.nextTurn();
 
   const later = await launch(fakeDevice({ texts: new Map(app.device.files.texts) }));
   await later.clock.nextTurn();
-  expect(pointFiles(later)).toEqual(kept);
+  expect(later.filesIn('tracks')).toEqual(kept);
   await adding;
 });
 

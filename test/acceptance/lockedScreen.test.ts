@@ -1,10 +1,9 @@
 import { sentence } from '../../dev/simulator/sentences';
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 import { launchWithGateway, MILE } from '../fakes/watch';
 
 const DEPTH = sentence('$SDDPT,12.0,0.0');
-const prompted = () => new Promise(setImmediate);
 
 /** A fix each second, and no timer. */
 function lieLocked(app, seconds, change = {}) {
@@ -132,17 +131,17 @@ test('a permission is asked for when first needed, and after a refusal the setti
   position.setAccess('unasked');
   position.background.setLimit('location');
   notifications.setAccess('unasked');
-  await prompted();
+  await settle();
   expect(limits()).toEqual([]);
   expect(position.request).not.toHaveBeenCalled();
 
   recorder.start();
   expect(limits()).toEqual(['location', 'notifications']);
-  await prompted();
+  await settle();
   expect(limits()).toEqual(['location']);
 
   watch.lift('location');
-  await prompted();
+  await settle();
   expect(position.request).toHaveBeenCalledTimes(1);
   expect(position.openSettings).toHaveBeenCalledTimes(1);
   position.background.setLimit(null);

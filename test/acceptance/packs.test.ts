@@ -1,12 +1,11 @@
 import { estimatePack, tilesOf } from '../../src/lib/charts/pack';
 import { chartSources } from '../../src/lib/charts/sources';
 import { tileKey } from '../../src/lib/charts/tile';
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { answer, TILE } from '../fakes/tiles';
 
 const LOGIN_PAGE = new TextEncoder().encode('<html>Welcome to the marina</html>');
 
-const settle = () => new Promise(setImmediate);
 const packsOf = (app) => app.packs.state.getState().packs;
 const packOf = (app) => packsOf(app)[0];
 const storedKeys = (app) => [...app.device.tileStore.stored.keys()].sort();

@@ -2,7 +2,7 @@ import { departureSchema } from '../../src/features/plan/departureForm';
 import { fuelVerdict, gateText, newDayText, turnTexts } from '../../src/i18n/planText';
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../../src/lib/measures';
 import { computePlan } from '../../src/lib/plan/plan';
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { START } from '../fakes/device';
 import { launchOnline, predict } from '../fakes/tides';
 import { setZone } from '../fakes/zone';
@@ -102,7 +102,7 @@ describe('a gate', () => {
     const app = await launchOnline();
     for (const days of [0, 23]) {
       app.tides.want({ lat: 0, lon: 0, stationId: 'quay', untilMs: START + days * DAY_MS });
-      await new Promise(setImmediate);
+      await settle();
     }
     const tides = app.tides.state.getState().stored;
     expect(states(plan({ tides, departureMs: hours(21 * 24 - 1) }))).toEqual(['open']);

@@ -1,4 +1,4 @@
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 
 const LEG = [
@@ -90,7 +90,7 @@ test('on a full disk, steering and alarms go on, and all is written once there i
 
   Object.assign(app.device.files, working);
   app.wait(10);
-  await new Promise((resolve) => setImmediate(resolve));
+  await settle();
   expect(app.disk.state.getState().writeFailed).toBe(false);
   expect(names(await app.restart())).toEqual(['A']);
 });

@@ -4,7 +4,7 @@ import { applyEdit, hasChanges, openDraft } from '../../src/lib/route/draft';
 import { gatesNear, gateStateAt, gateWindows } from '../../src/lib/tide/gates';
 import { isNegligible, levelAt, levelsIn, spanOf } from '../../src/lib/tide/prediction';
 import { findTide } from '../../src/lib/tide/stored';
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { START } from '../fakes/device';
 import { launchOnline, predict } from '../fakes/tides';
 
@@ -17,7 +17,7 @@ const found = (app, target = COWES) =>
 
 async function look(app, target = COWES) {
   app.tides.want(target);
-  await new Promise(setImmediate);
+  await settle();
 }
 
 function saveGated(app, gate = GATE) {

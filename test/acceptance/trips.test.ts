@@ -1,12 +1,9 @@
 import { tripOverlay } from '../../src/map/overlays/track';
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 import { readGpx } from '../readGpx';
 
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 const saved = (app) => app.trips.state.getState().saved;
-const pointFiles = (app) =>
-  [...app.device.files.texts.keys()].filter((path) => path.startsWith('tracks/'));
 async function exported(app) {
   await app.gpxExport.send('Trip', { tracks: [saved(app)[0]] });
   return readGpx(app.device.share.sent.at(-1).content);
@@ -152,5 +149,5 @@ test('a deleted trip can be restored whole; an hour later its points are erased'
   const later = await app.restart(3601);
   app.wait(7200);
   await settle();
-  expect([pointFiles(later), pointFiles(app)]).toEqual([[], []]);
+  expect([later.filesIn('tracks'), app.filesIn('tracks')]).toEqual([[], []]);
 });

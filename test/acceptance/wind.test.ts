@@ -2,15 +2,13 @@ import { failingBackend } from '../../src/lib/backend';
 import { DAY_MS, HOUR_MS, KNOTS_PER_MPS } from '../../src/lib/measures';
 import { areaOf } from '../../src/lib/wind/area';
 import { outlookAt, outlookOver, placeWithWind } from '../../src/lib/wind/outlook';
-import { launch } from '../fakes/app';
+import { launch, settle } from '../fakes/app';
 import { fakeDevice, START } from '../fakes/device';
 import { windGrid } from '../fakes/wind';
 
 const SOLENT = { lat: 50.76, lon: -1.38 };
 const RUN = Date.parse('2027-06-01T06:00:00Z');
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 const answer = (grid) => ({ ok: true, value: windGrid({ runMs: RUN, ...grid }) });
-const windFiles = (app) => [...app.device.files.texts.keys()].filter((p) => p.startsWith('wind/'));
 const heads = (app) => app.wind.state.getState().heads;
 const job = (app) => app.wind.grib.state.getState().job;
 const mps = (app, lat, lon, utcMs = RUN) => {
@@ -148,13 +146,13 @@ describe('forecasts', () => {
     app.fix(SOLENT);
     await app.wind.ensure(areaOf([SOLENT]));
     for (let lon = 10; lon < 110; lon += 5) await app.wind.ensure(areaOf([{ lat: 0, lon }]));
-    expect([heads(app).length, windFiles(app).length]).toEqual([12, 12]);
+    expect([heads(app).length, app.filesIn('wind').length]).toEqual([12, 12]);
     expect([mps(app, 51, -1), mps(app, 0, 10), mps(app, 0, 105)]).toEqual([5, null, 5]);
   });
 
   test('a damaged part gives no wind, and the rest stands', async () => {
     const before = await imported({ columns: 100, rows: 100 });
-    before.device.files.texts.set(windFiles(before)[0], '{"format":1,"count":1}\n[0,-5');
+    before.device.files.texts.set(before.filesIn('wind')[0], '{"format":1,"count":1}\n[0,-5');
     const app = await before.restart();
     await app.wind.load(areaOf([SOLENT]));
     expect([mps(app, 51, -1), mps(app, 51, -1, RUN + DAY_MS)]).toEqual([null, 5]);
@@ -181,7 +179,7 @@ describe('log entries', () => {
     expect(app.device.backend.wind).toHaveBeenCalledTimes(1);
     await stay(app, 31);
     expect(app.device.backend.wind).toHaveBeenCalledTimes(2);
-    expect(windFiles(app)).toHaveLength(1);
+    expect(app.filesIn('wind')).toHaveLength(1);
   });
 
   test('offline they carry the stored wind, and none outside its area or times', async () => {
@@ -208,7 +206,7 @@ describe('GRIB import', () => {
     const app = await online();
     await pick(app, reply, file);
     expect(job(app)).toEqual({ stage: 'refused', refusal, fileName: 'wind.grb' });
-    expect(windFiles(app)).toEqual([]);
+    expect(app.filesIn('wind')).toEqual([]);
   });
 
   test.each(['sending', 'storing'])('cancelled while %s, it leaves nothing', async (stage) => {
@@ -218,7 +216,7 @@ describe('GRIB import', () => {
     });
     await pick(app, answer({ columns: 100, rows: 100 }));
     expect(app.device.backend.grib.mock.calls[0][1].signal.aborted).toBe(true);
-    expect([job(app), heads(app), windFiles(app)]).toEqual([null, [], []]);
+    expect([job(app), heads(app), app.filesIn('wind')]).toEqual([null, [], []]);
   });
 
   test('a removal can be undone, and frees its files at the next start', async () => {
@@ -231,7 +229,7 @@ describe('GRIB import', () => {
     app.wind.remove(head);
     const next = await app.restart();
     await settle();
-    expect(windFiles(next)).toEqual([]);
+    expect(next.filesIn('wind')).toEqual([]);
   });
 
   test('an eleventh is refused, and pushes none out', async () => {

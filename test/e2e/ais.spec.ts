@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { aivdm } from '../../dev/simulator/sentences';
 import { destination } from '../../src/lib/geo/sphere';
 import { expect, test } from './fixtures';
-import { field, tap } from './fixtures/controls';
+import { field, shown, tap } from './fixtures/controls';
 import { startTestGateway } from './fixtures/gateway';
 import { untilStored } from './fixtures/storage';
 
@@ -20,7 +20,7 @@ function ship(mmsi, name, northNm, eastNm) {
 
 const HARMLESS = ship('235000001', 'OSPREY', 1, 0.8);
 
-const rows = (page: Page) => page.getByTestId('ais-target').filter({ visible: true });
+const rows = (page: Page) => shown(page, 'ais-target');
 
 test.beforeEach(async ({ page, gateway, openExternal }) => {
   gateway.setBoat(BOAT);

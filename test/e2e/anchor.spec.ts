@@ -1,5 +1,6 @@
 import { shifted } from '../../src/lib/anchor/swing';
 import { expect, test } from './fixtures';
+import { button, tap } from './fixtures/controls';
 
 const BERTH = { lat: 50.76, lon: -1.379 };
 
@@ -9,12 +10,11 @@ test('the anchor moves by hand and by key, and a dragging boat sounds until the 
   openExternal,
   sounds,
 }) => {
-  const button = (name) => page.getByRole('button', { name, exact: true });
   const distance = page.getByTestId('anchor-distance');
   gateway.setBoat(BERTH);
   await openExternal('/safety/anchor');
   await page.getByTestId('anchor-start').click();
-  await button('Move the anchor north').press('Enter');
+  await button(page, 'Move the anchor north').press('Enter');
   await expect(distance).toHaveText('5m');
 
   const { x, y, width, height } = await page.getByTestId('anchor-grip').boundingBox();
@@ -23,13 +23,13 @@ test('the anchor moves by hand and by key, and a dragging boat sounds until the 
   await page.mouse.move(x + width / 2 + 60, y + height / 2, { steps: 4 });
   await page.mouse.up();
   await expect(distance).toHaveText(/^[1-4]\dm$/);
-  await button('Undo').click();
+  await tap(page, 'Undo');
   await expect(distance).toHaveText('5m');
 
   gateway.setBoat(shifted(BERTH, 0, 85));
   await expect(page.getByTestId('alarm-banner')).toContainText('The anchor is dragging');
   await expect.poll(sounds.repeating).toBe('anchor');
-  await button('End anchor watch…').click();
-  await button('End anchor watch').click();
+  await tap(page, 'End anchor watch…');
+  await tap(page, 'End anchor watch');
   await expect(page.getByTestId('alarm-banner')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { field, fingers } from './fixtures/controls';
 
 test.use({ viewport: { width: 960, height: 620 }, hasTouch: true });
 test.beforeEach(({ gateway }) =>
@@ -11,12 +12,8 @@ const scale = (page) => page.getByRole('img', { name: 'Scale' });
 async function fingersOn(page) {
   await expect(page.getByRole('region', { name: 'Chart' })).toBeVisible();
   await expect(scale(page)).toHaveAccessibleName('Scale: 1 NM');
-  const browser = await page.context().newCDPSession(page);
-  return (type, ...points) =>
-    browser.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
-    });
+  const touch = await fingers(page);
+  return (type, ...points) => touch(type, ...points.map(([x, y], id) => ({ x, y, id })));
 }
 
 test('a pinch keeps following the boat, and a swipe ends it', async ({ page, openExternal }) => {
@@ -61,5 +58,5 @@ test('a hold or a right click adds one point, and a finger drags it', async ({
 
   // The first point is still under the same spot, so the chart has not moved.
   await page.touchscreen.tap(200, 200);
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveAttribute('placeholder', 'WP 1');
+  await expect(field(page, 'Name')).toHaveAttribute('placeholder', 'WP 1');
 });

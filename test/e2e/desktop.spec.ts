@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
-import { field, tap } from './fixtures/controls';
-import { BOAT, shown } from './routeSteps';
+import { field, shown, tap } from './fixtures/controls';
+import { BOAT } from './routeSteps';
 import { BEACON } from './walker/traffic';
 
 // The smallest window that has the menu bar.

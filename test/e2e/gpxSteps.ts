@@ -1,3 +1,5 @@
+import { pickFile } from './fixtures/controls';
+
 export const PLOTTER_FILE = `<gpx>
   <wpt lat="50.706" lon="-1.501"><name>Yarmouth fuel berth</name><sym>Fuel</sym></wpt>
   <rte><name>Île d’Yeu &amp; back</name>
@@ -17,9 +19,5 @@ export const openLibraryMenu = (page) =>
 /** From the route library, through the browser's own picker. */
 export async function pickGpx(page, text) {
   await openLibraryMenu(page);
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByText('Import GPX file').click(),
-  ]);
-  await chooser.setFiles({ name: 'PLOTTER.GPX', mimeType: '', buffer: Buffer.from(text) });
+  await pickFile(page.getByText('Import GPX file'), 'PLOTTER.GPX', text);
 }

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { field, tap } from './fixtures/controls';
+import { button, field, fingers, shown, tap } from './fixtures/controls';
 import { replaceRoutes, untilStored } from './fixtures/storage';
-import { BOAT, button, shown } from './routeSteps';
+import { BOAT } from './routeSteps';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 960 } });
 
@@ -13,11 +13,6 @@ const entry = (page: Page, name: string) =>
 async function pointOn(page: Page, name: string, share = 0.5) {
   const { x, y, height } = (await entry(page, name).boundingBox())!;
   return { x: x + 14, y: y + height * share };
-}
-
-async function finger(page: Page) {
-  const session = await page.context().newCDPSession(page);
-  return (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
 }
 
 const numbered = (count: number, waypointCount: number) =>
@@ -67,7 +62,7 @@ test('a finger carries a route far down a list of 500, which scrolls by itself',
   page,
 }) => {
   await replaceRoutes(page, numbered(500, 2));
-  const touch = await finger(page);
+  const touch = await fingers(page);
   const from = await pointOn(page, 'Passage 0');
   const list = (await shown(page, 'library-list').boundingBox())!;
   expect(await shown(page, 'route-row').count()).toBeLessThan(50);

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { field } from './fixtures/controls';
 
 test('a departure next week is picked, kept with the route, and set back to now', async ({
   page,
@@ -10,7 +11,7 @@ test('a departure next week is picked, kept with the route, and set back to now'
   await departure.click();
   await page.getByRole('button', { name: /^Today/ }).press('ArrowDown');
   await page.keyboard.press('Enter');
-  await page.getByRole('textbox', { name: 'Time of day' }).fill('1710');
+  await field(page, 'Time of day').fill('1710');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByTestId('route-waypoint').first()).toContainText('17:10');
   await expect(page.getByTestId('plan-gate')).toContainText(/Gate (open|closed)/);

@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { field, tap } from './fixtures/controls';
+import { button, field, shown, tap } from './fixtures/controls';
 import {
   BOAT,
-  button,
   CORNER,
   dragOnChart,
   pressChart,
-  shown,
   SOUTH,
   startNewRoute,
   tapChart,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { field, tap } from './fixtures/controls';
+import { field, shown, tap } from './fixtures/controls';
 import { untilStored } from './fixtures/storage';
-import { BOAT, CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
+import { BOAT, CORNER, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
 
 test.use({ hasTouch: true });
 

@@ -1,8 +1,8 @@
 import { MAX_WAYPOINTS, type Route } from '../../contract/records';
 import { expect, test } from './fixtures';
-import { tap } from './fixtures/controls';
+import { shown, tap } from './fixtures/controls';
 import { replaceRoutes } from './fixtures/storage';
-import { BOAT, shown, tapChart } from './routeSteps';
+import { BOAT, tapChart } from './routeSteps';
 
 test.use({ hasTouch: true });
 

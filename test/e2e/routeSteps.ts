@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect } from './fixtures';
+import { button, shown } from './fixtures/controls';
 
 /** Pixels right of and below the middle of the chart. */
 type Spot = readonly [x: number, y: number];
@@ -11,10 +12,6 @@ export const BOAT = { lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 };
 export const WEST: Spot = [-120, -80];
 export const CORNER: Spot = [60, -80];
 export const SOUTH: Spot = [60, 100];
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const shown = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
 
 async function locate(page: Page, [x, y]: Spot): Promise<Spot> {
   const box = (await shown(page, 'chart').boundingBox())!;

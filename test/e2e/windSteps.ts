@@ -1,11 +1,8 @@
 import { windGrid } from '../fakes/wind';
+import { pickFile } from './fixtures/controls';
 
 export async function pickGrib(page, content) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByTestId('grib-import').click(),
-  ]);
-  await chooser.setFiles({ name: 'biscay.grb2', mimeType: '', buffer: Buffer.from(content) });
+  await pickFile(page.getByTestId('grib-import'), 'biscay.grb2', content);
 }
 
 /** A northerly of 5 m/s, far from the demo's boat and long past. */

@@ -2,6 +2,9 @@ import { destination } from '../../src/lib/geo/sphere';
 import { startServices } from '../../src/services/startServices';
 import { fakeDevice } from './device';
 
+/** Lets all that is waiting on a promise run. */
+export const settle = () => new Promise(setImmediate);
+
 /** The real services on a fake device, with a boat that the test steers. */
 export async function launch(device = fakeDevice()) {
   const services = await startServices(device);
@@ -33,6 +36,8 @@ export async function launch(device = fakeDevice()) {
     },
     /** Time passes without a fix. */
     wait: (seconds) => device.clock.advance(seconds * 1000),
+    filesIn: (folder) =>
+      [...device.files.texts.keys()].filter((path) => path.startsWith(`${folder}/`)),
     shownAlarms: () => services.alarms.state.getState().alarms,
     acknowledgeAll: () =>
       services.alarms.state

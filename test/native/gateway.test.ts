@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 // The libraries' own JavaScript runs. Only their native halves are replaced.

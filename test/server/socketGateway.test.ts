@@ -2,8 +2,6 @@ import dgram from 'node:dgram';
 import { EventEmitter, once } from 'node:events';
 import net from 'node:net';
 
-import { afterEach, expect, test } from '@jest/globals';
-
 import { createSocketGateway } from '../../src/device/socketGateway';
 
 const host = '127.0.0.1';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { aisSettingsSchema } from '../../src/features/ais/settingsForm';
 import { shipKindOf, statusOf } from '../../src/lib/ais/codes';
 import { isLyingStill } from '../../src/lib/ais/standing';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { readWrittenAddress } from '../../src/lib/nmea/address';
 
 const host = '192.168.1.10';

@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 
 import { aivdm, gga, rmc, sentence } from '../../dev/simulator/sentences';
