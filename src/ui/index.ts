@@ -1,5 +1,6 @@
 export { Button } from './Button';
 export { Card } from './Card';
+export { cardSlices } from './cardSlices';
 export { CheckRow } from './CheckRow';
 export { Columns } from './Columns';
 export { Divider } from './Divider';

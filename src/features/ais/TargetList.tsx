@@ -3,7 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
-import { radius, space, useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
+import { cardSlices } from '../../ui';
 import { TargetHead } from './TargetHead';
 import { TargetRow } from './TargetRow';
 
@@ -18,10 +19,14 @@ type Props = {
 export function TargetList({ header, empty, onOpen }: Props): ReactNode {
   const { colors } = useTheme();
   const { targets, selectedMmsi } = useStore(useServices().lookout.state);
-  const slice = [styles.slice, { backgroundColor: colors.surface, borderColor: colors.line }];
+  const slice = [
+    cardSlices.each,
+    styles.slice,
+    { backgroundColor: colors.surface, borderColor: colors.line },
+  ];
 
   const head = (
-    <View style={[slice, styles.first]}>
+    <View style={[slice, cardSlices.first]}>
       <TargetHead />
     </View>
   );
@@ -41,7 +46,7 @@ export function TargetList({ header, empty, onOpen }: Props): ReactNode {
         </View>
       }
       renderItem={({ item, index }) => (
-        <View style={[slice, index === targets.length - 1 && styles.last]}>
+        <View style={[slice, index === targets.length - 1 && cardSlices.last]}>
           <TargetRow
             target={item}
             selected={item.mmsi === selectedMmsi}
@@ -58,7 +63,5 @@ const styles = StyleSheet.create({
   list: { marginBottom: -space.lg },
   content: { paddingBottom: space.lg },
   header: { gap: space.md },
-  slice: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
-  last: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+  slice: { overflow: 'hidden' },
 });

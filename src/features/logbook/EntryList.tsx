@@ -6,8 +6,8 @@ import type { LogEntry } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { logLines } from '../../lib/log/lines';
-import { radius, space, useTheme } from '../../theme';
-import { Text } from '../../ui';
+import { space, useTheme } from '../../theme';
+import { cardSlices, Text } from '../../ui';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 
@@ -40,7 +40,7 @@ export function EntryList({ trackId, header, empty }: Props): ReactNode {
         renderItem={({ item: { entry, utcMs, opensDay, closesDay } }) => (
           <>
             {opensDay && (
-              <View style={[styles.day, ground]}>
+              <View style={[cardSlices.each, cardSlices.first, styles.day, ground]}>
                 <Text role="heading" aria-level={2} variant="label" color="muted">
                   {format.date(utcMs)}
                 </Text>
@@ -49,7 +49,7 @@ export function EntryList({ trackId, header, empty }: Props): ReactNode {
                 </Text>
               </View>
             )}
-            <View style={[styles.entry, ground, closesDay && styles.dayEnd]}>
+            <View style={[cardSlices.each, ground, closesDay && [cardSlices.last, styles.dayEnd]]}>
               <EntryRow entry={entry} onOpen={setOpened} />
             </View>
           </>
@@ -70,14 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderWidth: 1,
-    borderTopLeftRadius: radius.md,
-    borderTopRightRadius: radius.md,
   },
-  entry: { borderWidth: 1, borderTopWidth: 0 },
-  dayEnd: {
-    marginBottom: space.md,
-    borderBottomLeftRadius: radius.md,
-    borderBottomRightRadius: radius.md,
-  },
+  dayEnd: { marginBottom: space.md },
 });

@@ -5,8 +5,8 @@ import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import type { Harbour } from '../../lib/harbour';
 import { OWN_KINDS, type OwnMark } from '../../lib/marks';
-import { radius, space, useTheme } from '../../theme';
-import { Card, Note, SearchField, Text, type MenuItem } from '../../ui';
+import { space, useTheme } from '../../theme';
+import { Card, cardSlices, Note, SearchField, Text, type MenuItem } from '../../ui';
 import { HarbourRow, MarkRow, PositionRow } from '../places/PlaceRow';
 import { useFoundPlaces } from '../places/useFoundPlaces';
 
@@ -75,10 +75,11 @@ export function PlaceList({
         renderItem={({ item, index, section }) => (
           <View
             style={[
+              cardSlices.each,
               styles.row,
               ground,
-              index === 0 && styles.first,
-              index === section.data.length - 1 && styles.last,
+              index === 0 && cardSlices.first,
+              index === section.data.length - 1 && [cardSlices.last, styles.last],
             ]}
           >
             {'kind' in item ? (
@@ -101,11 +102,6 @@ export function PlaceList({
 const styles = StyleSheet.create({
   list: { marginBottom: -space.lg },
   heading: { paddingVertical: space.sm, paddingHorizontal: space.xs },
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
-  last: {
-    marginBottom: space.sm,
-    borderBottomLeftRadius: radius.md,
-    borderBottomRightRadius: radius.md,
-  },
+  row: { overflow: 'hidden' },
+  last: { marginBottom: space.sm },
 });

@@ -1,7 +1,8 @@
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
+import { cardSlices } from '../../ui';
 import { WaypointList } from '../routes/WaypointList';
 import { PlanHead, PlanLine } from './PlanLine';
 import { PlanSources } from './PlanSources';
@@ -34,7 +35,7 @@ export function PlanTable({
       head={
         <View style={styles.above}>
           {above}
-          <View style={[styles.head, card]}>
+          <View style={[cardSlices.each, cardSlices.first, card]}>
             <PlanHead plan={plan} wind={wind} gripped={onMove !== undefined} />
           </View>
         </View>
@@ -49,7 +50,7 @@ export function PlanTable({
         styles.row,
         card,
         rows[index].gate && { backgroundColor: colors.raised },
-        index === rows.length - 1 && styles.last,
+        index === rows.length - 1 && [cardSlices.last, styles.last],
       ]}
       drawRow={(index, grip) => (
         <PlanLine
@@ -68,12 +69,6 @@ export function PlanTable({
 const styles = StyleSheet.create({
   above: { gap: space.md },
   below: { gap: space.md, paddingVertical: space.md },
-  head: { borderWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   row: { borderLeftWidth: 1, borderRightWidth: 1 },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.md,
-    borderBottomRightRadius: radius.md,
-    overflow: 'hidden',
-  },
+  last: { borderBottomWidth: 1, overflow: 'hidden' },
 });
