@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '../../lib/measures';
 import { DAY_MIN, toHHMM, type DaySpan } from '../../lib/timeOfDay';
-import { offsetMin } from '../../lib/zone';
+import { offsetMin, wallMs } from '../../lib/zone';
 import type { Translate } from '../keys';
 import type { Locale } from '../locale';
 import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';
@@ -36,7 +36,7 @@ const LONGEST_IN_HOURS_MS = 2 * DAY_MS;
 /** Shifted so that its UTC fields read local time. Null beyond the calendar, as a drifter's ETA. */
 function wallClock(utcMs: number | null): Date | null {
   if (utcMs === null) return null;
-  const shifted = new Date(utcMs + offsetMin(utcMs) * MINUTE_MS);
+  const shifted = new Date(wallMs(utcMs));
   return isKnown(shifted.getTime()) ? shifted : null;
 }
 
