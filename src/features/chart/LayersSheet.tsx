@@ -78,7 +78,7 @@ export function LayersSheet({ withWind, onClose }: Props): ReactNode {
           <Row
             icon="tray-arrow-down"
             title={t('packs.title')}
-            subtitle={t('packs.chooseRoute')}
+            subtitle={t('cockpit.chooseRoute')}
             onPress={chooseRoute}
           />
         )}

@@ -27,9 +27,9 @@ export function RecordRow({ id, records, deletedText, onEdit, ...row }: Props): 
       {...row}
       onPress={onEdit}
       menu={[
-        { label: t('crew.edit'), icon: 'pencil-outline', onPress: onEdit },
+        { label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
         {
-          label: t('crew.delete'),
+          label: t('common.delete'),
           icon: 'trash-can-outline',
           destructive: true,
           onPress: remove,

@@ -49,12 +49,12 @@ export function useMarkActions(where: 'cockpit' | 'list'): MarkActions {
       { label: t('marks.goHere'), icon: 'navigation-variant-outline', onPress: () => goTo(mark) },
       ...(where === 'list' ? [show] : []),
       {
-        label: t('marks.edit'),
+        label: t('common.edit'),
         icon: 'pencil-outline',
         onPress: () => setDraft({ ...mark, position: mark }),
       },
       {
-        label: t('marks.delete'),
+        label: t('common.delete'),
         icon: 'trash-can-outline',
         destructive: true,
         onPress: () => remove(mark),

@@ -41,7 +41,7 @@ export function ChartSettings(): ReactNode {
           icon="tray-arrow-down"
           title={t('packs.standing.none')}
           text={t('packs.list.emptyHint')}
-          action={{ label: t('packs.chooseRoute'), onPress: openRoutes }}
+          action={{ label: t('cockpit.chooseRoute'), onPress: openRoutes }}
         />
       ) : (
         <>

@@ -25,12 +25,12 @@ export function RouteChoice({ route, onChoose }: Props): ReactNode {
       <Row
         testID="plan-route"
         title={route.name}
-        subtitle={t('plan.chooseRoute')}
+        subtitle={t('cockpit.chooseRoute')}
         leading={<RouteThumbnail waypoints={route.waypoints} />}
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={t('plan.chooseRoute')} onClose={() => setOpen(false)}>
+        <Sheet title={t('cockpit.chooseRoute')} onClose={() => setOpen(false)}>
           <RouteChoices routes={items} onChoose={choose} />
         </Sheet>
       )}

@@ -24,7 +24,7 @@ export function PlaceCard({ place, onPress }: Props): ReactNode {
         title={
           chosen
             ? (place.name ?? t('marks.target'))
-            : t(live ? 'tides.place.boat' : 'tides.place.lastKnown')
+            : t(live ? 'tides.place.boat' : 'cockpit.position.lastKnown')
         }
         subtitle={format.position(place)}
         onPress={onPress}

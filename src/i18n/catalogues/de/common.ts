@@ -7,6 +7,8 @@ export const common: Translation<'common'> = {
   back: 'Zurück',
   next: 'Weiter',
   skip: 'Überspringen',
+  edit: 'Bearbeiten',
+  delete: 'Löschen',
   undo: 'Rückgängig',
   done: 'Fertig',
   moreFor: 'Weitere Aktionen für %{name}',

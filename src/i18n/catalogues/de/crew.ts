@@ -9,8 +9,6 @@ export const crew: Translation<'crew'> = {
   nobody: 'Niemand',
   shipsTime: 'Täglich, in Bordzeit (%{offset})',
   timeNow: 'jetzt\u00a0%{time}',
-  edit: 'Bearbeiten',
-  delete: 'Löschen',
   roles: {
     skipper: 'Skipper',
     mate: 'Co-Skipper',

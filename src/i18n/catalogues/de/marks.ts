@@ -41,8 +41,6 @@ export const marks: Translation<'marks'> = {
   },
   note: 'Notiz (optional)',
   details: 'Details',
-  edit: 'Bearbeiten',
-  delete: 'Löschen',
   deleted: '„%{name}“ gelöscht',
   showAll: 'Alle Markierungen zeigen',
   empty:

@@ -7,7 +7,6 @@ export const packs: Translation<'packs'> = {
   cancel: 'Download abbrechen',
   resume: 'Download fortsetzen',
   openSettings: 'Kartenquelle ändern',
-  chooseRoute: 'Route wählen',
   extent:
     'Umfasst Grundkarte und Seezeichen bis %{distance} beiderseits der Route. Die Satellitenansicht wird nicht gespeichert.',
   goesOn:

@@ -4,7 +4,6 @@ export const plan: Translation<'plan'> = {
   title: 'Törnplan',
   summary: 'Ankunftszeiten, Gezeiten und Kraftstoff',
   needsRoute: 'Ein Törnplan folgt einer Route. Legen Sie zuerst eine an.',
-  chooseRoute: 'Route wählen',
   export: 'PDF erstellen',
   time: 'Dauer',
   speed: 'Fahrt',

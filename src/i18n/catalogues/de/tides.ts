@@ -5,7 +5,6 @@ export const tides: Translation<'tides'> = {
   summary: 'Gezeitenkurve, Tidenfenster und Wind',
   place: {
     boat: 'An Bord',
-    lastKnown: 'Letzte bekannte Position',
     choose: 'Ort wählen',
     toBoat: 'Eigene Position verwenden',
     none: 'Kein Ort gewählt',

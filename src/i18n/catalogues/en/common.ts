@@ -5,6 +5,8 @@ export const common = {
   back: 'Back',
   next: 'Continue',
   skip: 'Skip',
+  edit: 'Edit',
+  delete: 'Delete',
   undo: 'Undo',
   done: 'Done',
   moreFor: 'More actions for %{name}',

@@ -7,8 +7,6 @@ export const crew = {
   nobody: 'Nobody',
   shipsTime: 'Daily, in ship’s time (%{offset})',
   timeNow: 'now\u00a0%{time}',
-  edit: 'Edit',
-  delete: 'Delete',
   roles: {
     skipper: 'Skipper',
     mate: 'Mate',

@@ -39,8 +39,6 @@ export const marks = {
   },
   note: 'Note (optional)',
   details: 'Details',
-  edit: 'Edit',
-  delete: 'Delete',
   deleted: '‘%{name}’ deleted',
   showAll: 'Show all marks',
   empty: 'No marks yet. Press and hold the chart to add a mark or a harbour entry.',

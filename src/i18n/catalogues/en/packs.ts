@@ -5,7 +5,6 @@ export const packs = {
   cancel: 'Cancel download',
   resume: 'Resume download',
   openSettings: 'Change chart source',
-  chooseRoute: 'Choose a route',
   extent:
     'Covers the base map and seamarks for %{distance} on either side of the route. The satellite view is not stored.',
   goesOn: 'You can close this window. The download goes on while the app is open.',

@@ -2,7 +2,6 @@ export const plan = {
   title: 'Passage plan',
   summary: 'Arrival times, tides and fuel',
   needsRoute: 'A passage plan follows a route. Create one first.',
-  chooseRoute: 'Choose a route',
   export: 'Export PDF',
   time: 'Time',
   speed: 'Speed',

@@ -3,7 +3,6 @@ export const tides = {
   summary: 'Tide curve, tidal gates and wind',
   place: {
     boat: 'At the boat',
-    lastKnown: 'Last known position',
     choose: 'Choose a place',
     toBoat: 'Use the boat’s position',
     none: 'No place chosen',

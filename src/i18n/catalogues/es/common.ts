@@ -7,6 +7,8 @@ export const common: Translation<'common'> = {
   back: 'Atrás',
   next: 'Continuar',
   skip: 'Omitir',
+  edit: 'Editar',
+  delete: 'Eliminar',
   undo: 'Deshacer',
   done: 'Listo',
   moreFor: 'Más acciones para %{name}',

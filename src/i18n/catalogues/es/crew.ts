@@ -9,8 +9,6 @@ export const crew: Translation<'crew'> = {
   nobody: 'Nadie',
   shipsTime: 'A diario, en hora de a bordo (%{offset})',
   timeNow: 'ahora\u00a0%{time}',
-  edit: 'Editar',
-  delete: 'Eliminar',
   roles: {
     skipper: 'Patrón',
     mate: 'Segundo de a bordo',

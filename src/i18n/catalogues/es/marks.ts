@@ -41,8 +41,6 @@ export const marks: Translation<'marks'> = {
   },
   note: 'Nota (opcional)',
   details: 'Detalles',
-  edit: 'Editar',
-  delete: 'Eliminar',
   deleted: 'Se ha eliminado «%{name}»',
   showAll: 'Mostrar todas las marcas',
   empty: 'Aún no hay marcas. Mantén pulsada la carta para añadir una marca o una ficha de puerto.',

@@ -7,7 +7,6 @@ export const packs: Translation<'packs'> = {
   cancel: 'Cancelar la descarga',
   resume: 'Reanudar la descarga',
   openSettings: 'Cambiar la fuente',
-  chooseRoute: 'Elegir una ruta',
   extent:
     'Abarca el mapa base y las señales marítimas hasta %{distance} a cada lado de la ruta. La vista de satélite no se guarda.',
   goesOn: 'Puedes cerrar esta ventana. La descarga continúa mientras la aplicación esté abierta.',

@@ -4,7 +4,6 @@ export const plan: Translation<'plan'> = {
   title: 'Plan de travesía',
   summary: 'Horas de llegada, mareas y combustible',
   needsRoute: 'Un plan de travesía sigue una ruta. Crea una primero.',
-  chooseRoute: 'Elegir una ruta',
   export: 'Exportar PDF',
   time: 'Duración',
   speed: 'Velocidad',

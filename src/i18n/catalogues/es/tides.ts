@@ -5,7 +5,6 @@ export const tides: Translation<'tides'> = {
   summary: 'Curva de marea, ventanas de paso y viento',
   place: {
     boat: 'En el barco',
-    lastKnown: 'Última posición conocida',
     choose: 'Elegir un lugar',
     toBoat: 'Usar la posición del barco',
     none: 'Ningún lugar elegido',

@@ -54,7 +54,7 @@ export const ais: Translation<'ais'> = {
     'La balise n’a pas encore transmis de position. Elle est à portée radio\u00a0: assurez la veille.',
   forgotten: 'Cette cible n’est plus reçue.',
   beaconForgotten: 'Cette balise n’est plus reçue. Sa dernière position était %{position}.',
-  showOnChart: 'Afficher sur la carte',
+  showOnChart: 'Voir sur la carte',
   plot: {
     label: 'Schéma de la cible par rapport à votre bateau, nord en haut',
     own: 'Mon bateau',

@@ -7,6 +7,8 @@ export const common: Translation<'common'> = {
   back: 'Retour',
   next: 'Continuer',
   skip: 'Passer',
+  edit: 'Modifier',
+  delete: 'Supprimer',
   undo: 'Annuler',
   done: 'Terminé',
   moreFor: 'Autres actions pour %{name}',

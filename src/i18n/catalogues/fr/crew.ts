@@ -9,8 +9,6 @@ export const crew: Translation<'crew'> = {
   nobody: 'Personne',
   shipsTime: 'Chaque jour, en heure du bord (%{offset})',
   timeNow: 'il\u00a0est\u00a0%{time}',
-  edit: 'Modifier',
-  delete: 'Supprimer',
   roles: {
     skipper: 'Chef de bord',
     mate: 'Second',

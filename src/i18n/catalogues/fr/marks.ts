@@ -41,8 +41,6 @@ export const marks: Translation<'marks'> = {
   },
   note: 'Note (facultative)',
   details: 'Détails',
-  edit: 'Modifier',
-  delete: 'Supprimer',
   deleted: 'Repère «\u00a0%{name}\u00a0» supprimé',
   showAll: 'Afficher tous les repères',
   empty:

@@ -7,7 +7,6 @@ export const packs: Translation<'packs'> = {
   cancel: 'Annuler le téléchargement',
   resume: 'Reprendre le téléchargement',
   openSettings: 'Changer de source',
-  chooseRoute: 'Choisir une route',
   extent:
     'Couvre le fond de carte et le balisage sur %{distance} de part et d’autre de la route. La vue satellite n’est pas enregistrée.',
   goesOn:

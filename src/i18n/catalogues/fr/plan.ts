@@ -4,7 +4,6 @@ export const plan: Translation<'plan'> = {
   title: 'Plan de traversée',
   summary: 'Heures d’arrivée, marées et carburant',
   needsRoute: 'Un plan de traversée suit une route. Créez-en d’abord une.',
-  chooseRoute: 'Choisir une route',
   export: 'Export PDF',
   time: 'Durée',
   speed: 'Vitesse',

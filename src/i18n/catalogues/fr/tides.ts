@@ -5,7 +5,6 @@ export const tides: Translation<'tides'> = {
   summary: 'Courbe de marée, créneaux de passage et vent',
   place: {
     boat: 'À bord',
-    lastKnown: 'Dernière position connue',
     choose: 'Choisir un lieu',
     toBoat: 'Utiliser la position du bateau',
     none: 'Aucun lieu choisi',

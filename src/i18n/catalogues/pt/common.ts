@@ -7,6 +7,8 @@ export const common: Translation<'common'> = {
   back: 'Voltar',
   next: 'Continuar',
   skip: 'Ignorar',
+  edit: 'Editar',
+  delete: 'Eliminar',
   undo: 'Anular',
   done: 'Concluído',
   moreFor: 'Mais ações para %{name}',

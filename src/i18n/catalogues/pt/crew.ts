@@ -9,8 +9,6 @@ export const crew: Translation<'crew'> = {
   nobody: 'Ninguém',
   shipsTime: 'Todos os dias, em hora de bordo (%{offset})',
   timeNow: 'agora\u00a0%{time}',
-  edit: 'Editar',
-  delete: 'Eliminar',
   roles: {
     skipper: 'Comandante',
     mate: 'Imediato',

@@ -41,8 +41,6 @@ export const marks: Translation<'marks'> = {
   },
   note: 'Nota (opcional)',
   details: 'Detalhes',
-  edit: 'Editar',
-  delete: 'Eliminar',
   deleted: 'Eliminou «%{name}»',
   showAll: 'Mostrar todas as marcas',
   empty:

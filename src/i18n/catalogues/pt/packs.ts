@@ -7,7 +7,6 @@ export const packs: Translation<'packs'> = {
   cancel: 'Cancelar a transferência',
   resume: 'Retomar a transferência',
   openSettings: 'Mudar a fonte',
-  chooseRoute: 'Escolher uma rota',
   extent:
     'Abrange o mapa base e as marcas marítimas até %{distance} de cada lado da rota. A vista de satélite não é guardada.',
   goesOn: 'Pode fechar esta janela. A transferência continua enquanto a aplicação estiver aberta.',

@@ -4,7 +4,6 @@ export const plan: Translation<'plan'> = {
   title: 'Plano de viagem',
   summary: 'Horas de chegada, marés e combustível',
   needsRoute: 'Um plano de viagem segue uma rota. Crie uma primeiro.',
-  chooseRoute: 'Escolher uma rota',
   export: 'Exportar PDF',
   time: 'Duração',
   speed: 'Velocidade',

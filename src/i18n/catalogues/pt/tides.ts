@@ -5,7 +5,6 @@ export const tides: Translation<'tides'> = {
   summary: 'Curva de maré, janelas de passagem e vento',
   place: {
     boat: 'Na embarcação',
-    lastKnown: 'Última posição conhecida',
     choose: 'Escolher um local',
     toBoat: 'Usar a posição da embarcação',
     none: 'Nenhum local escolhido',
