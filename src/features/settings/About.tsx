@@ -15,10 +15,26 @@ const PORTS_CREDIT = {
   url: 'https://github.com/marchah/sea-ports',
 };
 const TOWNS_CREDIT = { source: 'GeoNames (CC BY 4.0)', url: 'https://www.geonames.org' };
+const TIDE_CREDITS = [
+  {
+    source: 'Neaps tide database (CC BY 4.0)',
+    url: 'https://github.com/openwatersio/tide-database',
+  },
+  { source: 'NOAA', url: 'https://tidesandcurrents.noaa.gov' },
+  {
+    source: 'TICON-4, Hart-Davis, Dettmering, Seitz (CC BY 4.0)',
+    url: 'https://doi.org/10.17882/109129',
+  },
+  {
+    source: 'Kartverket (CC BY 4.0)',
+    url: 'https://www.kartverket.no/en/api-and-data/tides-and-water-level-data',
+  },
+];
 
 export function About(): ReactNode {
   const { t } = useWording();
   const tiles = useChartSources();
+  // docs/credits.md lists the same sources.
   const credits = [
     ...TILE_LAYERS.filter((layer) => tiles.templates[layer]).flatMap((layer) =>
       tiles.credits[layer].map(({ text, url }) => ({
@@ -30,6 +46,7 @@ export function About(): ReactNode {
     { ...OUTLINE_CREDIT, use: t('settings.about.outline') },
     { ...PORTS_CREDIT, use: t('marks.harbours.portsCredit') },
     { ...TOWNS_CREDIT, use: t('marks.harbours.townsCredit') },
+    ...TIDE_CREDITS.map((credit) => ({ ...credit, use: t('settings.about.tideStations') })),
   ];
   return (
     <>

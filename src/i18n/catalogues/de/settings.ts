@@ -139,6 +139,7 @@ export const settings: Translation<'settings'> = {
     version: 'Alidade %{version}',
     summary: 'Version, Haftungshinweis und Quellen',
     outline: 'Weltkarte',
+    tideStations: 'Pegelstationen',
     translations: 'Übersetzungen',
     modelMade:
       'Die Übersetzungen stammen von einem Sprachmodell und wurden noch nicht muttersprachlich geprüft.',

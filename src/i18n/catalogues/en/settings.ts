@@ -137,6 +137,7 @@ export const settings = {
     version: 'Alidade %{version}',
     summary: 'Version, disclaimer and sources',
     outline: 'World outline',
+    tideStations: 'Tide stations',
     translations: 'Translations',
     modelMade:
       'The translations were made by a language model and have not yet been read by native speakers.',

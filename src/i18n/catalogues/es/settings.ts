@@ -139,6 +139,7 @@ export const settings: Translation<'settings'> = {
     version: 'Alidade %{version}',
     summary: 'Versión, advertencia y fuentes',
     outline: 'Mapa del mundo',
+    tideStations: 'Estaciones de mareas',
     translations: 'Traducciones',
     modelMade:
       'Las traducciones las ha hecho un modelo de lenguaje y aún no las han revisado hablantes nativos.',

@@ -142,6 +142,7 @@ export const settings: Translation<'settings'> = {
     version: 'Alidade %{version}',
     summary: 'Version, avertissement et sources',
     outline: 'Carte du monde',
+    tideStations: 'Stations de marée',
     translations: 'Traductions',
     modelMade:
       'Les traductions ont été faites par un modèle de langage et n’ont pas encore été relues par des locuteurs natifs.',

@@ -140,6 +140,7 @@ export const settings: Translation<'settings'> = {
     version: 'Alidade %{version}',
     summary: 'Versão, advertência e fontes',
     outline: 'Mapa-múndi',
+    tideStations: 'Estações de maré',
     translations: 'Traduções',
     modelMade:
       'As traduções foram feitas por um modelo de linguagem e ainda não foram revistas por falantes nativos.',
