@@ -41,6 +41,13 @@ test('arriving ends the steering, and the track only when asked', async ({
   await expect(page.getByTestId('helm-dtw')).toHaveText('—');
   await expect(page.getByTestId('pill-track')).toBeVisible();
 
+  await page.getByTestId('chart-layers').click();
+  await page.getByTestId('wind-layer').click();
+  await page.keyboard.press('Escape');
+  // Neither could be pressed if the prompt lay over it.
+  await page.getByText('Unofficial chart').click({ trial: true });
+  await page.getByRole('button', { name: 'Hide the wind' }).click();
+
   await page.getByRole('button', { name: 'End track' }).click();
   await expect(page.getByTestId('pill-track')).toBeHidden();
   await page.getByRole('button', { name: 'Done' }).click();

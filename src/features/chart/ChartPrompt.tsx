@@ -1,8 +1,9 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, widths } from '../../theme';
 import { Button, Card, Columns, Text } from '../../ui';
+import { FooterHeight } from './ChartFooter';
 
 type Answer = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'disabled'>;
 
@@ -16,8 +17,9 @@ type Props = {
 
 /** A question that lies on the foot of a chart, which stays in use behind it. */
 export function ChartPrompt({ title, text, main, other, testID }: Props): ReactNode {
+  const footerHeight = use(FooterHeight)?.[0];
   return (
-    <View style={styles.place}>
+    <View style={[styles.place, { marginBottom: footerHeight }]}>
       <Card testID={testID} style={styles.card}>
         <View role="alert">
           <Text variant="strong">{title}</Text>

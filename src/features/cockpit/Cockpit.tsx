@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
 import { InsetsTaken, Layer, useShrinkToFit } from '../../ui';
 import { CoverInstruments, OVER_INSTRUMENTS } from '../chart/BesideSmallChart';
+import { FooterHeight } from '../chart/ChartFooter';
 import { CrashGuard } from '../recovery/CrashGuard';
 import { InstrumentBar } from './InstrumentBar';
 import { PassagePrompt } from './PassagePrompt';
@@ -20,6 +21,7 @@ export function Cockpit({ chart }: Props): ReactNode {
   const arrangement = useArrangement();
   const { onRoomLayout, onContentLayout, shrunk } = useShrinkToFit('height');
   const [covered, setCovered] = useState(false);
+  const footerHeight = useState(0);
   const beside = arrangement.shape === 'column';
   const ground = {
     backgroundColor: colors.surface,
@@ -30,12 +32,14 @@ export function Cockpit({ chart }: Props): ReactNode {
   return (
     <View style={[styles.cockpit, beside && styles.sideBySide, ground]}>
       <View style={styles.chart}>
-        <InsetsTaken right bottom>
-          <CoverInstruments value={setCovered}>
-            <CrashGuard>{chart}</CrashGuard>
-          </CoverInstruments>
-        </InsetsTaken>
-        <PassagePrompt />
+        <FooterHeight value={footerHeight}>
+          <InsetsTaken right bottom>
+            <CoverInstruments value={setCovered}>
+              <CrashGuard>{chart}</CrashGuard>
+            </CoverInstruments>
+          </InsetsTaken>
+          <PassagePrompt />
+        </FooterHeight>
       </View>
       <View style={[beside ? styles.beside : styles.under, { borderColor: colors.line }]}>
         <View onLayout={onRoomLayout} style={styles.room}>

@@ -13,6 +13,7 @@ import type { ChartView } from '../../map/ChartView';
 import type { Size, Viewpoint } from '../../map/mercator';
 import type { Overlay } from '../../map/overlay';
 import { latticeArea, latticeOf, windOverlay, type Lattice } from '../../map/overlays/wind';
+import { ChartFooter } from '../chart/ChartFooter';
 import { lackOf, useChosenGrid, useWindGrids } from './useWindGrids';
 import { WindBar } from './WindBar';
 
@@ -63,13 +64,15 @@ export function useChartWind(waypoints: readonly LatLon[] | undefined): ChartWin
   }, []);
 
   const footer = (
-    <WindBar
-      moments={moments}
-      index={index}
-      nowMs={nowMs}
-      lack={lackOf(source)}
-      onPick={(next) => setPickedMs(next === 0 ? null : moments[next].utcMs)}
-    />
+    <ChartFooter>
+      <WindBar
+        moments={moments}
+        index={index}
+        nowMs={nowMs}
+        lack={lackOf(source)}
+        onPick={(next) => setPickedMs(next === 0 ? null : moments[next].utcMs)}
+      />
+    </ChartFooter>
   );
   return { overlays, props: on ? { onRest, footer } : {} };
 }
