@@ -66,8 +66,8 @@ export function PlaceWeather({ place, children }: Props): ReactNode {
         </View>
         <View style={[styles.stack, split && styles.side]}>
           <GateList gates={gates} days={days} />
-          {tide && <TurnTable tide={tide} span={days.span} />}
           {!split && <WindCard place={place} />}
+          {tide && <TurnTable tide={tide} span={days.span} />}
           {children}
         </View>
       </View>
