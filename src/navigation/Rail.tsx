@@ -25,7 +25,7 @@ export function Rail(choice: AreaChoice): ReactNode {
   };
   return (
     <View style={[styles.rail, ground]}>
-      <View role="tablist" style={[styles.tabs, { gap: margin }]}>
+      <View role="tablist" style={{ gap: margin }}>
         {TABBED_AREAS.map((area) => (
           <AreaTab
             key={area}
@@ -35,10 +35,10 @@ export function Rail(choice: AreaChoice): ReactNode {
             style={narrow ? styles.narrowTab : styles.tab}
           />
         ))}
-        {!narrow && <TideWindow />}
-        <View style={styles.foot}>
-          <AreaTab {...choice} area="Settings" />
-        </View>
+      </View>
+      {!narrow && <TideWindow />}
+      <View role="tablist" style={styles.foot}>
+        <AreaTab {...choice} area="Settings" />
       </View>
       <MobButton large={!narrow} />
     </View>
@@ -48,7 +48,6 @@ export function Rail(choice: AreaChoice): ReactNode {
 const styles = StyleSheet.create({
   // Above the screens, which the MOB button's ring reaches over.
   rail: { borderRightWidth: 1, zIndex: 1 },
-  tabs: { flex: 1 },
   tab: { width: 92, minHeight: touch.hurried + space.md },
   narrowTab: { width: touch.hurried },
   foot: { marginTop: 'auto' },

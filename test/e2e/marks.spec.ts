@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, test, VIEWPORTS } from './fixtures';
 import { field, tap } from './fixtures/controls';
 
 test('a long press adds a harbour entry, which is edited, restored and steered to', async ({
@@ -43,4 +43,21 @@ test('a long press adds a harbour entry, which is edited, restored and steered t
   await expect(page.getByTestId('helm-waypoint')).not.toHaveText('Lymington');
   await tap(page, 'Go here');
   await expect(page.getByTestId('helm-waypoint')).toHaveText('Lymington');
+});
+
+test('the ruler measures on the marks chart, beside a rail whose tab lists hold only tabs', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  gateway.setBoat({ lat: 50.76, lon: -1.379, sogKn: 6, cogDeg: 240 });
+  await openExternal('/voyage/marks');
+  await page.getByTestId('chart-ruler').click();
+  await page.mouse.click(700, 300);
+  await page.mouse.click(900, 300);
+  await expect(page.getByTestId('ruler-bearing')).toContainText('090');
+
+  await expect(page.getByTestId('tide-window')).toBeVisible();
+  await expect(page.getByRole('tablist').getByRole('button')).toHaveCount(0);
 });

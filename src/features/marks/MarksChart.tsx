@@ -14,6 +14,7 @@ import { ChartPrompt } from '../chart/ChartPrompt';
 import { homeWaters } from '../chart/homeWaters';
 import { useBoatOverlay } from '../chart/useBoatOverlay';
 import type { ChartPlaces } from '../places/useChartPlaces';
+import { useRuler } from '../ruler/useRuler';
 import { useMarksOverlay, useOwnMarks } from './useOwnMarks';
 
 type Props = {
@@ -32,11 +33,13 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
   const { t, format } = wording;
   const { fix } = useStore(services.position.state);
   const marks = useOwnMarks();
+  const ruler = useRuler();
   const overlays = [
     useMarksOverlay(),
     useMemo(() => goalOverlay('selected', selected && { to: selected, label: null }), [selected]),
     useBoatOverlay(),
     places.overlay,
+    ...ruler.overlays,
   ];
   const home = fix ? [fix] : homeWaters(services);
 
@@ -53,10 +56,12 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
           places.press(press);
         }}
         onLongPress={places.longPress}
+        {...ruler.gestures}
       >
         <ChartControls
           camera={camera}
           buttons={[
+            ...ruler.buttons,
             {
               icon: 'fit-to-screen-outline',
               label: t('marks.showAll'),
@@ -65,8 +70,9 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
             },
           ]}
         />
+        {ruler.card}
       </ChartView>
-      {selected && (
+      {selected && !ruler.measuring && (
         <ChartPrompt
           title={markName(selected, wording)}
           text={format.position(selected)}
@@ -75,7 +81,7 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
           testID="selected-mark"
         />
       )}
-      {places.prompt}
+      {!ruler.measuring && places.prompt}
       {places.menu}
     </InsetsTaken>
   );
