@@ -35,7 +35,7 @@ test('the first run sets the language and the vessel, and shows only once', asyn
   await untilStored(page, '"firstRunDone":true');
   await page.reload();
   await page.getByTestId('helm-rest').click();
-  await expect(page.getByText('3,2 l/h bei 6,5 kn')).toBeVisible();
+  await expect(page.getByText('3,2 L/h bei 6,5 kn')).toBeVisible();
   await expect(page.getByText('211 234 560')).toBeVisible();
 });
 

@@ -26,7 +26,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} Fuß', other: '%{count} Fuß' },
   },
   litres: {
-    symbol: 'l',
+    symbol: 'L',
     spoken: { one: '%{count} Liter', other: '%{count} Liter' },
   },
   gallons: {
@@ -34,7 +34,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} US-Gallone', other: '%{count} US-Gallonen' },
   },
   litresPerHour: {
-    symbol: 'l/h',
+    symbol: 'L/h',
     spoken: { one: '%{count} Liter pro Stunde', other: '%{count} Liter pro Stunde' },
   },
   gallonsPerHour: {

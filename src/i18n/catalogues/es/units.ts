@@ -26,7 +26,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} pie', other: '%{count} pies' },
   },
   litres: {
-    symbol: 'l',
+    symbol: 'L',
     spoken: { one: '%{count} litro', other: '%{count} litros' },
   },
   gallons: {
@@ -34,7 +34,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} galón estadounidense', other: '%{count} galones estadounidenses' },
   },
   litresPerHour: {
-    symbol: 'l/h',
+    symbol: 'L/h',
     spoken: { one: '%{count} litro por hora', other: '%{count} litros por hora' },
   },
   gallonsPerHour: {

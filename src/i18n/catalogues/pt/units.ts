@@ -26,7 +26,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} pé', other: '%{count} pés' },
   },
   litres: {
-    symbol: 'l',
+    symbol: 'L',
     spoken: { one: '%{count} litro', other: '%{count} litros' },
   },
   gallons: {
@@ -34,7 +34,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} galão americano', other: '%{count} galões americanos' },
   },
   litresPerHour: {
-    symbol: 'l/h',
+    symbol: 'L/h',
     spoken: { one: '%{count} litro por hora', other: '%{count} litros por hora' },
   },
   gallonsPerHour: {
