@@ -1,4 +1,4 @@
-import type { CrewMember } from '../../contract/crew';
+import type { CrewMember } from '../../contract/records';
 import { coverOf } from '../lib/crew/cover';
 import { isManned, type Turn } from '../lib/crew/schedule';
 import type { SharedText } from '../lib/ports';

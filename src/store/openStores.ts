@@ -2,11 +2,6 @@ import { z } from 'zod';
 
 import {
   crewMemberSchema,
-  watchSlotSchema,
-  type CrewMember,
-  type WatchSlot,
-} from '../../contract/crew';
-import {
   folderSchema,
   latLonSchema,
   logEntrySchema,
@@ -15,6 +10,8 @@ import {
   tankReportSchema,
   trackSchema,
   vesselSchema,
+  watchSlotSchema,
+  type CrewMember,
   type Folder,
   type LogEntry,
   type Mark,
@@ -22,6 +19,7 @@ import {
   type TankReport,
   type Track,
   type Vessel,
+  type WatchSlot,
 } from '../../contract/records';
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { chartPackSchema } from '../lib/charts/pack';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { CrewMember } from '../../../contract/crew';
+import type { CrewMember } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Card, Row, type IconName } from '../../ui';

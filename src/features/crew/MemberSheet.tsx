@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { crewMemberSchema, type CrewMember } from '../../../contract/crew';
-import { CREW_ROLES } from '../../../contract/records';
+import { CREW_ROLES, crewMemberSchema, type CrewMember } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { FormSheet, RadioList, TextField, useSchemaForm } from '../../ui';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { watchSlotSchema } from '../../../contract/crew';
+import { watchSlotSchema } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { nextFreeSpan } from '../../lib/crew/cover';

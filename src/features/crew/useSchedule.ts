@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { CrewMember } from '../../../contract/crew';
+import type { CrewMember } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { turnsOf, type Turn } from '../../lib/crew/schedule';

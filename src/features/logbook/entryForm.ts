@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { timeOfDaySchema } from '../../../contract/crew';
-import { logEntrySchema, type LogEntry } from '../../../contract/records';
+import { logEntrySchema, timeOfDaySchema, type LogEntry } from '../../../contract/records';
 import type { PlainKey } from '../../i18n/keys';
 import { movedTo } from '../../lib/log/times';
 

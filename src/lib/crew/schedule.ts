@@ -1,4 +1,4 @@
-import type { CrewMember, WatchSlot } from '../../../contract/crew';
+import type { CrewMember, WatchSlot } from '../../../contract/records';
 import { covers, DAY_MIN, fromHHMM, HOUR_MIN, minutesBetween, type DaySpan } from '../timeOfDay';
 
 /** A change logged this long after a watch began is still taken for that watch's. */

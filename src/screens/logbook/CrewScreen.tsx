@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { CrewMember } from '../../../contract/crew';
+import type { CrewMember } from '../../../contract/records';
 import { CrewList } from '../../features/crew/CrewList';
 import { WatchGrid } from '../../features/crew/grid/WatchGrid';
 import { MemberSheet } from '../../features/crew/MemberSheet';

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import { crewMemberSchema, watchSlotSchema } from '../../../contract/crew';
 import {
+  crewMemberSchema,
   folderSchema,
   logEntrySchema,
   markSchema,
@@ -9,6 +9,7 @@ import {
   tankReportSchema,
   trackSchema,
   vesselSchema,
+  watchSlotSchema,
   type Stamp,
   type Track,
   type Vessel,

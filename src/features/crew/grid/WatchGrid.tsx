@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { CrewMember } from '../../../../contract/crew';
+import type { CrewMember } from '../../../../contract/records';
 import { useWording } from '../../../hooks/useWording';
 import { coverOf } from '../../../lib/crew/cover';
 import type { Turn } from '../../../lib/crew/schedule';

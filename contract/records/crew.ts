@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-import { personSchema, stampSchema } from './records';
+import { nameSchema, stampSchema } from './fields';
+
+export const CREW_ROLES = ['skipper', 'mate', 'watchLeader', 'hand', 'guest'] as const;
+export const personSchema = z.object({ name: nameSchema, role: z.enum(CREW_ROLES) });
 
 export const crewMemberSchema = stampSchema.extend(personSchema.shape);
 export type CrewMember = z.infer<typeof crewMemberSchema>;

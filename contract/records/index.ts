@@ -1,0 +1,7 @@
+export * from './crew';
+export * from './fields';
+export * from './log';
+export * from './marks';
+export * from './routes';
+export * from './tracks';
+export * from './vessel';

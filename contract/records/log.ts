@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { latLonSchema, MAX_NOTE_LENGTH, nameSchema, stampSchema, timeSchema } from './fields';
+import { beaconSchema } from './marks';
+
+export const MANOEUVRES = [
+  'sailsUp',
+  'sailsDown',
+  'reef',
+  'engineOn',
+  'engineOff',
+  'anchor',
+  'moored',
+] as const;
+export type Manoeuvre = (typeof MANOEUVRES)[number];
+
+/** What happened, as a code: it is worded when shown. */
+export const logEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('manoeuvre'), manoeuvre: z.enum(MANOEUVRES) }),
+  z.object({ type: z.literal('hourly') }),
+  z.object({ type: z.literal('custom') }),
+  /** Those who take over, by name, so that the entry outlives the crew list. */
+  z.object({ type: z.literal('watchChange'), names: z.array(nameSchema).min(1) }),
+  z.object({
+    type: z.literal('distress'),
+    beacon: beaconSchema.nullable(),
+    at: latLonSchema.nullable(),
+  }),
+  z.object({
+    type: z.literal('mob'),
+    /** "located" is the first fix of a MOB that started without one. */
+    stage: z.enum(['started', 'located', 'ended']),
+    at: latLonSchema.nullable(),
+  }),
+]);
+export type LogEvent = z.infer<typeof logEventSchema>;
+
+export const logEntrySchema = stampSchema.extend({
+  trackId: z.string(),
+  t: timeSchema,
+  event: logEventSchema,
+  /** The crew's own words, if any. */
+  text: z.string().max(MAX_NOTE_LENGTH),
+  position: latLonSchema.nullable(),
+  sogKn: z.number().nullable(),
+  cogDeg: z.number().nullable(),
+  /** The forecast wind and where it blows from. Null where no forecast covers the entry. */
+  windKn: z.number().nullable(),
+  windDirDeg: z.number().nullable(),
+  /** Changed by hand after it was made. */
+  corrected: z.boolean(),
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;

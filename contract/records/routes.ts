@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { latLonSchema, nameSchema, stampSchema, timeSchema } from './fields';
+
+export const MIN_WAYPOINTS = 2;
+export const MAX_WAYPOINTS = 2000;
+
+const MAX_GATE_HOURS = 12;
+const gateHoursSchema = z.number().min(0).max(MAX_GATE_HOURS);
+
+/** A tidal gate is open for some hours around each high or low water at a station. */
+export const gateSchema = z.object({
+  /** Null stands for the nearest station, as for a gate that was marked offline. */
+  stationId: z.string().min(1).max(200).nullable(),
+  reference: z.enum(['HW', 'LW']),
+  hoursBefore: gateHoursSchema,
+  hoursAfter: gateHoursSchema,
+});
+export type Gate = z.infer<typeof gateSchema>;
+
+export const waypointSchema = latLonSchema.extend({
+  id: z.string(),
+  name: nameSchema,
+  gate: gateSchema.optional(),
+});
+export type Waypoint = z.infer<typeof waypointSchema>;
+
+/** Ascending. It may be a fraction, so that a move rewrites only the record that moved. */
+const sortIndexSchema = z.number();
+
+export const folderSchema = stampSchema.extend({ name: nameSchema, sortIndex: sortIndexSchema });
+export type Folder = z.infer<typeof folderSchema>;
+
+export const plannedSpeedSchema = z.number().min(0.5).max(80);
+
+export const routeSchema = stampSchema.extend({
+  name: nameSchema,
+  /** May name a folder that is deleted or has not arrived. The route then shows outside any. */
+  folderId: stampSchema.shape.id.nullable().default(null),
+  sortIndex: sortIndexSchema,
+  waypoints: z.array(waypointSchema).min(MIN_WAYPOINTS).max(MAX_WAYPOINTS),
+  /** Without one, the passage plan leaves now. */
+  departureAt: timeSchema.optional(),
+  plannedSpeedKn: plannedSpeedSchema.optional(),
+});
+export type Route = z.infer<typeof routeSchema>;
