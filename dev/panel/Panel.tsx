@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useLayout } from '../../src/hooks/useLayout';
 import { useServices } from '../../src/hooks/useServices';
+import { joined } from '../../src/i18n/joined';
 import { space, useTheme } from '../../src/theme';
 import { Icon, Text, Touchable } from '../../src/ui';
 import type { Link } from '../browser/link';
@@ -16,15 +17,13 @@ import { useRejoinOnRestart } from './useRejoinOnRestart';
 type Props = { link: Link };
 
 function summarise({ yacht, rate, silent }: Status, offline: boolean): string {
-  return [
+  return joined(
     yacht ? 'Simulator' : 'Replay',
     rate > 1 && `time ×${rate}`,
     yacht?.gpsLost && 'no GPS',
     silent && 'gateway silent',
     offline && 'offline',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function Panel({ link }: Props): ReactNode {

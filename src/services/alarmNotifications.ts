@@ -1,4 +1,5 @@
 import { alarmText } from '../i18n/alarmText';
+import { joined } from '../i18n/joined';
 import { ALARM_SOUNDS, type Alarm } from '../lib/alarms/alarm';
 import { SECOND_MS } from '../lib/measures';
 import type { Base } from './base';
@@ -23,7 +24,7 @@ export function startAlarmNotifications(
     shownAt = clock.monotonic();
     notifications.show(
       alarm.key,
-      { title, body: figures.join(' · ') },
+      { title, body: joined(...figures) },
       ALARM_SOUNDS[alarm.cause.kind].tone,
     );
   }

@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { alarmText } from '../../i18n/alarmText';
+import { joined } from '../../i18n/joined';
 import { ALARM_SOUNDS, type AlarmCause } from '../../lib/alarms/alarm';
 import type { ColorName } from '../../theme';
 import type { IconName } from '../../ui';
@@ -68,8 +69,7 @@ function useAcknowledgedAlarms(): Notice[] {
         icon: 'alert-outline',
         color: ALARM_SOUNDS[alarm.cause.kind].repeats ? 'port' : 'warning',
         title,
-        detail:
-          alarm.cause.kind === 'gatewayLost' ? wording.t('ais.retrying') : figures.join(' · '),
+        detail: alarm.cause.kind === 'gatewayLost' ? wording.t('ais.retrying') : joined(...figures),
         actionIcon: 'chevron-right',
         onPress: () => openSubject(alarm.cause),
       };

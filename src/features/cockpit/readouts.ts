@@ -4,11 +4,6 @@ import type { Fix } from '../../lib/fix';
 import { DAY_MS } from '../../lib/measures';
 import type { Passage } from '../../lib/route/passage';
 
-/** Sets details side by side, leaving out those that are missing. */
-export function joined(...details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** "±4 m" as the device measures it, "≈6 m" as estimated from the gateway's HDOP, or "±?". */
 export function accuracyReadout({ accuracyM, source }: Fix, { t, format }: Wording): Quantity {
   const length = format.length(accuracyM);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import type { CallPosition } from '../../i18n/mayday';
 import { RADIO_DECIMALS } from '../../i18n/radioWords';
 import { figureStyles } from '../../theme';
@@ -26,7 +27,7 @@ export function HeldPositionCard({ position, onRefresh }: Props): ReactNode {
           {format.position(fix, RADIO_DECIMALS)}
         </Text>
         <Text variant="caption" color={old ? 'port' : 'muted'}>
-          {[format.utcTime(fix.t), format.age(ageMs)].join(' · ')}
+          {joined(format.utcTime(fix.t), format.age(ageMs))}
         </Text>
       </View>
       <IconButton

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { OWN_KINDS } from '../../lib/marks';
 import { Card, Note } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { useMarkActions } from '../marks/useMarkActions';
 import { useOwnMarks } from '../marks/useOwnMarks';
 import { HarbourRow, MarkRow } from '../places/PlaceRow';

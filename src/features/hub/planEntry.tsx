@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { momentText } from '../../i18n/planText';
 import { Note } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { PlanTotals } from '../plan/PlanTotals';
 import { usePlan } from '../plan/usePlan';
 import { usePlannedRoute } from '../plan/usePlannedRoute';

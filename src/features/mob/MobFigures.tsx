@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { pointerTo, type MobEvent } from '../../lib/mob';
 import { figureStyles, space } from '../../theme';
 import { Card, Figure, Fitted, Note, Text } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { PointerDial } from './PointerDial';
 import { useElapsed } from './useElapsed';
 

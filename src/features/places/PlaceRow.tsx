@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { markName } from '../../i18n/placeNames';
 import { distanceNm } from '../../lib/geo/sphere';
 import type { Harbour } from '../../lib/harbour';
@@ -12,7 +13,6 @@ import { symbolOf, type OwnMark } from '../../lib/marks';
 import { GLYPHS } from '../../map/icons/glyphs';
 import { radius, space, useTheme } from '../../theme';
 import { Icon, Row, Text, type IconName } from '../../ui';
-import { joined } from '../cockpit/readouts';
 
 type Handling = Pick<ComponentProps<typeof Row>, 'onPress' | 'menu' | 'selected'>;
 type Props = Handling & {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { momentText } from '../../i18n/planText';
 import type { Plan } from '../../lib/plan/plan';
 import { radius, space, useTheme } from '../../theme';
 import { Text, Touchable } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import type { PlanChoice } from './usePlanSheets';
 
 type BoxProps = { label: string; value: string; testID: string; onPress: (() => void) | null };

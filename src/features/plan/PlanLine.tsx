@@ -4,12 +4,12 @@ import { StyleSheet, View, type TextStyle } from 'react-native';
 import type { Waypoint } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
 import { lightText, newDayText, planWindText } from '../../i18n/planText';
 import type { Plan } from '../../lib/plan/plan';
 import { figureStyles, iconSize, space } from '../../theme';
 import { Icon, Text } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
 import { GateDetails } from './GateDetails';
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { sourceText } from '../../i18n/windText';
 import { MINUTE_MS } from '../../lib/measures';
 import type { Plan } from '../../lib/plan/plan';
 import { Text } from '../../ui';
-import { joined } from '../cockpit/readouts';
 
 type Props = { plan: Plan; withWind: boolean };
 

@@ -7,11 +7,11 @@ import { TIDE_KINDS } from '../../../contract/tides';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { backendText } from '../../i18n/backendText';
+import { joined } from '../../i18n/joined';
 import { unsteadyText } from '../../i18n/unsteadyText';
 import { distanceNm } from '../../lib/geo/sphere';
 import { stationsNear } from '../../lib/tide/stored';
 import { Columns, Note, QuantityField, RadioList, Segmented, Text } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { useTides } from '../tides/useTides';
 import type { WaypointValues } from './waypointForm';
 

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-nat
 
 import type { LatLon, Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { bearingDeg, distanceNm } from '../../lib/geo/sphere';
 import { figureStyles, space, touch } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
-import { joined } from '../cockpit/readouts';
 
 const FIGURE_WIDTH = 42;
 

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import type { Quantity } from '../../i18n/format/quantity';
+import { joined } from '../../i18n/joined';
 import { pathLengthNm } from '../../lib/geo/sphere';
-import { joined } from '../cockpit/readouts';
 
 /** A route's length, and one line that gives it with the number of waypoints. */
 export function useRouteSize(waypoints: readonly LatLon[]): { length: Quantity; line: string } {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { LANGUAGE_NAMES } from '../../i18n/locale';
 import { Card, Row } from '../../ui';
 import { useSyncSummary } from '../sync/useSyncSummary';
@@ -17,7 +18,7 @@ export function TopicList({ selected, onOpen }: Props): ReactNode {
   const { appearance, night } = useStore(useServices().settings.state);
   const summaries: Record<Topic, string> = {
     language: LANGUAGE_NAMES[language],
-    units: MEASURES.map(format.unit).join(' · '),
+    units: joined(...MEASURES.map(format.unit)),
     appearance: t(night ? 'settings.night.title' : `settings.appearance.${appearance}`),
     charts: t('settings.charts.summary'),
     alarms: t('settings.alarms.summary'),

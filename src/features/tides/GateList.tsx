@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { backendText } from '../../i18n/backendText';
+import { joined } from '../../i18n/joined';
 import { unsteadyText } from '../../i18n/unsteadyText';
 import { gateStateAt, gateWindows, NEAR_GATE_NM } from '../../lib/tide/gates';
 import { overlap, spanOf } from '../../lib/tide/prediction';
 import { figureStyles, space } from '../../theme';
 import { Card, Note, Text } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { lackText, ruleText } from '../../i18n/tideText';
 import type { GateView } from './useGates';
 import type { ShownDays } from './useShownDays';

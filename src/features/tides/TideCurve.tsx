@@ -4,11 +4,11 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { LatLon } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { clamp, MINUTE_MS } from '../../lib/measures';
 import { levelAt, spanOf, type Span } from '../../lib/tide/prediction';
 import { space, touch } from '../../theme';
 import { Button, Figure, steppedByKeys } from '../../ui';
-import { joined } from '../cockpit/readouts';
 import { AXIS_WIDTH, plotHeight, TidePlot, type Lane } from './TidePlot';
 
 const STEP_MS = 10 * MINUTE_MS;

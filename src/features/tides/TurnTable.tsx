@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TideCache } from '../../../contract/tides';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { isNegligible, turnsIn, type Span } from '../../lib/tide/prediction';
 import { figureStyles, space, touch } from '../../theme';
 import { Card, Icon, Text } from '../../ui';
-import { joined } from '../cockpit/readouts';
 
 type Props = { tide: TideCache; span: Span };
 

@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import type { Quantity } from '../../../i18n/format/quantity';
+import { joined } from '../../../i18n/joined';
 import type { Wording } from '../../../i18n/wording';
 import { isLowFuel } from '../../../lib/fuel/tank';
 import type { FuelState } from '../../../services/fuel';
 import { Gauge } from '../../../ui';
-import { joined } from '../readouts';
 import { Instrument } from './Instrument';
 import type { InstrumentProps } from './props';
 

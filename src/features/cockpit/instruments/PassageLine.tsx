@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
+import { joined } from '../../../i18n/joined';
 import { goToName } from '../../../i18n/placeNames';
 import { MAX_FONT_SCALE, space } from '../../../theme';
 import { Icon, Text, Touchable } from '../../../ui';
-import { joined, passageProgress, passageTitle } from '../readouts';
+import { passageProgress, passageTitle } from '../readouts';
 import { type InstrumentProps } from './props';
 
 /** The leg and how far the boat is off it, or with no route, where the boat is. */

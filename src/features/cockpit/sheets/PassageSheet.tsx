@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
+import { joined } from '../../../i18n/joined';
 import type { Wording } from '../../../i18n/wording';
 import { stepIndex } from '../../../lib/route/passage';
 import { Sheet, Text } from '../../../ui';
-import { joined, passageProgress } from '../readouts';
+import { passageProgress } from '../readouts';
 import { PassageControls } from './PassageControls';
 import { RunCard } from './RunCard';
 

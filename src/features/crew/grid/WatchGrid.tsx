@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CrewMember } from '../../../../contract/records';
 import { useWording } from '../../../hooks/useWording';
+import { joined } from '../../../i18n/joined';
 import { coverOf } from '../../../lib/crew/cover';
 import type { Turn } from '../../../lib/crew/schedule';
 import { covers, minuteOfDay, overlap } from '../../../lib/timeOfDay';
 import { space } from '../../../theme';
 import { Card, Text } from '../../../ui';
-import { joined } from '../../cockpit/readouts';
 import { CoverLegend } from './CoverLegend';
 import { HourAxis } from './HourAxis';
 import { Lane } from './Lane';
