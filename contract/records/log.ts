@@ -15,7 +15,7 @@ export const MANOEUVRES = [
 export type Manoeuvre = (typeof MANOEUVRES)[number];
 
 /** What happened, as a code: it is worded when shown. */
-export const logEventSchema = z.discriminatedUnion('type', [
+const logEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('manoeuvre'), manoeuvre: z.enum(MANOEUVRES) }),
   z.object({ type: z.literal('hourly') }),
   z.object({ type: z.literal('custom') }),

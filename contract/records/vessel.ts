@@ -52,7 +52,7 @@ export const tankSchema = z.object({
 export type Tank = z.infer<typeof tankSchema>;
 
 /** What a level rests on, in UTC milliseconds. */
-export const reckoningSchema = z.object({
+const reckoningSchema = z.object({
   /** When the skipper last filled the tank or set its level. */
   statedAt: z.number(),
   /** That was only the level given when the tank was first described. */

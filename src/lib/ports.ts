@@ -33,7 +33,7 @@ export type NotificationText = { title: string; body: string };
 export type BackgroundLimit = 'location' | 'precision' | 'refused';
 
 /** Keeps the app running and the readings coming while the screen is locked. */
-export type Background = {
+type Background = {
   /** Android shows the text for as long as the watch lasts. Null ends the watch. */
   keepWatch(text: NotificationText | null): void;
   /** Reports at once and on each change what stands in the way. */

@@ -19,7 +19,7 @@ export const gatewayAddressSchema = z.object({
 });
 export type GatewayAddress = z.infer<typeof gatewayAddressSchema>;
 
-export const aisLimitsSchema = z.object({
+const aisLimitsSchema = z.object({
   cpaNm: z.number().min(0.05).max(5),
   tcpaMin: z.number().min(1).max(60),
 });

@@ -19,7 +19,7 @@ type Stage =
   | { stage: 'refused'; refusal: Refusal }
   | { stage: 'summary'; plan: Plan };
 
-export type ImportJob = Stage & { fileName: string };
+type ImportJob = Stage & { fileName: string };
 
 export type GpxImport = {
   state: Readable<{ job: ImportJob | null }>;

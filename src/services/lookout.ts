@@ -15,7 +15,7 @@ import { createCollisionWatch } from './collisionWatch';
 import type { Logbook } from './logbook';
 import type { Position } from './position';
 
-export type LookoutState = {
+type LookoutState = {
   /** Ranked by danger, and renewed once a second. */
   targets: Target[];
   selectedMmsi: string | null;

@@ -5,7 +5,7 @@ import type { Base } from './base';
 import type { Logbook } from './logbook';
 import type { Position } from './position';
 
-export type Fall = Pick<MobEvent, 't' | 'position'>;
+type Fall = Pick<MobEvent, 't' | 'position'>;
 
 export type Mob = {
   state: Readable<{ event: MobEvent | null }>;

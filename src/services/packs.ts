@@ -21,7 +21,7 @@ const ERASE_AFTER_MS = 15 * SECOND_MS;
 const RUNNING = { status: 'downloading', failure: null } as const;
 const CANCELLED = { status: 'failed', failure: 'cancelled' } as const;
 
-export type PacksState = {
+type PacksState = {
   packs: ChartPack[];
   /** Goes up when tiles have been added or erased, so that the chart reads them anew. */
   revision: number;

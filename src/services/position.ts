@@ -8,7 +8,7 @@ import type { Base } from './base';
 
 const SAVE_FIX_MS = 30_000;
 
-export type PositionState = {
+type PositionState = {
   /** The last known fix, however old. */
   fix: Fix | null;
   /** Whether figures may be derived from it. */

@@ -17,13 +17,13 @@ import type { Base } from './base';
 import { createEngineMeter } from './engineMeter';
 import type { Position } from './position';
 
-export type RecorderState = Omit<Progress, 'distanceNm'> & {
+type RecorderState = Omit<Progress, 'distanceNm'> & {
   track: Track | null;
   /** Null after a restart, until the earlier points have been read. */
   distanceNm: number | null;
 };
 
-export type TrackTotals = Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
+type TrackTotals = Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
 
 export type Recorder = {
   state: Readable<RecorderState>;

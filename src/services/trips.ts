@@ -12,7 +12,7 @@ import type { Base } from './base';
 /** Long after the offer to undo has gone. */
 const ERASE_AFTER_MS = HOUR_MS;
 
-export type TripsState = {
+type TripsState = {
   /** The saved tracks, newest first. */
   saved: Track[];
   /** The one that the cockpit's chart draws. */

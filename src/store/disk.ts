@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Readable } from './readable';
 import { createStoredFile, type FileDevice, type FileTrouble, type StoredFile } from './storedFile';
 
-export type DiskState = {
+type DiskState = {
   /** Some change is held only in memory. */
   writeFailed: boolean;
   /** What the user has still to be told. */

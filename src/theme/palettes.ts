@@ -20,7 +20,7 @@ const day = {
   scrim: '#0f243873',
 };
 
-export type Colors = typeof day;
+type Colors = typeof day;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {

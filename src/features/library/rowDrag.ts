@@ -13,7 +13,7 @@ const LONGEST_STEP_MS = 50;
 /** A finger that only rests on a handle moves nothing. */
 const SLOP_PX = 6;
 
-export type Move = { entry: Entry; from: Place; to: Place };
+type Move = { entry: Entry; from: Place; to: Place };
 
 type DragState = {
   /** The row whose handle is pressed. It is held once the pointer has moved. */

@@ -7,7 +7,7 @@ import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';
 import { quantity, unknownQuantity, type Quantity, type UnitName } from './quantity';
 
 /** "2 h 05" with the unit "min". `parts` has each figure with its own unit. */
-export type Duration = Quantity & { parts: Quantity[] };
+type Duration = Quantity & { parts: Quantity[] };
 
 /** Times and dates are in the device's time zone. */
 export type TimeFormat = {

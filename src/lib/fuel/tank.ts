@@ -11,7 +11,7 @@ const LEAST_CALIBRATION_L = 20;
 const LEAST_CALIBRATION_SHARE = 0.1;
 
 export type Refuel = { litres: number; toFull: boolean };
-export type CalibrationSkip = 'partFill' | 'tooLittleUsed' | NonNullable<Tank['flaw']>;
+type CalibrationSkip = 'partFill' | 'tooLittleUsed' | NonNullable<Tank['flaw']>;
 export type Calibration = { factor: number; skipped: CalibrationSkip | null };
 
 export function fullTank(tankL: number, calibrationFactor: number, at: string): Tank {

@@ -25,7 +25,7 @@ export type PlannedTrack = Planned & {
   startMs: number | null;
   summary: TrackSummary;
 };
-export type PlannedMark = Planned & Pick<OwnMark, 'lat' | 'lon' | 'kind' | 'symbol' | 'note'>;
+type PlannedMark = Planned & Pick<OwnMark, 'lat' | 'lon' | 'kind' | 'symbol' | 'note'>;
 
 /** Something in the file that cannot be added as it stands. */
 export type Problem =

@@ -3,7 +3,7 @@ import type { Entry } from './entries';
 /** In a folder or at the top level, and before a sibling or last. */
 export type Place = { folderId: string | null; beforeId: string | null };
 
-export type DropMark = 'above' | 'below' | 'into';
+type DropMark = 'above' | 'below' | 'into';
 
 /** Where a dragged row would land, and the row that shows it. */
 export type Drop = { place: Place; markedId: string; mark: DropMark };

@@ -27,7 +27,7 @@ export type Guidance = {
   cutsTurn: boolean;
 };
 
-export function correctionFor(wantedDeg: number, courseDeg: number): Correction {
+function correctionFor(wantedDeg: number, courseDeg: number): Correction {
   const turnDeg = wrap180(wantedDeg - courseDeg);
   const deg = Math.round(Math.abs(turnDeg));
   return { deg, side: deg === 0 ? 'onCourse' : turnDeg < 0 ? 'port' : 'starboard' };

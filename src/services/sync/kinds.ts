@@ -35,7 +35,7 @@ export type Kind<T extends Stamp = Stamp> = {
 
 export type Kinds = ReadonlyMap<string, Kind>;
 
-export function isFinished(track: Track | undefined): boolean {
+function isFinished(track: Track | undefined): boolean {
   return track?.status === 'saved' && typeof track.summary?.distanceNm === 'number';
 }
 
