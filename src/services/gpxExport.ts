@@ -3,7 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Mark, Route, Track } from '../../contract/records';
 import { tripName } from '../i18n/tripName';
 import { safeFileName } from '../lib/fileName';
-import { GPX_MEDIA_TYPE, gpxFile, markElement, routeElement, trackElement } from '../lib/gpx/write';
+import {
+  GPX_MEDIA_TYPE,
+  gpxFile,
+  markElement,
+  MAX_POINTS_WITH_MOTION,
+  routeElement,
+  trackElement,
+} from '../lib/gpx/write';
 import { inOrder } from '../lib/library/order';
 import type { Readable } from '../store/readable';
 import { readPart } from '../store/trackPoints';
@@ -48,9 +55,11 @@ export function createGpxExport({ device, stores }: Base, wording: CurrentWordin
       ),
     ];
     const partCount = tracks.reduce((sum, track) => sum + partsOf(track), 0);
+    const pointCount = tracks.reduce((sum, { summary }) => sum + (summary?.pointCount ?? 0), 0);
+    const withMotion = pointCount <= MAX_POINTS_WITH_MOTION;
     let partsDone = 0;
     for (const track of tracks) {
-      const element = trackElement(tripName(track, wording.state.getState()));
+      const element = trackElement(tripName(track, wording.state.getState()), withMotion);
       for (let part = 0; part < partsOf(track); part++, partsDone++) {
         if (partsDone > 0)
           state.setState({ job: { stage: 'writing', done: partsDone / partCount } });

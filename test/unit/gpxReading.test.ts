@@ -149,11 +149,21 @@ test('any route and track read back as they were written', () => {
     .string({ unit: fc.constantFrom(...'a &<>"\']é⛵𝄞;#') })
     .map((text) => text.trim());
   const t = fc.option(fc.integer({ min: 1, max: Date.UTC(2099, 0) }));
-  const places = fc.array(fc.record({ name, lat: degrees(90), lon: degrees(180), t }));
+  const tenths = fc.option(fc.nat(3599).map((n) => n / 10));
+  const places = fc.array(
+    fc.record({ name, lat: degrees(90), lon: degrees(180), t, kn: tenths, deg: tenths }),
+  );
   fc.assert(
     fc.property(name, places, (title, waypoints) => {
-      const points = waypoints.map((at, index) => [at.t, at.lat, at.lon, null, null, index >> 2]);
-      const track = trackElement(title);
+      const points = waypoints.map((at, index) => [
+        at.t,
+        at.lat,
+        at.lon,
+        at.kn,
+        at.deg,
+        index >> 2,
+      ]);
+      const track = trackElement(title, true);
       track.add(points);
       expect(
         read(gpxFile([routeElement({ name: title, waypoints }, title), track.text()])),

@@ -4,7 +4,7 @@ import { gpxFile, trackElement } from '../../src/lib/gpx/write';
 import { readGpx } from '../readGpx';
 
 function readBack(name, ...parts) {
-  const element = trackElement(name);
+  const element = trackElement(name, true);
   parts.forEach(element.add);
   return readGpx(gpxFile([element.text()]));
 }

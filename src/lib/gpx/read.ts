@@ -1,7 +1,7 @@
 import type { Gate, LatLon, TrackPoint } from '../../../contract/records';
 import type { Steps } from '../steps';
 import { GpxRefused, MAX_POINTS } from './refusal';
-import { gateOf, nameOf, noteOf, positionOf, utcMsOf } from './values';
+import { gateOf, magnitudeOf, nameOf, noteOf, positionOf, utcMsOf } from './values';
 import { visitXml } from './xml';
 
 /** Texts that the file lacks are empty, and a position that makes no sense is null. */
@@ -78,7 +78,16 @@ function addTrack(list: GpxTrack[]): Scope {
   list.push(track);
   let segment = 0;
   const time: Scope = { text: (text) => void (points[points.length - 1][0] = utcMsOf(text)) };
-  const point: Scope = { child: (name) => (name === 'time' ? time : IGNORED) };
+  const extensions: Scope = {
+    child(name, { kn, deg }) {
+      if (name === 'motion')
+        points[points.length - 1].splice(3, 2, magnitudeOf(kn), magnitudeOf(deg));
+      return IGNORED;
+    },
+  };
+  const point: Scope = {
+    child: (name) => (name === 'time' ? time : name === 'extensions' ? extensions : IGNORED),
+  };
   const scope: Scope = {
     child(name, attributes, line) {
       if (name === 'trkpt') {

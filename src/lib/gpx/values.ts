@@ -23,6 +23,12 @@ export function positionOf(attributes: Record<string, string>): LatLon | null {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
 
+/** A speed or a course. */
+export function magnitudeOf(text?: string): number | null {
+  const value = decimalOf(text);
+  return value >= 0 && Number.isFinite(value) ? value : null;
+}
+
 export function gateOf(attributes: Record<string, string>, station = ''): Gate | undefined {
   return gateSchema.safeParse({
     stationId: station.trim() || null,

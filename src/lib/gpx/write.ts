@@ -5,7 +5,7 @@ import { symOf } from './symbols';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 
-const NAMESPACE = 'xmlns:alidade="urn:alidade:gpx"';
+const NAMESPACES = 'xmlns="http://www.topografix.com/GPX/1/1" xmlns:alidade="urn:alidade:gpx"';
 /** XML cannot carry these even as references: most controls, and halves of surrogate pairs. */
 const ILLEGAL = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 /** Smaller numbers are written with an exponent, which GPX does not allow. */
@@ -38,13 +38,13 @@ function gateExtension(gate: Gate | undefined): string {
   if (!gate) return '';
   const hours = `reference="${gate.reference}" before="${gate.hoursBefore}" after="${gate.hoursAfter}"`;
   const station = textElement('alidade:station', gate.stationId);
-  return `<extensions ${NAMESPACE}><alidade:gate ${hours}>${station}</alidade:gate></extensions>`;
+  return `<extensions><alidade:gate ${hours}>${station}</alidade:gate></extensions>`;
 }
 
 /** GPX has no folders or tidal gates, so they travel in extensions that other programs pass over. */
 export function routeElement({ name, waypoints }: Route, folder?: string): string {
   const extensions = folder
-    ? `<extensions ${NAMESPACE}>${textElement('alidade:folder', folder)}</extensions>\n`
+    ? `<extensions>${textElement('alidade:folder', folder)}</extensions>\n`
     : '';
   const points = waypoints.map((point) =>
     pointElement(
@@ -57,16 +57,30 @@ export function routeElement({ name, waypoints }: Route, folder?: string): strin
   return `<rte>\n${textElement('name', name)}\n${extensions}${points.join('')}</rte>`;
 }
 
+/** With speeds and courses, a file of more track points would be too large to import again. */
+export const MAX_POINTS_WITH_MOTION = 300_000;
+
+function motionExtension([, , , sogKn, cogDeg]: TrackPoint): string {
+  if (sogKn === null && cogDeg === null) return '';
+  return `<extensions><alidade:motion kn="${sogKn ?? ''}" deg="${cogDeg ?? ''}"/></extensions>`;
+}
+
 /** Takes a track part by part, so that a long one holds nothing else up. */
 export type TrackElement = { add(points: readonly TrackPoint[]): void; text(): string };
 
-export function trackElement(name: string): TrackElement {
+export function trackElement(name: string, withMotion: boolean): TrackElement {
   const parts: string[] = [];
   let last: TrackPoint | null = null;
 
   function write(point: TrackPoint): string {
     const [t, lat, lon] = point;
-    const element = pointElement('trkpt', lat, lon, t === null ? '' : `<time>${isoTime(t)}</time>`);
+    const time = t === null ? '' : `<time>${isoTime(t)}</time>`;
+    const element = pointElement(
+      'trkpt',
+      lat,
+      lon,
+      withMotion ? time + motionExtension(point) : time,
+    );
     const breaks = last !== null && !inOneSegment(last, point);
     last = point;
     return breaks ? `</trkseg>\n<trkseg>\n${element}` : element;
@@ -85,7 +99,7 @@ export function trackElement(name: string): TrackElement {
 export function gpxFile(elements: readonly string[]): string {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Alidade" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<gpx version="1.1" creator="Alidade" ${NAMESPACES}>`,
     ...elements,
     '</gpx>\n',
   ].join('\n');
