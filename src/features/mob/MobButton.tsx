@@ -42,7 +42,7 @@ export function MobButton({ large, testID = 'mob-hold' }: Props): ReactNode {
       testID={testID}
       style={[styles.button, large && styles.large, { backgroundColor: colors.alarm }]}
     >
-      <HoldRing progress={progress} />
+      <HoldRing progress={progress} above={!large} />
       <Icon name="lifebuoy" size={large ? 'lg' : 'md'} color="onAlarm" />
       <Fitted centred>
         <Text
