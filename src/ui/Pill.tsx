@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Tighter than the scale's steps, so that three pills share a line on a small phone. */
+const TRIM = 2;
+
 type Props = {
   label: string;
   /** For screen readers, where the label is shortened. */
@@ -72,8 +75,8 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
+    gap: space.sm - TRIM,
+    paddingHorizontal: space.md - TRIM,
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     borderWidth: 1,

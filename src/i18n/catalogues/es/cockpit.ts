@@ -64,7 +64,7 @@ export const cockpit: Translation<'cockpit'> = {
   },
   engineOn: {
     full: 'Motor en marcha',
-    brief: 'en marcha',
+    brief: 'marcha',
   },
   engineOff: {
     full: 'Motor parado',

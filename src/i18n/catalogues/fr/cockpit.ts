@@ -64,11 +64,11 @@ export const cockpit: Translation<'cockpit'> = {
   },
   engineOn: {
     full: 'Moteur en marche',
-    brief: 'en marche',
+    brief: 'marche',
   },
   engineOff: {
     full: 'Moteur arrêté',
-    brief: 'arrêté',
+    brief: 'arrêt',
   },
   position: {
     none: 'Pas de position',

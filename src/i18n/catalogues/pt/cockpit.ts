@@ -68,7 +68,7 @@ export const cockpit: Translation<'cockpit'> = {
   },
   engineOff: {
     full: 'Motor desligado',
-    brief: 'desligado',
+    brief: 'parado',
   },
   position: {
     none: 'Sem posição',
