@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { radius, space, useTheme, widths } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -16,11 +17,15 @@ type Props = {
 
 export function EmptyState({ icon, title, text, action }: Props): ReactNode {
   const { colors } = useTheme();
+  // On a phone on its side the picture would push the words out of view.
+  const low = useLayout().navigation === 'narrowRail';
   return (
     <View style={styles.state}>
-      <View style={[styles.badge, { backgroundColor: colors.raised }]}>
-        <Icon name={icon} size="lg" color="accent" />
-      </View>
+      {!low && (
+        <View style={[styles.badge, { backgroundColor: colors.raised }]}>
+          <Icon name={icon} size="lg" color="accent" />
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="heading" style={styles.words}>
         {title}
       </Text>

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { Card, Columns, Screen } from '../../ui';
 import { SettingsGear } from './SettingsGear';
 
 const COLUMN_WIDTH = 330;
+const LINK_WIDTH = 280;
 
 /** The row that leads to a screen, and a glimpse of that screen for where there is room. */
 export type HubEntry = { Link: ComponentType; Glimpse: ComponentType };
@@ -18,11 +20,11 @@ type Props = {
 
 /** The first screen of an area. */
 export function Hub({ title, entries }: Props): ReactNode {
-  const railed = useLayout().navigation !== 'tabBar';
+  const { navigation } = useLayout();
   // A hub stays mounted under other screens, where glimpses would be drawn each second for nobody.
   const focused = useIsFocused();
 
-  if (railed) {
+  if (navigation === 'rail') {
     return (
       <Screen title={title} wide>
         <Columns minWidth={COLUMN_WIDTH}>
@@ -43,6 +45,20 @@ export function Hub({ title, entries }: Props): ReactNode {
     );
   }
 
+  if (navigation === 'narrowRail') {
+    return (
+      <Screen title={title} wide>
+        <Columns minWidth={LINK_WIDTH}>
+          {entries.flat().map(({ Link }, place) => (
+            <Card key={place} list style={styles.tile}>
+              <Link />
+            </Card>
+          ))}
+        </Columns>
+      </Screen>
+    );
+  }
+
   return (
     <Screen title={title} actions={<SettingsGear />}>
       <Card list>
@@ -53,3 +69,5 @@ export function Hub({ title, entries }: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, justifyContent: 'center' } });
