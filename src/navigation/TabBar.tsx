@@ -25,7 +25,7 @@ export function TabBar(choice: AreaChoice): ReactNode {
     </View>
   );
   return (
-    <View style={[styles.bar, ground]}>
+    <View role="navigation" style={[styles.bar, ground]}>
       {half(TABBED_AREAS.slice(0, TABS_BEFORE_MOB))}
       <MobButton />
       {half(TABBED_AREAS.slice(TABS_BEFORE_MOB))}

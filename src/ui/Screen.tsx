@@ -10,7 +10,7 @@ import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
 
 /** A title that is someone's name for a thing may have 60 characters. Longer ones are set smaller. */
-const MAX_TITLE_LENGTH = 24;
+const MAX_TITLE_LENGTH = 21;
 const MAX_HEADING_LENGTH = 36;
 
 function variantFor({ length }: string): TextVariant {
@@ -60,6 +60,7 @@ export function Screen({
           {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
           <Text
             role="heading"
+            aria-level={1}
             variant={variantFor(title)}
             style={[styles.fill, !onBack && styles.firstInLine]}
           >
@@ -70,6 +71,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            style={Boolean(footer) && [styles.aboveFooter, { borderColor: colors.line }]}
             contentContainerStyle={[column, styles.body]}
           >
             {children}
@@ -94,6 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
+  aboveFooter: { borderBottomWidth: 1 },
   narrow: { maxWidth: widths.dialog },
   firstInLine: { marginLeft: space.md },
   body: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },

@@ -16,7 +16,7 @@ export function AlarmFrame({ underBanner, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const underStatusBar = useSounding() ? colors.alarm : colors.background;
   return (
-    <View style={styles.frame}>
+    <View role="main" style={styles.frame}>
       <View style={{ height: top, backgroundColor: underStatusBar }} />
       <InsetsTaken top>
         <AlarmBanner />

@@ -28,7 +28,10 @@ export function MenuBar(): ReactNode {
   }
 
   return (
-    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+    <View
+      role="banner"
+      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}
+    >
       <MenuStyle />
       <Text variant="heading" color="accent" style={styles.name}>
         Alidade

@@ -127,5 +127,11 @@ const styles = StyleSheet.create({
   day: { paddingHorizontal: space.lg, paddingTop: space.sm },
   light: { width: iconSize.sm, marginRight: -space.sm },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
-  below: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  // Drawn up to its waypoint, whose touch target is taller than its words.
+  below: {
+    marginTop: -space.xs,
+    pointerEvents: 'none',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
 });

@@ -7,8 +7,8 @@ export const marks: Translation<'marks'> = {
     name: 'Markierung',
     title: 'Markierungen',
     count: {
-      one: '%{count} Markierung',
-      other: '%{count} Markierungen',
+      one: '%{count}\u00a0Markierung',
+      other: '%{count}\u00a0Markierungen',
     },
     add: 'Neue Markierung',
     edit: 'Markierung bearbeiten',
@@ -17,8 +17,8 @@ export const marks: Translation<'marks'> = {
     name: 'Hafeneintrag',
     title: 'Hafeneinträge',
     count: {
-      one: '%{count} Hafeneintrag',
-      other: '%{count} Hafeneinträge',
+      one: '%{count}\u00a0Hafeneintrag',
+      other: '%{count}\u00a0Hafeneinträge',
     },
     add: 'Neuer Hafeneintrag',
     edit: 'Hafeneintrag bearbeiten',

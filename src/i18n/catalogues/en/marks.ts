@@ -5,8 +5,8 @@ export const marks = {
     name: 'Mark',
     title: 'Marks',
     count: {
-      one: '%{count} mark',
-      other: '%{count} marks',
+      one: '%{count}\u00a0mark',
+      other: '%{count}\u00a0marks',
     },
     add: 'New mark',
     edit: 'Edit mark',
@@ -15,8 +15,8 @@ export const marks = {
     name: 'Harbour entry',
     title: 'Harbour entries',
     count: {
-      one: '%{count} harbour entry',
-      other: '%{count} harbour entries',
+      one: '%{count}\u00a0harbour entry',
+      other: '%{count}\u00a0harbour entries',
     },
     add: 'New harbour entry',
     edit: 'Edit harbour entry',

@@ -7,8 +7,8 @@ export const marks: Translation<'marks'> = {
     name: 'Marca',
     title: 'Marcas',
     count: {
-      one: '%{count} marca',
-      other: '%{count} marcas',
+      one: '%{count}\u00a0marca',
+      other: '%{count}\u00a0marcas',
     },
     add: 'Nueva marca',
     edit: 'Editar marca',
@@ -17,8 +17,8 @@ export const marks: Translation<'marks'> = {
     name: 'Ficha de puerto',
     title: 'Fichas de puerto',
     count: {
-      one: '%{count} ficha de puerto',
-      other: '%{count} fichas de puerto',
+      one: '%{count}\u00a0ficha de puerto',
+      other: '%{count}\u00a0fichas de puerto',
     },
     add: 'Nueva ficha de puerto',
     edit: 'Editar ficha de puerto',

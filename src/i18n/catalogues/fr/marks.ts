@@ -7,8 +7,8 @@ export const marks: Translation<'marks'> = {
     name: 'Repère',
     title: 'Repères',
     count: {
-      one: '%{count} repère',
-      other: '%{count} repères',
+      one: '%{count}\u00a0repère',
+      other: '%{count}\u00a0repères',
     },
     add: 'Nouveau repère',
     edit: 'Modifier le repère',
@@ -17,8 +17,8 @@ export const marks: Translation<'marks'> = {
     name: 'Fiche de port',
     title: 'Fiches de port',
     count: {
-      one: '%{count} fiche de port',
-      other: '%{count} fiches de port',
+      one: '%{count}\u00a0fiche de port',
+      other: '%{count}\u00a0fiches de port',
     },
     add: 'Nouvelle fiche de port',
     edit: 'Modifier la fiche de port',

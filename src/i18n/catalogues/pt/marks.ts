@@ -7,8 +7,8 @@ export const marks: Translation<'marks'> = {
     name: 'Marca',
     title: 'Marcas',
     count: {
-      one: '%{count} marca',
-      other: '%{count} marcas',
+      one: '%{count}\u00a0marca',
+      other: '%{count}\u00a0marcas',
     },
     add: 'Nova marca',
     edit: 'Editar marca',
@@ -17,8 +17,8 @@ export const marks: Translation<'marks'> = {
     name: 'Ficha de porto',
     title: 'Fichas de porto',
     count: {
-      one: '%{count} ficha de porto',
-      other: '%{count} fichas de porto',
+      one: '%{count}\u00a0ficha de porto',
+      other: '%{count}\u00a0fichas de porto',
     },
     add: 'Nova ficha de porto',
     edit: 'Editar ficha de porto',
