@@ -53,6 +53,8 @@ test('a hold or a right click adds one point, and a finger drags it', async ({
 
   await touch('touchStart', [360, 210]);
   for (const step of [1, 2, 3]) await touch('touchMove', [360 - 50 * step, 210 + 50 * step]);
+  // Lifted at speed it would be a fling, and Chromium spends the next tap on stopping that.
+  await page.waitForTimeout(300);
   await touch('touchEnd');
   await expect(rows).toHaveText([/WP 1/, /180°/]);
 
