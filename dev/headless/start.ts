@@ -1,4 +1,4 @@
-import type { GatewayListener } from '../../src/lib/ports';
+import type { Device, GatewayListener } from '../../src/lib/ports';
 import { startServices, type Services } from '../../src/services/startServices';
 import { createManualClock, type ManualClock } from './clock';
 import { createHeadlessDevice } from './device';
@@ -6,11 +6,12 @@ import { createHeadlessDevice } from './device';
 type Headless = { services: Services; clock: ManualClock; send(sentences: string): void };
 
 /** The real services with default settings, listening to a gateway that `send` speaks for. */
-export async function startHeadless(startUtcMs: number): Promise<Headless> {
+export async function startHeadless(startUtcMs: number, parts: Partial<Device> = {}): Promise<Headless> {
   const clock = createManualClock(startUtcMs);
   let listener: GatewayListener | null = null;
   const services = await startServices({
     ...createHeadlessDevice(clock),
+    ...parts,
     gateway: {
       open(_, opened) {
         listener = opened;
