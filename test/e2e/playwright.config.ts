@@ -1,16 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
 import { chosenPorts } from '../../dev/launcher/ports';
+import { launchOptions } from './chromium';
 import { SIMULATOR_TAG, VIEWPORTS } from './fixtures';
 
 const baseURL = `http://localhost:${chosenPorts().app}`;
-
-// The headless shell comes first: it builds no window and toolbar around each test's page.
-const executablePath = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
-  .map((name) => which.sync(name, { nothrow: true }))
-  .find(Boolean);
-if (!executablePath) throw new Error('The browser tests need Chromium or Chrome on PATH.');
 
 export default defineConfig({
   outputDir: '../../.build/e2e',
@@ -35,7 +29,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-quic'] },
+    launchOptions: launchOptions(),
   },
   webServer: {
     command: 'npm run dev -- --export',
