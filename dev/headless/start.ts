@@ -6,7 +6,10 @@ import { createHeadlessDevice } from './device';
 type Headless = { services: Services; clock: ManualClock; send(sentences: string): void };
 
 /** The real services with default settings, listening to a gateway that `send` speaks for. */
-export async function startHeadless(startUtcMs: number, parts: Partial<Device> = {}): Promise<Headless> {
+export async function startHeadless(
+  startUtcMs: number,
+  parts: Partial<Device> = {},
+): Promise<Headless> {
   const clock = createManualClock(startUtcMs);
   let listener: GatewayListener | null = null;
   const services = await startServices({
