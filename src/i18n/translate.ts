@@ -27,7 +27,11 @@ export function createTranslate({ language, tag }: Locale, numerals: Numerals): 
     });
 
   // Nested, so that a placeholder called "scope" or "locale" is not taken for an option.
-  const translate = (key: string, values: Values = {}): string =>
+  const translate = (key: string, values: Values): string =>
     i18n.t(key, { count: values.count as number | undefined, values });
-  return translate as Translate;
+
+  // Every figure asks for its unit, so a text without values is looked up only once.
+  const fixed: Record<string, string> = {};
+  return ((key: string, values?: Values) =>
+    values ? translate(key, values) : (fixed[key] ??= translate(key, {}))) as Translate;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Waypoint } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
@@ -8,9 +8,9 @@ import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
 import { lightText, newDayText, planWindText } from '../../i18n/planText';
 import type { Plan } from '../../lib/plan/plan';
-import { figureStyles, iconSize, space } from '../../theme';
+import { iconSize, space } from '../../theme';
 import { Icon, Text } from '../../ui';
-import { LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
+import { LegFigure, LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
 import { GateDetails } from './GateDetails';
 
 const LIGHT_ICONS = {
@@ -21,8 +21,8 @@ const LIGHT_ICONS = {
 const ETA_WIDTH = { tight: 52, roomy: 62 };
 const WIND_WIDTH = 128;
 
-function useEtaColumn(): TextStyle {
-  return useFigureColumn(useLayout().split ? ETA_WIDTH.roomy : ETA_WIDTH.tight);
+function useEtaWidth(): number {
+  return useLayout().split ? ETA_WIDTH.roomy : ETA_WIDTH.tight;
 }
 
 type Props = {
@@ -42,7 +42,7 @@ export function PlanHead({
 }: Pick<Props, 'plan' | 'wind'> & { gripped: boolean }): ReactNode {
   const { t, format } = useWording();
   const column = useFigureColumn();
-  const etaColumn = useEtaColumn();
+  const etaColumn = useFigureColumn(useEtaWidth());
   const head = { variant: 'small', color: 'muted' } as const;
   return (
     <LegHead gripped={gripped}>
@@ -67,8 +67,7 @@ export function PlanHead({
 export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const column = useFigureColumn();
-  const etaColumn = useEtaColumn();
+  const etaWidth = useEtaWidth();
   const row = plan.rows[index];
   const newDay = newDayText(plan, index, wording);
   const eta = format.time(row.etaMs);
@@ -97,11 +96,11 @@ export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props):
             wind === 'beside' && forecast && `${t('plan.wind')} ${forecast}`,
           )}
         >
-          <Text style={[figureStyles.xs, etaColumn]}>{eta}</Text>
+          <LegFigure value={eta} width={etaWidth} />
           <View style={styles.light}>
             {row.light && <Icon {...LIGHT_ICONS[row.light]} size="sm" />}
           </View>
-          {plan.fuel && <Text style={[figureStyles.xs, column]}>{fuel?.value}</Text>}
+          {plan.fuel && <LegFigure value={fuel?.value} />}
           {wind === 'beside' && (
             <Text color="muted" style={styles.wind}>
               {forecast ?? UNKNOWN}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import type { LatLon, Waypoint } from '../../../contract/records';
@@ -18,6 +18,12 @@ export function useLegRowHeight(): number {
 export function useFigureColumn(width = FIGURE_WIDTH): TextStyle {
   return { minWidth: width * useWindowDimensions().fontScale, textAlign: 'right' };
 }
+
+type FigureProps = { value?: string; width?: number };
+
+export const LegFigure = memo(function LegFigure({ value, width }: FigureProps): ReactNode {
+  return <Text style={[figureStyles.xs, useFigureColumn(width)]}>{value}</Text>;
+});
 
 export function LegHead({ gripped, children }: Pick<Props, 'gripped' | 'children'>): ReactNode {
   const { t, format } = useWording();
@@ -63,7 +69,6 @@ export function LegRow({
 }: Props): ReactNode {
   const { t, format } = useWording();
   const height = useLegRowHeight();
-  const figure = [figureStyles.xs, useFigureColumn()];
   const leg = from && {
     bearing: format.bearing(bearingDeg(from, to)),
     distance: format.distance(distanceNm(from, to), 1),
@@ -87,8 +92,8 @@ export function LegRow({
       {to.gate && !children && <Icon name="waves" size="sm" color="accent" />}
       {leg && (
         <>
-          <Text style={figure}>{leg.bearing.value}</Text>
-          <Text style={figure}>{leg.distance.value}</Text>
+          <LegFigure value={leg.bearing.value} />
+          <LegFigure value={leg.distance.value} />
         </>
       )}
       {children}
