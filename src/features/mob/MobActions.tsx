@@ -55,4 +55,6 @@ export function MobActions(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.xs },
+});

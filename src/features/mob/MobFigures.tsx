@@ -12,28 +12,28 @@ import { Card, Figure, Fitted, Note, Text } from '../../ui';
 import { PointerDial } from './PointerDial';
 import { useElapsed } from './useElapsed';
 
+const LESSER_FIGURES = { rail: 'xxl', narrowRail: 'xl', tabBar: 'lg' } as const;
+
 type Props = { event: MobEvent };
 
 /** Where the person is, for how long, and how far those figures can be trusted. */
 export function MobFigures({ event }: Props): ReactNode {
   const { t, format } = useWording();
   const { helm, position } = useServices();
-  const large = useLayout().navigation === 'rail';
+  const { navigation } = useLayout();
+  const large = navigation === 'rail';
   const guidance = useStore(helm.state, (state) => state.guidance);
   const boat = useStore(position.state, (state) => state.fix);
   const elapsed = useElapsed(event.t);
   const place = event.position;
   const bearingDeg = guidance && guidance.bearingDeg;
-  const lesser = large ? 'xxl' : 'lg';
+  const lesser = LESSER_FIGURES[navigation];
 
   return (
     <>
-      <Card style={styles.way}>
-        <PointerDial
-          large={large}
-          pointer={boat && bearingDeg !== null ? pointerTo(bearingDeg, boat) : null}
-        />
-        <View style={styles.figures}>
+      <Card style={[styles.way, large && styles.roomy]}>
+        <PointerDial pointer={boat && bearingDeg !== null ? pointerTo(bearingDeg, boat) : null} />
+        <View style={[styles.figures, navigation === 'narrowRail' && styles.abreast]}>
           <Figure
             size={large ? 'giant' : 'xl'}
             label={t('cockpit.distance')}
@@ -73,6 +73,13 @@ export function MobFigures({ event }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   way: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  roomy: { gap: space.xxl },
   figures: { flex: 1, gap: space.xs },
+  abreast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: space.lg,
+  },
   place: { gap: space.xs, paddingVertical: space.md },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { space, useTheme, widths } from '../../theme';
 import { Icon, Text } from '../../ui';
@@ -17,12 +18,13 @@ export function MobFrame({ titled, footer, children }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const { right, bottom } = useSafeAreaInsets();
+  const low = useLayout().navigation === 'narrowRail';
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {titled && (
-        <View style={[styles.header, { backgroundColor: colors.alarm }]}>
+        <View style={[styles.header, low && styles.slim, { backgroundColor: colors.alarm }]}>
           <Icon name="lifebuoy" size="lg" color="onAlarm" />
-          <Text role="heading" variant="title" color="onAlarm" style={styles.fill}>
+          <Text role="heading" aria-level={1} variant="title" color="onAlarm" style={styles.fill}>
             {t('mob.title')}
           </Text>
         </View>
@@ -38,6 +40,7 @@ export function MobFrame({ titled, footer, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  slim: { paddingVertical: space.xs },
   column: { width: '100%', maxWidth: widths.columns, alignSelf: 'center', padding: space.md },
   body: {
     flexGrow: 1,

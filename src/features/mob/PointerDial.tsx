@@ -2,20 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon } from 'react-native-svg';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import type { Pointer } from '../../lib/mob';
 import { space, useTheme } from '../../theme';
 import { Text } from '../../ui';
 
 const TICKS_DEG = Array.from({ length: 12 }, (_, hour) => hour * 30);
+const MAX_WIDTHS = { rail: '100%', tabBar: 160, narrowRail: 112 } as const;
 
-type Props = { pointer: Pointer | null; large: boolean };
+type Props = { pointer: Pointer | null };
 
-export function PointerDial({ pointer, large }: Props): ReactNode {
+export function PointerDial({ pointer }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
+  const maxWidth = MAX_WIDTHS[useLayout().navigation];
   return (
-    <View testID="mob-pointer" style={[styles.column, !large && styles.small]}>
+    <View testID="mob-pointer" style={[styles.column, { maxWidth }]}>
       <View aria-hidden style={styles.dial}>
         <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
           <Circle r={98} fill="none" stroke={colors.line} strokeWidth={2.5} />
@@ -47,7 +50,6 @@ export function PointerDial({ pointer, large }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
-  small: { maxWidth: 160 },
   dial: { width: '100%', aspectRatio: 1 },
   caption: { textAlign: 'center' },
 });
