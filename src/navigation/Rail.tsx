@@ -24,7 +24,7 @@ export function Rail(choice: AreaChoice): ReactNode {
     paddingLeft: insets.left + margin,
   };
   return (
-    <View style={[styles.rail, ground]}>
+    <View role="navigation" style={[styles.rail, ground]}>
       <View role="tablist" style={{ gap: margin }}>
         {TABBED_AREAS.map((area) => (
           <AreaTab
@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   // Above the screens, which the MOB button's ring reaches over.
   rail: { borderRightWidth: 1, zIndex: 1 },
   tab: { width: 92, minHeight: touch.hurried + space.md },
-  narrowTab: { width: touch.hurried },
+  narrowTab: { minWidth: touch.hurried },
   foot: { marginTop: 'auto' },
 });
