@@ -31,7 +31,13 @@ export function Note({ text, tone = 'info', action, testID }: Props): ReactNode 
         <Text variant="caption" role={tone === 'error' ? 'alert' : undefined}>
           {text}
         </Text>
-        {action && <Button {...action} variant="secondary" style={styles.action} />}
+        {action && (
+          <Button
+            {...action}
+            variant="secondary"
+            style={[styles.action, { backgroundColor: colors.surface }]}
+          />
+        )}
       </View>
     </View>
   );

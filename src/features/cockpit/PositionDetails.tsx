@@ -7,39 +7,13 @@ import { useWording } from '../../hooks/useWording';
 import { figureStyles } from '../../theme';
 import { Card, Columns, Figure, Note, Row, Text } from '../../ui';
 import { accuracyReadout } from './readouts';
-
-/** What stands between this device and a position, and the way to mend it. */
-function AccessNote(): ReactNode {
-  const { t } = useWording();
-  const { state, request, openSettings } = useServices().position;
-  const { access, live } = useStore(state);
-  switch (access) {
-    case 'granted':
-      return !live && <Note tone="warning" text={t('cockpit.position.searching')} />;
-    case 'unasked':
-      return (
-        <Note
-          text={t('cockpit.position.unasked')}
-          action={{ label: t('firstRun.location.allow'), onPress: () => void request() }}
-        />
-      );
-    case 'denied':
-      return openSettings ? (
-        <Note
-          tone="warning"
-          text={t('cockpit.position.deniedOnDevice')}
-          action={{ label: t('cockpit.position.openSettings'), onPress: openSettings }}
-        />
-      ) : (
-        <Note tone="warning" text={t('cockpit.position.deniedInBrowser')} />
-      );
-  }
-}
+import { useAccessAdvice } from './useAccessAdvice';
 
 export function PositionDetails(): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { fix, live } = useStore(useServices().position.state);
+  const advice = useAccessAdvice();
   const now = useNow();
   return (
     <>
@@ -70,7 +44,7 @@ export function PositionDetails(): ReactNode {
           </Card>
         </>
       )}
-      <AccessNote />
+      {advice && <Note {...advice} />}
     </>
   );
 }

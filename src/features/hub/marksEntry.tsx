@@ -40,7 +40,7 @@ function NearestPlaces(): ReactNode {
   const { open, sheets } = useMarkActions('list');
   const { showHarbour } = usePlaceLinks();
   const places = [...marks, ...harbours].slice(0, NEAREST_PLACES);
-  if (places.length === 0) return <Note text={t('marks.empty')} />;
+  if (places.length === 0) return <Note text={t('marks.empty.text')} />;
   return (
     <>
       <Card list>

@@ -6,7 +6,7 @@ import { useWording } from '../../hooks/useWording';
 import type { Harbour } from '../../lib/harbour';
 import { OWN_KINDS, type OwnMark } from '../../lib/marks';
 import { space, useTheme } from '../../theme';
-import { Card, cardSlices, Note, SearchField, Text, type MenuItem } from '../../ui';
+import { Card, cardSlices, EmptyState, Note, SearchField, Text, type MenuItem } from '../../ui';
 import { HarbourRow, MarkRow, PositionRow } from '../places/PlaceRow';
 import { useFoundPlaces } from '../places/useFoundPlaces';
 
@@ -50,8 +50,12 @@ export function PlaceList({
         </Card>
       );
     }
-    if (query.trim() === '') return marks.length === 0 && <Note text={t('marks.empty')} />;
-    return sections.length === 0 && <Note text={t('marks.notFound')} />;
+    if (query.trim() !== '') return sections.length === 0 && <Note text={t('marks.notFound')} />;
+    const text = t('marks.empty.text');
+    if (sections.length > 0) return marks.length === 0 && <Note text={text} />;
+    return (
+      <EmptyState icon="map-marker-multiple-outline" title={t('marks.empty.title')} text={text} />
+    );
   }
 
   return (

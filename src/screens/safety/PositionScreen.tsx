@@ -1,19 +1,33 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { PositionDetails } from '../../features/cockpit/PositionDetails';
+import { useAccessAdvice } from '../../features/cockpit/useAccessAdvice';
+import { useServices } from '../../hooks/useServices';
 import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { Screen } from '../../ui';
+import { EmptyState, Screen } from '../../ui';
 
 type Props = StaticScreenProps<ShortcutParams | undefined>;
 
 export function PositionScreen(_: Props): ReactNode {
   const { t } = useWording();
   const { goBack } = useNavigation();
+  const known = useStore(useServices().position.state, ({ fix }) => fix !== null);
+  const advice = useAccessAdvice();
   return (
     <Screen title={t('common.position')} onBack={goBack}>
-      <PositionDetails />
+      {!known && advice ? (
+        <EmptyState
+          icon="crosshairs-question"
+          title={t('cockpit.position.none')}
+          text={advice.text}
+          action={advice.action}
+        />
+      ) : (
+        <PositionDetails />
+      )}
     </Screen>
   );
 }

@@ -43,8 +43,10 @@ export const marks: Translation<'marks'> = {
   details: 'Details',
   deleted: '„%{name}“ gelöscht',
   showAll: 'Alle Markierungen zeigen',
-  empty:
-    'Noch keine Markierungen. Drücken Sie lange auf die Karte, um eine Markierung oder einen Hafeneintrag anzulegen.',
+  empty: {
+    title: 'Noch keine Markierungen',
+    text: 'Drücken Sie lange auf die Karte, um eine Markierung oder einen Hafeneintrag anzulegen.',
+  },
   search: 'Suche',
   searchFor: 'Hafen, Markierung oder Position',
   notFound:

@@ -41,7 +41,10 @@ export const marks = {
   details: 'Details',
   deleted: '‘%{name}’ deleted',
   showAll: 'Show all marks',
-  empty: 'No marks yet. Press and hold the chart to add a mark or a harbour entry.',
+  empty: {
+    title: 'No marks yet',
+    text: 'Press and hold the chart to add a mark or a harbour entry.',
+  },
   search: 'Search',
   searchFor: 'Harbour, mark or position',
   notFound:

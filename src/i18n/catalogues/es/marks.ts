@@ -43,7 +43,10 @@ export const marks: Translation<'marks'> = {
   details: 'Detalles',
   deleted: 'Se ha eliminado «%{name}»',
   showAll: 'Mostrar todas las marcas',
-  empty: 'Aún no hay marcas. Mantén pulsada la carta para añadir una marca o una ficha de puerto.',
+  empty: {
+    title: 'Aún no hay marcas',
+    text: 'Mantén pulsada la carta para añadir una marca o una ficha de puerto.',
+  },
   search: 'Buscar',
   searchFor: 'Puerto, marca o posición',
   notFound:

@@ -43,8 +43,10 @@ export const marks: Translation<'marks'> = {
   details: 'Détails',
   deleted: 'Repère «\u00a0%{name}\u00a0» supprimé',
   showAll: 'Afficher tous les repères',
-  empty:
-    'Aucun repère pour l’instant. Faites un appui long sur la carte pour ajouter un repère ou une fiche de port.',
+  empty: {
+    title: 'Aucun repère pour l’instant',
+    text: 'Faites un appui long sur la carte pour ajouter un repère ou une fiche de port.',
+  },
   search: 'Rechercher',
   searchFor: 'Port, repère ou position',
   notFound:

@@ -43,8 +43,10 @@ export const marks: Translation<'marks'> = {
   details: 'Detalhes',
   deleted: 'Eliminou «%{name}»',
   showAll: 'Mostrar todas as marcas',
-  empty:
-    'Ainda não há marcas. Toque sem soltar na carta para adicionar uma marca ou uma ficha de porto.',
+  empty: {
+    title: 'Ainda não há marcas',
+    text: 'Toque sem soltar na carta para adicionar uma marca ou uma ficha de porto.',
+  },
   search: 'Procurar',
   searchFor: 'Porto, marca ou posição',
   notFound:
