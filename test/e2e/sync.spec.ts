@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, VIEWPORTS } from './fixtures';
-import { field, tap } from './fixtures/controls';
+import { field, shown, tap } from './fixtures/controls';
 import { skipChartDrawing } from './fixtures/graphics';
 import { watchProblems } from './fixtures/problems';
-import { CORNER, shown, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
+import { CORNER, SOUTH, startNewRoute, tapChart, WEST } from './routeSteps';
 
 const SYNC_CALLS = '**/sync/records*';
 
