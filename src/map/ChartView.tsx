@@ -18,6 +18,7 @@ import type { Size, Viewpoint } from './mercator';
 import type { Hit, Overlay } from './overlay';
 import { OUTLINE_MAX_ZOOM, worldOverlay } from './overlays/world';
 import { ScaleBar } from './ScaleBar';
+import { useCropped } from './useCropped';
 import { type Draggable, useDrag } from './useDrag';
 import { useHarbourOverlay } from './useHarbourOverlay';
 import { useRasters } from './useRasters';
@@ -84,7 +85,7 @@ export function ChartView(props: Props): ReactNode {
     return camera.state.subscribe(report);
   }, [camera, onRest]);
 
-  const drawn = [...overlays];
+  const drawn = [...useCropped(camera, overlays)];
   if (ready && farOut) drawn.push(worldOverlay());
   if (dragging) drawn.push(dragging.overlay);
 

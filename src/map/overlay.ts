@@ -56,5 +56,7 @@ export type Overlay = {
   id: string;
   features: Feature[];
   labels?: Label[];
+  /** Large and ever changing, so the renderer gets only the part near the view. One to a chart. */
+  crowded?: boolean;
   layers(ink: ChartColors): OverlayLayer[];
 };

@@ -84,7 +84,7 @@ export function WaypointList({
       style={[
         rowStyle?.(index),
         index === (held?.from ?? selectedIndex) && { backgroundColor: colors.raised },
-        { transform: [{ translateY: held ? shiftOf(index, held, tops) : 0 }] },
+        held && { transform: [{ translateY: shiftOf(index, held, tops) }] },
       ]}
     >
       {index > 0 && <View style={[styles.line, { backgroundColor: colors.line }]} />}

@@ -10,6 +10,9 @@ import type { Label, Overlay, OverlayLayer } from '../overlay';
 import { beaconLayers } from './distress';
 import { courseVector } from './vector';
 
+/** Up to this many, handing the renderer all of them each second costs little. */
+const CROWD = 100;
+
 type Standing = 'ais' | 'danger' | 'stale';
 type ByStanding = ['match', ['get', 'standing'], 'danger', string, 'stale', string, string];
 
@@ -85,5 +88,5 @@ export function targetsOverlay(
       labels.push({ position, text: nameOf(target), ink: standingOf(target), urgent });
     }
   }
-  return { id: 'targets', features, labels, layers };
+  return { id: 'targets', features, labels, layers, crowded: targets.length > CROWD };
 }
