@@ -10,7 +10,8 @@ async function makeWorker(): Promise<void> {
     globDirectory: 'dist',
     globPatterns: ['**/*'],
     // The default leaves out node_modules, which is in the path of every font.
-    globIgnores: [],
+    // These two are parts of jsPDF for printing HTML, which the app never loads.
+    globIgnores: ['**/{html2canvas,purify}-*.js'],
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [API_PATHS],

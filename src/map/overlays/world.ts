@@ -1,5 +1,3 @@
-import atlas from 'world-atlas/land-50m.json';
-
 import { landPolygons } from '../land';
 import type { Overlay } from '../overlay';
 
@@ -8,11 +6,11 @@ export const OUTLINE_MAX_ZOOM = 7;
 
 let outline: Overlay | undefined;
 
-/** The coasts that show with no tiles at all. Unpacked when a chart first zooms out that far. */
+/** The coasts that show with no tiles at all. Loaded when a chart first zooms out that far. */
 export function worldOverlay(): Overlay {
   outline ??= {
     id: 'world',
-    features: landPolygons(atlas).map((coordinates) => ({
+    features: landPolygons(require('world-atlas/land-50m.json')).map((coordinates) => ({
       type: 'Feature',
       properties: {},
       geometry: { type: 'Polygon', coordinates },
