@@ -34,7 +34,8 @@ test('a long press adds a harbour entry, which is edited, restored and steered t
   await expect(page.getByTestId('helm-dtw')).toContainText('6.00');
   gateway.setBoat({ lat: 50.4, lon: -1.4, sogKn: 0, cogDeg: 0 });
   await expect(page.getByTestId('helm-arrived')).toBeVisible();
-  await tap(page, 'Done');
+  await tap(page, 'Keep recording');
+  await expect(page.getByTestId('pill-track')).toBeVisible();
 
   await tap(page, 'Go to');
   await page.getByRole('textbox').fill('lymington');

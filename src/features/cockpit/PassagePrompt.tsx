@@ -21,6 +21,11 @@ export function PassagePrompt(): ReactNode {
   const finish = useStore(helm.state, ({ goTo }) => (goTo ? helm.endGoTo : helm.stop));
   const recording = useStore(recorder.state, ({ track }) => track !== null);
 
+  function endTrip(): void {
+    finish();
+    endTrack();
+  }
+
   if (offer) {
     return (
       <ChartPrompt
@@ -48,8 +53,8 @@ export function PassagePrompt(): ReactNode {
     <ChartPrompt
       title={t('cockpit.arrived')}
       text={recording ? t('cockpit.track.goesOn') : null}
-      main={{ label: t('common.done'), onPress: finish }}
-      other={recording ? { label: t('cockpit.track.end'), onPress: endTrack } : null}
+      main={{ label: t(recording ? 'cockpit.track.keep' : 'common.done'), onPress: finish }}
+      other={recording ? { label: t('cockpit.track.end'), onPress: endTrip } : null}
       testID="helm-arrived"
     />
   );

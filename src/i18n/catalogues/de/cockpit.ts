@@ -54,6 +54,7 @@ export const cockpit: Translation<'cockpit'> = {
     pill: 'Track %{distance}',
     duration: 'Dauer',
     goesOn: 'Der Track wird aufgezeichnet, bis Sie ihn beenden.',
+    keep: 'Weiter aufzeichnen',
     end: 'Track beenden',
     ended: 'Track beendet',
   },

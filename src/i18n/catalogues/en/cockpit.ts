@@ -52,6 +52,7 @@ export const cockpit = {
     pill: 'Track %{distance}',
     duration: 'Time',
     goesOn: 'The track is recorded until you end it.',
+    keep: 'Keep recording',
     end: 'End track',
     ended: 'Track ended',
   },

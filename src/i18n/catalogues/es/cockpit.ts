@@ -54,6 +54,7 @@ export const cockpit: Translation<'cockpit'> = {
     pill: 'Track %{distance}',
     duration: 'Duración',
     goesOn: 'El track se graba hasta que lo finalices.',
+    keep: 'Seguir grabando',
     end: 'Finalizar track',
     ended: 'Track finalizado',
   },

@@ -54,6 +54,7 @@ export const cockpit: Translation<'cockpit'> = {
     pill: 'Trace %{distance}',
     duration: 'Durée',
     goesOn: 'La trace s’enregistre jusqu’à ce que vous la terminiez.',
+    keep: 'Poursuivre la trace',
     end: 'Terminer la trace',
     ended: 'Trace terminée',
   },

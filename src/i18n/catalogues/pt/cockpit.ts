@@ -54,6 +54,7 @@ export const cockpit: Translation<'cockpit'> = {
     pill: 'Trajeto %{distance}',
     duration: 'Duração',
     goesOn: 'O trajeto é gravado até o terminar.',
+    keep: 'Continuar a gravar',
     end: 'Terminar trajeto',
     ended: 'Trajeto terminado',
   },
