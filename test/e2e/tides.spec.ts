@@ -65,3 +65,16 @@ test('a waypoint becomes a tidal gate at the proposed station', async ({ page, o
   await locate(page, 'routes.editor.save').click();
   await untilStored(page, '","reference":"LW","hoursBefore":1,"hoursAfter":2.5');
 });
+
+test('a typed waypoint can be a gate at once, with a station near the typed position', async ({
+  page,
+  openExternal,
+}) => {
+  await openExternal('/voyage/routes');
+  for (const key of ['routes.new', 'routes.editor.byCoordinates', 'tides.form.gate'])
+    await locate(page, key).click();
+  await expect(field(page, 'Position')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Position').fill('49 41N 1 39W');
+  await locate(page, 'tides.form.gate').click();
+  await expect(page.getByRole('radio', { name: /Cherbourg/ })).toBeChecked();
+});

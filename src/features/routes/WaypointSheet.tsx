@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { LatLon } from '../../../contract/records';
@@ -32,12 +32,19 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
     gate: openedGate,
   });
   const { field: isGate } = useController({ control: form.control, name: 'isGate' });
+  // Taken when the gate is switched on, so that typing does not ask for a tide at each key.
+  const [gateAt, setGateAt] = useState(position);
   const save = (typed: WaypointValues): void =>
     onSave({ ...typed.position, name: typed.name, gate: typed.isGate ? typed.gate : undefined });
 
-  function switchGate(on: boolean): void {
-    // An error in a hidden field would block saving.
-    if (!on) form.setValue('gate', openedGate, { shouldValidate: true });
+  async function switchGate(on: boolean): Promise<void> {
+    if (on) {
+      if (!(await form.trigger('position', { shouldFocus: true }))) return;
+      setGateAt(form.getValues('position'));
+    } else {
+      // An error in a hidden field would block saving.
+      form.setValue('gate', openedGate, { shouldValidate: true });
+    }
     isGate.onChange(on);
   }
 
@@ -68,19 +75,15 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
         label={t('common.position')}
         autoFocus={!point}
       />
-      {position && (
-        <>
-          <Card list>
-            <SwitchRow
-              icon="waves"
-              title={t('tides.form.gate')}
-              value={isGate.value}
-              onChange={switchGate}
-            />
-          </Card>
-          {isGate.value && <GateFields form={form} position={position} />}
-        </>
-      )}
+      <Card list>
+        <SwitchRow
+          icon="waves"
+          title={t('tides.form.gate')}
+          value={isGate.value}
+          onChange={switchGate}
+        />
+      </Card>
+      {isGate.value && gateAt && <GateFields form={form} position={gateAt} />}
       {existing && (
         <Card list>
           <Row
