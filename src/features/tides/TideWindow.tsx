@@ -55,7 +55,7 @@ function BoatTide({ boat }: { boat: LatLon }): ReactNode {
   );
   const smallPrint = [
     joined(height, tide.datum),
-    format.distance(distanceNm(boat, tide), 1).text,
+    t('tides.away', { distance: format.distance(distanceNm(boat, tide), 1).text }),
     t('tides.unofficial'),
   ];
   return (
