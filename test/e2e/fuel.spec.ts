@@ -64,7 +64,11 @@ test('a part fill adds its litres and says why the factor stays', async ({
 }) => {
   await openExternal('/voyage/vessel');
   await tap(page, 'Refuel');
+  await field(page, 'Fuel taken on').fill('10');
+  const doubt = page.getByText('the tank has room for 34 L');
+  await expect(doubt).toBeVisible();
   await page.getByRole('switch', { name: 'Filled to full' }).click();
+  await expect(doubt).toBeHidden();
   await expect(page.getByText('The factor stays at 1.00. A part fill')).toBeVisible();
 
   await field(page, 'Fuel taken on').fill('200');

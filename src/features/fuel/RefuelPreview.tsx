@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Tank } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { calibrate, refuel } from '../../lib/fuel/tank';
+import { calibrate, isHardlyFull, refuel } from '../../lib/fuel/tank';
 import { isoTime } from '../../lib/measures';
 import { Card, Columns, Figure, Note, Text } from '../../ui';
 import { FACTOR_DECIMALS } from './CalibrationCard';
@@ -38,6 +38,15 @@ export function RefuelPreview({ tank, tankL, litres, toFull }: Props): ReactNode
           />
         )}
       </Columns>
+      {litres !== null && isHardlyFull(tank, tankL, { litres, toFull }) && (
+        <Note
+          tone="warning"
+          text={t('vessel.refuel.hardlyFull', {
+            volume: format.volume(tankL - tank.levelL).text,
+            toFull: t('vessel.refuel.toFull'),
+          })}
+        />
+      )}
       {skipped ? (
         <Note text={t(`vessel.refuel.skipped.${skipped}`, { factor })} />
       ) : (

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Tank } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { isLowFuel, LOW_FUEL_SHARE } from '../../lib/fuel/tank';
+import { isLowFuel, levelPercent, LOW_FUEL_SHARE } from '../../lib/fuel/tank';
 import { space } from '../../theme';
 import { Card, Columns, Figure, Gauge, Note, Text } from '../../ui';
 
@@ -32,7 +32,11 @@ export function TankCard({ tank, tankL }: Props): ReactNode {
           style={styles.litres}
           testID="tank-level"
         />
-        <Figure value={format.percent(share * 100).text} size="sm" color={color ?? 'muted'} />
+        <Figure
+          value={format.percent(levelPercent(share)).text}
+          size="sm"
+          color={color ?? 'muted'}
+        />
       </View>
       <Gauge fraction={share} label={t('vessel.tank.remaining')} color={color} thick />
       <Columns minWidth={120}>

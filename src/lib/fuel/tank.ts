@@ -36,15 +36,24 @@ export function burn(tank: Tank, calculatedL: number, estimated: boolean): Tank 
   };
 }
 
+function nozzleDoubtL(tankL: number): number {
+  return Math.min(LEAST_CALIBRATION_L, tankL * LEAST_CALIBRATION_SHARE);
+}
+
 export function calibrate(tank: Tank, tankL: number, { litres, toFull }: Refuel): Calibration {
-  const tooLittle =
-    tank.calculatedL < Math.min(LEAST_CALIBRATION_L, tankL * LEAST_CALIBRATION_SHARE);
+  const tooLittle = tank.calculatedL < nozzleDoubtL(tankL);
   const skipped = !toFull ? 'partFill' : (tank.flaw ?? (tooLittle ? 'tooLittleUsed' : null));
   if (skipped) return { factor: tank.calibrationFactor, skipped };
   return {
     factor: clamp((litres + tank.addedL) / tank.calculatedL, LEAST_FACTOR, GREATEST_FACTOR),
     skipped,
   };
+}
+
+/** So little has gone in that no factor explains a full tank: most likely this is a part fill. */
+export function isHardlyFull(tank: Tank, tankL: number, { litres, toFull }: Refuel): boolean {
+  const roomL = tankL - tank.levelL;
+  return toFull && litres < roomL * LEAST_FACTOR && roomL - litres >= nozzleDoubtL(tankL);
 }
 
 export function refuel(tank: Tank, tankL: number, taken: Refuel, at: string): Tank {
@@ -79,4 +88,10 @@ export function refit(tank: Tank, before: FuelSystem, after: FuelSystem): Tank {
 
 export function isLowFuel(share: number | null): boolean {
   return share !== null && share < LOW_FUEL_SHARE;
+}
+
+/** In whole per cent. A low tank is never rounded up to the limit that it has fallen below. */
+export function levelPercent(share: number): number {
+  const percent = Math.round(share * 100);
+  return isLowFuel(share) ? Math.min(percent, LOW_FUEL_SHARE * 100 - 1) : percent;
 }

@@ -6,7 +6,7 @@ import { useWording } from '../../../hooks/useWording';
 import type { Quantity } from '../../../i18n/format/quantity';
 import { joined } from '../../../i18n/joined';
 import type { Wording } from '../../../i18n/wording';
-import { isLowFuel } from '../../../lib/fuel/tank';
+import { isLowFuel, levelPercent } from '../../../lib/fuel/tank';
 import type { FuelState } from '../../../services/fuel';
 import { Gauge } from '../../../ui';
 import { Instrument } from './Instrument';
@@ -21,7 +21,7 @@ function restReadout(
     const invitation = t(vessel ? 'vessel.noFuel.setUp' : 'vessel.setUp');
     return { ...level, unit: `${invitation} ›`, spoken: invitation };
   }
-  const percent = format.percent(share * 100);
+  const percent = format.percent(levelPercent(share));
   const range = format.distance(rangeNm, 1);
   return {
     ...level,

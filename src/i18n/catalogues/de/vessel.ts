@@ -69,7 +69,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'An: Verbrauch wird erfasst',
     off: 'Aus: Verbrauch wird nicht erfasst',
-    makingWay: 'Gilt bei Motorbooten als an, solange sie fahren',
+    makingWay: 'Bei Motorbooten gilt der Motor als an, solange sie fahren',
   },
   level: {
     title: 'Tankinhalt korrigieren',
@@ -94,6 +94,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Tanken',
     amount: 'Getankte Menge',
     toFull: 'Vollgetankt',
+    hardlyFull:
+      'Rechnerisch passen %{volume} in den Tank. Ist er jetzt nicht voll, schalten Sie „%{toFull}“ aus.',
     levelAfter: 'Inhalt danach',
     newFactor: 'Neuer Faktor',
     basis:

@@ -63,7 +63,7 @@ export const vessel = {
     title: 'Engine',
     on: 'On: fuel is being counted',
     off: 'Off: no fuel is being counted',
-    makingWay: 'Counts as on while a motor boat makes way',
+    makingWay: 'A motor boat’s engine counts as on while it makes way',
   },
   level: {
     title: 'Set the level by hand',
@@ -88,6 +88,8 @@ export const vessel = {
     title: 'Refuel',
     amount: 'Fuel taken on',
     toFull: 'Filled to full',
+    hardlyFull:
+      'By calculation the tank has room for %{volume}. If it is not full now, turn off ‘%{toFull}’.',
     levelAfter: 'Level afterwards',
     newFactor: 'New factor',
     basis:

@@ -66,7 +66,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'En marcha: se cuenta el consumo',
     off: 'Parado: no se cuenta el consumo',
-    makingWay: 'En un barco a motor, se considera en marcha al navegar',
+    makingWay: 'En un barco a motor, el motor se considera en marcha al navegar',
   },
   level: {
     title: 'Corregir el nivel a mano',
@@ -91,6 +91,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Repostar',
     amount: 'Cantidad repostada',
     toFull: 'Depósito lleno',
+    hardlyFull:
+      'Según el cálculo, en el depósito caben %{volume} más. Si no ha quedado lleno, desactiva «%{toFull}».',
     levelAfter: 'Nuevo nivel',
     newFactor: 'Nuevo factor',
     basis:

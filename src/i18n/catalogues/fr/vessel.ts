@@ -67,7 +67,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Moteur',
     on: 'En marche\u00a0: la consommation est comptée',
     off: 'Arrêté\u00a0: la consommation n’est pas comptée',
-    makingWay: 'Considéré en marche tant qu’un bateau à moteur fait route',
+    makingWay: 'Sur un bateau à moteur qui fait route, le moteur est considéré en marche',
   },
   level: {
     title: 'Corriger le niveau à la main',
@@ -92,6 +92,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Ajouter du carburant',
     amount: 'Quantité ajoutée',
     toFull: 'Plein fait',
+    hardlyFull:
+      'D’après le calcul, il manque %{volume} dans le réservoir. S’il n’est pas plein, désactivez «\u00a0%{toFull}\u00a0».',
     levelAfter: 'Nouveau niveau',
     newFactor: 'Nouveau facteur',
     basis:

@@ -66,7 +66,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'Ligado: o consumo é contado',
     off: 'Desligado: o consumo não é contado',
-    makingWay: 'Num barco a motor, considera-se ligado ao navegar',
+    makingWay: 'Num barco a motor, o motor considera-se ligado ao navegar',
   },
   level: {
     title: 'Corrigir o nível à mão',
@@ -91,6 +91,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Abastecer',
     amount: 'Quantidade abastecida',
     toFull: 'Depósito atestado',
+    hardlyFull:
+      'Pelo cálculo, cabem mais %{volume} no depósito. Se não ficou cheio, desative «%{toFull}».',
     levelAfter: 'Novo nível',
     newFactor: 'Novo fator',
     basis:
