@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../hooks/useWording';
@@ -70,6 +70,8 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            // Safari's keyboard cannot otherwise scroll a body that holds only text.
+            {...Platform.select({ web: { tabIndex: 0 as const } })}
             keyboardShouldPersistTaps="handled"
             style={Boolean(footer) && [styles.aboveFooter, { borderColor: colors.line }]}
             contentContainerStyle={[column, styles.body]}
