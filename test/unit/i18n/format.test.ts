@@ -13,12 +13,12 @@ afterEach(() => jest.restoreAllMocks());
 test.each([
   ['en-GB', '6.4_kn 2.49_NM 3.1_L/h 72% 080°T 1_Jun_2025 12_s ago'],
   ['en-US', '6.4_kn 2.49_NM 3.1_L/h 72% 080°T Jun_1,_2025 12_s ago'],
-  ['de-AT', '6,4_kn 2,49_sm 3,1_l/h 72_% 080°rw 1._Juni_2025 vor 12_s'],
-  ['de-CH', '6.4_kn 2.49_sm 3.1_l/h 72_% 080°rw 1._Juni_2025 vor 12_s'],
-  ['es-ES', '6,4_kn 2,49_MN 3,1_l/h 72_% 080°v 1_jun_2025 hace 12_s'],
-  ['es-MX', '6.4_kn 2.49_MN 3.1_l/h 72_% 080°v 1_jun_2025 hace 12_s'],
-  ['pt-PT', '6,4_nós 2,49_MN 3,1_l/h 72% 080°v 1_jun._2025 há 12_s'],
-  ['pt-BR', '6,4_nós 2,49_MN 3,1_l/h 72% 080°v 1_de_jun._de_2025 há 12_s'],
+  ['de-AT', '6,4_kn 2,49_sm 3,1_L/h 72_% 080°rw 1._Juni_2025 vor 12_s'],
+  ['de-CH', '6.4_kn 2.49_sm 3.1_L/h 72_% 080°rw 1._Juni_2025 vor 12_s'],
+  ['es-ES', '6,4_kn 2,49_MN 3,1_L/h 72_% 080°v 1_jun_2025 hace 12_s'],
+  ['es-MX', '6.4_kn 2.49_MN 3.1_L/h 72_% 080°v 1_jun_2025 hace 12_s'],
+  ['pt-PT', '6,4_nós 2,49_MN 3,1_L/h 72% 080°v 1_jun._2025 há 12_s'],
+  ['pt-BR', '6,4_nós 2,49_MN 3,1_L/h 72% 080°v 1_de_jun._de_2025 há 12_s'],
   ['fr-FR', '6,4_nd 2,49_M 3,1_L/h 72_% 080°v 1er_juin_2025 il y a 12_s'],
 ])('%s writes figures its own way', (tag, expected) => {
   inZone(0);
