@@ -61,10 +61,11 @@ export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNod
   const expire = useEffectEvent(onDone);
   const wordedIn = useRef(language);
 
-  // Its text came ready worded, so it cannot follow a change of language.
+  // Its text came ready worded, so it cannot follow a change of language. An undo is worth more.
   useEffect(() => {
-    if (language !== wordedIn.current) expire();
-  }, [language]);
+    if (language !== wordedIn.current && !message.onUndo) expire();
+    wordedIn.current = language;
+  }, [language, message]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
