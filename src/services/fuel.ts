@@ -110,7 +110,7 @@ export function createFuel(
     const boat = vessel();
     if (boat?.fuel && ledger && countedTo) {
       const engine = { type: boat.type, switchedOn: switchedOnSinceCount };
-      const recording = recorder.state.getState().track !== null;
+      const recording = recorder.state.getState().track;
       const use = fuelBetween(countedTo, fix, boat.fuel, engine, recording);
       if (!use) return;
       const before = ledger.tank;

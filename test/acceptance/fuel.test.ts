@@ -188,3 +188,20 @@ test.each([
   app.fix({ lat: runNm / 60.04 });
   expect(tankOf(app).levelL).toBeCloseTo(levelL, 0);
 });
+
+test.each([
+  ['the journey from home', 'sail', 60, 20, 1000],
+  ['the journey from home', 'motor', 60, 20, 1000],
+  ['a run from the berth', 'motor', 6, 3600, 640],
+])(
+  'a track begun before the first fix: after %s a %s boat has the right level',
+  async (_, type, runNm, seconds, levelL) => {
+    const yesterday = await motoring({ tankL: 1000, type, engine: false });
+    yesterday.sail(11);
+    const app = await yesterday.restart(10 * 3600);
+    app.fuel.setEngine(true);
+    app.wait(seconds);
+    app.fix({ lat: runNm / 60.04 });
+    expect(tankOf(app).levelL).toBeCloseTo(levelL, 0);
+  },
+);

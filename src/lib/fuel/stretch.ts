@@ -1,8 +1,8 @@
-import type { FuelSystem, Vessel } from '../../../contract/records';
+import type { FuelSystem, Track, Vessel } from '../../../contract/records';
 import { LOST_FIX_MS, type Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
 import { HOUR_MS } from '../measures';
-import { curveLph } from './curve';
+import { curveLimitKn, curveLph } from './curve';
 
 /** A motor boat does not drift faster than this. */
 const UNDER_POWER_KN = 2;
@@ -28,7 +28,7 @@ export function fuelBetween(
   to: Fix,
   system: FuelSystem,
   engine: Engine,
-  recording: boolean,
+  recording: Pick<Track, 'startedAt'> | null,
 ): Use | null {
   const runNm = distanceNm(from, to);
   const elapsedMs = to.at - from.at;
@@ -46,6 +46,10 @@ export function fuelBetween(
 
   // With no track recording, the device may well have travelled without the boat.
   if (!recording) return NOTHING;
+  // So it did if the track began in the gap, too late for the boat to have come this far.
+  const recordedMs = to.t - Date.parse(recording.startedAt);
+  const reachNm = (curveLimitKn(system) * recordedMs) / HOUR_MS;
+  if (recordedMs < to.t - from.t && runNm > reachNm) return NOTHING;
   const fastestKn = Math.max(from.sogKn ?? 0, impliedKn);
   // A gap that began at the berth implies a crawl, however fast the boat has gone since it left.
   const seenRunning = isRunning(engine, Math.max(fastestKn, to.sogKn ?? 0));
