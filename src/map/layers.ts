@@ -65,7 +65,8 @@ export function iconLayer(
       'icon-size': ICON_SCALE,
       'icon-rotate': ['number', ['get', 'rotationDeg'], 0],
       'icon-allow-overlap': true,
-      'icon-padding': -ICON_MARGIN_PX,
+      // Android reads this as a list, and throws on a bare number.
+      'icon-padding': [-ICON_MARGIN_PX],
     },
     paint,
   };

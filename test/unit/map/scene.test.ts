@@ -182,3 +182,12 @@ test.each(['day', 'night'])('the whole %s scene is a valid MapLibre style', (pal
   };
   expect(validateStyleMin(style)).toEqual([]);
 });
+
+test('icons give their padding as a list, the only plain form that Android reads', () => {
+  const paddings = [boatOverlay(fix, false), targetsOverlay([], null, nameOf)]
+    .flatMap(({ layers }) => layers(ink))
+    .filter(({ type }) => type === 'symbol')
+    .map(({ layout }) => layout['icon-padding']);
+  expect(paddings).not.toEqual([]);
+  for (const padding of paddings) expect(padding).toEqual([expect.any(Number)]);
+});
