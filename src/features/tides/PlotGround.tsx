@@ -12,7 +12,7 @@ const SHADE = { day: 0, twilight: 0.5, night: 1 };
 const LIGHT_GROUND_SHARE = 0.33;
 /** The room that a time and a date need. */
 const TIME_WIDTH = 48;
-const DATE_WIDTH = 84;
+const DATE_WIDTH = 96;
 
 type Props = { plot: Plot; place: LatLon; top: number; floor: number };
 

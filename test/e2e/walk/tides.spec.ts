@@ -2,8 +2,15 @@ import { walk } from '../walker';
 
 const path = '/voyage/weather';
 
+/** Puts a midnight with one of the widest dates, "30. März 2020", near the curve's right edge. */
+async function restartBeforeWideDate({ page }) {
+  await page.clock.setSystemTime('2020-03-28T19:10:00Z');
+  await page.reload();
+}
+
 walk('tides', [
   { name: 'at the boat', path, shows: '#tide-curve' },
+  { name: 'wide date at the edge', path, steps: [restartBeforeWideDate], shows: '#tide-curve' },
   { name: 'no place', path, start: 'empty', shows: 'tides.place.none' },
   {
     name: 'gate fields',
