@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { FuelSystem, Tank, Vessel } from '../../contract/records';
+import type { FuelSystem, Tank, Track, Vessel } from '../../contract/records';
 import { reviveFix, type Fix } from '../lib/fix';
 import { fuelFigures, type FuelFigures } from '../lib/fuel/figures';
 import { charged, fitted, isOnlySetUp, openLedger } from '../lib/fuel/ledger';
 import { fuelBetween } from '../lib/fuel/stretch';
 import { fullTank, refuel, setLevel, type Refuel } from '../lib/fuel/tank';
-import { isoTime } from '../lib/measures';
+import { isoTime, MINUTE_MS } from '../lib/measures';
 import type { Draft } from '../store/collection';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
@@ -20,6 +20,8 @@ const VESSEL_ID = 'vessel';
 const SAVE_COUNT_MS = 10_000;
 /** A smaller estimate would be announced as 0.0 litres. */
 const LEAST_ANNOUNCED_L = 0.05;
+/** The longest that a receiver takes to find its position. */
+const FIRST_FIX_MS = 5 * MINUTE_MS;
 
 export type FuelState = FuelFigures & {
   vessel: Vessel | null;
@@ -106,12 +108,22 @@ export function createFuel(
     ledger = openLedger(ledger, tank, system, clock.now(), countedTo);
   }
 
+  /** A skipper who opens the app at the berth may end the track before the first fix has come. */
+  function trackUpTo({ t }: Fix): Track | null {
+    const justEnded = ({ endedAt }: Track): boolean =>
+      endedAt !== null && Math.abs(t - Date.parse(endedAt)) < FIRST_FIX_MS;
+    return (
+      recorder.state.getState().track ??
+      stores.tracks.state.getState().items.find(justEnded) ??
+      null
+    );
+  }
+
   function count(fix: Fix): void {
     const boat = vessel();
     if (boat?.fuel && ledger && countedTo) {
       const engine = { type: boat.type, switchedOn: switchedOnSinceCount };
-      const recording = recorder.state.getState().track;
-      const use = fuelBetween(countedTo, fix, boat.fuel, engine, recording);
+      const use = fuelBetween(countedTo, fix, boat.fuel, engine, trackUpTo(fix));
       if (!use) return;
       const before = ledger.tank;
       ledger = charged(ledger, use, countedTo, fix);
@@ -131,8 +143,12 @@ export function createFuel(
   });
   helm.onActivate(claim);
   position.onFix((fix) => {
+    const wasRunning = state.getState().engineRunning;
     count(fix);
     show();
+    // A motor boat starts its engine by getting under way. A phone in a car must not speak for it.
+    const aboard = fix.source === 'gateway' || recorder.state.getState().track !== null;
+    if (aboard && !wasRunning && state.getState().engineRunning && !reports.isPublishing()) claim();
   });
   position.onStale(show);
   pulse.every(SAVE_COUNT_MS, () => {

@@ -13,6 +13,7 @@ const LEAST_NEWS_L = 0.5;
 export type TankReports = {
   /** Publishes now, and from now on. */
   claim(ledger: Ledger, vessel: Vessel): void;
+  isPublishing(): boolean;
   /** Publishes, if that is this device's turn and there is news. `settled` does not wait. */
   keepUp(ledger: Ledger, vessel: Vessel, settled: boolean): void;
   /** The ledger after the other devices' reports. Taking one in again changes no figure. */
@@ -24,6 +25,8 @@ export function createTankReports({ device: { clock, newId }, stores }: Base): T
   const all = (): TankReport[] => tankReports.state.getState().items;
   const isOwn = ({ id }: TankReport): boolean => id === fuelCount.state.getState().reportId;
   const latestClaim = (): number => Math.max(0, ...all().map(({ claimedAt }) => claimedAt));
+  const ownIfLatest = (): TankReport | undefined =>
+    all().find((report) => isOwn(report) && report.claimedAt === latestClaim());
 
   function publish({ tank, reckoning, system }: Ledger, vessel: Vessel, claimedAt: number): void {
     const id = fuelCount.state.getState().reportId ?? newId();
@@ -33,9 +36,10 @@ export function createTankReports({ device: { clock, newId }, stores }: Base): T
 
   return {
     claim: (ledger, vessel) => publish(ledger, vessel, Math.max(clock.now(), latestClaim() + 1)),
+    isPublishing: () => ownIfLatest() !== undefined,
     keepUp(ledger, vessel, settled) {
-      const own = all().find(isOwn);
-      if (own?.claimedAt !== latestClaim()) return;
+      const own = ownIfLatest();
+      if (!own) return;
       if (Math.abs(ledger.tank.levelL - own.tank.levelL) < LEAST_NEWS_L) return;
       const due =
         settled ||

@@ -148,6 +148,16 @@ describe('counting', () => {
     },
   );
 
+  test('a gap is charged although its track was ended just before the fixes came back', async () => {
+    const app = await motoring();
+    app.fix(UNDER_WAY);
+    app.wait(590);
+    app.recorder.stop();
+    app.wait(10);
+    app.fix({ lat: 1 / 60.04 });
+    expect(tankOf(app).levelL).toBeCloseTo(40, 0);
+  });
+
   test('a gap with no track recording costs nothing', async () => {
     const app = await motoring();
     app.fix(UNDER_WAY);

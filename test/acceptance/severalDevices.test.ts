@@ -55,6 +55,27 @@ describe('fuel', () => {
     expect([tablet.raised.length, phone.raised.length]).toEqual([1, 1]);
   });
 
+  test.each(['with', 'without'])('two devices’ trips add up, %s a sync between', async (sync) => {
+    const { tablet, phone } = await aboard();
+    phone.recorder.start();
+    motor(30, [phone], [tablet]);
+    [tablet, phone].forEach((app) => app.wait(80));
+    if (sync === 'with') await exchange(tablet, phone);
+    tablet.recorder.start();
+    motor(40, [tablet], [phone]);
+    await lieStill(tablet, phone);
+    expect(levels(tablet)).toEqual([30]);
+    await lieStill(tablet, phone);
+    expect(levels(tablet, phone)).toEqual([30, 30]);
+  });
+
+  test('a phone that moves with no track or gateway changes no other gauge', async () => {
+    const { tablet, phone } = await aboard();
+    motor(30, [phone], [tablet]);
+    await lieStill(tablet, phone);
+    expect(levels(tablet)).toEqual([100]);
+  });
+
   test('a device with no fix is warned by a report', async () => {
     const { tablet, phone } = await aboard();
     motor(90, [tablet], [phone]);
