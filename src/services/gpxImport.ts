@@ -32,7 +32,10 @@ export type GpxImport = {
   close(): void;
 };
 
-export function createGpxImport({ device, stores }: Base, wording: CurrentWording): GpxImport {
+export function createGpxImport(
+  { device, stores, pulse }: Base,
+  wording: CurrentWording,
+): GpxImport {
   const state = createStore<{ job: ImportJob | null }>(() => ({ job: null }));
   /** The first is the open one. */
   const queue: { file: PickedFile }[] = [];
@@ -49,7 +52,7 @@ export function createGpxImport({ device, stores }: Base, wording: CurrentWordin
     for (const done of steps) {
       show({ stage, done });
       if (stage === 'storing') await stores.disk.flush();
-      await device.clock.nextTurn();
+      await pulse.nextTurn();
       if (queue[0] !== turn) return false;
     }
     return true;

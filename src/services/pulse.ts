@@ -14,6 +14,8 @@ export type Pulse = {
   onBeat: Listen<void>;
   /** Runs a task on the first beat after each interval. */
   every(intervalMs: number, task: () => void): void;
+  /** The clock's next turn, or the next beat while timers are paused. */
+  nextTurn(): Promise<void>;
 };
 
 export function createPulse(clock: Clock): Pulse {
@@ -36,6 +38,17 @@ export function createPulse(clock: Clock): Pulse {
     });
   }
 
+  function nextTurn(): Promise<void> {
+    return new Promise((resolve) => {
+      const stop = beats.listen(done);
+      function done(): void {
+        stop();
+        resolve();
+      }
+      void clock.nextTurn().then(done);
+    });
+  }
+
   clock.everySecond(() => beatAfter(SECOND_MS - TIMER_SLACK_MS));
-  return { beat: () => beatAfter(SECOND_MS), onBeat: beats.listen, every };
+  return { beat: () => beatAfter(SECOND_MS), onBeat: beats.listen, every, nextTurn };
 }

@@ -74,9 +74,10 @@ export type Services = Pick<
 /** Builds all that runs without a screen. Views only subscribe. */
 export async function startServices(device: Device): Promise<Services> {
   const { clock, newId, tiles, sound, notifications } = device;
-  const stores = await openStores(device);
-  const { disk, settings, routes, marks } = stores;
   const pulse = createPulse(clock);
+  // A large file is written in turns, which must go on with the screen locked.
+  const stores = await openStores({ ...device, clock: { ...clock, nextTurn: pulse.nextTurn } });
+  const { disk, settings, routes, marks } = stores;
   const alarms = createAlarms(sound);
   const base: Base = { device, stores, pulse, alarms, announcements: createSignal() };
 

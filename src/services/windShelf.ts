@@ -25,7 +25,7 @@ function without<T extends GridHead>(list: T[], { id }: GridHead): T[] {
   return list.filter((each) => each.id !== id);
 }
 
-export function createWindShelf({ device, stores: { disk, windIndex } }: Base): WindShelf {
+export function createWindShelf({ pulse, stores: { disk, windIndex } }: Base): WindShelf {
   const index = windIndex.state.getState;
   const state = createStore(() => ({ heads: index().heads, grids: [] as Grid[] }));
   const readings = new Map<string, Promise<void>>();
@@ -59,7 +59,7 @@ export function createWindShelf({ device, stores: { disk, windIndex } }: Base): 
   async function read(head: GridHead): Promise<void> {
     const grid = blankGrid(head);
     for (let part = 0; part < partCount(head); part++) {
-      if (part > 0) await device.clock.nextTurn();
+      if (part > 0) await pulse.nextTurn();
       await readPart(disk, grid, part);
     }
     if (index().heads.some(({ id }) => id === head.id)) hold(grid);
@@ -87,7 +87,7 @@ export function createWindShelf({ device, stores: { disk, windIndex } }: Base): 
       // A leftover until it is whole, so that the next start clears up after an interruption.
       remove(head);
       for (let part = 0; part < parts && goOn(part / parts); part++) {
-        if (part > 0) await device.clock.nextTurn();
+        if (part > 0) await pulse.nextTurn();
         writePart(disk, grid, part, answer);
       }
       // In use at once, but listed only when its files are safe.

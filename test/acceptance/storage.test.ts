@@ -95,6 +95,21 @@ test('on a full disk, steering and alarms go on, and all is written once there i
   expect(names(await app.restart())).toEqual(['A']);
 });
 
+test('a large file is written with the timers paused, for as long as fixes come', async () => {
+  const device = fakeDevice();
+  const { nextTurn } = device.clock;
+  device.clock.nextTurn = () => new Promise(() => {});
+  const app = await launch(device);
+  const points = Array.from({ length: 2000 }, (_, n) => [n / 77, n / 33]);
+  [...'ABCDEF'].forEach((name) => app.saveRoute(points, name));
+  await nextTurn();
+  expect(device.files.texts.has('routes.jsonl')).toBe(false);
+  device.clock.skip(1000);
+  app.fix();
+  await nextTurn();
+  expect(device.files.texts.get('routes.jsonl')).toContain('"name":"F"');
+});
+
 test('a deleted record stays deleted through a restart, and can be restored', async () => {
   const first = await launch();
   const { id } = first.saveRoute(LEG, 'A');

@@ -39,20 +39,8 @@ function noteLostRecords(ledger: SyncLedger, kinds: Kinds): void {
 export function createExchange(base: Base, ledger: SyncLedger, kinds: Kinds): Exchange {
   const { device, stores, pulse } = base;
 
-  /** Android pauses timers in the background, where only the pulse goes on. */
-  function nextTurn(): Promise<void> {
-    return new Promise((resolve) => {
-      const stop = pulse.onBeat(done);
-      function done(): void {
-        stop();
-        resolve();
-      }
-      void device.clock.nextTurn().then(done);
-    });
-  }
-
   const parts = createParts(stores, ledger);
-  const inbox = createInbox(stores, ledger, kinds, parts, nextTurn);
+  const inbox = createInbox(stores, ledger, kinds, parts, pulse.nextTurn);
   const outbox = createOutbox(device, ledger, kinds, parts);
   const uncheckedTrips = new Set(stores.tracks.versions.keys());
   let storing = Promise.resolve();
@@ -72,7 +60,7 @@ export function createExchange(base: Base, ledger: SyncLedger, kinds: Kinds): Ex
     for (const id of uncheckedTrips) {
       uncheckedTrips.delete(id);
       const track = stores.tracks.get(id);
-      if (track) await parts.checkWhole(track).then(nextTurn);
+      if (track) await parts.checkWhole(track).then(pulse.nextTurn);
     }
   }
 
