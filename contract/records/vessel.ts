@@ -60,6 +60,8 @@ const reckoningSchema = z.object({
   /** When and where that level, or the last use since, was counted. */
   countedAt: z.number(),
   position: latLonSchema.nullable(),
+  /** The spells under power since then whose use the level holds, in order. */
+  spells: z.array(z.object({ from: z.number(), to: z.number() })),
 });
 export type Reckoning = z.infer<typeof reckoningSchema>;
 

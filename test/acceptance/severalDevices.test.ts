@@ -69,6 +69,26 @@ describe('fuel', () => {
     expect(levels(tablet, phone)).toEqual([30, 30]);
   });
 
+  test('trips add up however often the devices took turns while offline', async () => {
+    const { tablet, phone } = await aboard();
+    for (const [atHelm, ashore] of [
+      [tablet, phone],
+      [phone, tablet],
+      [tablet, phone],
+      [phone, tablet],
+    ]) {
+      atHelm.fuel.setEngine(true);
+      motor(15, [atHelm], [ashore]);
+      atHelm.fuel.setEngine(false);
+      atHelm.fix({ sogKn: 0 });
+      [tablet, phone].forEach((app) => app.wait(600));
+    }
+    for (let round = 0; round < 3; round++) {
+      await lieStill(tablet, phone);
+      expect(levels(tablet, phone)).toEqual([40, 40]);
+    }
+  });
+
   test('a phone that moves with no track or gateway changes no other gauge', async () => {
     const { tablet, phone } = await aboard();
     motor(30, [phone], [tablet]);

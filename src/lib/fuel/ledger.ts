@@ -9,7 +9,7 @@ import {
 } from '../../../contract/records';
 import type { Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
-import { burnSchema, partAfter, withBurn, type Burn } from './burns';
+import { burnSchema, partAfter, partMissing, withBurn, withSpells, type Burn } from './burns';
 import type { Use } from './stretch';
 import { burn, refit } from './tank';
 
@@ -35,7 +35,7 @@ export function openLedger(
   return {
     tank,
     system,
-    reckoning: { statedAt, setUp: !before, countedAt: at, position },
+    reckoning: { statedAt, setUp: !before, countedAt: at, position, spells: [] },
     burns: [],
   };
 }
@@ -60,7 +60,12 @@ export function charged(ledger: Ledger, use: Use, from: Fix, to: Fix): Ledger {
   return {
     ...ledger,
     tank: burn(ledger.tank, due.calculatedL, estimated),
-    reckoning: { ...ledger.reckoning, countedAt: to.t, position },
+    reckoning: {
+      ...ledger.reckoning,
+      countedAt: to.t,
+      position,
+      spells: withSpells(ledger.reckoning.spells, [due]),
+    },
     burns: withBurn(ledger.burns, due),
   };
 }
@@ -84,14 +89,14 @@ function withFillsOf(ledger: Ledger, { addedL, lastRefuelAt }: Tank): Ledger {
 }
 
 /**
- * The reported level, less what this device has counted since. Unless the skipper has stated a newer
+ * The reported level, less what only this device has counted. Unless the skipper has stated a newer
  * level, use that was measured here is never given back: the reporter may have slept through it.
  */
 export function adopted(own: Ledger, { tank, reckoning, system }: TankReport): Ledger {
-  const burns = own.burns.flatMap((each) => partAfter(each, reckoning) ?? []);
+  const burns = own.burns.flatMap((each) => partMissing(each, reckoning) ?? []);
   const reported: Ledger = {
     ...own,
-    reckoning,
+    reckoning: { ...reckoning, spells: withSpells(reckoning.spells, burns) },
     burns,
     tank: burns.reduce(
       (left, { calculatedL, gap }) => burn(left, calculatedL, gap !== null),

@@ -7,7 +7,7 @@ import { curveLimitKn, curveLph } from './curve';
 /** A motor boat does not drift faster than this. */
 const UNDER_POWER_KN = 2;
 /** Farther than a boat swings at anchor. */
-const MOVED_ON_NM = 0.5;
+export const MOVED_ON_NM = 0.5;
 /** Without a speed, positions must be this far apart in time before their jitter averages out. */
 const IMPLIED_SPEED_MS = 10_000;
 
