@@ -8,6 +8,17 @@ export type Advice =
   /** No departure within a day does it, or the stored tides do not tell. */
   | { kind: 'none' | 'unknown' };
 
+/** The whole minutes within a day that lie on or beside an edge: nearest first, then later first. */
+function shiftsBeside(edgesMs: readonly number[]): number[] {
+  const minutes = edgesMs
+    .map((edgeMs) => Math.round(edgeMs / MINUTE_MS))
+    .flatMap((minute) => [minute - 1, minute, minute + 1]);
+  return [...new Set(minutes)]
+    .map((minute) => minute * MINUTE_MS)
+    .filter((shiftMs) => Math.abs(shiftMs) <= DAY_MS)
+    .sort((a, b) => Math.abs(a) - Math.abs(b) || b - a);
+}
+
 export function adviseDeparture(
   rows: readonly { gate: PlanGate | null }[],
   plannedMs: number,
@@ -16,20 +27,19 @@ export function adviseDeparture(
   const gates = rows.flatMap(({ gate }) => gate ?? []);
   if (!gates.some(({ state }) => state === 'closed')) return null;
   const judged = gates.flatMap((gate) =>
-    gate.tide ? { arrivalMs: gate.arrivalMs, stateAt: gateStates(gate.rule, gate.tide) } : [],
+    gate.tide ? { arrivalMs: gate.arrivalMs, ...gateStates(gate.rule, gate.tide) } : [],
   );
   if (judged.length < gates.length) return { kind: 'unknown' };
 
+  const edges = judged.flatMap(({ arrivalMs, edgesMs }) => edgesMs.map((ms) => ms - arrivalMs));
   let doubtful = false;
-  for (let byMs = MINUTE_MS; byMs <= DAY_MS; byMs += MINUTE_MS) {
-    for (const shiftMs of [byMs, -byMs]) {
-      const departureMs = plannedMs + shiftMs;
-      const meets = (state: 'closed' | null): boolean =>
-        judged.some(({ arrivalMs, stateAt }) => stateAt(arrivalMs + shiftMs) === state);
-      if (departureMs <= nowMs || meets('closed')) continue;
-      if (!meets(null)) return { kind: shiftMs > 0 ? 'later' : 'earlier', departureMs, byMs };
-      doubtful = true;
-    }
+  for (const shiftMs of shiftsBeside([nowMs - plannedMs, ...edges])) {
+    const departureMs = plannedMs + shiftMs;
+    const meets = (state: 'closed' | null): boolean =>
+      judged.some(({ arrivalMs, stateAt }) => stateAt(arrivalMs + shiftMs) === state);
+    if (departureMs <= nowMs || meets('closed')) continue;
+    if (meets(null)) doubtful = true;
+    else return { kind: shiftMs > 0 ? 'later' : 'earlier', departureMs, byMs: Math.abs(shiftMs) };
   }
   // Of a departure that has passed, less than the next day was tried.
   if (plannedMs < nowMs) return null;

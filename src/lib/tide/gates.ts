@@ -55,22 +55,31 @@ export function gateWindows(gate: Gate, tide: TideCache): Span[] {
 /** Null where it cannot be told: near the data's ends, a tide beyond them could open the gate. */
 type GateState = 'open' | 'closed' | null;
 
+type GateStates = {
+  stateAt(atMs: number): GateState;
+  /** The state changes at no other moment. */
+  edgesMs: number[];
+};
+
 /** Works the windows out once, for asking about many moments. */
-export function gateStates(gate: Gate, tide: TideCache): (atMs: number) => GateState {
-  if (isUnsteady(gate.reference, tide)) return () => null;
+export function gateStates(gate: Gate, tide: TideCache): GateStates {
+  if (isUnsteady(gate.reference, tide)) return { stateAt: () => null, edgesMs: [] };
   const windows = gateWindows(gate, tide);
-  const { fromMs, toMs } = spanOf(tide);
+  const stored = spanOf(tide);
   const certain = {
-    fromMs: fromMs + gate.hoursAfter * HOUR_MS,
-    toMs: toMs - gate.hoursBefore * HOUR_MS,
+    fromMs: stored.fromMs + gate.hoursAfter * HOUR_MS,
+    toMs: stored.toMs - gate.hoursBefore * HOUR_MS,
   };
-  return (atMs) => {
-    if (!isWithin({ fromMs, toMs }, atMs)) return null;
-    if (windows.some((open) => isWithin(open, atMs))) return 'open';
-    return isWithin(certain, atMs) ? 'closed' : null;
+  return {
+    stateAt(atMs) {
+      if (!isWithin(stored, atMs)) return null;
+      if (windows.some((open) => isWithin(open, atMs))) return 'open';
+      return isWithin(certain, atMs) ? 'closed' : null;
+    },
+    edgesMs: [stored, certain, ...windows].flatMap(({ fromMs, toMs }) => [fromMs, toMs]),
   };
 }
 
 export function gateStateAt(gate: Gate, tide: TideCache, atMs: number): GateState {
-  return gateStates(gate, tide)(atMs);
+  return gateStates(gate, tide).stateAt(atMs);
 }
