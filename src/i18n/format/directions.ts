@@ -47,8 +47,7 @@ export function createDirectionFormat(t: Translate, numerals: Numerals): Directi
     bearing(trueDeg) {
       if (!isKnown(trueDeg)) return unknown;
       const wholeDeg = wrap360(Math.round(trueDeg));
-      const bearing = quantity(t, 'degreesTrue', wholeDeg, `${padded(wholeDeg, 3)}°`);
-      return { ...bearing, text: `${bearing.value}${bearing.unit}` };
+      return quantity(t, 'degreesTrue', wholeDeg, `${padded(wholeDeg, 3)}°`, '');
     },
     angle(deg) {
       if (!isKnown(deg)) return unknown;

@@ -7,10 +7,23 @@ export type Quantity = { value: string; unit: string; text: string; spoken: stri
 export type UnitName = Exclude<keyof Catalogue['units'], 'ago' | 'unknown'>;
 
 /** `value` is `count` as it is written. */
-export function quantity(t: Translate, name: UnitName, count: number, value: string): Quantity {
+export function quantity(
+  t: Translate,
+  name: UnitName,
+  count: number,
+  value: string,
+  gap = NO_BREAK,
+): Quantity {
   const unit = t(`units.${name}.symbol`);
-  const spoken = t(`units.${name}.spoken`, { count });
-  return { value, unit, text: `${value}${NO_BREAK}${unit}`, spoken };
+  return {
+    value,
+    unit,
+    text: `${value}${gap}${unit}`,
+    // The plural costs more than all the rest, and most figures are not spoken.
+    get spoken() {
+      return t(`units.${name}.spoken`, { count });
+    },
+  };
 }
 
 export function unknownQuantity(t: Translate): Quantity {

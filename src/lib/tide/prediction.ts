@@ -20,20 +20,27 @@ export function overlap(a: Span, b: Span): Span | null {
   return shared.fromMs < shared.toMs ? shared : null;
 }
 
-/** Between the two nearest samples. Null outside the data. */
-export function levelAt({ curve }: TideCache, atMs: number): Level | null {
+/** How many of the curve's even steps lie before a moment. */
+function stepsTo({ curve }: TideCache, atMs: number): number {
   const firstMs = Date.parse(curve[0].t);
-  const steps = (atMs - firstMs) / (Date.parse(curve[1].t) - firstMs);
-  const [before, after] = [curve[Math.floor(steps)], curve[Math.ceil(steps)]];
+  return (atMs - firstMs) / (Date.parse(curve[1].t) - firstMs);
+}
+
+/** Between the two nearest samples. Null outside the data. */
+export function levelAt(tide: TideCache, atMs: number): Level | null {
+  const steps = stepsTo(tide, atMs);
+  const [before, after] = [tide.curve[Math.floor(steps)], tide.curve[Math.ceil(steps)]];
   if (!before || !after) return null;
   return { atMs, heightM: before.heightM + (after.heightM - before.heightM) * (steps % 1) };
 }
 
 /** The curve from edge to edge of a span, as far as the data reaches. */
 export function levelsIn(tide: TideCache, span: Span): Level[] {
+  const first = Math.max(0, Math.ceil(stepsTo(tide, span.fromMs)));
+  const end = Math.max(0, Math.floor(stepsTo(tide, span.toMs)) + 1);
   const inner = tide.curve
-    .map(({ t, heightM }) => ({ atMs: Date.parse(t), heightM }))
-    .filter(({ atMs }) => isWithin(span, atMs));
+    .slice(first, end)
+    .map(({ t, heightM }) => ({ atMs: Date.parse(t), heightM }));
   return [levelAt(tide, span.fromMs), ...inner, levelAt(tide, span.toMs)].filter(
     (level) => level !== null,
   );
