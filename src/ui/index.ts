@@ -40,7 +40,7 @@ export { Layer } from './sheets/Layer';
 export { MenuSheet, type MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';
-export { useSheetOpen } from './sheets/sheetStack';
+export { isSheetOpen, useSheetOpen } from './sheets/sheetStack';
 export { Toast, useToast, useToastUndo, type ToastMessage } from './sheets/Toast';
 export { useDismissKey } from './sheets/useDismissKey';
 export { Slider, SliderTrack } from './Slider';

@@ -39,6 +39,14 @@ test('menus work by keyboard, and act on the route in view', async ({ page, open
   expect((await download).suggestedFilename()).toMatch(/^near.*\.gpx$/);
   await page.keyboard.press('j');
   await expect(page.getByRole('dialog', { name: 'Join routes' })).toContainText('near 1-2?');
+  // Under a sheet, neither a key nor a menu acts.
+  await page.keyboard.press('Shift+D');
+  await item(page, 'View').click();
+  await expect(item(page, 'Night mode')).toBeDisabled();
+  await page.keyboard.press('Escape');
+  await tap(page, 'Close');
+  await item(page, 'View').click();
+  await expect(page.getByRole('menuitemcheckbox', { name: 'Night mode' })).not.toBeChecked();
   await page.keyboard.press('Escape');
 
   await item(page, 'Edit').click();

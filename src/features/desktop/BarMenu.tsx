@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
-import { Icon, Text } from '../../ui';
+import { Icon, Text, useSheetOpen } from '../../ui';
 import { COMMANDS, type CommandName, type Menu } from './commands';
 import { ariaKeys, printedKeys } from './keyNames';
 import { offers } from './useCommand';
@@ -14,7 +14,8 @@ type ItemProps = { name: CommandName; onChoose: (run?: () => void) => void };
 
 function Item({ name, onChoose }: ItemProps): ReactNode {
   const { t } = useWording();
-  const offer = useStore(offers, (all) => all.find((each) => each.name === name));
+  const offered = useStore(offers, (all) => all.find((each) => each.name === name));
+  const offer = useSheetOpen() ? undefined : offered;
   const { words, keys } = COMMANDS[name];
   const item = {
     className: 'menu-item',

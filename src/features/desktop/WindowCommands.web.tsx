@@ -11,23 +11,29 @@ import { useCommand } from './useCommand';
 import { useCommandKeys } from './useCommandKeys';
 import { usePlaceCommands } from './usePlaceCommands';
 
+/** Apart from the others, since every saved change renders it. */
+function ExportAllCommand(): ReactNode {
+  const { disabled, onPress } = useFullExport();
+  useCommand('exportAll', !disabled && onPress);
+  return null;
+}
+
 /** The commands that apply on every screen, the keys of all commands, and the file drop. */
 export function WindowCommands(): ReactNode {
   const { settings } = useServices();
   const night = useStore(settings.state, (state) => state.night);
-  const everything = useFullExport();
   const [listingKeys, setListingKeys] = useState(false);
 
   useCommandKeys();
   usePlaceCommands();
   useCommand('importGpx', useGpxImport().pick);
-  useCommand('exportAll', !everything.disabled && everything.onPress);
   useCommand('undo', useToastUndo());
   useCommand('night', () => settings.update({ night: !night }), night);
   useCommand('keys', () => setListingKeys(true));
 
   return (
     <>
+      <ExportAllCommand />
       <FileDrop />
       {listingKeys && <KeysSheet onClose={() => setListingKeys(false)} />}
     </>

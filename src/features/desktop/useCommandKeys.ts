@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../hooks/useServices';
+import { isSheetOpen } from '../../ui';
 import { commandFor } from './keys';
 import { offers } from './useCommand';
 
@@ -14,7 +15,7 @@ export function useCommandKeys(): void {
     function onKeyDown(event: KeyboardEvent): void {
       const typing = event.target instanceof Element && event.target.closest(TAKES_TYPING);
       // A focused chart answers + and - by itself.
-      if (typing || event.defaultPrevented) return;
+      if (typing || event.defaultPrevented || isSheetOpen()) return;
       const wanted = commandFor(event, settings.state.getState().characterKeys);
       const offer = offers.getState().find(({ name }) => name === wanted);
       if (!offer) return;

@@ -34,9 +34,11 @@ export function FormSheet<Values extends FieldValues>({
   children,
 }: Props<Values>): ReactNode {
   const { t } = useWording();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const state = useFormState({ control: form.control });
+  const { isDirty } = state;
   const [asking, setAsking] = useState(false);
-  const attempting = attempt && isSubmitting;
+  // Reading it subscribes to it, and a sheet that closes at once need not render first.
+  const attempting = attempt && state.isSubmitting;
   useUnloadGuard(isDirty);
 
   const submit = form.handleSubmit(async (values) => {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Layer } from './Layer';
-import { SheetStack } from './sheetStack';
+import { useSheetOpen } from './sheetStack';
 import { ShowToast, Toast, ToastHeight, ToastUndo, type ToastMessage } from './Toast';
 
 type Props = { children: ReactNode };
@@ -13,8 +13,7 @@ type Props = { children: ReactNode };
  * the alarm banner and the MOB button, and escape the night dimming.
  */
 export function SheetHost({ children }: Props): ReactNode {
-  const stack = useState<string[]>([]);
-  const sheetOpen = stack[0].length > 0;
+  const sheetOpen = useSheetOpen();
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [toastHeight, setToastHeight] = useState(0);
 
@@ -26,15 +25,13 @@ export function SheetHost({ children }: Props): ReactNode {
   return (
     <View style={styles.fill}>
       <ShowToast value={setToast}>
-        <SheetStack value={stack}>
-          <ToastHeight value={toast ? toastHeight : 0}>
-            <PortalProvider>
-              <Layer covered={sheetOpen} style={styles.fill}>
-                <ToastUndo value={toast?.onUndo && undo}>{children}</ToastUndo>
-              </Layer>
-            </PortalProvider>
-          </ToastHeight>
-        </SheetStack>
+        <ToastHeight value={toast ? toastHeight : 0}>
+          <PortalProvider>
+            <Layer covered={sheetOpen} style={styles.fill}>
+              <ToastUndo value={toast?.onUndo && undo}>{children}</ToastUndo>
+            </Layer>
+          </PortalProvider>
+        </ToastHeight>
       </ShowToast>
       {toast && (
         <Toast

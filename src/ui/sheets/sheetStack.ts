@@ -1,30 +1,24 @@
-import {
-  createContext,
-  useContext,
-  useId,
-  useLayoutEffect,
-  type Dispatch,
-  type SetStateAction,
-} from 'react';
+import { useId, useLayoutEffect } from 'react';
+import { createStore, useStore } from 'zustand';
 
 /** The ids of the open sheets, from the bottom up. */
-export const SheetStack = createContext<[string[], Dispatch<SetStateAction<string[]>>] | null>(
-  null,
-);
+const stack = createStore<string[]>(() => []);
 
-export function useSheetOpen(): boolean {
-  return Boolean(useContext(SheetStack)?.[0].length);
+export function isSheetOpen(): boolean {
+  return stack.getState().length > 0;
+}
+
+/** Always false unless it `matters`, which spares the caller a render for every sheet. */
+export function useSheetOpen(matters = true): boolean {
+  return useStore(stack, () => matters && isSheetOpen());
 }
 
 /** Joins the stack of open sheets, and tells whether a later one lies on top. */
 export function useCovered(): boolean {
   const id = useId();
-  const stack = useContext(SheetStack);
-  if (!stack) throw new Error('A sheet needs a SheetHost around it');
-  const [ids, setIds] = stack;
   useLayoutEffect(() => {
-    setIds((open) => [...open, id]);
-    return () => setIds((open) => open.filter((other) => other !== id));
-  }, [id, setIds]);
-  return ids.slice(0, -1).includes(id);
+    stack.setState((open) => [...open, id], true);
+    return () => stack.setState((open) => open.filter((other) => other !== id), true);
+  }, [id]);
+  return useStore(stack, (ids) => ids.slice(0, -1).includes(id));
 }
