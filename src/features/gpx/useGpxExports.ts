@@ -8,6 +8,7 @@ import { tripName } from '../../i18n/tripName';
 import type { Selection } from '../../services/gpxExport';
 import type { MenuItem } from '../../ui';
 import { useOwnMarks } from '../marks/useOwnMarks';
+import { useRoutes } from '../routes/useRoutes';
 
 const hasPoints = ({ summary }: Track): boolean => Boolean(summary?.pointCount);
 
@@ -28,7 +29,7 @@ export function useRouteExport(route: Route | undefined): MenuItem {
 }
 
 export function useFolderExport({ id, name }: Folder): MenuItem {
-  const { items } = useStore(useServices().routes.state);
+  const items = useRoutes();
   return useExport('gpx.export.folder', name, {
     routes: items.filter(({ folderId }) => folderId === id),
   });
@@ -45,10 +46,10 @@ export function useMarksExport(): MenuItem {
 }
 
 export function useFullExport(): MenuItem {
-  const { routes, trips } = useServices();
+  const { trips } = useServices();
   return useExport('gpx.export.all', 'Alidade', {
     marks: useOwnMarks(),
-    routes: useStore(routes.state).items,
+    routes: useRoutes(),
     tracks: useStore(trips.state).saved.filter(hasPoints),
   });
 }

@@ -12,6 +12,7 @@ import { TankCard } from '../fuel/TankCard';
 import { RouteRow } from '../routes/RouteRow';
 import { useActiveRouteId } from '../routes/useActiveRouteId';
 import { useRouteLinks } from '../routes/useRouteLinks';
+import { useRoutes } from '../routes/useRoutes';
 import { VESSEL_ICONS } from '../vessel/vesselIcons';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
@@ -24,7 +25,7 @@ const NEWEST_ROUTES = 3;
 function RoutesLink(): ReactNode {
   const { t } = useWording();
   const { openRoutes } = useShortcuts();
-  const { items } = useStore(useServices().routes.state);
+  const items = useRoutes();
   const activeId = useActiveRouteId();
   const name = items.find(({ id }) => id === activeId)?.name ?? null;
   const count = items.length;
@@ -44,7 +45,7 @@ function RoutesLink(): ReactNode {
 function NewestRoutes(): ReactNode {
   const { t } = useWording();
   const { toNewRoute } = useRouteLinks();
-  const newest = useStore(useServices().routes.state).items.slice(-NEWEST_ROUTES).reverse();
+  const newest = useRoutes().slice(-NEWEST_ROUTES).reverse();
   const activeId = useActiveRouteId();
   return (
     <>

@@ -1,12 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { Route } from '../../../contract/records';
-import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { inOrder } from '../../lib/library/order';
 import { closestPair, partnersFor } from '../../lib/route/combine';
 import { Note, Sheet, Text } from '../../ui';
+import { useRoutes } from '../routes/useRoutes';
 import { JoinForm } from './JoinForm';
 import { RouteChoices } from './RouteChoices';
 
@@ -19,7 +18,7 @@ type Props = {
 /** Asks which routes to join, then previews the result and saves it as a new route. */
 export function JoinSheet({ route, onClose }: Props): ReactNode {
   const { t } = useWording();
-  const { items } = useStore(useServices().routes.state);
+  const items = useRoutes();
   const [first, setFirst] = useState(route);
   const [second, setSecond] = useState<Route>();
   const choices = useMemo(

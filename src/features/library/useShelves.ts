@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { shelve, type Shelf } from '../../lib/library/entries';
+import { useRoutes } from '../routes/useRoutes';
 
 export function useShelves(): Shelf[] {
-  const services = useServices();
-  const folders = useStore(services.folders.state).items;
-  const routes = useStore(services.routes.state).items;
+  const folders = useStore(useServices().folders.state).items;
+  const routes = useRoutes();
   return useMemo(() => shelve(folders, routes), [folders, routes]);
 }

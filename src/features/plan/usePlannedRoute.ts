@@ -1,16 +1,14 @@
-import { useStore } from 'zustand';
-
 import type { Route } from '../../../contract/records';
-import { useServices } from '../../hooks/useServices';
 import { useActiveRouteId } from '../routes/useActiveRouteId';
+import { useRoutes } from '../routes/useRoutes';
 
 /** The route that was chosen, or else the active one, or else the newest. */
 export function usePlannedRoute(chosenId?: string): Route | undefined {
-  const { items } = useStore(useServices().routes.state);
+  const routes = useRoutes();
   const activeId = useActiveRouteId();
   return (
-    items.find(({ id }) => id === chosenId) ??
-    items.find(({ id }) => id === activeId) ??
-    items.at(-1)
+    routes.find(({ id }) => id === chosenId) ??
+    routes.find(({ id }) => id === activeId) ??
+    routes.at(-1)
   );
 }

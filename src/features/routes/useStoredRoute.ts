@@ -1,9 +1,6 @@
-import { useStore } from 'zustand';
-
 import type { Route } from '../../../contract/records';
-import { useServices } from '../../hooks/useServices';
+import { useRoutes } from './useRoutes';
 
 export function useStoredRoute(id: string): Route | undefined {
-  const { routes } = useServices();
-  return useStore(routes.state, () => routes.get(id));
+  return useRoutes().find((route) => route.id === id);
 }
