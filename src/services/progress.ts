@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { STALE_FIX_MS, type Fix } from '../lib/fix';
 import { MINUTE_MS } from '../lib/measures';
-import type { PlanInput } from '../lib/plan/plan';
+import type { ReckoningInput } from '../lib/plan/reckoning';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
 import type { Helm } from './helm';
@@ -13,7 +13,9 @@ const AVERAGE_MS = 10 * MINUTE_MS;
 const REFRESH_MS = 5000;
 
 /** What is left of the active route, from the boat, at the speed that it has been making. */
-export type LiveStart = Pick<PlanInput, 'boat' | 'waypoints' | 'departureMs' | 'speedKn'>;
+export type LiveStart = Pick<ReckoningInput, 'boat' | 'waypoints' | 'speedKn'> & {
+  departureMs: number;
+};
 
 /** Null without a fresh fix or a waypoint to steer to. */
 export type Progress = Readable<{ start: LiveStart | null }>;

@@ -63,10 +63,15 @@ export async function openCollection<T extends Stamp>(
 
   function stamped(draft: Draft<T>, deleted: boolean): T {
     const id = draft.id ?? newId();
+    const stored = records.get(id);
     // Later than every version seen, even if the clock is slow or was set back.
-    const seen = [records.get(id)?.updatedAt, seenAt.get(id)];
+    const seen = [stored?.updatedAt, seenAt.get(id)];
     const stamp = Math.max(clock.now(), ...seen.map((at) => (at ? Date.parse(at) + 1 : 0)));
-    return schema.parse({ ...draft, id, updatedAt: isoTime(stamp), deleted });
+    const given: Record<string, unknown> = { ...draft, id, updatedAt: isoTime(stamp), deleted };
+    const record = schema.parse(given);
+    // Parsing copies. A field that was left alone stays the same object, so its views stay too.
+    for (const key in stored) if (given[key] === stored[key]) record[key] = stored[key];
+    return record;
   }
 
   function keep(changed: readonly T[], signal: Signal<T>): void {

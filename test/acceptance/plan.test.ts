@@ -1,9 +1,12 @@
+import fc from 'fast-check';
+
 import { departureSchema } from '../../src/features/plan/departureForm';
 import { fuelVerdict, gateText, newDayText, turnTexts } from '../../src/i18n/planText';
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../../src/lib/measures';
-import { computePlan } from '../../src/lib/plan/plan';
+import { gateStates } from '../../src/lib/tide/gates';
 import { launch, settle } from '../fakes/app';
 import { START } from '../fakes/device';
+import { planOf } from '../fakes/plan';
 import { launchOnline, predict } from '../fakes/tides';
 import { setZone } from '../fakes/zone';
 import { visible, wordingFor } from '../unit/i18n/support';
@@ -21,7 +24,7 @@ const stored = (fromH, days) => [
 const route = (...gates) =>
   gates.map((gate, i) => ({ id: `${i}`, name: `WP ${i}`, lat: 0, lon: i / 10, gate }));
 const plan = (input) =>
-  computePlan({
+  planOf({
     waypoints: route(undefined, GATE),
     departureMs: hours(-1),
     speedKn: 6,
@@ -134,6 +137,40 @@ describe('the advice', () => {
     expect(plan({ waypoints, tides: stored(-12, 1) }).advice).toEqual({ kind: 'unknown' });
   });
 
+  test('is what trying every minute of a day either way finds', () => {
+    const tides = stored(-24, 3);
+    const tenths = (min, max) => fc.integer({ min, max }).map((count) => count / 10);
+    const gate = fc.record({
+      stationId: fc.constant('quay'),
+      reference: fc.constantFrom('HW', 'LW'),
+      hoursBefore: tenths(0, 50),
+      hoursAfter: tenths(0, 50),
+    });
+    const passage = fc.record({
+      waypoints: fc.array(gate, { minLength: 1, maxLength: 3 }).map((gates) => route(...gates)),
+      departureMs: tenths(-180, 400).map(hours),
+      nowMs: tenths(-400, 100).map(hours),
+    });
+    const shifts = Array.from({ length: 1440 }, (_, n) => [n + 1, -n - 1]).flat();
+
+    const agrees = (input) => {
+      const made = plan({ ...input, tides });
+      fc.pre(states(made).includes('closed') && made.rows.every((row) => row.gate.tide));
+      const gates = made.rows.map(({ gate }) => ({ ...gate, ...gateStates(gate.rule, gate.tide) }));
+      const possible = shifts
+        .map((minutes) => ({
+          departureMs: input.departureMs + minutes * MINUTE_MS,
+          met: gates.map(({ stateAt, arrivalMs }) => stateAt(arrivalMs + minutes * MINUTE_MS)),
+        }))
+        .filter(({ departureMs, met }) => departureMs > input.nowMs && !met.includes('closed'));
+      const best = possible.find(({ met }) => !met.includes(null));
+      if (best) expect(made.advice.departureMs).toBe(best.departureMs);
+      else if (input.departureMs < input.nowMs) expect(made.advice).toBeNull();
+      else expect(made.advice).toEqual({ kind: possible.length > 0 ? 'unknown' : 'none' });
+    };
+    fc.assert(fc.property(passage, agrees), { seed: 1852, numRuns: 300 });
+  });
+
   test('promises nothing while one gate has no tide', () => {
     const waypoints = route(GATE, { ...GATE, stationId: 'other' });
     expect(plan({ waypoints, departureMs: hours(3) }).advice).toEqual({ kind: 'unknown' });
@@ -161,6 +198,17 @@ test.each([
 test('a departure needs a time of day', () => {
   const accepts = (time) => departureSchema.safeParse({ dayMs: START, time }).success;
   expect(['17:10', '25:00', 'noon', ''].map(accepts)).toEqual([true, false, false, false]);
+});
+
+test('a new departure leaves the waypoints the very same, so that their rows stay', async () => {
+  const app = await launch();
+  const saved = app.saveRoute([
+    [0, 0],
+    [0, 0.1],
+  ]);
+  const changed = app.routes.save({ ...saved, name: ' Out ', departureAt: isoTime(hours(5)) });
+  expect(changed.waypoints).toBe(saved.waypoints);
+  expect(changed.name).toBe('Out');
 });
 
 describe('under way', () => {

@@ -1,10 +1,10 @@
 import { DEMO_VESSEL } from '../../dev/browser/demoData';
 import { nodePdf } from '../../dev/headless/pdf';
-import { computePlan } from '../../src/lib/plan/plan';
 import { SKETCH_MM } from '../../src/lib/printout';
 import { sketchPlan } from '../../src/map/sketch';
 import { launch } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
+import { planOf } from '../fakes/plan';
 import { setZone } from '../fakes/zone';
 import { readPdf } from '../readPdf';
 
@@ -27,7 +27,7 @@ const northward = (count) =>
   }));
 
 function shown(app, waypoints, departure, more = {}) {
-  const plan = computePlan({
+  const plan = planOf({
     waypoints,
     departureMs: Date.parse(departure),
     speedKn: 6,

@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
-import { field } from './fixtures/controls';
+import { field, shown, tap } from './fixtures/controls';
+import { replaceRoutes } from './fixtures/storage';
 
 test('a departure next week is picked, kept with the route, and set back to now', async ({
   page,
@@ -21,4 +22,41 @@ test('a departure next week is picked, kept with the route, and set back to now'
   await departure.click();
   await page.getByRole('button', { name: 'Leave now' }).click();
   await expect(departure).toContainText('Now,');
+});
+
+test('a new departure reaches the rows out of view, their labels and the screens behind', async ({
+  page,
+  openExternal,
+}) => {
+  // Ten minutes apart at six knots.
+  const waypoints = Array.from({ length: 10 }, (_, n) => ({
+    id: `w${n}`,
+    name: `WP ${n}`,
+    lat: 50 + n / 60.03,
+    lon: -4,
+  }));
+  const stamp = { id: 'north', updatedAt: '2026-06-01T00:00:00Z', deleted: false, sortIndex: 0 };
+  await openExternal('/voyage/plan');
+  await replaceRoutes(page, [{ ...stamp, name: 'North', plannedSpeedKn: 6, waypoints }]);
+  const rows = shown(page, 'route-waypoint');
+  async function leaveAt(time) {
+    await shown(page, 'plan-departure').click();
+    await field(page, 'Time of day').fill(time);
+    await tap(page, 'Save');
+  }
+
+  await leaveAt('2100');
+  await expect(rows.last()).not.toBeInViewport();
+  await expect(rows).toContainText(waypoints.map((_, n) => `${21 + Math.floor(n / 6)}:${n % 6}0`));
+  await expect(rows.first()).toHaveAccessibleName(/ETA 21:00/);
+  await expect(rows.last()).toHaveAccessibleName(/ETA 22:30/);
+
+  await rows.first().click();
+  await expect(shown(page, 'chart')).toBeVisible();
+  await leaveAt('2010');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+  await expect(rows.first()).toContainText('20:10');
+  await tap(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Passage plan/ })).toContainText('20:10');
 });

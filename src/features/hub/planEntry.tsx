@@ -6,8 +6,8 @@ import { joined } from '../../i18n/joined';
 import { momentText } from '../../i18n/planText';
 import { Note } from '../../ui';
 import { PlanTotals } from '../plan/PlanTotals';
-import { usePlan } from '../plan/usePlan';
 import { usePlannedRoute } from '../plan/usePlannedRoute';
+import { useReckoning } from '../plan/useReckoning';
 import { useRouteLinks } from '../routes/useRouteLinks';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
@@ -32,7 +32,7 @@ function PlanLink(): ReactNode {
 }
 
 function RouteTotals({ route }: { route: Route }): ReactNode {
-  return <PlanTotals plan={usePlan(route, null)} />;
+  return <PlanTotals reckoning={useReckoning(route, null)} />;
 }
 
 function PlanGlimpse(): ReactNode {

@@ -1,25 +1,28 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Route } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { momentText } from '../../i18n/planText';
-import type { Plan } from '../../lib/plan/plan';
 import { radius, space, useTheme } from '../../theme';
 import { Text, Touchable } from '../../ui';
-import type { PlanChoice } from './usePlanSheets';
+import { useShownPlan, type Choice } from './ShownPlan';
 
-type BoxProps = { label: string; value: string; testID: string; onPress: (() => void) | null };
+type BoxProps = {
+  choice: Choice;
+  label: string;
+  value: string;
+  onPress: ((choice: Choice) => void) | null;
+};
 
-function Box({ label, value, testID, onPress }: BoxProps): ReactNode {
+const Box = memo(function Box({ choice, label, value, onPress }: BoxProps): ReactNode {
   const { colors } = useTheme();
   const ground = {
     backgroundColor: onPress ? colors.surface : colors.raised,
     borderColor: colors.line,
   };
   const box = {
-    testID,
+    testID: `plan-${choice}`,
     style: [styles.box, ground],
     children: (
       <>
@@ -31,16 +34,15 @@ function Box({ label, value, testID, onPress }: BoxProps): ReactNode {
     ),
   };
   return onPress ? (
-    <Touchable {...box} aria-label={joined(label, value)} onPress={onPress} />
+    <Touchable {...box} aria-label={joined(label, value)} onPress={() => onPress(choice)} />
   ) : (
     <View {...box} accessible />
   );
-}
-
-type Props = { route: Route; plan: Plan; onEdit: (choice: PlanChoice) => void };
+});
 
 /** Departure and speed. In live mode the boat sets both. */
-export function PlanInputs({ route, plan, onEdit }: Props): ReactNode {
+export function PlanInputs(): ReactNode {
+  const { route, plan, edit } = useShownPlan();
   const wording = useWording();
   const { t, format } = wording;
   const { boat, departureMs, speedKn } = plan;
@@ -48,20 +50,20 @@ export function PlanInputs({ route, plan, onEdit }: Props): ReactNode {
   return (
     <View style={styles.line}>
       <Box
-        testID="plan-departure"
+        choice="departure"
         label={t(boat ? 'plan.live.from' : 'plan.departure.label', { offset })}
         value={
           route.departureAt && !boat
             ? momentText(departureMs, wording)
             : t('plan.departure.nowAt', { time: format.time(departureMs) })
         }
-        onPress={boat ? null : () => onEdit('departure')}
+        onPress={boat ? null : edit}
       />
       <Box
-        testID="plan-speed"
+        choice="speed"
         label={t(boat ? 'plan.live.speed' : 'plan.speed')}
         value={format.speed(speedKn).text}
-        onPress={boat ? null : () => onEdit('speed')}
+        onPress={boat ? null : edit}
       />
     </View>
   );

@@ -1,23 +1,18 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Waypoint } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
-import { joined } from '../../i18n/joined';
-import { UNKNOWN } from '../../i18n/numerals';
-import { lightText, newDayText, planWindText } from '../../i18n/planText';
-import type { Plan } from '../../lib/plan/plan';
+import type { Reckoning } from '../../lib/plan/reckoning';
 import { iconSize, space } from '../../theme';
-import { Icon, Text } from '../../ui';
-import { LegFigure, LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
+import { Text } from '../../ui';
+import { LegFigure, LegHead, useFigureColumn } from '../routes/LegRow';
+import { Arrival } from './Arrival';
+import { Eta, Forecast, Light, NewDay, WindBelow } from './arrivalParts';
 import { GateDetails } from './GateDetails';
+import { SpokenRow } from './SpokenRow';
 
-const LIGHT_ICONS = {
-  day: { name: 'weather-sunny', color: 'warning' },
-  twilight: { name: 'weather-sunset', color: 'warning' },
-  night: { name: 'weather-night', color: 'muted' },
-} as const;
 const ETA_WIDTH = { tight: 52, roomy: 62 };
 const WIND_WIDTH = 128;
 
@@ -26,7 +21,7 @@ function useEtaWidth(): number {
 }
 
 type Props = {
-  plan: Plan;
+  reckoning: Reckoning;
   index: number;
   /** Where the forecast stands, if it is shown. */
   wind?: 'beside' | 'below';
@@ -36,10 +31,10 @@ type Props = {
 };
 
 export function PlanHead({
-  plan,
+  reckoning,
   wind,
   gripped,
-}: Pick<Props, 'plan' | 'wind'> & { gripped: boolean }): ReactNode {
+}: Pick<Props, 'reckoning' | 'wind'> & { gripped: boolean }): ReactNode {
   const { t, format } = useWording();
   const column = useFigureColumn();
   const etaColumn = useFigureColumn(useEtaWidth());
@@ -50,7 +45,7 @@ export function PlanHead({
         {t('plan.eta')}
       </Text>
       <View style={styles.light} />
-      {plan.fuel && (
+      {reckoning.fuel && (
         <Text {...head} style={column}>
           {format.unit('volume')}
         </Text>
@@ -64,73 +59,55 @@ export function PlanHead({
   );
 }
 
-export function PlanLine({ plan, index, wind, selected, grip, onPress }: Props): ReactNode {
-  const wording = useWording();
-  const { t, format } = wording;
+export const PlanLine = memo(function PlanLine({
+  reckoning,
+  index,
+  wind,
+  selected,
+  grip,
+  onPress,
+}: Props): ReactNode {
+  const { format } = useWording();
   const etaWidth = useEtaWidth();
-  const row = plan.rows[index];
-  const newDay = newDayText(plan, index, wording);
-  const eta = format.time(row.etaMs);
-  const fuel = plan.fuel && row.leg && format.volume(row.fuelL);
-  const forecast = row.wind && planWindText(row.wind, wording);
+  const { waypoint, leg, fuelL } = reckoning.rows[index];
+  const fuel = reckoning.fuel && leg && format.volume(fuelL);
 
   return (
-    <>
-      {newDay && (
-        <Text variant="captionStrong" color="accent" style={styles.day}>
-          {newDay}
-        </Text>
-      )}
+    <Arrival at={waypoint} index={index}>
+      <NewDay />
       <View style={[styles.line, wind === 'below' && styles.airy]}>
         {grip}
-        <LegRow
-          from={plan.rows[index - 1]?.waypoint ?? plan.boat ?? undefined}
-          to={row.waypoint}
+        <SpokenRow
+          from={reckoning.waypoints[index - 1] ?? reckoning.boat ?? undefined}
+          to={waypoint}
           selected={selected}
           gripped={Boolean(grip)}
           onPress={onPress}
-          spokenMore={joined(
-            `${t('plan.eta')} ${eta}`,
-            row.light && lightText(row.light, wording),
-            fuel && fuel.spoken,
-            wind === 'beside' && forecast && `${t('plan.wind')} ${forecast}`,
-          )}
+          index={index}
+          fuel={fuel && fuel.spoken}
+          withWind={wind === 'beside'}
         >
-          <LegFigure value={eta} width={etaWidth} />
+          <LegFigure value={<Eta />} width={etaWidth} />
           <View style={styles.light}>
-            {row.light && <Icon {...LIGHT_ICONS[row.light]} size="sm" />}
+            <Light />
           </View>
-          {plan.fuel && <LegFigure value={fuel?.value} />}
+          {reckoning.fuel && <LegFigure value={fuel?.value} />}
           {wind === 'beside' && (
             <Text color="muted" style={styles.wind}>
-              {forecast ?? UNKNOWN}
+              <Forecast />
             </Text>
           )}
-        </LegRow>
+        </SpokenRow>
       </View>
-      {wind === 'below' && forecast && (
-        <Text
-          variant="caption"
-          color="muted"
-          style={styles.below}
-        >{`${t('plan.wind')} ${forecast}`}</Text>
-      )}
-      {row.gate && <GateDetails gate={row.gate} place={row.waypoint} />}
-    </>
+      {wind === 'below' && <WindBelow />}
+      {waypoint.gate && <GateDetails place={waypoint} />}
+    </Arrival>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   airy: { paddingTop: space.xs },
-  day: { paddingHorizontal: space.lg, paddingTop: space.sm },
   light: { width: iconSize.sm, marginRight: -space.sm },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
-  // Drawn up to its waypoint, whose touch target is taller than its words.
-  below: {
-    marginTop: -space.xs,
-    pointerEvents: 'none',
-    paddingHorizontal: space.lg,
-    paddingBottom: space.sm,
-  },
 });

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { Route } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
 import { adviceText, momentText } from '../../i18n/planText';
 import { DAY_MS, MINUTE_MS } from '../../lib/measures';
-import type { Plan } from '../../lib/plan/plan';
 import { TIDE_REACH_DAYS } from '../../services/tides';
 import { Note } from '../../ui';
+import { useShownPlan } from './ShownPlan';
 import { useSetDeparture } from './useSetDeparture';
 
-type Props = { route: Route; plan: Plan };
-
 /** What stands in the plan's way, each with its remedy. */
-export function PlanNotes({ route, plan }: Props): ReactNode {
+export function PlanNotes(): ReactNode {
+  const { route, plan } = useShownPlan();
   const wording = useWording();
   const { t } = wording;
   const setDeparture = useSetDeparture(route);

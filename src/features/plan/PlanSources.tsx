@@ -5,13 +5,14 @@ import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { sourceText } from '../../i18n/windText';
 import { MINUTE_MS } from '../../lib/measures';
-import type { Plan } from '../../lib/plan/plan';
 import { Text } from '../../ui';
+import { useShownPlan } from './ShownPlan';
 
-type Props = { plan: Plan; withWind: boolean };
+type Props = { withWind: boolean };
 
 /** What the figures rest on, and what they leave out. */
-export function PlanSources({ plan: { rows }, withWind }: Props): ReactNode {
+export function PlanSources({ withWind }: Props): ReactNode {
+  const { rows } = useShownPlan().plan;
   const wording = useWording();
   const { t } = wording;
   const nowMs = useNow(MINUTE_MS);

@@ -1,4 +1,4 @@
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, useTheme } from '../../theme';
@@ -7,7 +7,7 @@ import { WaypointList } from '../routes/WaypointList';
 import { PlanHead, PlanLine } from './PlanLine';
 import { PlanSources } from './PlanSources';
 
-type Props = Pick<ComponentProps<typeof PlanLine>, 'plan' | 'wind' | 'onPress'> &
+type Props = Pick<ComponentProps<typeof PlanLine>, 'reckoning' | 'wind' | 'onPress'> &
   Pick<ComponentProps<typeof WaypointList>, 'selectedId' | 'onMove'> & {
     /** Scrolls away with the table, which is why the rows draw their own card. */
     above: ReactNode;
@@ -15,7 +15,7 @@ type Props = Pick<ComponentProps<typeof PlanLine>, 'plan' | 'wind' | 'onPress'> 
   };
 
 export function PlanTable({
-  plan,
+  reckoning,
   wind,
   selectedId,
   onPress,
@@ -24,8 +24,7 @@ export function PlanTable({
   below,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const { rows } = plan;
-  const waypoints = useMemo(() => rows.map(({ waypoint }) => waypoint), [rows]);
+  const { waypoints } = reckoning;
   const card = { backgroundColor: colors.surface, borderColor: colors.line };
   return (
     <WaypointList
@@ -36,25 +35,25 @@ export function PlanTable({
         <View style={styles.above}>
           {above}
           <View style={[cardSlices.each, cardSlices.first, card]}>
-            <PlanHead plan={plan} wind={wind} gripped={onMove !== undefined} />
+            <PlanHead reckoning={reckoning} wind={wind} gripped={onMove !== undefined} />
           </View>
         </View>
       }
       foot={
         <View style={styles.below}>
           {below}
-          <PlanSources plan={plan} withWind={wind !== undefined} />
+          <PlanSources withWind={wind !== undefined} />
         </View>
       }
       rowStyle={(index) => [
         styles.row,
         card,
-        rows[index].gate && { backgroundColor: colors.raised },
-        index === rows.length - 1 && [cardSlices.last, styles.last],
+        waypoints[index].gate && { backgroundColor: colors.raised },
+        index === waypoints.length - 1 && [cardSlices.last, styles.last],
       ]}
       drawRow={(index, grip) => (
         <PlanLine
-          plan={plan}
+          reckoning={reckoning}
           index={index}
           wind={wind}
           selected={waypoints[index].id === selectedId}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { fuelTitle } from '../../i18n/planText';
-import type { Plan } from '../../lib/plan/plan';
+import type { Reckoning } from '../../lib/plan/reckoning';
 import { space } from '../../theme';
 import { Card, Figure, Text } from '../../ui';
 
-type Props = { plan: Plan };
+type Props = { reckoning: Reckoning };
 
-export function PlanTotals({ plan: { distanceNm, durationMs, fuel } }: Props): ReactNode {
+export function PlanTotals({ reckoning: { distanceNm, durationMs, fuel } }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const distance = format.distance(distanceNm, 1);

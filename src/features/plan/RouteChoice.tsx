@@ -1,18 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { Route } from '../../../contract/records';
-import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Row, Sheet } from '../../ui';
 import { RouteChoices } from '../library/RouteChoices';
 import { RouteThumbnail } from '../routes/RouteThumbnail';
+import { useRoutes } from '../routes/useRoutes';
 
-type Props = { route: Route; onChoose: (route: Route) => void };
+type Props = Pick<Route, 'name' | 'waypoints'> & { onChoose: (route: Route) => void };
 
-export function RouteChoice({ route, onChoose }: Props): ReactNode {
+function AllRoutes({ onChoose }: Pick<Props, 'onChoose'>): ReactNode {
+  return <RouteChoices routes={useRoutes()} onChoose={onChoose} />;
+}
+
+export function RouteChoice({ name, waypoints, onChoose }: Props): ReactNode {
   const { t } = useWording();
-  const { items } = useStore(useServices().routes.state);
   const [open, setOpen] = useState(false);
 
   function choose(chosen: Route): void {
@@ -24,14 +26,14 @@ export function RouteChoice({ route, onChoose }: Props): ReactNode {
     <>
       <Row
         testID="plan-route"
-        title={route.name}
+        title={name}
         subtitle={t('cockpit.chooseRoute')}
-        leading={<RouteThumbnail waypoints={route.waypoints} />}
+        leading={<RouteThumbnail waypoints={waypoints} />}
         onPress={() => setOpen(true)}
       />
       {open && (
         <Sheet title={t('cockpit.chooseRoute')} onClose={() => setOpen(false)}>
-          <RouteChoices routes={items} onChoose={choose} />
+          <AllRoutes onChoose={choose} />
         </Sheet>
       )}
     </>

@@ -19,7 +19,7 @@ export function useFigureColumn(width = FIGURE_WIDTH): TextStyle {
   return { minWidth: width * useWindowDimensions().fontScale, textAlign: 'right' };
 }
 
-type FigureProps = { value?: string; width?: number };
+type FigureProps = { value?: ReactNode; width?: number };
 
 export const LegFigure = memo(function LegFigure({ value, width }: FigureProps): ReactNode {
   return <Text style={[figureStyles.xs, useFigureColumn(width)]}>{value}</Text>;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Waypoint } from '../../../contract/records';
@@ -25,7 +25,7 @@ type Props = Pick<ComponentProps<typeof ChartView>, 'draggable' | 'onPress' | 'o
   };
 
 /** One route, the own boat and the ruler. While the ruler is out, the route cannot be changed here. */
-export function RouteChart({
+export const RouteChart = memo(function RouteChart({
   camera,
   waypoints,
   selectedId,
@@ -91,4 +91,4 @@ export function RouteChart({
       {ruler.card}
     </ChartView>
   );
-}
+});

@@ -1,28 +1,20 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
-import type { Route } from '../../../contract/records';
-import { useLayout } from '../../hooks/useLayout';
+import type { Route, Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
+import type { ChartPress } from '../../map/ChartView';
 import { IconButton, MenuButton } from '../../ui';
 import { useCommand } from '../desktop/useCommand';
 import { useStoreCharts } from '../packs/useStoreCharts';
-import { FuelCard } from '../plan/FuelCard';
-import { PlanInputs } from '../plan/PlanInputs';
-import { PlanNotes } from '../plan/PlanNotes';
-import { PlanTable } from '../plan/PlanTable';
-import { PlanTotals } from '../plan/PlanTotals';
+import { ShownPlan } from '../plan/ShownPlan';
 import { usePlan } from '../plan/usePlan';
 import { usePlanExport } from '../plan/usePlanExport';
-import { usePlanSheets } from '../plan/usePlanSheets';
 import { useRuler } from '../ruler/useRuler';
-import { ActiveBadge } from './ActiveBadge';
+import { InspectorTable } from './InspectorTable';
 import { PlanningButtons } from './PlanningButtons';
 import { PlanningFrame } from './PlanningFrame';
 import { RouteChart } from './RouteChart';
-import { useActiveRouteId } from './useActiveRouteId';
-import { useMoveWaypoint } from './useMoveWaypoint';
 import { usePlanningLayout } from './usePlanningLayout';
 import { useRouteActions } from './useRouteActions';
 import { useRouteLinks } from './useRouteLinks';
@@ -36,18 +28,14 @@ export function RouteInspector({ route }: Props): ReactNode {
   const { activate, edit, rename, reverse, join, exportGpx, remove, sheets } =
     useRouteActions(route);
   const charts = useStoreCharts(route);
-  const plan = usePlan(route, null);
+  const { reckoning, plan } = usePlan(route, null);
   const exportPdf = usePlanExport(name, plan);
-  const planSheets = usePlanSheets(route, plan);
   const openPlan = {
     label: t('plan.title'),
     icon: 'timetable',
     onPress: () => toPlan(route.id),
   } as const;
-  const active = useActiveRouteId() === route.id;
-  const { desktop } = useLayout();
   const wide = usePlanningLayout() === 'wide';
-  const moveWaypoint = useMoveWaypoint(route);
   const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
@@ -56,6 +44,12 @@ export function RouteInspector({ route }: Props): ReactNode {
   const path = waypoints.map(({ lat, lon }) => [lat, lon]).join();
   const fit = useEffectEvent(() => camera.current?.fit(waypoints));
   useEffect(() => fit(), [path]);
+
+  const selectHit = useCallback(({ hit }: ChartPress) => select(hit?.id ?? null), []);
+  const centre = useCallback((waypoint: Waypoint) => {
+    select(waypoint.id);
+    camera.current?.centre(waypoint);
+  }, []);
 
   function leaveAndRemove(): void {
     toLibrary();
@@ -70,7 +64,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   useCommand('deleteRoute', leaveAndRemove);
 
   return (
-    <>
+    <ShownPlan route={route} plan={plan}>
       <PlanningFrame
         title={name}
         onBack={toLibrary}
@@ -103,39 +97,20 @@ export function RouteInspector({ route }: Props): ReactNode {
             ruler={ruler}
             waypoints={waypoints}
             selectedId={selectedId}
-            onPress={({ hit }) => select(hit?.id ?? null)}
+            onPress={selectHit}
           />
         }
       >
-        <PlanTable
-          plan={plan}
-          above={
-            <>
-              {active && (
-                <View style={styles.badge}>
-                  <ActiveBadge />
-                </View>
-              )}
-              <PlanTotals plan={plan} />
-              {charts.view}
-              <PlanInputs route={route} plan={plan} onEdit={planSheets.open} />
-              <PlanNotes route={route} plan={plan} />
-              {(plan.fuel?.lowBy || plan.fuel?.beyondCurve) && <FuelCard fuel={plan.fuel} />}
-            </>
-          }
+        <InspectorTable
+          id={route.id}
+          name={name}
+          reckoning={reckoning}
           selectedId={selectedId}
-          onPress={(waypoint) => {
-            select(waypoint.id);
-            camera.current?.centre(waypoint);
-          }}
-          // At the helm, a finger that meant to scroll must not change a saved route.
-          onMove={desktop ? moveWaypoint : undefined}
+          onPress={centre}
         />
+        {charts.sheet}
         {sheets}
       </PlanningFrame>
-      {planSheets.view}
-    </>
+    </ShownPlan>
   );
 }
-
-const styles = StyleSheet.create({ badge: { flexDirection: 'row' } });
