@@ -9,7 +9,11 @@ type Props = { children: ReactNode };
 export function AreaScene({ children }: Props): ReactNode {
   const focused = useIsFocused();
   return (
-    <View style={[styles.scene, !focused && Platform.OS === 'web' && styles.behind]}>
+    <View
+      // Inert of its own, it is not restyled when a sheet makes the whole frame so.
+      {...Platform.select({ web: { inert: !focused } })}
+      style={[styles.scene, !focused && Platform.OS === 'web' && styles.behind]}
+    >
       <CrashGuard>{children}</CrashGuard>
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, space, touch, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { memoButton } from './memoButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +29,7 @@ type Props = {
   testID?: string;
 };
 
-export function Button({
+export const Button = memoButton(function Button({
   label,
   variant = 'primary',
   icon,
@@ -56,7 +57,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, space, touch, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { memoButton } from './memoButton';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -18,7 +19,13 @@ type Props = {
   testID?: string;
 };
 
-export function IconButton({ icon, label, floating, checked, ...rest }: Props): ReactNode {
+export const IconButton = memoButton(function IconButton({
+  icon,
+  label,
+  floating,
+  checked,
+  ...rest
+}: Props): ReactNode {
   const { colors } = useTheme();
   // At night the accent is the text colour, so the border has to tell on from off.
   const ground = {
@@ -36,7 +43,7 @@ export function IconButton({ icon, label, floating, checked, ...rest }: Props): 
       <Icon name={icon} color={checked ? 'accent' : 'text'} />
     </Touchable>
   );
-}
+});
 
 const FLOATING_SIZE = touch.normal + space.xs;
 
