@@ -34,6 +34,14 @@ test('a new point leaves the settled line as it is, and the tail goes on from it
   expect(tally.progress().tail[0]).toEqual(settled[0].at(-1));
 });
 
+test('points with no speed add up a slow run in each segment, but not a night’s jitter', () => {
+  const metres = (count) => count / 1852 / 60;
+  const run = tallyOf(1008, (n) => [metres(2 * n), 0, Math.floor(n / 504)]);
+  const night = tallyOf(3600, (n) => [metres(5 * Math.sin(n)), metres(5 * Math.cos(2 * n))]);
+  expect(run.progress().distanceNm * 1852).toBeCloseTo(2 * 1006, -1);
+  expect(night.progress().distanceNm).toBeLessThan(0.01);
+});
+
 test('a thumbnail crosses 180° the short way', () => {
   const [path] = fitInSquare([[179, -180, -179].map((lon) => ({ lat: 0, lon }))], 60, 10);
   expect(path.map(({ x }) => Math.round(x))).toEqual([10, 30, 50]);

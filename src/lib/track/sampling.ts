@@ -1,10 +1,10 @@
 import type { TrackPoint } from '../../../contract/records';
-import { STEERAGE_KN, type Fix } from '../fix';
+import type { Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
 import { METRES_PER_NM, MINUTE_MS, roundTo } from '../measures';
 
 const POINT_EVERY_MS = 10_000;
-const POINT_EVERY_NM = 20 / METRES_PER_NM;
+export const POINT_EVERY_NM = 20 / METRES_PER_NM;
 /** Nobody knows where the boat went in a longer gap, so no line is drawn across it. */
 const SEGMENT_GAP_MS = 5 * MINUTE_MS;
 
@@ -35,12 +35,4 @@ export function pointOf({ t, lat, lon, sogKn, cogDeg }: Fix, segment: number): T
     cogDeg && roundTo(cogDeg, 1) % 360,
     segment,
   ];
-}
-
-/** The distance sailed from one point to the next of its segment. */
-export function stepNm(from: TrackPoint, [, lat, lon, sogKn]: TrackPoint): number {
-  const runNm = distanceNm({ lat: from[1], lon: from[2] }, { lat, lon });
-  // The fixes of a boat that lies still wander by metres, which overnight would add up to miles.
-  const lyingStill = [from[3], sogKn].every((speedKn) => speedKn !== null && speedKn < STEERAGE_KN);
-  return lyingStill && runNm < POINT_EVERY_NM ? 0 : runNm;
 }

@@ -1,6 +1,7 @@
 import type { LatLon, TrackPoint, TrackSummary } from '../../../contract/records';
 import { simplified, sizeOf, thinned, type Line } from './line';
-import { inOneSegment, stepNm } from './sampling';
+import { createOdometer } from './odometer';
+import { inOneSegment } from './sampling';
 
 const TAIL_SIZE = 100;
 const MAX_SETTLED_SIZE = 4000;
@@ -20,6 +21,7 @@ export type Tally = {
 };
 
 export function createTally(): Tally {
+  const distanceTo = createOdometer();
   let distanceNm = 0;
   let pointCount = 0;
   let last: TrackPoint | null = null;
@@ -43,8 +45,8 @@ export function createTally(): Tally {
 
   return {
     add(point) {
-      if (last && inOneSegment(last, point)) distanceNm += stepNm(last, point);
-      else settle([]);
+      distanceNm = distanceTo(point);
+      if (!last || !inOneSegment(last, point)) settle([]);
       if (tail.length >= TAIL_SIZE) settle(tail.slice(-1));
       tail.push({ lat: point[1], lon: point[2] });
       pointCount++;
