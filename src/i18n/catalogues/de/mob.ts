@@ -28,7 +28,7 @@ export const mob: Translation<'mob'> = {
   steps: {
     shout: '„Mensch über Bord“ rufen. Rettungsring werfen.',
     point: 'Ständig auf die Person zeigen.',
-    mayday: 'MAYDAY senden lassen.',
+    mayday: 'Während des Manövers MAYDAY senden lassen.',
     tack: 'Sofort wenden, Fock back, Groß dicht.',
     circle: 'Abfallen und Fock einrollen. Halsen und zur Person anluven.',
     turn: 'Gas wegnehmen und zur Seite der Person drehen.',

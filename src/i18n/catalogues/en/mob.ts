@@ -26,7 +26,7 @@ export const mob = {
   steps: {
     shout: 'Shout ‘Man overboard’. Throw a lifebuoy.',
     point: 'Point at the person all the time.',
-    mayday: 'Have someone send MAYDAY.',
+    mayday: 'While turning, have someone send MAYDAY.',
     tack: 'Tack now, with the jib backed and the main sheeted in.',
     circle: 'Bear away and furl the jib. Gybe, and head up to the person.',
     turn: 'Slow down and turn to the person’s side.',

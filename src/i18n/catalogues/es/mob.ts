@@ -27,7 +27,7 @@ export const mob: Translation<'mob'> = {
   steps: {
     shout: 'Gritar «¡Hombre al agua!». Lanzar el aro salvavidas.',
     point: 'Señalar siempre a la persona.',
-    mayday: 'Hacer emitir el MAYDAY.',
+    mayday: 'Durante la maniobra, hacer emitir el MAYDAY.',
     tack: 'Virar ya por avante, con el foque acuartelado y la mayor cazada.',
     circle: 'Arribar y enrollar el foque. Trasluchar y orzar hacia la persona.',
     turn: 'Reducir la velocidad y caer a la banda de la persona.',

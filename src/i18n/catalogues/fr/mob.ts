@@ -27,7 +27,7 @@ export const mob: Translation<'mob'> = {
   steps: {
     shout: 'Crier «\u00a0Un homme à la mer\u00a0». Lancer la bouée.',
     point: 'Montrer sans cesse la personne du doigt.',
-    mayday: 'Faire lancer le MAYDAY.',
+    mayday: 'Pendant la manœuvre, faire lancer le MAYDAY.',
     tack: 'Virer aussitôt, foc à contre et grand-voile bordée.',
     circle: 'Abattre et enrouler le foc. Empanner et lofer vers la personne.',
     turn: 'Réduire les gaz et virer du côté de la personne.',

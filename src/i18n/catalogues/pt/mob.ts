@@ -27,7 +27,7 @@ export const mob: Translation<'mob'> = {
   steps: {
     shout: 'Gritar «Homem ao mar». Lançar a boia.',
     point: 'Apontar sempre para a pessoa.',
-    mayday: 'Mandar emitir o MAYDAY.',
+    mayday: 'Durante a manobra, mandar emitir o MAYDAY.',
     tack: 'Virar já por davante, com a vela de proa aquartelada e a grande caçada.',
     circle: 'Arribar e enrolar a vela de proa. Virar em roda e orçar para a pessoa.',
     turn: 'Reduzir a velocidade e guinar para o bordo da pessoa.',
