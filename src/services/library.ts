@@ -43,7 +43,8 @@ export function createLibrary({ device, stores }: Base): Library {
       // Two routes may hold waypoints with the same id, which one route must not.
       const waypoints = made.waypoints.map((waypoint) => ({ ...waypoint, id: device.newId() }));
       return putRoute(
-        { ...original, id: device.newId(), name: made.name, waypoints },
+        // The original's departure was chosen for its own start and gates.
+        { ...original, id: device.newId(), name: made.name, waypoints, departureAt: undefined },
         { folderId: original.folderId, beforeId: original.id },
       );
     },

@@ -91,6 +91,15 @@ test('a route whose folder never arrived is at the top level, and others move ar
   expect(listed(app)).toBe('[F] b [G] [] d a c');
 });
 
+test('a reversed or joined route keeps the planned speed, but not the departure', async () => {
+  const { routes, library } = (await stocked()).app;
+  const planned = { departureAt: '2027-06-02T05:00:00Z', plannedSpeedKn: 7 };
+  const out = routes.save({ ...routes.get('a'), ...planned });
+  const back = library.addBeside(out, { name: 'Back', waypoints: out.waypoints.toReversed() });
+  expect([back.plannedSpeedKn, back.departureAt]).toEqual([7, undefined]);
+  expect(routes.get('a')).toMatchObject(planned);
+});
+
 test('search ignores case and accents, and sorting by name keeps the own order', async () => {
   const { app } = await stocked();
   for (const [id, name] of Object.entries({
