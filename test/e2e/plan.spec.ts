@@ -60,3 +60,19 @@ test('a new departure reaches the rows out of view, their labels and the screens
   await tap(page, 'Back');
   await expect(page.getByRole('button', { name: /^Passage plan/ })).toContainText('20:10');
 });
+
+test('a live plan stays with its route when the boat arrives', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  const live = page.getByRole('switch', { name: 'Live' });
+  gateway.setBoat({ lat: 50.662, lon: -1.617, sogKn: 6, cogDeg: 229 });
+  await openExternal('/voyage/plan');
+  await live.click();
+  await expect(shown(page, 'route-waypoint')).toHaveText([/^Needles/]);
+
+  gateway.setBoat({ lat: 50.659, lon: -1.622, sogKn: 6, cogDeg: 229 });
+  await expect(live).toBeHidden();
+  await expect(page.getByTestId('plan-route')).toContainText('Cowes – Needles');
+});

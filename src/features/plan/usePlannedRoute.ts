@@ -1,11 +1,14 @@
+import { useStore } from 'zustand';
+
 import type { Route } from '../../../contract/records';
-import { useActiveRouteId } from '../routes/useActiveRouteId';
+import { useServices } from '../../hooks/useServices';
 import { useRoutes } from '../routes/useRoutes';
 
 /** The route that was chosen, or else the active one, or else the newest. */
 export function usePlannedRoute(chosenId?: string): Route | undefined {
   const routes = useRoutes();
-  const activeId = useActiveRouteId();
+  // Also once the boat has arrived, or an open plan would turn into another route's.
+  const activeId = useStore(useServices().helm.state, ({ passage }) => passage?.routeId);
   return (
     routes.find(({ id }) => id === chosenId) ??
     routes.find(({ id }) => id === activeId) ??
