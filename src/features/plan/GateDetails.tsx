@@ -6,10 +6,10 @@ import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { gateText, turnTexts } from '../../i18n/planText';
 import { stationText } from '../../i18n/tideText';
+import type { PlanGate } from '../../lib/plan/gate';
 import { space } from '../../theme';
 import { Text } from '../../ui';
 import { SmallCurve } from '../tides/SmallCurve';
-import { useArrival } from './Arrival';
 
 const CURVE_HEIGHT = 52;
 const COLORS = {
@@ -20,12 +20,10 @@ const COLORS = {
   noEta: 'muted',
 } as const;
 
-type Props = { place: LatLon };
+type Props = { gate: PlanGate; place: LatLon };
 
-export function GateDetails({ place }: Props): ReactNode {
+export function GateDetails({ gate, place }: Props): ReactNode {
   const wording = useWording();
-  const { gate } = useArrival();
-  if (!gate) return null;
   return (
     <View testID="plan-gate" style={styles.details}>
       <View style={styles.line}>

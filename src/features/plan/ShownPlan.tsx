@@ -11,11 +11,16 @@ type Shown = { route: Route; plan: Plan; edit: (choice: Choice) => void };
 const Latest = createContext<Shown | null>(null);
 const Deferred = createContext<Shown | null>(null);
 
-/** What is not `seen` just now gets a new departure after the frame that draws it. */
-export function useShownPlan(seen = true): Shown {
-  const shown = use(seen ? Latest : Deferred);
+/** What is only heard can be `deferred`: it gets a new departure after the frame that draws it. */
+export function useShownPlan({ deferred = false } = {}): Shown {
+  const shown = use(deferred ? Deferred : Latest);
   if (!shown) throw new Error('This part of a plan needs a ShownPlan around it');
   return shown;
+}
+
+/** A piece of a view that follows the departure, while the view itself stays as it is. */
+export function Timed({ children }: { children: (plan: Plan) => ReactNode }): ReactNode {
+  return children(useShownPlan().plan);
 }
 
 type Props = { route: Route; plan: Plan; children: ReactNode };

@@ -16,7 +16,7 @@ type Props = ComponentProps<typeof LegRow> & {
 export function SpokenRow({ index, fuel, withWind, ...row }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { etaMs, light, wind } = useShownPlan(false).plan.rows[index];
+  const { etaMs, light, wind } = useShownPlan({ deferred: true }).plan.rows[index];
   const spoken = joined(
     `${t('plan.eta')} ${format.time(etaMs)}`,
     light && lightText(light, wording),

@@ -12,7 +12,6 @@ import type { Waypoint } from '../../../contract/records';
 import { useTheme } from '../../theme';
 import { useLegRowHeight } from './LegRow';
 import { OrderGrip } from './OrderGrip';
-import { createRowsInView, RowsInView } from './rowsInView';
 
 /** In heights of the list. Every edit redraws the rows that are mounted, so they are kept few. */
 const MOUNTED_WINDOW = 3;
@@ -56,7 +55,6 @@ export function WaypointList({
   const [headHeight, setHeadHeight] = useState(0);
   // By id, for the rows that turned out higher than a plain one.
   const [heights, setHeights] = useState<ReadonlyMap<string, number>>(new Map());
-  const [inView] = useState(createRowsInView);
   const selectedIndex = waypoints.findIndex(({ id }) => id === selectedId);
 
   const tops = useMemo(() => {
@@ -106,28 +104,23 @@ export function WaypointList({
   );
 
   return (
-    <RowsInView value={inView}>
-      <FlatList
-        ref={list}
-        data={waypoints}
-        windowSize={MOUNTED_WINDOW}
-        scrollEnabled={!held}
-        keyboardShouldPersistTaps="handled"
-        getItemLayout={(_, index) => ({
-          index,
-          length: tops[index + 1] - tops[index],
-          offset: tops[index],
-        })}
-        renderItem={drawItem}
-        onViewableItemsChanged={inView.report}
-        ListHeaderComponent={
-          <View onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}>
-            {head}
-          </View>
-        }
-        ListFooterComponent={foot}
-      />
-    </RowsInView>
+    <FlatList
+      ref={list}
+      data={waypoints}
+      windowSize={MOUNTED_WINDOW}
+      scrollEnabled={!held}
+      keyboardShouldPersistTaps="handled"
+      getItemLayout={(_, index) => ({
+        index,
+        length: tops[index + 1] - tops[index],
+        offset: tops[index],
+      })}
+      renderItem={drawItem}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}>{head}</View>
+      }
+      ListFooterComponent={foot}
+    />
   );
 }
 
