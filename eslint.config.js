@@ -38,6 +38,12 @@ const missingInHermes = [
   ),
 ];
 
+const staleInMemo = {
+  name: 'react',
+  importNames: ['useEffectEvent'],
+  message: 'Inside memo, React 19.2 never renews its callback. Use use-latest-callback.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist/', '.build/', '**/.expo/', 'dev/public/'] },
   expo,
@@ -62,6 +68,7 @@ module.exports = defineConfig([
     files: ['src/**', 'contract/**'],
     rules: {
       'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-imports': ['error', staleInMemo],
       // Hermes's optimiser miscompiles `while (true)` with a return inside.
       'no-constant-condition': ['error', { checkLoops: 'all' }],
     },

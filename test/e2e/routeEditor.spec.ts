@@ -67,6 +67,17 @@ test('a drag, an insert and a delete change the legs, and each can be undone', a
   await expectLegs(page, drawn);
 });
 
+test('the wind and the key for the whole route follow what has been drawn', async ({ page }) => {
+  await tapChart(page, WEST, CORNER);
+  await expectLegs(page, ['WP 1', 'WP 2, 090°']);
+  await page.keyboard.press('0');
+  await expect(shown(page, 'chart-scale')).toHaveAccessibleName('Scale: 0.5 NM');
+
+  await shown(page, 'chart-layers').click();
+  await page.getByTestId('wind-layer').click();
+  await expect(shown(page, 'wind-bar')).toContainText('Simulated');
+});
+
 test('a drag on a leg’s + inserts in one step, and a row’s grip reorders', async ({ page }) => {
   await tapChart(page, WEST, SOUTH);
   await expectLegs(page, ['WP 1', 'WP 2, 135°']);

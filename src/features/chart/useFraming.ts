@@ -1,5 +1,6 @@
 import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
@@ -25,12 +26,12 @@ export function useFraming(
   const { helm, lookout, marks, position, trips, wind } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
-  const showWithBoat = useEffectEvent((points: LatLon[]) => {
+  const showWithBoat = useLatestCallback((points: LatLon[]) => {
     const boat = position.liveFix();
     show(boat ? [boat, ...points] : points);
   });
 
-  const showAlone = useEffectEvent((points: LatLon[]) => show(points));
+  const showAlone = useLatestCallback((points: LatLon[]) => show(points));
 
   useEffect(
     () =>
@@ -41,7 +42,7 @@ export function useFraming(
         const fresh = goTo?.to !== before.goTo?.to && before.goTo?.kind !== 'mob';
         if (goTo?.kind === 'place' && fresh) showWithBoat([goTo.to]);
       }),
-    [helm],
+    [helm, showWithBoat],
   );
 
   useEffect(() => {
@@ -51,14 +52,14 @@ export function useFraming(
     if (place) showWithBoat([place]);
     // Cleared, so that the same thing can be asked for again.
     navigation.setParams({ target: undefined });
-  }, [target, lookout, navigation]);
+  }, [target, lookout, navigation, showWithBoat]);
 
   useEffect(() => {
     if (!mark) return;
     const place = marks.get(mark);
     if (place) showWithBoat([place]);
     navigation.setParams({ mark: undefined });
-  }, [mark, marks, navigation]);
+  }, [mark, marks, navigation, showWithBoat]);
 
   useEffect(() => {
     if (!trip) return;
@@ -66,7 +67,7 @@ export function useFraming(
     const summary = trips.state.getState().saved.find(({ id }) => id === trip)?.summary;
     if (summary) showAlone(summary.outline.flat());
     navigation.setParams({ trip: undefined });
-  }, [trip, trips, navigation]);
+  }, [trip, trips, navigation, showAlone]);
 
   useEffect(() => {
     if (!grib) return;
@@ -74,5 +75,5 @@ export function useFraming(
     // By way of its middle, since an area may reach more than half round the world.
     if (area) showAlone([0, 0.5, 1].map((share) => onDiagonal(area, share)));
     navigation.setParams({ grib: undefined });
-  }, [grib, wind, navigation]);
+  }, [grib, wind, navigation, showAlone]);
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { createStore } from 'zustand/vanilla';
 
 import type { CommandName } from './commands';
@@ -16,12 +17,12 @@ export function useCommand(
   checked?: boolean,
 ): void {
   const applies = useIsFocused() && Boolean(action);
-  const run = useEffectEvent(() => action && action());
+  const run = useLatestCallback(() => action && action());
 
   useEffect(() => {
     if (!applies) return;
-    const offer = { name, checked, run: () => run() };
+    const offer = { name, checked, run };
     offers.setState((all) => [offer, ...all], true);
     return () => offers.setState((all) => all.filter((other) => other !== offer), true);
-  }, [applies, name, checked]);
+  }, [applies, name, checked, run]);
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
@@ -38,10 +39,10 @@ export function LibraryChart({ shelves }: Props): ReactNode {
   }, [shelves]);
 
   // A search or an opened folder moves the chart. A change of order does not.
-  const refit = useEffectEvent(() => camera.current?.fit(points));
+  const refit = useLatestCallback(() => camera.current?.fit(points));
   useEffect(() => {
     if (selection) refit();
-  }, [selection]);
+  }, [refit, selection]);
 
   return (
     <ChartView

@@ -1,5 +1,6 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { latLonSchema } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
@@ -13,7 +14,7 @@ export function useRequestedPlace(
 ): void {
   const { harbours } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const showChoice = useEffectEvent(show);
+  const showChoice = useLatestCallback(show);
 
   useEffect(() => {
     if (!harbour && !at) return;
@@ -23,5 +24,5 @@ export function useRequestedPlace(
     if (found) showChoice(harbourChoice(found));
     else if (position) showChoice(positionChoice(position));
     navigation.setParams({ harbour: undefined, at: undefined });
-  }, [harbour, at, harbours, navigation]);
+  }, [harbour, at, harbours, navigation, showChoice]);
 }

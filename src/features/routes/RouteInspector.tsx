@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Route, Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
@@ -42,8 +43,8 @@ export function RouteInspector({ route }: Props): ReactNode {
 
   // An edit may have taken the route out of view. A new departure leaves the chart as it is.
   const path = waypoints.map(({ lat, lon }) => [lat, lon]).join();
-  const fit = useEffectEvent(() => camera.current?.fit(waypoints));
-  useEffect(() => fit(), [path]);
+  const fit = useLatestCallback(() => camera.current?.fit(waypoints));
+  useEffect(() => fit(), [fit, path]);
 
   const selectHit = useCallback(({ hit }: ChartPress) => select(hit?.id ?? null), []);
   const centre = useCallback((waypoint: Waypoint) => {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import type { Bbox } from '../../../contract/wind';
@@ -28,7 +29,7 @@ export function useWindGrids(area: Bbox | null): WindGrids {
   const [attempt, setAttempt] = useState(0);
   const key = area && [attempt, ...widened(area)].join();
   const [answer, setAnswer] = useState<{ key: string; problem: BackendProblem | null }>();
-  const ensure = useEffectEvent(async () => area && wind.ensure(area));
+  const ensure = useLatestCallback(async () => area && wind.ensure(area));
 
   useEffect(() => {
     if (!key || !focused) return;
@@ -37,7 +38,7 @@ export function useWindGrids(area: Bbox | null): WindGrids {
     return () => {
       wanted = false;
     };
-  }, [key, focused, round]);
+  }, [key, focused, round, ensure]);
 
   const answered = answer?.key === key;
   return {

@@ -1,5 +1,6 @@
 import type { Map } from 'maplibre-gl';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { LatLon } from '../../../contract/records';
 import type { Stop } from '../../lib/ports';
@@ -85,6 +86,6 @@ function listen(map: Map, gestures: () => Gestures): Stop {
 }
 
 export function useBrowserGestures(map: Map | undefined, gestures: Gestures): void {
-  const latest = useEffectEvent(() => gestures);
-  useEffect(() => map && listen(map, () => latest()), [map]);
+  const latest = useLatestCallback(() => gestures);
+  useEffect(() => map && listen(map, latest), [latest, map]);
 }

@@ -1,13 +1,7 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type ReactNode,
-} from 'react';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { useWording } from '../../hooks/useWording';
 import { SECOND_MS } from '../../lib/measures';
@@ -58,20 +52,20 @@ export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNod
   const { t, language } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const expire = useEffectEvent(onDone);
+  const expire = useLatestCallback(onDone);
   const wordedIn = useRef(language);
 
   // Its text came ready worded, so it cannot follow a change of language. An undo is worth more.
   useEffect(() => {
     if (language !== wordedIn.current && !message.onUndo) expire();
     wordedIn.current = language;
-  }, [language, message]);
+  }, [expire, language, message]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(() => expire(), message.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [expire, message]);
 
   function undo(): void {
     onDone();

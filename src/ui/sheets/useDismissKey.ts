@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** Takes over Android's back button while enabled. */
 export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
-  const dismiss = useEffectEvent(onDismiss);
+  const dismiss = useLatestCallback(onDismiss);
   useEffect(() => {
     if (!enabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -11,5 +12,5 @@ export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, [enabled]);
+  }, [dismiss, enabled]);
 }

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 /** Answers the Escape key while enabled. */
 export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
-  const dismiss = useEffectEvent(onDismiss);
+  const dismiss = useLatestCallback(onDismiss);
   useEffect(() => {
     if (!enabled) return;
     function onKeyDown(event: KeyboardEvent): void {
@@ -13,5 +14,5 @@ export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
     // In the capture phase, since text fields stop their keys from bubbling.
     document.addEventListener('keydown', onKeyDown, true);
     return () => document.removeEventListener('keydown', onKeyDown, true);
-  }, [enabled]);
+  }, [dismiss, enabled]);
 }
