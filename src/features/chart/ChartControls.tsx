@@ -17,7 +17,7 @@ const ZOOM_BUTTONS = [
   { icon: 'minus', words: 'chart.zoomOut', levels: -1, testID: 'chart-zoom-out' },
 ] as const;
 
-type ChartButton = Omit<ComponentProps<typeof IconButton>, 'floating'>;
+export type ChartButton = Omit<ComponentProps<typeof IconButton>, 'floating'>;
 
 type Props = {
   camera: RefObject<ChartCamera | null>;

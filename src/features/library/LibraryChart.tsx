@@ -3,13 +3,13 @@ import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
-import { useWording } from '../../hooks/useWording';
 import type { ShownShelf } from '../../lib/library/entries';
 import type { ChartCamera } from '../../map/camera';
 import { ChartView } from '../../map/ChartView';
 import { libraryOverlay } from '../../map/overlays/library';
 import { ChartControls } from '../chart/ChartControls';
 import { useBoatOverlay } from '../chart/useBoatOverlay';
+import { useFitButton } from '../chart/useFitButton';
 import { useActiveRouteId } from '../routes/useActiveRouteId';
 import { useRouteLinks } from '../routes/useRouteLinks';
 import { useRuler } from '../ruler/useRuler';
@@ -18,7 +18,6 @@ type Props = { shelves: readonly ShownShelf[] };
 
 /** The routes that the list shows, and faintly those of closed folders. A tap opens one. */
 export function LibraryChart({ shelves }: Props): ReactNode {
-  const { t } = useWording();
   const { toRoute } = useRouteLinks();
   const { fix } = useStore(useServices().position.state);
   const activeId = useActiveRouteId();
@@ -37,9 +36,10 @@ export function LibraryChart({ shelves }: Props): ReactNode {
         .join(),
     };
   }, [shelves]);
+  const fit = useFitButton('library.showAll', camera, points);
 
   // A search or an opened folder moves the chart. A change of order does not.
-  const refit = useLatestCallback(() => camera.current?.fit(points));
+  const refit = useLatestCallback(fit.onPress);
   useEffect(() => {
     if (selection) refit();
   }, [refit, selection]);
@@ -52,18 +52,7 @@ export function LibraryChart({ shelves }: Props): ReactNode {
       onPress={({ hit }) => hit?.kind === 'route' && toRoute(hit.id)}
       {...ruler.gestures}
     >
-      <ChartControls
-        camera={camera}
-        buttons={[
-          ...ruler.buttons,
-          {
-            icon: 'fit-to-screen-outline',
-            label: t('library.showAll'),
-            disabled: !selection,
-            onPress: () => camera.current?.fit(points),
-          },
-        ]}
-      />
+      <ChartControls camera={camera} buttons={[...ruler.buttons, fit]} />
       {ruler.card}
     </ChartView>
   );

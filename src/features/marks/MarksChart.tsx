@@ -13,6 +13,7 @@ import { ChartControls } from '../chart/ChartControls';
 import { ChartPrompt } from '../chart/ChartPrompt';
 import { homeWaters } from '../chart/homeWaters';
 import { useBoatOverlay } from '../chart/useBoatOverlay';
+import { useFitButton } from '../chart/useFitButton';
 import type { ChartPlaces } from '../places/useChartPlaces';
 import { useRuler } from '../ruler/useRuler';
 import { useMarksOverlay, useOwnMarks } from './useOwnMarks';
@@ -34,6 +35,7 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
   const { fix } = useStore(services.position.state);
   const marks = useOwnMarks();
   const ruler = useRuler();
+  const fit = useFitButton('marks.showAll', camera, marks);
   const overlays = [
     useMarksOverlay(),
     useMemo(() => goalOverlay('selected', selected && { to: selected, label: null }), [selected]),
@@ -58,18 +60,7 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
         onLongPress={places.longPress}
         {...ruler.gestures}
       >
-        <ChartControls
-          camera={camera}
-          buttons={[
-            ...ruler.buttons,
-            {
-              icon: 'fit-to-screen-outline',
-              label: t('marks.showAll'),
-              disabled: marks.length === 0,
-              onPress: () => camera.current?.fit(marks),
-            },
-          ]}
-        />
+        <ChartControls camera={camera} buttons={[...ruler.buttons, fit]} />
         {ruler.card}
       </ChartView>
       {selected && !ruler.measuring && (

@@ -8,6 +8,7 @@ import { ChartView } from '../../map/ChartView';
 import { routeOverlay } from '../../map/overlays/route';
 import { ChartControls } from '../chart/ChartControls';
 import { useBoatOverlay } from '../chart/useBoatOverlay';
+import { useFitButton } from '../chart/useFitButton';
 import { useCommand } from '../desktop/useCommand';
 import type { Ruler } from '../ruler/useRuler';
 import { useChartWind } from '../wind/useChartWind';
@@ -55,9 +56,9 @@ export const RouteChart = memo(function RouteChart({
   // At a desk with no position, the last route tells where the skipper sails.
   const home = fix ? [fix] : (routes.state.getState().items.at(-1)?.waypoints ?? []);
   const subject = waypoints.length > 0 ? waypoints : home;
-  const showWhole = (): void => camera.current?.fit(subject);
+  const fit = useFitButton('routes.showWhole', camera, subject);
   const canUndo = undo?.disabled === false && !ruler.measuring;
-  useCommand('wholeRoute', subject.length > 0 && showWhole);
+  useCommand('wholeRoute', !fit.disabled && fit.onPress);
   useCommand('undo', canUndo && undo.onPress);
 
   return (
@@ -75,12 +76,7 @@ export const RouteChart = memo(function RouteChart({
         camera={camera}
         buttons={[
           ...ruler.buttons,
-          {
-            icon: 'fit-to-screen-outline',
-            label: t('routes.showWhole'),
-            disabled: subject.length === 0,
-            onPress: showWhole,
-          },
+          fit,
           ...(undo
             ? [{ ...undo, icon: 'undo', label: t('common.undo'), disabled: !canUndo } as const]
             : []),
