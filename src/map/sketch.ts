@@ -15,8 +15,8 @@ const PADDING = { top: 36, right: 56, bottom: 56, left: 40 };
 const MAX_NAMED = 12;
 
 /** The route as the chart would draw it, with the waypoints numbered as in the plan's table. */
-export function sketchPlan({ boat, rows }: Plan, { t, format }: Wording): PrintedSketch {
-  const stops = [...(boat ? [boat] : []), ...rows.map(({ waypoint }) => waypoint)];
+export function sketchPlan({ boat, waypoints, rows }: Plan, { t, format }: Wording): PrintedSketch {
+  const stops = [...(boat ? [boat] : []), ...waypoints];
   const path = stops.flatMap((to, index) =>
     lineFeature(stops[index - 1] ?? to, to)
       .geometry.coordinates.slice(1)

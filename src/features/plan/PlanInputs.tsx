@@ -1,28 +1,35 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { momentText } from '../../i18n/planText';
 import { radius, space, useTheme } from '../../theme';
-import { Text, Touchable } from '../../ui';
-import { useShownPlan, type Choice } from './ShownPlan';
+import { memoButton, Text, Touchable } from '../../ui';
+import { useShownPlan } from './ShownPlan';
 
 type BoxProps = {
-  choice: Choice;
   label: string;
   value: string;
-  onPress: ((choice: Choice) => void) | null;
+  testID: string;
+  editable: boolean;
+  onPress: () => void;
 };
 
-const Box = memo(function Box({ choice, label, value, onPress }: BoxProps): ReactNode {
+const Box = memoButton(function Box({
+  label,
+  value,
+  testID,
+  editable,
+  onPress,
+}: BoxProps): ReactNode {
   const { colors } = useTheme();
   const ground = {
-    backgroundColor: onPress ? colors.surface : colors.raised,
+    backgroundColor: editable ? colors.surface : colors.raised,
     borderColor: colors.line,
   };
   const box = {
-    testID: `plan-${choice}`,
+    testID,
     style: [styles.box, ground],
     children: (
       <>
@@ -33,8 +40,8 @@ const Box = memo(function Box({ choice, label, value, onPress }: BoxProps): Reac
       </>
     ),
   };
-  return onPress ? (
-    <Touchable {...box} aria-label={joined(label, value)} onPress={() => onPress(choice)} />
+  return editable ? (
+    <Touchable {...box} aria-label={joined(label, value)} onPress={onPress} />
   ) : (
     <View {...box} accessible />
   );
@@ -50,20 +57,22 @@ export function PlanInputs(): ReactNode {
   return (
     <View style={styles.line}>
       <Box
-        choice="departure"
+        testID="plan-departure"
         label={t(boat ? 'plan.live.from' : 'plan.departure.label', { offset })}
         value={
           route.departureAt && !boat
             ? momentText(departureMs, wording)
             : t('plan.departure.nowAt', { time: format.time(departureMs) })
         }
-        onPress={boat ? null : edit}
+        editable={!boat}
+        onPress={() => edit('departure')}
       />
       <Box
-        choice="speed"
+        testID="plan-speed"
         label={t(boat ? 'plan.live.speed' : 'plan.speed')}
         value={format.speed(speedKn).text}
-        onPress={boat ? null : edit}
+        editable={!boat}
+        onPress={() => edit('speed')}
       />
     </View>
   );

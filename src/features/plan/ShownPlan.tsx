@@ -5,7 +5,7 @@ import type { Plan } from '../../lib/plan/plan';
 import { DepartureSheet } from './DepartureSheet';
 import { SpeedSheet } from './SpeedSheet';
 
-export type Choice = 'departure' | 'speed';
+type Choice = 'departure' | 'speed';
 type Shown = { route: Route; plan: Plan; edit: (choice: Choice) => void };
 
 const Latest = createContext<Shown | null>(null);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Route, Waypoint } from '../../../contract/records';
@@ -42,7 +42,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   const [selectedId, select] = useState<string | null>(null);
 
   // An edit may have taken the route out of view. A new departure leaves the chart as it is.
-  const path = waypoints.map(({ lat, lon }) => [lat, lon]).join();
+  const path = useMemo(() => waypoints.map(({ lat, lon }) => [lat, lon]).join(), [waypoints]);
   const fit = useLatestCallback(() => camera.current?.fit(waypoints));
   useEffect(() => fit(), [fit, path]);
 

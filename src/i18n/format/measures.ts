@@ -59,8 +59,8 @@ export function createMeasureFormat(
   const unknown = unknownQuantity(t);
   const perStored = (measure: Measure): number => UNITS[units[measure]].perStored;
 
-  function rounded(name: UnitName, shown: number, decimals: number): Quantity {
-    return quantity(t, name, roundTo(shown, decimals), numerals.fixed(shown, decimals));
+  function rounded(name: UnitName, shown: number, decimals: number, gap?: string): Quantity {
+    return quantity(t, name, roundTo(shown, decimals), numerals.fixed(shown, decimals), gap);
   }
 
   function measured(
@@ -92,8 +92,7 @@ export function createMeasureFormat(
     minutes: (minutes) => measured(minutes, 'minutes', () => 0),
     percent(percent) {
       if (!isKnown(percent)) return unknown;
-      const share = rounded('percent', percent, 0);
-      return { ...share, text: `${share.value}${PERCENT_GAP[language]}${share.unit}` };
+      return rounded('percent', percent, 0, PERCENT_GAP[language]);
     },
     fileSize(bytes) {
       // Rounded up, so that something never reads as nothing.
