@@ -10,7 +10,7 @@ export function inspectNmea(file: string, print: (row: object) => void): void {
   const read = createReader({
     monotonic: () => times[line - 1].elapsedMs,
     onMessage(message) {
-      if (message.kind === 'ais') return print({ line, ...message });
+      if (message.kind !== 'fix') return print({ line, ...message });
       const { receiverTime, ...fix } = message;
       print({ line, ...fix });
     },

@@ -1,11 +1,10 @@
-import { METRES_PER_NM } from '../lib/measures';
+import { METRES_PER_FOOT, METRES_PER_NM } from '../lib/measures';
 import type { Units } from '../lib/settings';
 
 /** Stored in knots, nautical miles, metres, litres, litres an hour and minutes. */
 export type Measure = 'speed' | 'distance' | 'length' | 'volume' | 'fuelRate' | 'minutes';
 
 const KM_PER_NM = METRES_PER_NM / 1000;
-const METRES_PER_FOOT = 0.3048;
 const LITRES_PER_US_GALLON = 3.785411784;
 
 /** How many of each make one stored unit, and how people type it after a figure. */

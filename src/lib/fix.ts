@@ -27,6 +27,13 @@ export function reviveFix(fix: PastFix, clock: Clock): Fix {
   return { ...fix, at: clock.monotonic() - Math.max(0, clock.now() - fix.t) };
 }
 
+const POOR_ACCURACY_M = 50;
+
+/** Such a fix hops about by more than a boat moves. An unknown accuracy counts as good. */
+export function isPoor({ accuracyM }: Pick<Reading, 'accuracyM'>): boolean {
+  return accuracyM !== null && accuracyM > POOR_ACCURACY_M;
+}
+
 /** Below this speed a receiver's course is noise. */
 export const STEERAGE_KN = 0.3;
 

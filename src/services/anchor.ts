@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LatLon } from '../../contract/records';
-import { MAX_RADIUS_M, metresBetween, MIN_RADIUS_M, type AnchorWatch } from '../lib/anchor/swing';
+import { MAX_RADIUS_M, MIN_RADIUS_M, type AnchorWatch } from '../lib/anchor/swing';
+import { metresBetween } from '../lib/geo/sphere';
 import { clamp, MINUTE_MS, SECOND_MS } from '../lib/measures';
 import type { Readable } from '../store/readable';
 import { startDraggingAlarm, startPoorAccuracyAlarm } from './anchorAlarms';

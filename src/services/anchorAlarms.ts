@@ -1,6 +1,7 @@
 import { alarmKey } from '../lib/alarms/alarm';
-import { isAdrift, metresBetween, POOR_ACCURACY_M } from '../lib/anchor/swing';
-import type { Fix } from '../lib/fix';
+import { isAdrift } from '../lib/anchor/swing';
+import { isPoor, type Fix } from '../lib/fix';
+import { metresBetween } from '../lib/geo/sphere';
 import { MINUTE_MS, SECOND_MS } from '../lib/measures';
 import type { Base } from './base';
 import type { Position } from './position';
@@ -66,7 +67,7 @@ export function startPoorAccuracyAlarm(
 
   position.onFix(({ accuracyM, at }) => {
     if (!anchorWatch.state.getState().point) return;
-    if (accuracyM === null || accuracyM <= POOR_ACCURACY_M) {
+    if (accuracyM === null || !isPoor({ accuracyM })) {
       spell = null;
       return alarms.clear(POOR_ACCURACY);
     }

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { SECOND_MS } from '../lib/measures';
 import { isUsableAddress } from '../lib/nmea/address';
+import type { Message } from '../lib/nmea/messages';
 import { createReader } from '../lib/nmea/reader';
 import type { Stop } from '../lib/ports';
 import type { GatewayAddress, Settings } from '../lib/settings';
@@ -10,6 +11,7 @@ import type { Readable } from '../store/readable';
 import type { Base } from './base';
 import type { Lookout } from './lookout';
 import type { Position } from './position';
+import type { Sounder } from './sounder';
 
 const LOST_AFTER_MS = 10 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
@@ -26,6 +28,7 @@ export function startGateway(
   { device: { clock, gateway }, stores: { settings }, pulse, alarms }: Base,
   position: Position,
   lookout: Lookout,
+  sounder: Sounder,
 ): GatewayLink {
   const state = createStore<{ status: GatewayStatus }>(() => ({
     status: gateway ? 'off' : 'unsupported',
@@ -60,16 +63,18 @@ export function startGateway(
     state.setState({ status: 'lost' });
   }
 
+  function onMessage(message: Message): void {
+    if (message.kind === 'fix') position.fromGateway(message);
+    else if (message.kind === 'depth') sounder.receive(message);
+    else lookout.receive(message);
+  }
+
   const connect = (to: GatewayAddress): void => {
     close();
     triedAt = clock.monotonic();
     open = true;
     // A new reader, so that half a line is never finished by another connection.
-    const read = createReader({
-      monotonic: () => clock.monotonic(),
-      onMessage: (message) =>
-        message.kind === 'fix' ? position.fromGateway(message) : lookout.receive(message),
-    });
+    const read = createReader({ monotonic: () => clock.monotonic(), onMessage });
     close = gateway.open(to, {
       onData(chunk) {
         if (read(chunk)) hear();

@@ -26,6 +26,7 @@ import { startPositionAlarm } from './positionAlarm';
 import { followProgress, type Progress } from './progress';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
+import { createSounder, type Sounder } from './sounder';
 import { startStoppedWarning } from './stoppedWarning';
 import { openSync } from './sync/openSync';
 import type { Sync } from './sync/types';
@@ -65,6 +66,7 @@ export type Services = Pick<
     harbourMode: HarbourMode;
     harbours: Harbours;
     lookout: Lookout;
+    sounder: Sounder;
     anchor: Anchor;
     gateway: GatewayLink;
     watch: Watch;
@@ -91,6 +93,7 @@ export async function startServices(device: Device): Promise<Services> {
   const anchor = createAnchor(base, position);
   const harbourMode = createHarbourMode(base, position);
   const lookout = createLookout(base, position, logbook);
+  const sounder = createSounder(base);
 
   startAlarmNotifications(base, wording);
   // After the notifications, since an unacknowledged MOB sounds again at once.
@@ -104,7 +107,7 @@ export async function startServices(device: Device): Promise<Services> {
     if (disk.state.getState().writeFailed) void disk.flush();
   });
   position.start();
-  const gateway = startGateway(base, position, lookout);
+  const gateway = startGateway(base, position, lookout, sounder);
   const sync = await openSync(base);
 
   return {
@@ -147,6 +150,7 @@ export async function startServices(device: Device): Promise<Services> {
     harbourMode,
     harbours: createHarbours(),
     lookout,
+    sounder,
     anchor,
     gateway,
     watch,

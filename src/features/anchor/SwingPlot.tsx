@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { metresBetween } from '../../lib/anchor/swing';
+import { metresBetween } from '../../lib/geo/sphere';
 import { positionAt, type Pixels, type Size } from '../../map/mercator';
 import { radius, space, useTheme } from '../../theme';
 import { Icon, Text, useToast } from '../../ui';

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../../contract/records';
-import { metresBetween } from '../../lib/anchor/swing';
+import { metresBetween } from '../../lib/geo/sphere';
 import { METRES_PER_NM } from '../../lib/measures';
 import { nmPerPixel, type Size, type Viewpoint } from '../../map/mercator';
 

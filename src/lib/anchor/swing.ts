@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
 import { latLonSchema, type LatLon } from '../../../contract/records';
-import { bearingDeg, destination, distanceNm } from '../geo/sphere';
+import { isPoor } from '../fix';
+import { bearingDeg, destination, metresBetween } from '../geo/sphere';
 import { METRES_PER_NM } from '../measures';
 import type { Reading } from '../ports';
 
 export const MIN_RADIUS_M = 20;
 export const MAX_RADIUS_M = 500;
-/** Worse than this, the accuracy widens the circle so far that the boat could drag unnoticed. */
-export const POOR_ACCURACY_M = 50;
 
 export const anchorWatchSchema = z.object({
   /** Where the anchor lies. Null while no watch is running. */
@@ -19,10 +18,6 @@ export const anchorWatchSchema = z.object({
 export type AnchorWatch = z.infer<typeof anchorWatchSchema>;
 
 export const NO_ANCHOR_WATCH: AnchorWatch = { point: null, radiusM: 50 };
-
-export function metresBetween(from: LatLon, to: LatLon): number {
-  return distanceNm(from, to) * METRES_PER_NM;
-}
 
 /** Outside by more than the fix could be wrong. An unknown accuracy excuses nothing. */
 export function isAdrift(fix: Reading, point: LatLon, radiusM: number): boolean {
@@ -41,7 +36,7 @@ export type Swing = { standing: Standing; distanceM: number | null; bearingDeg: 
 
 function standingOf(fix: Reading, point: LatLon, radiusM: number): Standing {
   if (isAdrift(fix, point, radiusM)) return 'outside';
-  if ((fix.accuracyM ?? 0) > POOR_ACCURACY_M) return 'poorFix';
+  if (isPoor(fix)) return 'poorFix';
   return metresBetween(point, fix) > radiusM ? 'edge' : 'inside';
 }
 

@@ -11,6 +11,10 @@ export function distanceNm(from: LatLon, to: LatLon): number {
   return spherical(from).distanceTo(spherical(to), EARTH_RADIUS_NM);
 }
 
+export function metresBetween(from: LatLon, to: LatLon): number {
+  return distanceNm(from, to) * METRES_PER_NM;
+}
+
 /** The true bearing on setting out along the great circle. Null between identical points. */
 export function bearingDeg(from: LatLon, to: LatLon): number | null {
   const bearing = spherical(from).initialBearingTo(spherical(to));

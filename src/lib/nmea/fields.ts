@@ -11,6 +11,11 @@ export function readMagnitude(field: string | undefined): number | null {
   return field !== undefined && UNSIGNED_DECIMAL.test(field) ? Number(field) : null;
 }
 
+export function readSigned(field: string | undefined): number | null {
+  const size = readMagnitude(field?.replace(/^ *-/, ''));
+  return size && field?.includes('-') ? -size : size;
+}
+
 export function readCourseDeg(field: string | undefined): number | null {
   const deg = readMagnitude(field);
   return deg === null || deg > 360 ? null : deg % 360;

@@ -29,4 +29,9 @@ export type AisMessage = {
   text: string | null;
 };
 
-export type Message = FixMessage | AisMessage;
+export type Depth = { depthM: number; below: 'surface' | 'keel' | 'transducer' };
+
+/** From DPT or DBT. The sender is talker and type, such as "SDDPT". */
+export type DepthMessage = Depth & { kind: 'depth'; sender: string };
+
+export type Message = FixMessage | AisMessage | DepthMessage;
