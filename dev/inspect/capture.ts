@@ -8,3 +8,8 @@ export function readCaptureLines(file: string): string[] {
   const text = legacyHookDecode(readFileSync(file), 'utf-8');
   return text.split(text.includes('\n') ? '\n' : '\r').map((line) => `${line}\n`);
 }
+
+/** The same, with each sentence on a line of its own, so that each can be played at its time. */
+export function readCaptureSentences(file: string): string[] {
+  return readCaptureLines(file).flatMap((line) => line.split(/(?<=\*\w\w)(?=[$!])/));
+}

@@ -1,5 +1,6 @@
 import { inspectAlarms } from './alarms';
 import { inspectGpx } from './gpx';
+import { inspectHelm } from './helm';
 import { inspectNmea } from './nmea';
 
 /** Each command reads a file with the app's own code and hands `print` one row at a time. */
@@ -8,6 +9,7 @@ type Command = (file: string, print: (row: object) => void) => void | Promise<vo
 const COMMANDS = new Map<string, Command>([
   ['nmea', inspectNmea],
   ['alarms', inspectAlarms],
+  ['helm', inspectHelm],
   ['gpx', inspectGpx],
 ]);
 

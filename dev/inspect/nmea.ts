@@ -9,11 +9,7 @@ export function inspectNmea(file: string, print: (row: object) => void): void {
   let line = 0;
   const read = createReader({
     monotonic: () => times[line - 1].elapsedMs,
-    onMessage(message) {
-      if (message.kind !== 'fix') return print({ line, ...message });
-      const { receiverTime, ...fix } = message;
-      print({ line, ...fix });
-    },
+    onMessage: (message) => print({ line, ...message }),
   });
 
   let heard = false;

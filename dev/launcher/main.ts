@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { SECOND_MS } from '../../src/lib/measures';
 import { LOOPBACK } from '../addresses';
-import { readCaptureLines } from '../inspect/capture';
+import { readCaptureSentences } from '../inspect/capture';
 import { createReplay } from '../simulator/replay';
 import { startSimulator } from '../simulator/simulator';
 import { createWorld } from '../simulator/world';
@@ -15,7 +15,7 @@ async function launch(): Promise<void> {
   const { values } = parseArgs({
     options: { replay: { type: 'string' }, export: { type: 'boolean' } },
   });
-  const capture = values.replay === undefined ? null : readCaptureLines(values.replay);
+  const capture = values.replay === undefined ? null : readCaptureSentences(values.replay);
   const ports = chosenPorts();
   await assertPortsFree(ports);
   await serveApi(ports.server);

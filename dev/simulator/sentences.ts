@@ -52,6 +52,10 @@ export function gga(report: GpsReport): string {
   return sentence(`$GPGGA,${timeField(t)},${positionFields(report)},${quality},2.0,M,47.0,M,,`);
 }
 
+export function dpt(depthM: number, offsetM: number): string {
+  return sentence(`$SDDPT,${depthM.toFixed(1)},${offsetM.toFixed(1)},`);
+}
+
 function aisSentences(head: string, message: AisBroadcast): string {
   const { payload, fillBits } = aisPayload(message);
   const count = Math.ceil(payload.length / FRAGMENT_CHARACTERS);

@@ -2,7 +2,8 @@ import type { LatLon } from '../../contract/records';
 import { wrap360 } from '../../src/lib/geo/angles';
 import { DEMO_WAYPOINTS } from './demoRoute';
 import type { Command, YachtState } from './feed';
-import { afterOneSecond, boundFor, type Pilot, shuttlePilot } from './sailing';
+import { afterOneSecond, boundFor, type Motion, type Pilot, shuttlePilot } from './sailing';
+import { inSeaway } from './seaway';
 
 export const YACHT = { name: 'Morgenstern', callSign: 'MZQX7', mmsi: '235098765' };
 
@@ -14,7 +15,13 @@ const PATH = [{ lat: 50.7797, lon: -1.2933 }, ...DEMO_WAYPOINTS, { lat: 50.6583,
 /** The helm is held this long after a collision course is set up, so that its CPA stands. */
 const STEADY_HELM_S = 60;
 
-export type Yacht = { state(): YachtState; sailOneSecond(): void; obey(command: Command): void };
+export type Yacht = {
+  state(): YachtState;
+  /** As her GPS antenna has it, which the sea throws about. */
+  measured(): Motion;
+  sailOneSecond(): void;
+  obey(command: Command): void;
+};
 
 /** Picks up the demo route, which runs westward all the way. */
 function routePilot(from: LatLon): Pilot {
@@ -36,6 +43,7 @@ export function createYacht(): Yacht {
 
   return {
     state: () => ({ ...motion, gpsLost, followsRoute: pilot !== null }),
+    measured: () => (pilot && second > steadyUntil ? inSeaway(motion, second) : motion),
     sailOneSecond() {
       const helm = ++second > steadyUntil ? pilot : null;
       motion = afterOneSecond(motion, helm?.(motion, steeringErrorDeg(second)) ?? motion.cogDeg);

@@ -15,8 +15,14 @@ export const pastFixSchema = latLonSchema.extend({
 });
 export type PastFix = z.infer<typeof pastFixSchema>;
 
-/** `at` is the same moment as `t` on the monotonic clock. */
-export type Fix = PastFix & { at: number };
+/** The believed position, raw, with the damped speed and course. */
+export type Fix = PastFix & {
+  /** The same moment as `t` on the monotonic clock. */
+  at: number;
+  /** How often the position has jumped since the app started. The boat did not sail a jump. */
+  jumps: number;
+  fromTransponder: boolean;
+};
 
 /** Derived figures are withheld after this long without a fix. */
 export const STALE_FIX_MS = 10_000;
@@ -24,7 +30,8 @@ export const LOST_FIX_MS = 30_000;
 
 /** Places a fix from before a restart on this run's monotonic clock. */
 export function reviveFix(fix: PastFix, clock: Clock): Fix {
-  return { ...fix, at: clock.monotonic() - Math.max(0, clock.now() - fix.t) };
+  const at = clock.monotonic() - Math.max(0, clock.now() - fix.t);
+  return { ...fix, at, jumps: 0, fromTransponder: false };
 }
 
 const POOR_ACCURACY_M = 50;

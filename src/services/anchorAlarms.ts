@@ -7,16 +7,12 @@ import type { Base } from './base';
 import type { Position } from './position';
 
 const SOUND_AGAIN_MS = 2 * MINUTE_MS;
-/** A gateway tells one fix in several sentences, which must not confirm each other. */
+/** Fixes closer together than this share their error, so they do not confirm each other. */
 const SAME_FIX_MS = 500;
 const POOR_ACCURACY_MS = 30 * SECOND_MS;
 
 const DRAGGING = { kind: 'anchor' } as const;
 const POOR_ACCURACY = { kind: 'anchorAccuracy' } as const;
-
-function confirms(fix: Fix, first: Fix): boolean {
-  return fix !== first && (fix.source === 'device' || fix.at - first.at >= SAME_FIX_MS);
-}
 
 export function startDraggingAlarm(
   { device: { clock }, stores: { anchorWatch }, alarms }: Base,
@@ -38,7 +34,7 @@ export function startDraggingAlarm(
     firstOutside = isAdrift(fix, point, radiusM) ? (firstOutside ?? fix) : null;
     const due = !raised || (acknowledgedAt !== null && fix.at - acknowledgedAt >= SOUND_AGAIN_MS);
 
-    if (firstOutside && confirms(fix, firstOutside) && due) {
+    if (firstOutside && fix.at - firstOutside.at >= SAME_FIX_MS && due) {
       raised = true;
       alarms.raise(cause);
     } else if (cause.distanceM <= radiusM) {

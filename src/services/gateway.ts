@@ -64,16 +64,16 @@ export function startGateway(
   }
 
   function onMessage(message: Message): void {
-    if (message.kind === 'fix') position.fromGateway(message);
+    if (message.kind === 'ais') lookout.receive(message);
     else if (message.kind === 'depth') sounder.receive(message);
-    else lookout.receive(message);
+    else position.fromGateway(message);
   }
 
   const connect = (to: GatewayAddress): void => {
     close();
     triedAt = clock.monotonic();
     open = true;
-    // A new reader, so that half a line is never finished by another connection.
+    // A new reader, so that half a sentence is never finished by another connection.
     const read = createReader({ monotonic: () => clock.monotonic(), onMessage });
     close = gateway.open(to, {
       onData(chunk) {

@@ -6,6 +6,7 @@ import { FORGET_TARGET_MS, hear, newContact, type Contact } from '../lib/ais/con
 import { judge, type Situation } from '../lib/ais/judge';
 import { farthestHarmless, MAX_TARGETS, rankByDanger } from '../lib/ais/rank';
 import type { Target } from '../lib/ais/target';
+import { afterVdo, ownMmsi, type Transponder } from '../lib/ais/transponder';
 import type { AlarmCause } from '../lib/alarms/alarm';
 import type { AisMessage } from '../lib/nmea/messages';
 import type { Readable } from '../store/readable';
@@ -38,9 +39,10 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
   const contacts = new Map<string, Contact>();
   const collisions = createCollisionWatch(alarms);
   const beacons = createBeaconWatch(base, logbook);
-  let transponderMmsi: string | null = null;
+  let transponder: Transponder | null = null;
 
   const vesselMmsi = (): string | null => stores.vessels.state.getState().items[0]?.mmsi ?? null;
+  const transponderMmsi = (): string | null => ownMmsi(transponder, clock.monotonic());
 
   function situation(): Situation {
     const at = clock.monotonic();
@@ -68,12 +70,18 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
     alarms.dismiss({ kind: 'collision', mmsi });
   }
 
+  function hearVdo(vdo: AisMessage): void {
+    transponder = afterVdo(transponder, vdo, position.liveFix(), clock.monotonic());
+    const confirmed = transponder?.confirmed && transponder.mmsi === vdo.mmsi;
+    if (confirmed || vdo.mmsi === vesselMmsi()) position.fromTransponder(vdo);
+  }
+
   function receive(message: AisMessage): void {
     const { mmsi } = message;
     const fromBeacon = isFromBeacon(message);
     if (!fromBeacon) {
-      if (message.own) transponderMmsi = mmsi;
-      if (mmsi === transponderMmsi || mmsi === vesselMmsi()) return;
+      if (message.own) hearVdo(message);
+      if (mmsi === transponderMmsi() || mmsi === vesselMmsi()) return;
     }
 
     const present = situation();
@@ -87,7 +95,7 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
 
   function sweep(): void {
     if (contacts.size === 0 && state.getState().targets.length === 0) return;
-    disown(transponderMmsi);
+    disown(transponderMmsi());
     disown(vesselMmsi());
 
     const present = situation();

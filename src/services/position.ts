@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { reviveFix, STALE_FIX_MS, type Fix } from '../lib/fix';
+import type { AisMessage, FixMessage, VelocityMessage } from '../lib/nmea/messages';
 import type { Access, PositionSource, Reading } from '../lib/ports';
+import { createFixFilter } from '../lib/position/fixFilter';
+import type { Report } from '../lib/position/receiver';
 import { createSignal, type Listen } from '../lib/signal';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
@@ -19,8 +22,9 @@ type PositionState = {
 export type Position = Pick<PositionSource, 'request' | 'openSettings'> & {
   state: Readable<PositionState>;
   liveFix(): Fix | null;
-  fromGateway(reading: Reading): void;
-  /** Each fresh fix from the source in use. */
+  fromGateway(message: FixMessage | VelocityMessage): void;
+  fromTransponder(message: AisMessage): void;
+  /** Each fresh, believed fix. It comes again, with the same `at`, if a later sentence completes it. */
   onFix: Listen<Fix>;
   /** The fixes have stopped. */
   onStale: Listen<void>;
@@ -39,8 +43,7 @@ export function createPosition({ device, stores, pulse }: Base): Position {
   }));
   const fixes = createSignal<Fix>();
   const stale = createSignal();
-  // Kept while the gateway leads, to take over without a blank second.
-  let reserve: Fix | null = null;
+  const filter = createFixFilter(clock, savedFix);
 
   const isFresh = (fix: Fix): boolean => clock.monotonic() - fix.at < STALE_FIX_MS;
 
@@ -49,29 +52,18 @@ export function createPosition({ device, stores, pulse }: Base): Position {
     return fix && live && isFresh(fix) ? fix : null;
   }
 
-  function stamp(
-    { lat, lon, sogKn, cogDeg, accuracyM }: Reading,
-    from: Fix['source'],
-    ageMs: number,
-  ): Fix {
-    return {
-      lat,
-      lon,
-      sogKn,
-      cogDeg,
-      accuracyM,
-      source: from,
-      t: clock.now() - ageMs,
-      at: clock.monotonic() - ageMs,
-    };
-  }
-
-  function accept(fix: Fix): void {
-    const known = state.getState().fix;
-    if (known && fix.at < known.at) return;
+  function publish(): void {
+    const fix = filter.next();
+    if (!fix) return;
     if (!isFresh(fix)) return state.setState({ fix });
     state.setState({ fix, live: true });
     fixes.emit(fix);
+  }
+
+  function hearUntimed(reading: Reading, from: Report['source'], ageMs = 0): void {
+    const at = clock.monotonic() - ageMs;
+    filter.hear({ ...reading, source: from, talker: from, type: from, timeOfDayMs: null, at });
+    publish();
   }
 
   function save(): void {
@@ -81,7 +73,9 @@ export function createPosition({ device, stores, pulse }: Base): Position {
 
   pulse.onBeat(() => {
     if (!state.getState().live || liveFix()) return;
-    if (reserve && isFresh(reserve)) return accept(reserve);
+    // Another receiver takes over without a blank second.
+    publish();
+    if (liveFix()) return;
     state.setState({ live: false });
     stale.emit();
     save();
@@ -93,15 +87,22 @@ export function createPosition({ device, stores, pulse }: Base): Position {
     liveFix,
     request: () => source.request(),
     openSettings: source.openSettings,
-    fromGateway: (reading) => accept(stamp(reading, 'gateway', 0)),
+    fromGateway(message) {
+      if (message.kind === 'velocity') filter.hearVtg(message);
+      else filter.hear({ ...message, source: 'gateway', at: clock.monotonic() });
+      publish();
+    },
+    fromTransponder({ lat, lon, sogKn, cogDeg, unmeasured }) {
+      if (lat === null || lon === null || unmeasured) return;
+      hearUntimed({ lat, lon, sogKn, cogDeg, accuracyM: null }, 'transponder');
+    },
     onFix: fixes.listen,
     onStale: stale.listen,
     start() {
       source.watch({
         onAccess: (access) => state.setState({ access }),
         onReading(reading, ageMs) {
-          reserve = stamp(reading, 'device', Math.max(0, ageMs));
-          if (liveFix()?.source !== 'gateway') accept(reserve);
+          hearUntimed(reading, 'device', Math.max(0, ageMs));
           pulse.beat();
         },
       });

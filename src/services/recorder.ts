@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Aboard, Track, TrackPoint, TrackSummary } from '../../contract/records';
 import type { Fix } from '../lib/fix';
 import { isoTime } from '../lib/measures';
-import { isPointDue, pointOf, segmentOf } from '../lib/track/sampling';
+import { fixBehind, isPointDue, pointOf, startsSegment } from '../lib/track/sampling';
 import { createTally, type Progress, type Tally } from '../lib/track/tally';
 import type { Readable } from '../store/readable';
 import {
@@ -41,7 +41,9 @@ type Recording = {
   writer: PointWriter;
   tally: Tally;
   writtenFix: Fix | null;
-  last: TrackPoint | null;
+  /** The latest fix, whether it got a point or not. */
+  seenAt: number;
+  segment: number;
   /** The points since a restart, for as long as those before it are being read. */
   sinceRestart: TrackPoint[] | null;
 };
@@ -62,19 +64,31 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
   }
 
   function record(fix: Fix | null): void {
-    if (!recording || !fix || !isPointDue(recording.writtenFix, fix)) return;
-    const point = pointOf(fix, segmentOf(recording.last, recording.writtenFix, fix));
+    if (!recording || !fix) return;
+    const { writtenFix } = recording;
+    const gapMs = fix.at - recording.seenAt;
+    recording.seenAt = fix.at;
+    if (!isPointDue(writtenFix, fix)) return;
+    if (writtenFix && startsSegment(writtenFix, fix, gapMs)) recording.segment++;
+    const point = pointOf(fix, recording.segment);
     recording.writer.write(point);
     recording.tally.add(point);
     recording.sinceRestart?.push(point);
     recording.writtenFix = fix;
-    recording.last = point;
     show(recording);
   }
 
   function begin(track: Track, firstPart: number, last: TrackPoint | null): Recording {
-    const writer = createPointWriter(disk, track.id, firstPart);
-    recording = { track, writer, tally: createTally(), writtenFix: null, last, sinceRestart: null };
+    const writtenFix = last && fixBehind(last, clock);
+    recording = {
+      track,
+      writer: createPointWriter(disk, track.id, firstPart),
+      tally: createTally(),
+      writtenFix,
+      seenAt: writtenFix?.at ?? clock.monotonic(),
+      segment: last?.[5] ?? 0,
+      sinceRestart: null,
+    };
     state.setState({ ...IDLE, track });
     return recording;
   }

@@ -1,15 +1,13 @@
-import { gga, rmc } from '../../dev/simulator/sentences';
 import { shifted } from '../../src/lib/anchor/swing';
 import { launch } from '../fakes/app';
-import { launchWithGateway } from '../fakes/watch';
 
 const ORIGIN = { lat: 0, lon: 0 };
 const north = (metres) => shifted(ORIGIN, 0, metres);
 const kinds = (app) => app.raised.map(({ kind }) => kind);
 
 /** Radius 50 m, accuracy 5 m. */
-async function anchored(start = launch) {
-  const app = await start();
+async function anchored() {
+  const app = await launch();
   app.fix(ORIGIN);
   app.anchor.start();
   return app;
@@ -31,25 +29,12 @@ test('one wild fix is silent, and two in a row outside sound the anchor tone', a
   app.fix(shifted(berth, 90, 80));
   expect(app.raised).toEqual([]);
 
-  app.fix();
+  app.sail(1);
   expect(app.device.sound.repeating).toBe('anchor');
   expect(app.device.notifications.shown.get('anchor')).toMatchObject({
     title: 'The anchor is dragging',
     body: '80\u00a0m from anchor',
   });
-});
-
-test('the sentences of one wild gateway fix do not confirm each other', async () => {
-  const app = await anchored(launchWithGateway);
-  const send = (at) => {
-    app.wait(1);
-    const report = { ...at, t: app.clock.now() };
-    app.send(rmc(report) + gga(report));
-  };
-  [ORIGIN, north(300), ORIGIN, north(80)].forEach(send);
-  expect(app.raised).toEqual([]);
-  send(north(80));
-  expect(kinds(app)).toEqual(['anchor']);
 });
 
 test.each([

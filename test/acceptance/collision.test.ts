@@ -101,12 +101,28 @@ test('our own transponder and MMSI are never targets', async () => {
     fuel: null,
   });
   app.hear(MOORED);
+  const echo = { mmsi: '235098765', lat: 0.01 * MILE, lon: 0, sogKn: 1, cogDeg: 180 };
+  app.hear(echo);
+  expect(app.shownAlarms()).toHaveLength(1);
+  for (const seconds of [1, 180, 180]) {
+    app.send(aivdo({ type: 1, ...echo }));
+    app.sail(seconds);
+    app.hear(echo);
+    app.sail(1);
+    expect(app.targets()).toEqual([]);
+    expect(app.shownAlarms()).toEqual([]);
+  }
+});
+
+test.each([
+  ['once alongside', 1, { lat: 0, lon: 0.02 * MILE }],
+  ['again and again from miles off', 5, {}],
+])('a ship that is passed off as our own %s still sounds', async (_, times, where) => {
+  const app = await onWatch();
+  for (let time = 0; time < times; time++) app.send(aivdo({ type: 1, ...NORDLYS, ...where }));
+  app.sail(5);
   app.hear(NORDLYS);
-  app.send(aivdo({ type: 1, ...NORDLYS }));
-  app.hear(NORDLYS);
-  app.sail(1);
-  expect(app.targets()).toEqual([]);
-  expect(app.shownAlarms()).toEqual([]);
+  expect(app.raised).toMatchObject([{ mmsi: NORDLYS.mmsi }]);
 });
 
 test('acknowledged, it stays on screen and re-arms only after 120 s clear', async () => {

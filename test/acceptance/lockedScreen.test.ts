@@ -28,7 +28,7 @@ describe('with no view mounted and no timer firing, fixes alone raise', () => {
     app.anchor.start();
     lieLocked(app, 60);
     expect(notified()).toEqual([]);
-    lieLocked(app, 2, { lat: 0.1 * MILE });
+    lieLocked(app, 2, { lat: 0.05 * MILE });
     expect(app.device.sound.repeating).toBe('anchor');
     expect(notified()).toEqual([['anchor', 'anchor']]);
     lieLocked(app, 30);
@@ -42,7 +42,7 @@ describe('with no view mounted and no timer firing, fixes alone raise', () => {
     app.hear({ mmsi: '235000002', lat: MILE, lon: 0, sogKn: 0, cogDeg: null });
     lieLocked(app, 2);
     expect(notified()).toEqual([]);
-    lieLocked(app, 1, { sogKn: 6, cogDeg: 0 });
+    lieLocked(app, 6, { sogKn: 6, cogDeg: 0 });
     expect(app.device.sound.repeating).toBe('collision');
     expect(notified()).toEqual([['collision-235000002', 'collision']]);
   });

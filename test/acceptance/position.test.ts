@@ -30,12 +30,12 @@ test('the gateway leads while it is fresh, and the device takes over without a b
   const app = await launchWithGateway();
   const stale = jest.fn();
   app.position.onStale(stale);
-  app.send(rmc(SOLENT));
-  app.sail(9, { lat: 50 });
+  app.send(rmc({ ...SOLENT, t: app.clock.now() }));
+  app.sail(9, SOLENT);
   expect(positionOf(app).fix.source).toBe('gateway');
   app.sail(1);
-  expect(positionOf(app).fix).toMatchObject({ source: 'device', lat: 50 });
-  app.send(rmc(SOLENT));
+  expect(positionOf(app).fix).toMatchObject({ source: 'device', t: app.clock.now() });
+  app.send(rmc({ ...SOLENT, t: app.clock.now() }));
   expect(positionOf(app).fix.source).toBe('gateway');
   expect(stale).not.toHaveBeenCalled();
 });

@@ -116,7 +116,7 @@ describe.each([
     expect(app.device.files.texts.get(`${path}.bak`)).toBe(damaged);
     expect(app.disk.state.getState().troubles).toEqual([{ trouble: 'damaged', path }]);
 
-    app.fix();
+    app.fix({ lat: 50.1, lon: -1.2 });
     app.logbook.add({ type: 'custom' }, 'Going on');
     const again = await app.restart();
     expect(await valuesOf(again, track)).toEqual([...kept, expect.anything()]);

@@ -34,6 +34,14 @@ export async function launch(device = fakeDevice()) {
         fix(destination(boat, boat.cogDeg ?? 0, boat.sogKn / 3600));
       }
     },
+    /** Puts the boat somewhere far off, with the five fixes that it takes to be believed. */
+    jump(change) {
+      fix(change);
+      for (let second = 0; second < 4; second++) {
+        device.clock.advance(1000);
+        fix();
+      }
+    },
     /** Time passes without a fix. */
     wait: (seconds) => device.clock.advance(seconds * 1000),
     filesIn: (folder) =>

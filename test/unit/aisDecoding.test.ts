@@ -14,6 +14,7 @@ test('reads the textbook position report', () => {
     {
       kind: 'ais',
       own: false,
+      unmeasured: false,
       type: 1,
       mmsi: '477553000',
       lat: expect.closeTo(47.582833, 6),

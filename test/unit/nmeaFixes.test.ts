@@ -17,7 +17,9 @@ test('reads the textbook RMC', () => {
       sogKn: 22.4,
       cogDeg: 84.4,
       accuracyM: null,
-      receiverTime: Date.parse('1994-03-23T12:35:19Z'),
+      talker: 'GP',
+      type: 'RMC',
+      timeOfDayMs: Date.parse('1970-01-01T12:35:19Z'),
     },
   ]);
 });
@@ -32,8 +34,8 @@ test('reads back any position and time', () => {
     fc.property(reports, (report) => {
       const position = { lat: expect.closeTo(report.lat, 6), lon: expect.closeTo(report.lon, 6) };
       expect(messagesFrom(rmc(report), gga(report))).toMatchObject([
-        { ...position, receiverTime: report.t },
-        position,
+        { ...position, timeOfDayMs: report.t % 86_400_000 },
+        { ...position, timeOfDayMs: report.t % 86_400_000 },
       ]);
     }),
     { seed: 183 },
@@ -55,6 +57,13 @@ test.each([
   ['a void GLL with status and mode swapped', sentence('$GPGLL,5045.0,N,00130.0,W,120000,N,V')],
   ['demo mode', sentence('$GPGGA,120000,5045.000,N,00130.000,W,8,10,2.0,,M,,M,,')],
   ['dead reckoning', sentence('$GPGGA,120000,5045.000,N,00130.000,W,6,00,,,M,,M,,')],
+  ...[...'EMS'].flatMap((mode) => [
+    [`RMC mode ${mode}`, sentence(`$GPRMC,120000,A,5045.0,N,00130.0,W,5,90,010625,,,${mode}`)],
+    [`GLL mode ${mode}`, sentence(`$GPGLL,5045.0,N,00130.0,W,120000,A,${mode}`)],
+    [`VTG mode ${mode}`, sentence(`$GPVTG,90,T,,M,5.0,N,,K,${mode}`)],
+  ]),
+  ['a void VTG', sentence('$GPVTG,0.0,T,,M,0.0,N,0.0,K,N')],
+  ['an empty VTG', sentence('$IIVTG,,T,,M,,N,,K')],
   ['an empty position', sentence('$GPRMC,120000,A,,,,,5.0,90.0,010625,,')],
   ['a missing hemisphere', sentence('$GPGLL,5045.000,,00130.000,W,120000,A')],
   ['75 minutes', sentence('$GPGLL,5075.000,N,00130.000,W,120000,A')],
@@ -66,40 +75,22 @@ test.each([
   expect(messagesFrom(line)).toEqual([]);
 });
 
-describe('figures that a sentence has no field for', () => {
-  const moving = rmc({ ...HERE, sogKn: 6, cogDeg: 90 });
-  const accurate = gga({ ...HERE, hdop: 1.2 });
-  const last = (...steps) => messagesFrom(...steps).at(-1);
+test.each([
+  ['$IIVTG,224.4,T,221.0,M,5.8,N,,,D', { sogKn: 5.8, cogDeg: 224.4 }],
+  ['$IIVTG,,T,221.0,M,,N,18.52,K', { sogKn: 10, cogDeg: null }],
+  ['$GPGGA,120000,5045.0,N,00130.0,W,1,09,1.2,,M,,M,,', { accuracyM: 6 }],
+  ['$GPGGA,120000,5045.0,N,00130.0,W,1,09,0.0,,M,,M,,', { accuracyM: null }],
+  ['$SDDPT,4.5,0.5,', { depthM: 5, below: 'surface' }],
+  ['$SDDPT,4.5,-1.5,100', { depthM: 3, below: 'keel' }],
+  ['$SDDPT,1.0,-1.5,', { depthM: -0.5, below: 'keel' }],
+  ['$IIDPT,004.5,,', { depthM: 4.5, below: 'transducer' }],
+  ['$IIDBT,034.44,f,010.50,M,005.67,F', { depthM: 10.5, below: 'transducer' }],
+  ['$SDDBT,10.0,f,,M,,F', { depthM: 3.048 }],
+  ['$SDDBT,,f,,M,5,F', { depthM: expect.closeTo(9.144) }],
+])('%s says %j', (body, figures) => {
+  expect(messagesFrom(sentence(body))).toMatchObject([figures]);
+});
 
-  test('come from the sentences just before', () => {
-    const all = { sogKn: 6, cogDeg: 90, accuracyM: 6 };
-    expect(last(moving, accurate)).toMatchObject(all);
-    expect(last(accurate, 1, moving)).toMatchObject(all);
-    expect(last(moving, accurate, 2, GLL)).toMatchObject(all);
-  });
-
-  test('come from a VTG, in knots or km/h, unless it is void', () => {
-    const after = (body) => last(sentence(body), GLL);
-    expect(after('$IIVTG,224.4,T,221.0,M,5.8,N,,,D')).toMatchObject({ sogKn: 5.8, cogDeg: 224.4 });
-    expect(after('$IIVTG,,T,221.0,M,,N,18.52,K')).toMatchObject({ sogKn: 10, cogDeg: null });
-    expect(after('$GPVTG,0.0,T,,M,0.0,N,0.0,K,N')).toMatchObject({ sogKn: null, cogDeg: null });
-  });
-
-  test('expire, however many fixes have borrowed them', () => {
-    expect(last(moving, accurate, 2, GLL, 2, GLL, 2, GLL)).toMatchObject({
-      sogKn: null,
-      cogDeg: null,
-      accuracyM: null,
-    });
-  });
-
-  test("do not fill an RMC's own empty course", () => {
-    const stopped = rmc({ ...HERE, sogKn: 0.02, cogDeg: null });
-    expect(last(moving, stopped)).toMatchObject({ sogKn: 0.02, cogDeg: null });
-    expect(last(moving, stopped, accurate)).toMatchObject({ sogKn: 0.02, cogDeg: null });
-  });
-
-  test('do not include an HDOP of 0', () => {
-    expect(last(gga({ ...HERE, hdop: 0 }), moving)).toMatchObject({ accuracyM: null });
-  });
+test.each(['$SDDPT,,0.5,', '$SDDPT,0.0,0.5,', '$SDDBT,,f,,M,,F'])('%s is no depth', (body) => {
+  expect(messagesFrom(sentence(body))).toEqual([]);
 });

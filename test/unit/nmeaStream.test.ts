@@ -29,11 +29,11 @@ function expectNoFalseTarget(stream) {
   }
 }
 
-test('any chunking and any line ending give the same messages', () => {
+test('any chunking and any line ending, or none, give the same messages', () => {
   expect(CLEAN).toHaveLength(6);
   const cutsAt = fc.array(fc.nat(TRAFFIC.length), { maxLength: 200, size: 'max' });
   fc.assert(
-    fc.property(cutsAt, fc.constantFrom('\r\n', '\n', '\r'), (cuts, ending) => {
+    fc.property(cutsAt, fc.constantFrom('\r\n', '\n', '\r', ''), (cuts, ending) => {
       const text = TRAFFIC.replaceAll('\r\n', ending);
       const starts = [0, ...cuts].sort((a, b) => a - b);
       expect(messagesFrom(...starts.map((at, i) => text.slice(at, starts[i + 1])))).toEqual(CLEAN);
@@ -92,12 +92,13 @@ test('garbage in a field under a right checksum gives no impossible figure', () 
   );
 });
 
-test('a line over 1,024 characters is dropped whole, and the next is read', () => {
-  const lineOf = (length) => `${SHIP.trim().padStart(length)}\r\n`;
-  expect(messagesFrom(lineOf(1024))).toHaveLength(1);
-  expect(messagesFrom(lineOf(1025))).toHaveLength(0);
-  expect(messagesFrom(...lineOf(1025))).toHaveLength(0);
-  expect(messagesFrom('x'.repeat(1e6), SHIP, SHIP)).toHaveLength(1);
+test('a sentence over 1,024 characters is dropped, and the next is read', () => {
+  const ofLength = (length) => sentence(SHIP.split('*')[0].padEnd(length - 3, ','));
+  expect(messagesFrom(ofLength(1024))).toHaveLength(1);
+  expect(messagesFrom(...ofLength(1024))).toHaveLength(1);
+  expect(messagesFrom(ofLength(1025))).toHaveLength(0);
+  expect(messagesFrom(...ofLength(1025))).toHaveLength(0);
+  expect(messagesFrom('x'.repeat(1e6), SHIP)).toHaveLength(1);
 });
 
 test('tells a sentence of any type from noise', () => {

@@ -8,6 +8,7 @@ import { aivdm, rmc } from '../../dev/simulator/sentences';
 import { shipOnVoyage } from '../../dev/simulator/stations';
 import { createWorld } from '../../dev/simulator/world';
 import { createYacht } from '../../dev/simulator/yacht';
+import { angleBetweenDeg } from '../../src/lib/geo/angles';
 import { distanceNm, pathLengthNm } from '../../src/lib/geo/sphere';
 import { createReader } from '../../src/lib/nmea/reader';
 
@@ -54,7 +55,17 @@ test("the app's reader hears the yacht and every ship's name, and no fix while G
   messages.length = 0;
   world.obey({ type: 'gpsLost', on: true });
   read(world.nextSecond(1000) + world.nextSecond(2000));
-  expect(new Set(messages.map(({ kind }) => kind))).toEqual(new Set(['ais']));
+  expect(new Set(messages.map(({ kind }) => kind))).toEqual(new Set(['ais', 'depth']));
+});
+
+test('her measured course steps by about 11° from second to second, one time in twenty', () => {
+  const yacht = createYacht();
+  const courses = Array.from({ length: 2000 }, () => {
+    yacht.sailOneSecond();
+    return yacht.measured().cogDeg;
+  });
+  const steps = courses.slice(1).map((deg, i) => angleBetweenDeg(deg, courses[i]));
+  expect(steps.sort((a, b) => a - b)[1900]).toBeCloseTo(11, 0);
 });
 
 describe('a replay', () => {
@@ -77,6 +88,15 @@ describe('a replay', () => {
 
   test('does not wait out a splice', () => {
     expect(play([fix(0), fix(9000), fix(5)], 3)).toEqual([fix(0), fix(9000), fix(5)]);
+  });
+
+  test.each([
+    ['frozen', () => fix(-600)],
+    ['18 s ahead', (second) => fix(second + 18)],
+    ['a second late', (second) => fix(second - 1)],
+  ])('keeps the pace beside a receiver that is %s', (_, other) => {
+    const seconds = Array.from({ length: 20 }, (_, second) => [fix(second), other(second)]);
+    expect(play(seconds.flat(), 15)).toEqual(seconds.slice(0, 15).map((pair) => pair.join('')));
   });
 
   test('paces a capture that has no times', () => {

@@ -5,6 +5,8 @@ import { BITS_PER_CHARACTER, isPayload, readCharacters, readSigned, readUnsigned
 /** Positions come in ten-thousandths of a minute. */
 const UNITS_PER_DEGREE = 600_000;
 const UNKNOWN_SOG_TENTHS = 1023;
+/** The time stamps above this one tell how a position was got without a fix. */
+const UNKNOWN_SECOND = 60;
 const MAX_MMSI = 999_999_999;
 const NAME_CHARACTERS = 20;
 const CALL_SIGN_CHARACTERS = 7;
@@ -41,6 +43,7 @@ function readMovement(message: AisMessage, payload: string, start: number): void
   if (sogTenths !== UNKNOWN_SOG_TENTHS) message.sogKn = sogTenths / 10;
   if (cogTenths < 3600) message.cogDeg = cogTenths / 10;
   if (headingDeg < 360) message.headingDeg = headingDeg;
+  message.unmeasured = readUnsigned(payload, start + 87, 6) > UNKNOWN_SECOND;
 }
 
 const CLASS_A_POSITION: Layout = {
@@ -141,6 +144,7 @@ export function decodeAis(payload: string, fillBits: number, own: boolean): AisM
     sogKn: null,
     cogDeg: null,
     headingDeg: null,
+    unmeasured: false,
     navStatus: null,
     shipType: null,
     name: null,

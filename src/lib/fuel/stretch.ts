@@ -1,7 +1,8 @@
 import type { FuelSystem, Track, Vessel } from '../../../contract/records';
-import { LOST_FIX_MS, type Fix } from '../fix';
+import { isPoor, LOST_FIX_MS, type Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
 import { HOUR_MS } from '../measures';
+import { isHop, jumpedBetween } from '../position/reach';
 import { curveLimitKn, curveLph } from './curve';
 
 /** A motor boat does not drift faster than this. */
@@ -30,7 +31,10 @@ export function fuelBetween(
   engine: Engine,
   recording: Pick<Track, 'startedAt'> | null,
 ): Use | null {
-  const runNm = distanceNm(from, to);
+  const jumped = jumpedBetween(from, to);
+  const hopped = !jumped && isHop(from, to);
+  if (hopped && isPoor(to) && to.sogKn === null) return null;
+  const runNm = jumped || hopped ? 0 : distanceNm(from, to);
   const elapsedMs = to.at - from.at;
   if (elapsedMs <= 0) return NOTHING;
   const hours = elapsedMs / HOUR_MS;

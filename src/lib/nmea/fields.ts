@@ -1,10 +1,8 @@
 import type { LatLon } from '../../../contract/records';
-import { SECOND_MS } from '../measures';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../measures';
 
 const UNSIGNED_DECIMAL = /^ *\+?(\d{1,9}(\.\d*)?|\.\d+) *$/;
-const DATE_AND_TIME = /^(\d\d)(\d\d)(\d\d) (\d\d)(\d\d)(\d\d(?:\.\d*)?)$/;
-/** Two-digit years count from the start of GPS. */
-const FIRST_YEAR = 1980;
+const TIME_OF_DAY = /^([01]\d|2[0-3])([0-5]\d)([0-6]\d(?:\.\d*)?)$/;
 
 /** An empty, negative or malformed field is unknown, never 0. */
 export function readMagnitude(field: string | undefined): number | null {
@@ -39,11 +37,10 @@ export function readPosition(fields: string[], first: number): LatLon | null {
   return lat === null || lon === null ? null : { lat, lon };
 }
 
-/** UTC milliseconds from ddmmyy and hhmmss.ss. */
-export function readTime(date: string | undefined, time: string): number | null {
-  const parts = DATE_AND_TIME.exec(`${date} ${time}`);
+/** Milliseconds since midnight, from hhmmss.ss. */
+export function readTimeOfDay(field: string | undefined): number | null {
+  const parts = TIME_OF_DAY.exec(field ?? '');
   if (!parts) return null;
-  const [, day, month, shortYear, hours, minutes, seconds] = parts.map(Number);
-  const year = FIRST_YEAR + ((2000 + shortYear - FIRST_YEAR) % 100);
-  return Date.UTC(year, month - 1, day, hours, minutes) + Math.round(seconds * SECOND_MS);
+  const [, hours, minutes, seconds] = parts.map(Number);
+  return hours * HOUR_MS + minutes * MINUTE_MS + Math.round(seconds * SECOND_MS);
 }

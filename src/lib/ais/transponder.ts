@@ -1,0 +1,43 @@
+import type { Fix } from '../fix';
+import { MINUTE_MS, SECOND_MS } from '../measures';
+import type { AisMessage } from '../nmea/messages';
+import { isWithinReach } from '../position/reach';
+
+/** Long enough for the echo of one report. Shore feeds and mixed-up gateways send stray VDOs. */
+const HEARD_ONCE_MS = 5 * SECOND_MS;
+/** A transponder at rest reports every three minutes, so this spans one report missed. */
+const HEARD_OFTEN_MS = 7 * MINUTE_MS;
+/** A transponder may repeat a position of this age. */
+const REPORT_AGE_MS = 20 * SECOND_MS;
+
+/** The station that the gateway calls the boat's own. Its time is on the monotonic clock. */
+export type Transponder = { mmsi: string; heardAt: number; confirmed: boolean };
+
+export function ownMmsi(transponder: Transponder | null, at: number): string | null {
+  if (!transponder) return null;
+  const lifeMs = transponder.confirmed ? HEARD_OFTEN_MS : HEARD_ONCE_MS;
+  return at - transponder.heardAt < lifeMs ? transponder.mmsi : null;
+}
+
+function isElsewhere({ lat, lon }: AisMessage, boat: Fix | null): boolean {
+  if (!boat || lat === null || lon === null) return false;
+  return !isWithinReach(boat, { lat, lon, accuracyM: null }, REPORT_AGE_MS);
+}
+
+/** The transponder after a VDO. It must be heard twice to be confirmed, and lie where the boat is. */
+export function afterVdo(
+  known: Transponder | null,
+  vdo: AisMessage,
+  boat: Fix | null,
+  at: number,
+): Transponder | null {
+  const again = known?.mmsi === vdo.mmsi && at - known.heardAt < HEARD_OFTEN_MS;
+  if (again) {
+    const disproved = !boat?.fromTransponder && isElsewhere(vdo, boat);
+    return disproved ? null : { mmsi: vdo.mmsi, heardAt: at, confirmed: true };
+  }
+  const taken = known?.confirmed && ownMmsi(known, at) !== null;
+  return taken || isElsewhere(vdo, boat)
+    ? known
+    : { mmsi: vdo.mmsi, heardAt: at, confirmed: false };
+}

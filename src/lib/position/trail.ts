@@ -1,0 +1,54 @@
+import type { LatLon } from '../../../contract/records';
+import { wrap180 } from '../geo/angles';
+import { EARTH_RADIUS_NM } from '../geo/sphere';
+import { KNOTS_PER_MPS, METRES_PER_NM, RADIANS_PER_DEGREE, SECOND_MS } from '../measures';
+import { DAMPING_MS, velocityOf, type Dated, type Velocity } from './velocity';
+
+/** Positions that jitter, or have few decimals, need this long to show a velocity. */
+export const TRAIL_MS = 30 * SECOND_MS;
+/** A turning boat leaves the line between its neighbouring positions by less than this. */
+const JITTER_M = 1;
+const LEAST_SMOOTH_SPAN_MS = 2 * SECOND_MS;
+const METRES_PER_DEGREE = EARTH_RADIUS_NM * METRES_PER_NM * RADIANS_PER_DEGREE;
+
+/** Metres east and north of the latest position, and seconds after it. */
+type Point = { x: number; y: number; s: number };
+
+const mean = (values: number[]): number =>
+  values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+
+function jitterM(points: Point[]): number {
+  const misses = points.slice(1, -1).map(({ x, y, s }, index) => {
+    const [a, b] = [points[index], points[index + 2]];
+    const share = (s - a.s) / (b.s - a.s);
+    return Math.hypot(a.x + share * (b.x - a.x) - x, a.y + share * (b.y - a.y) - y);
+  });
+  return mean(misses);
+}
+
+/** By least squares. */
+function fittedKn(points: Point[], axis: 'x' | 'y'): number {
+  const middleS = mean(points.map(({ s }) => s));
+  const spread = mean(points.map(({ s }) => (s - middleS) ** 2));
+  return (mean(points.map((point) => (point.s - middleS) * point[axis])) / spread) * KNOTS_PER_MPS;
+}
+
+/** The velocity that a receiver's latest positions show. Null while they are too few to tell. */
+export function velocityAlong(trail: Dated<LatLon>[], accuracyM: number | null): Velocity | null {
+  const latest = trail[trail.length - 1];
+  const metresEast = METRES_PER_DEGREE * Math.cos(latest.lat * RADIANS_PER_DEGREE);
+  const all = trail.map(({ lat, lon, at }) => ({
+    x: wrap180(lon - latest.lon) * metresEast,
+    y: (lat - latest.lat) * METRES_PER_DEGREE,
+    s: (at - latest.at) / SECOND_MS,
+  }));
+  const smooth = all.length > 2 && jitterM(all) < JITTER_M;
+  const spanMs = latest.at - trail[0].at;
+  if (spanMs < (smooth ? LEAST_SMOOTH_SPAN_MS : DAMPING_MS)) return null;
+
+  const recent = all.filter(({ s }) => -s * SECOND_MS <= DAMPING_MS).length;
+  const points = smooth ? all.slice(-Math.max(2, recent)) : all;
+  const velocity = velocityOf(fittedKn(points, 'x'), fittedKn(points, 'y'));
+  const runM = (velocity.sogKn / KNOTS_PER_MPS) * (spanMs / SECOND_MS);
+  return smooth || runM > 2 * (accuracyM ?? 0) ? velocity : velocityOf(0, 0);
+}

@@ -1,0 +1,411 @@
+import * as fc from 'fast-check';
+
+import { aivdo, dpt, gga, rmc, sentence } from '../../dev/simulator/sentences';
+import { angleBetweenDeg } from '../../src/lib/geo/angles';
+import { metresBetween } from '../../src/lib/geo/sphere';
+import { readPart } from '../../src/store/trackPoints';
+import { aboard, BERTH, moved, noise } from '../fakes/receivers';
+
+const UNDER_WAY = { sogKn: 6, cogDeg: 40 };
+const MOTOR_BOAT = {
+  name: 'Tern',
+  type: 'motor',
+  callSign: null,
+  mmsi: null,
+  personsOnBoard: null,
+  fuel: { tankL: 200, displacement: { speedKn: 6, lph: 6 }, planing: { speedKn: 20, lph: 60 } },
+};
+
+const both = (report) => rmc(report) + gga(report);
+const ggaFirst = (report) => gga(report) + rmc(report);
+const as = (talker, text) =>
+  text.replace(/\$GP(.*)\*..\r\n/g, (_, rest) => sentence(`$${talker}${rest}`));
+const usedL = (app) => 200 - app.fuel.state.getState().tank.levelL;
+const kinds = (app) => app.raised.map(({ kind }) => kind);
+
+async function motoring(start) {
+  const app = await aboard(start);
+  app.fuel.saveVessel(MOTOR_BOAT);
+  app.recorder.start();
+  return app;
+}
+
+async function anchored(tell = both) {
+  const app = await aboard();
+  app.run(10, tell);
+  app.anchor.start();
+  return app;
+}
+
+describe('several receivers', () => {
+  const standing = ({ t }) => ({ ...BERTH, t: t - (t % 3_600_000) });
+  const ticking = ({ t }) => ({ ...BERTH, t });
+  const cases = ['GP', 'GN'].flatMap((talker) =>
+    [standing, ticking].flatMap((frozen) =>
+      [true, false].map((first) => ({ talker, frozen, first, clock: frozen.name })),
+    ),
+  );
+
+  test.each(cases)(
+    'a frozen $talker with a $clock clock hides no drag (heard first: $first)',
+    async ({ talker, frozen, first }) => {
+      const tell = (report) => {
+        const pair = [as(talker, both(frozen(report))), both(report)];
+        return (first ? pair : pair.reverse()).join('');
+      };
+      const app = await anchored(tell);
+      // 2 kn leave the circle and the accuracy behind after 53 s.
+      app.run(56, tell, () => ({ sogKn: 2, cogDeg: 90 }));
+      expect(kinds(app)).toEqual(['anchor']);
+      app.run(900, tell);
+      expect(metresBetween(app.shown(), app.boat())).toBeLessThan(1);
+      expect(app.shown().sogKn).toBe(2);
+    },
+  );
+
+  test('the device shows a drag that a frozen gateway would hide', async () => {
+    const app = await anchored();
+    const tell = (report) => (app.fix(report), both(ticking(report)));
+    app.run(60, tell, () => ({ sogKn: 2, cogDeg: 90 }));
+    expect(kinds(app)).toEqual(['anchor']);
+  });
+
+  test.each(['GP', 'GN'])('%s takes over 3 s after the first stops, and stays', async (talker) => {
+    const app = await aboard(UNDER_WAY);
+    const second = (report) => as(talker, both(moved(report, 130, 15)));
+    const offM = () => metresBetween(app.shown(), app.boat());
+    app.run(20, (report) => both(report) + second(report));
+    expect(offM()).toBeCloseTo(0, 0);
+    app.run(3, second);
+    expect(offM()).toBeCloseTo(15, 0);
+    app.run(20, (report) => both(report) + second(report));
+    expect(offM()).toBeCloseTo(15, 0);
+  });
+
+  test('a poor gateway gives way to a good device, until it has been good for 10 s', async () => {
+    const app = await aboard(UNDER_WAY);
+    const withHdop = (hdop) => (report) => (app.fix(report), both({ ...report, hdop }));
+    app.run(5, withHdop(30));
+    app.run(9, withHdop(1));
+    expect(app.shown().source).toBe('device');
+    app.run(1, withHdop(1));
+    expect(app.shown().source).toBe('gateway');
+  });
+
+  test('a GGA under another talker id gives the accuracy', async () => {
+    const app = await aboard(UNDER_WAY);
+    app.run(5, (report) => gga({ ...report, hdop: 1.2 }) + as('GN', rmc(report)));
+    expect(app.shown()).toMatchObject({ ...UNDER_WAY, accuracyM: 6 });
+    app.run(5, (report) => as('GN', rmc(report)));
+    expect(app.shown().accuracyM).toBeNull();
+  });
+});
+
+describe('receiver time', () => {
+  test('each gives one fix, across midnight too', async () => {
+    const app = await aboard(UNDER_WAY);
+    app.clock.setNow(Date.UTC(2027, 5, 1, 23, 59, 50));
+    app.run(5, ggaFirst);
+    app.fixes.length = 0;
+    app.run(20, ggaFirst);
+    expect(app.fixes).toHaveLength(20);
+  });
+
+  test.each([100, 222])('one fix %d m off on a slow line sounds nothing', async (metres) => {
+    const app = await anchored();
+    for (const offM of [0, metres, 0, 0]) {
+      app.clock.advance(300);
+      const report = { ...moved(BERTH, 0, offM), t: app.clock.now() };
+      app.send(gga(report));
+      app.clock.advance(700);
+      app.send(rmc(report));
+    }
+    expect(app.raised).toEqual([]);
+  });
+
+  test('a sentence that repeats is not fresh', async () => {
+    const app = await anchored();
+    const last = both({ ...BERTH, t: app.clock.now() });
+    app.run(10, () => last);
+    expect(app.shown()).toBeNull();
+    app.run(20, () => last);
+    expect(kinds(app)).toEqual(['positionLost']);
+  });
+
+  test('an instrument that tells only the minute stays live under way', async () => {
+    const app = await motoring(UNDER_WAY);
+    const stale = jest.fn();
+    app.position.onStale(stale);
+    app.run(600, (report) => rmc({ ...report, t: report.t - (report.t % 60_000) }));
+    expect(stale).not.toHaveBeenCalled();
+    expect(app.trackNm()).toBeCloseTo(1, 1);
+  });
+
+  test('a backlog is the last known position until it has caught up', async () => {
+    const app = await aboard(UNDER_WAY);
+    const backlog = [];
+    app.run(10, both);
+    app.run(40, (report) => void backlog.push(both(report)));
+    app.send(backlog.slice(0, 25).join(''));
+    expect(app.position.state.getState()).toMatchObject({
+      live: false,
+      fix: { t: app.clock.now() - 15_000 },
+    });
+    app.send(backlog.slice(25).join(''));
+    expect(app.shown().t).toBe(app.clock.now());
+  });
+
+  test.each([-3600, -18, 18, 3600])('a clock that steps by %d s loses no fix', async (stepS) => {
+    const app = await motoring(UNDER_WAY);
+    app.run(30, both);
+    app.run(4, (report) => both({ ...report, t: report.t + stepS * 1000 }));
+    expect(app.shown()).toMatchObject({ t: app.clock.now(), jumps: 0 });
+  });
+
+  test('a clock that paused is live again once it has kept pace for 15 s', async () => {
+    const app = await aboard();
+    app.run(10, both);
+    app.wait(60);
+    app.run(16, (report) => both({ ...report, t: report.t - 60_000 }));
+    expect(app.shown().t).toBe(app.clock.now());
+  });
+});
+
+describe('wild fixes', () => {
+  test.each([
+    ['0, 0 for 9 s', 9, (report) => ({ ...report, lat: 0, lon: 0 })],
+    ['5 NM ahead for 4 s', 4, (report) => moved(report, 40, 9260)],
+    ['160 m abeam for 1 s', 1, (report) => moved(report, 130, 160)],
+    ['a speed of 60 kn for 1 s', 1, (report) => ({ ...report, sogKn: 60 })],
+  ])('%s changes neither route, track nor tank', async (_, seconds, spoil) => {
+    const app = await motoring(UNDER_WAY);
+    const points = [0, 3000, 6000].map((metres) => moved(BERTH, 40, metres));
+    app.helm.activate(app.saveRoute(points.map(({ lat, lon }) => [lat, lon])));
+    app.run(30, both);
+    app.run(seconds, (report) => both(spoil(report)));
+    app.run(34 - seconds, both);
+    expect(app.helm.state.getState().passage).toMatchObject({ stage: 'steering', toIndex: 1 });
+    expect(app.trackNm()).toBeCloseTo(0.102, 2);
+    expect(usedL(app)).toBeCloseTo(0.105, 3);
+  });
+
+  test.each([both, gga])('a jump is believed within 5 s, and is not sailed', async (tell) => {
+    const app = await motoring(UNDER_WAY);
+    const jumped = (report) => tell(moved(report, 300, 20_000));
+    app.run(64, tell);
+    app.run(5, jumped);
+    expect(metresBetween(app.shown(), app.boat())).toBeCloseTo(20_000, 0);
+    app.run(63, jumped);
+    const points = await readPart(app.disk, app.recorder.start().id, 0);
+    expect(new Set(points.map((point) => point[5]))).toEqual(new Set([0, 1]));
+    expect(app.trackNm()).toBeCloseTo(0.21, 2);
+    expect(usedL(app)).toBeCloseTo(0.21, 1);
+  });
+
+  test('the first fix after a restart is doubted too', async () => {
+    const before = await motoring(UNDER_WAY);
+    before.run(40, both);
+    const app = await before.restart();
+    app.fix(moved(before.boat(), 0, 50_000));
+    expect(app.position.liveFix()).toBeNull();
+    app.fix(before.boat());
+    expect(app.position.liveFix()).toMatchObject({ lat: before.boat().lat, jumps: 0 });
+  });
+});
+
+describe('poor fixes', () => {
+  function hopping(accuracyM) {
+    const random = noise(accuracyM);
+    return (report) => ({
+      ...moved(moved(report, 0, accuracyM * random()), 90, accuracyM * random()),
+      accuracyM,
+      hdop: accuracyM / 5,
+    });
+  }
+  const SOURCES = {
+    device: (app, report) => app.fix({ ...report, sogKn: null, cogDeg: null }),
+    gga: (_, report) => gga(report),
+    rmc: (_, report) => both(report),
+  };
+  const cases = Object.keys(SOURCES).flatMap((name) => [65, 400].map((metres) => [name, metres]));
+
+  test.each(cases)('from %s, good to %d m, add nothing at the berth', async (name, accuracyM) => {
+    const app = await motoring();
+    const hop = hopping(accuracyM);
+    const good = (report) => SOURCES[name](app, { ...report, accuracyM: 5 });
+    app.run(20, good);
+    app.run(1800, (report) => SOURCES[name](app, hop(report)));
+    expect(app.shown().accuracyM).toBe(accuracyM);
+    app.run(40, good);
+    expect(app.trackNm()).toBe(0);
+    expect(usedL(app)).toBe(0);
+  });
+
+  test.each(Object.keys(SOURCES))('from %s still count the miles sailed', async (name) => {
+    const app = await motoring(UNDER_WAY);
+    const hop = hopping(65);
+    app.run(1800, (report) => SOURCES[name](app, hop(report)));
+    expect(Math.abs(app.trackNm() - 3)).toBeLessThan(0.2);
+    expect(Math.abs(usedL(app) - 3)).toBeLessThan(0.6);
+  });
+
+  test('a first fix from a mast adds nothing when the satellites take over', async () => {
+    const app = await motoring();
+    app.fix({ ...moved(BERTH, 0, 1500), sogKn: null, accuracyM: 2000 });
+    app.wait(40);
+    app.sail(30, { ...BERTH, accuracyM: 5 });
+    expect([app.trackNm(), usedL(app)]).toEqual([0, 0]);
+  });
+});
+
+describe('motion', () => {
+  const vtg = (talker, figures) => sentence(`$${talker}VTG,${figures},N,,K`);
+
+  test.each([',T,,M,', '0.0,T,,M,0.0'])('an instrument’s VTG %s wipes nothing', async (figures) => {
+    for (const tell of [both, gga]) {
+      const app = await aboard(UNDER_WAY);
+      app.run(10, (report) => tell(report) + vtg('II', figures));
+      expect(app.shown().sogKn).toBeCloseTo(6, 1);
+    }
+  });
+
+  test('positions alone take it from an instrument, the device, or themselves', async () => {
+    const app = await aboard(UNDER_WAY);
+    app.run(10, (report) => gga(report) + vtg('II', '42,T,,M,6.2'));
+    expect(app.shown()).toMatchObject({ sogKn: 6.2, cogDeg: 42 });
+    app.run(10, (report) => (app.fix({ ...report, sogKn: 6.1, cogDeg: 41 }), gga(report)));
+    expect(app.shown()).toMatchObject({ source: 'gateway', sogKn: 6.1, cogDeg: 41 });
+    app.run(5, gga);
+    expect(app.shown()).toMatchObject({ sogKn: expect.closeTo(6), cogDeg: expect.closeTo(40, 1) });
+  });
+
+  test('positions that jitter by metres at the berth show none', async () => {
+    const app = await motoring();
+    const random = noise(7);
+    app.run(1800, (report) => gga(moved(moved(report, 0, 3 * random()), 90, 3 * random())));
+    expect(Math.max(...app.fixes.map(({ sogKn }) => sogKn))).toBeLessThan(0.3);
+    expect([app.trackNm(), usedL(app)]).toEqual([0, 0]);
+  });
+
+  test('an RMC’s empty course at rest stays empty', async () => {
+    const app = await aboard(UNDER_WAY);
+    app.run(10, both);
+    app.run(10, both, () => ({ sogKn: 0.02, cogDeg: null }));
+    expect(app.shown()).toMatchObject({ sogKn: 0.02, cogDeg: null });
+  });
+
+  test.each([both, ggaFirst, gga])('it follows a tack through north', async (tell) => {
+    const app = await aboard({ sogKn: 6, cogDeg: 315 });
+    app.run(40, tell);
+    app.run(10, tell, (second) => ({ cogDeg: (324 + 9 * second) % 360 }));
+    app.run(5, tell);
+    expect(angleBetweenDeg(app.shown().cogDeg, 45)).toBeLessThan(10);
+    app.run(5, tell);
+    expect(app.shown()).toMatchObject({ sogKn: expect.closeTo(6), cogDeg: expect.closeTo(45, 1) });
+  });
+
+  test('a course that yaws by 10° either way is shown steady', async () => {
+    const app = await aboard(UNDER_WAY);
+    app.run(120, both, (second) => ({ cogDeg: 40 + 10 * Math.sin(second * 1.9) }));
+    const worstDeg = Math.max(...app.fixes.slice(10).map(({ cogDeg }) => Math.abs(cogDeg - 40)));
+    expect(worstDeg).toBeLessThan(1);
+  });
+});
+
+test('the boat’s own VDO gives the position only when nothing else does', async () => {
+  const app = await aboard(UNDER_WAY);
+  const vdo = (report) => aivdo({ type: 18, mmsi: '211000001', ...moved(report, 130, 12) });
+  const offM = () => metresBetween(app.shown(), app.boat());
+  app.run(1, vdo);
+  expect(app.shown()).toBeNull();
+  app.run(1, vdo);
+  expect(app.shown()).toMatchObject(UNDER_WAY);
+  app.run(2, (report) => (app.fix(report), vdo(report)));
+  expect(offM()).toBeCloseTo(0, 0);
+  app.run(10, vdo);
+  expect(offM()).toBeCloseTo(12, 0);
+  expect(app.targets()).toEqual([]);
+});
+
+test('the depth keeps to the sentence with an offset, and shows only while it arrives', async () => {
+  const app = await aboard();
+  const dbt = sentence('$SDDBT,,f,4.5,M,,F');
+  const depth = () => app.sounder.state.getState().depth;
+  app.run(2, () => dbt + dpt(4.5, -1.5) + dbt);
+  expect(depth()).toMatchObject({ depthM: 3, below: 'keel' });
+  app.run(5, () => dbt);
+  expect(depth()).toMatchObject({ depthM: 4.5, below: 'transducer' });
+  app.wait(5);
+  expect(depth()).toBeNull();
+});
+
+test('beside any faulty receivers, one sound one gives the true track, speed and position', () => {
+  const talkers = fc.constantFrom('GP', 'GN', 'II');
+  const DIALECTS = { both, ggaFirst, rmc, gga };
+  const dialects = fc.constantFrom(...Object.keys(DIALECTS));
+  const other = fc.record({
+    talker: talkers,
+    tell: dialects,
+    offM: fc.nat(25),
+    towardsDeg: fc.nat(359),
+    lateS: fc.nat(2),
+    clockOffS: fc.constantFrom(0, 0, 1, 18, -3600),
+    everyS: fc.constantFrom(1, 1, 2),
+    fault: fc.constantFrom('none', 'stops', 'repeats', 'freezes', 'zero', 'void', 'wild'),
+    faultFromS: fc.integer({ min: 5, max: 200 }),
+  });
+  const setups = fc.record({
+    sogKn: fc.integer({ min: 3, max: 30 }),
+    cogDeg: fc.nat(359),
+    turnDegPerS: fc.constantFrom(0, 0.3, -1),
+    sound: fc.record({ talker: talkers, tell: dialects, place: fc.nat(2) }),
+    others: fc.array(other, { minLength: 1, maxLength: 2 }),
+  });
+
+  function said(receiver, truth) {
+    const { offM, towardsDeg, lateS, clockOffS, fault, faultFromS } = receiver;
+    const second = truth.length - 1;
+    const reportAt = (at) => {
+      const report = moved(truth[Math.max(0, at - lateS)], towardsDeg, offM);
+      return { ...report, t: report.t + clockOffS * 1000 };
+    };
+    const sound = reportAt(second);
+    const faults = {
+      none: () => sound,
+      stops: () => null,
+      repeats: () => reportAt(faultFromS),
+      freezes: () => ({ ...reportAt(faultFromS), t: sound.t }),
+      zero: () => ({ ...sound, lat: 0, lon: 0, sogKn: 0 }),
+      void: () => ({ ...sound, valid: false }),
+      wild: () => (second % 7 < 2 ? moved(sound, second, 500 * second) : sound),
+    };
+    const report = faults[second < faultFromS ? 'none' : fault]();
+    return report && second % receiver.everyS === 0
+      ? as(receiver.talker, DIALECTS[receiver.tell](report))
+      : '';
+  }
+
+  return fc.assert(
+    fc.asyncProperty(setups, async ({ sogKn, cogDeg, turnDegPerS, sound, others }) => {
+      const app = await motoring({ sogKn, cogDeg });
+      const truth = [];
+      let worstM = 0;
+      const tell = (report) => {
+        if (truth.length > 0) worstM = Math.max(worstM, metresBetween(app.shown(), truth.at(-1)));
+        truth.push(report);
+        const texts = others.map((receiver) => said(receiver, truth));
+        texts.splice(sound.place, 0, as(sound.talker, DIALECTS[sound.tell](report)));
+        return texts.join('');
+      };
+      app.run(301, tell, (second) => ({ cogDeg: (cogDeg + 720 + turnDegPerS * second) % 360 }));
+
+      const metresPerS = (sogKn * 1852) / 3600;
+      expect(worstM).toBeLessThan(90 + 8 * metresPerS);
+      expect(Math.abs(app.trackNm() * 1852 - 300 * metresPerS)).toBeLessThan(70 + 6 * metresPerS);
+      expect(Math.abs(app.shown().sogKn - sogKn)).toBeLessThan(0.2);
+      expect(angleBetweenDeg(app.shown().cogDeg, app.boat().cogDeg)).toBeLessThan(10);
+      expect(app.raised).toEqual([]);
+    }),
+    { seed: 14, numRuns: 100 },
+  );
+});
