@@ -12,10 +12,8 @@ export function inspectNmea(file: string, print: (row: object) => void): void {
     onMessage: (message) => print({ line, ...message }),
   });
 
-  let heard = false;
   for (const text of lines) {
     line++;
-    if (read(text)) heard = true;
+    read(text);
   }
-  if (!heard) throw new Error(`${file} holds no NMEA 0183 sentence with a right checksum.`);
 }
