@@ -2,13 +2,15 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Route, Waypoint } from '../../contract/records';
 import { isoTime } from '../lib/measures';
+import { paused, resumed } from '../lib/route/detour';
 import { followGoTo, goToPlace, isUnderWay, type ChosenGoTo, type GoTo } from '../lib/route/goTo';
 import { guide, guideGoTo, type Guidance } from '../lib/route/guidance';
+import { offersNext } from '../lib/route/offer';
 import {
   follow,
   isRedrawn,
   isSamePath,
-  paused,
+  isUnfinished,
   stepIndex,
   unjoined,
   type Passage,
@@ -43,13 +45,16 @@ export type Helm = {
   declineRedrawn(): void;
   rejoin(): void;
   stop(): void;
+  /** Takes the stopped route up where it was, unless another has been activated. */
+  undoStop(): void;
   /** Steers to a point until `endGoTo` or `activate`. A MOB outranks it, and only its own end ends that. */
   goTo(chosen: ChosenGoTo): void;
+  /** A waiting route then rejoins at its nearest leg, and is recorded. */
   endGoTo(): void;
 };
 
 export function isSteering({ passage, goTo }: HelmState): boolean {
-  return isUnderWay(goTo) || (passage !== null && passage.stage !== 'arrived');
+  return isUnderWay(goTo) || isUnfinished(passage);
 }
 
 export function createHelm(
@@ -68,6 +73,7 @@ export function createHelm(
   /** The passage's route as the library last had it. */
   let stored: Route | undefined;
   let declinedOn: Passage | null = null;
+  let stopped: Passage | null = null;
 
   function foremostGoTo(): GoTo | null {
     const { event } = stores.mob.state.getState();
@@ -78,19 +84,21 @@ export function createHelm(
   function steer(wanted: Passage | null): Passage | null {
     const fix = position.liveFix();
     const goTo = foremostGoTo();
+    const before = state.getState();
     const passage = wanted && (goTo ? paused(wanted) : fix ? follow(wanted, fix) : wanted);
-    if (passage !== state.getState().passage) stores.navigation.update({ passage });
+    if (passage !== before.passage) stores.navigation.update({ passage });
 
     const alongRoute = fix && passage?.stage === 'steering' ? guide(passage, fix) : null;
     const guidance = fix && goTo ? guideGoTo(goTo, fix) : alongRoute;
-    const offered =
-      passage && guidance?.cutsTurn && passage !== declinedOn ? stepIndex(passage, 1) : null;
+    const standing = before.offer !== null && passage === before.passage;
+    const offering = fix && guidance && offersNext(guidance, fix, standing);
+    const offered = passage && offering && passage !== declinedOn ? stepIndex(passage, 1) : null;
     state.setState({
       passage,
       goTo,
       guidance,
       offer: passage && offered !== null ? passage.waypoints[offered] : null,
-      ...((!passage || passage.stage === 'arrived') && { redrawn: null }),
+      ...(!isUnfinished(passage) && { redrawn: null }),
     });
     return passage;
   }
@@ -127,9 +135,18 @@ export function createHelm(
     if (chosen.arrived) announce({ kind: 'arrived', name: chosen.to.name });
   }
 
+  /** The passage as it goes on from the go-to or MOB that it has been waiting for, if any. */
+  function afterDetour(passage: Passage): Passage {
+    const { goTo } = state.getState();
+    return goTo ? resumed(passage, goTo, position.state.getState().fix) : passage;
+  }
+
   function refresh(): void {
     advanceGoTo();
-    change((passage) => passage);
+    const { goTo, passage } = state.getState();
+    const resumes = goTo !== null && foremostGoTo() === null && isUnfinished(passage);
+    change(resumes ? afterDetour : (same) => same);
+    if (resumes) recorder.start();
   }
 
   position.onFix(refresh);
@@ -185,6 +202,8 @@ export function createHelm(
   return {
     state,
     activate({ id, name, waypoints }) {
+      // A route that was waiting must not resume in between.
+      if (state.getState().goTo) steer(null);
       endGoTo();
       steer(unjoined({ routeId: id, name, waypoints, startedAt: isoTime(device.clock.now()) }));
       offerRedrawn();
@@ -213,7 +232,16 @@ export function createHelm(
       offerRedrawn();
     },
     rejoin: () => change(unjoined),
-    stop: () => void steer(null),
+    stop() {
+      const { passage } = state.getState();
+      if (passage) stopped = afterDetour(passage);
+      steer(null);
+    },
+    undoStop() {
+      if (!stopped || state.getState().passage) return;
+      steer(stopped);
+      offerRedrawn();
+    },
     goTo(chosen) {
       stores.goTo.update({ chosen });
       recorder.start();

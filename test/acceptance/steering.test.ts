@@ -166,6 +166,13 @@ describe('switching waypoints', () => {
     app.sail(600, { cogDeg: 330 });
     expect(helmOf(app).offer.name).toBe('3');
     expect(activeName(app)).toBe('2');
+    const headOff = (deg) => app.sail(15, { cogDeg: helmOf(app).guidance.bearingDeg + deg });
+    headOff(80);
+    expect(helmOf(app).offer.name).toBe('3');
+    headOff(0);
+    expect(helmOf(app).offer).toBeNull();
+    app.sail(15, { cogDeg: 330 });
+    expect(helmOf(app).offer.name).toBe('3');
     app.helm.declineOffer();
     app.sail(5);
     expect(helmOf(app).offer).toBeNull();
@@ -184,11 +191,52 @@ describe('switching waypoints', () => {
   });
 
   test('arriving ends the steering but not the track', async () => {
-    const app = await following(EASTWARD, { lat: 0.002, lon: 0.299, sogKn: 6, cogDeg: 90 });
+    const app = await following(EASTWARD, { lat: 0.0015, lon: 0.299, sogKn: 6, cogDeg: 90 });
     app.sail(60);
     expect(helmOf(app)).toMatchObject({ passage: { stage: 'arrived' }, guidance: null });
     expect(app.announced).toEqual([{ kind: 'arrived', name: '4' }]);
     expect(app.recorder.state.getState().track).not.toBeNull();
+  });
+
+  test('a last waypoint that comes abeam over 0.1 NM off is steered to directly', async () => {
+    const app = await following(EASTWARD, { lat: 0.002, lon: 0.299, sogKn: 6, cogDeg: 90 });
+    app.sail(40);
+    expect(helmOf(app).passage).toMatchObject({ stage: 'steering', toIndex: 3 });
+    expect(helmOf(app).passage.directFrom.lon).toBeCloseTo(0.3, 4);
+    expect(app.announced).toEqual([]);
+    app.sail(40, { cogDeg: 180 });
+    expect(app.announced).toEqual([]);
+    app.sail(5);
+    expect(app.announced).toEqual([{ kind: 'arrived', name: '4' }]);
+  });
+});
+
+describe('a fix that is only good to 300 m', () => {
+  // 111 m short of a waypoint, at 3.09 m a second.
+  const shortOf = (lon) => ({ lon: lon - 0.001, sogKn: 6, cogDeg: 90, accuracyM: 300 });
+
+  test('passes a waypoint only by more than that', async () => {
+    const app = await following(EASTWARD, shortOf(0.1));
+    app.sail(130);
+    expect(activeName(app)).toBe('2');
+    expect(helmOf(app).offer).toBeNull();
+    app.sail(6);
+    expect(activeName(app)).toBe('3');
+  });
+
+  test('skips no waypoint in joining, and does not turn back for it either', async () => {
+    const app = await following(EASTWARD, shortOf(0.103));
+    expect(helmOf(app).passage).toMatchObject({ toIndex: 1, directFrom: null });
+    app.sail(30);
+    expect(activeName(app)).toBe('3');
+  });
+
+  test('does not arrive, as the first good one does', async () => {
+    const app = await following(EASTWARD, shortOf(0.3));
+    app.sail(60);
+    expect(app.announced).toEqual([]);
+    app.sail(1, { accuracyM: 5 });
+    expect(app.announced).toEqual([{ kind: 'arrived', name: '4' }]);
   });
 });
 
@@ -229,6 +277,25 @@ describe('the route being followed', () => {
     const again = await app.restart();
     again.fix({ lat: 0, lon: 0.05 });
     expect(activeName(again)).toBe('3');
+  });
+
+  test.each([1, -1])('undoing a stop brings back the waypoint stepped to by %d', async (step) => {
+    const app = await following(EASTWARD, { lat: 0, lon: 0.15, sogKn: 6, cogDeg: 90 });
+    app.helm.step(step);
+    const { passage } = helmOf(app);
+    app.helm.stop();
+    app.helm.stop();
+    app.sail(5);
+    app.helm.undoStop();
+    expect(helmOf(app).passage).toEqual(passage);
+  });
+
+  test('is not replaced by undoing an earlier stop', async () => {
+    const app = await following(EASTWARD, { lat: 0, lon: 0.15 });
+    app.helm.stop();
+    app.helm.activate(app.saveRoute(EASTWARD, 'Other'));
+    app.helm.undoStop();
+    expect(helmOf(app).passage.name).toBe('Other');
   });
 
   test('rejoins after an edit, but not after a renaming or a deletion', async () => {

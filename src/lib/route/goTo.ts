@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { latLonSchema, markSchema, nameSchema, type LatLon } from '../../../contract/records';
-import { distanceNm } from '../geo/sphere';
-import { ARRIVAL_NM } from './passage';
+import type { Reading } from '../ports';
+import { isSurelyAt } from './reach';
 
 /** The id is that of the mark, if it is one. A bare position has no name either. */
 export const placeSchema = latLonSchema.extend({
@@ -36,9 +36,10 @@ export function goToPlace({ id, name, lat, lon }: Place): PlaceGoTo {
 }
 
 /** The go-to after a fix: the same object if nothing changed. Passing abeam does not end it. */
-export function followGoTo(goTo: PlaceGoTo, { lat, lon }: LatLon): PlaceGoTo {
+export function followGoTo(goTo: PlaceGoTo, boat: Reading): PlaceGoTo {
   if (goTo.arrived) return goTo;
-  const arrived = distanceNm({ lat, lon }, goTo.to) <= ARRIVAL_NM;
+  const { lat, lon } = boat;
+  const arrived = isSurelyAt(boat, goTo.to);
   return goTo.from && !arrived ? goTo : { ...goTo, from: goTo.from ?? { lat, lon }, arrived };
 }
 

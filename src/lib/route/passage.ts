@@ -10,10 +10,11 @@ import {
 import { distanceNm } from '../geo/sphere';
 import type { Reading } from '../ports';
 import { joinIndex } from './join';
-import { hasPassed, neighbourIndex, type Leg } from './leg';
+import { neighbourIndex, type Leg } from './leg';
+import { isSurelyAt, isSurelyPast } from './reach';
 
-/** Steering straight at a place or a last waypoint ends only this close to it. */
-export const ARRIVAL_NM = 0.05;
+/** A last waypoint that comes abeam farther off than this has still to be reached. */
+const ABEAM_ARRIVAL_NM = 0.1;
 
 /** A route being followed, with its own copy of the waypoints. */
 export const passageSchema = z
@@ -24,7 +25,7 @@ export const passageSchema = z
     startedAt: timeSchema,
     /** The first two wait for a fix: to find the leg, or to see where a chosen waypoint lies. */
     stage: z.enum(['joining', 'chosen', 'steering', 'arrived']),
-    /** The active waypoint. It means nothing while joining. */
+    /** The active waypoint. While joining it is the one before a detour, or else 0. */
     toIndex: z.number().int().min(0),
     /** Set when the boat makes straight for the waypoint from here, not along the route's leg. */
     directFrom: latLonSchema.nullable(),
@@ -43,21 +44,19 @@ export function stepIndex({ waypoints, toIndex, stage }: Passage, step: 1 | -1):
   return stage === 'joining' ? null : neighbourIndex(waypoints, toIndex, step);
 }
 
-/** Keeps the waypoint through a detour, so that one left abaft the beam does not count as passed. */
-export function paused(passage: Passage): Passage {
-  return passage.stage === 'steering' ? { ...passage, stage: 'chosen' } : passage;
-}
-
 /** The passage after a fix: the same object if nothing changed. */
 export function follow(passage: Passage, boat: Reading): Passage {
   switch (passage.stage) {
-    case 'joining':
-      return keepAhead(advance(steerTo(passage, joinIndex(passage.waypoints, boat)), boat), boat);
+    case 'joining': {
+      const toIndex = joinIndex(passage.waypoints, boat, passage.toIndex);
+      return keepAhead(advance(steerTo(passage, toIndex), boat), boat);
+    }
     case 'chosen':
       return keepAhead(steerTo(passage, passage.toIndex), boat);
     case 'steering': {
       const advanced = advance(passage, boat);
-      return hasArrived(advanced, boat) ? { ...advanced, stage: 'arrived' } : advanced;
+      if (hasArrived(advanced, boat)) return { ...advanced, stage: 'arrived' };
+      return advanced.directFrom ? advanced : keepAhead(advanced, boat);
     }
     case 'arrived':
       return passage;
@@ -69,27 +68,34 @@ function steerTo(passage: Passage, toIndex: number): Passage {
 }
 
 /** Leaves behind each waypoint that is abeam, but for the last. */
-function advance(start: Passage, boat: LatLon): Passage {
+function advance(start: Passage, boat: Reading): Passage {
   let passage = start;
   let next = stepIndex(passage, 1);
-  while (next !== null && hasPassed(boat, activeLeg(passage))) {
+  while (next !== null && isSurelyPast(boat, activeLeg(passage))) {
     passage = steerTo(passage, next);
     next = stepIndex(passage, 1);
   }
   return passage;
 }
 
-/** A waypoint that is abaft the beam when it is picked has still to be reached. */
-function keepAhead(passage: Passage, { lat, lon }: LatLon): Passage {
-  return hasPassed({ lat, lon }, activeLeg(passage))
-    ? { ...passage, directFrom: { lat, lon } }
+/** Makes straight for a waypoint that is abaft the beam and has still to be reached. */
+function keepAhead(passage: Passage, boat: Reading): Passage {
+  return isSurelyPast(boat, activeLeg(passage))
+    ? { ...passage, directFrom: { lat: boat.lat, lon: boat.lon } }
     : passage;
 }
 
-function hasArrived(passage: Passage, boat: LatLon): boolean {
+function hasArrived(passage: Passage, boat: Reading): boolean {
   if (stepIndex(passage, 1) !== null) return false;
   const leg = activeLeg(passage);
-  return passage.directFrom ? distanceNm(boat, leg.to) <= ARRIVAL_NM : hasPassed(boat, leg);
+  return passage.directFrom
+    ? isSurelyAt(boat, leg.to)
+    : isSurelyPast(boat, leg) && distanceNm(boat, leg.to) <= ABEAM_ARRIVAL_NM;
+}
+
+/** Whether there is a route with some way left to go. */
+export function isUnfinished(passage: Passage | null): boolean {
+  return passage !== null && passage.stage !== 'arrived';
 }
 
 export function unjoined(route: Omit<Passage, 'stage' | 'toIndex' | 'directFrom'>): Passage {
