@@ -30,8 +30,10 @@ type Props = {
   overlays: readonly Overlay[];
   /** What the chart opens on. With no points it opens on an overview. */
   initialPoints: readonly LatLon[];
-  /** Kept in the middle, through zooms too. Clear it in `onUserMove`. */
+  /** Kept in its place, through zooms too. Clear it in `onUserMove`. */
   follow?: LatLon | null;
+  /** The way in which to show more of the chart from there. Without it, that place is the middle. */
+  aheadDeg?: number | null;
   draggable?: Draggable;
   /** Draws the harbour database when zoomed in. */
   withHarbours?: boolean;
@@ -53,7 +55,8 @@ const RestingCanvas = memo(Canvas, (before, now) => before.hidden && now.hidden)
 
 /** A north-up chart that fills its parent, with the tile layers that the settings choose. */
 export function ChartView(props: Props): ReactNode {
-  const { ref, withHarbours = false, follow = null, onPress, onLongPress, onUserMove } = props;
+  const { ref, withHarbours = false, onPress, onLongPress } = props;
+  const { follow = null, aheadDeg = null, onUserMove } = props;
   const { settings } = useServices();
   const { t } = useWording();
   const theme = useTheme();
@@ -73,7 +76,10 @@ export function ChartView(props: Props): ReactNode {
   const overlays = withHarbours ? [harbours, ...props.overlays] : props.overlays;
 
   useImperativeHandle(ref, () => camera, [camera]);
-  useEffect(() => camera.follow(focused ? follow : null), [camera, focused, follow]);
+  useEffect(
+    () => camera.follow(focused ? follow : null, aheadDeg),
+    [camera, focused, follow, aheadDeg],
+  );
   useEffect(() => onUserMove && camera.onPan(onUserMove), [camera, onUserMove]);
   const { onRest } = props;
   useEffect(() => {

@@ -4,6 +4,7 @@ import type { LatLon } from '../../contract/records';
 import { clamp } from '../lib/measures';
 import type { Stop } from '../lib/ports';
 import { COASTAL_ZOOM, fitViewpoint, MAX_ZOOM, MIN_ZOOM, type Padding } from './fit';
+import { centreAhead } from './lookAhead';
 import { offsetOf, type Size, type Viewpoint } from './mercator';
 
 /** With nothing to show: the coasts of western Europe, where the app's languages are at home. */
@@ -32,8 +33,8 @@ type Mover = (to: Viewpoint, durationMs: number) => void;
 
 export type Camera = ChartCamera & {
   state: StoreApi<CameraState>;
-  /** Keeps a position in the middle, except while the user handles the chart. */
-  follow(position: LatLon | null): void;
+  /** Keeps a position in the middle, or with more room ahead, except while the chart is handled. */
+  follow(position: LatLon | null, aheadDeg?: number | null): void;
   onPan(listener: () => void): Stop;
   resize(size: Size): void;
   /** A renderer takes the camera's orders from now on, and reports back with the next two. */
@@ -57,6 +58,7 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
   let waitingFit: (() => void) | null = null;
   let gestureFrom: Viewpoint | null = null;
   let followed: LatLon | null = null;
+  let aheadDeg: number | null = null;
   let move: Mover | null = null;
   let panListener: (() => void) | null = null;
 
@@ -74,9 +76,13 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
     else go(fitViewpoint(points, shownSize, { ...CONTROLS_PADDING, ...padding }), GLIDE_MS);
   }
 
-  function centre({ lat, lon }: LatLon): void {
-    const zoom = goal.zoom < FARTHEST_USEFUL_ZOOM ? COASTAL_ZOOM : goal.zoom;
-    go({ centre: { lat, lon }, zoom }, GLIDE_MS);
+  const usefulZoom = (): number => (goal.zoom < FARTHEST_USEFUL_ZOOM ? COASTAL_ZOOM : goal.zoom);
+
+  /** The view at a zoom, with what is being followed in its place. */
+  function viewAt(zoom: number): Viewpoint {
+    const view = { centre: followed ?? goal.centre, zoom };
+    if (!followed || aheadDeg === null || !shownSize) return view;
+    return { centre: centreAhead(view, aheadDeg, shownSize), zoom };
   }
 
   function endGesture(from: Viewpoint, to: Viewpoint): void {
@@ -87,7 +93,7 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
     zoomChosen ||= zoomed;
     const { x, y } = offsetOf(from, to.centre);
     if (!zoomed && Math.hypot(x, y) > PAN_NOISE_PX) panListener?.();
-    else if (zoomed && followed) go({ centre: followed, zoom: to.zoom }, GLIDE_MS);
+    else if (zoomed && followed) go(viewAt(to.zoom), GLIDE_MS);
   }
 
   fit(initialPoints);
@@ -98,23 +104,25 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
       zoomChosen = true;
       fit(points, padding);
     },
-    centre,
+    centre: ({ lat, lon }) => go({ centre: { lat, lon }, zoom: usefulZoom() }, GLIDE_MS),
     closeIn({ lat, lon }) {
       zoomChosen = true;
       go({ centre: { lat, lon }, zoom: CLOSE_ZOOM }, 0);
     },
     zoomBy(levels) {
       zoomChosen = true;
-      go({ ...goal, zoom: clamp(goal.zoom + levels, MIN_ZOOM, MAX_ZOOM) }, GLIDE_MS);
+      go(viewAt(clamp(goal.zoom + levels, MIN_ZOOM, MAX_ZOOM)), GLIDE_MS);
     },
-    follow(position) {
+    follow(position, courseDeg = null) {
       const starting = followed === null;
+      const turned = courseDeg !== aheadDeg;
       followed = position;
+      aheadDeg = courseDeg;
       if (!position) return;
-      if (starting && zoomChosen) centre(position);
-      else if (starting) go({ centre: position, zoom: COASTAL_ZOOM }, 0);
+      if (starting && zoomChosen) go(viewAt(usefulZoom()), GLIDE_MS);
+      else if (starting) go(viewAt(COASTAL_ZOOM), 0);
       // A fix moves the boat by a pixel or so: gliding there would redraw all day for nothing.
-      else if (!gestureFrom) go({ centre: position, zoom: goal.zoom }, 0);
+      else if (!gestureFrom) go(viewAt(goal.zoom), turned ? GLIDE_MS : 0);
     },
     onPan(listener) {
       panListener = listener;
@@ -124,7 +132,8 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
       // A browser lays a hidden screen out at no size.
       shownSize = size.width > 0 && size.height > 0 ? size : null;
       if (!shownSize) return;
-      waitingFit?.();
+      if (waitingFit) waitingFit();
+      else if (followed && !gestureFrom) go(viewAt(goal.zoom), 0);
       state.setState({ size });
     },
     attach(mover) {

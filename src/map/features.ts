@@ -1,13 +1,15 @@
-import type { Feature, GeoJsonProperties, LineString, Point, Position } from 'geojson';
+import type { Feature, GeoJsonProperties, LineString, Point, Polygon, Position } from 'geojson';
 
 import type { LatLon } from '../../contract/records';
 import { wrap180 } from '../lib/geo/angles';
 import { bearingDeg, destination, distanceNm } from '../lib/geo/sphere';
+import { METRES_PER_NM } from '../lib/measures';
 
 /** At 50° of latitude a straight piece this long strays 7 m from its great circle. */
 const STRAIGHT_NM = 10;
 /** Keeps a route of many ocean legs light; each piece is then longer. */
 const MAX_PIECES = 128;
+const CIRCLE_SIDES = 72;
 
 /** Lets longitudes run past ±180°, so that a line crosses there and does not circle the world. */
 export function unwrap(path: readonly Position[]): Position[] {
@@ -33,6 +35,19 @@ export function pathFeature(
 ): Feature<LineString> {
   const coordinates = unwrap(path.map(({ lat, lon }) => [lon, lat]));
   return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
+}
+
+/** A circle to scale. A line layer draws its rim. */
+export function circleFeature(
+  centre: LatLon,
+  radiusM: number,
+  properties: GeoJsonProperties,
+): Feature<Polygon> {
+  const rim = Array.from({ length: CIRCLE_SIDES }, (_, side) =>
+    destination(centre, (-side * 360) / CIRCLE_SIDES, radiusM / METRES_PER_NM),
+  );
+  const { coordinates } = pathFeature([...rim, rim[0]], null).geometry;
+  return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates: [coordinates] } };
 }
 
 /** The great circle between two points: the line that the steering guide follows. */

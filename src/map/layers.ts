@@ -32,6 +32,12 @@ export function lineLayer(
   };
 }
 
+/** A tint through which the chart can still be read. */
+export function washLayer(looks: string[], colour: string): OverlayLayer {
+  const paint = { 'fill-color': colour, 'fill-opacity': 0.16 };
+  return { type: 'fill', level: 'tracks', filter: wearing(looks), paint };
+}
+
 export function circleLayer(
   looks: string[],
   paint: CircleLayerSpecification['paint'],

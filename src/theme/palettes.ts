@@ -63,6 +63,7 @@ const dayChart = {
   track: '#9a4a08',
   ais: '#14665c',
   boat: '#006ba6',
+  poorFix: '#d17a00',
   danger: '#c4161c',
   /** A stale boat or a lost target. */
   stale: '#5f6b76',
@@ -82,6 +83,7 @@ const nightChart: ChartColors = {
   track: '#9c6a35',
   ais: '#3f8a78',
   boat: '#d9a066',
+  poorFix: '#e08a00',
   danger: '#f0524a',
   stale: '#7d756c',
   label: '#ab7c4e',

@@ -7,6 +7,7 @@ export const satelliteChart: ChartColors = {
   track: '#ffc078',
   ais: '#6ee7c8',
   boat: '#8fd0ff',
+  poorFix: '#ffb020',
   danger: '#ff6b6b',
   stale: '#a3adb6',
   label: '#ffffff',

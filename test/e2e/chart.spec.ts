@@ -1,5 +1,6 @@
 import { aivdm } from '../../dev/simulator/sentences';
 import { COASTAL_ZOOM } from '../../src/map/fit';
+import { centreAhead } from '../../src/map/lookAhead';
 import { offsetOf } from '../../src/map/mercator';
 import { THEMES } from '../../src/theme/palettes';
 import { satelliteChart } from '../../src/theme/satelliteChart';
@@ -13,10 +14,11 @@ const AFLOAT = { lat: 50.765, lon: -1.385 };
 const BEACON = { type: 1, mmsi: '972000001', lat: 50.75, lon: -1.38 };
 const DAY = THEMES.day.chart;
 
-/** Where a position is on the page while the chart follows the boat; by default, its middle. */
+/** Where a position is on the page while the chart follows the boat; by default, the boat. */
 async function spot(page, position = BOAT) {
   const { x, y, width, height } = await page.getByTestId('chart').boundingBox();
-  const offset = offsetOf({ centre: BOAT, zoom: COASTAL_ZOOM }, position);
+  const centre = centreAhead({ centre: BOAT, zoom: COASTAL_ZOOM }, BOAT.cogDeg, { width, height });
+  const offset = offsetOf({ centre, zoom: COASTAL_ZOOM }, position);
   return { x: x + width / 2 + offset.x, y: y + height / 2 + offset.y };
 }
 
@@ -56,9 +58,15 @@ test('following survives a zoom, ends on a pan and resumes', async ({
   await expectColour(page).toBe(DAY.boat);
 });
 
-test('the boat turns grey when its fixes stop', async ({ page, gateway, openExternal }) => {
+test('the boat turns amber on poor fixes, and grey when they stop', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
   await openExternal();
   await expectColour(page).toBe(DAY.boat);
+  gateway.setBoat({ ...BOAT, hdop: 40 });
+  await expectColour(page).toBe(DAY.poorFix);
   await gateway.switchOff();
   await expectColour(page).toBe(DAY.stale);
 });

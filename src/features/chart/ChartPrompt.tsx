@@ -2,10 +2,11 @@ import { use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, widths } from '../../theme';
-import { Button, Card, Columns, Text } from '../../ui';
+import { Button, Card, Columns } from '../../ui';
 import { FooterHeight } from './ChartFooter';
+import { PromptWords } from './PromptWords';
 
-type Answer = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'disabled'>;
+export type Answer = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'disabled'>;
 
 type Props = {
   title: string;
@@ -21,14 +22,7 @@ export function ChartPrompt({ title, text, main, other, testID }: Props): ReactN
   return (
     <View style={[styles.place, { marginBottom: footerHeight }]}>
       <Card testID={testID} style={styles.card}>
-        <View role="alert">
-          <Text variant="strong">{title}</Text>
-          {text !== null && (
-            <Text variant="caption" color="muted">
-              {text}
-            </Text>
-          )}
-        </View>
+        <PromptWords title={title} text={text} />
         <Columns minWidth={96}>
           {other && <Button {...other} hurried variant="secondary" style={styles.answer} />}
           <Button {...main} hurried style={styles.answer} />

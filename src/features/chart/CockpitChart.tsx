@@ -9,7 +9,7 @@ import type { ChartCamera } from '../../map/camera';
 import { type ChartPress, ChartView } from '../../map/ChartView';
 import type { Hit } from '../../map/overlay';
 import type { Services } from '../../services/startServices';
-import { Sheet, useToast } from '../../ui';
+import { Sheet } from '../../ui';
 import { TargetSheet } from '../ais/TargetSheet';
 import { useMarkActions } from '../marks/useMarkActions';
 import type { Choice } from '../places/choice';
@@ -23,6 +23,7 @@ import { BesideSmallChart } from './BesideSmallChart';
 import { ChartControls } from './ChartControls';
 import { homeWaters } from './homeWaters';
 import { KeepAwake } from './KeepAwake';
+import { useFollowing } from './useFollowing';
 import { useFraming, type ChartRequest } from './useFraming';
 import { useLiveOverlays } from './useLiveOverlays';
 
@@ -39,31 +40,28 @@ function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
 
 export function CockpitChart({ request, children }: Props): ReactNode {
   const services = useServices();
-  const { position, helm, lookout, mob, settings } = services;
+  const { helm, lookout, mob, settings } = services;
   const { t } = useWording();
-  const toast = useToast();
   const { openMob, openDistress } = useShortcuts();
   const overlays = useLiveOverlays();
   const ruler = useRuler(useLayout().desktop);
   const wind = useChartWind(useStore(helm.state, ({ passage }) => passage?.waypoints));
-  const fix = useStore(position.state, (state) => state.fix);
   const camera = useRef<ChartCamera>(null);
-  const [following, setFollowing] = useState(true);
+  const following = useFollowing();
   const [dimming, setDimming] = useState(false);
   const [openMmsi, setOpenMmsi] = useState<string | null>(null);
   const [choosing, setChoosing] = useState(false);
   const markActions = useMarkActions('cockpit');
-  const places = useChartPlaces(camera, markActions, () => setFollowing(false));
+  const places = useChartPlaces(camera, markActions, following.set);
 
   useRequestedPlace(request, places.aimAt);
   useFraming(request, (points) => {
-    setFollowing(false);
+    following.set(false);
     camera.current?.fit(points);
   });
 
   // A MOB brings the chart back to the boat, close enough to see the way back.
   const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
-  useEffect(() => mob.state.subscribe(() => setFollowing(true)), [mob]);
   useEffect(() => {
     if (mobPosition) camera.current?.closeIn(mobPosition);
   }, [mobPosition]);
@@ -90,11 +88,6 @@ export function CockpitChart({ request, children }: Props): ReactNode {
     setDimming(true);
   }
 
-  function toggleFollowing(): void {
-    setFollowing(!following || !fix);
-    if (!fix) toast({ text: t('chart.awaitingFix'), atTop: true });
-  }
-
   return (
     <>
       <ChartView
@@ -103,10 +96,9 @@ export function CockpitChart({ request, children }: Props): ReactNode {
         overlays={[...wind.overlays, ...overlays, places.overlay, ...ruler.overlays]}
         draggable={places.draggable}
         initialPoints={homeWaters(services)}
-        follow={following ? fix : null}
-        onUserMove={() => setFollowing(false)}
         onPress={select}
         onLongPress={places.longPress}
+        {...following.props}
         {...wind.props}
         {...ruler.gestures}
       >
@@ -121,13 +113,7 @@ export function CockpitChart({ request, children }: Props): ReactNode {
               label: t('settings.night.title'),
               onPress: goToNight,
             },
-            {
-              testID: 'chart-follow',
-              icon: following && fix ? 'crosshairs-gps' : 'crosshairs',
-              label: t('chart.follow'),
-              checked: following && fix !== null,
-              onPress: toggleFollowing,
-            },
+            following.button,
             {
               testID: 'chart-go-to',
               icon: 'navigation-variant-outline',
@@ -138,7 +124,7 @@ export function CockpitChart({ request, children }: Props): ReactNode {
         >
           {children}
         </ChartControls>
-        {ruler.card}
+        {ruler.card || places.offer}
       </ChartView>
       {places.prompt && <BesideSmallChart>{places.prompt}</BesideSmallChart>}
       {places.menu}

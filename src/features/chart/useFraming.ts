@@ -18,7 +18,7 @@ export type ChartRequest = {
   at?: string;
 };
 
-/** Calls `show` with the boat and a route or go-to that was just begun, or whatever a screen asked for. */
+/** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
 export function useFraming(
   { target, mark, trip, grib }: ChartRequest,
   show: (points: LatLon[]) => void,
@@ -34,14 +34,7 @@ export function useFraming(
   const showAlone = useLatestCallback((points: LatLon[]) => show(points));
 
   useEffect(
-    () =>
-      helm.state.subscribe(({ passage, goTo }, before) => {
-        if (passage && passage.startedAt !== before.passage?.startedAt) {
-          showWithBoat(passage.waypoints);
-        }
-        const fresh = goTo?.to !== before.goTo?.to && before.goTo?.kind !== 'mob';
-        if (goTo?.kind === 'place' && fresh) showWithBoat([goTo.to]);
-      }),
+    () => helm.onActivate(() => showWithBoat(helm.state.getState().passage?.waypoints ?? [])),
     [helm, showWithBoat],
   );
 

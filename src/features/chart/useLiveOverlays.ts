@@ -21,8 +21,8 @@ import { useShownTrip } from '../trips/useTrip';
 import { useTripLine } from '../trips/useTripLine';
 import { useBoatOverlay } from './useBoatOverlay';
 
-function passageOverlay(passage: Passage | null): Overlay {
-  if (passage?.stage !== 'steering') return routeOverlay(passage?.waypoints ?? []);
+function passageOverlay(passage: Passage | null, waiting: boolean): Overlay {
+  if (passage?.stage !== 'steering') return routeOverlay(passage?.waypoints ?? [], { waiting });
   const { waypoints, toIndex, directFrom } = passage;
   return routeOverlay(waypoints, { activeIndex: toIndex, directFrom });
 }
@@ -33,6 +33,7 @@ export function useLiveOverlays(): Overlay[] {
   const wording = useWording();
   const { fix, live } = useStore(position.state);
   const passage = useStore(helm.state, (state) => state.passage);
+  const waiting = useStore(helm.state, ({ goTo }) => goTo !== null);
   const { targets, selectedMmsi } = useStore(lookout.state);
   const leg = useStore(helm.state, ({ goTo }) => (goTo?.kind === 'place' ? goTo : null));
   const point = useStore(helm.state, ({ goTo }) => goTo && goTo.to);
@@ -49,7 +50,7 @@ export function useLiveOverlays(): Overlay[] {
     useMemo(() => trackOverlay('settled', settled), [settled]),
     useMemo(() => trackOverlay('tail', [tail]), [tail]),
     useMemo(() => anchorOverlay(anchorWatch), [anchorWatch]),
-    useMemo(() => passageOverlay(passage), [passage]),
+    useMemo(() => passageOverlay(passage, waiting), [passage, waiting]),
     useMarksOverlay(),
     useMemo(
       () =>

@@ -2,15 +2,20 @@ import { PortalHost } from '@gorhom/portal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
+import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
 import { InsetsTaken, Layer, useShrinkToFit } from '../../ui';
 import { CoverInstruments, OVER_INSTRUMENTS } from '../chart/BesideSmallChart';
 import { FooterHeight } from '../chart/ChartFooter';
 import { CrashGuard } from '../recovery/CrashGuard';
 import { InstrumentBar } from './InstrumentBar';
-import { PassagePrompt } from './PassagePrompt';
+import { PassagePrompt, questionOf } from './PassagePrompt';
 import { useArrangement } from './useArrangement';
+
+/** Room for a row of buttons and the boat. The instruments shrink before a question takes that. */
+const LEAST_CHART_HEIGHT = 156;
 
 type Props = { chart: ReactNode };
 
@@ -22,6 +27,7 @@ export function Cockpit({ chart }: Props): ReactNode {
   const { onRoomLayout, onContentLayout, shrunk } = useShrinkToFit('height');
   const [covered, setCovered] = useState(false);
   const footerHeight = useState(0);
+  const asking = useStore(useServices().helm.state, (helm) => questionOf(helm) !== null);
   const beside = arrangement.shape === 'column';
   const ground = {
     backgroundColor: colors.surface,
@@ -31,16 +37,17 @@ export function Cockpit({ chart }: Props): ReactNode {
 
   return (
     <View style={[styles.cockpit, beside && styles.sideBySide, ground]}>
-      <View style={styles.chart}>
+      <View style={[styles.chart, asking && !beside && styles.keptInView]}>
         <FooterHeight value={footerHeight}>
           <InsetsTaken right bottom>
             <CoverInstruments value={setCovered}>
               <CrashGuard>{chart}</CrashGuard>
             </CoverInstruments>
           </InsetsTaken>
-          <PassagePrompt />
         </FooterHeight>
+        {beside && <PassagePrompt />}
       </View>
+      {!beside && <PassagePrompt />}
       <View style={[beside ? styles.beside : styles.under, { borderColor: colors.line }]}>
         <View onLayout={onRoomLayout} style={styles.room}>
           <View onLayout={onContentLayout} style={[styles.instruments, shrunk]}>
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
   cockpit: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   chart: { flex: 1, overflow: 'hidden' },
+  keptInView: { minHeight: LEAST_CHART_HEIGHT },
   under: { flexShrink: 1, borderTopWidth: 1 },
   beside: { width: 344, maxWidth: '52%', justifyContent: 'center', borderLeftWidth: 1 },
   room: { flexShrink: 1 },

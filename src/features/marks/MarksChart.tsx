@@ -61,7 +61,7 @@ export function MarksChart({ camera, places, selected, onOpen, onDeselect }: Pro
         {...ruler.gestures}
       >
         <ChartControls camera={camera} buttons={[...ruler.buttons, fit]} />
-        {ruler.card}
+        {ruler.card || places.offer}
       </ChartView>
       {selected && !ruler.measuring && (
         <ChartPrompt

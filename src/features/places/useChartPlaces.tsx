@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import type { Harbour } from '../../lib/harbour';
 import { MARK_SYMBOLS, OWN_KINDS } from '../../lib/marks';
 import type { Place } from '../../lib/route/goTo';
 import type { ChartCamera } from '../../map/camera';
@@ -10,12 +11,15 @@ import type { ChartPress } from '../../map/ChartView';
 import { GLYPHS } from '../../map/icons/glyphs';
 import type { Overlay } from '../../map/overlay';
 import type { Draggable } from '../../map/useDrag';
-import { MenuSheet } from '../../ui';
+import { Card } from '../../ui';
 import { ChartPrompt } from '../chart/ChartPrompt';
 import type { MarkActions } from '../marks/useMarkActions';
 import { harbourChoice, type Choice } from './choice';
+import { HarbourOffer } from './HarbourOffer';
+import { PlaceSheet } from './PlaceSheet';
 import { useAim } from './useAim';
 import { usePlaceLinks } from './usePlaceLinks';
+import { WayFigures } from './WayFigures';
 
 export type ChartPlaces = {
   /** Brings a choice into view, where it can be moved before steering starts. */
@@ -26,6 +30,8 @@ export type ChartPlaces = {
   longPress(press: ChartPress): void;
   overlay: Overlay;
   draggable: Draggable | undefined;
+  /** It goes inside the chart. */
+  offer: ReactNode;
   /** It goes after the chart, in the same parent. */
   prompt: ReactNode;
   menu: ReactNode;
@@ -35,13 +41,15 @@ export type ChartPlaces = {
 export function useChartPlaces(
   camera: RefObject<ChartCamera | null>,
   marks: MarkActions,
-  onAim?: () => void,
+  /** Told to leave the boat for a choice, and to return if that is cancelled. */
+  setFollowing?: (on: boolean) => void,
 ): ChartPlaces {
   const { harbours, mob } = useServices();
   const { t, format } = useWording();
   const { goTo } = usePlaceLinks();
   const { choice, setChoice, moveTo, overlay, draggable } = useAim();
   const [held, setHeld] = useState<LatLon | null>(null);
+  const [tapped, setTapped] = useState<Harbour | null>(null);
   const place = choice && choice.place;
 
   // A MOB needs the whole chart.
@@ -49,8 +57,14 @@ export function useChartPlaces(
 
   function aimAt(wanted: Choice | null): void {
     setChoice(wanted);
-    onAim?.();
+    setTapped(null);
+    setFollowing?.(false);
     if (wanted?.place) camera.current?.fit([wanted.place]);
+  }
+
+  function cancel(): void {
+    setChoice(null);
+    setFollowing?.(true);
   }
 
   function steerTo(to: Place): void {
@@ -59,11 +73,11 @@ export function useChartPlaces(
   }
 
   function press({ position, hit }: ChartPress): boolean {
-    const harbour = hit?.kind === 'harbour' && harbours.get(hit.id);
+    const harbour = !choice && hit?.kind === 'harbour' && harbours.get(hit.id);
+    setTapped(harbour || null);
     if (choice) moveTo(position);
-    else if (harbour) aimAt(harbourChoice(harbour));
     else if (hit?.kind === 'mark') marks.open(hit.id);
-    else return false;
+    else return Boolean(harbour);
     return true;
   }
 
@@ -76,28 +90,41 @@ export function useChartPlaces(
         disabled: !place,
         onPress: () => place && steerTo(place),
       }}
-      other={{ label: t('common.cancel'), onPress: () => setChoice(null) }}
+      other={{ label: t('common.cancel'), onPress: cancel }}
       testID="aim"
     />
   );
 
+  const offer = tapped && (
+    <HarbourOffer
+      harbour={tapped}
+      onTake={() => aimAt(harbourChoice(tapped))}
+      onLapse={() => setTapped(null)}
+    />
+  );
+
   const menu = held && (
-    <MenuSheet
+    <PlaceSheet
       title={format.position(held)}
       onClose={() => setHeld(null)}
-      items={[
-        ...OWN_KINDS.map((kind) => ({
-          label: t(`marks.${kind}.add`),
-          icon: GLYPHS[MARK_SYMBOLS[kind][0]],
-          onPress: () => marks.create(kind, held),
-        })),
+      actions={[
         {
           label: t('marks.goHere'),
           icon: 'navigation-variant-outline',
           onPress: () => steerTo({ ...held, id: null, name: null }),
         },
+        ...OWN_KINDS.map((kind) => ({
+          label: t(`marks.${kind}.add`),
+          icon: GLYPHS[MARK_SYMBOLS[kind][0]],
+          onPress: () => marks.create(kind, held),
+        })),
       ]}
-    />
+      testID="held-place"
+    >
+      <Card>
+        <WayFigures to={held} />
+      </Card>
+    </PlaceSheet>
   );
 
   return {
@@ -107,6 +134,7 @@ export function useChartPlaces(
     longPress: ({ position }) => setHeld(position),
     overlay,
     draggable,
+    offer,
     prompt,
     menu,
   };

@@ -1,20 +1,14 @@
 import type { Feature } from 'geojson';
 
-import { shifted } from '../../lib/anchor/swing';
 import type { AnchorState } from '../../services/anchor';
-import { pathFeature, pointFeature } from '../features';
+import { circleFeature, pathFeature, pointFeature } from '../features';
 import { circleLayer, lineLayer } from '../layers';
 import type { Overlay } from '../overlay';
 
-const CIRCLE_SIDES = 72;
-
 function anchorFeatures({ point, radiusM, trail }: AnchorState): Feature[] {
   if (!point) return [];
-  const circle = Array.from({ length: CIRCLE_SIDES + 1 }, (_, side) =>
-    shifted(point, (side * 360) / CIRCLE_SIDES, radiusM),
-  );
   return [
-    pathFeature(circle, { look: 'circle' }),
+    circleFeature(point, radiusM, { look: 'circle' }),
     ...(trail.length > 1 ? [pathFeature(trail, { look: 'trail' })] : []),
     pointFeature(point, { look: 'anchor' }),
   ];

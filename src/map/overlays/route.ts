@@ -12,6 +12,8 @@ type Emphasis = {
   directFrom?: LatLon | null;
   /** The waypoint being edited. It is filled. */
   selectedId?: string | null;
+  /** The boat is steering somewhere else, so the route is grey and dashed. */
+  waiting?: boolean;
 };
 
 export function routeLayers(ink: ChartColors): OverlayLayer[] {
@@ -36,14 +38,32 @@ export function routeLayers(ink: ChartColors): OverlayLayer[] {
   ];
 }
 
+function waitingLayers(ink: ChartColors): OverlayLayer[] {
+  return [
+    lineLayer(['waitingLeg'], {
+      'line-color': ink.stale,
+      'line-width': 2,
+      'line-dasharray': [4, 3],
+    }),
+    ringLayer(['waitingGate'], 14, ink.stale),
+    circleLayer(['waitingWaypoint'], {
+      'circle-radius': 4,
+      'circle-color': ink.halo,
+      'circle-stroke-color': ink.stale,
+      'circle-stroke-width': 2,
+    }),
+  ];
+}
+
 /** A press finds kind "waypoint" with its id, or kind "leg" with the id of the waypoint it ends at. */
 export function routeOverlay(
   waypoints: readonly Waypoint[],
-  { activeIndex, directFrom, selectedId }: Emphasis = {},
+  { activeIndex, directFrom, selectedId, waiting }: Emphasis = {},
 ): Overlay {
   const filled = (index: number): boolean =>
     index === activeIndex || waypoints[index].id === selectedId;
-  const plainLeg = activeIndex === undefined ? 'leg' : 'otherLeg';
+  const plainLeg = waiting ? 'waitingLeg' : activeIndex === undefined ? 'leg' : 'otherLeg';
+  const plainWaypoint = waiting ? 'waitingWaypoint' : 'waypoint';
   const legs = waypoints.slice(1).map((to, index) =>
     lineFeature(waypoints[index], to, {
       kind: 'leg',
@@ -58,20 +78,22 @@ export function routeOverlay(
     pointFeature(waypoint, {
       kind: 'waypoint',
       id: waypoint.id,
-      look: filled(index) ? 'filledWaypoint' : 'waypoint',
+      look: filled(index) ? 'filledWaypoint' : plainWaypoint,
     }),
   );
-  const gates = gatesOf(waypoints).map((gate) => pointFeature(gate, { look: 'gate' }));
+  const gates = gatesOf(waypoints).map((gate) =>
+    pointFeature(gate, { look: waiting ? 'waitingGate' : 'gate' }),
+  );
   return {
     id: 'route',
     features: [...legs, ...gates, ...points],
     labels: waypoints.map((waypoint, index) => ({
       position: waypoint,
       text: waypoint.name,
-      ink: 'label',
+      ink: waiting ? 'stale' : 'label',
       urgent: filled(index),
     })),
-    layers: routeLayers,
+    layers: (ink) => [...waitingLayers(ink), ...routeLayers(ink)],
   };
 }
 

@@ -1,4 +1,4 @@
-import { walk } from '../walker';
+import { BOAT, walk } from '../walker';
 
 const path = '/voyage/marks';
 
@@ -14,4 +14,10 @@ walk('marks', [
     shows: 'common.next',
   },
   { name: 'a harbour as target', path: '/', steps: ['#chart-go-to', '#place-row'], shows: '#aim' },
+  {
+    name: 'arrived with a route waiting',
+    path: `/?at=${BOAT.lat},${BOAT.lon}`,
+    steps: ['marks.goHere', 'cockpit.track.end'],
+    shows: 'routes.waiting',
+  },
 ]);

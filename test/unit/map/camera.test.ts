@@ -5,6 +5,7 @@ import { distanceNm } from '../../../src/lib/geo/sphere';
 import { DEFAULT_SETTINGS } from '../../../src/lib/settings';
 import { createCamera } from '../../../src/map/camera';
 import { COASTAL_ZOOM } from '../../../src/map/fit';
+import { nextLookAhead } from '../../../src/map/lookAhead';
 import { fromLngLat, offsetOf, positionAt } from '../../../src/map/mercator';
 import { scaleFor } from '../../../src/map/scale';
 
@@ -116,6 +117,44 @@ describe('following', () => {
     camera.zoomBy(1);
     camera.follow(later);
     expect(slowRenderer).toHaveBeenLastCalledWith({ centre: later, zoom: COASTAL_ZOOM + 2 }, 0);
+  });
+});
+
+describe('looking ahead', () => {
+  const TABLET = { width: 1080, height: 600 };
+  const near = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
+
+  test.each([
+    [0, TABLET, near(0, 100)],
+    [90, TABLET, near(-180, 0)],
+    [270, SIZE, near(60, 0)],
+    [180, SIZE, near(0, 0)],
+  ])('on %d° in %j the boat keeps its place through a zoom', (courseDeg, size, place) => {
+    const { camera, view } = mounted();
+    camera.follow(boat, courseDeg);
+    camera.resize(size);
+    expect(offsetOf(view(), boat)).toEqual(place);
+    camera.zoomBy(1);
+    expect(offsetOf(view(), boat)).toEqual(place);
+  });
+
+  const yaw = (second) => 15 * Math.cos(second * 0.7);
+
+  test.each([
+    ['a yaw across north', (s) => [6, (360 + yaw(s)) % 360], [15]],
+    ['a tack', (s) => [6, 45 + 9 * Math.min(10, s)], [45, 135]],
+    ['swinging at anchor', (s) => [s % 20 === 9 ? 1.4 : 0.6, s * 3], [null]],
+    ['ghosting at about 1 kn', (s) => [s % 40 < 20 ? 1.1 : 0.8, 90], [90]],
+    ['stopping', (s) => [s < 30 ? 6 : 0.2, 90], [90, null]],
+  ])('%s shifts the chart no more than it must', (_, motionAt, courses) => {
+    const shown = [];
+    let ahead = null;
+    for (let second = 0; second < 120; second++) {
+      const [sogKn, cogDeg] = motionAt(second);
+      ahead = nextLookAhead(ahead, { sogKn, cogDeg, at: second * 1000 });
+      if (ahead.courseDeg !== shown.at(-1)) shown.push(ahead.courseDeg);
+    }
+    expect(shown).toEqual(courses);
   });
 });
 

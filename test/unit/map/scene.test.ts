@@ -76,6 +76,12 @@ describe('a route', () => {
     ]);
   });
 
+  test('that waits shares no look with the leg of a go-to', () => {
+    expect(new Set(looks(routeOverlay(coastal, { waiting: true })))).toEqual(
+      new Set(['waitingLeg', 'waitingWaypoint']),
+    );
+  });
+
   test('crosses 180° the short way', () => {
     const [leg] = routeOverlay(route([0, 179], [0, -179])).features;
     const lons = leg.geometry.coordinates.map(([lon]) => lon);
@@ -101,8 +107,17 @@ describe('the boat', () => {
     expect(looks(boatOverlay({ ...fix, ...changes }, false))).toEqual(['dot']);
   });
 
+  test('is amber in a circle of its accuracy, once that is worse than 50 m', () => {
+    const poor = boatOverlay({ ...fix, accuracyM: 185.2 }, false);
+    expect(poor.layers(ink).at(-1).paint['icon-color']).toBe(ink.poorFix);
+    for (const corner of poor.features[0].geometry.coordinates[0]) {
+      expect(distanceNm(fix, fromLngLat(corner))).toBeCloseTo(0.1, 5);
+    }
+    expect(looks(boatOverlay({ ...fix, accuracyM: 50 }, false))).toEqual(['course', 'arrow']);
+  });
+
   test('turns grey and loses its course line on a stale fix', () => {
-    const stale = boatOverlay(fix, true);
+    const stale = boatOverlay({ ...fix, accuracyM: 200 }, true);
     expect(looks(stale)).toEqual(['arrow']);
     expect(stale.layers(ink).at(-1).paint['icon-color']).toBe(ink.stale);
   });

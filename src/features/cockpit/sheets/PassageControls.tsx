@@ -5,25 +5,16 @@ import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { stepIndex, type Passage } from '../../../lib/route/passage';
 import { space } from '../../../theme';
-import { Button, Columns, useToast } from '../../../ui';
+import { Button, Columns } from '../../../ui';
+import { useStopRoute } from '../useStopRoute';
 
 type Props = { passage: Passage; onDone: () => void };
 
 /** Each control also closes the sheet, so that the helm sees the new course at once. */
 export function PassageControls({ passage, onDone }: Props): ReactNode {
   const { t } = useWording();
-  const { helm, routes } = useServices();
-  const toast = useToast();
-
-  function stop(): void {
-    const route = routes.get(passage.routeId);
-    helm.stop();
-    toast({
-      text: t('cockpit.passage.stopped'),
-      atTop: true,
-      onUndo: route && (() => helm.activate(route)),
-    });
-  }
+  const { helm } = useServices();
+  const stop = useStopRoute();
 
   const closing = (action: () => void) => (): void => {
     onDone();

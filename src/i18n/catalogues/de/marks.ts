@@ -60,6 +60,7 @@ export const marks: Translation<'marks'> = {
     townsCredit: 'Küstenorte, ausgewählt und mit gerundeten Positionen',
   },
   goTo: 'Ziel ansteuern',
+  goToNamed: '%{name} ansteuern…',
   goHere: 'Ansteuern',
   direct: 'Direkt zum Ziel',
   target: 'Gewählte Position',

@@ -57,4 +57,6 @@ export const routes: Translation<'routes'> = {
     insertBefore: 'Wegpunkt davor einfügen',
     delete: 'Wegpunkt löschen',
   },
+  waiting: 'Die Route „%{name}“ ist unterbrochen.',
+  resume: 'Route fortsetzen',
 };

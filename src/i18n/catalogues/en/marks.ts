@@ -58,6 +58,7 @@ export const marks = {
     townsCredit: 'Coastal towns, selected and with rounded positions',
   },
   goTo: 'Go to',
+  goToNamed: 'Go to %{name}…',
   goHere: 'Go here',
   direct: 'Straight to the target',
   target: 'Chosen position',

@@ -54,4 +54,6 @@ export const routes = {
     insertBefore: 'Insert a waypoint before',
     delete: 'Delete waypoint',
   },
+  waiting: 'The route ‘%{name}’ is waiting.',
+  resume: 'Resume route',
 } as const;

@@ -60,6 +60,7 @@ export const marks: Translation<'marks'> = {
     townsCredit: 'Localidades costeras, seleccionadas y con posiciones redondeadas',
   },
   goTo: 'Ir a',
+  goToNamed: 'Ir a %{name}…',
   goHere: 'Ir aquí',
   direct: 'Directo al destino',
   target: 'Posición elegida',

@@ -57,4 +57,6 @@ export const routes: Translation<'routes'> = {
     insertBefore: 'Insertar un waypoint antes',
     delete: 'Eliminar waypoint',
   },
+  waiting: 'La ruta «%{name}» está en pausa.',
+  resume: 'Reanudar la ruta',
 };

@@ -60,6 +60,7 @@ export const marks: Translation<'marks'> = {
     townsCredit: 'Villes côtières, sélectionnées, aux positions arrondies',
   },
   goTo: 'Aller à',
+  goToNamed: 'Aller à\u00a0: %{name}…',
   goHere: 'Aller ici',
   direct: 'Route directe',
   target: 'Position choisie',

@@ -57,4 +57,6 @@ export const routes: Translation<'routes'> = {
     insertBefore: 'Insérer un waypoint avant',
     delete: 'Supprimer le waypoint',
   },
+  waiting: 'La route «\u00a0%{name}\u00a0» est en attente.',
+  resume: 'Reprendre la route',
 };

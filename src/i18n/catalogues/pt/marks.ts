@@ -60,6 +60,7 @@ export const marks: Translation<'marks'> = {
     townsCredit: 'Localidades costeiras, selecionadas e com posições arredondadas',
   },
   goTo: 'Ir para',
+  goToNamed: 'Ir para %{name}…',
   goHere: 'Ir para aqui',
   direct: 'Direto ao destino',
   target: 'Posição escolhida',

@@ -57,4 +57,6 @@ export const routes: Translation<'routes'> = {
     insertBefore: 'Inserir um waypoint antes',
     delete: 'Eliminar waypoint',
   },
+  waiting: 'A rota «%{name}» está em pausa.',
+  resume: 'Retomar a rota',
 };

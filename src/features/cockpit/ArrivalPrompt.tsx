@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../hooks/useServices';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { useWording } from '../../hooks/useWording';
+import { isUnfinished } from '../../lib/route/passage';
+import { PromptBar } from '../chart/PromptBar';
+import { useEndTrack } from './useEndTrack';
+import { useStopRoute } from './useStopRoute';
+
+/** What comes after arriving. A waiting route goes on waiting until it is resumed or stopped. */
+export function ArrivalPrompt(): ReactNode {
+  const { t } = useWording();
+  const { helm, recorder } = useServices();
+  const { openAnchor } = useShortcuts();
+  const endTrack = useEndTrack();
+  const stopRoute = useStopRoute();
+  const waiting = useStore(helm.state, ({ passage }) => (isUnfinished(passage) ? passage : null));
+  const recording = useStore(recorder.state, ({ track }) => track !== null);
+  const arrived = { title: t('cockpit.arrived'), testID: 'helm-arrived' };
+  const anchorWatch = { label: t('anchor.title'), onPress: openAnchor };
+
+  function finish(): void {
+    helm.stop();
+    helm.endGoTo();
+  }
+
+  function endTrip(): void {
+    finish();
+    endTrack();
+  }
+
+  if (waiting) {
+    return (
+      <PromptBar
+        {...arrived}
+        text={t('routes.waiting', { name: waiting.name })}
+        main={{ label: t('routes.resume'), onPress: helm.endGoTo }}
+        others={[
+          anchorWatch,
+          recording
+            ? { label: t('cockpit.track.end'), onPress: endTrack }
+            : { label: t('cockpit.passage.stop'), onPress: stopRoute },
+        ]}
+      />
+    );
+  }
+  return (
+    <PromptBar
+      {...arrived}
+      text={recording ? t('cockpit.track.goesOn') : null}
+      main={{ label: t(recording ? 'cockpit.track.keep' : 'common.done'), onPress: finish }}
+      others={[
+        anchorWatch,
+        ...(recording ? [{ label: t('cockpit.track.end'), onPress: endTrip }] : []),
+      ]}
+    />
+  );
+}
