@@ -39,10 +39,10 @@ test('begun without a position, its leg starts at the first fix', async () => {
 
 test('it arrives once, within 0.05 NM and not abeam', async () => {
   const { app } = await boundForCove();
-  app.fix({ lat: 0.001, lon: 0.1001 });
+  app.jump({ lat: 0.001, lon: 0.1001 });
   expect(app.announced).toEqual([]);
   app.fix({ lat: 0.0008, lon: 0.1 });
-  app.fix({ lat: 0.01 });
+  app.jump({ lat: 0.01 });
   expect(app.announced).toEqual([{ kind: 'arrived', name: 'Cove' }]);
   expect(helmOf(app).guidance).toBeNull();
   expect(isSteering(helmOf(await app.restart()))).toBe(false);
@@ -50,7 +50,7 @@ test('it arrives once, within 0.05 NM and not abeam', async () => {
 
 test('its mark’s new name keeps the leg, a new place begins another, and deleting changes nothing', async () => {
   const { app, mark } = await boundForCove();
-  app.fix({ lon: 0.05 });
+  app.jump({ lon: 0.05 });
   app.marks.save({ ...mark, name: 'Bay' });
   expect(helmOf(app).goTo).toMatchObject({ to: { name: 'Bay' }, from: { lon: 0 } });
   app.marks.save({ ...mark, lat: 1 });

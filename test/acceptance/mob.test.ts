@@ -53,7 +53,7 @@ describe('man overboard', () => {
     app.fix(EASTWARD);
     app.helm.activate(app.saveRoute(ROUTE));
     hold(app);
-    app.fix({ lat: 0.01, lon: 0.11 });
+    app.jump({ lat: 0.01, lon: 0.11 });
     app.mob.end();
     app.sail(2);
     expect(helmOf(app)).toMatchObject({ goTo: null, passage: { stage: 'steering', toIndex: 1 } });
@@ -67,7 +67,7 @@ describe('man overboard', () => {
     app.fix(EASTWARD);
     app.wait(20);
     hold(app);
-    app.fix({ lon: 0.06 });
+    app.jump({ lon: 0.06 });
     expect(mobOf(app).position).toMatchObject({ lon: 0.05, timing: 'stale' });
   });
 
@@ -126,7 +126,7 @@ describe('distress positions', () => {
       { text: 'Petrel', event: { type: 'distress', beacon: null, at: { lat: 0.1, lon: 0.05 } } },
     ]);
     expect(helmOf(app).guidance.correction).toEqual({ side: 'port', deg: 90 });
-    app.fix({ lat: 0.1 });
+    app.jump({ lat: 0.1 });
     expect(helmOf(await app.restart()).goTo.to).toMatchObject({ name: 'Petrel' });
   });
 

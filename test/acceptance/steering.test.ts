@@ -123,7 +123,7 @@ describe('joining', () => {
       { lat: 0, lon: 179 },
     );
     expect(helmOf(app).guidance.toWaypoint.distanceNm).toBeCloseTo(120, 0);
-    app.fix({ lon: -179.5 });
+    app.jump({ lon: -179.5 });
     expect(helmOf(app).guidance.bearingDeg).toBeCloseTo(90);
   });
 });
@@ -149,7 +149,7 @@ describe('switching waypoints', () => {
       ],
       { lat: 0, lon: 0.05 },
     );
-    app.fix({ lat: 0.01, lon: 0.101 });
+    app.jump({ lat: 0.01, lon: 0.101 });
     expect(activeName(app)).toBe('4');
   });
 
