@@ -4,7 +4,7 @@ import type { FuelSystem, Tank, Track, Vessel } from '../../contract/records';
 import { reviveFix, type Fix } from '../lib/fix';
 import { fuelFigures, type FuelFigures } from '../lib/fuel/figures';
 import { charged, fitted, isOnlySetUp, openLedger } from '../lib/fuel/ledger';
-import { fuelBetween } from '../lib/fuel/stretch';
+import { fuelBetween, isRunning } from '../lib/fuel/stretch';
 import { fullTank, refuel, setLevel, type Refuel } from '../lib/fuel/tank';
 import { isoTime, MINUTE_MS } from '../lib/measures';
 import type { Draft } from '../store/collection';
@@ -28,6 +28,8 @@ export type FuelState = FuelFigures & {
   /** Null until the vessel has a fuel system. */
   tank: Tank | null;
   engineSwitch: boolean;
+  /** By the switch, or because a motor boat was making way when its speed was last known. */
+  engineRunning: boolean;
 };
 
 export type Fuel = {
@@ -55,6 +57,9 @@ export function createFuel(
   let countedTo = saved.countedTo && reviveFix(saved.countedTo, clock);
   // An engine stopped during a gap in the fixes still ran for part of it.
   let switchedOnSinceCount = engineSwitch;
+  // A motor boat's engine does not stop with the fixes, nor with a quick restart.
+  let lastSogKn =
+    countedTo && clock.monotonic() - countedTo.at < FIRST_FIX_MS ? countedTo.sogKn : null;
 
   const vessel = (): Vessel | null => stores.vessels.get(VESSEL_ID) ?? null;
 
@@ -62,11 +67,14 @@ export function createFuel(
     const boat = vessel();
     const gauged = boat?.fuel && ledger ? ledger.tank : null;
     const sogKn = position.liveFix()?.sogKn ?? null;
+    const engine = { type: boat?.type ?? 'sail', switchedOn: engineSwitch };
+    const engineRunning = isRunning(engine, sogKn ?? lastSogKn);
     return {
       vessel: boat,
       tank: gauged,
       engineSwitch,
-      ...fuelFigures(boat, gauged, engineSwitch, sogKn),
+      engineRunning,
+      ...fuelFigures(boat, gauged, engineRunning, sogKn),
     };
   }
 
@@ -144,6 +152,7 @@ export function createFuel(
   helm.onActivate(claim);
   position.onFix((fix) => {
     const wasRunning = state.getState().engineRunning;
+    lastSogKn = fix.sogKn ?? lastSogKn;
     count(fix);
     show();
     // A motor boat starts its engine by getting under way. A phone in a car must not speak for it.
@@ -169,7 +178,9 @@ export function createFuel(
       claim();
     },
     setEngine(on) {
-      if (on === engineSwitch) return;
+      // The skipper's word outranks a speed that is only remembered.
+      lastSogKn = null;
+      if (on === engineSwitch) return show();
       engineSwitch = on;
       switchedOnSinceCount ||= on;
       save();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, touch, useTheme, type ColorName } from '../theme';
+import { figureStyles, radius, space, touch, useTheme, type ColorName } from '../theme';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 const TRIM = 2;
 
 type Props = {
+  /** A reading in large digits, before the label. */
+  figure?: string;
   label: string;
   /** For screen readers, where the label is shortened. */
   spokenLabel?: string;
@@ -26,6 +28,7 @@ type Props = {
 
 /** A status on the chart. It looks slim, but its touch target has the full height. */
 export function Pill({
+  figure,
   label,
   spokenLabel = label,
   dot,
@@ -40,6 +43,11 @@ export function Pill({
     <View style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.line }]}>
       {dot && <Dot color={dot} />}
       {icon && <Icon name={icon} size="sm" color={color} />}
+      {figure && (
+        <Text color={color} style={styles.figure}>
+          {figure}
+        </Text>
+      )}
       <Text variant="captionStrong" color={color} style={styles.label}>
         {label}
       </Text>
@@ -57,7 +65,13 @@ export function Pill({
       {pill}
     </Touchable>
   ) : (
-    <View testID={testID} style={[styles.target, styles.untouchable]}>
+    <View
+      accessible
+      role="group"
+      aria-label={spokenLabel}
+      testID={testID}
+      style={[styles.target, styles.untouchable]}
+    >
       {pill}
     </View>
   );
@@ -81,5 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
+  figure: { ...figureStyles.xs, marginVertical: -TRIM, marginRight: -TRIM },
   label: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { sentence } from '../../dev/simulator/sentences';
 import { shifted } from '../../src/lib/anchor/swing';
 import { expect, test } from './fixtures';
 import { button, tap } from './fixtures/controls';
@@ -13,6 +14,8 @@ test('the anchor moves by hand and by key, and a dragging boat sounds until the 
   const distance = page.getByTestId('anchor-distance');
   gateway.setBoat(BERTH);
   await openExternal('/safety/anchor');
+  gateway.setTraffic(sentence('$SDDPT,4.2,0.5,'));
+  await expect(page.getByTestId('anchor-depth')).toHaveText('4.7m below surface');
   await page.getByTestId('anchor-start').click();
   await button(page, 'Move the anchor north').press('Enter');
   await expect(distance).toHaveText('5m');

@@ -12,6 +12,7 @@ test('the route sheet steps, rejoins, stops and takes the stop back', async ({
   await openExternal();
   const waypoint = page.getByTestId('helm-waypoint');
   await expect(waypoint).toHaveText('Hamstead Ledge');
+  await expect(page.getByTestId('helm-next')).toHaveText('245°');
 
   for (const [name, outcome] of [
     ['Next waypoint', 'Yarmouth Roads'],
@@ -76,6 +77,8 @@ test('extreme figures stay whole under an alarm at every size', async ({
   await openExternal();
   await expect(page.getByTestId('helm-dtw')).toHaveText(/^\d{4}NM$/);
   await expect(page.getByTestId('helm-eta')).toContainText(/\+\d\sd/);
+  await expect(page.getByTestId('helm-rest')).toContainText(/\d{4}\sL short/);
+  await expect(page.getByRole('button', { name: 'Poor GPS accuracy' })).toBeVisible();
   await expect(page.getByTestId('alarm-banner')).toBeVisible();
 
   // The first is 360 × 640 with the browser zoomed to 130 %.

@@ -1,8 +1,9 @@
+import { sentence } from '../../dev/simulator/sentences';
 import { expect, test } from './fixtures';
 import { tap } from './fixtures/controls';
 
 async function expectBlankFigures(page) {
-  for (const figure of ['sog', 'steer', 'brg', 'dtw', 'ttg', 'eta']) {
+  for (const figure of ['sog', 'cog', 'steer', 'brg', 'dtw', 'ttg', 'eta', 'xte']) {
     await expect(page.getByTestId(`helm-${figure}`)).toContainText('—');
   }
 }
@@ -36,13 +37,17 @@ test('the figures go blank with the gateway, after one tone, and return with it'
   sounds,
 }) => {
   gateway.setBoat({ lat: 50.76, lon: -1.379, sogKn: 5.5, cogDeg: 240 });
+  gateway.setTraffic(sentence('$SDDPT,4.2,-1.4,'));
   await openExternal();
+  await expect(page.getByTestId('pill-depth')).toHaveText('2.8m below keel');
   await expect(page.getByTestId('helm-sog')).toContainText('5.5');
   await page.getByTestId('tab-chart').click();
 
   // It stays connected and says nothing.
   gateway.setBoat(null);
+  gateway.setTraffic();
   await expect(page.getByTestId('alarm-banner')).toContainText('Gateway lost');
+  await expect(page.getByTestId('pill-depth')).toBeHidden();
   await expectBlankFigures(page);
 
   gateway.setBoat({ lat: 50.76, lon: -1.38, sogKn: 4.5, cogDeg: 240 });

@@ -1,4 +1,11 @@
-import { accuracyReadout, etaReadout, passageProgress } from '../../src/features/cockpit/readouts';
+import {
+  accuracyReadout,
+  crossTrackReadout,
+  depthReadout,
+  etaReadout,
+  passageProgress,
+} from '../../src/features/cockpit/readouts';
+import { nextCourseDeg } from '../../src/lib/route/guidance';
 import { visible, wordingFor } from './i18n/support';
 
 const english = wordingFor('en-GB');
@@ -30,4 +37,41 @@ test.each([
   [{ stage: 'arrived', toIndex: 3 }, 'Arrived'],
 ])('a passage at %j reads "%s"', (passage, text) => {
   expect(passageProgress({ waypoints: Array(4), ...passage }, english)).toBe(text);
+});
+
+test.each([
+  [0.12, '0.12_NM', 'starboard'],
+  [-0.12, '0.12_NM', 'port'],
+  [-0.004, '0.00_NM', null],
+  [0, '0.00_NM', null],
+  [null, '—', null],
+])('a cross-track error of %s reads %s, to %s', (crossTrackNm, text, side) => {
+  const readout = crossTrackReadout(crossTrackNm, english);
+  expect([visible(readout.text), readout.side]).toEqual([text, side]);
+});
+
+test.each([
+  [2.84, 'keel', 'metres', '2.8_m below keel'],
+  [2.84, 'surface', 'feet', '9.3_ft below surface'],
+  [142.2, 'transducer', 'metres', '142_m below transducer'],
+])('%d m below the %s, in %s, reads %s', (depthM, below, length, text) => {
+  expect(visible(depthReadout({ depthM, below }, wordingFor('en-GB', { length })).text)).toBe(text);
+});
+
+test.each([
+  ['steering', 0, 90],
+  ['steering', 1, 180],
+  ['steering', 3, null],
+  ['joining', 0, null],
+])('%s to waypoint %d, the next course is %s', (stage, toIndex, courseDeg) => {
+  // East, a waypoint entered twice, then south.
+  const waypoints = [
+    [0, 0],
+    [0, 1],
+    [0, 1],
+    [-1, 1],
+  ].map(([lat, lon]) => ({ lat, lon }));
+  expect(nextCourseDeg({ waypoints, stage, toIndex })).toEqual(
+    courseDeg && expect.closeTo(courseDeg),
+  );
 });

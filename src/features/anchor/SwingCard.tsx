@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { isPoor } from '../../lib/fix';
 import { space } from '../../theme';
 import { Card, Dot, Figure, Text } from '../../ui';
 import { accuracyReadout } from '../cockpit/readouts';
@@ -39,6 +40,7 @@ export function SwingCard(): ReactNode {
           label="GPS"
           spokenLabel={t('settings.help.terms.gps.name')}
           {...(fix && live ? accuracyReadout(fix, wording) : format.length(null))}
+          color={fix && live && isPoor(fix) ? 'warning' : undefined}
           size="lg"
         />
       </View>

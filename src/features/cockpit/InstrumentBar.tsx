@@ -9,6 +9,7 @@ import { useWording } from '../../hooks/useWording';
 import { space, useTheme } from '../../theme';
 import { Sheet } from '../../ui';
 import { Accuracy } from './instruments/Accuracy';
+import { CrossTrack } from './instruments/CrossTrack';
 import { FuelFigures } from './instruments/FuelFigures';
 import { PassageLine } from './instruments/PassageLine';
 import { Speed } from './instruments/Speed';
@@ -34,22 +35,28 @@ export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
   const ofPassage = { large, onPress: details ? () => setSheet(details) : openRoutes };
   const ofPosition = { large, onPress: () => setSheet('position') };
   const inRow = shape === 'row';
+  const topLine = (
+    <View style={[styles.line, inRow ? styles.below : styles.closeBelow]}>
+      <PassageLine {...ofPassage} />
+      <Accuracy {...ofPosition} />
+    </View>
+  );
 
   return (
     <View testID="helm" style={[styles.bar, large && styles.large, inRow && styles.line]}>
-      {!inRow && <PassageLine {...ofPassage} />}
+      {!inRow && topLine}
       <View style={[styles.line, inRow && [styles.firstHalf, { borderColor: colors.line }]]}>
         <Speed {...ofPosition} />
         <SteeringGuide {...ofPassage} />
       </View>
       <View style={inRow && styles.secondHalf}>
-        {inRow && <PassageLine {...ofPassage} />}
+        {inRow && topLine}
         <View style={[styles.line, !inRow && styles.below]}>
           <WaypointFigures {...ofPassage} />
         </View>
         <View style={[styles.line, styles.closeBelow]}>
+          <CrossTrack {...ofPassage} />
           <FuelFigures large={large} onPress={openVessel} />
-          <Accuracy {...ofPosition} />
         </View>
       </View>
       {sheet === 'goTo' && <GoToSheet onClose={close} />}
@@ -64,11 +71,12 @@ export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: space.md, paddingRight: space.xs, paddingBottom: space.sm },
-  large: { paddingLeft: space.xl, paddingRight: space.lg, paddingBottom: space.md },
+  // A long figure must not widen the page before it has shrunk.
+  bar: { paddingLeft: space.md, paddingBottom: space.xs, overflow: 'hidden' },
+  large: { paddingLeft: space.xl, paddingRight: space.md, paddingBottom: space.md },
   line: { flexDirection: 'row' },
-  firstHalf: { flex: 5, marginTop: space.md, alignItems: 'center', borderRightWidth: 1 },
-  secondHalf: { flex: 6, marginLeft: space.xl },
+  firstHalf: { flex: 5, marginTop: space.md, alignSelf: 'center', borderRightWidth: 1 },
+  secondHalf: { flex: 6, marginLeft: space.xl, justifyContent: 'space-between' },
   below: { marginTop: space.sm },
   closeBelow: { marginTop: space.xs },
 });

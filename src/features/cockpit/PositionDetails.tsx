@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { isPoor } from '../../lib/fix';
 import { figureStyles } from '../../theme';
 import { Card, Columns, Figure, Note, Row, Text } from '../../ui';
 import { accuracyReadout } from './readouts';
@@ -15,6 +16,7 @@ export function PositionDetails(): ReactNode {
   const { fix, live } = useStore(useServices().position.state);
   const advice = useAccessAdvice();
   const now = useNow();
+  const poor = fix !== null && isPoor(fix);
   return (
     <>
       {fix && (
@@ -27,6 +29,7 @@ export function PositionDetails(): ReactNode {
               <Figure
                 label={t('settings.help.terms.gps.name')}
                 {...accuracyReadout(fix, wording)}
+                color={poor ? 'warning' : undefined}
               />
               <Figure
                 label={t('cockpit.position.age')}
@@ -34,6 +37,12 @@ export function PositionDetails(): ReactNode {
                 color={live ? undefined : 'port'}
               />
             </Columns>
+            {poor && live && (
+              <Note
+                tone="warning"
+                text={t('cockpit.position.poor', { distance: format.length(fix.accuracyM).text })}
+              />
+            )}
           </Card>
           <Card list title={t('cockpit.position.source')}>
             <Row

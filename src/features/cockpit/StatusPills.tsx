@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { Pill } from '../../ui';
+import { Fitted, Pill } from '../../ui';
 import { useWatchSummary } from '../ais/useWatchSummary';
 import { AnchorPill } from '../anchor/AnchorPill';
 import { useSetEngine } from '../fuel/useSetEngine';
 import { ShownTripPill } from '../trips/ShownTripPill';
+import { depthReadout } from './readouts';
 
 type Props = { brief: boolean };
 
@@ -29,6 +31,7 @@ function AisPill(): ReactNode {
   );
 }
 
+/** Always named, and never red: a bare distance beside the AIS pill would read as a CPA. */
 function TrackPill({ brief }: Props): ReactNode {
   const { t, format } = useWording();
   const { track, distanceNm } = useStore(useServices().recorder.state);
@@ -37,9 +40,9 @@ function TrackPill({ brief }: Props): ReactNode {
   const { text, spoken } = format.distance(distanceNm, 1);
   return (
     <Pill
-      label={brief ? text : t('cockpit.track.pill', { distance: text })}
+      label={t('cockpit.track.pill', { distance: text })}
       spokenLabel={t('cockpit.track.pill', { distance: spoken })}
-      dot="port"
+      icon={brief ? undefined : 'map-marker-path'}
       onPress={openLogbook}
       testID="pill-track"
     />
@@ -81,6 +84,26 @@ function HarbourPill(): ReactNode {
   );
 }
 
+function DepthPill({ brief }: Props): ReactNode {
+  const wording = useWording();
+  const { depth } = useStore(useServices().sounder.state);
+  if (!depth) return null;
+  const { value, unit, spoken } = depthReadout(depth, wording);
+  return (
+    <View style={styles.restOfLine}>
+      <Fitted>
+        <Pill
+          figure={value}
+          label={unit}
+          spokenLabel={`${wording.t('settings.help.terms.depth.name')}, ${spoken}`}
+          icon={brief ? undefined : 'arrow-collapse-down'}
+          testID="pill-depth"
+        />
+      </Fitted>
+    </View>
+  );
+}
+
 export function StatusPills(): ReactNode {
   const brief = useLayout().navigation !== 'rail';
   return (
@@ -91,6 +114,13 @@ export function StatusPills(): ReactNode {
       <AnchorPill />
       <HarbourPill />
       <ShownTripPill />
+      {/* Last, so that a sounder that comes and goes moves no other pill from under a finger. */}
+      <DepthPill brief={brief} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The longest pill shrinks a little before it takes another line from a small chart.
+  restOfLine: { flexGrow: 1, width: 148, pointerEvents: 'none' },
+});

@@ -2,6 +2,7 @@ import type { Quantity } from '../../i18n/format/quantity';
 import type { Wording } from '../../i18n/wording';
 import type { Fix } from '../../lib/fix';
 import { DAY_MS } from '../../lib/measures';
+import type { Depth } from '../../lib/nmea/messages';
 import type { Passage } from '../../lib/route/passage';
 
 /** "±4 m" as the device measures it, "≈6 m" as estimated from the gateway's HDOP, or "±?". */
@@ -16,6 +17,27 @@ export function accuracyReadout({ accuracyM, source }: Fix, { t, format }: Wordi
     text: `${sign}${length.text}`,
     spoken: estimated ? t('cockpit.about', { length: length.spoken }) : length.spoken,
   };
+}
+
+/** "2.8 m below keel": a depth is never given without what it is measured from. */
+export function depthReadout({ depthM, below }: Depth, { t, format }: Wording): Quantity {
+  const { value, unit, text, spoken } = format.depth(depthM);
+  const from = t(`cockpit.depthBelow.${below}`);
+  return { value, unit: `${unit} ${from}`, text: `${text} ${from}`, spoken: `${spoken} ${from}` };
+}
+
+export type LegSide = 'port' | 'starboard';
+
+/** How far the boat is off the leg, and on which side of it. A figure that reads zero has no side. */
+export function crossTrackReadout(
+  crossTrackNm: number | null,
+  { t, format }: Wording,
+): Quantity & { side: LegSide | null } {
+  const distance = format.distance(crossTrackNm && Math.abs(crossTrackNm));
+  if (!crossTrackNm || distance.value === format.distance(0).value)
+    return { ...distance, side: null };
+  const side = crossTrackNm < 0 ? 'port' : 'starboard';
+  return { ...distance, side, spoken: `${distance.spoken}, ${t(`cockpit.offLeg.${side}.spoken`)}` };
 }
 
 const localMidnight = (utcMs: number): number => new Date(utcMs).setHours(0, 0, 0, 0);

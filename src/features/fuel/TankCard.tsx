@@ -44,7 +44,9 @@ export function TankCard({ tank, tankL }: Props): ReactNode {
         <Figure label={t('vessel.tank.range')} value={range.value} unit={range.unit} />
       </Columns>
       <Text variant="caption" color="muted">
-        {t(figures.rangeNm === null ? 'vessel.tank.rangeNeedsWay' : 'vessel.tank.rangeBasis')}
+        {figures.rangeNm === null
+          ? t('vessel.tank.rangeNeedsFix')
+          : t('vessel.tank.rangeBasis', { speed: format.speed(figures.rangeSpeedKn).text })}
       </Text>
       {low && (
         <Note

@@ -6,14 +6,14 @@ import { space } from '../../theme';
 import { Card, Note, Text } from '../../ui';
 
 const GROUPS = [
-  { group: 'boat', terms: ['sog', 'cog', 'gps'] },
-  { group: 'route', terms: ['steer', 'brg', 'dtw', 'ttg', 'eta', 'xte'] },
-  { group: 'fuel', terms: ['fuel', 'rest'] },
+  { group: 'boat', terms: ['sog', 'cog', 'gps', 'depth', 'track'] },
+  { group: 'route', terms: ['steer', 'brg', 'dtw', 'ttg', 'eta', 'xte', 'next'] },
+  { group: 'fuel', terms: ['fuel', 'rest', 'range'] },
   { group: 'traffic', terms: ['cpa', 'tcpa'] },
 ] as const;
 
 /** The cockpit labels these with ordinary words. Every other term is named by its abbreviation. */
-const UNABBREVIATED = ['steer', 'fuel', 'rest'];
+const UNABBREVIATED = ['depth', 'track', 'steer', 'next', 'fuel', 'rest', 'range'];
 
 const EXAMPLE_BEARING_DEG = 80;
 

@@ -15,6 +15,8 @@ export type MeasureFormat = {
   length(lengthM: number | null): Quantity;
   /** Of the tide: to a tenth. */
   height(heightM: number | null): Quantity;
+  /** From the sounder: 2.8, 142. */
+  depth(depthM: number | null): Quantity;
   volume(volumeL: number | null): Quantity;
   fuelRate(rateLph: number | null): Quantity;
   /** Whole minutes however many, as for TCPA. */
@@ -49,6 +51,11 @@ function distanceDecimals(size: number, mostDecimals: number): number {
   if (roundTo(size, 2) < 10) return mostDecimals;
   return roundTo(size, 1) < 100 ? 1 : 0;
 }
+
+const tenthsUnder =
+  (limit: number) =>
+  (size: number): number =>
+    roundTo(size, 1) < limit ? 1 : 0;
 
 export function createMeasureFormat(
   t: Translate,
@@ -86,9 +93,9 @@ export function createMeasureFormat(
         : distance(distanceNm),
     length,
     height: (heightM) => measured(heightM, 'length', () => 1),
-    volume: (volumeL) => measured(volumeL, 'volume', (size) => (roundTo(size, 1) < 10 ? 1 : 0)),
-    fuelRate: (rateLph) =>
-      measured(rateLph, 'fuelRate', (size) => (roundTo(size, 1) < 100 ? 1 : 0)),
+    depth: (depthM) => measured(depthM, 'length', tenthsUnder(100)),
+    volume: (volumeL) => measured(volumeL, 'volume', tenthsUnder(10)),
+    fuelRate: (rateLph) => measured(rateLph, 'fuelRate', tenthsUnder(100)),
     minutes: (minutes) => measured(minutes, 'minutes', () => 0),
     percent(percent) {
       if (!isKnown(percent)) return unknown;

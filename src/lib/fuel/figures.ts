@@ -1,15 +1,15 @@
 import type { Tank, Vessel } from '../../../contract/records';
 import { curveLimitKn, curveLph, litresPerNm } from './curve';
-import { isRunning } from './stretch';
 
 /** What the gauges show. Each figure is null without a fuel system or, where it needs one, a speed. */
 export type FuelFigures = {
-  /** By the switch, or because a motor boat is making way. */
-  engineRunning: boolean;
+  /** A sailing boat with its engine off, which needs no fuel to arrive. */
+  underSail: boolean;
   /** Of the tank, from 0 to 1. */
   share: number | null;
   rateLph: number | null;
-  /** Under engine at the present speed. */
+  /** The speed under engine that `litresPerNm` and `rangeNm` hold for. */
+  rangeSpeedKn: number | null;
   litresPerNm: number | null;
   rangeNm: number | null;
   /** The boat motors so far beyond its consumption points that they need checking. */
@@ -19,27 +19,31 @@ export type FuelFigures = {
 export function fuelFigures(
   vessel: Vessel | null,
   tank: Tank | null,
-  switchedOn: boolean,
+  engineRunning: boolean,
   sogKn: number | null,
 ): FuelFigures {
-  const engineRunning = isRunning({ type: vessel?.type ?? 'sail', switchedOn }, sogKn);
+  const underSail = vessel?.type === 'sail' && !engineRunning;
   const system = vessel?.fuel;
   const share = system && tank ? tank.levelL / system.tankL : null;
   if (!system || !tank || sogKn === null) {
     return {
-      engineRunning,
+      underSail,
       share,
       rateLph: null,
+      rangeSpeedKn: null,
       litresPerNm: null,
       rangeNm: null,
       beyondCurve: false,
     };
   }
-  const perNm = litresPerNm(system, tank.calibrationFactor, sogKn);
+  // At a crawl the cube promises an ocean, and speed under sail says nothing of the engine.
+  const rangeSpeedKn = Math.max(system.displacement.speedKn, underSail ? 0 : sogKn);
+  const perNm = litresPerNm(system, tank.calibrationFactor, rangeSpeedKn);
   return {
-    engineRunning,
+    underSail,
     share,
     rateLph: engineRunning ? curveLph(system, sogKn) * tank.calibrationFactor : 0,
+    rangeSpeedKn,
     litresPerNm: perNm,
     rangeNm: perNm && tank.levelL / perNm,
     beyondCurve: engineRunning && sogKn > curveLimitKn(system),

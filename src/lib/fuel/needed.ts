@@ -1,4 +1,36 @@
-/** The fuel for a run under engine at the present speed, where both figures are known. */
+import type { Tank, Vessel } from '../../../contract/records';
+import type { FuelFigures } from './figures';
+import { isLowFuel } from './tank';
+
+/** The fuel for a run under engine, where both figures are known. */
 export function fuelNeededL(runNm: number | null, litresPerNm: number | null): number | null {
   return runNm === null || litresPerNm === null ? null : runNm * litresPerNm;
+}
+
+export type FuelOutlook = {
+  neededL: number;
+  /** Zero when the tank holds enough. */
+  shortL: number;
+  /** Of the tank on arrival, from 0 to 1. */
+  shareLeft: number;
+  /** Null when all is well, and always under sail. */
+  warning: 'short' | 'low' | null;
+};
+
+/** How the tank stands after motoring a run at the speed that the range holds for. */
+export function fuelOutlook(
+  runNm: number | null,
+  {
+    vessel,
+    tank,
+    litresPerNm,
+    underSail,
+  }: FuelFigures & { vessel: Vessel | null; tank: Tank | null },
+): FuelOutlook | null {
+  const neededL = fuelNeededL(runNm, litresPerNm);
+  if (!vessel?.fuel || !tank || neededL === null) return null;
+  const shortL = Math.max(0, neededL - tank.levelL);
+  const shareLeft = Math.max(0, tank.levelL - neededL) / vessel.fuel.tankL;
+  const warning = shortL > 0 ? 'short' : isLowFuel(shareLeft) ? 'low' : null;
+  return { neededL, shortL, shareLeft, warning: underSail ? null : warning };
 }

@@ -72,6 +72,13 @@ export function guide(passage: Passage, fix: Fix): Guidance {
   };
 }
 
+/** The course to turn on to at the active waypoint, or null at the last. */
+export function nextCourseDeg(passage: Passage): number | null {
+  const { waypoints, toIndex } = passage;
+  const nextIndex = stepIndex(passage, 1);
+  return nextIndex === null ? null : bearingDeg(waypoints[toIndex], waypoints[nextIndex]);
+}
+
 function run(runNm: number, { sogKn, t }: Fix): Run {
   if (sogKn === null || sogKn < STEERAGE_KN) return { distanceNm: runNm, ttgMs: null, eta: null };
   const ttgMs = (runNm / sogKn) * HOUR_MS;

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand';
 
 import { AnchorButton } from '../../features/anchor/AnchorButton';
+import { DepthCard } from '../../features/anchor/DepthCard';
 import { PointCard } from '../../features/anchor/PointCard';
 import { RadiusCard } from '../../features/anchor/RadiusCard';
 import { SwingCard } from '../../features/anchor/SwingCard';
@@ -41,6 +42,7 @@ export function AnchorScreen(_: Props): ReactNode {
                 action={{ label: t('anchor.checkGps'), onPress: openPosition }}
               />
             )}
+            <DepthCard />
             {!watch.worksLocked && <Note tone="warning" text={t('watch.browser')} />}
             <RadiusCard />
             {point ? <PointCard point={point} /> : <Note text={t('anchor.startHint')} />}

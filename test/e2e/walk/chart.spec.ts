@@ -1,3 +1,4 @@
+import { sentence } from '../../../dev/simulator/sentences';
 import { expect } from '../fixtures';
 import { BOAT, restartAfter, walk } from '../walker';
 import { DANGEROUS_SHIP } from '../walker/traffic';
@@ -8,12 +9,17 @@ const moveWhileSteeringTo =
   (waypoint, position) =>
   async ({ page, gateway }) => {
     await expect(page.getByTestId('helm-waypoint')).toHaveText(waypoint);
-    await expect(page.getByTestId('helm-route')).toContainText('XTE');
+    await expect(page.getByTestId('helm-xte')).toContainText('NM');
     gateway.setBoat({ ...BOAT, ...position });
   };
 
 const COCKPITS = [
-  { name: 'under way', path, shows: 'cockpit.steer.starboard' },
+  {
+    name: 'under way',
+    path,
+    traffic: [sentence('$SDDPT,4.2,-1.4,')],
+    shows: 'cockpit.steer.starboard',
+  },
   { name: 'collision alarm', path, traffic: [DANGEROUS_SHIP], shows: 'alarms.collision' },
   { name: 'no route or position', path, start: 'empty', shows: 'cockpit.chooseRoute' },
 ];
@@ -41,7 +47,13 @@ walk('chart', [
     shows: 'chart.cannotDraw',
   },
   { name: 'route sheet', path, steps: ['#helm-route'], shows: 'cockpit.passage.stop' },
-  { name: 'position sheet', path, steps: ['#helm-gps'], shows: 'cockpit.position.gateway.note' },
+  {
+    name: 'position sheet',
+    path,
+    boat: { ...BOAT, hdop: 24 },
+    steps: ['#helm-gps'],
+    shows: 'cockpit.position.poor',
+  },
   { name: 'layers sheet', path, steps: ['#chart-layers'], shows: 'chart.layers.base' },
   { name: 'night sheet', path, steps: ['#chart-night'], shows: 'settings.night.brightness' },
   { name: 'sources sheet', path, steps: ['#chart-credits'], shows: 'chart.caution' },

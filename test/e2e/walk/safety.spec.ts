@@ -1,3 +1,4 @@
+import { sentence } from '../../../dev/simulator/sentences';
 import { walk } from '../walker';
 import { BEACON, DANGEROUS_SHIP, PASSING_SHIP } from '../walker/traffic';
 
@@ -15,6 +16,7 @@ walk('safety', [
   {
     name: 'anchor watch',
     path: '/safety/anchor',
+    traffic: [sentence('$SDDBT,,f,12.3,M,,F')],
     steps: ['#anchor-start'],
     shows: 'anchor.standing.inside',
   },

@@ -3,39 +3,26 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
-import type { Quantity } from '../../../i18n/format/quantity';
-import { joined } from '../../../i18n/joined';
-import type { Wording } from '../../../i18n/wording';
-import { isLowFuel, levelPercent } from '../../../lib/fuel/tank';
-import type { FuelState } from '../../../services/fuel';
+import { fuelOutlook } from '../../../lib/fuel/needed';
+import { isLowFuel } from '../../../lib/fuel/tank';
 import { Gauge } from '../../../ui';
+import { outlookColor, restReadout } from '../fuelReadouts';
 import { Instrument } from './Instrument';
 import type { InstrumentProps } from './props';
-
-function restReadout(
-  { vessel, tank, share, rangeNm }: FuelState,
-  { t, format }: Wording,
-): Quantity {
-  const level = format.volume(tank && tank.levelL);
-  if (share === null) {
-    const invitation = t(vessel ? 'vessel.noFuel.setUp' : 'vessel.setUp');
-    return { ...level, unit: `${invitation} ›`, spoken: invitation };
-  }
-  const percent = format.percent(levelPercent(share));
-  const range = format.distance(rangeNm, 1);
-  return {
-    ...level,
-    unit: joined(level.unit, percent.text, rangeNm !== null && range.text),
-    spoken: `${level.spoken}, ${percent.spoken}. ${t('vessel.tank.range')}, ${range.spoken}`,
-  };
-}
+import { WarningSign } from './WarningSign';
 
 export function FuelFigures({ large, onPress }: InstrumentProps): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const fuel = useStore(useServices().fuel.state);
+  const services = useServices();
+  const fuel = useStore(services.fuel.state);
+  const toGoNm = useStore(
+    services.helm.state,
+    ({ guidance }) => guidance && guidance.toDestination.distanceNm,
+  );
   const { share, rateLph, beyondCurve } = fuel;
-  const restColor = isLowFuel(share) ? 'port' : undefined;
+  const outlook = fuelOutlook(toGoNm, fuel);
+  const restColor = isLowFuel(share) ? 'port' : outlookColor(outlook);
   const shared = { size: large ? 'md' : 'sm', onPress } as const;
   return (
     <>
@@ -50,8 +37,9 @@ export function FuelFigures({ large, onPress }: InstrumentProps): ReactNode {
       <Instrument
         {...shared}
         label={t('cockpit.rest')}
+        sign={restColor && <WarningSign color={restColor} />}
         term={t('settings.help.terms.rest.name')}
-        reading={restReadout(fuel, wording)}
+        reading={restReadout(fuel, outlook, large, wording)}
         color={restColor}
         width="50%"
         testID="helm-rest"

@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type DimensionValue } from 'react-native';
 
-import type { Quantity } from '../../../i18n/format/quantity';
 import { UNKNOWN } from '../../../i18n/numerals';
 import { space, type ColorName, type FigureSize } from '../../../theme';
 import { Figure, Fitted, Touchable } from '../../../ui';
 import { Legend } from './Legend';
+import type { Reading } from './props';
+
+/** The largest digits have a blank above them, which the bar cannot spare. */
+export const RAISED = { marginTop: -space.sm };
 
 type Props = {
   label: string;
+  /** Stands after the label. */
+  sign?: ReactNode;
   /** The full term, for screen readers. */
   term: string;
-  /** A duration comes in parts, each with its own unit. */
-  reading: Quantity & { parts?: Quantity[] };
+  reading: Reading;
   size: FigureSize;
+  raised?: boolean;
   color?: ColorName;
   /** Its share of the line. */
   width?: DimensionValue;
@@ -25,9 +30,11 @@ type Props = {
 /** A figure that keeps to its place however long it gets, and opens its subject. */
 export function Instrument({
   label,
+  sign,
   term,
   reading,
   size,
+  raised,
   color,
   width = '25%',
   onPress,
@@ -40,7 +47,7 @@ export function Instrument({
       onPress={onPress}
       style={[styles.instrument, { width }]}
     >
-      <Legend text={label} />
+      <Legend text={label}>{sign}</Legend>
       <Fitted testID={testID}>
         {(reading.parts ?? [reading]).map(({ value, unit }, place) => (
           <Figure
@@ -49,6 +56,7 @@ export function Instrument({
             unit={unit}
             size={size}
             color={value === UNKNOWN ? 'muted' : color}
+            style={raised && RAISED}
           />
         ))}
       </Fitted>
@@ -57,4 +65,4 @@ export function Instrument({
   );
 }
 
-const styles = StyleSheet.create({ instrument: { paddingRight: space.sm } });
+const styles = StyleSheet.create({ instrument: { paddingRight: space.md } });

@@ -4,24 +4,24 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
-import { joined } from '../../../i18n/joined';
 import { goToName } from '../../../i18n/placeNames';
+import { nextCourseDeg } from '../../../lib/route/guidance';
 import { MAX_FONT_SCALE, space } from '../../../theme';
-import { Icon, Text, Touchable } from '../../../ui';
+import { Fitted, Icon, Text, Touchable } from '../../../ui';
 import { passageProgress, passageTitle } from '../readouts';
+import { NextCourse } from './NextCourse';
 import { type InstrumentProps } from './props';
 
-/** The leg and how far the boat is off it, or with no route, where the boat is. */
+/** Which leg the boat is on, or with no route, where the boat is. */
 function useDetail(): string {
   const wording = useWording();
   const { t, format } = wording;
   const { helm, position } = useServices();
   const progress = useStore(helm.state, ({ passage, goTo, guidance }) => {
-    const xte = guidance && `XTE\u00a0${format.distance(Math.abs(guidance.crossTrackNm)).text}`;
     if (goTo?.kind === 'place' && goTo.arrived) return t('cockpit.arrived');
     if (goTo && !guidance) return t('cockpit.progress.joining');
-    if (goTo) return goTo.kind === 'place' ? joined(t('marks.direct'), xte) : t('distress.direct');
-    return passage && joined(passageProgress(passage, wording), xte);
+    if (goTo) return t(goTo.kind === 'place' ? 'marks.direct' : 'distress.direct');
+    return passage && passageProgress(passage, wording);
   });
   return useStore(
     position.state,
@@ -32,7 +32,7 @@ function useDetail(): string {
 /** Names the waypoint, in full however long, or offers to choose a route. */
 export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
   const wording = useWording();
-  const { t } = wording;
+  const { t, format } = wording;
   const { helm } = useServices();
   const title = useStore(helm.state, ({ passage, goTo }) =>
     goTo ? goToName(goTo, wording) : passage && passageTitle(passage),
@@ -40,10 +40,19 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
   const titleColor = useStore(helm.state, ({ goTo }) =>
     goTo && goTo.kind !== 'place' ? 'port' : 'text',
   );
+  const nextDeg = useStore(helm.state, ({ passage, goTo }) =>
+    passage && !goTo ? nextCourseDeg(passage) : null,
+  );
+  const next = nextDeg === null ? null : format.bearing(nextDeg);
   const detail = useDetail();
+  const spoken = [
+    title ? t('cockpit.routeDetails', { name: title }) : t('cockpit.chooseRoute'),
+    detail,
+    next && `${t('settings.help.terms.next.name')}, ${next.spoken}`,
+  ];
   return (
     <Touchable
-      aria-label={`${title ? t('cockpit.routeDetails', { name: title }) : t('cockpit.chooseRoute')}. ${detail}`}
+      aria-label={spoken.filter(Boolean).join('. ')}
       onPress={onPress}
       testID="helm-route"
       style={styles.line}
@@ -58,14 +67,19 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
         >
           {title ?? t('cockpit.chooseRoute')}
         </Text>
-        <Text
-          variant="caption"
-          color="muted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.detail, large ? styles.wrapping : styles.ownLine]}
-        >
-          {detail}
-        </Text>
+        {next && <NextCourse course={next} />}
+        <View style={next ? styles.restOfLine : styles.ownLine}>
+          <Fitted>
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.detail}
+            >
+              {detail}
+            </Text>
+          </Fitted>
+        </View>
       </View>
       <Icon name={title ? 'chevron-up' : 'chevron-right'} color="muted" />
     </Touchable>
@@ -73,17 +87,24 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.md,
+    paddingBottom: space.xs,
+  },
   words: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: space.md,
   },
   wrapping: { maxWidth: '100%' },
   ownLine: { width: '100%' },
-  // Digits of one width, or a line that only just fits would wrap and unwrap with the figure.
+  // Where a long name pushes the next course down, the two share a line, so the bar stays as low.
+  restOfLine: { flexGrow: 1, width: 120 },
+  // Digits of one width, or a position would jitter.
   detail: { fontVariant: ['tabular-nums'] },
 });

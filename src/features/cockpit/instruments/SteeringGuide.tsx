@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { space, useTheme } from '../../../theme';
 import { Figure, Fitted, Touchable } from '../../../ui';
+import { RAISED } from './Instrument';
 import { Legend } from './Legend';
 import type { InstrumentProps } from './props';
 import { SteeringScale } from './SteeringScale';
@@ -46,24 +47,28 @@ export function SteeringGuide({ large, onPress }: InstrumentProps): ReactNode {
       testID="helm-steer"
       style={[styles.guide, large && [styles.large, { borderColor: colors.line }]]}
     >
-      <Legend
-        centred
-        text={t(`cockpit.steer.${side ?? 'idle'}`)}
-        variant="largeLabel"
-        color={color}
-      />
-      <Fitted centred>
-        {arrow('port')}
-        <Figure value={angle.text} size={large ? 'giant' : 'xxl'} color={color} />
-        {arrow('starboard')}
-      </Fitted>
+      <View>
+        <Legend
+          centred
+          text={t(`cockpit.steer.${side ?? 'idle'}`)}
+          variant="largeLabel"
+          color={color}
+        />
+        <View style={RAISED}>
+          <Fitted centred>
+            {arrow('port')}
+            <Figure value={angle.text} size={large ? 'giant' : 'xxl'} color={color} />
+            {arrow('starboard')}
+          </Fitted>
+        </View>
+      </View>
       <SteeringScale correction={correction} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  guide: { flex: 1, justifyContent: 'space-between', paddingRight: space.sm },
+  guide: { flex: 1, justifyContent: 'space-between', paddingRight: space.md },
   large: { paddingLeft: space.lg, paddingRight: space.lg, borderLeftWidth: 1 },
   port: { marginRight: space.xs },
   starboard: { marginLeft: space.xs },

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
-import { fuelNeededL } from '../../../lib/fuel/needed';
+import { fuelOutlook } from '../../../lib/fuel/needed';
+import { LOW_FUEL_SHARE } from '../../../lib/fuel/tank';
 import { MINUTE_MS } from '../../../lib/measures';
 import type { Run } from '../../../lib/route/guidance';
 import { Card, Columns, Figure, Note, Text } from '../../../ui';
+import { outlookColor, shortfallReadout } from '../fuelReadouts';
 import { etaReadout } from '../readouts';
 
 type Props = {
@@ -23,11 +26,10 @@ export function RunCard({ title, run, closeRange, testID }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const now = useNow(MINUTE_MS);
-  const { tank, litresPerNm } = useStore(useServices().fuel.state);
+  const fuel = useStore(useServices().fuel.state);
   const runNm = run && run.distanceNm;
   const distance = closeRange ? format.shortDistance(runNm) : format.distance(runNm);
-  const neededL = fuelNeededL(runNm, litresPerNm);
-  const runsDry = tank !== null && neededL !== null && neededL > tank.levelL;
+  const outlook = fuelOutlook(runNm, fuel);
   return (
     <Card testID={testID}>
       <Text role="heading" aria-level={2} variant="strong">
@@ -41,15 +43,33 @@ export function RunCard({ title, run, closeRange, testID }: Props): ReactNode {
           spokenLabel={t('settings.help.terms.eta.name')}
           {...etaReadout(run && run.eta, now, wording)}
         />
-        <Figure
-          size="sm"
-          label={t('cockpit.fuel')}
-          spokenLabel={t('cockpit.terms.fuelNeeded')}
-          {...format.volume(neededL)}
-          color={runsDry ? 'port' : undefined}
-        />
+        <View>
+          <Figure
+            size="sm"
+            label={t('cockpit.fuel')}
+            spokenLabel={t('cockpit.terms.fuelNeeded')}
+            {...format.volume(outlook && outlook.neededL)}
+            color={outlookColor(outlook)}
+          />
+          {outlook && (
+            <Text variant="caption" color="muted">
+              {t('vessel.atSpeed', { speed: format.speed(fuel.rangeSpeedKn).text })}
+            </Text>
+          )}
+        </View>
       </Columns>
-      {runsDry && <Note tone="warning" text={t('cockpit.passage.runsDry')} />}
+      {outlook && outlook.shortL > 0 && (
+        <Note
+          tone={outlook.warning ? 'warning' : 'info'}
+          text={t('cockpit.passage.runsDry', { volume: shortfallReadout(outlook, wording).text })}
+        />
+      )}
+      {outlook?.warning === 'low' && (
+        <Note
+          tone="warning"
+          text={t('cockpit.passage.runsLow', { share: format.percent(LOW_FUEL_SHARE * 100).text })}
+        />
+      )}
     </Card>
   );
 }

@@ -4,12 +4,15 @@ export const cockpit: Translation<'cockpit'> = {
   fuel: 'Verbrauch',
   fuelDoubtful: 'Verbrauch?',
   rest: 'Rest, berechnet',
+  fuelShort: '%{volume} fehlen',
+  onArrival: 'am Ziel',
   gpsAge: 'GPS-Alter',
   distance: 'Distanz',
   daysLater: '+%{days}\u00a0T',
   about: 'etwa %{length}',
   terms: {
     gpsAge: 'Alter der letzten bekannten Position',
+    gpsPoor: 'GPS ungenau',
     fuelDoubtful: 'Verbrauch, bei dieser Fahrt unsicher',
     fuelNeeded: 'Kraftstoffbedarf',
   },
@@ -23,6 +26,16 @@ export const cockpit: Translation<'cockpit'> = {
     port: '%{angle} nach Backbord',
     starboard: '%{angle} nach Steuerbord',
   },
+  offLeg: {
+    port: { brief: 'Bb', full: 'Bb versetzt', spoken: 'nach Backbord versetzt' },
+    starboard: { brief: 'Stb', full: 'Stb versetzt', spoken: 'nach Steuerbord versetzt' },
+  },
+  nextCourse: 'dann',
+  depthBelow: {
+    surface: 'ab Wasserlinie',
+    keel: 'unter Kiel',
+    transducer: 'unter Geber',
+  },
   chooseRoute: 'Route wählen',
   routeDetails: 'Routendetails: %{name}',
   progress: {
@@ -35,8 +48,10 @@ export const cockpit: Translation<'cockpit'> = {
     toDestination: 'Bis zum Ziel: %{name}',
     offToPort: 'XTE\u00a0%{distance}, nach Backbord versetzt',
     offToStarboard: 'XTE\u00a0%{distance}, nach Steuerbord versetzt',
-    basis: 'Bei gleichbleibender Fahrt. Der Verbrauch gilt für die ganze Strecke unter Motor.',
-    runsDry: 'Das ist mehr als die berechnete Restmenge.',
+    basis:
+      'Die Zeiten gelten bei gleichbleibender Fahrt, der Verbrauch für die ganze Strecke unter Motor.',
+    runsDry: 'Unter Motor sind das %{volume} mehr als die berechnete Restmenge.',
+    runsLow: 'Danach sind weniger als %{share} im Tank.',
     previous: 'Voriger Wegpunkt',
     next: 'Nächster Wegpunkt',
     rejoin: 'Neu einsteigen',
@@ -76,6 +91,7 @@ export const cockpit: Translation<'cockpit'> = {
     present: 'Aktuelle Position',
     lastKnown: 'Letzte bekannte Position',
     age: 'Alter',
+    poor: 'GPS ungenau: Das Schiff kann %{distance} von dieser Position entfernt sein. Prüfen Sie sie mit anderen Mitteln.',
     source: 'Quelle',
     gateway: {
       name: 'Gateway an Bord',

@@ -89,7 +89,16 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'GPS-Genauigkeit',
         meaning:
-          'So weit kann die Position abweichen. Das Zeichen ≈ kennzeichnet eine Schätzung; bei einem Fragezeichen liefert der Empfänger keinen Wert.',
+          'So weit kann die Position abweichen. Das Zeichen ≈ kennzeichnet eine Schätzung; bei einem Fragezeichen liefert der Empfänger keinen Wert. Ein gelber Wert mit Warndreieck bedeutet eine ungenaue Position.',
+      },
+      depth: {
+        name: 'Tiefe',
+        meaning:
+          'Vom Echolot über das Gateway, nur solange Werte ankommen. Je nach Einstellung des Echolots gilt sie ab Wasserlinie, unter dem Kiel oder unter dem Geber.',
+      },
+      track: {
+        name: 'Track',
+        meaning: 'Die zurückgelegte Distanz seit Beginn der Aufzeichnung.',
       },
       steer: {
         name: 'Kurskorrektur',
@@ -113,7 +122,12 @@ export const settings: Translation<'settings'> = {
       },
       xte: {
         name: 'Kursversatz',
-        meaning: 'Der seitliche Abstand zum aktiven Abschnitt.',
+        meaning:
+          'Der seitliche Abstand zum aktiven Abschnitt. Skizze und Kürzel zeigen, auf welcher Seite das Schiff steht, nicht, wohin zu steuern ist: Bb ist Backbord, Stb Steuerbord.',
+      },
+      next: {
+        name: 'Nächster Kurs',
+        meaning: 'Neben dem Namen des Wegpunkts: der Kurs des Abschnitts, der dort beginnt.',
       },
       fuel: {
         name: 'Verbrauch',
@@ -122,7 +136,13 @@ export const settings: Translation<'settings'> = {
       },
       rest: {
         name: 'Restmenge',
-        meaning: 'Berechnet, nicht gemessen. Vergleichen Sie den Wert mit der Tankanzeige.',
+        meaning:
+          'Berechnet, nicht gemessen. Vergleichen Sie den Wert mit der Tankanzeige. Er wird gelb, wenn am Ziel weniger als 15\u00a0% bleiben, und nennt in Rot die Fehlmenge, wenn es nicht bis dorthin reicht. Ein Segelboot erhält diese Warnungen nur bei laufendem Motor.',
+      },
+      range: {
+        name: 'Reichweite',
+        meaning:
+          'So weit reicht der Kraftstoff unter Motor bei der aktuellen Fahrt, ohne Reserve. Unter Segeln oder unterhalb der Verdrängerfahrt gilt sie für Verdrängerfahrt.',
       },
       cpa: {
         name: 'Kleinster Passierabstand',

@@ -8,6 +8,7 @@ export const vessel: Translation<'vessel'> = {
   mmsi: 'MMSI',
   persons: 'Personen an Bord',
   fuelUse: 'Verbrauch',
+  atSpeed: 'bei %{speed}',
   types: {
     sail: 'Segelboot',
     motor: 'Motorboot',
@@ -55,10 +56,8 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Restmenge, berechnet',
     ofCapacity: 'von %{capacity}',
     range: 'Reichweite',
-    rangeBasis:
-      'Die Reichweite gilt unter Motor bei der aktuellen Fahrt, ohne Abzug einer Reserve.',
-    rangeNeedsWay:
-      'Die Reichweite erscheint, sobald das Schiff eine GPS-Position hat und Fahrt macht.',
+    rangeBasis: 'Die Reichweite gilt unter Motor bei %{speed}, ohne Abzug einer Reserve.',
+    rangeNeedsFix: 'Die Reichweite erscheint, sobald das GPS Position und Fahrt liefert.',
     low: 'Kraftstoff knapp: weniger als %{share} im Tank. Bald tanken.',
     estimated:
       'Geschätzter Verbrauch ohne GPS-Position: %{volume}. Prüfen Sie den Tankinhalt an Bord.',

@@ -88,7 +88,16 @@ export const settings = {
       gps: {
         name: 'GPS accuracy',
         meaning:
-          'How far out the position may be. The sign ≈ marks an estimate, and a question mark means that the receiver gives none.',
+          'How far out the position may be. The sign ≈ marks an estimate, and a question mark means that the receiver gives none. An amber figure with a warning triangle is a poor fix.',
+      },
+      depth: {
+        name: 'Depth',
+        meaning:
+          'From the boat’s sounder through the gateway, shown only while it arrives. It is measured below the surface, the keel or the transducer, as the sounder is set.',
+      },
+      track: {
+        name: 'Track',
+        meaning: 'The distance run since the recording began.',
       },
       steer: {
         name: 'Course correction',
@@ -112,7 +121,12 @@ export const settings = {
       },
       xte: {
         name: 'Cross-track error',
-        meaning: 'How far you are to one side of the active leg.',
+        meaning:
+          'How far you are to one side of the active leg. The sketch and the word show the side that the boat is on, not the way to steer.',
+      },
+      next: {
+        name: 'Next course',
+        meaning: 'Beside the waypoint’s name: the course of the leg that begins there.',
       },
       fuel: {
         name: 'Fuel use',
@@ -120,7 +134,13 @@ export const settings = {
       },
       rest: {
         name: 'Fuel remaining',
-        meaning: 'Calculated, not measured. Compare it with the tank’s own gauge.',
+        meaning:
+          'Calculated, not measured. Compare it with the tank’s own gauge. It turns amber if you would arrive with less than 15%, and says in red how much is short if you would not arrive. A sailing boat gets these warnings only with its engine on.',
+      },
+      range: {
+        name: 'Range',
+        meaning:
+          'How far the fuel lasts under engine at your present speed, with no reserve. Under sail, or below displacement speed, it is given at displacement speed.',
       },
       cpa: {
         name: 'Closest point of approach',

@@ -6,6 +6,7 @@ export const vessel = {
   mmsi: 'MMSI',
   persons: 'Persons on board',
   fuelUse: 'Fuel use',
+  atSpeed: 'at %{speed}',
   types: {
     sail: 'Sailing boat',
     motor: 'Motor boat',
@@ -52,8 +53,8 @@ export const vessel = {
     remaining: 'Fuel remaining, calculated',
     ofCapacity: 'of %{capacity}',
     range: 'Range',
-    rangeBasis: 'The range is under engine at the present speed, with no reserve.',
-    rangeNeedsWay: 'The range shows once the boat has a GPS fix and is making way.',
+    rangeBasis: 'The range is under engine at %{speed}, with no reserve.',
+    rangeNeedsFix: 'The range shows once GPS gives a position and a speed.',
     low: 'Low fuel: less than %{share} is left. Refuel soon.',
     estimated: 'Estimated use while there was no GPS fix: %{volume}. Check the level on board.',
     beyondPoints:

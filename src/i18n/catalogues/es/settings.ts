@@ -90,7 +90,16 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'Precisión del GPS',
         meaning:
-          'El error posible de la posición. El signo ≈ indica una estimación; una interrogación, que el receptor no da el dato.',
+          'El error posible de la posición. El signo ≈ indica una estimación; una interrogación, que el receptor no da el dato. Una cifra en ámbar con un triángulo de aviso indica una posición imprecisa.',
+      },
+      depth: {
+        name: 'Profundidad',
+        meaning:
+          'De la sonda de a bordo a través de la pasarela, solo mientras se recibe. Se mide bajo la superficie, la quilla o el transductor, según el ajuste de la sonda.',
+      },
+      track: {
+        name: 'Track',
+        meaning: 'La distancia navegada desde que empezó la grabación.',
       },
       steer: {
         name: 'Corrección de rumbo',
@@ -114,7 +123,12 @@ export const settings: Translation<'settings'> = {
       },
       xte: {
         name: 'Error transversal',
-        meaning: 'Cuánto te apartas a una banda del tramo activo.',
+        meaning:
+          'Cuánto te apartas a una banda del tramo activo. El dibujo y la abreviatura indican en qué banda está el barco, no hacia dónde gobernar: Br es babor y Er, estribor.',
+      },
+      next: {
+        name: 'Rumbo siguiente',
+        meaning: 'Junto al nombre del waypoint: el rumbo del tramo que empieza en él.',
       },
       fuel: {
         name: 'Consumo',
@@ -122,7 +136,13 @@ export const settings: Translation<'settings'> = {
       },
       rest: {
         name: 'Combustible restante',
-        meaning: 'Calculado, no medido. Compáralo con el indicador del depósito.',
+        meaning:
+          'Calculado, no medido. Compáralo con el indicador del depósito. Se pone en ámbar si vas a llegar con menos del 15\u00a0%, e indica en rojo cuánto falta si no alcanza. Un velero solo recibe estos avisos con el motor en marcha.',
+      },
+      range: {
+        name: 'Autonomía',
+        meaning:
+          'Hasta dónde alcanza el combustible a motor y a la velocidad actual, sin reserva. A vela, o por debajo de la velocidad de desplazamiento, se da a la de desplazamiento.',
       },
       cpa: {
         name: 'Punto de máxima aproximación',

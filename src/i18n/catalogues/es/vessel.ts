@@ -8,6 +8,7 @@ export const vessel: Translation<'vessel'> = {
   mmsi: 'MMSI',
   persons: 'Personas a bordo',
   fuelUse: 'Consumo',
+  atSpeed: 'a %{speed}',
   types: {
     sail: 'Velero',
     motor: 'Barco a motor',
@@ -54,8 +55,8 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Combustible restante, calculado',
     ofCapacity: 'de %{capacity}',
     range: 'Autonomía',
-    rangeBasis: 'La autonomía es a motor y a la velocidad actual, sin descontar la reserva.',
-    rangeNeedsWay: 'La autonomía aparece cuando el barco tiene posición GPS y lleva arrancada.',
+    rangeBasis: 'La autonomía es a motor y a %{speed}, sin descontar la reserva.',
+    rangeNeedsFix: 'La autonomía aparece cuando el GPS da posición y velocidad.',
     low: 'Nivel de combustible bajo: queda menos del %{share}. Reposta pronto.',
     estimated:
       'Consumo estimado mientras no hubo posición GPS: %{volume}. Comprueba el nivel a bordo.',

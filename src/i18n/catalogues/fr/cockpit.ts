@@ -4,12 +4,15 @@ export const cockpit: Translation<'cockpit'> = {
   fuel: 'Conso',
   fuelDoubtful: 'Conso\u00a0?',
   rest: 'Reste, calculé',
+  fuelShort: 'manque %{volume}',
+  onArrival: 'à l’arrivée',
   gpsAge: 'GPS il y a',
   distance: 'Distance',
   daysLater: '+%{days}\u00a0j',
   about: 'environ %{length}',
   terms: {
     gpsAge: 'Ancienneté de la dernière position connue',
+    gpsPoor: 'GPS imprécis',
     fuelDoubtful: 'Consommation, incertaine à cette vitesse',
     fuelNeeded: 'Carburant nécessaire',
   },
@@ -23,6 +26,16 @@ export const cockpit: Translation<'cockpit'> = {
     port: '%{angle} sur bâbord',
     starboard: '%{angle} sur tribord',
   },
+  offLeg: {
+    port: { brief: 'Bd', full: 'bateau à Bd', spoken: 'bateau à bâbord du segment' },
+    starboard: { brief: 'Td', full: 'bateau à Td', spoken: 'bateau à tribord du segment' },
+  },
+  nextCourse: 'puis',
+  depthBelow: {
+    surface: 'sous la surface',
+    keel: 'sous la quille',
+    transducer: 'sous la sonde',
+  },
   chooseRoute: 'Choisir une route',
   routeDetails: 'Détails de la route\u00a0: %{name}',
   progress: {
@@ -35,8 +48,10 @@ export const cockpit: Translation<'cockpit'> = {
     toDestination: 'Jusqu’à destination\u00a0: %{name}',
     offToPort: 'XTE\u00a0%{distance}, bateau à bâbord du segment',
     offToStarboard: 'XTE\u00a0%{distance}, bateau à tribord du segment',
-    basis: 'À la vitesse actuelle. La consommation suppose tout le trajet au moteur.',
-    runsDry: 'C’est plus que le carburant restant calculé.',
+    basis:
+      'Les heures valent à la vitesse actuelle. La consommation suppose tout le trajet au moteur.',
+    runsDry: 'Au moteur, c’est %{volume} de plus que le carburant restant calculé.',
+    runsLow: 'Il restera moins de %{share} dans le réservoir.',
     previous: 'Waypoint précédent',
     next: 'Waypoint suivant',
     rejoin: 'Rejoindre la route',
@@ -76,6 +91,7 @@ export const cockpit: Translation<'cockpit'> = {
     present: 'Position actuelle',
     lastKnown: 'Dernière position connue',
     age: 'Ancienneté',
+    poor: 'GPS imprécis\u00a0: le bateau peut se trouver à %{distance} de cette position. Vérifiez-la par d’autres moyens.',
     source: 'Source',
     gateway: {
       name: 'Passerelle du bord',

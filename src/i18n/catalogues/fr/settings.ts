@@ -90,7 +90,16 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'Précision GPS',
         meaning:
-          'L’erreur possible sur la position. Le signe ≈ indique une estimation, et un point d’interrogation que le récepteur n’en fournit pas.',
+          'L’erreur possible sur la position. Le signe ≈ indique une estimation, et un point d’interrogation que le récepteur n’en fournit pas. Une valeur en orange avec un triangle signale une position imprécise.',
+      },
+      depth: {
+        name: 'Profondeur',
+        meaning:
+          'Fournie par le sondeur via la passerelle, et affichée seulement tant qu’elle est reçue. Elle est mesurée sous la surface, la quille ou la sonde, selon le réglage du sondeur.',
+      },
+      track: {
+        name: 'Trace',
+        meaning: 'La distance parcourue depuis le début de l’enregistrement.',
       },
       steer: {
         name: 'Correction de route',
@@ -115,7 +124,12 @@ export const settings: Translation<'settings'> = {
       },
       xte: {
         name: 'Écart de route',
-        meaning: 'Votre distance latérale au segment actif.',
+        meaning:
+          'Votre distance latérale au segment actif. Le croquis et l’abréviation montrent de quel côté se trouve le bateau, et non où barrer\u00a0: Bd pour bâbord, Td pour tribord.',
+      },
+      next: {
+        name: 'Route suivante',
+        meaning: 'À côté du nom du waypoint\u00a0: la route du segment qui y commence.',
       },
       fuel: {
         name: 'Consommation',
@@ -124,7 +138,13 @@ export const settings: Translation<'settings'> = {
       },
       rest: {
         name: 'Carburant restant',
-        meaning: 'Calculé, et non mesuré. Comparez-le à la jauge du réservoir.',
+        meaning:
+          'Calculé, et non mesuré. Comparez-le à la jauge du réservoir. Il passe à l’orange s’il doit rester moins de 15\u00a0% à l’arrivée, et indique en rouge ce qui manque s’il ne suffit pas. Un voilier ne reçoit ces avertissements que moteur en marche.',
+      },
+      range: {
+        name: 'Autonomie',
+        meaning:
+          'La distance que permet le carburant au moteur à la vitesse actuelle, sans réserve. Sous voiles, ou en dessous de la vitesse en déplacement, elle est donnée à cette dernière.',
       },
       cpa: {
         name: 'Point de rapprochement maximal',

@@ -8,6 +8,7 @@ export const vessel: Translation<'vessel'> = {
   mmsi: 'MMSI',
   persons: 'Personnes à bord',
   fuelUse: 'Consommation',
+  atSpeed: 'à %{speed}',
   types: {
     sail: 'Voilier',
     motor: 'Bateau à moteur',
@@ -55,8 +56,8 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Carburant restant, calculé',
     ofCapacity: 'sur %{capacity}',
     range: 'Autonomie',
-    rangeBasis: 'L’autonomie s’entend au moteur à la vitesse actuelle, réserve non déduite.',
-    rangeNeedsWay: 'L’autonomie s’affiche dès que le bateau a une position GPS et fait route.',
+    rangeBasis: 'L’autonomie s’entend au moteur à %{speed}, réserve non déduite.',
+    rangeNeedsFix: 'L’autonomie s’affiche dès que le GPS donne une position et une vitesse.',
     low: 'Niveau de carburant bas\u00a0: il reste moins de %{share}. Ravitaillez sans tarder.',
     estimated:
       'Consommation estimée en l’absence de position GPS\u00a0: %{volume}. Vérifiez le niveau à bord.',

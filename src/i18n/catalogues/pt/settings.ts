@@ -89,7 +89,16 @@ export const settings: Translation<'settings'> = {
       gps: {
         name: 'Precisão do GPS',
         meaning:
-          'O erro possível da posição. O sinal ≈ indica uma estimativa; um ponto de interrogação, que o recetor não fornece o valor.',
+          'O erro possível da posição. O sinal ≈ indica uma estimativa; um ponto de interrogação, que o recetor não fornece o valor. Um valor a âmbar com um triângulo de aviso indica uma posição imprecisa.',
+      },
+      depth: {
+        name: 'Profundidade',
+        meaning:
+          'Da sonda de bordo através do gateway, só enquanto é recebida. É medida sob a superfície, a quilha ou o transdutor, conforme a regulação da sonda.',
+      },
+      track: {
+        name: 'Trajeto',
+        meaning: 'A distância navegada desde o início da gravação.',
       },
       steer: {
         name: 'Correção de rumo',
@@ -114,7 +123,12 @@ export const settings: Translation<'settings'> = {
       },
       xte: {
         name: 'Desvio lateral',
-        meaning: 'O afastamento para um dos bordos da pernada ativa.',
+        meaning:
+          'O afastamento para um dos bordos da pernada ativa. O desenho e a abreviatura mostram de que bordo está a embarcação, e não para onde governar: BB é bombordo e EB, estibordo.',
+      },
+      next: {
+        name: 'Rumo seguinte',
+        meaning: 'Junto ao nome do waypoint: o rumo da pernada que aí começa.',
       },
       fuel: {
         name: 'Consumo',
@@ -123,7 +137,13 @@ export const settings: Translation<'settings'> = {
       },
       rest: {
         name: 'Combustível restante',
-        meaning: 'Calculado, não medido. Compare-o com o indicador do depósito.',
+        meaning:
+          'Calculado, não medido. Compare-o com o indicador do depósito. Fica a âmbar se for chegar com menos de 15%, e indica a vermelho quanto falta se não der para chegar. Um veleiro só recebe estes avisos com o motor ligado.',
+      },
+      range: {
+        name: 'Autonomia',
+        meaning:
+          'Até onde chega o combustível a motor e à velocidade atual, sem reserva. À vela, ou abaixo da velocidade de deslocamento, é dada à de deslocamento.',
       },
       cpa: {
         name: 'Ponto de maior aproximação',

@@ -8,6 +8,7 @@ export const vessel: Translation<'vessel'> = {
   mmsi: 'MMSI',
   persons: 'Pessoas a bordo',
   fuelUse: 'Consumo',
+  atSpeed: 'a %{speed}',
   types: {
     sail: 'Veleiro',
     motor: 'Barco a motor',
@@ -54,8 +55,8 @@ export const vessel: Translation<'vessel'> = {
     remaining: 'Combustível restante, calculado',
     ofCapacity: 'de %{capacity}',
     range: 'Autonomia',
-    rangeBasis: 'A autonomia é a motor e à velocidade atual, sem descontar a reserva.',
-    rangeNeedsWay: 'A autonomia aparece quando a embarcação tem posição GPS e leva seguimento.',
+    rangeBasis: 'A autonomia é a motor e a %{speed}, sem descontar a reserva.',
+    rangeNeedsFix: 'A autonomia aparece quando o GPS dá posição e velocidade.',
     low: 'Nível de combustível baixo: resta menos de %{share}. Abasteça em breve.',
     estimated:
       'Consumo estimado enquanto não houve posição GPS: %{volume}. Verifique o nível a bordo.',
