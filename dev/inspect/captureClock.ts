@@ -7,14 +7,14 @@ import { timeStepMs } from '../../src/lib/position/receiverClock';
 export type LineTime = { elapsedMs: number; utcMs: number | null };
 
 /** Void fixes tell the time too. */
-const TIME_FIELDS: Record<string, number | undefined> = { RMC: 1, GGA: 1, ZDA: 1, GLL: 5 };
+const TIME_FIELDS: Record<string, number | undefined> = { RMC: 1, GGA: 1, GLL: 5 };
 /** Two-digit years count from the start of GPS. */
 const FIRST_YEAR = 1980;
 /** Two receivers on one network take turns, at most this far apart. */
-const SAME_CLOCK_MS = 10 * SECOND_MS;
+const SAME_CLOCK_MS = 15 * SECOND_MS;
 /** Within this many times, each receiver on a network has had its turn. */
 const ROUND = 30;
-/** A time that keeps coming back between others is a frozen receiver's. */
+/** A time that comes back more often, while as many new seconds pass, is a frozen receiver's. */
 const MOST_RETURNS = 8;
 
 type Stamp = { line: number; timeOfDayMs: number; dayMs: number | null };
@@ -26,10 +26,9 @@ function readDay(fields: Sentence): number | null {
   return Date.UTC(FIRST_YEAR + ((2000 + shortYear - FIRST_YEAR) % 100), month - 1, day);
 }
 
-/** Each change of the time, but for those to a frozen receiver's. */
+/** Each change of the time. */
 function readStamps(lines: string[]): Stamp[] {
   const stamps: Stamp[] = [];
-  const returns = new Map<number, number>();
   let line = 0;
   const find = createSentenceFinder((fields) => {
     const timeOfDayMs = readTimeOfDay(fields[TIME_FIELDS[fields[0].slice(2)] ?? -1]);
@@ -37,10 +36,24 @@ function readStamps(lines: string[]): Stamp[] {
     if (timeOfDayMs === null) return;
     if (last?.timeOfDayMs === timeOfDayMs) return void (last.dayMs ??= readDay(fields));
     stamps.push({ line, timeOfDayMs, dayMs: readDay(fields) });
-    returns.set(timeOfDayMs, (returns.get(timeOfDayMs) ?? 0) + 1);
   });
   for (; line < lines.length; line++) find(lines[line]);
-  return stamps.filter(({ timeOfDayMs }) => (returns.get(timeOfDayMs) ?? 0) <= MOST_RETURNS);
+  return stamps;
+}
+
+function withoutFrozen(stamps: Stamp[]): Stamp[] {
+  const seconds = new Set<number>();
+  const secondsAtReturns = new Map<number, Set<number>>();
+  for (const { timeOfDayMs } of stamps) {
+    seconds.add(Math.floor(timeOfDayMs / SECOND_MS));
+    secondsAtReturns.set(
+      timeOfDayMs,
+      (secondsAtReturns.get(timeOfDayMs) ?? new Set<number>()).add(seconds.size),
+    );
+  }
+  return stamps.filter(
+    ({ timeOfDayMs }) => (secondsAtReturns.get(timeOfDayMs)?.size ?? 0) <= MOST_RETURNS,
+  );
 }
 
 function follows(earlier: Stamp, later: Stamp): boolean {
@@ -53,7 +66,7 @@ function follows(earlier: Stamp, later: Stamp): boolean {
  * `longestPauseMs`, or a change to another receiver's clock is a splice and takes a second.
  */
 export function timeLines(lines: string[], longestPauseMs = HOUR_MS): LineTime[] {
-  const stamps = readStamps(lines);
+  const stamps = withoutFrozen(readStamps(lines));
   if (stamps.length === 0) return lines.map(() => ({ elapsedMs: 0, utcMs: null }));
   const firstDayMs = stamps.find(({ dayMs }) => dayMs !== null)?.dayMs ?? 0;
   let shown = stamps[0];

@@ -7,6 +7,7 @@ import { followGoTo, goToPlace, isUnderWay, type ChosenGoTo, type GoTo } from '.
 import { guide, guideGoTo, type Guidance } from '../lib/route/guidance';
 import { offersNext } from '../lib/route/offer';
 import {
+  afterJump,
   follow,
   isRedrawn,
   isSamePath,
@@ -73,6 +74,7 @@ export function createHelm(
   /** The passage's route as the library last had it. */
   let stored: Route | undefined;
   let declinedOn: Passage | null = null;
+  let jumps = 0;
   let stopped: Passage | null = null;
 
   function foremostGoTo(): GoTo | null {
@@ -149,7 +151,11 @@ export function createHelm(
     if (resumes) recorder.start();
   }
 
-  position.onFix(refresh);
+  position.onFix((fix) => {
+    if (fix.jumps !== jumps) change((passage) => afterJump(passage, fix));
+    jumps = fix.jumps;
+    refresh();
+  });
   position.onStale(refresh);
   stores.mob.state.subscribe(refresh);
   stores.goTo.state.subscribe(refresh);

@@ -29,8 +29,9 @@ export function createSounder({ device: { clock }, pulse }: Base): Sounder {
     state,
     receive(depth) {
       const shown = state.getState().depth;
+      const sameSounder = shown?.sender === depth.sender && shown.below === depth.below;
       const addsOffset = shown?.below === 'transducer' && depth.below !== 'transducer';
-      if (shown?.sender !== depth.sender && !addsOffset && !isStale()) return;
+      if (!sameSounder && !addsOffset && !isStale()) return;
       heardAt = clock.monotonic();
       state.setState({ depth });
     },

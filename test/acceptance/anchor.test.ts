@@ -89,6 +89,7 @@ test.each([
 test('accuracy worse than 50 m for 30 s is an alarm of its own', async () => {
   const app = await anchored();
   app.sail(29, { accuracyM: 51 });
+  app.sail(10, { accuracyM: 25 });
   app.sail(60, { accuracyM: 50 });
   expect(app.raised).toEqual([]);
   app.sail(30, { accuracyM: 51 });

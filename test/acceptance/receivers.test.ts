@@ -70,6 +70,29 @@ describe('several receivers', () => {
     expect(kinds(app)).toEqual(['anchor']);
   });
 
+  test('a sound receiver that turns poor does not hand a drag to a frozen one', async () => {
+    const tell = (hdop) => (report) => both({ ...report, hdop }) + as('GN', both(ticking(report)));
+    const app = await anchored(tell(1));
+    app.run(120, tell(11), () => ({ sogKn: 2, cogDeg: 90 }));
+    expect(kinds(app)).toEqual(['anchorAccuracy', 'anchor']);
+  });
+
+  test('one that froze miles away gives way within seconds, though heard first', async () => {
+    const app = await aboard();
+    const far = (report) => as('II', rmc(moved(report, 90, 5000)));
+    app.run(6, (report, second) => far(report) + both(moved(report, 0, second % 2)));
+    expect(metresBetween(app.shown(), BERTH)).toBeLessThan(2);
+  });
+
+  test('one that holds its position at rest is not overruled by a straying phone', async () => {
+    const strayed = (metres) => (report) => (app.fix(moved(report, 0, metres)), both(report));
+    const app = await anchored();
+    app.run(10, strayed(0));
+    app.run(40, strayed(80));
+    app.run(60, both);
+    expect(app.raised).toEqual([]);
+  });
+
   test.each(['GP', 'GN'])('%s takes over 3 s after the first stops, and stays', async (talker) => {
     const app = await aboard(UNDER_WAY);
     const second = (report) => as(talker, both(moved(report, 130, 15)));
@@ -162,11 +185,11 @@ describe('receiver time', () => {
     expect(app.shown()).toMatchObject({ t: app.clock.now(), jumps: 0 });
   });
 
-  test('a clock that paused is live again once it has kept pace for 15 s', async () => {
+  test('a clock that paused is live again once it has kept pace for 20 s', async () => {
     const app = await aboard();
     app.run(10, both);
     app.wait(60);
-    app.run(16, (report) => both({ ...report, t: report.t - 60_000 }));
+    app.run(21, (report) => both({ ...report, t: report.t - 60_000 }));
     expect(app.shown().t).toBe(app.clock.now());
   });
 });
@@ -200,6 +223,31 @@ describe('wild fixes', () => {
     expect(new Set(points.map((point) => point[5]))).toEqual(new Set([0, 1]));
     expect(app.trackNm()).toBeCloseTo(0.21, 2);
     expect(usedL(app)).toBeCloseTo(0.21, 1);
+  });
+
+  test('a jump ahead and back again returns to the waypoint that it skipped', async () => {
+    const app = await motoring(UNDER_WAY);
+    const points = [0, 3000, 6000].map((metres) => moved(BERTH, 40, metres));
+    const toIndex = () => app.helm.state.getState().passage.toIndex;
+    app.helm.activate(app.saveRoute(points.map(({ lat, lon }) => [lat, lon])));
+    app.run(10, both);
+    app.run(20, (report) => both(moved(report, 40, 4000)));
+    expect(toIndex()).toBe(2);
+    app.run(5, both);
+    expect(toIndex()).toBe(1);
+  });
+
+  test.each([
+    ['between good ones', (report) => both(report), 5],
+    ['after an outage', () => dpt(5, 0), 25],
+  ])('single ones %s are not believed', async (_, between, seconds) => {
+    const app = await motoring();
+    for (let round = 0; round < 3; round++) {
+      app.run(3, both);
+      app.run(seconds, between);
+      app.run(1, (report) => both(moved(report, 0, 400)));
+    }
+    expect(Math.max(...app.fixes.map((fix) => metresBetween(fix, BERTH)))).toBeLessThan(1);
   });
 
   test('the first fix after a restart is doubted too', async () => {
@@ -249,6 +297,22 @@ describe('poor fixes', () => {
     expect(Math.abs(usedL(app) - 3)).toBeLessThan(0.6);
   });
 
+  test.each([
+    ['come 8 s apart', (report, second) => (second % 8 ? '' : both(report))],
+    ['waver about the limit', (report, second) => gga({ ...report, hdop: second % 3 ? 9 : 13 })],
+  ])('that %s add nothing either', async (_, tell) => {
+    const app = await motoring();
+    const hop = hopping(65);
+    app.run(900, (report, second) => tell(hop(report), second));
+    expect([app.trackNm(), usedL(app)]).toEqual([0, 0]);
+  });
+
+  test('that come and go under way drop no miles', async () => {
+    const app = await motoring(UNDER_WAY);
+    app.run(1801, (report, second) => both({ ...report, hdop: second % 150 < 10 ? 1 : 13 }));
+    expect(app.trackNm()).toBeCloseTo(3, 2);
+  });
+
   test('a first fix from a mast adds nothing when the satellites take over', async () => {
     const app = await motoring();
     app.fix({ ...moved(BERTH, 0, 1500), sogKn: null, accuracyM: 2000 });
@@ -267,6 +331,12 @@ describe('motion', () => {
       app.run(10, (report) => tell(report) + vtg('II', figures));
       expect(app.shown().sogKn).toBeCloseTo(6, 1);
     }
+  });
+
+  test('a repeater’s speed of 0 gives way to the positions that it sends', async () => {
+    const app = await aboard(UNDER_WAY);
+    app.run(10, (report) => rmc({ ...report, sogKn: 0, cogDeg: 0 }));
+    expect(app.shown().sogKn).toBeCloseTo(6);
   });
 
   test('positions alone take it from an instrument, the device, or themselves', async () => {

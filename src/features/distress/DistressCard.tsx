@@ -33,7 +33,7 @@ export function DistressCard({ mark }: Props): ReactNode {
 
   function steer(): void {
     helm.goTo({ kind: 'distress', to: mark });
-    showOnChart();
+    navigation.dispatch(CommonActions.navigate('Chart', {} satisfies ChartRequest));
   }
 
   function remove(): void {

@@ -7,11 +7,16 @@ import { isWithinReach } from '../position/reach';
 const HEARD_ONCE_MS = 5 * SECOND_MS;
 /** A transponder at rest reports every three minutes, so this spans one report missed. */
 const HEARD_OFTEN_MS = 7 * MINUTE_MS;
+/** A network that doubles a sentence delivers both within this. */
+const COPY_MS = 500;
 /** A transponder may repeat a position of this age. */
 const REPORT_AGE_MS = 20 * SECOND_MS;
 
 /** The station that the gateway calls the boat's own. Its time is on the monotonic clock. */
-export type Transponder = { mmsi: string; heardAt: number; confirmed: boolean };
+export type Transponder = Pick<AisMessage, 'mmsi' | 'lat' | 'lon'> & {
+  heardAt: number;
+  confirmed: boolean;
+};
 
 export function ownMmsi(transponder: Transponder | null, at: number): string | null {
   if (!transponder) return null;
@@ -24,20 +29,20 @@ function isElsewhere({ lat, lon }: AisMessage, boat: Fix | null): boolean {
   return !isWithinReach(boat, { lat, lon, accuracyM: null }, REPORT_AGE_MS);
 }
 
-/** The transponder after a VDO. It must be heard twice to be confirmed, and lie where the boat is. */
+/** The transponder after a VDO. It takes two position reports where the boat is to confirm one. */
 export function afterVdo(
   known: Transponder | null,
   vdo: AisMessage,
   boat: Fix | null,
   at: number,
 ): Transponder | null {
-  const again = known?.mmsi === vdo.mmsi && at - known.heardAt < HEARD_OFTEN_MS;
-  if (again) {
-    const disproved = !boat?.fromTransponder && isElsewhere(vdo, boat);
-    return disproved ? null : { mmsi: vdo.mmsi, heardAt: at, confirmed: true };
+  const heard = { mmsi: vdo.mmsi, lat: vdo.lat, lon: vdo.lon, heardAt: at, confirmed: false };
+  if (known?.mmsi !== vdo.mmsi || at - known.heardAt >= HEARD_OFTEN_MS) {
+    const taken = known?.confirmed && ownMmsi(known, at) !== null;
+    return taken || isElsewhere(vdo, boat) ? known : heard;
   }
-  const taken = known?.confirmed && ownMmsi(known, at) !== null;
-  return taken || isElsewhere(vdo, boat)
-    ? known
-    : { mmsi: vdo.mmsi, heardAt: at, confirmed: false };
+  if (!boat?.fromTransponder && isElsewhere(vdo, boat)) return null;
+  if (vdo.lat === null) return { ...known, heardAt: at };
+  const isCopy = at - known.heardAt < COPY_MS && vdo.lat === known.lat && vdo.lon === known.lon;
+  return { ...heard, confirmed: known.confirmed || (known.lat !== null && !isCopy) };
 }

@@ -1,42 +1,51 @@
+import { STEERAGE_KN } from '../fix';
 import { isWithinReach } from './reach';
-import { current, type Receiver } from './receiver';
+import { accuracyOf, current, wasPoor, type Receiver } from './receiver';
 import { isSameTalker } from './sorting';
+import { showsClearWay } from './trail';
 import type { Dated, Velocity } from './velocity';
 
-/** The latest VTG of each talker. It has no time or position to tell its receiver by. */
-export type VtgByTalker = ReadonlyMap<string, Dated<Velocity>>;
+/** It has no time or position to tell its receiver by. */
+export type Vtg = Dated<Velocity> & { talker: string };
 
-/** The lead first, then the receivers that agree with it on where the boat is now. */
+/** The lead first, then the good receivers that agree with it on where the boat is now. */
 function lenders(lead: Receiver, receivers: Receiver[]): Receiver[] {
-  const agrees = ({ fix, frozen }: Receiver): boolean =>
-    !frozen &&
-    current(fix, lead.fix.at) !== null &&
-    isWithinReach(fix, lead.fix, fix.at - lead.fix.at);
+  const { at } = lead.fix;
+  const agrees = (other: Receiver): boolean =>
+    !other.frozen &&
+    !wasPoor(other, at) &&
+    current(other.fix, at) !== null &&
+    isWithinReach(other.fix, lead.fix, other.fix.at - at);
   return [lead, ...receivers.filter((receiver) => receiver !== lead && agrees(receiver))];
 }
 
-/** The lead's own velocity, or else another receiver's, or else an instrument's. */
+/** The lead's own velocity, or another receiver's, or an instrument's. `vtgs` has the latest first. */
 export function reportedVelocity(
   lead: Receiver,
   receivers: Receiver[],
-  vtgs: VtgByTalker,
+  vtgs: Vtg[],
 ): Velocity | null {
-  // An instrument that has no speed to repeat often sends 0.
-  const ofInstruments = [...vtgs]
-    .filter(([talker, vtg]) => vtg.sogKn > 0 && receivers.every(({ fix }) => fix.talker !== talker))
-    .map(([, vtg]) => vtg);
   const ofReceivers = lenders(lead, receivers).flatMap(({ velocity, fix }) => [
     velocity,
-    vtgs.get(fix.talker),
+    ...vtgs.filter(({ talker }) => talker === fix.talker),
   ]);
-  return [...ofReceivers, ...ofInstruments].find((each) => current(each, lead.fix.at)) ?? null;
+  const ofInstruments = vtgs.filter(({ talker }) =>
+    receivers.every(({ fix }) => fix.talker !== talker),
+  );
+  // An instrument that has no speed to repeat often sends 0.
+  const leastKn = lead.fix.source === 'gateway' && showsClearWay(lead.trail) ? STEERAGE_KN : 0;
+  const usable = (velocity: Dated<Velocity> | null): boolean =>
+    (current(velocity, lead.fix.at)?.sogKn ?? -1) >= leastKn;
+  return [...ofReceivers, ...ofInstruments].find(usable) ?? null;
 }
 
 /** Some receivers send their GGA under another talker id, or another time, than their RMC. */
 export function reportedAccuracyM(lead: Receiver, receivers: Receiver[]): number | null {
+  const { at, source } = lead.fix;
   const ownGga = ({ fix, velocity }: Receiver): boolean =>
-    isSameTalker(fix, lead.fix) || (fix.source === lead.fix.source && !velocity);
-  const latestFirst = receivers.filter(ownGga).sort((a, b) => b.fix.at - a.fix.at);
-  const accuracies = [lead, ...latestFirst].map(({ accuracy }) => accuracy);
-  return accuracies.find((accuracy) => current(accuracy, lead.fix.at))?.metres ?? null;
+    isSameTalker(fix, lead.fix) || (fix.source === source && !velocity);
+  const [latest = lead] = receivers
+    .filter((other) => source === 'gateway' && current(other.accuracy, at) && ownGga(other))
+    .sort((a, b) => b.fix.at - a.fix.at);
+  return accuracyOf(current(lead.accuracy, at) ? lead : latest, at);
 }

@@ -1,18 +1,20 @@
 import { isPoor, type Fix } from '../fix';
+import { SECOND_MS } from '../measures';
 import type { VelocityMessage } from '../nmea/messages';
 import type { Clock, Reading } from '../ports';
-import { reportedAccuracyM, reportedVelocity } from './figures';
+import { reportedAccuracyM, reportedVelocity, type Vtg } from './figures';
 import { chooseLead, followsOn } from './lead';
 import { offReckoningM } from './reach';
-import { current, plausible, type Receiver, type Report } from './receiver';
+import { accuracyOf, plausible, type Receiver, type Report } from './receiver';
 import { sortIn } from './sorting';
-import { velocityAlong } from './trail';
+import { CLEAR_WAY_KN, velocityAlong } from './trail';
 import { damped, DAMPING_MS, withLatest, type Dated, type Velocity } from './velocity';
 
 /** A good receiver does not step this far off the boat's course. */
 const SUSPECT_STEP_M = 20;
-/** From this speed, positions show the course that a receiver leaves out. */
-const CLEAR_WAY_KN = 1;
+const GGA_AWAITED_MS = 5 * SECOND_MS;
+/** One from each receiver and instrument. */
+const MAX_VTGS = 6;
 
 /** Makes one believed position and motion of all that the receivers on board say. */
 export type FixFilter = {
@@ -35,7 +37,7 @@ export function createFixFilter(
   clock: Pick<Clock, 'now' | 'monotonic'>,
   lastKnown: Fix | null,
 ): FixFilter {
-  const vtgs = new Map<string, Dated<Velocity>>();
+  let vtgs: Vtg[] = [];
   let receivers: Receiver[] = [];
   let lead: Receiver | null = null;
   let believed = lastKnown;
@@ -46,7 +48,7 @@ export function createFixFilter(
   function velocityAt(at: number, from: Receiver, accuracyM: number | null): Velocity | null {
     const reported = reportedVelocity(from, receivers, vtgs);
     const seen = (): Velocity | null => {
-      const trail = from.trail.filter((position) => position.at > from.poorAt);
+      const trail = from.trail.filter((position) => position.at > (from.lastPoor?.at ?? -Infinity));
       return isPoor({ accuracyM }) || trail.length === 0 ? null : velocityAlong(trail, accuracyM);
     };
     if (!reported) return seen();
@@ -56,10 +58,14 @@ export function createFixFilter(
   }
 
   /** An RMC that steps aside waits for its GGA, which may say that the fix has turned poor. */
-  function awaitsAccuracy({ fix, accuracy, poorAt }: Receiver): boolean {
-    const earlier = current(accuracy, fix.at);
-    if (!believed || !earlier || earlier.at === fix.at || earlier.at === poorAt) return false;
-    return offReckoningM(believed, fix, fix.at - believed.at) > SUSPECT_STEP_M;
+  function awaitsAccuracy(receiver: Receiver): boolean {
+    const { fix, accuracy, intervalMs } = receiver;
+    const accuracyM = accuracyOf(receiver, fix.at);
+    if (!believed || accuracyM === null || accuracy?.at === fix.at || isPoor({ accuracyM }))
+      return false;
+    const elapsedMs = fix.at - believed.at;
+    const overdue = elapsedMs > Math.max(intervalMs ?? 0, GGA_AWAITED_MS);
+    return !overdue && offReckoningM(believed, fix, elapsedMs) > SUSPECT_STEP_M;
   }
 
   function fixOf(from: Receiver): Fix {
@@ -89,7 +95,7 @@ export function createFixFilter(
     },
     hearVtg(message) {
       const velocity = plausible(message, clock.monotonic());
-      if (velocity) vtgs.set(message.talker, velocity);
+      if (velocity) vtgs = [{ ...velocity, talker: message.talker }, ...vtgs].slice(0, MAX_VTGS);
     },
     next() {
       const chosen = chooseLead(receivers, lead, believed, clock.monotonic());
@@ -99,7 +105,6 @@ export function createFixFilter(
       }
       lead = chosen;
       if (!lead || lead.frozen || awaitsAccuracy(lead)) return null;
-      lead.hasLed = true;
       const fix = fixOf(lead);
       if (believed && lead.fix === believedReport && !tellsMore(fix, believed)) return null;
       believedReport = lead.fix;

@@ -1,7 +1,8 @@
 import { STALE_FIX_MS, type Fix } from '../fix';
 import { SECOND_MS } from '../measures';
 import { isWithinReach } from './reach';
-import { current, type Receiver } from './receiver';
+import { accuracyOf, readingOf, wasPoor, type Receiver } from './receiver';
+import { isSameTalker } from './sorting';
 
 /** A receiver that is this far behind another of its kind has stopped. */
 const FAIL_OVER_MS = 3 * SECOND_MS;
@@ -11,19 +12,37 @@ const SOURCE_RANK = { gateway: 0, device: 1, transponder: 2 };
 
 const rankOf = ({ fix }: Receiver): number => SOURCE_RANK[fix.source];
 
-function hasPersisted({ fix, firstAt, intervalMs }: Receiver): boolean {
-  return intervalMs !== null && fix.at + intervalMs - firstAt > JUMP_HELD_MS;
+/** Counts only the fixes since `sinceAt`. */
+function hasPersisted({ fix, trail, intervalMs }: Receiver, sinceAt: number): boolean {
+  if (intervalMs === null || fix.at - intervalMs < sinceAt) return false;
+  const firstAt = Math.min(fix.at - intervalMs, (trail.find(({ at }) => at >= sinceAt) ?? fix).at);
+  return fix.at + intervalMs - firstAt > JUMP_HELD_MS;
 }
 
-export function followsOn(believed: Fix, { fix, accuracy }: Receiver): boolean {
-  const accuracyM = current(accuracy, fix.at)?.metres ?? null;
-  return isWithinReach(believed, { ...fix, accuracyM }, fix.at - believed.at);
+export function followsOn(believed: Fix, receiver: Receiver): boolean {
+  return isWithinReach(believed, readingOf(receiver), receiver.fix.at - believed.at);
 }
 
-/** An unknown accuracy is no better: it may be a repeater of the same poor receiver. */
+/** Under the lead's own talker id, a newcomer may be nothing but the lead's wild fixes. */
+function isCredible(rival: Receiver, lead: Receiver | null, believed: Fix): boolean {
+  if (!lead || lead.frozen || !isSameTalker(rival.fix, lead.fix)) {
+    return followsOn(believed, rival) || hasPersisted(rival, -Infinity);
+  }
+  const { fix, trail, intervalMs } = rival;
+  const repeated = trail.length > 2 || fix.at - (intervalMs ?? Infinity) >= lead.fix.at;
+  return (repeated && followsOn(believed, rival)) || hasPersisted(rival, lead.fix.at);
+}
+
+/** An unknown accuracy is no better, as a repeater's. Nor is that of a position that stands still. */
 function isMoreAccurate(a: Receiver, b: Receiver, now: number): boolean {
-  const wasPoor = ({ poorAt }: Receiver): boolean => now - poorAt < STALE_FIX_MS;
-  return wasPoor(b) && !wasPoor(a) && current(a.accuracy, now) !== null;
+  const alive = now - a.changedAt < STALE_FIX_MS;
+  return wasPoor(b, now) && !wasPoor(a, now) && accuracyOf(a, now) !== null && alive;
+}
+
+/** Whether it would have kept the lead all along its trail. */
+function isSteady({ fix, trail, intervalMs }: Receiver, now: number): boolean {
+  const unbroken = trail.slice(1).every(({ at }, index) => at - trail[index].at < FAIL_OVER_MS);
+  return unbroken && now - fix.at + (intervalMs ?? Infinity) < FAIL_OVER_MS;
 }
 
 function displaces(rival: Receiver, lead: Receiver, now: number): boolean {
@@ -34,7 +53,7 @@ function displaces(rival: Receiver, lead: Receiver, now: number): boolean {
   if (now - rival.fix.at >= FAIL_OVER_MS || isMoreAccurate(lead, rival, now)) return false;
   if (!sameKind) return rankOf(rival) < rankOf(lead);
   // An instrument that repeats a position, with fewer decimals and no speed, may be heard first.
-  return !rival.hasLed && rival.intervalMs !== null && rival.velocity !== null && !lead.velocity;
+  return !lead.velocity && rival.velocity !== null && isSteady(rival, now);
 }
 
 /** The receiver to believe from now on. The present one stays unless there is a reason to leave it. */
@@ -52,7 +71,7 @@ export function chooseLead(
       !rival.frozen &&
       hasNews(rival) &&
       (!lead || displaces(rival, lead, now)) &&
-      (!believed || hasPersisted(rival) || followsOn(believed, rival)),
+      (!believed || isCredible(rival, lead, believed)),
   );
   const isStale = ({ fix }: Receiver): number => Number(now - fix.at >= STALE_FIX_MS);
   rivals.sort((a, b) => isStale(a) - isStale(b) || rankOf(a) - rankOf(b) || b.fix.at - a.fix.at);

@@ -16,11 +16,17 @@ type Located = Pick<Reading, 'lat' | 'lon' | 'accuracyM'>;
 const doubtM = (fix: Located): number => (isPoor(fix) && fix.accuracyM) || 0;
 
 /** Whether the boat could have got from one fix to the other. */
-export function isWithinReach(from: Reading, to: Located, elapsedMs: number): boolean {
+export function isWithinReach(
+  from: Reading,
+  to: Located,
+  elapsedMs: number,
+  { speedingUp } = { speedingUp: true },
+): boolean {
   const seconds = Math.abs(elapsedMs) / SECOND_MS;
   const sogKn = from.sogKn ?? 0;
-  const fastestKn = Math.min(TOP_SPEED_KN, sogKn + (ACCELERATION_KN_PER_S * seconds) / 2);
-  const runM = (Math.max(sogKn, fastestKn) / KNOTS_PER_MPS) * seconds;
+  const gainKn = speedingUp ? (ACCELERATION_KN_PER_S * seconds) / 2 : 0;
+  const meanKn = Math.max(sogKn, Math.min(TOP_SPEED_KN, sogKn + gainKn));
+  const runM = (meanKn / KNOTS_PER_MPS) * seconds;
   return metresBetween(from, to) <= runM + WILD_M + doubtM(from) + doubtM(to);
 }
 

@@ -1,13 +1,17 @@
 import type { LatLon } from '../../../contract/records';
-import { isPoor } from '../fix';
+import { isPoor, STALE_FIX_MS } from '../fix';
 import { SECOND_MS } from '../measures';
 import type { Reading } from '../ports';
 import { ticked, type ReceiverClock } from './receiverClock';
-import { TRAIL_MS } from './trail';
+import { TRAIL_MS, velocityAlong } from './trail';
 import { withLatest, type Dated, type Velocity } from './velocity';
 
 /** Spans a missed round of a receiver that sends every 2 s, yet lets no figure stay frozen. */
 const CARRY_OVER_MS = 5 * SECOND_MS;
+/** GGA often comes less often than RMC. */
+const ACCURACY_HOLDS_MS = 35 * SECOND_MS;
+/** A poor receiver stays poor until it is this good, or has not been poor for a while. */
+const RECOVERED_M = 25;
 /** Receivers send such speeds in place of "unknown". */
 const NONSENSE_KN = 100;
 
@@ -34,15 +38,16 @@ export type Receiver = {
   intervalMs: number | null;
   velocity: Dated<Velocity> | null;
   accuracy: Dated<{ metres: number }> | null;
-  poorAt: number;
+  lastPoor: Dated<{ metres: number }> | null;
   trail: Dated<LatLon>[];
   /** When its position last changed in any digit. */
   changedAt: number;
   /** Where and when it last saw the boat move beyond doubt, and when that move began. */
-  moved: Dated<LatLon> & { since: number };
+  moved: Dated<Reading> & { since: number };
+  /** Since when it has been away from there. */
+  awaySince: number | null;
   /** Its position stood still while another receiver saw the boat move. */
   frozen: boolean;
-  hasLed: boolean;
 };
 
 /** A figure for as long as later fixes may go on using it. */
@@ -64,6 +69,26 @@ export function plausible(
   return sogKn !== null && sogKn < NONSENSE_KN ? { sogKn, cogDeg, at } : null;
 }
 
+export function accuracyOf({ accuracy }: Receiver, at: number): number | null {
+  return accuracy && at - accuracy.at < ACCURACY_HOLDS_MS ? accuracy.metres : null;
+}
+
+export function wasPoor({ lastPoor }: Receiver, at: number): boolean {
+  return lastPoor !== null && at - lastPoor.at < STALE_FIX_MS;
+}
+
+/** Its latest fix, with the figures that it has by itself. */
+export function readingOf(receiver: Receiver): Dated<Reading> {
+  const { fix, velocity, trail } = receiver;
+  const accuracyM = accuracyOf(receiver, fix.at);
+  return {
+    ...fix,
+    ...(current(velocity, fix.at) ?? velocityAlong(trail, accuracyM)),
+    accuracyM,
+    at: fix.at,
+  };
+}
+
 export function newReceiver(report: Report): Receiver {
   const { at } = report;
   const receiver: Receiver = {
@@ -74,12 +99,12 @@ export function newReceiver(report: Report): Receiver {
     intervalMs: null,
     velocity: null,
     accuracy: null,
-    poorAt: -Infinity,
+    lastPoor: null,
     trail: [report],
     changedAt: at,
     moved: { ...report, since: -Infinity },
+    awaySince: null,
     frozen: false,
-    hasLed: false,
   };
   addFigures(receiver, report);
   return receiver;
@@ -93,8 +118,9 @@ export function addFigures(receiver: Receiver, report: Report): void {
   receiver.heardAt = report.at;
   if (lacks(receiver.velocity)) receiver.velocity = plausible(report, at) ?? receiver.velocity;
   if (lacks(receiver.accuracy) && report.accuracyM !== null) {
-    receiver.accuracy = { metres: report.accuracyM, at };
-    if (isPoor(report)) receiver.poorAt = at;
+    if (isPoor(report)) receiver.lastPoor = { metres: report.accuracyM, at };
+    const wavering = report.accuracyM > RECOVERED_M && wasPoor(receiver, at) && receiver.lastPoor;
+    receiver.accuracy = { metres: wavering ? wavering.metres : report.accuracyM, at };
   }
 }
 

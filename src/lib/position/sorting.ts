@@ -7,13 +7,12 @@ import {
   addFigures,
   addFix,
   isSamePosition,
-  current,
   newReceiver,
+  readingOf,
   type Receiver,
   type Report,
 } from './receiver';
 import { timeStepMs } from './receiverClock';
-import { velocityAlong } from './trail';
 
 /** Two sentences of one fix differ by this much if one has fewer decimals. */
 const SAME_SPOT_M = 3;
@@ -59,13 +58,13 @@ function measuredAt(receiver: Receiver, report: Report): number | null {
 function misfitM(receiver: Receiver, report: Report): number {
   const at = measuredAt(receiver, report);
   if (at === null) return Infinity;
-  const { fix, trail } = receiver;
-  const elapsedMs = Math.max(0, at - fix.at);
-  const accuracyM = receiver.accuracy?.metres ?? null;
-  const velocity = current(receiver.velocity, fix.at) ?? velocityAlong(trail, accuracyM);
-  const from = { ...fix, ...velocity, accuracyM };
-  const to = { ...report, accuracyM: report.accuracyM ?? accuracyM };
-  if (!isWithinReach(from, to, elapsedMs)) return Infinity;
+  const from = readingOf(receiver);
+  const to = { ...report, accuracyM: report.accuracyM ?? from.accuracyM };
+  const elapsedMs = Math.max(0, at - from.at);
+  // The first fix after an outage is often wild, and a quick receiver soon sends a second.
+  const afterOutage =
+    elapsedMs > STALE_FIX_MS && (receiver.intervalMs || Infinity) < SAME_MOMENT_MS;
+  if (!isWithinReach(from, to, elapsedMs, { speedingUp: !afterOutage })) return Infinity;
   const earlyMs = Math.max(0, at - report.at);
   const doubtM = (VAGUENESS_MPS * elapsedMs + EARLINESS_MPS * earlyMs) / SECOND_MS;
   return offReckoningM(from, to, elapsedMs) + doubtM;

@@ -63,6 +63,13 @@ export function follow(passage: Passage, boat: Reading): Passage {
   }
 }
 
+/** A position that jumps back had been wrong, and so were the waypoints that it passed. */
+export function afterJump(passage: Passage, boat: Reading): Passage {
+  const { stage, waypoints, toIndex } = passage;
+  const backwards = stage === 'steering' && joinIndex(waypoints, boat, toIndex) < toIndex;
+  return backwards ? unjoined(passage) : passage;
+}
+
 function steerTo(passage: Passage, toIndex: number): Passage {
   return { ...passage, stage: 'steering', toIndex, directFrom: null };
 }

@@ -1,7 +1,7 @@
 import type { TrackPoint } from '../../../contract/records';
-import { isPoor, reviveFix, type Fix } from '../fix';
+import { isPoor, reliableCourseDeg, reviveFix, type Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
-import { METRES_PER_NM, MINUTE_MS, roundTo } from '../measures';
+import { HOUR_MS, METRES_PER_NM, MINUTE_MS, roundTo } from '../measures';
 import type { Clock } from '../ports';
 import { isHop, jumpedBetween } from '../position/reach';
 
@@ -19,7 +19,10 @@ export function isPointDue(written: Fix | null, fix: Fix): boolean {
 
 /** Whether the way from the last point to this fix is unknown. `gapMs` is the time without fixes. */
 export function startsSegment(written: Fix, fix: Fix, gapMs: number): boolean {
-  return gapMs > SEGMENT_GAP_MS || jumpedBetween(written, fix) || isHop(written, fix);
+  const sailedNm = ((fix.sogKn ?? 0) * (fix.at - written.at)) / HOUR_MS;
+  const underWay = reliableCourseDeg(fix) !== null && 2 * sailedNm > distanceNm(written, fix);
+  const hopped = isHop(written, fix) && !underWay;
+  return gapMs > SEGMENT_GAP_MS || jumpedBetween(written, fix) || hopped;
 }
 
 /** Stands for the fix behind a point from before a restart. A clock that was set back is a gap too. */
