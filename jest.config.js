@@ -11,6 +11,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{unit,acceptance,server}/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleError.ts'],
       transform: { '\\.[jt]sx?$': '@swc/jest' },
       // It exports itself only to `import`, which Jest turns into `require`.
       moduleNameMapper: {
@@ -23,7 +24,10 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/|${PHONE_MODULES})`],
-      setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/failOnConsoleError.ts',
+        '<rootDir>/test/native/setup.ts',
+      ],
       clearMocks: true,
     })),
   ],

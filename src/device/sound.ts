@@ -1,7 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 
-import { SECOND_MS } from '../lib/measures';
 import type { Sound, Tone } from '../lib/ports';
 import { TONE_FILES } from './toneFiles';
 
@@ -39,13 +38,6 @@ export function createSound(): Sound {
     }
   }
 
-  // The system also pauses players by itself, as when a Bluetooth speaker drops out.
-  setInterval(() => {
-    if (repeating && !playerOf(repeating).playing) void start(repeating);
-    else if (owed.size === 0) blocked.setState(false);
-    owed.forEach(start);
-  }, SECOND_MS);
-
   return {
     playOnce(tone) {
       if (tone === repeating) return;
@@ -53,10 +45,13 @@ export function createSound(): Sound {
       void start(tone);
     },
     repeat(tone) {
-      if (tone === repeating) return;
-      if (repeating) playerOf(repeating).pause();
+      const before = repeating;
       repeating = tone;
-      if (tone) void start(tone);
+      if (before && before !== tone) players[before]?.pause();
+      // The system also pauses players by itself, as when a Bluetooth speaker drops out.
+      if (tone && (tone !== before || !players[tone]?.playing)) void start(tone);
+      else if (owed.size === 0) blocked.setState(false);
+      owed.forEach(start);
     },
     watchBlocked(listener) {
       listener(blocked.getState());

@@ -64,10 +64,12 @@ export function createSound(): Sound {
       playWhatIsDue();
     },
     repeat(tone) {
-      if (tone === repeating) return;
-      loop?.stop();
-      loop = null;
-      repeating = tone;
+      if (tone !== repeating) {
+        loop?.stop();
+        loop = null;
+        repeating = tone;
+      }
+      if (loadFailed && tone) void loadMissing();
       playWhatIsDue();
     },
     watchBlocked(listener) {

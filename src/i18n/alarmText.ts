@@ -60,6 +60,11 @@ export function alarmText({ cause, over }: Alarm, wording: Wording): AlarmText {
     }
     case 'positionLost':
       return { title: t(over ? 'alarms.positionBack' : 'alarms.positionLost'), figures: [] };
+    case 'fault':
+      return {
+        title: t('watch.fault.title', { job: t(`watch.fault.jobs.${cause.job}`) }),
+        figures: [],
+      };
     case 'gatewayLost':
       return { title: t('alarms.gatewayLost'), figures: [] };
     case 'fuel':

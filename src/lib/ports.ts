@@ -86,7 +86,10 @@ export type Tone = AlarmTone | 'waypoint';
 
 export type Sound = {
   playOnce(tone: Tone): void;
-  /** Repeats one tone until it is called with another, or with null. */
+  /**
+   * Repeats one tone until it is called with another, or with null. It is called each second, and
+   * then starts again whatever failed to start or has been paused, one-off tones too.
+   */
   repeat(tone: Tone | null): void;
   /** Reports at once and on each change whether the system would keep an alarm silent. */
   watchBlocked(listener: (blocked: boolean) => void): Stop;

@@ -11,6 +11,7 @@ import {
 import type { Sound, Tone } from '../lib/ports';
 import { createSignal, type Listen } from '../lib/signal';
 import type { Readable } from '../store/readable';
+import type { Pulse } from './pulse';
 
 export type Alarms = {
   /** Most urgent first. */
@@ -29,18 +30,33 @@ export type Alarms = {
   onRaise: Listen<Alarm>;
 };
 
-export function createAlarms(sound: Sound): Alarms {
+export function createAlarms(sound: Sound, pulse: Pulse): Alarms {
   const state = createStore<{ alarms: Alarm[] }>(() => ({ alarms: [] }));
   const current = new Map<string, Alarm>();
   const raised = createSignal<Alarm>();
   let repeating: Tone | null = null;
+
+  /** A loudspeaker that fails must not take the banner and the notification with it. */
+  function attempt(play: () => void): void {
+    try {
+      play();
+    } catch (error) {
+      console.error(error);
+    }
+  }
+
+  const keepSounding = (): void => attempt(() => sound.repeat(repeating));
+  pulse.onBeat(keepSounding);
 
   function publish(): void {
     const alarms = [...current.values()].sort(byUrgency);
     const loudest = alarms.find(isRepeating);
     const tone = loudest ? ALARM_SOUNDS[loudest.cause.kind].tone : null;
     // The sound comes first: nothing that a view does may keep it from starting.
-    if (tone !== repeating) sound.repeat((repeating = tone));
+    if (tone !== repeating) {
+      repeating = tone;
+      keepSounding();
+    }
     state.setState({ alarms });
   }
 
@@ -58,7 +74,7 @@ export function createAlarms(sound: Sound): Alarms {
     raise(cause) {
       const alarm = { key: alarmKey(cause), cause, acknowledged: false, over: false };
       const { tone, repeats } = ALARM_SOUNDS[cause.kind];
-      if (!repeats) sound.playOnce(tone);
+      if (!repeats) attempt(() => sound.playOnce(tone));
       put(alarm);
       raised.emit(alarm);
     },

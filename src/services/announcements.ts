@@ -5,6 +5,7 @@ export type Announcement =
   | { kind: 'waypoint'; name: string }
   | { kind: 'arrived'; name: string | null }
   | { kind: 'harbourModeEnded' }
+  | { kind: 'howToRestart' }
   | { kind: 'fuelEstimated'; litres: number };
 
 export type Announcements = Signal<Announcement>;

@@ -8,6 +8,7 @@ import type { Report } from '../lib/position/receiver';
 import { createSignal, type Listen } from '../lib/signal';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
+import type { Guard } from './faults';
 
 const SAVE_FIX_MS = 30_000;
 
@@ -32,7 +33,7 @@ export type Position = Pick<PositionSource, 'request' | 'openSettings'> & {
   start(): void;
 };
 
-export function createPosition({ device, stores, pulse }: Base): Position {
+export function createPosition({ device, stores, pulse }: Base, guard: Guard): Position {
   const { clock, position: source } = device;
   const saved = stores.lastFix.state.getState().fix;
   let savedFix = saved && reviveFix(saved, clock);
@@ -60,11 +61,11 @@ export function createPosition({ device, stores, pulse }: Base): Position {
     fixes.emit(fix);
   }
 
-  function hearUntimed(reading: Reading, from: Report['source'], ageMs = 0): void {
+  const hearUntimed = guard((reading: Reading, from: Report['source'], ageMs: number) => {
     const at = clock.monotonic() - ageMs;
     filter.hear({ ...reading, source: from, talker: from, type: from, timeOfDayMs: null, at });
     publish();
-  }
+  });
 
   function save(): void {
     const { fix } = state.getState();
@@ -87,14 +88,14 @@ export function createPosition({ device, stores, pulse }: Base): Position {
     liveFix,
     request: () => source.request(),
     openSettings: source.openSettings,
-    fromGateway(message) {
+    fromGateway: guard((message) => {
       if (message.kind === 'velocity') filter.hearVtg(message);
       else filter.hear({ ...message, source: 'gateway', at: clock.monotonic() });
       publish();
-    },
+    }),
     fromTransponder({ lat, lon, sogKn, cogDeg, unmeasured }) {
       if (lat === null || lon === null || unmeasured) return;
-      hearUntimed({ lat, lon, sogKn, cogDeg, accuracyM: null }, 'transponder');
+      hearUntimed({ lat, lon, sogKn, cogDeg, accuracyM: null }, 'transponder', 0);
     },
     onFix: fixes.listen,
     onStale: stale.listen,

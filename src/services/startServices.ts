@@ -1,3 +1,4 @@
+import type { Job } from '../lib/alarms/alarm';
 import type { Device } from '../lib/ports';
 import { createSignal } from '../lib/signal';
 import { openStores, type Stores } from '../store/openStores';
@@ -7,6 +8,7 @@ import { createAnchor, type Anchor } from './anchor';
 import type { Base } from './base';
 import { createDistressPositions, type DistressPositions } from './distressPositions';
 import { followDuties } from './duties';
+import { createGuards, guardedPosition, guardedPulse } from './faults';
 import { createFuel, type Fuel } from './fuel';
 import { startFuelWarning } from './fuelWarning';
 import { startGateway, type GatewayLink } from './gateway';
@@ -80,35 +82,43 @@ export async function startServices(device: Device): Promise<Services> {
   // A large file is written in turns, which must go on with the screen locked.
   const stores = await openStores({ ...device, clock: { ...clock, nextTurn: pulse.nextTurn } });
   const { disk, settings, routes, marks } = stores;
-  const alarms = createAlarms(sound);
+  const alarms = createAlarms(sound, pulse);
   const base: Base = { device, stores, pulse, alarms, announcements: createSignal() };
 
-  const wording = followWording(base);
-  const position = createPosition(base);
-  const recorder = await openRecorder(base, position);
-  const wind = createWind(base, position, recorder);
-  const logbook = createLogbook(base, position, recorder, wind);
-  const helm = createHelm(base, position, recorder);
-  const fuel = createFuel(base, position, recorder, logbook, helm);
-  const anchor = createAnchor(base, position);
-  const harbourMode = createHarbourMode(base, position);
-  const lookout = createLookout(base, position, logbook);
-  const sounder = createSounder(base);
+  const guardOf = createGuards(alarms);
+  const baseFor = (job: Job): Base => ({ ...base, pulse: guardedPulse(pulse, guardOf(job)) });
+  const position = createPosition(baseFor('position'), guardOf('position'));
+  const inputsFor = (job: Job): [Base, Position] => [
+    baseFor(job),
+    guardedPosition(position, guardOf(job)),
+  ];
 
-  startAlarmNotifications(base, wording);
+  const wording = followWording(base);
+  const recorder = await openRecorder(...inputsFor('log'));
+  const wind = createWind(...inputsFor('downloads'), recorder);
+  const logbook = createLogbook(...inputsFor('log'), recorder, wind);
+  const helm = createHelm(...inputsFor('steering'), recorder);
+  const fuel = createFuel(...inputsFor('fuel'), recorder, logbook, helm);
+  const anchor = createAnchor(...inputsFor('anchor'));
+  const harbourMode = createHarbourMode(...inputsFor('ais'));
+  const lookout = createLookout(...inputsFor('ais'), logbook);
+  const sounder = createSounder(baseFor('depth'));
+
+  startAlarmNotifications(baseFor('lockedScreen'), wording);
   // After the notifications, since an unacknowledged MOB sounds again at once.
-  const mob = createMob(base, position, logbook);
-  startFuelWarning(base, fuel);
+  const mob = createMob(...inputsFor('mob'), logbook);
+  startFuelWarning(baseFor('fuel'), fuel);
   const duties = followDuties(base, { helm, recorder, anchor, mob });
-  const watch = startWatch(base, position, duties, wording);
-  startPositionAlarm(base, position, duties);
-  startStoppedWarning(base, position, duties, wording);
-  pulse.every(RETRY_WRITES_MS, () => {
+  const watch = startWatch(...inputsFor('lockedScreen'), duties, wording);
+  startPositionAlarm(...inputsFor('position'), duties);
+  startStoppedWarning(...inputsFor('lockedScreen'), duties, wording);
+  baseFor('storage').pulse.every(RETRY_WRITES_MS, () => {
     if (disk.state.getState().writeFailed) void disk.flush();
   });
   position.start();
-  const gateway = startGateway(base, position, lookout, sounder);
-  const sync = await openSync(base);
+  const guardedLookout = { ...lookout, receive: guardOf('ais')(lookout.receive) };
+  const gateway = startGateway(...inputsFor('ais'), guardedLookout, sounder);
+  const sync = await openSync(baseFor('sync'));
 
   return {
     clock,
@@ -136,14 +146,14 @@ export async function startServices(device: Device): Promise<Services> {
     logbook,
     tides: createTides(base),
     weatherPlace: stores.weatherPlace,
-    trips: createTrips(base),
+    trips: createTrips(baseFor('log')),
     library: createLibrary(base),
     helm,
-    progress: followProgress(base, position, helm),
+    progress: followProgress(...inputsFor('steering'), helm),
     mob,
     distressPositions: createDistressPositions(base, logbook),
     fuel,
-    packs: startPacks(base),
+    packs: startPacks(baseFor('downloads')),
     paper: createPaper(base, wording, recorder, fuel),
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),

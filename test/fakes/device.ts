@@ -55,8 +55,8 @@ function fakeSound() {
     repeating: null,
     playOnce: (tone) => sound.started.push(tone),
     repeat(tone) {
+      if (tone && tone !== sound.repeating) sound.started.push(tone);
       sound.repeating = tone;
-      if (tone) sound.started.push(tone);
     },
     watchBlocked(listener) {
       listener(false);

@@ -36,7 +36,12 @@ function startSound() {
       .map(([tone, { loop }]) => `${tone} ${loop ? 'repeating' : 'once'}`);
   }
 
-  return { sound: createSound(), system, players, heard };
+  const adapter = createSound();
+  let repeating = null;
+  const sound = { ...adapter, repeat: (tone) => adapter.repeat((repeating = tone)) };
+  setInterval(() => sound.repeat(repeating), 1000);
+
+  return { sound, system, players, heard };
 }
 
 test('sounds with the mute switch on and the screen locked', () => {

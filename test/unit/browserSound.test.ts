@@ -68,6 +68,16 @@ test('only another repeating tone, or none, ends a repeating tone', async () => 
   expect(heard()).toEqual(['warning']);
 });
 
+test('a tone that fails to start sounds at the next call', async () => {
+  const { sound, click, heard } = await openPage();
+  await click();
+  AudioBufferSourceNode.mockImplementationOnce(() => JSON.parse('{'));
+  expect(() => sound.repeat('collision')).toThrow();
+  sound.repeat('collision');
+  sound.repeat('collision');
+  expect(heard()).toEqual(['collision…']);
+});
+
 test('tones that did not load count as blocked, and a click fetches them again', async () => {
   const network = { up: false };
   const { sound, click, heard, isBlocked } = await openPage(network);

@@ -13,6 +13,8 @@ function worded(news: Announcement, { t, format }: Wording): string {
       return news.name ? t(`shell.news.${news.kind}`, { name: news.name }) : t('cockpit.arrived');
     case 'harbourModeEnded':
       return t('shell.news.harbourModeEnded');
+    case 'howToRestart':
+      return t('watch.fault.how');
     case 'fuelEstimated':
       return t('shell.news.fuelEstimated', { volume: format.volume(news.litres).text });
   }

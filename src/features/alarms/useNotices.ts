@@ -7,7 +7,7 @@ import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { alarmText } from '../../i18n/alarmText';
 import { joined } from '../../i18n/joined';
-import { ALARM_SOUNDS, type AlarmCause } from '../../lib/alarms/alarm';
+import { ALARM_SOUNDS, type AlarmCause, type AlarmKind } from '../../lib/alarms/alarm';
 import type { ColorName } from '../../theme';
 import type { IconName } from '../../ui';
 import { useSounding } from './useSounding';
@@ -48,16 +48,22 @@ function useSoundNotices(): Notice[] {
 
 function useAcknowledgedAlarms(): Notice[] {
   const wording = useWording();
-  const { alarms } = useServices();
+  const { alarms, announcements } = useServices();
   const { openAis, openAnchor, openPosition, openTarget, openVessel } = useShortcuts();
 
   function openSubject(cause: AlarmCause): void {
     if (cause.kind === 'anchor' || cause.kind === 'anchorAccuracy') return openAnchor();
+    if (cause.kind === 'fault') return announcements.emit({ kind: 'howToRestart' });
     if (cause.kind === 'fuel') return openVessel();
     if (cause.kind === 'positionLost') return openPosition();
     if ('mmsi' in cause) return openTarget(cause.mmsi);
     openAis();
   }
+
+  const advice: Partial<Record<AlarmKind, string>> = {
+    gatewayLost: wording.t('ais.retrying'),
+    fault: wording.t('watch.fault.text'),
+  };
 
   // A running MOB stays in view on its own button.
   return useStore(alarms.state)
@@ -69,7 +75,7 @@ function useAcknowledgedAlarms(): Notice[] {
         icon: 'alert-outline',
         color: ALARM_SOUNDS[alarm.cause.kind].repeats ? 'port' : 'warning',
         title,
-        detail: alarm.cause.kind === 'gatewayLost' ? wording.t('ais.retrying') : joined(...figures),
+        detail: advice[alarm.cause.kind] ?? joined(...figures),
         actionIcon: 'chevron-right',
         onPress: () => openSubject(alarm.cause),
       };

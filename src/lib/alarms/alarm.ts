@@ -1,5 +1,20 @@
 import type { AlarmTone } from '../ports';
 
+/** What the app does without a screen, as the skipper would name it. */
+export type Job =
+  | 'position'
+  | 'steering'
+  | 'ais'
+  | 'anchor'
+  | 'mob'
+  | 'fuel'
+  | 'log'
+  | 'depth'
+  | 'lockedScreen'
+  | 'downloads'
+  | 'storage'
+  | 'sync';
+
 export type AlarmCause =
   | { kind: 'mob' }
   | {
@@ -21,13 +36,14 @@ export type AlarmCause =
   | { kind: 'anchor'; distanceM: number }
   | { kind: 'anchorAccuracy'; accuracyM: number }
   | { kind: 'positionLost' }
+  | { kind: 'fault'; job: Job }
   | { kind: 'gatewayLost' }
   | { kind: 'fuel'; levelL: number };
 
 export type AlarmKind = AlarmCause['kind'];
 
-/** There is one alarm for each kind, or for each target where it has one. */
-export type AlarmSubject = { kind: AlarmKind; mmsi?: string };
+/** There is one alarm for each kind, or for each target or job where it has one. */
+export type AlarmSubject = { kind: AlarmKind; mmsi?: string; job?: Job };
 
 export type Alarm = {
   key: string;
@@ -45,14 +61,16 @@ export const ALARM_SOUNDS: Record<AlarmKind, { tone: AlarmTone; repeats: boolean
   anchor: { tone: 'anchor', repeats: true },
   anchorAccuracy: { tone: 'warning', repeats: true },
   positionLost: { tone: 'warning', repeats: true },
+  fault: { tone: 'warning', repeats: true },
   gatewayLost: { tone: 'warning', repeats: false },
   fuel: { tone: 'warning', repeats: false },
 };
 
 const KINDS = Object.keys(ALARM_SOUNDS);
 
-export function alarmKey({ kind, mmsi }: AlarmSubject): string {
-  return mmsi ? `${kind}-${mmsi}` : kind;
+export function alarmKey({ kind, mmsi, job }: AlarmSubject): string {
+  const subject = mmsi ?? job;
+  return subject ? `${kind}-${subject}` : kind;
 }
 
 /** Figures play no part, so that the banner does not change under a finger on its way to it. */

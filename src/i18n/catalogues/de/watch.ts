@@ -33,6 +33,25 @@ export const watch: Translation<'watch'> = {
       text: 'Erlauben Sie Mitteilungen mit Ton.',
     },
   },
+  fault: {
+    title: 'Ausgefallen: %{job}',
+    text: 'Starten Sie die App neu.',
+    how: 'Alidade ganz schließen und neu öffnen. Route, Track und Ankerwache laufen danach weiter.',
+    jobs: {
+      position: 'Position',
+      steering: 'Kurskorrektur',
+      ais: 'AIS-Alarme',
+      anchor: 'Ankerwache',
+      mob: 'MOB',
+      fuel: 'Kraftstoffrechner',
+      log: 'Track und Logbuch',
+      depth: 'Tiefe',
+      lockedScreen: 'Alarme bei Bildschirmsperre',
+      downloads: 'Laden von Wind und Karten',
+      storage: 'Speichern',
+      sync: 'Synchronisierung',
+    },
+  },
   browser:
     'Ein Browser hält nur Wache, solange dieser Tab im Vordergrund und der Bildschirm an ist. Nutzen Sie für die Nacht die App auf Smartphone oder Tablet.',
 };

@@ -31,6 +31,25 @@ export const watch = {
       text: 'Allow notifications with sound.',
     },
   },
+  fault: {
+    title: 'Stopped working: %{job}',
+    text: 'Restart the app.',
+    how: 'Close Alidade fully and open it again. Route, track and anchor watch carry on.',
+    jobs: {
+      position: 'position',
+      steering: 'steering guide',
+      ais: 'AIS alarms',
+      anchor: 'anchor watch',
+      mob: 'MOB',
+      fuel: 'fuel count',
+      log: 'track and logbook',
+      depth: 'depth',
+      lockedScreen: 'lock screen alarms',
+      downloads: 'wind and chart downloads',
+      storage: 'saving',
+      sync: 'sync',
+    },
+  },
   browser:
     'A browser keeps watch only while this tab is in front and the screen is on. For the night, use the phone or tablet app.',
 } as const;

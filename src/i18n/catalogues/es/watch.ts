@@ -33,6 +33,25 @@ export const watch: Translation<'watch'> = {
       text: 'Permite las notificaciones con sonido.',
     },
   },
+  fault: {
+    title: 'Ha fallado: %{job}',
+    text: 'Reinicia la aplicación.',
+    how: 'Cierra Alidade del todo y vuelve a abrirla. La ruta, el track y la guardia de fondeo continúan.',
+    jobs: {
+      position: 'posición',
+      steering: 'corrección de rumbo',
+      ais: 'alarma AIS',
+      anchor: 'guardia de fondeo',
+      mob: 'MOB',
+      fuel: 'cálculo de combustible',
+      log: 'registro del track y del diario',
+      depth: 'sonda',
+      lockedScreen: 'alarma con pantalla bloqueada',
+      downloads: 'descarga de viento y cartas',
+      storage: 'guardado',
+      sync: 'sincronización',
+    },
+  },
   browser:
     'El navegador solo vigila mientras esta pestaña está en primer plano y la pantalla encendida. Para la noche, usa la aplicación del móvil o la tableta.',
 };

@@ -33,6 +33,25 @@ export const watch: Translation<'watch'> = {
       text: 'Autorisez les notifications sonores.',
     },
   },
+  fault: {
+    title: 'En panne\u00a0: %{job}',
+    text: 'Redémarrez l’application.',
+    how: 'Fermez complètement Alidade et rouvrez-la. La route, la trace et la veille au mouillage reprennent.',
+    jobs: {
+      position: 'position',
+      steering: 'correction de route',
+      ais: 'alarmes AIS',
+      anchor: 'veille au mouillage',
+      mob: 'MOB',
+      fuel: 'calcul du carburant',
+      log: 'trace et journal de bord',
+      depth: 'sonde',
+      lockedScreen: 'alarmes sur écran verrouillé',
+      downloads: 'téléchargement du vent et des cartes',
+      storage: 'enregistrement',
+      sync: 'synchronisation',
+    },
+  },
   browser:
     'Un navigateur n’assure la veille que si cet onglet reste au premier plan et l’écran allumé. Pour la nuit, utilisez l’application sur téléphone ou tablette.',
 };

@@ -33,6 +33,25 @@ export const watch: Translation<'watch'> = {
       text: 'Permita as notificações com som.',
     },
   },
+  fault: {
+    title: 'Falhou: %{job}',
+    text: 'Reinicie a aplicação.',
+    how: 'Feche o Alidade por completo e volte a abri-lo. A rota, o trajeto e a vigia de fundeio continuam.',
+    jobs: {
+      position: 'posição',
+      steering: 'correção de rumo',
+      ais: 'alarme AIS',
+      anchor: 'vigia de fundeio',
+      mob: 'MOB',
+      fuel: 'cálculo de combustível',
+      log: 'registo do trajeto e do diário',
+      depth: 'sonda',
+      lockedScreen: 'alarme com ecrã bloqueado',
+      downloads: 'transferência de vento e cartas',
+      storage: 'gravação',
+      sync: 'sincronização',
+    },
+  },
   browser:
     'O navegador só mantém a vigia com este separador em primeiro plano e o ecrã ligado. Para a noite, use a aplicação no telemóvel ou no tablet.',
 };
