@@ -23,10 +23,13 @@ export type Anchor = {
   state: Readable<AnchorState>;
   /** Starts the watch at the boat. Without a live fix it does nothing. */
   start(): void;
-  move(to: LatLon): void;
+  /** Takes a new radius in the same step, or the circle in between could end an alarm. */
+  move(to: LatLon, radiusM?: number): void;
   setRadius(radiusM: number): void;
   end(): void;
 };
+
+const allowed = (radiusM: number): number => clamp(radiusM, MIN_RADIUS_M, MAX_RADIUS_M);
 
 export function createAnchor(base: Base, position: Position): Anchor {
   const { anchorWatch, anchorTrail } = base.stores;
@@ -64,11 +67,11 @@ export function createAnchor(base: Base, position: Position): Anchor {
       anchorTrail.update({ trail: [point] });
       anchorWatch.update({ point });
     },
-    move({ lat, lon }) {
-      if (state.getState().point) anchorWatch.update({ point: { lat, lon } });
+    move({ lat, lon }, radiusM = state.getState().radiusM) {
+      if (!state.getState().point) return;
+      anchorWatch.update({ point: { lat, lon }, radiusM: allowed(radiusM) });
     },
-    setRadius: (radiusM) =>
-      anchorWatch.update({ radiusM: clamp(radiusM, MIN_RADIUS_M, MAX_RADIUS_M) }),
+    setRadius: (radiusM) => anchorWatch.update({ radiusM: allowed(radiusM) }),
     end() {
       anchorWatch.update({ point: null });
       anchorTrail.update({ trail: [] });

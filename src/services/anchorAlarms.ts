@@ -1,4 +1,4 @@
-import { alarmKey } from '../lib/alarms/alarm';
+import { alarmKey, type AlarmSubject } from '../lib/alarms/alarm';
 import { isAdrift } from '../lib/anchor/swing';
 import { isPoor, type Fix } from '../lib/fix';
 import { metresBetween } from '../lib/geo/sphere';
@@ -14,25 +14,32 @@ const POOR_ACCURACY_MS = 30 * SECOND_MS;
 const DRAGGING = { kind: 'anchor' } as const;
 const POOR_ACCURACY = { kind: 'anchorAccuracy' } as const;
 
-export function startDraggingAlarm(
-  { device: { clock }, stores: { anchorWatch }, alarms }: Base,
-  position: Position,
-): void {
-  let firstOutside: Fix | null = null;
-  let raised = false;
+/** At anchor, whoever acknowledges may fall asleep again. Tells when it is time to wake them. */
+export function followSnooze(
+  { device: { clock }, alarms }: Base,
+  subject: AlarmSubject,
+): () => boolean {
   let acknowledgedAt: number | null = null;
-
   alarms.state.subscribe((state) => {
-    const alarm = state.alarms.find(({ key }) => key === alarmKey(DRAGGING));
+    const alarm = state.alarms.find(({ key }) => key === alarmKey(subject));
     acknowledgedAt = alarm?.acknowledged ? (acknowledgedAt ?? clock.monotonic()) : null;
   });
+  return () => acknowledgedAt !== null && clock.monotonic() - acknowledgedAt >= SOUND_AGAIN_MS;
+}
+
+export function startDraggingAlarm(base: Base, position: Position): void {
+  const { alarms } = base;
+  const { anchorWatch } = base.stores;
+  const isDueAgain = followSnooze(base, DRAGGING);
+  let firstOutside: Fix | null = null;
+  let raised = false;
 
   position.onFix((fix) => {
     const { point, radiusM } = anchorWatch.state.getState();
     if (!point) return;
     const cause = { ...DRAGGING, distanceM: metresBetween(point, fix) };
     firstOutside = isAdrift(fix, point, radiusM) ? (firstOutside ?? fix) : null;
-    const due = !raised || (acknowledgedAt !== null && fix.at - acknowledgedAt >= SOUND_AGAIN_MS);
+    const due = !raised || isDueAgain();
 
     if (firstOutside && fix.at - firstOutside.at >= SAME_FIX_MS && due) {
       raised = true;

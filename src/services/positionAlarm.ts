@@ -1,5 +1,6 @@
 import { LOST_FIX_MS } from '../lib/fix';
 import { MINUTE_MS } from '../lib/measures';
+import { followSnooze } from './anchorAlarms';
 import type { Base } from './base';
 import type { Duties } from './duties';
 import type { Position } from './position';
@@ -8,11 +9,10 @@ import type { Position } from './position';
 const BEFORE_RESTART_MS = 10 * MINUTE_MS;
 
 /** Sounds when the fixes stop while something depends on them. */
-export function startPositionAlarm(
-  { device: { clock }, stores, pulse, alarms }: Base,
-  position: Position,
-  duties: Duties,
-): void {
+export function startPositionAlarm(base: Base, position: Position, duties: Duties): void {
+  const { stores, pulse, alarms } = base;
+  const { clock } = base.device;
+  const isDueAgain = followSnooze(base, { kind: 'positionLost' });
   const startedAt = clock.monotonic();
   const earlier = position.state.getState().fix;
   const atAnchor = (): boolean => stores.anchorWatch.state.getState().point !== null;
@@ -29,6 +29,6 @@ export function startPositionAlarm(
     const lost = lastFixAt !== null && clock.monotonic() - lastFixAt >= LOST_FIX_MS;
     if (lost) lastFixAt = null;
     if (!atAnchor() && !duties.getState().guarding) alarms.dismiss({ kind: 'positionLost' });
-    else if (lost) alarms.raise({ kind: 'positionLost' });
+    else if (lost || (atAnchor() && isDueAgain())) alarms.raise({ kind: 'positionLost' });
   });
 }

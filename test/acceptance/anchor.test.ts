@@ -77,6 +77,7 @@ test.each([
   ['a radius that is still too small', ({ setRadius }) => setRadius(60), 'anchor'],
   ['a radius that holds the boat', ({ setRadius }) => setRadius(100), null],
   ['moving the anchor to the boat', ({ move }) => move(north(60)), null],
+  ['a move with a radius too small', ({ move }) => move(north(40), 20), 'anchor'],
   ['ending the watch', ({ end }) => end(), null],
 ])('after %s the alarm follows at once', async (_, change, tone) => {
   const app = await dragging();
@@ -130,5 +131,35 @@ test('position lost sounds when fixes stop, and when none comes after a restart 
   expect(kinds(before)).toEqual(['positionLost']);
   const app = await before.restart(8 * 3600);
   app.wait(31);
+  expect(kinds(app)).toEqual(['positionLost']);
+});
+
+test('position lost sounds again two minutes after each acknowledgement, until a fix comes', async () => {
+  const app = await anchored();
+  app.wait(60);
+  for (let round = 0; round < 2; round++) {
+    app.acknowledgeAll();
+    app.wait(119);
+    expect(app.raised).toHaveLength(round + 1);
+    app.wait(1);
+    expect(app.shownAlarms()).toMatchObject([{ key: 'positionLost', acknowledged: false }]);
+  }
+  app.acknowledgeAll();
+  app.sail(300);
+  expect(kinds(app)).toEqual(['positionLost', 'positionLost', 'positionLost']);
+});
+
+test('under way, position lost sounds only once', async () => {
+  const app = await launch();
+  app.fix();
+  app.helm.activate(
+    app.saveRoute([
+      [0, 0],
+      [0, 1],
+    ]),
+  );
+  app.wait(31);
+  app.acknowledgeAll();
+  app.wait(300);
   expect(kinds(app)).toEqual(['positionLost']);
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LatLon } from '../../../contract/records';
-import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { shifted } from '../../lib/anchor/swing';
 import { figureStyles, space } from '../../theme';
@@ -16,12 +15,11 @@ const ARROWS = [
   { way: 'east', icon: 'arrow-right', towardsDeg: 90 },
 ] as const;
 
-type Props = { point: LatLon };
+type Props = { point: LatLon; onMove: (to: LatLon) => void };
 
 /** Where the anchor lies, with the way to move it by keyboard or screen reader. */
-export function PointCard({ point }: Props): ReactNode {
+export function PointCard({ point, onMove }: Props): ReactNode {
   const { t, format } = useWording();
-  const { anchor } = useServices();
   return (
     <Card title={t('anchor.point.title')}>
       <Text selectable style={figureStyles.xs}>
@@ -34,7 +32,7 @@ export function PointCard({ point }: Props): ReactNode {
             floating
             icon={icon}
             label={t(`anchor.point.${way}`)}
-            onPress={() => anchor.move(shifted(point, towardsDeg, STEP_M))}
+            onPress={() => onMove(shifted(point, towardsDeg, STEP_M))}
           />
         ))}
       </View>

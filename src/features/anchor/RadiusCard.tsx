@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../lib/anchor/swing';
 import { space } from '../../theme';
 import { Card, IconButton, Slider, Text } from '../../ui';
+import type { CircleDraft } from './useCircleDraft';
 
 const STEP_M = 5;
 
-export function RadiusCard(): ReactNode {
+type Props = { draft: CircleDraft };
+
+export function RadiusCard({ draft: { radiusM, setRadius } }: Props): ReactNode {
   const { t, format } = useWording();
-  const { anchor } = useServices();
-  const radiusM = useStore(anchor.state, (state) => state.radiusM);
   return (
     <Card>
       <View style={styles.controls}>
@@ -25,7 +24,7 @@ export function RadiusCard(): ReactNode {
             min={MIN_RADIUS_M}
             max={MAX_RADIUS_M}
             step={STEP_M}
-            onChange={anchor.setRadius}
+            onChange={setRadius}
           />
         </View>
         <IconButton
@@ -33,14 +32,14 @@ export function RadiusCard(): ReactNode {
           icon="minus"
           label={t('anchor.radius.less')}
           disabled={radiusM <= MIN_RADIUS_M}
-          onPress={() => anchor.setRadius(radiusM - STEP_M)}
+          onPress={() => setRadius(radiusM - STEP_M)}
         />
         <IconButton
           floating
           icon="plus"
           label={t('anchor.radius.more')}
           disabled={radiusM >= MAX_RADIUS_M}
-          onPress={() => anchor.setRadius(radiusM + STEP_M)}
+          onPress={() => setRadius(radiusM + STEP_M)}
         />
       </View>
       <Text variant="caption" color="muted">

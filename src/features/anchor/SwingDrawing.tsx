@@ -12,21 +12,25 @@ import type { SwingView } from './swingView';
 import { useSwing } from './useSwing';
 
 const ANCHOR = 'M0 -6V10M-5 -2H5M-9 3Q-7 10 0 10Q7 10 9 3M0 -6a2.5 2.5 0 1 1 0.01 0';
+const DASHES = '6 8';
 
 type Props = {
   view: SwingView;
   size: Size;
   /** From the middle, which it leaves only while it is dragged. */
   anchorAt: Pixels;
+  /** Of a circle around it that is not yet watched, and so is dashed. */
+  draftRadiusM: number | null;
 };
 
-export function SwingDrawing({ view, size, anchorAt }: Props): ReactNode {
+export function SwingDrawing({ view, size, anchorAt, draftRadiusM }: Props): ReactNode {
   const { colors } = useTheme();
   const { anchor, position } = useServices();
   const { point, radiusM, trail } = useStore(anchor.state);
   const { fix, live } = useStore(position.state);
   const light = colors[useSwing().light];
   const radiusPx = radiusM * view.pixelsPerM;
+  const watched = offsetOf(view, point ?? view.centre);
   const boat = fix && offsetOf(view, fix);
   const wake = [...trail.map((each) => offsetOf(view, each)), ...(boat ? [boat] : [])];
 
@@ -38,7 +42,7 @@ export function SwingDrawing({ view, size, anchorAt }: Props): ReactNode {
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <G transform={`translate(${anchorAt.x} ${anchorAt.y})`}>
+        <G transform={`translate(${watched.x} ${watched.y})`}>
           <Circle r={radiusPx} fill={colors.surface} />
           <Circle r={radiusPx / 2} stroke={colors.line} />
           <Line x1={-radiusPx} x2={radiusPx} stroke={colors.line} />
@@ -48,8 +52,18 @@ export function SwingDrawing({ view, size, anchorAt }: Props): ReactNode {
 
             stroke={light}
             strokeWidth={2.5}
-            strokeDasharray={point ? undefined : '6 8'}
+            strokeDasharray={point ? undefined : DASHES}
           />
+        </G>
+        <G transform={`translate(${anchorAt.x} ${anchorAt.y})`}>
+          {draftRadiusM !== null && (
+            <Circle
+              r={draftRadiusM * view.pixelsPerM}
+              stroke={colors.accent}
+              strokeWidth={2.5}
+              strokeDasharray={DASHES}
+            />
+          )}
           {point && (
             <>
               <Circle r={18} fill={colors.raised} stroke={colors.muted} />

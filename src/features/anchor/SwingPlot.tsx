@@ -5,25 +5,27 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { metresBetween } from '../../lib/geo/sphere';
 import { positionAt, type Pixels, type Size } from '../../map/mercator';
 import { radius, space, useTheme } from '../../theme';
-import { Icon, Text, useToast } from '../../ui';
+import { Icon, Text } from '../../ui';
 import { AnchorGrip } from './AnchorGrip';
 import { SwingDrawing } from './SwingDrawing';
 import { swingView, type SwingView } from './swingView';
+import type { CircleDraft } from './useCircleDraft';
 
 /** The compass letters are the same in every language. */
 const NORTH = 'N';
 const MIDDLE: Pixels = { x: 0, y: 0 };
 
-type Props = { draggable?: boolean };
+type Props = {
+  /** With one, the anchor can be dragged. */
+  draft?: CircleDraft;
+};
 
 /** The swing circle, filling its parent. Before a watch starts, it is drawn around the boat. */
-export function SwingPlot({ draggable }: Props): ReactNode {
-  const { t, format } = useWording();
+export function SwingPlot({ draft }: Props): ReactNode {
+  const { t } = useWording();
   const { colors } = useTheme();
-  const toast = useToast();
   const focused = useIsFocused();
   const { anchor, position } = useServices();
   const { point, radiusM } = useStore(anchor.state);
@@ -31,18 +33,13 @@ export function SwingPlot({ draggable }: Props): ReactNode {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   // The scale is held during a drag, or the water would move under the finger.
   const [drag, setDrag] = useState<{ view: SwingView; travel: Pixels } | null>(null);
-  const centre = point ?? (live ? fix : null);
+  const centre = draft?.point ?? point ?? (live ? fix : null);
+  const reachM = draft ? Math.max(draft.radiusM, draft.movedM + radiusM) : radiusM;
   const shown = focused && size.width > 0 && size.height > 0;
-  const view = centre && shown ? (drag?.view ?? swingView(centre, radiusM, fix, size)) : null;
+  const view = centre && shown ? (drag?.view ?? swingView(centre, reachM, fix, size)) : null;
 
   function drop(): void {
-    if (!drag || !point) return;
-    const to = positionAt(drag.view, drag.travel);
-    anchor.move(to);
-    toast({
-      text: t('anchor.point.moved', { distance: format.length(metresBetween(point, to)).text }),
-      onUndo: () => anchor.move(point),
-    });
+    if (drag) draft?.move(positionAt(drag.view, drag.travel));
   }
 
   return (
@@ -53,7 +50,14 @@ export function SwingPlot({ draggable }: Props): ReactNode {
       style={[styles.plot, { backgroundColor: colors.raised }]}
     >
       <View accessible role="img" aria-label={t('anchor.plot')} style={StyleSheet.absoluteFill}>
-        {view && <SwingDrawing view={view} size={size} anchorAt={drag?.travel ?? MIDDLE} />}
+        {view && (
+          <SwingDrawing
+            view={view}
+            size={size}
+            anchorAt={drag?.travel ?? MIDDLE}
+            draftRadiusM={draft && (draft.pending || drag) ? draft.radiusM : null}
+          />
+        )}
       </View>
       {centre ? (
         <View style={styles.north}>
@@ -65,7 +69,7 @@ export function SwingPlot({ draggable }: Props): ReactNode {
       ) : (
         <Icon name="anchor" size="lg" color="muted" />
       )}
-      {draggable && point && view && (
+      {draft && point && view && (
         <AnchorGrip onDrag={(travel) => setDrag(travel && { view, travel })} onDrop={drop} />
       )}
     </View>

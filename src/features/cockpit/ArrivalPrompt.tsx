@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
-import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { isUnfinished } from '../../lib/route/passage';
+import { useAnchorOffer } from '../anchor/useAnchorOffer';
 import { PromptBar } from '../chart/PromptBar';
 import { useEndTrack } from './useEndTrack';
 import { useStopRoute } from './useStopRoute';
@@ -13,13 +13,13 @@ import { useStopRoute } from './useStopRoute';
 export function ArrivalPrompt(): ReactNode {
   const { t } = useWording();
   const { helm, recorder } = useServices();
-  const { openAnchor } = useShortcuts();
+  const anchorOffer = useAnchorOffer();
   const endTrack = useEndTrack();
   const stopRoute = useStopRoute();
   const waiting = useStore(helm.state, ({ passage }) => (isUnfinished(passage) ? passage : null));
   const recording = useStore(recorder.state, ({ track }) => track !== null);
   const arrived = { title: t('cockpit.arrived'), testID: 'helm-arrived' };
-  const anchorWatch = { label: t('anchor.title'), onPress: openAnchor };
+  const anchorWatch = anchorOffer ? [anchorOffer] : [];
 
   function finish(): void {
     helm.stop();
@@ -38,7 +38,7 @@ export function ArrivalPrompt(): ReactNode {
         text={t('routes.waiting', { name: waiting.name })}
         main={{ label: t('routes.resume'), onPress: helm.endGoTo }}
         others={[
-          anchorWatch,
+          ...anchorWatch,
           recording
             ? { label: t('cockpit.track.end'), onPress: endTrack }
             : { label: t('cockpit.passage.stop'), onPress: stopRoute },
@@ -52,7 +52,7 @@ export function ArrivalPrompt(): ReactNode {
       text={recording ? t('cockpit.track.goesOn') : null}
       main={{ label: t(recording ? 'cockpit.track.keep' : 'common.done'), onPress: finish }}
       others={[
-        anchorWatch,
+        ...anchorWatch,
         ...(recording ? [{ label: t('cockpit.track.end'), onPress: endTrip }] : []),
       ]}
     />

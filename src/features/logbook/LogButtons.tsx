@@ -7,6 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
 import { useToast } from '../../ui';
+import { useAnchorOffer } from '../anchor/useAnchorOffer';
 import { useSetEngine } from '../fuel/useSetEngine';
 import { LogButton } from './LogButton';
 import type { LogSheet } from './LogSheets';
@@ -17,6 +18,7 @@ function ManoeuvreButton({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactNode {
   const { t, format } = useWording();
   const { logbook } = useServices();
   const toast = useToast();
+  const anchorOffer = useAnchorOffer();
   const label = t(`logbook.manoeuvre.${manoeuvre}`);
 
   function log(): void {
@@ -24,6 +26,7 @@ function ManoeuvreButton({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactNode {
     toast({
       text: t('logbook.logged', { time: format.time(Date.parse(entry.t)), entry: label }),
       onUndo: () => logbook.remove(entry.id),
+      offer: manoeuvre === 'anchor' ? anchorOffer : undefined,
       // Lower down, its undo would lie over a button on a small phone.
       atTop: true,
     });

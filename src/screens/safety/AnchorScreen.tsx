@@ -4,11 +4,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand';
 
 import { AnchorButton } from '../../features/anchor/AnchorButton';
+import { ChangeQuestion } from '../../features/anchor/ChangeQuestion';
 import { DepthCard } from '../../features/anchor/DepthCard';
 import { PointCard } from '../../features/anchor/PointCard';
 import { RadiusCard } from '../../features/anchor/RadiusCard';
 import { SwingCard } from '../../features/anchor/SwingCard';
 import { SwingPlot } from '../../features/anchor/SwingPlot';
+import { useCircleDraft } from '../../features/anchor/useCircleDraft';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts, type ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
@@ -22,8 +24,9 @@ export function AnchorScreen(_: Props): ReactNode {
   const { goBack } = useNavigation();
   const { openPosition } = useShortcuts();
   const { width, height } = useWindowDimensions();
-  const { anchor, position, watch } = useServices();
-  const point = useStore(anchor.state, (state) => state.point);
+  const { position, watch } = useServices();
+  const draft = useCircleDraft();
+  const { point } = draft;
   const live = useStore(position.state, (state) => state.live);
   const landscape = width > height;
 
@@ -31,7 +34,7 @@ export function AnchorScreen(_: Props): ReactNode {
     <Screen title={t('anchor.title')} onBack={goBack} scroll={false} wide>
       <View style={[styles.pane, landscape && styles.sideBySide]}>
         {/* Outside the scrolling part, which would take a drag of the anchor for its own. */}
-        <SwingPlot draggable />
+        <SwingPlot draft={draft} />
         <View style={[styles.pane, landscape ? styles.beside : styles.below]}>
           <ScrollView contentContainerStyle={styles.cards}>
             {point && <SwingCard />}
@@ -44,10 +47,14 @@ export function AnchorScreen(_: Props): ReactNode {
             )}
             <DepthCard />
             {!watch.worksLocked && <Note tone="warning" text={t('watch.browser')} />}
-            <RadiusCard />
-            {point ? <PointCard point={point} /> : <Note text={t('anchor.startHint')} />}
+            <RadiusCard draft={draft} />
+            {point ? (
+              <PointCard point={point} onMove={draft.move} />
+            ) : (
+              <Note text={t('anchor.startHint')} />
+            )}
           </ScrollView>
-          <AnchorButton />
+          {draft.pending ? <ChangeQuestion draft={draft} /> : <AnchorButton />}
         </View>
       </View>
     </Screen>

@@ -6,17 +6,20 @@ import useLatestCallback from 'use-latest-callback';
 import { useWording } from '../../hooks/useWording';
 import { SECOND_MS } from '../../lib/measures';
 import { radius, space, touch, useTheme, widths } from '../../theme';
+import { Button } from '../Button';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const SHOWN_MS = 4 * SECOND_MS;
-const SHOWN_WITH_UNDO_MS = 10 * SECOND_MS;
+const SHOWN_WITH_BUTTON_MS = 10 * SECOND_MS;
 /** Leaves a screen's pinned button free. */
 const LIFT = touch.normal + space.xxl;
 
 export type ToastMessage = {
   text: string;
   onUndo?: () => void;
+  /** The step that usually comes next. */
+  offer?: { label: string; onPress: () => void };
   /** For where the foot of the screen must stay in view, as the instruments must. */
   atTop?: boolean;
 };
@@ -54,6 +57,8 @@ export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNod
   const insets = useSafeAreaInsets();
   const expire = useLatestCallback(onDone);
   const wordedIn = useRef(language);
+  const { onUndo, offer } = message;
+  const pressable = Boolean(onUndo ?? offer);
 
   // Its text came ready worded, so it cannot follow a change of language. An undo is worth more.
   useEffect(() => {
@@ -63,31 +68,36 @@ export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNod
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => expire(), message.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    const timer = setTimeout(() => expire(), pressable ? SHOWN_WITH_BUTTON_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [expire, message]);
+  }, [expire, message, pressable]);
 
-  function undo(): void {
+  function answer(action: () => void): void {
     onDone();
-    message.onUndo?.();
+    action();
   }
 
   const edge =
     message.atTop || sheetOpen ? { top: insets.top + space.md } : { bottom: insets.bottom + LIFT };
   return (
-    <View style={[styles.place, edge, !message.onUndo && styles.untouchable]}>
+    <View style={[styles.place, edge, !pressable && styles.untouchable]}>
       <View
         role="status"
         onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
         style={[styles.toast, { backgroundColor: colors.raised, borderColor: colors.muted }]}
       >
-        <Text style={styles.text}>{message.text}</Text>
-        {message.onUndo && (
-          <Touchable onPress={undo} style={styles.undo}>
-            <Text variant="strong" color="accent">
-              {t('common.undo')}
-            </Text>
-          </Touchable>
+        <View style={styles.line}>
+          <Text style={styles.text}>{message.text}</Text>
+          {onUndo && (
+            <Touchable onPress={() => answer(onUndo)} style={styles.undo}>
+              <Text variant="strong" color="accent">
+                {t('common.undo')}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+        {offer && (
+          <Button label={offer.label} onPress={() => answer(offer.onPress)} style={styles.offer} />
         )}
       </View>
     </View>
@@ -106,12 +116,12 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   toast: {
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     maxWidth: widths.dialog,
     borderRadius: radius.sm,
     borderWidth: 1,
   },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  offer: { margin: space.sm, marginTop: 0 },
   text: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
   undo: { justifyContent: 'center', paddingHorizontal: space.lg, borderRadius: radius.sm },
 });

@@ -26,7 +26,12 @@ export const anchor: Translation<'anchor'> = {
     east: 'Anker nach Osten versetzen',
     south: 'Anker nach Süden versetzen',
     west: 'Anker nach Westen versetzen',
-    moved: 'Anker um %{distance} versetzt',
+  },
+  change: {
+    radius: 'Radius von %{from} auf %{to} ändern?',
+    point: 'Anker um %{distance} versetzen?',
+    apply: 'Übernehmen',
+    discarded: 'Die Änderung der Ankerwache wurde nicht übernommen.',
   },
   start: 'Ankerwache hier starten',
   startHint: 'Beim Fallen des Ankers starten. Seine Position lässt sich danach korrigieren.',

@@ -24,7 +24,12 @@ export const anchor = {
     east: 'Move the anchor east',
     south: 'Move the anchor south',
     west: 'Move the anchor west',
-    moved: 'Anchor moved by %{distance}',
+  },
+  change: {
+    radius: 'Change the radius from %{from} to %{to}?',
+    point: 'Move the anchor by %{distance}?',
+    apply: 'Apply',
+    discarded: 'The change to the anchor watch was not applied.',
   },
   start: 'Start anchor watch here',
   startHint: 'Start as the anchor goes down. You can correct its position afterwards.',

@@ -26,7 +26,12 @@ export const anchor: Translation<'anchor'> = {
     east: 'Mover el ancla al este',
     south: 'Mover el ancla al sur',
     west: 'Mover el ancla al oeste',
-    moved: 'Ancla desplazada %{distance}',
+  },
+  change: {
+    radius: '¿Cambiar el radio de %{from} a %{to}?',
+    point: '¿Mover el ancla %{distance}?',
+    apply: 'Aplicar',
+    discarded: 'El cambio en la guardia de fondeo no se ha aplicado.',
   },
   start: 'Iniciar la guardia aquí',
   startHint: 'Iníciala al largar el ancla. Después puedes corregir su posición.',

@@ -26,7 +26,12 @@ export const anchor: Translation<'anchor'> = {
     east: 'Déplacer l’ancre vers l’est',
     south: 'Déplacer l’ancre vers le sud',
     west: 'Déplacer l’ancre vers l’ouest',
-    moved: 'Ancre déplacée de %{distance}',
+  },
+  change: {
+    radius: 'Passer le rayon de %{from} à %{to}\u00a0?',
+    point: 'Déplacer l’ancre de %{distance}\u00a0?',
+    apply: 'Appliquer',
+    discarded: 'La modification de la veille au mouillage n’a pas été appliquée.',
   },
   start: 'Démarrer la veille ici',
   startHint: 'Démarrez en mouillant l’ancre. Vous pourrez corriger sa position ensuite.',

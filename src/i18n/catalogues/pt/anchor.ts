@@ -26,7 +26,12 @@ export const anchor: Translation<'anchor'> = {
     east: 'Mover a âncora para leste',
     south: 'Mover a âncora para sul',
     west: 'Mover a âncora para oeste',
-    moved: 'Âncora deslocada %{distance}',
+  },
+  change: {
+    radius: 'Alterar o raio de %{from} para %{to}?',
+    point: 'Mover a âncora %{distance}?',
+    apply: 'Aplicar',
+    discarded: 'A alteração à vigia de fundeio não foi aplicada.',
   },
   start: 'Iniciar a vigia aqui',
   startHint: 'Inicie ao fundear. Depois pode corrigir a posição da âncora.',
