@@ -1,7 +1,7 @@
 import type { Vessel } from '../../contract/records';
-import type { NatureOfDistress } from '../lib/emergency';
-import type { PastFix } from '../lib/fix';
-import { HOUR_MS } from '../lib/measures';
+import type { CallPosition, NatureOfDistress } from '../lib/emergency';
+import { HOUR_MS, MINUTE_MS } from '../lib/measures';
+import { offByMs, type Fall } from '../lib/mob';
 import { DEFAULT_SETTINGS } from '../lib/settings';
 import { NO_BREAK } from './numerals';
 import { positionInWords, RADIO_DECIMALS, spelled } from './radioWords';
@@ -11,14 +11,13 @@ const MAYDAY = 'MAYDAY';
 /** From this age on, a time of day alone could be taken for today's. */
 const AMBIGUOUS_TIME_MS = 12 * HOUR_MS;
 
-/** `old` makes it a last known position. */
-export type CallPosition = { fix: PastFix; ageMs: number; old: boolean };
-
 /** What is not known is left as a blank in brackets, for the caller to fill. */
 export type CallFacts = {
   vessel: Vessel | null;
   position: CallPosition | null;
   nature: NatureOfDistress | null;
+  /** A running MOB is told of whatever the nature is. */
+  fall: Fall | null;
 };
 
 /** `words` is how the line's call sign or position is said. */
@@ -45,17 +44,37 @@ function identityLines(vessel: Vessel | null, { t, format }: Wording): CallLine[
 function positionLine(position: CallPosition | null, { t, format }: Wording): CallLine {
   if (!position)
     return { text: t('emergency.call.position', { position: t('emergency.blank.position') }) };
-  const { fix, ageMs, old } = position;
+  const { fix, ageMs, standing } = position;
   const figures = format.position(fix, RADIO_DECIMALS);
   const words = positionInWords(fix, t);
-  if (!old) return { text: t('emergency.call.position', { position: figures }), words };
+  if (standing === 'present')
+    return { text: t('emergency.call.position', { position: figures }), words };
   const age = ageMs >= AMBIGUOUS_TIME_MS ? ` (${format.age(ageMs)})` : '';
   const time = `${format.utcTime(fix.t)}${age}`;
-  return { text: t('emergency.call.lastKnown', { time, position: figures }), words };
+  return { text: t(`emergency.call.${standing}`, { time, position: figures }), words };
+}
+
+/** A position from another minute is given as the boat's at that time, never as the person's. */
+function fallLines(fall: Fall, boat: CallPosition | null, wording: Wording): CallLine[] {
+  const { t, format } = wording;
+  const time = format.utcTime(fall.t);
+  const fix = fall.position;
+  if (fix && offByMs(fall) < MINUTE_MS) {
+    const position = format.position(fix, RADIO_DECIMALS);
+    return [
+      { text: t('emergency.call.fellAt', { time, position }), words: positionInWords(fix, t) },
+    ];
+  }
+  const fell = { text: t('emergency.call.fell', { time }) };
+  if (!fix || fix.t === boat?.fix.t) return [fell];
+  return [fell, positionLine({ fix, ageMs: fall.t - fix.t, standing: 'earlier' }, wording)];
 }
 
 /** The distress call and message, in the order of the ITU Radio Regulations. */
-export function maydayCall({ vessel, position, nature }: CallFacts, wording: Wording): CallLine[] {
+export function maydayCall(
+  { vessel, position, nature, fall }: CallFacts,
+  wording: Wording,
+): CallLine[] {
   const { t } = wording;
   const persons = vessel?.personsOnBoard ?? t('emergency.blank.persons');
   return [
@@ -63,6 +82,7 @@ export function maydayCall({ vessel, position, nature }: CallFacts, wording: Wor
     ...identityLines(vessel, wording),
     positionLine(position, wording),
     { text: t(nature ? `emergency.nature.${nature}` : 'emergency.blank.nature') },
+    ...(fall ? fallLines(fall, position, wording) : []),
     { text: t('emergency.call.assistance') },
     { text: t('emergency.call.persons', { persons }) },
     { text: t('emergency.call.over') },

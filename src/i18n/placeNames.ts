@@ -1,4 +1,5 @@
 import type { Mark } from '../../contract/records';
+import { silenceMs } from '../lib/emergency';
 import { symbolOf, type OwnMark } from '../lib/marks';
 import type { GoTo } from '../lib/route/goTo';
 import { beaconTitle } from './alarmText';
@@ -6,6 +7,14 @@ import type { Wording } from './wording';
 
 export function distressName({ name, beacon }: Mark, wording: Wording): string {
   return name ?? (beacon ? beaconTitle(beacon, wording) : wording.t('chart.distress'));
+}
+
+/** How long ago a distress position was typed or received. */
+export function distressAge(mark: Mark, nowMs: number, { t, format }: Wording): string {
+  const silentMs = silenceMs(mark, nowMs);
+  if (silentMs) return t('distress.silent', { duration: format.duration(silentMs).text });
+  const age = format.age(mark.receivedAt ? nowMs - Date.parse(mark.receivedAt) : null);
+  return t(mark.beacon ? 'distress.received' : 'distress.entered', { age });
 }
 
 export function markName(mark: OwnMark, { t }: Wording): string {

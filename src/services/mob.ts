@@ -1,11 +1,10 @@
-import type { Fix } from '../lib/fix';
-import type { MobEvent } from '../lib/mob';
+import type { LatLon } from '../../contract/records';
+import { isAt } from '../lib/emergency';
+import { bestPosition, type Fall, type MobEvent } from '../lib/mob';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
 import type { Logbook } from './logbook';
 import type { Position } from './position';
-
-type Fall = Pick<MobEvent, 't' | 'position'>;
 
 export type Mob = {
   state: Readable<{ event: MobEvent | null }>;
@@ -16,15 +15,9 @@ export type Mob = {
   end(): void;
 };
 
-type Place = NonNullable<MobEvent['position']>;
-
-function placeOf({ lat, lon, t }: Fix, timing: Place['timing']): Place {
-  return { lat, lon, t, timing };
-}
-
 /** The helm follows the same stored event, so the two cannot disagree after a crash. */
 export function createMob(
-  { device: { clock }, stores: { mob }, alarms }: Base,
+  { device: { clock }, stores: { mob, logEntries }, pulse, alarms }: Base,
   position: Position,
   logbook: Logbook,
 ): Mob {
@@ -42,25 +35,47 @@ export function createMob(
     }
   });
 
-  position.onFix((fix) => {
+  function placeOf(fall: Fall): Fall['position'] {
+    const { fix } = position.state.getState();
+    return fix ? bestPosition(fall, fix) : fall.position;
+  }
+
+  /** The log must not go on saying that the person fell at a position that was given up. */
+  function moveLoggedStart(from: LatLon, at: LatLon): void {
+    const entry = logEntries.state
+      .getState()
+      .items.findLast(
+        ({ event }) => event.type === 'mob' && event.stage === 'started' && isAt(event, from),
+      );
+    if (entry) logEntries.save({ ...entry, event: { type: 'mob', stage: 'started', at } });
+  }
+
+  function locate(): void {
     const event = running();
-    if (!event || event.position) return;
-    mob.update({ event: { ...event, position: placeOf(fix, 'late') } });
-    logbook.add({ type: 'mob', stage: 'located', at: fix });
-  });
+    const place = event && placeOf(event);
+    if (!place || place === event.position) return;
+    mob.update({ event: { ...event, position: place } });
+    if (event.position) moveLoggedStart(event.position, place);
+    // A feed that lags improves on a stale position each second, which is not worth an entry.
+    if (event.position && place.timing === 'stale') return;
+    logbook.add({ type: 'mob', stage: 'located', at: place });
+  }
+
+  position.onFix(locate);
+  // A phone may first hand over a fix that it took a minute ago, which is never announced.
+  pulse.onBeat(locate);
 
   return {
     state: mob.state,
     pinpoint() {
+      const t = clock.now();
       const { fix } = position.state.getState();
       const timing = position.liveFix() ? 'fresh' : 'stale';
-      return { t: clock.now(), position: fix && placeOf(fix, timing) };
+      return { t, position: fix && { lat: fix.lat, lon: fix.lon, t: fix.t, timing } };
     },
     start(fall) {
       if (running()) return;
-      // A fix that came during the hold is nearer the truth than an old one, or none.
-      const duringHold = fall.position?.timing === 'fresh' ? null : position.liveFix();
-      const place = duringHold ? placeOf(duringHold, 'late') : fall.position;
+      const place = placeOf(fall);
       alarms.raise({ kind: 'mob' });
       mob.update({ event: { t: fall.t, position: place, acknowledged: false } });
       logbook.add({ type: 'mob', stage: 'started', at: place });

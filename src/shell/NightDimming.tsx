@@ -11,8 +11,10 @@ const ALARM_BRIGHTNESS_PERCENT = 70;
 
 export function NightDimming(): ReactNode {
   const { colors } = useTheme();
-  const { night, nightBrightnessPercent } = useStore(useServices().settings.state);
-  const leastPercent = useSounding() ? ALARM_BRIGHTNESS_PERCENT : 0;
+  const { settings, mob } = useServices();
+  const { night, nightBrightnessPercent } = useStore(settings.state);
+  const rescuing = useStore(mob.state, ({ event }) => event !== null);
+  const leastPercent = useSounding() || rescuing ? ALARM_BRIGHTNESS_PERCENT : 0;
   if (!night) return null;
   const opacity = 1 - Math.max(nightBrightnessPercent, leastPercent) / 100;
   return (

@@ -1,3 +1,4 @@
+import { silenceMs } from '../../src/lib/emergency';
 import { pointerTo } from '../../src/lib/mob';
 import { launch } from '../fakes/app';
 import { launchWithGateway } from '../fakes/watch';
@@ -14,6 +15,15 @@ const helmOf = (app) => app.helm.state.getState();
 const loggedBy = (app) => app.logbook.state.getState().items.map(({ event }) => event);
 const hearMayday = (app) =>
   app.distressPositions.add({ position: { lat: 0.1, lon: 0.05 }, name: 'Petrel', note: '' });
+
+async function heldAfterColdStart() {
+  const before = await launch();
+  before.fix(EASTWARD);
+  before.wait(11);
+  const app = await before.restart(3 * 3600);
+  hold(app);
+  return app;
+}
 
 describe('man overboard', () => {
   test('check 10: the position at touch-down is frozen, logged and steered to', async () => {
@@ -62,13 +72,40 @@ describe('man overboard', () => {
     expect(loggedBy(app).map(({ stage }) => stage)).toEqual(['started', 'ended']);
   });
 
-  test('an old fix is used, and marked as stale', async () => {
+  test.each([
+    [19, { lon: 0.0505, timing: 'late' }],
+    [21, { lon: 0.05, timing: 'stale' }],
+  ])('of a fix 20 s before the press and one %d s after, the nearer counts', async (s, place) => {
     const app = await launch();
     app.fix(EASTWARD);
     app.wait(20);
     hold(app);
-    app.jump({ lon: 0.06 });
     expect(mobOf(app).position).toMatchObject({ lon: 0.05, timing: 'stale' });
+    app.wait(s);
+    app.sail(5, { lon: 0.0505 });
+    expect(mobOf(app).position).toMatchObject(place);
+  });
+
+  test.each([
+    ['a second later', async (app) => (app.wait(1), app)],
+    ['after another restart', (app) => app.restart(60)],
+  ])('after a cold start, a fix %s replaces one of three hours ago', async (_, pause) => {
+    const app = await pause(await heldAfterColdStart());
+    const at = { lat: 0, lon: 0.33 };
+    app.sail(10, { ...EASTWARD, ...at });
+    expect(helmOf(app).goTo.to).toMatchObject({ ...at, timing: 'late' });
+    app.mob.end();
+    expect(loggedBy(await app.restart())).toEqual(
+      ['started', 'located', 'ended'].map((stage) => ({ type: 'mob', stage, at })),
+    );
+  });
+
+  test('a fix that the phone took a minute before the press also beats an older one', async () => {
+    const app = await heldAfterColdStart();
+    app.device.position.deliver({ ...EASTWARD, lon: 0.33, accuracyM: 5 }, 60_000);
+    app.wait(1);
+    expect(mobOf(app).position).toMatchObject({ lon: 0.33, timing: 'stale' });
+    expect(loggedBy(app)).toEqual([{ type: 'mob', stage: 'started', at: { lat: 0, lon: 0.33 } }]);
   });
 
   test('with no fix ever, the clock starts and the first fix is marked as late', async () => {
@@ -128,6 +165,37 @@ describe('distress positions', () => {
     expect(helmOf(app).guidance.correction).toEqual({ side: 'port', deg: 90 });
     app.jump({ lat: 0.1 });
     expect(helmOf(await app.restart()).goTo.to).toMatchObject({ name: 'Petrel' });
+  });
+
+  test('steering and the log follow a corrected position, and its twin stays', async () => {
+    const before = await launch();
+    const mark = hearMayday(before);
+    before.helm.goTo({ kind: 'distress', to: mark });
+    const app = await before.restart(60);
+    hearMayday(app);
+    app.fix(EASTWARD);
+    const position = { lat: -0.1, lon: 0.05 };
+    app.distressPositions.correct(mark, { position, name: 'Petra', note: '' });
+    expect(helmOf(app).guidance.bearingDeg).toBeCloseTo(180);
+    expect(app.marks.get(mark.id).receivedAt).toBe(mark.receivedAt);
+    expect(app.logbook.state.getState().items).toMatchObject([
+      { text: 'Petra', corrected: true, event: { at: position } },
+      { text: 'Petrel', corrected: false, event: { at: { lat: 0.1 } } },
+    ]);
+  });
+
+  test('a steered beacon is silent after three minutes, and never while it sends', async () => {
+    const app = await launchWithGateway();
+    const silence = () => silenceMs(helmOf(app).goTo.to, app.clock.now());
+    app.hear(BEACON);
+    app.helm.goTo({ kind: 'distress', to: app.marks.state.getState().items[0] });
+    for (let burst = 0; burst < 6; burst++) {
+      app.sail(59);
+      expect(silence()).toBeNull();
+      app.hear(BEACON);
+    }
+    app.sail(180);
+    expect(silence()).toBe(180_000);
   });
 
   test('steering follows a drifting beacon until a route is activated', async () => {

@@ -17,6 +17,9 @@ test('the emergency card holds its position still until it is updated', async ({
   await expect(page.getByText(/UTC · ([3-9]|\d\d)\ss ago/)).toBeVisible();
   await expect(call).toContainText('50° 45.6′ N');
 
+  await page.getByRole('radio', { name: 'Fire' }).press('Enter');
+  await expect(call).toContainText('[nature of distress]');
+
   await expect(async () => {
     await page.getByRole('button', { name: 'Update position' }).click();
     expect(await call.textContent()).toContain('four six decimal two minutes north');

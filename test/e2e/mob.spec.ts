@@ -17,6 +17,7 @@ test('check 10: a hold freezes the position, counts and logs; 0.7 s does nothing
 }) => {
   const elapsed = page.getByTestId('mob-elapsed');
   await page.getByTestId('mob-hold').click({ delay: 700 });
+  await expect(page.getByTestId('mob-hint')).toHaveText('Hold for 1.5 s');
   // Past the moment at which the hold would have been complete.
   await page.waitForTimeout(1200);
   await expect(elapsed).toBeHidden();
@@ -33,6 +34,13 @@ test('check 10: a hold freezes the position, counts and logs; 0.7 s does nothing
   await page.getByTestId('tab-chart').click();
   await expect(page.getByTestId('helm-waypoint')).toHaveText('Man overboard');
   await expect(page.getByTestId('helm-dtw')).toHaveText('111m');
+
+  await page.getByTestId('tab-safety').click();
+  await page.getByTestId('tab-safety').press('Enter');
+  await page.getByText('Emergency card').click();
+  await expect(page.getByTestId('emergency-call')).toContainText(
+    /Man overboardA person fell overboard at \d\d:\d\d\sUTC, in position 50°\s45.6′/,
+  );
 
   await page.reload();
   await page.getByTestId('mob-end').click();

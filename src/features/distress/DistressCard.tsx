@@ -7,15 +7,16 @@ import type { Mark } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { distressName } from '../../i18n/placeNames';
+import { distressAge, distressName } from '../../i18n/placeNames';
+import { silenceMs } from '../../lib/emergency';
 import { figureStyles, space } from '../../theme';
-import { Button, Card, MenuButton, Text, useToast } from '../../ui';
+import { Button, Card, MenuButton, Note, Text, useToast, type MenuItem } from '../../ui';
 import type { ChartRequest } from '../chart/useFraming';
 import { WayFigures } from '../places/WayFigures';
 
-type Props = { mark: Mark };
+type Props = { mark: Mark; onCorrect: () => void };
 
-export function DistressCard({ mark }: Props): ReactNode {
+export function DistressCard({ mark, onCorrect }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { helm, marks } = useServices();
@@ -25,7 +26,12 @@ export function DistressCard({ mark }: Props): ReactNode {
   const goTo = useStore(helm.state, (state) => state.goTo);
   const steered = goTo?.kind === 'distress' && goTo.to.id === mark.id;
   const name = distressName(mark, wording);
-  const age = format.age(mark.receivedAt ? now - Date.parse(mark.receivedAt) : null);
+  const silent = silenceMs(mark, now) !== null;
+  const correct: MenuItem = {
+    label: t('distress.correct'),
+    icon: 'pencil-outline',
+    onPress: onCorrect,
+  };
 
   function showOnChart(): void {
     navigation.dispatch(CommonActions.navigate('Chart', { mark: mark.id } satisfies ChartRequest));
@@ -48,14 +54,15 @@ export function DistressCard({ mark }: Props): ReactNode {
           <Text variant="strong" color={mark.beacon?.test ? 'text' : 'port'}>
             {name}
           </Text>
-          <Text variant="caption" color="muted">
-            {t(mark.beacon ? 'distress.received' : 'distress.entered', { age })}
+          <Text variant={silent ? 'captionStrong' : 'caption'} color={silent ? 'warning' : 'muted'}>
+            {distressAge(mark, now, wording)}
           </Text>
         </View>
         <MenuButton
           title={name}
           items={[
             { label: t('ais.showOnChart'), icon: 'map-outline', onPress: showOnChart },
+            ...(mark.beacon ? [] : [correct]),
             {
               label: t('distress.delete'),
               icon: 'trash-can-outline',
@@ -67,6 +74,7 @@ export function DistressCard({ mark }: Props): ReactNode {
         />
       </View>
       <Text style={figureStyles.xs}>{format.position(mark)}</Text>
+      {silent && <Note tone="warning" text={t('distress.mayHaveDrifted')} />}
       {mark.note !== '' && <Text>{mark.note}</Text>}
       <WayFigures to={mark} />
       {steered ? (

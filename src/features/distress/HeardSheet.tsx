@@ -1,25 +1,32 @@
 import type { ReactNode } from 'react';
 
-import { latLonSchema, markSchema } from '../../../contract/records';
+import { latLonSchema, markSchema, type Mark } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { FormSheet, PositionField, TextField, useSchemaForm } from '../../ui';
 
 const schema = markSchema.pick({ name: true, note: true }).extend({ position: latLonSchema });
 
-type Props = { onClose: () => void };
+type Props = { mark?: Mark; onClose: () => void };
 
-/** Takes down a distress position heard by radio. */
-export function HeardSheet({ onClose }: Props): ReactNode {
+/** Takes down a distress position heard by radio, or corrects the one given. */
+export function HeardSheet({ mark, onClose }: Props): ReactNode {
   const { t } = useWording();
   const { distressPositions } = useServices();
-  const form = useSchemaForm(schema, { name: null, note: '' });
+  const form = useSchemaForm(
+    schema,
+    mark
+      ? { name: mark.name, note: mark.note, position: { lat: mark.lat, lon: mark.lon } }
+      : { name: null, note: '' },
+  );
   const { control } = form;
   return (
     <FormSheet
-      title={t('distress.heard.title')}
+      title={t(mark ? 'distress.correct' : 'distress.heard.title')}
       form={form}
-      onSave={distressPositions.add}
+      onSave={(heard) =>
+        mark ? distressPositions.correct(mark, heard) : distressPositions.add(heard)
+      }
       onClose={onClose}
     >
       <PositionField control={control} name="position" label={t('common.position')} autoFocus />

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../hooks/useWording';
 import { NATURES_OF_DISTRESS, type NatureOfDistress } from '../../lib/emergency';
 import { radius, space, touch, useTheme } from '../../theme';
-import { Text, Touchable } from '../../ui';
+import { Icon, Text, Touchable } from '../../ui';
 
-type Props = { value: NatureOfDistress | null; onChange: (nature: NatureOfDistress) => void };
+type Props = {
+  value: NatureOfDistress | null;
+  onChange: (nature: NatureOfDistress | null) => void;
+};
 
-/** All five in two lines of a phone, so that the call itself stays near the top. */
+/** Set close, so that the call itself stays near the top. A tap on the chosen one clears it. */
 export function NatureChoice({ value, onChange }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
@@ -21,12 +24,17 @@ export function NatureChoice({ value, onChange }: Props): ReactNode {
           key={nature}
           role="radio"
           aria-checked={nature === value}
-          onPress={() => onChange(nature)}
+          onPress={() => onChange(nature === value ? null : nature)}
           style={[styles.choice, nature === value ? chosen : open]}
         >
           <Text variant="strong" color={nature === value ? 'onAccent' : 'text'}>
             {t(`emergency.natureName.${nature}`)}
           </Text>
+          {nature === value && (
+            <View style={styles.clear}>
+              <Icon name="close" size="sm" color="onAccent" />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>
@@ -44,4 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     borderWidth: 1,
   },
+  // In a corner, so that choosing moves no button under the finger.
+  clear: { position: 'absolute', top: 0, right: 0 },
 });

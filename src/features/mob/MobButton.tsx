@@ -2,38 +2,50 @@ import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { MAX_FONT_SCALE, radius, space, touch, useTheme } from '../../theme';
 import { Fitted, Icon, Text } from '../../ui';
+import { HoldHint } from './HoldHint';
 import { HoldRing } from './HoldRing';
 import { useElapsed } from './useElapsed';
 import { useHold } from './useHold';
+import { useHoldHint } from './useHoldHint';
 
-type Props = { large?: boolean; testID?: string };
+type Props = {
+  large?: boolean;
+  /** Replaces the hint's bubble, where that would cover words. */
+  onTooShort?: () => void;
+  testID?: string;
+};
 
 function Elapsed({ since }: { since: number }): ReactNode {
   return useElapsed(since);
 }
 
 /** A hold starts a MOB. While one runs, the button shows its clock and a tap opens its screen. */
-export function MobButton({ large, testID = 'mob-hold' }: Props): ReactNode {
+export function MobButton({ large, onTooShort, testID = 'mob-hold' }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const { mob } = useServices();
   const { openMob } = useShortcuts();
   const { event } = useStore(mob.state);
+  const inTabBar = useLayout().navigation === 'tabBar' && !large;
+  const [hint, setHinting] = useHoldHint();
+  const tooShort = onTooShort ?? ((): void => setHinting(true));
 
   function prepare(): () => void {
     const fall = mob.pinpoint();
+    setHinting(false);
     return () => {
       mob.start(fall);
       openMob();
     };
   }
 
-  const { progress, handlers } = useHold(prepare, () => event && openMob());
+  const { progress, handlers } = useHold(prepare, event ? openMob : tooShort);
   return (
     <Pressable
       {...handlers}
@@ -53,6 +65,7 @@ export function MobButton({ large, testID = 'mob-hold' }: Props): ReactNode {
           {event ? <Elapsed since={event.t} /> : t('mob.short')}
         </Text>
       </Fitted>
+      {hint && !event && <HoldHint side={inTabBar ? 'above' : 'right'} text={hint} />}
     </Pressable>
   );
 }

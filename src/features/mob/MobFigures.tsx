@@ -10,6 +10,7 @@ import { pointerTo, type MobEvent } from '../../lib/mob';
 import { figureStyles, space } from '../../theme';
 import { Card, Figure, Fitted, Note, Text } from '../../ui';
 import { PointerDial } from './PointerDial';
+import { TimingNote } from './TimingNote';
 import { useElapsed } from './useElapsed';
 
 const LESSER_FIGURES = { rail: 'xxl', narrowRail: 'xl', tabBar: 'lg' } as const;
@@ -58,14 +59,7 @@ export function MobFigures({ event }: Props): ReactNode {
         <Fitted testID="mob-position">
           <Text style={figureStyles[large ? 'lg' : 'sm']}>{format.position(place)}</Text>
         </Fitted>
-        {place && place.timing !== 'fresh' && (
-          <Note
-            tone="warning"
-            text={t(`mob.${place.timing}`, {
-              duration: format.duration(Math.abs(place.t - event.t)).text,
-            })}
-          />
-        )}
+        <TimingNote />
       </Card>
     </>
   );

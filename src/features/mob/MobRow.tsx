@@ -7,21 +7,23 @@ import { SECOND_MS } from '../../lib/measures';
 import { MOB_HOLD_MS } from '../../lib/mob';
 import { Row } from '../../ui';
 import { MobButton } from './MobButton';
+import { useHoldHint } from './useHoldHint';
 
 /** The hold button, with how it is used or since when it has been running. */
 export function MobRow(): ReactNode {
   const { t, format } = useWording();
   const { event } = useStore(useServices().mob.state);
+  const [hint, setHinting] = useHoldHint();
   return (
     <Row
-      title={t('mob.title')}
+      title={hint && !event ? hint : t('mob.title')}
       subtitle={
         event
           ? t('mob.since', { time: format.time(event.t) })
           : t('mob.hold', { seconds: format.number(MOB_HOLD_MS / SECOND_MS) })
       }
-      color={event ? 'port' : undefined}
-      leading={<MobButton large testID="mob-hold-safety" />}
+      color={event || hint ? 'port' : undefined}
+      leading={<MobButton large onTooShort={() => setHinting(true)} testID="mob-hold-safety" />}
     />
   );
 }

@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
+import { distressName } from '../../i18n/placeNames';
 import { space } from '../../theme';
 import { Card, Note, Row, SearchField, Sheet } from '../../ui';
+import { useDistressMarks } from '../distress/useDistressMarks';
 import { harbourChoice, positionChoice, type Choice } from './choice';
 import { CoordinatesSheet } from './CoordinatesSheet';
-import { HarbourRow, MarkRow, PositionRow } from './PlaceRow';
+import { DistressRow, HarbourRow, MarkRow, PositionRow } from './PlaceRow';
 import { useFoundPlaces } from './useFoundPlaces';
 
 /** Rows of each sort, before and during a search. */
@@ -23,15 +25,19 @@ type Props = {
   onClose: () => void;
 };
 
-/** Asks for a mark, a harbour, typed coordinates or a point on the chart. */
+/** Asks for a distress position, a mark, a harbour, typed coordinates or a point on the chart. */
 export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t, matches } = wording;
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [typing, setTyping] = useState(false);
   const searching = query.trim() !== '';
   const maxRows = searching ? MAX_FOUND : MAX_NEAREST;
   const { marks, harbours, position } = useFoundPlaces(query, maxRows);
+  const casualties = useDistressMarks().filter((mark) =>
+    matches(`${distressName(mark, wording)} ${t('distress.title')} ${mark.note}`, query),
+  );
 
   function choose(choice: Choice): void {
     onClose();
@@ -47,6 +53,17 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
           onChangeText={setQuery}
         />
         <View style={[styles.results, { minHeight: height * STEADY_SHARE }]}>
+          {casualties.length > 0 && (
+            <Card list title={t('distress.title')}>
+              {casualties.slice(0, maxRows).map((mark) => (
+                <DistressRow
+                  key={mark.id}
+                  mark={mark}
+                  onPress={() => choose({ source: 'mark', place: mark })}
+                />
+              ))}
+            </Card>
+          )}
           {!searching && (
             <Card list>
               <Row

@@ -2,16 +2,17 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { LatLon } from '../../../contract/records';
+import type { LatLon, Mark } from '../../../contract/records';
+import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
-import { markName } from '../../i18n/placeNames';
+import { distressAge, distressName, markName } from '../../i18n/placeNames';
 import { distanceNm } from '../../lib/geo/sphere';
 import type { Harbour } from '../../lib/harbour';
 import { symbolOf, type OwnMark } from '../../lib/marks';
 import { GLYPHS } from '../../map/icons/glyphs';
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useTheme, type ColorName } from '../../theme';
 import { Icon, Row, Text, type IconName } from '../../ui';
 
 type Handling = Pick<ComponentProps<typeof Row>, 'onPress' | 'menu' | 'selected'>;
@@ -20,11 +21,12 @@ type Props = Handling & {
   subtitle: string;
   icon: IconName;
   at: LatLon;
-  own?: boolean;
+  ink?: ColorName;
+  testID?: string;
 };
 
 /** A place in a list, with its distance from the boat while there is a fix. */
-function PlaceRow({ icon, at, own, ...row }: Props): ReactNode {
+function PlaceRow({ icon, at, ink = 'muted', testID = 'place-row', ...row }: Props): ReactNode {
   const { colors } = useTheme();
   const { format } = useWording();
   const away = useStore(useServices().position.state, ({ fix, live }) =>
@@ -33,10 +35,10 @@ function PlaceRow({ icon, at, own, ...row }: Props): ReactNode {
   return (
     <Row
       {...row}
-      testID={own ? 'mark-row' : 'place-row'}
+      testID={testID}
       leading={
         <View style={[styles.badge, { backgroundColor: colors.raised }]}>
-          <Icon name={icon} size="sm" color={own ? 'accent' : 'muted'} />
+          <Icon name={icon} size="sm" color={ink} />
         </View>
       }
       trailing={
@@ -56,11 +58,28 @@ export function MarkRow({ mark, ...handling }: Handling & { mark: OwnMark }): Re
   return (
     <PlaceRow
       {...handling}
-      own
+      ink="accent"
+      testID="mark-row"
       at={mark}
       icon={GLYPHS[symbol]}
       title={markName(mark, wording)}
       subtitle={wording.t(`marks.symbols.${symbol}`)}
+    />
+  );
+}
+
+export function DistressRow({ mark, ...handling }: Handling & { mark: Mark }): ReactNode {
+  const wording = useWording();
+  const now = useNow();
+  return (
+    <PlaceRow
+      {...handling}
+      ink={mark.beacon?.test ? 'muted' : 'port'}
+      testID="distress-row"
+      at={mark}
+      icon="map-marker-alert-outline"
+      title={distressName(mark, wording)}
+      subtitle={distressAge(mark, now, wording)}
     />
   );
 }

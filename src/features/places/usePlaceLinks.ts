@@ -11,14 +11,14 @@ type PlaceLinks = {
   showMark(id: string): void;
   showHarbour(id: string): void;
   showPosition(position: LatLon): void;
-  /** Starts steering, unless a MOB is running. */
+  /** Starts steering, unless a MOB is running. A distress mark is steered to as one. */
   goTo(place: Place): void;
 };
 
 /** Leads to a place on the cockpit's chart, from any screen. */
 export function usePlaceLinks(): PlaceLinks {
   const navigation = useNavigation();
-  const { helm } = useServices();
+  const { helm, marks } = useServices();
   const { t } = useWording();
   const toast = useToast();
   const toChart = (request: ChartRequest): void =>
@@ -31,7 +31,8 @@ export function usePlaceLinks(): PlaceLinks {
       if (helm.state.getState().goTo?.kind === 'mob') {
         return toast({ text: t('distress.mobFirst'), atTop: true });
       }
-      helm.goTo(goToPlace(place));
+      const mark = place.id === null ? undefined : marks.get(place.id);
+      helm.goTo(mark?.kind === 'distress' ? { kind: 'distress', to: mark } : goToPlace(place));
       toChart({});
     },
   };

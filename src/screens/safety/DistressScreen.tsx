@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { Mark } from '../../../contract/records';
 import { DistressCard } from '../../features/distress/DistressCard';
 import { HeardSheet } from '../../features/distress/HeardSheet';
 import { useDistressMarks } from '../../features/distress/useDistressMarks';
@@ -17,14 +18,14 @@ export function DistressScreen(_: Props): ReactNode {
   const { goBack } = useNavigation();
   const marks = useDistressMarks();
   const { event } = useStore(useServices().mob.state);
-  const [adding, setAdding] = useState(false);
+  const [typing, setTyping] = useState<{ mark?: Mark } | null>(null);
   const empty = marks.length === 0;
   const add = (
     <Button
       icon="plus"
       variant={empty ? 'primary' : 'secondary'}
       label={t('distress.add')}
-      onPress={() => setAdding(true)}
+      onPress={() => setTyping({})}
       testID="distress-add"
     />
   );
@@ -40,9 +41,9 @@ export function DistressScreen(_: Props): ReactNode {
       )}
       {!empty && event && <Note tone="warning" text={t('distress.mobFirst')} />}
       {marks.map((mark) => (
-        <DistressCard key={mark.id} mark={mark} />
+        <DistressCard key={mark.id} mark={mark} onCorrect={() => setTyping({ mark })} />
       ))}
-      {adding && <HeardSheet onClose={() => setAdding(false)} />}
+      {typing && <HeardSheet mark={typing.mark} onClose={() => setTyping(null)} />}
     </Screen>
   );
 }

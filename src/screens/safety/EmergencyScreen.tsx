@@ -20,18 +20,23 @@ import { Columns, Note, Screen } from '../../ui';
 /** Two columns fit a wide screen, and three never do. */
 const COLUMN_WIDTH = 350;
 
-type Props = StaticScreenProps<(ShortcutParams & { nature?: NatureOfDistress }) | undefined>;
+type Props = StaticScreenProps<
+  (ShortcutParams & { nature?: NatureOfDistress | 'none' }) | undefined
+>;
 
 export function EmergencyScreen({ route: { params } }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { goBack, dispatch } = useNavigation();
   const { openVessel } = useShortcuts();
-  const vessel = useStore(useServices().fuel.state, (state) => state.vessel);
+  const { fuel, mob } = useServices();
+  const vessel = useStore(fuel.state, (state) => state.vessel);
+  const fall = useStore(mob.state, ({ event }) => event);
   const { held, refresh } = useHeldPosition();
   const wordings = useMemo(() => callWordings(wording), [wording]);
+  const asked = params?.nature ?? (fall ? 'mob' : 'none');
   // On the web it comes from the address bar, so it can be anything.
-  const nature = NATURES_OF_DISTRESS.find((each) => each === params?.nature) ?? null;
+  const nature = NATURES_OF_DISTRESS.find((each) => each === asked) ?? null;
   const complete = vessel?.callSign && vessel.mmsi && vessel.personsOnBoard;
 
   return (
@@ -43,11 +48,15 @@ export function EmergencyScreen({ route: { params } }: Props): ReactNode {
       </Columns>
       <NatureChoice
         value={nature}
-        onChange={(chosen) => dispatch(CommonActions.setParams({ nature: chosen }))}
+        onChange={(chosen) => dispatch(CommonActions.setParams({ nature: chosen ?? 'none' }))}
       />
       <Columns minWidth={COLUMN_WIDTH}>
         {wordings.map((each) => (
-          <CallCard key={each.language} facts={{ vessel, position: held, nature }} wording={each} />
+          <CallCard
+            key={each.language}
+            facts={{ vessel, position: held, nature, fall }}
+            wording={each}
+          />
         ))}
         <NumbersCard />
         <>

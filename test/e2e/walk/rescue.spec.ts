@@ -18,7 +18,7 @@ walk('rescue', [
   {
     name: 'steering to one',
     path,
-    steps: [...SAVED, '#distress-steer', '#helm-route'],
+    steps: [...SAVED, '#distress-steer', '#chart-go-to', '#distress-row', 'distress.direct'],
     shows: '#go-to-sheet',
   },
 ]);

@@ -1,10 +1,16 @@
 import { callWordings, maydayCall } from '../../../src/i18n/mayday';
 import { positionInWords, spelled } from '../../../src/i18n/radioWords';
+import { callPosition } from '../../../src/lib/emergency';
 import { wordingFor } from './support';
 
 const fix = { lat: 50.205, lon: -1.76, t: Date.parse('2027-06-01T03:04:50Z') };
 const vessel = { name: 'Tern', callSign: 'MZQX7', mmsi: '235098765', personsOnBoard: 4 };
-const facts = { vessel, position: { fix, ageMs: 0, old: false }, nature: 'sinking' };
+const facts = {
+  vessel,
+  position: { fix, ageMs: 0, standing: 'present' },
+  nature: 'sinking',
+  fall: null,
+};
 const call = (change) => maydayCall({ ...facts, ...change }, wordingFor('en'));
 const texts = (change) => call(change).map(({ text }) => text.replaceAll('\u00a0', ' '));
 
@@ -38,10 +44,36 @@ test.each([
   [0.1, '03:04 UTC'],
   [72, '03:04 UTC (3 d 0 h ago)'],
 ])('a position %d hours old is the last known, with its time', (hours, time) => {
-  const position = { fix, ageMs: hours * 3_600_000, old: true };
+  const position = { fix, ageMs: hours * 3_600_000, standing: 'lastKnown' };
   expect(texts({ position })[4]).toBe(
     `My last known position, at ${time}, is 50° 12.3′ N, 001° 45.6′ W`,
   );
+});
+
+const HERE = '50° 12.3′ N, 001° 45.6′ W';
+const newer = { ...fix, t: fix.t + 60_000 };
+
+test.each([
+  [true, { fix: newer, live: true }, 119, `My position is ${HERE}`],
+  [true, { fix: newer, live: true }, 120, `My position at 03:04 UTC was ${HERE}`],
+  [true, { fix: newer, live: false }, 120, `My position at 03:04 UTC was ${HERE}`],
+  [false, { fix, live: false }, 20, `My last known position, at 03:04 UTC, is ${HERE}`],
+])('a held fix is the last known only if no newer is known (%#)', (live, latest, ageS, text) => {
+  const position = callPosition({ fix, live }, latest, fix.t + ageS * 1000);
+  expect(texts({ position })[4]).toBe(text);
+});
+
+const FELL = 'A person fell overboard at 03:00 UTC';
+const THERE = '50° 12.0′ N, 001° 45.0′ W';
+
+test.each([
+  [1, [`${FELL}, in position ${THERE}`]],
+  [-600, [FELL, `My position at 02:50 UTC was ${THERE}`]],
+  [null, [FELL]],
+])('a MOB fixed after %s s is told of, whatever the nature', (afterS, lines) => {
+  const t = Date.parse('2027-06-01T03:00:00Z');
+  const position = afterS && { lat: 50.2, lon: -1.75, t: t + afterS * 1000 };
+  expect(texts({ fall: { t, position } }).slice(5, -3)).toEqual(['We are sinking', ...lines]);
 });
 
 test.each([

@@ -9,8 +9,10 @@ import { nextCourseDeg } from '../../../lib/route/guidance';
 import { MAX_FONT_SCALE, space } from '../../../theme';
 import { Fitted, Icon, Text, Touchable } from '../../../ui';
 import { passageProgress, passageTitle } from '../readouts';
+import { useGoalDoubt } from '../useGoalDoubt';
 import { NextCourse } from './NextCourse';
 import { type InstrumentProps } from './props';
+import { WarningSign } from './WarningSign';
 
 /** Which leg the boat is on, or with no route, where the boat is. */
 function useDetail(): string {
@@ -44,7 +46,9 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
     passage && !goTo ? nextCourseDeg(passage) : null,
   );
   const next = nextDeg === null ? null : format.bearing(nextDeg);
-  const detail = useDetail();
+  const doubt = useGoalDoubt();
+  const usual = useDetail();
+  const detail = doubt ?? usual;
   const spoken = [
     title ? t('cockpit.routeDetails', { name: title }) : t('cockpit.chooseRoute'),
     detail,
@@ -70,9 +74,10 @@ export function PassageLine({ large, onPress }: InstrumentProps): ReactNode {
         {next && <NextCourse course={next} />}
         <View style={next ? styles.restOfLine : styles.ownLine}>
           <Fitted>
+            {doubt && <WarningSign color="warning" />}
             <Text
-              variant="caption"
-              color="muted"
+              variant={doubt ? 'captionStrong' : 'caption'}
+              color={doubt ? 'warning' : 'muted'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.detail}
             >

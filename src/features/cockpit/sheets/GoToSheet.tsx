@@ -6,6 +6,7 @@ import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useWording } from '../../../hooks/useWording';
 import { goToName } from '../../../i18n/placeNames';
 import { Button, Note, Sheet } from '../../../ui';
+import { TimingNote } from '../../mob/TimingNote';
 import { RunCard } from './RunCard';
 
 type Props = { onClose: () => void };
@@ -39,6 +40,7 @@ export function GoToSheet({ onClose }: Props): ReactNode {
         closeRange
         testID="run-to-point"
       />
+      <TimingNote />
       {passage && passage.stage !== 'arrived' && (
         <Note text={t('distress.routeWaits', { name: passage.name })} />
       )}

@@ -18,11 +18,15 @@ export const distress: Translation<'distress'> = {
   },
   received: 'Zuletzt empfangen %{age}',
   entered: 'Eingegeben %{age}',
+  silent: 'Kein Signal seit %{duration}',
+  mayHaveDrifted:
+    'Das ist die zuletzt gesendete Position. Der Sender kann seitdem abgetrieben sein.',
   steer: 'Ansteuern',
   stop: 'Ansteuerung beenden',
   direct: 'Direkt zur Position',
   routeWaits: 'Die Route „%{name}“ wird danach fortgesetzt.',
   mobFirst: 'Das Cockpit führt zur eigenen MOB-Position, bis Sie MOB beenden.',
+  correct: 'Position korrigieren',
   delete: 'Position löschen',
   deleted: 'Position gelöscht',
 };

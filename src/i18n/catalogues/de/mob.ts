@@ -4,6 +4,7 @@ export const mob: Translation<'mob'> = {
   title: 'Mensch über Bord',
   short: 'MOB',
   hold: '%{seconds}\u00a0s halten, um die Position zu markieren',
+  holdLonger: '%{seconds}\u00a0s gedrückt halten',
   holdLabel: 'Mensch über Bord: zum Auslösen gedrückt halten',
   open: 'Mensch über Bord anzeigen',
   since: 'Im Wasser seit %{time}',
@@ -18,6 +19,10 @@ export const mob: Translation<'mob'> = {
   },
   stale: 'Veraltete Position: %{duration} vor dem Alarm ermittelt.',
   late: 'Verspätete Position: %{duration} nach dem Alarm ermittelt.',
+  brief: {
+    stale: 'Alte Position: %{duration} vorher',
+    late: 'Späte Position: %{duration} danach',
+  },
   awaitingFix: 'Noch keine Position. Die erste wird markiert.',
   boatUnknown: 'Die eigene Position ist unbekannt. Person im Blick behalten.',
   manoeuvre: {

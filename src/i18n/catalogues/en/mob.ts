@@ -2,6 +2,7 @@ export const mob = {
   title: 'Man overboard',
   short: 'MOB',
   hold: 'Hold for %{seconds}\u00a0s to mark the position',
+  holdLonger: 'Hold for %{seconds}\u00a0s',
   holdLabel: 'Man overboard: hold to raise the alarm',
   open: 'Show man overboard',
   since: 'In the water since %{time}',
@@ -16,6 +17,10 @@ export const mob = {
   },
   stale: 'Old position: the last fix came %{duration} before the alarm.',
   late: 'Late position: the first fix came %{duration} after the alarm.',
+  brief: {
+    stale: 'Old position: %{duration} before',
+    late: 'Late position: %{duration} after',
+  },
   awaitingFix: 'No position yet. The first fix will be marked.',
   boatUnknown: 'The boat’s position is unknown. Keep the person in sight.',
   manoeuvre: {

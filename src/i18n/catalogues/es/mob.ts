@@ -4,6 +4,7 @@ export const mob: Translation<'mob'> = {
   title: 'Hombre al agua',
   short: 'MOB',
   hold: 'Mantén pulsado %{seconds}\u00a0s para marcar la posición',
+  holdLonger: 'Mantén pulsado %{seconds}\u00a0s',
   holdLabel: 'Hombre al agua: mantén pulsado para dar la alarma',
   open: 'Ver hombre al agua',
   since: 'En el agua desde las %{time}',
@@ -17,6 +18,10 @@ export const mob: Translation<'mob'> = {
   },
   stale: 'Posición antigua: se tomó %{duration} antes de la alarma.',
   late: 'Posición tardía: se tomó %{duration} después de la alarma.',
+  brief: {
+    stale: 'Posición de %{duration} antes',
+    late: 'Posición de %{duration} después',
+  },
   awaitingFix: 'Aún no hay posición. Se marcará la primera.',
   boatUnknown: 'Se desconoce la posición del barco. No perder de vista a la persona.',
   manoeuvre: {

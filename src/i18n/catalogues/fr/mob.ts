@@ -4,6 +4,7 @@ export const mob: Translation<'mob'> = {
   title: 'Homme à la mer',
   short: 'MOB',
   hold: 'Maintenez %{seconds}\u00a0s pour marquer la position',
+  holdLonger: 'Maintenez %{seconds}\u00a0s',
   holdLabel: 'Homme à la mer\u00a0: maintenez pour donner l’alarme',
   open: 'Afficher l’homme à la mer',
   since: 'Chute à l’eau à %{time}',
@@ -17,6 +18,10 @@ export const mob: Translation<'mob'> = {
   },
   stale: 'Position ancienne\u00a0: relevée %{duration} avant l’alarme.',
   late: 'Position tardive\u00a0: relevée %{duration} après l’alarme.',
+  brief: {
+    stale: 'Position prise %{duration} avant',
+    late: 'Position prise %{duration} après',
+  },
   awaitingFix: 'Pas encore de position. La première sera marquée.',
   boatUnknown: 'La position du bateau est inconnue. Ne pas quitter la personne des yeux.',
   manoeuvre: {

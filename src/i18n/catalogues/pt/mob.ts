@@ -4,6 +4,7 @@ export const mob: Translation<'mob'> = {
   title: 'Homem ao mar',
   short: 'MOB',
   hold: 'Mantenha premido %{seconds}\u00a0s para marcar a posição',
+  holdLonger: 'Prima durante %{seconds}\u00a0s',
   holdLabel: 'Homem ao mar: mantenha premido para dar o alarme',
   open: 'Ver homem ao mar',
   since: 'Na água desde as %{time}',
@@ -17,6 +18,10 @@ export const mob: Translation<'mob'> = {
   },
   stale: 'Posição antiga: foi obtida %{duration} antes do alarme.',
   late: 'Posição tardia: foi obtida %{duration} depois do alarme.',
+  brief: {
+    stale: 'Posição de %{duration} antes',
+    late: 'Posição de %{duration} depois',
+  },
   awaitingFix: 'Ainda sem posição. A primeira será marcada.',
   boatUnknown: 'A posição do barco é desconhecida. Não perder a pessoa de vista.',
   manoeuvre: {
