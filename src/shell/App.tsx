@@ -11,6 +11,7 @@ import { useWording } from '../hooks/useWording';
 import { AppNavigation } from '../navigation/AppNavigation';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { ThemeProvider, type PaletteName } from '../theme';
+import { TapShield } from '../ui';
 import { NightDimming } from './NightDimming';
 import { usePageLanguage } from './usePageLanguage';
 
@@ -37,16 +38,18 @@ export function App({ overlay: Overlay }: Props): ReactNode {
         hidden={palette === 'night'}
         style={palette === 'day' && !sounding ? 'dark' : 'light'}
       />
-      <CrashGuard frame={AlarmFrame}>
-        {firstRunDone ? (
-          <AppNavigation />
-        ) : (
-          <AlarmFrame>
-            <FirstRunScreen />
-          </AlarmFrame>
-        )}
-        {Overlay && <Overlay />}
-      </CrashGuard>
+      <TapShield>
+        <CrashGuard frame={AlarmFrame}>
+          {firstRunDone ? (
+            <AppNavigation />
+          ) : (
+            <AlarmFrame>
+              <FirstRunScreen />
+            </AlarmFrame>
+          )}
+          {Overlay && <Overlay />}
+        </CrashGuard>
+      </TapShield>
       <NightDimming />
     </ThemeProvider>
   );

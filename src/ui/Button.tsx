@@ -24,6 +24,8 @@ type Props = {
   icon?: IconName;
   /** Taller, for what is pressed in a hurry. */
   hurried?: boolean;
+  /** Each of several quick taps counts. */
+  immediate?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;

@@ -15,6 +15,8 @@ type Props = {
   floating?: boolean;
   /** Makes it a switch, drawn in the accent colour while on. */
   checked?: boolean;
+  /** Each of several quick taps counts. */
+  immediate?: boolean;
   disabled?: boolean;
   testID?: string;
 };

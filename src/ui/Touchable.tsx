@@ -1,18 +1,23 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useRef, type KeyboardEvent, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type Role,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 import { touch } from '../theme';
+import { isShielded, shieldTap } from './TapShield';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
+  /** For steppers and zoom, where each of several quick taps is meant. */
+  immediate?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -23,10 +28,21 @@ const TOGGLE_ROLES: Role[] = ['switch', 'radio', 'checkbox'];
 export function Touchable({
   role = 'button',
   disabled,
+  immediate,
   onPress,
   style,
   ...rest
 }: Props): ReactNode {
+  const view = useRef<View>(null);
+
+  function pressOnce(event?: GestureResponderEvent): void {
+    if (event && !immediate) {
+      if (isShielded(event.nativeEvent)) return;
+      shieldTap(event.nativeEvent, view.current?.getBoundingClientRect());
+    }
+    onPress();
+  }
+
   function toggleOnSpace(event: KeyboardEvent): void {
     if (event.key !== ' ' || disabled || !TOGGLE_ROLES.includes(role)) return;
     event.preventDefault();
@@ -39,7 +55,8 @@ export function Touchable({
       {...Platform.select({ web: { onKeyDown: toggleOnSpace } as object })}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={pressOnce}
+      ref={view}
       style={({ pressed }) => [
         styles.target,
         style,

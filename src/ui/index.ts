@@ -48,6 +48,7 @@ export { Slider, SliderTrack } from './Slider';
 export { Split } from './Split';
 export { steppedByKeys } from './steppedByKeys';
 export { SwitchRow } from './SwitchRow';
+export { TapShield } from './TapShield';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useShrinkToFit } from './useShrinkToFit';

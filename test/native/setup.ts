@@ -6,3 +6,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Every view has this on a phone, but the preset's stand-ins lack it.
+jest.requireActual(
+  '@react-native/jest-preset/jest/MockNativeMethods',
+).default.getBoundingClientRect = () => ({ left: 0, top: 0, right: 360, bottom: 740 });

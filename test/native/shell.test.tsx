@@ -6,6 +6,9 @@ import { fakeDevice } from '../fakes/device';
 
 let mockBroken = null;
 
+// The navigator's timers would otherwise change its state between two steps of a test.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -70,6 +70,7 @@ export function ChartControls({ camera, buttons, withWind = false, children }: P
             <IconButton
               key={words}
               floating
+              immediate
               {...button}
               label={t(words)}
               onPress={() => camera.current?.zoomBy(levels)}

@@ -30,6 +30,7 @@ function Steps({ id, folderId, siblingIds }: StepsProps): ReactNode {
       </Text>
       <IconButton
         floating
+        immediate
         icon="arrow-up"
         label={t('library.move.up')}
         disabled={index === 0}
@@ -37,6 +38,7 @@ function Steps({ id, folderId, siblingIds }: StepsProps): ReactNode {
       />
       <IconButton
         floating
+        immediate
         icon="arrow-down"
         label={t('library.move.down')}
         disabled={index === siblingIds.length - 1}

@@ -78,7 +78,15 @@ export const RouteChart = memo(function RouteChart({
           ...ruler.buttons,
           fit,
           ...(undo
-            ? [{ ...undo, icon: 'undo', label: t('common.undo'), disabled: !canUndo } as const]
+            ? [
+                {
+                  ...undo,
+                  icon: 'undo',
+                  immediate: true,
+                  label: t('common.undo'),
+                  disabled: !canUndo,
+                } as const,
+              ]
             : []),
         ]}
       >

@@ -44,6 +44,7 @@ export function RulerCard({ points, onRemoveLast }: Props): ReactNode {
           )}
         </View>
         <IconButton
+          immediate
           icon="backspace-outline"
           label={t('desktop.ruler.removeLast')}
           disabled={!from}

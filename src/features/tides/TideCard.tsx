@@ -58,6 +58,7 @@ export function TideCard({ tide, place, gates, days }: Props): ReactNode {
       />
       <View style={styles.stepper}>
         <IconButton
+          immediate
           icon="chevron-left"
           label={t('tides.earlier')}
           disabled={days.shift === 0}
@@ -70,6 +71,7 @@ export function TideCard({ tide, place, gates, days }: Props): ReactNode {
           )}
         </Text>
         <IconButton
+          immediate
           icon="chevron-right"
           label={t('tides.later')}
           disabled={!days.hasLater}

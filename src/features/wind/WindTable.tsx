@@ -38,12 +38,14 @@ export function WindTable({ readings, lat, nowMs }: Props): ReactNode {
           {format.date(rows[0].utcMs)}
         </Text>
         <IconButton
+          immediate
           icon="chevron-left"
           label={t('wind.earlier')}
           disabled={page === 0}
           onPress={() => setPage(page - 1)}
         />
         <IconButton
+          immediate
           icon="chevron-right"
           label={t('wind.later')}
           disabled={page === pages.length - 1}

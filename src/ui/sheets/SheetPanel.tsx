@@ -1,4 +1,4 @@
-import { useContext, useRef, useState, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { radius, space, useTheme, widths } from '../../theme';
 import { Footer } from '../Footer';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoider } from '../KeyboardAvoider';
+import { shieldLastTouch, shieldTap } from '../TapShield';
 import { Text } from '../Text';
 import { Layer } from './Layer';
 import { useCovered } from './sheetStack';
@@ -43,6 +44,7 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
   const heading = useRef<View>(null);
   useBorrowedFocus(heading);
   useDismissKey(!covered, onClose);
+  useLayoutEffect(shieldLastTouch, []);
 
   const shape = atBottom
     ? [styles.bottomSheet, { paddingBottom: insets.bottom }]
@@ -52,7 +54,10 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
     <Layer covered={covered} style={StyleSheet.absoluteFill}>
       <View
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={({ nativeEvent }) => {
+          shieldTap(nativeEvent);
+          onClose();
+        }}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoider>
