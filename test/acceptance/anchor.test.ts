@@ -1,4 +1,5 @@
 import { shifted } from '../../src/lib/anchor/swing';
+import { goToPlace } from '../../src/lib/route/goTo';
 import { launch } from '../fakes/app';
 
 const ORIGIN = { lat: 0, lon: 0 };
@@ -152,12 +153,7 @@ test('position lost sounds again two minutes after each acknowledgement, until a
 test('under way, position lost sounds only once', async () => {
   const app = await launch();
   app.fix();
-  app.helm.activate(
-    app.saveRoute([
-      [0, 0],
-      [0, 1],
-    ]),
-  );
+  app.helm.goTo(goToPlace({ ...north(5000), id: null, name: null }));
   app.wait(31);
   app.acknowledgeAll();
   app.wait(300);

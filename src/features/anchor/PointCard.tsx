@@ -30,6 +30,7 @@ export function PointCard({ point, onMove }: Props): ReactNode {
           <IconButton
             key={way}
             floating
+            immediate
             icon={icon}
             label={t(`anchor.point.${way}`)}
             onPress={() => onMove(shifted(point, towardsDeg, STEP_M))}

@@ -29,6 +29,7 @@ export function RadiusCard({ draft: { radiusM, setRadius } }: Props): ReactNode 
         </View>
         <IconButton
           floating
+          immediate
           icon="minus"
           label={t('anchor.radius.less')}
           disabled={radiusM <= MIN_RADIUS_M}
@@ -36,6 +37,7 @@ export function RadiusCard({ draft: { radiusM, setRadius } }: Props): ReactNode 
         />
         <IconButton
           floating
+          immediate
           icon="plus"
           label={t('anchor.radius.more')}
           disabled={radiusM >= MAX_RADIUS_M}
