@@ -12,6 +12,7 @@ type Particulars = { callSign?: string; shipType?: number };
 export type AisBroadcast = { mmsi: string } & (
   | ({ type: 1; navStatus?: number } & Motion)
   | ({ type: 5; name: string } & Particulars)
+  | ({ type: 9; sogKn: number; cogDeg: number } & Position)
   | { type: 14; text: string }
   | ({ type: 18 } & Motion)
   | ({ type: 21; name: string; aidType?: number } & Position)
@@ -59,6 +60,15 @@ function bodyBits(message: AisBroadcast): string[] {
         textBits(message.name, 20),
         bits(message.shipType ?? 0, 8),
         bits(0, 184),
+      ];
+    case 9:
+      return [
+        bits(4095, 12),
+        bits(message.sogKn, 10),
+        positionBits(message),
+        bits(message.cogDeg * 10, 12),
+        NO_TIMESTAMP,
+        bits(0, 34),
       ];
     case 14:
       return [bits(0, 2), textBits(message.text)];

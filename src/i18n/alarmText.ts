@@ -1,10 +1,13 @@
 import type { Beacon } from '../../contract/records';
 import { beaconKind } from '../lib/ais/beacon';
+import type { Target } from '../lib/ais/target';
 import type { Alarm } from '../lib/alarms/alarm';
+import { joined } from './joined';
+import { whereText } from './whereText';
 import type { Wording } from './wording';
 
-/** The fact, then its figures. */
-export type AlarmText = { title: string; figures: string[] };
+/** The fact, where to look, and its figures. */
+export type AlarmText = { title: string; where?: string; figures: string[] };
 
 /** "MOB beacon 972 123 456". */
 export function beaconName(mmsi: string, { t, format }: Wording): string {
@@ -18,31 +21,39 @@ export function beaconTitle({ mmsi, test }: Beacon, wording: Wording): string {
   });
 }
 
+/** Null while the beacon is sending. */
+export function silenceText(
+  { silentMs }: Pick<Target, 'silentMs'>,
+  { t, format }: Wording,
+): string | null {
+  return silentMs === null ? null : t('alarms.beaconSilent', { age: format.age(silentMs) });
+}
+
 export function alarmText({ cause, over }: Alarm, wording: Wording): AlarmText {
   const { t, format } = wording;
-  const range = (rangeNm: number | null): string[] =>
-    rangeNm === null ? [] : [t('alarms.range', { distance: format.shortDistance(rangeNm).text })];
 
   switch (cause.kind) {
     case 'mob':
       return { title: t('mob.title'), figures: [] };
-    case 'distress': {
-      const title = beaconTitle(cause, wording);
-      if (over) return { title, figures: [t('alarms.beaconSilent')] };
-      if (cause.bearingDeg === null) return { title, figures: [] };
-      const bearing = t('alarms.bearing', { bearing: format.bearing(cause.bearingDeg).text });
-      return { title, figures: [bearing, ...range(cause.rangeNm)] };
-    }
-    case 'collision': {
-      const name = cause.name ?? format.mmsi(cause.mmsi);
-      const title = t(cause.closeQuarters ? 'alarms.closeQuarters' : 'alarms.collision', { name });
-      if (over) return { title, figures: [t('alarms.collisionOver')] };
-      if (cause.cpaNm === null) return { title, figures: range(cause.rangeNm) };
-      const cpa = t('alarms.cpa', { distance: format.distance(cause.cpaNm, 1).text });
+    case 'distress':
       return {
-        title,
-        figures: [cpa, t('alarms.tcpa', { time: format.minutes(cause.tcpaMin).text })],
+        title: beaconTitle(cause, wording),
+        where: joined(whereText(cause, null, wording), silenceText(cause, wording)),
+        figures: [],
       };
+    case 'collision': {
+      const stage = cause.closeQuarters
+        ? 'closeQuarters'
+        : cause.clearing
+          ? 'clearing'
+          : 'collision';
+      const title = t(`alarms.${stage}`, { name: cause.name ?? format.mmsi(cause.mmsi) });
+      if (over) return { title, figures: [t('alarms.collisionOver')] };
+      const where = whereText(cause, cause.passes, wording) ?? t('ais.standing.unjudged');
+      if (cause.cpaNm === null) return { title, where, figures: [] };
+      const cpa = t('alarms.cpa', { distance: format.distance(cause.cpaNm, 1).text });
+      const tcpa = t('alarms.tcpa', { time: format.minutes(cause.tcpaMin).text });
+      return { title, where, figures: [cpa, tcpa] };
     }
     case 'anchor': {
       const away = t('alarms.fromAnchor', { distance: format.length(cause.distanceM).text });

@@ -25,6 +25,12 @@ const aisLimitsSchema = z.object({
 });
 export type AisLimits = z.infer<typeof aisLimitsSchema>;
 
+export const AIS_PRESETS = {
+  offshore: { cpaNm: 1, tcpaMin: 30 },
+  standard: { cpaNm: 0.5, tcpaMin: 15 },
+  closeWaters: { cpaNm: 0.2, tcpaMin: 6 },
+} satisfies Record<string, AisLimits>;
+
 /** A tile server that the skipper has put in place of the build's. */
 export const ownSourceSchema = z.object({
   template: z.string().min(1).max(2000),
@@ -68,5 +74,5 @@ export const DEFAULT_SETTINGS: Settings = {
   ownSources: { base: null, seamarks: null },
   gatewayOn: false,
   gateway: { protocol: 'tcp', host: '', port: 10110 },
-  aisLimits: { cpaNm: 0.5, tcpaMin: 15 },
+  aisLimits: AIS_PRESETS.standard,
 };

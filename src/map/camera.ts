@@ -15,6 +15,8 @@ const FARTHEST_USEFUL_ZOOM = 5;
 const CLOSE_ZOOM = 14;
 /** Clear of the pills, the button column, the scale and the attribution. */
 const CONTROLS_PADDING: Padding = { top: 84, right: 96, bottom: 56, left: 48 };
+/** A symbol with its ring. */
+const EDGE_PX = 32;
 const GLIDE_MS = 300;
 const ZOOM_NOISE = 0.01;
 const PAN_NOISE_PX = 4;
@@ -26,6 +28,8 @@ export type ChartCamera = {
   centre(position: LatLon): void;
   closeIn(position: LatLon): void;
   zoomBy(levels: number): void;
+  /** When the chart shrinks, it zooms out rather than lose one of these from view. */
+  keepInView(points: () => readonly LatLon[]): Stop;
 };
 
 export type CameraState = { viewpoint: Viewpoint; size: Size | null; moving: boolean };
@@ -59,6 +63,7 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
   let gestureFrom: Viewpoint | null = null;
   let followed: LatLon | null = null;
   let aheadDeg: number | null = null;
+  let kept: (() => readonly LatLon[]) | null = null;
   let move: Mover | null = null;
   let panListener: (() => void) | null = null;
 
@@ -83,6 +88,23 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
     const view = { centre: followed ?? goal.centre, zoom };
     if (!followed || aheadDeg === null || !shownSize) return view;
     return { centre: centreAhead(view, aheadDeg, shownSize), zoom };
+  }
+
+  function shows(
+    point: LatLon,
+    view: Viewpoint,
+    { width, height }: Size,
+    marginPx: number,
+  ): boolean {
+    const { x, y } = offsetOf(view, point);
+    return Math.abs(x) <= width / 2 - marginPx && Math.abs(y) <= height / 2 - marginPx;
+  }
+
+  function zoomAfterResize(from: Size, to: Size): number {
+    const share = Math.min(1, to.width / from.width, to.height / from.height);
+    const isLost = (point: LatLon): boolean =>
+      shows(point, goal, from, 0) && !shows(point, viewAt(goal.zoom), to, EDGE_PX);
+    return kept?.().some(isLost) ? Math.max(MIN_ZOOM, goal.zoom + Math.log2(share)) : goal.zoom;
   }
 
   function endGesture(from: Viewpoint, to: Viewpoint): void {
@@ -113,6 +135,10 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
       zoomChosen = true;
       go(viewAt(clamp(goal.zoom + levels, MIN_ZOOM, MAX_ZOOM)), GLIDE_MS);
     },
+    keepInView(points) {
+      kept = points;
+      return () => (kept = null);
+    },
     follow(position, courseDeg = null) {
       const starting = followed === null;
       const turned = courseDeg !== aheadDeg;
@@ -129,11 +155,13 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
       return () => (panListener = null);
     },
     resize(size) {
+      const before = shownSize;
       // A browser lays a hidden screen out at no size.
       shownSize = size.width > 0 && size.height > 0 ? size : null;
       if (!shownSize) return;
+      const zoom = before ? zoomAfterResize(before, size) : goal.zoom;
       if (waitingFit) waitingFit();
-      else if (followed && !gestureFrom) go(viewAt(goal.zoom), 0);
+      else if ((followed || zoom !== goal.zoom) && !gestureFrom) go(viewAt(zoom), 0);
       state.setState({ size });
     },
     attach(mover) {

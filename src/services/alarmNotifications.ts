@@ -19,12 +19,12 @@ export function startAlarmNotifications(
     alarms.state.getState().alarms.filter((alarm) => !alarm.acknowledged);
 
   function show(alarm: Alarm): void {
-    const { title, figures } = alarmText(alarm, wording.state.getState());
+    const { title, where, figures } = alarmText(alarm, wording.state.getState());
     shown.add(alarm.key);
     shownAt = clock.monotonic();
     notifications.show(
       alarm.key,
-      { title, body: joined(...figures) },
+      { title, body: joined(where, ...figures) },
       ALARM_SOUNDS[alarm.cause.kind].tone,
     );
   }

@@ -6,6 +6,7 @@ export type Announcement =
   | { kind: 'arrived'; name: string | null }
   | { kind: 'harbourModeEnded' }
   | { kind: 'howToRestart' }
+  | { kind: 'gatewayBack' }
   | { kind: 'fuelEstimated'; litres: number };
 
 export type Announcements = Signal<Announcement>;

@@ -1,20 +1,30 @@
-import type { AlarmCause } from '../lib/alarms/alarm';
+import type { CollisionCause } from '../lib/alarms/alarm';
+import { approachOf, motionOf, type Motion } from '../lib/ais/approach';
 import { isSilencedInHarbour, type Situation } from '../lib/ais/judge';
 import type { Target } from '../lib/ais/target';
 import type { Alarms } from './alarms';
 
 /** A yacht yaws, so one ship drifts in and out of the limits dozens of times in one encounter. */
 const REARM_MS = 120_000;
+/** Farther beyond the CPA limit than a ship's own yawing takes it. */
+const WELL_CLEAR_NM = 0.75;
 const CLOSE_QUARTERS_NM = 0.1;
 const CLOSE_QUARTERS_MIN = 3;
 
 export type CollisionWatch = {
   /** Sounds if it must. Gives the present figures while the target's alarm stands. */
-  review(target: Target, situation: Situation): AlarmCause | null;
+  review(target: Target, situation: Situation): CollisionCause | null;
   forget(mmsi: string): void;
 };
 
-type Standing = { insideAt: number; wasClose: boolean; soundedAgain: boolean };
+type Standing = {
+  insideAt: number;
+  /** The own boat when the ship was last inside the limits. */
+  ownThen: Motion;
+  turnedClear: boolean;
+  wasClose: boolean;
+  soundedAgain: boolean;
+};
 
 export function createCollisionWatch(alarms: Alarms): CollisionWatch {
   const standing = new Map<string, Standing>();
@@ -23,15 +33,22 @@ export function createCollisionWatch(alarms: Alarms): CollisionWatch {
     if (standing.delete(mmsi)) alarms.clear({ kind: 'collision', mmsi });
   }
 
-  function review(target: Target, { at, own, harbourMode }: Situation): AlarmCause | null {
+  function review(target: Target, situation: Situation): CollisionCause | null {
+    const { at, own, limits, harbourMode } = situation;
     const { mmsi, dangerous } = target;
     const alarm = standing.get(mmsi);
-    if (!alarm) {
-      if (!dangerous) return null;
-      standing.set(mmsi, { insideAt: at, wasClose: isClose(target), soundedAgain: false });
+    if (own && dangerous && (!alarm || alarm.turnedClear)) {
+      standing.set(mmsi, {
+        insideAt: at,
+        ownThen: own,
+        turnedClear: false,
+        wasClose: isClose(target),
+        soundedAgain: false,
+      });
       alarms.raise(causeOf(target, false));
       return null;
     }
+    if (!alarm) return null;
     if (harbourMode && isSilencedInHarbour(target)) {
       standing.delete(mmsi);
       alarms.dismiss({ kind: 'collision', mmsi });
@@ -42,6 +59,13 @@ export function createCollisionWatch(alarms: Alarms): CollisionWatch {
     if (at - alarm.insideAt >= REARM_MS) {
       forget(mmsi);
       return null;
+    }
+    if (own && dangerous) alarm.ownThen = own;
+    else if (own) {
+      // On our former course too, so that our own yaw or turn is not taken for the ship's.
+      const unturned = { ...alarm.ownThen, lat: own.lat, lon: own.lon };
+      const clearNm = limits.cpaNm + WELL_CLEAR_NM;
+      alarm.turnedClear ||= [own, unturned].every((boat) => staysBeyond(clearNm, boat, target));
     }
     if (!alarm.wasClose && isClose(target)) {
       alarm.wasClose = alarm.soundedAgain = true;
@@ -59,9 +83,27 @@ function isClose({ cpaNm, tcpaMin }: Target): boolean {
   );
 }
 
-function causeOf(
-  { mmsi, name, rangeNm, cpaNm, tcpaMin }: Target,
-  closeQuarters: boolean,
-): AlarmCause {
-  return { kind: 'collision', mmsi, name, closeQuarters, rangeNm, cpaNm, tcpaMin };
+function staysBeyond(clearNm: number, own: Motion, { position, sogKn, cogDeg }: Target): boolean {
+  const motion = position && motionOf(position, sogKn, cogDeg, own.at);
+  if (!motion || motion.uncertain) return false;
+  const { cpaNm, rangeNm } = approachOf(own, motion);
+  return (cpaNm ?? rangeNm) >= clearNm;
+}
+
+function causeOf(target: Target, closeQuarters: boolean): CollisionCause {
+  const { mmsi, name, rangeNm, bearingDeg, sector, cpaNm, tcpaMin } = target;
+  return {
+    kind: 'collision',
+    mmsi,
+    name,
+    closeQuarters,
+    clearing: rangeNm !== null && !target.dangerous && !closeQuarters,
+    lyingStill: isSilencedInHarbour(target) && !target.drifting,
+    rangeNm,
+    bearingDeg,
+    sector,
+    cpaNm,
+    tcpaMin,
+    passes: target.encounter && target.encounter.passes,
+  };
 }

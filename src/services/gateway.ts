@@ -1,6 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import {
+  afterData,
+  alarmingSilenceMs,
+  GATEWAY_LOST_MS,
+  type Delivery,
+} from '../lib/alarms/gatewaySilence';
 import { SECOND_MS } from '../lib/measures';
 import { isUsableAddress } from '../lib/nmea/address';
 import type { Message } from '../lib/nmea/messages';
@@ -13,10 +19,7 @@ import type { Lookout } from './lookout';
 import type { Position } from './position';
 import type { Sounder } from './sounder';
 
-const LOST_AFTER_MS = 10 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
-/** A receiver without GPS falls silent between a lone ship's reports, and must not sound each time. */
-const REARM_MS = 10 * SECOND_MS;
 
 /** `connected` means that sentences arrive, not merely that a socket is open. */
 export type GatewayStatus = 'unsupported' | 'off' | 'connecting' | 'connected' | 'lost';
@@ -25,7 +28,7 @@ export type GatewayLink = { state: Readable<{ status: GatewayStatus }> };
 
 /** Keeps one connection to the gateway in the settings, and hands on what it says. */
 export function startGateway(
-  { device: { clock, gateway }, stores: { settings }, pulse, alarms }: Base,
+  { device: { clock, gateway }, stores: { settings }, pulse, alarms, announcements }: Base,
   position: Position,
   lookout: Lookout,
   sounder: Sounder,
@@ -40,30 +43,38 @@ export function startGateway(
   let open = false;
   let triedAt = 0;
   let heardAt = 0;
-  let armedAt = 0;
+  let delivery: Delivery | null = null;
+  let instrumentsAt = -Infinity;
   let hasSounded = false;
 
   function hear(): void {
     heardAt = clock.monotonic();
     const { status } = state.getState();
+    const withInstruments = heardAt - instrumentsAt < GATEWAY_LOST_MS;
+    // The next ship after a quiet spell is no news.
+    const isBack = status === 'lost' && (hasSounded || withInstruments || !delivery);
+    delivery = afterData(delivery, heardAt, status === 'lost', withInstruments);
     if (status === 'connected') return;
-    armedAt = heardAt + (status === 'lost' && hasSounded ? REARM_MS : 0);
+    hasSounded = false;
     alarms.clear({ kind: 'gatewayLost' });
     state.setState({ status: 'connected' });
+    if (isBack) announcements.emit({ kind: 'gatewayBack' });
   }
 
-  function lose(): void {
-    const { status } = state.getState();
-    if (status === 'lost') return;
+  function lose(silenceMs: number): void {
+    const wasLost = state.getState().status === 'lost';
     // One that never answered gets the banner but no sound: the skipper may be at home.
-    const sounds = status === 'connected' && heardAt >= armedAt;
-    hasSounded ||= sounds;
-    if (sounds) alarms.raise({ kind: 'gatewayLost' });
-    else alarms.show([{ kind: 'gatewayLost' }]);
-    state.setState({ status: 'lost' });
+    if (delivery && !hasSounded && silenceMs >= alarmingSilenceMs(delivery)) {
+      hasSounded = true;
+      alarms.raise({ kind: 'gatewayLost' });
+    } else if (!wasLost) {
+      alarms.show([{ kind: 'gatewayLost' }]);
+    }
+    if (!wasLost) state.setState({ status: 'lost' });
   }
 
   function onMessage(message: Message): void {
+    if (message.kind !== 'ais') instrumentsAt = clock.monotonic();
     if (message.kind === 'ais') lookout.receive(message);
     else if (message.kind === 'depth') sounder.receive(message);
     else position.fromGateway(message);
@@ -89,17 +100,20 @@ export function startGateway(
     if (shallow(wanted, address)) return;
     address = wanted;
     heardAt = clock.monotonic();
+    delivery = null;
+    hasSounded = false;
     alarms.dismiss({ kind: 'gatewayLost' });
     state.setState({ status: address ? 'connecting' : 'off' });
-    if (address) connect(address);
-    else close();
+    if (address) return connect(address);
+    close();
+    lookout.dropTargets();
   }
 
   pulse.onBeat(() => {
     if (!address) return;
     const at = clock.monotonic();
-    const silent = at - heardAt >= LOST_AFTER_MS;
-    if (silent) lose();
+    const silent = at - heardAt >= GATEWAY_LOST_MS;
+    if (silent) lose(at - heardAt);
     // A silent socket is replaced too: when WiFi drops, TCP can look open for many minutes.
     if ((silent || !open) && at - triedAt >= RETRY_MS) connect(address);
   });

@@ -1,17 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Mark } from '../../contract/records';
 import { motionOf, project } from '../lib/ais/approach';
 import { isFromBeacon } from '../lib/ais/beacon';
-import { FORGET_TARGET_MS, hear, newContact, type Contact } from '../lib/ais/contact';
+import { FORGET_TARGET_MS, hear, newContact, reviveBeacon, type Contact } from '../lib/ais/contact';
 import { judge, type Situation } from '../lib/ais/judge';
-import { farthestHarmless, MAX_TARGETS, rankByDanger } from '../lib/ais/rank';
+import { farthestHarmless, inFormerOrder, MAX_TARGETS, rankByDanger } from '../lib/ais/rank';
+import { nextGap } from '../lib/ais/rest';
 import type { Target } from '../lib/ais/target';
 import { afterVdo, ownMmsi, type Transponder } from '../lib/ais/transponder';
 import type { AlarmCause } from '../lib/alarms/alarm';
 import type { AisMessage } from '../lib/nmea/messages';
 import type { Readable } from '../store/readable';
 import type { Base } from './base';
-import { createBeaconWatch, distressCause } from './beaconWatch';
+import { beaconMarkId, createBeaconWatch, distressCause } from './beaconWatch';
 import { createCollisionWatch } from './collisionWatch';
 import type { Logbook } from './logbook';
 import type { Position } from './position';
@@ -26,7 +28,15 @@ export type Lookout = {
   state: Readable<LookoutState>;
   receive(message: AisMessage): void;
   select(mmsi: string | null): void;
+  /** The mark by which to steer to a beacon. It comes back if it was deleted. */
+  markBeacon(mmsi: string): Mark | null;
+  /** Nothing more will be heard. Only a beacon that nobody has acknowledged stays. */
+  dropTargets(): void;
 };
+
+function isExpired({ heardAt }: Contact, { at }: Situation): boolean {
+  return at - heardAt >= FORGET_TARGET_MS;
+}
 
 export function createLookout(base: Base, position: Position, logbook: Logbook): Lookout {
   const {
@@ -63,11 +73,23 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
     beacons.forget(mmsi);
   }
 
-  /** Our own echo may have been taken for a ship before its MMSI was known. */
-  function disown(mmsi: string | null): void {
-    if (mmsi === null || contacts.get(mmsi)?.kind !== 'ship') return;
+  function drop(mmsi: string): void {
     forget(mmsi);
     alarms.dismiss({ kind: 'collision', mmsi });
+  }
+
+  const isUnacknowledged = ({ mmsi }: Contact): boolean =>
+    beacons.unacknowledged().some((beacon) => beacon.mmsi === mmsi);
+
+  function look(contact: Contact, present: Situation): Target {
+    if (present.own && contact.motion)
+      contact.gap = nextGap(contact.gap, present.own, contact.motion);
+    return judge(contact, present);
+  }
+
+  /** Our own echo may have been taken for a ship before its MMSI was known. */
+  function disown(mmsi: string | null): void {
+    if (mmsi !== null && contacts.get(mmsi)?.kind === 'ship') drop(mmsi);
   }
 
   function hearVdo(vdo: AisMessage): void {
@@ -85,10 +107,12 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
     }
 
     const present = situation();
+    const known = contacts.get(mmsi);
+    if (known && isExpired(known, present)) forget(mmsi);
     const contact = contacts.get(mmsi) ?? newContact(mmsi, present.at);
     contacts.set(mmsi, contact);
-    hear(contact, message, present.at);
-    const target = judge(contact, present);
+    hear(contact, message, present.at, present.now);
+    const target = look(contact, present);
     if (fromBeacon) beacons.hear(target);
     else collisions.review(target, present);
   }
@@ -102,12 +126,16 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
     const causes: AlarmCause[] = [];
     let targets: Target[] = [];
     contacts.forEach((contact) => {
-      if (present.at - contact.heardAt >= FORGET_TARGET_MS) return forget(contact.mmsi);
-      const target = judge(contact, present);
+      if (isExpired(contact, present) && !isUnacknowledged(contact)) return forget(contact.mmsi);
+      const target = look(contact, present);
       const cause =
         target.kind === 'beacon' ? distressCause(target) : collisions.review(target, present);
       if (cause) causes.push(cause);
-      targets.push(target);
+      targets.push(
+        cause?.kind === 'collision'
+          ? { ...target, dangerous: !cause.clearing, clearing: cause.clearing }
+          : target,
+      );
     });
     alarms.show(causes);
 
@@ -115,19 +143,37 @@ export function createLookout(base: Base, position: Position, logbook: Logbook):
       for (const { mmsi } of farthestHarmless(targets, targets.length - MAX_TARGETS)) forget(mmsi);
       targets = targets.filter(({ mmsi }) => contacts.has(mmsi));
     }
+    // Without a fix there are no figures to rank by.
+    if (!present.own) targets = inFormerOrder(targets, state.getState().targets);
     // A ship known only by name has nothing to show yet.
     state.setState({
       targets: rankByDanger(targets.filter((t) => t.position || t.kind === 'beacon')),
     });
   }
 
+  for (const beacon of beacons.unacknowledged()) {
+    const contact = reviveBeacon(beacon, clock);
+    contacts.set(contact.mmsi, contact);
+    beacons.resume(judge(contact, situation()));
+  }
+
   pulse.onBeat(sweep);
+  stores.harbourMode.state.subscribe(sweep);
 
   return {
     state,
     receive,
     select(selectedMmsi) {
       state.setState({ selectedMmsi });
+      sweep();
+    },
+    markBeacon(mmsi) {
+      const contact = contacts.get(mmsi);
+      const renewed = contact && beacons.mark(judge(contact, situation()));
+      return renewed ?? stores.marks.get(beaconMarkId(mmsi)) ?? null;
+    },
+    dropTargets() {
+      for (const contact of contacts.values()) if (!isUnacknowledged(contact)) drop(contact.mmsi);
       sweep();
     },
   };

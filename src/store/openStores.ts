@@ -21,6 +21,7 @@ import {
   type Vessel,
   type WatchSlot,
 } from '../../contract/records';
+import { heardBeaconSchema } from '../lib/ais/beacon';
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { chartPackSchema } from '../lib/charts/pack';
 import { pastFixSchema } from '../lib/fix';
@@ -45,6 +46,7 @@ const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const tidesSchema = z.object({ stored: z.array(storedTideSchema) });
 const weatherPlaceSchema = z.object({ last: placeSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
+const beaconsSchema = z.object({ unacknowledged: z.array(heardBeaconSchema) });
 const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
 /** `leftovers` is set while the tile store may hold tiles that no pack needs. */
@@ -64,6 +66,7 @@ export type Stores = {
   navigation: Document<z.infer<typeof navigationSchema>>;
   goTo: Document<z.infer<typeof goToSchema>>;
   mob: Document<z.infer<typeof mobSchema>>;
+  beacons: Document<z.infer<typeof beaconsSchema>>;
   harbourMode: Document<z.infer<typeof harbourModeSchema>>;
   tides: Document<z.infer<typeof tidesSchema>>;
   weatherPlace: Document<z.infer<typeof weatherPlaceSchema>>;
@@ -96,6 +99,7 @@ export async function openStores(device: Device): Promise<Stores> {
     navigation: openDocument(disk, 'navigation.jsonl', navigationSchema, { passage: null }),
     goTo: openDocument(disk, 'go-to.jsonl', goToSchema, { chosen: null }),
     mob: openDocument(disk, 'mob.jsonl', mobSchema, { event: null }),
+    beacons: openDocument(disk, 'beacons.jsonl', beaconsSchema, { unacknowledged: [] }),
     harbourMode: openDocument(disk, 'harbour-mode.jsonl', harbourModeSchema, {
       on: false,
       origin: null,

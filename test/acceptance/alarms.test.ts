@@ -1,7 +1,7 @@
 import { launch } from '../fakes/app';
 import { launchWithGateway } from '../fakes/watch';
 
-const figures = { closeQuarters: false, rangeNm: 2, cpaNm: 0.2, tcpaMin: 8 };
+const figures = { closeQuarters: false, rangeNm: 2, bearingDeg: 6, cpaNm: 0.2, tcpaMin: 8 };
 const collision = (mmsi, name = null) => ({ kind: 'collision', mmsi, name, ...figures });
 const distress = {
   kind: 'distress',
@@ -39,7 +39,9 @@ test('a notification follows the language without a break in the sound, until ac
   expect(shown()).toEqual([
     {
       title: 'Kollisionsgefahr: NORDLYS',
-      body: expect.stringMatching(/^CPA\s0,2\ssm · TCPA\s8\smin$/),
+      body: expect.stringMatching(
+        /^2,0\ssm entfernt, Peilung 006°rw · CPA\s0,2\ssm · TCPA\s8\smin$/,
+      ),
     },
   ]);
   expect(app.device.sound).toMatchObject({ started: ['collision'], repeating: 'collision' });

@@ -1,3 +1,4 @@
+import { alarmText } from '../../src/i18n/alarmText';
 import { launchWithGateway, withGateway } from '../fakes/watch';
 
 const BEACON = { mmsi: '972123456', lat: 50.7, lon: -1.4, sogKn: 0.2, navStatus: 14 };
@@ -74,4 +75,41 @@ test('after a restart it sounds again but is not logged twice', async () => {
   app.hear(BEACON);
   expect(app.device.sound.repeating).toBe('distress');
   expect(entriesOf(app)).toHaveLength(1);
+});
+
+test('unacknowledged ones outlast restarts with their age, until they are acknowledged', async () => {
+  const first = await launchWithGateway();
+  first.hear(BEACON);
+  first.hear({ type: 14, mmsi: '970000001', text: 'SART ACTIVE' });
+  const app = withGateway(await (await first.restart()).restart(30 * 60));
+  app.wait(1);
+  expect(app.device.sound.repeating).toBe('distress');
+  expect(app.targets()).toMatchObject([{ position: { lat: 50.7 } }, { position: null }]);
+  expect(alarmText(app.shownAlarms()[0], app.wording.state.getState()).where).toMatch(
+    /^Last heard 30\smin ago$/,
+  );
+  expect(entriesOf(app)).toHaveLength(2);
+  app.acknowledgeAll();
+  expect((await app.restart()).shownAlarms()).toEqual([]);
+});
+
+test('a position that comes late, even after a restart, completes the one log entry', async () => {
+  const first = await launchWithGateway();
+  first.hear({ type: 14, mmsi: BEACON.mmsi, text: 'MOB ACTIVE' });
+  const app = withGateway(await first.restart());
+  app.hear(BEACON);
+  app.hear({ ...BEACON, lat: 50.71 });
+  expect(entriesOf(app)).toMatchObject([{ event: { at: { lat: 50.7 } }, corrected: false }]);
+});
+
+test('one whose mark was deleted can be steered to, and is followed', async () => {
+  const app = await launchWithGateway();
+  app.hear(BEACON);
+  app.marks.remove(marksOf(app)[0].id);
+  app.hear({ ...BEACON, lat: 50.71 });
+  expect(marksOf(app)).toEqual([]);
+  app.helm.goTo({ kind: 'distress', to: app.lookout.markBeacon(BEACON.mmsi) });
+  expect(app.helm.state.getState().goTo.to.lat).toBe(50.71);
+  app.hear({ ...BEACON, lat: 50.72 });
+  expect(app.helm.state.getState().goTo.to.lat).toBe(50.72);
 });

@@ -53,6 +53,40 @@ test('10 s of silence sound once, and data clears the banner', async () => {
   app.send(wind);
   expect(app.status()).toBe('connected');
   expect(app.shownAlarms()).toEqual([]);
+  expect(app.announced).toEqual([{ kind: 'gatewayBack' }]);
+});
+
+test.each([[[0, 10, 20]], [[0, 6, 12]], [[0, 9, 18]], [[0, 1, 15]]])(
+  'three yachts heard at seconds %j of every 30 sound once, and a real failure sounds again',
+  async (slots) => {
+    const app = await launchWithGateway();
+    for (let second = 0; second < 3600; second++) {
+      if (slots.includes(second % 30))
+        app.send(aivdm({ type: 18, mmsi: `${235000000 + (second % 30)}`, lat: 50, lon: -1 }));
+      app.wait(1);
+    }
+    expect(app.device.sound.started).toEqual(['warning']);
+    expect(app.announced).toHaveLength(1);
+    expect(app.shownAlarms()).toMatchObject([{ cause: { kind: 'gatewayLost' } }]);
+    app.wait(120);
+    expect(app.raised).toHaveLength(2);
+  },
+);
+
+test('one with a GPS sounds at each loss, once it has delivered for 10 s', async () => {
+  const app = await launchWithGateway();
+  for (const [seconds, sounds] of [
+    [1, 1],
+    [5, 1],
+    [11, 2],
+  ]) {
+    for (let second = 0; second < seconds; second++) {
+      app.send(FIX);
+      app.wait(1);
+    }
+    app.wait(10);
+    expect(app.raised.filter(({ kind }) => kind === 'gatewayLost')).toHaveLength(sounds);
+  }
 });
 
 test('noise is no sign of life', async () => {

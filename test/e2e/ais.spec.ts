@@ -40,6 +40,7 @@ test('check 7: CPA 0.2 NM in 8 minutes sounds and tops the list', async ({
 
   const banner = page.getByTestId('alarm-banner');
   await expect(banner).toContainText(/Risk of collision: NORDLYS.*CPA\s0\.2\sNM.*TCPA\s8\smin/);
+  await expect(banner).toContainText(/2\.0\sNM on the starboard bow/);
   await expect.poll(sounds.repeating).toBe('collision');
   await expect(rows(page)).toHaveText([/NORDLYS/, /OSPREY/]);
   await expect(rows(page).first()).toHaveAccessibleName(/0\.2 nautical miles in 8 minutes/);
@@ -53,6 +54,8 @@ test('check 7: CPA 0.2 NM in 8 minutes sounds and tops the list', async ({
     /Cargo ship.*257\s000\s002/,
   );
   await tap(page, 'Show on chart');
+  await expect(page.getByTestId('target-card')).toContainText('NORDLYS');
+  await page.getByTestId('helm-steer').click({ trial: true });
   await page.getByTestId('pill-ais').click();
   await expect(rows(page)).toHaveCount(2);
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -76,6 +79,12 @@ test('check 8: a 972 beacon sounds, in harbour mode too, and leaves a mark', asy
   await expect.poll(sounds.repeating).toBe('distress');
   await expect(rows(page)).toHaveText([/MOB beacon/, /OSPREY/]);
   await untilStored(page, '"kind":"distress"');
+
+  await page.getByTestId('alarm-subject').click();
+  await expect(page.getByTestId('target-card')).toContainText('Steer to it');
+  await page.getByTestId('alarm-remedy').click();
+  await expect(page.getByTestId('helm')).toContainText(/MOB beacon 972\s000\s003/);
+  await expect.poll(sounds.repeating).toBeNull();
 });
 
 test('a wider CPA limit makes a passing ship a danger', async ({ page }) => {
@@ -89,6 +98,9 @@ test('a wider CPA limit makes a passing ship a danger', async ({ page }) => {
   await tap(page, 'Save');
   await expect(page.getByTestId('ais-gateway')).toContainText(/limits 1\.5\sNM/);
   await expect(page.getByTestId('alarm-banner')).toContainText('OSPREY');
+
+  await page.getByRole('radio', { name: 'Standard' }).click();
+  await expect(page.getByTestId('alarm-banner')).toContainText('Clearing: OSPREY');
 });
 
 test('a pasted address moves the connection to that gateway', async ({ page, gateway }) => {

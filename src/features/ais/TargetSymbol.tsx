@@ -10,6 +10,7 @@ import { targetColor } from './targetWords';
 const OUTLINES = {
   ship: 'M0 -10L6 8L0 5L-6 8Z',
   aid: 'M0 -8L8 0L0 8L-8 0Z',
+  aircraft: 'M0 -9V8M0 -3L-9 2M0 -3L9 2M0 7L-4 9M0 7L4 9',
   beacon: 'M-9 0a9 9 0 1 0 18 0a9 9 0 1 0 -18 0M-6 -6L6 6M6 -6L-6 6',
 };
 /** A ship whose bow points nobody knows where. */
@@ -21,7 +22,8 @@ type Props = { target: Target; at: Pixels };
 export function TargetSymbol({ target, at }: Props): ReactNode {
   const { colors } = useTheme();
   const ink = colors[targetColor(target)];
-  const bowDeg = target.kind === 'ship' ? (target.headingDeg ?? reliableCourseDeg(target)) : 0;
+  const turns = target.kind === 'ship' || target.kind === 'aircraft';
+  const bowDeg = turns ? (target.headingDeg ?? reliableCourseDeg(target)) : 0;
   return (
     <Path
       d={bowDeg === null ? DOT : OUTLINES[target.kind]}

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { STATIONARY_KN } from '../../lib/ais/approach';
+import { space } from '../../theme';
 import { Card, Dot, Note, Row, SwitchRow } from '../../ui';
+import { LimitPresets } from './LimitPresets';
 import { useWatchSummary } from './useWatchSummary';
 
 type Props = { onOpenSettings: () => void };
@@ -30,6 +33,9 @@ export function WatchCards({ onOpenSettings }: Props): ReactNode {
       </Card>
       {count > 0 && !hasFix && <Note tone="warning" text={t('ais.noOwnFix')} />}
       <Card list>
+        <View style={styles.presets}>
+          <LimitPresets />
+        </View>
         <SwitchRow
           title={t('ais.harbourMode.title')}
           subtitle={t('ais.harbourMode.text', { speed: format.speed(STATIONARY_KN).text })}
@@ -40,3 +46,5 @@ export function WatchCards({ onOpenSettings }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ presets: { padding: space.md } });

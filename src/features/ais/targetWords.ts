@@ -1,5 +1,7 @@
-import { beaconName } from '../../i18n/alarmText';
+import { beaconName, silenceText } from '../../i18n/alarmText';
+import { joined } from '../../i18n/joined';
 import type { Wording } from '../../i18n/wording';
+import { beaconKind } from '../../lib/ais/beacon';
 import { shipKindOf, statusOf } from '../../lib/ais/codes';
 import { isLyingStill, standingOf, type Standing } from '../../lib/ais/standing';
 import type { Target } from '../../lib/ais/target';
@@ -9,6 +11,7 @@ const COLORS: Partial<Record<Standing, ColorName>> = {
   distress: 'port',
   danger: 'port',
   test: 'warning',
+  clearing: 'warning',
   lost: 'muted',
 };
 
@@ -18,6 +21,11 @@ export function targetColor(target: Target): ColorName {
 
 export function targetName({ kind, mmsi, name }: Target, wording: Wording): string {
   return kind === 'beacon' ? beaconName(mmsi, wording) : (name ?? wording.format.mmsi(mmsi));
+}
+
+/** For a target of which only the MMSI is left. */
+export function stationName(mmsi: string, wording: Wording): string {
+  return beaconKind(mmsi) ? beaconName(mmsi, wording) : wording.format.mmsi(mmsi);
 }
 
 export function typeWord(target: Target, { t }: Wording): string | null {
@@ -33,7 +41,8 @@ export function statusWord(target: Target, { t }: Wording): string | null {
 /** The one thing most worth knowing, which for a ship without a CPA is why it has none. */
 export function leadingWord(target: Target, wording: Wording): string | null {
   const standing = standingOf(target);
-  if (standing !== 'lost' && isLyingStill(target)) return statusWord(target, wording);
-  const unremarkable = standing === 'closing' || standing === 'unjudged';
-  return unremarkable ? typeWord(target, wording) : wording.t(`ais.standing.${standing}`);
+  if (standing !== 'lost' && standing !== 'danger' && isLyingStill(target))
+    return statusWord(target, wording);
+  if (standing === 'closing' || standing === 'unjudged') return typeWord(target, wording);
+  return joined(wording.t(`ais.standing.${standing}`), silenceText(target, wording));
 }

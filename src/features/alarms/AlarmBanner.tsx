@@ -8,7 +8,9 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { alarmText } from '../../i18n/alarmText';
 import { figureStyles, space, useTheme } from '../../theme';
-import { Button, Icon, Text } from '../../ui';
+import { Button, Icon, Text, Touchable } from '../../ui';
+import { useTargetActions } from '../ais/useTargetActions';
+import { useRemedy } from './useRemedy';
 
 /** The most urgent alarm that nobody has acknowledged. */
 export function AlarmBanner(): ReactNode {
@@ -20,6 +22,8 @@ export function AlarmBanner(): ReactNode {
   const [alarm, ...waiting] = useStore(alarms.state).alarms.filter((each) => !each.acknowledged);
   const text = alarm ? alarmText(alarm, wording) : null;
   const title = text?.title;
+  const remedy = useRemedy(alarm?.cause);
+  const { hasChart, showOnChart } = useTargetActions();
 
   useEffect(() => {
     if (title) AccessibilityInfo.announceForAccessibility(title);
@@ -32,39 +36,69 @@ export function AlarmBanner(): ReactNode {
     paddingLeft: insets.left + (roomy ? space.lg : space.md),
     paddingRight: insets.right + (roomy ? space.md : space.sm),
   };
+  const { cause } = alarm;
+  const words = (
+    <>
+      <View style={styles.fact}>
+        {/* The figures stay outside the alert, or it would be read out anew every second. */}
+        <Text role="alert" variant={navigation === 'rail' ? 'heading' : 'strong'} color="onAlarm">
+          {text.title}
+        </Text>
+        {text.where ? (
+          <Text variant={navigation === 'rail' ? 'strong' : 'caption'} color="onAlarm">
+            {text.where}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.figures, roomy && styles.roomy]}>
+        {text.figures.map((figure, place) => (
+          <Text key={place} color="onAlarm" style={figureStyles[roomy ? 'md' : 'xs']}>
+            {figure}
+          </Text>
+        ))}
+        {waiting.length > 0 && (
+          <Text aria-live="polite" variant="captionStrong" color="onAlarm">
+            {wording.t('shell.moreAlarms', { count: waiting.length })}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+
   return (
     <View testID="alarm-banner" style={[styles.banner, roomy && styles.roomy, ground]}>
       {navigation !== 'tabBar' && <Icon name="alert-outline" size="lg" color="onAlarm" />}
-      <View style={styles.words}>
-        {/* The figures stay outside the alert, or it would be read out anew every second. */}
-        <View role="alert" style={styles.fact}>
-          <Text variant={navigation === 'rail' ? 'heading' : 'strong'} color="onAlarm">
-            {text.title}
-          </Text>
-          {waiting.length > 0 && (
-            <Text variant="caption" color="onAlarm">
-              {wording.t('shell.moreAlarms', { count: waiting.length })}
-            </Text>
-          )}
-        </View>
-        <View style={[styles.figures, roomy && styles.roomy]}>
-          {text.figures.map((figure, place) => (
-            <Text key={place} color="onAlarm" style={figureStyles[roomy ? 'md' : 'xs']}>
-              {figure}
-            </Text>
-          ))}
-        </View>
-      </View>
+      {'mmsi' in cause && hasChart ? (
+        <Touchable
+          accessibilityHint={wording.t('ais.showOnChart')}
+          onPress={() => showOnChart(cause.mmsi)}
+          testID="alarm-subject"
+          style={styles.words}
+        >
+          {words}
+        </Touchable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
       {/* Keyed, so that a press begun on one alarm cannot silence another that takes its place. */}
-      <Button
-        key={alarm.key}
-        hurried
-        variant="onAlarm"
-        label={wording.t('shell.acknowledge')}
-        onPress={() => alarms.acknowledge(alarm.key)}
-        testID="alarm-acknowledge"
-        style={[styles.button, roomy && styles.roomyButton]}
-      />
+      <View key={alarm.key} style={[styles.buttons, navigation === 'tabBar' && styles.stacked]}>
+        {remedy && (
+          <Button
+            {...remedy}
+            variant="onAlarm"
+            testID="alarm-remedy"
+            style={[styles.button, roomy && styles.roomyButton]}
+          />
+        )}
+        <Button
+          hurried
+          variant="onAlarm"
+          label={wording.t('shell.acknowledge')}
+          onPress={() => alarms.acknowledge(alarm.key)}
+          testID="alarm-acknowledge"
+          style={[styles.button, styles.main, roomy && styles.roomyButton]}
+        />
+      </View>
     </View>
   );
 }
@@ -81,12 +115,23 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: space.lg,
   },
   fact: { maxWidth: '100%' },
-  figures: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  figures: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
   roomy: { columnGap: space.lg },
-  button: { maxWidth: '50%', paddingHorizontal: space.sm, borderWidth: 2 },
+  buttons: { maxWidth: '50%', flexDirection: 'row', columnGap: space.sm, rowGap: space.xs },
+  // Acknowledge stays on top, where the finger is used to finding it.
+  stacked: { flexDirection: 'column-reverse' },
+  button: { flexShrink: 1, paddingHorizontal: space.sm },
+  main: { borderWidth: 2 },
   roomyButton: { paddingHorizontal: space.xl },
 });

@@ -15,6 +15,8 @@ function worded(news: Announcement, { t, format }: Wording): string {
       return t('shell.news.harbourModeEnded');
     case 'howToRestart':
       return t('watch.fault.how');
+    case 'gatewayBack':
+      return t('shell.news.gatewayBack');
     case 'fuelEstimated':
       return t('shell.news.fuelEstimated', { volume: format.volume(news.litres).text });
   }

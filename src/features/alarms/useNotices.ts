@@ -69,13 +69,16 @@ function useAcknowledgedAlarms(): Notice[] {
   return useStore(alarms.state)
     .alarms.filter(({ acknowledged, cause }) => acknowledged && cause.kind !== 'mob')
     .map((alarm) => {
-      const { title, figures } = alarmText(alarm, wording);
+      const { title, where, figures } = alarmText(alarm, wording);
+      const clearing = alarm.cause.kind === 'collision' && alarm.cause.clearing;
+      // One line has no room for both.
+      const detail = joined(...figures) || joined(where);
       return {
         id: alarm.key,
         icon: 'alert-outline',
-        color: ALARM_SOUNDS[alarm.cause.kind].repeats ? 'port' : 'warning',
+        color: ALARM_SOUNDS[alarm.cause.kind].repeats && !clearing ? 'port' : 'warning',
         title,
-        detail: advice[alarm.cause.kind] ?? joined(...figures),
+        detail: advice[alarm.cause.kind] ?? detail,
         actionIcon: 'chevron-right',
         onPress: () => openSubject(alarm.cause),
       };

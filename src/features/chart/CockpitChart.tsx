@@ -10,7 +10,6 @@ import { type ChartPress, ChartView } from '../../map/ChartView';
 import type { Hit } from '../../map/overlay';
 import type { Services } from '../../services/startServices';
 import { Sheet } from '../../ui';
-import { TargetSheet } from '../ais/TargetSheet';
 import { useMarkActions } from '../marks/useMarkActions';
 import type { Choice } from '../places/choice';
 import { PlaceChooser } from '../places/PlaceChooser';
@@ -23,12 +22,14 @@ import { BesideSmallChart } from './BesideSmallChart';
 import { ChartControls } from './ChartControls';
 import { homeWaters } from './homeWaters';
 import { KeepAwake } from './KeepAwake';
+import { useEncounterView } from './useEncounterView';
 import { useFollowing } from './useFollowing';
 import { useFraming, type ChartRequest } from './useFraming';
 import { useLiveOverlays } from './useLiveOverlays';
 
 type Props = {
   request: ChartRequest;
+  onShowTarget: (mmsi: string | null) => void;
   /** The status pills. */
   children?: ReactNode;
 };
@@ -38,9 +39,9 @@ function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
   return hit?.kind === 'target' ? hit.id : null;
 }
 
-export function CockpitChart({ request, children }: Props): ReactNode {
+export function CockpitChart({ request, onShowTarget, children }: Props): ReactNode {
   const services = useServices();
-  const { helm, lookout, mob, settings } = services;
+  const { helm, mob, settings } = services;
   const { t } = useWording();
   const { openMob, openDistress } = useShortcuts();
   const overlays = useLiveOverlays();
@@ -49,7 +50,6 @@ export function CockpitChart({ request, children }: Props): ReactNode {
   const camera = useRef<ChartCamera>(null);
   const following = useFollowing();
   const [dimming, setDimming] = useState(false);
-  const [openMmsi, setOpenMmsi] = useState<string | null>(null);
   const [choosing, setChoosing] = useState(false);
   const markActions = useMarkActions('cockpit');
   const places = useChartPlaces(camera, markActions, following.set);
@@ -59,6 +59,7 @@ export function CockpitChart({ request, children }: Props): ReactNode {
     following.set(false);
     camera.current?.fit(points);
   });
+  useEncounterView(request.target, camera, following.pause, onShowTarget);
 
   // A MOB brings the chart back to the boat, close enough to see the way back.
   const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
@@ -66,15 +67,13 @@ export function CockpitChart({ request, children }: Props): ReactNode {
     if (mobPosition) camera.current?.closeIn(mobPosition);
   }, [mobPosition]);
 
-  // The selection outlasts the sheet, which hides its courses. A press on open water clears it.
   function select(press: ChartPress): void {
     if (places.press(press)) return;
     const { hit } = press;
     const mmsi = mmsiOf(hit, services);
     if (hit?.kind === 'mob') return openMob();
     if (hit?.kind === 'distress' && !mmsi) return openDistress();
-    lookout.select(mmsi);
-    setOpenMmsi(mmsi);
+    onShowTarget(mmsi);
   }
 
   // Only a mark is known to be where the skipper wants it. The rest is seen on the chart first.
@@ -133,7 +132,6 @@ export function CockpitChart({ request, children }: Props): ReactNode {
         <PlaceChooser title={t('marks.goTo')} onChoose={take} onClose={() => setChoosing(false)} />
       )}
       <KeepAwake />
-      {openMmsi && <TargetSheet mmsi={openMmsi} onClose={() => setOpenMmsi(null)} />}
       {dimming && (
         <Sheet title={t('settings.night.title')} onClose={() => setDimming(false)}>
           <NightControls />

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentProps } from 'react';
+import { useCallback, useEffect, useState, type ComponentProps } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
@@ -11,6 +11,8 @@ import type { ChartButton } from './ChartControls';
 
 type Following = {
   set(on: boolean): void;
+  /** Lets go of the boat for a while, without forgetting what the skipper chose. */
+  pause(paused: boolean): void;
   button: ChartButton;
   /** To be spread over the chart's own. */
   props: Pick<ComponentProps<typeof ChartView>, 'follow' | 'aheadDeg' | 'onUserMove'>;
@@ -40,19 +42,24 @@ export function useFollowing(): Following {
   const { helm, position } = useServices();
   const { t } = useWording();
   const toast = useToast();
-  const [wanted, set] = useState(true);
+  const [wanted, setWanted] = useState(true);
+  const [paused, pause] = useState(false);
+  const set = useCallback((on: boolean) => {
+    setWanted(on);
+    pause(false);
+  }, []);
   const fix = useStore(position.state, (state) => state.fix);
   const aheadDeg = useAheadDeg();
   // A person in the water is astern as often as ahead.
   const centred = useStore(helm.state, ({ goTo }) => goTo?.kind === 'mob');
-  const on = wanted && fix !== null;
+  const on = wanted && !paused && fix !== null;
 
   useEffect(
     () =>
       helm.state.subscribe((now, before) => {
         if (goalOf(now.goTo) !== goalOf(before.goTo)) set(true);
       }),
-    [helm],
+    [helm, set],
   );
 
   function toggle(): void {
@@ -62,6 +69,7 @@ export function useFollowing(): Following {
 
   return {
     set,
+    pause,
     button: {
       testID: 'chart-follow',
       icon: on ? 'crosshairs-gps' : 'crosshairs',

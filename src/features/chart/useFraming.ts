@@ -20,10 +20,10 @@ export type ChartRequest = {
 
 /** Calls `show` with the boat and a route that was just activated, or whatever a screen asked for. */
 export function useFraming(
-  { target, mark, trip, grib }: ChartRequest,
+  { mark, trip, grib }: ChartRequest,
   show: (points: LatLon[]) => void,
 ): void {
-  const { helm, lookout, marks, position, trips, wind } = useServices();
+  const { helm, marks, position, trips, wind } = useServices();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
   const showWithBoat = useLatestCallback((points: LatLon[]) => {
@@ -39,18 +39,10 @@ export function useFraming(
   );
 
   useEffect(() => {
-    if (!target) return;
-    lookout.select(target);
-    const place = lookout.state.getState().targets.find(({ mmsi }) => mmsi === target)?.position;
-    if (place) showWithBoat([place]);
-    // Cleared, so that the same thing can be asked for again.
-    navigation.setParams({ target: undefined });
-  }, [target, lookout, navigation, showWithBoat]);
-
-  useEffect(() => {
     if (!mark) return;
     const place = marks.get(mark);
     if (place) showWithBoat([place]);
+    // Cleared, so that the same thing can be asked for again.
     navigation.setParams({ mark: undefined });
   }, [mark, marks, navigation, showWithBoat]);
 

@@ -1,9 +1,23 @@
+import { z } from 'zod';
+
+import { beaconSchema, latLonSchema } from '../../../contract/records';
+import { MINUTE_MS } from '../measures';
 import type { AisMessage } from '../nmea/messages';
 
 export type BeaconKind = 'sart' | 'mob' | 'epirb';
 
 /** `unstated` is treated as a real emergency. */
 export type BeaconMode = 'active' | 'test' | 'unstated';
+
+/** A beacon's last report, as it is kept across a restart. */
+export const heardBeaconSchema = beaconSchema.extend({
+  position: latLonSchema.nullable(),
+  lastSeen: z.number(),
+});
+export type HeardBeacon = z.infer<typeof heardBeaconSchema>;
+
+/** A beacon sends every minute. */
+export const SILENT_BEACON_MS = 2 * MINUTE_MS;
 
 const KINDS: Record<string, BeaconKind | undefined> = {
   '970': 'sart',

@@ -4,7 +4,7 @@ import { BITS_PER_CHARACTER, isPayload, readCharacters, readSigned, readUnsigned
 
 /** Positions come in ten-thousandths of a minute. */
 const UNITS_PER_DEGREE = 600_000;
-const UNKNOWN_SOG_TENTHS = 1023;
+const UNKNOWN_SOG = 1023;
 /** The time stamps above this one tell how a position was got without a fix. */
 const UNKNOWN_SECOND = 60;
 const MAX_MMSI = 999_999_999;
@@ -40,7 +40,7 @@ function readMovement(message: AisMessage, payload: string, start: number): void
   const cogTenths = readUnsigned(payload, start + 66, 12);
   const headingDeg = readUnsigned(payload, start + 78, 9);
   readPosition(message, payload, start + 11);
-  if (sogTenths !== UNKNOWN_SOG_TENTHS) message.sogKn = sogTenths / 10;
+  if (sogTenths !== UNKNOWN_SOG) message.sogKn = sogTenths / 10;
   if (cogTenths < 3600) message.cogDeg = cogTenths / 10;
   if (headingDeg < 360) message.headingDeg = headingDeg;
   message.unmeasured = readUnsigned(payload, start + 87, 6) > UNKNOWN_SECOND;
@@ -61,6 +61,18 @@ const CLASS_A_STATIC: Layout = {
     message.callSign = tidy(readText(payload, 70, CALL_SIGN_CHARACTERS));
     message.name = tidy(readText(payload, 112, NAME_CHARACTERS));
     message.shipType = readUnsigned(payload, 232, 8) || null;
+  },
+};
+
+const RESCUE_AIRCRAFT: Layout = {
+  leastBits: 168,
+  read(message, payload) {
+    // In whole knots, unlike a ship's.
+    const sogKn = readUnsigned(payload, 50, 10);
+    const cogTenths = readUnsigned(payload, 116, 12);
+    readPosition(message, payload, 61);
+    if (sogKn !== UNKNOWN_SOG) message.sogKn = sogKn;
+    if (cogTenths < 3600) message.cogDeg = cogTenths / 10;
   },
 };
 
@@ -119,6 +131,7 @@ const LAYOUTS: Partial<Record<number, Layout>> = {
   2: CLASS_A_POSITION,
   3: CLASS_A_POSITION,
   5: CLASS_A_STATIC,
+  9: RESCUE_AIRCRAFT,
   14: SAFETY_BROADCAST,
   18: CLASS_B_POSITION,
   19: CLASS_B_EXTENDED,

@@ -8,7 +8,10 @@ import {
   type Approach,
   type Motion,
 } from './approach';
+import { SILENT_BEACON_MS } from './beacon';
 import { LOST_TARGET_MS, type Contact } from './contact';
+import { stopped } from './rest';
+import { sectorOf } from './sector';
 import type { Target } from './target';
 
 /** What every target is judged against. */
@@ -28,22 +31,29 @@ export function isSilencedInHarbour({ sogKn }: Pick<Target, 'sogKn'>): boolean {
 }
 
 export function judge(contact: Contact, situation: Situation): Target {
-  const { at, own } = situation;
-  const motion = contact.motion && project(contact.motion, at);
-  // A person in the water is searched for where the beacon was, not where its jitter points.
-  const position = contact.kind === 'beacon' ? contact.motion : motion;
+  const { at } = situation;
+  const { kind, gap } = contact;
+  const drifting = gap !== null && gap.drifting;
+  const atRest = gap !== null && !drifting;
+  const own = atRest && situation.own ? stopped(situation.own) : situation.own;
+  const motion = contact.motion && (atRest ? stopped(contact.motion) : project(contact.motion, at));
+  // A beacon's motion is jitter and an aircraft circles, so both stay where they last reported.
+  const position = kind === 'beacon' || kind === 'aircraft' ? contact.motion : motion;
   const approach = own && position && approachOf(own, position);
-  const watched =
-    contact.kind === 'ship' && !(situation.harbourMode && isSilencedInHarbour(contact));
+  const closest = kind === 'aircraft' ? null : approach;
+  const bearingDeg =
+    approach && (Math.atan2(approach.eastNm, approach.northNm) / RADIANS_PER_DEGREE + 360) % 360;
+  const ageMs = at - contact.heardAt;
+  const watched = kind === 'ship' && !(situation.harbourMode && isSilencedInHarbour(contact));
   const dangerous =
     watched &&
     !!(own && motion && approach) &&
-    isInside(situation.limits, approach, own.uncertain || motion.uncertain);
+    isInside(situation.limits, approach, own.uncertain || motion.uncertain || drifting);
   const drawn = dangerous || contact.mmsi === situation.selectedMmsi;
 
   return {
     mmsi: contact.mmsi,
-    kind: contact.kind,
+    kind,
     name: contact.name,
     callSign: contact.callSign,
     shipType: contact.shipType,
@@ -52,16 +62,20 @@ export function judge(contact: Contact, situation: Situation): Target {
     sogKn: contact.sogKn,
     cogDeg: contact.cogDeg,
     headingDeg: contact.headingDeg,
-    lastSeen: situation.now - (at - contact.heardAt),
-    lost: at - contact.heardAt >= LOST_TARGET_MS,
+    safetyText: contact.safetyText,
+    lastSeen: situation.now - ageMs,
+    lost: ageMs >= LOST_TARGET_MS,
+    silentMs: kind === 'beacon' && ageMs >= SILENT_BEACON_MS ? ageMs : null,
     rangeNm: approach && approach.rangeNm,
-    bearingDeg:
-      approach && (Math.atan2(approach.eastNm, approach.northNm) / RADIANS_PER_DEGREE + 360) % 360,
-    cpaNm: approach && approach.cpaNm,
-    tcpaMin: approach && approach.tcpaMin,
+    bearingDeg,
+    sector: own && bearingDeg !== null ? sectorOf(own, bearingDeg) : null,
+    cpaNm: closest && closest.cpaNm,
+    tcpaMin: closest && closest.tcpaMin,
     dangerous,
+    clearing: false,
+    drifting,
     test: contact.beaconMode === 'test',
-    encounter: drawn && own && motion && approach ? encounterOf(own, motion, approach) : null,
+    encounter: drawn && own && motion && closest ? encounterOf(own, motion, closest) : null,
   };
 }
 

@@ -16,8 +16,15 @@ export function rankByDanger(targets: readonly Target[]): Target[] {
 function rankOf({ kind, test, dangerous, tcpaMin, cpaNm, rangeNm }: Target): number {
   if (kind === 'beacon') return (test ? TIER : 0) + (rangeNm ?? 0);
   if (dangerous) return tcpaMin === null ? 3 * TIER + (rangeNm ?? 0) : 2 * TIER + tcpaMin;
-  if (kind === 'aid') return 6 * TIER + (rangeNm ?? 0);
+  if (kind === 'aid' || kind === 'aircraft') return 6 * TIER + (rangeNm ?? 0);
   return cpaNm === null ? 5 * TIER + (rangeNm ?? 0) : 4 * TIER + cpaNm;
+}
+
+/** Newcomers go last. */
+export function inFormerOrder(targets: readonly Target[], former: readonly Target[]): Target[] {
+  const places = new Map(former.map(({ mmsi }, place) => [mmsi, place]));
+  const placeOf = ({ mmsi }: Target): number => places.get(mmsi) ?? former.length;
+  return [...targets].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 /** The targets that can best be spared. */

@@ -3,14 +3,25 @@ import { statusOf } from './codes';
 import type { Target } from './target';
 
 export type Standing =
-  'distress' | 'test' | 'danger' | 'lost' | 'aid' | 'unjudged' | 'closing' | 'notClosing';
+  | 'distress'
+  | 'test'
+  | 'danger'
+  | 'lost'
+  | 'clearing'
+  | 'aid'
+  | 'aircraft'
+  | 'unjudged'
+  | 'closing'
+  | 'notClosing';
 
 /** What a target means for the boat. Where several apply, the gravest. */
-export function standingOf({ kind, test, dangerous, lost, rangeNm, cpaNm }: Target): Standing {
+export function standingOf(target: Target): Standing {
+  const { kind, test, dangerous, clearing, lost, rangeNm, cpaNm } = target;
   if (kind === 'beacon') return test ? 'test' : 'distress';
   if (dangerous) return 'danger';
   if (lost) return 'lost';
-  if (kind === 'aid') return 'aid';
+  if (clearing) return 'clearing';
+  if (kind !== 'ship') return kind;
   if (rangeNm === null) return 'unjudged';
   return cpaNm === null ? 'notClosing' : 'closing';
 }

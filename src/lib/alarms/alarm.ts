@@ -1,3 +1,4 @@
+import type { Encounter, Target, Whereabouts } from '../ais/target';
 import type { AlarmTone } from '../ports';
 
 /** What the app does without a screen, as the skipper would name it. */
@@ -15,24 +16,21 @@ export type Job =
   | 'storage'
   | 'sync';
 
+type DistressCause = Whereabouts &
+  Pick<Target, 'mmsi' | 'test' | 'silentMs'> & { kind: 'distress'; located: boolean };
+
+export type CollisionCause = Whereabouts &
+  Pick<Target, 'mmsi' | 'name' | 'cpaNm' | 'tcpaMin' | 'clearing'> & {
+    kind: 'collision';
+    closeQuarters: boolean;
+    lyingStill: boolean;
+    passes: Encounter['passes'];
+  };
+
 export type AlarmCause =
   | { kind: 'mob' }
-  | {
-      kind: 'distress';
-      mmsi: string;
-      test: boolean;
-      rangeNm: number | null;
-      bearingDeg: number | null;
-    }
-  | {
-      kind: 'collision';
-      mmsi: string;
-      name: string | null;
-      closeQuarters: boolean;
-      rangeNm: number | null;
-      cpaNm: number | null;
-      tcpaMin: number | null;
-    }
+  | DistressCause
+  | CollisionCause
   | { kind: 'anchor'; distanceM: number }
   | { kind: 'anchorAccuracy'; accuracyM: number }
   | { kind: 'positionLost' }
@@ -79,10 +77,10 @@ export function byUrgency(a: Alarm, b: Alarm): number {
     Number(a.acknowledged) - Number(b.acknowledged) ||
     Number(a.over) - Number(b.over) ||
     KINDS.indexOf(a.cause.kind) - KINDS.indexOf(b.cause.kind) ||
-    Number(isCloseQuarters(b)) - Number(isCloseQuarters(a))
+    gravityOf(b) - gravityOf(a)
   );
 }
 
-function isCloseQuarters({ cause }: Alarm): boolean {
-  return cause.kind === 'collision' && cause.closeQuarters;
+function gravityOf({ cause }: Alarm): number {
+  return cause.kind === 'collision' ? Number(cause.closeQuarters) - Number(cause.clearing) : 0;
 }

@@ -2,6 +2,7 @@
 export const ICONS = {
   boat: require('./boat.png') as number,
   ship: require('./ship.png') as number,
+  aircraft: require('./aircraft.png') as number,
   diamond: require('./diamond.png') as number,
   cross: require('./cross.png') as number,
   pin: require('./pin.png') as number,

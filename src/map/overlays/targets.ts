@@ -38,6 +38,7 @@ function layers(ink: ChartColors): OverlayLayer[] {
       'circle-stroke-width': 2,
     }),
     iconLayer(['ship'], 'ship', hull),
+    iconLayer(['aircraft'], 'aircraft', hull),
     iconLayer(['lost'], 'cross', { 'icon-color': ink.stale }),
     ...beaconLayers(ink),
   ];
@@ -49,6 +50,7 @@ function standingOf({ kind, dangerous, lost }: Target): Standing {
 }
 
 function symbolOf(target: Target): { look: string; rotationDeg?: number } {
+  if (target.kind === 'aircraft') return { look: 'aircraft', rotationDeg: target.cogDeg ?? 0 };
   if (target.kind !== 'ship') return { look: target.kind };
   const rotationDeg = target.headingDeg ?? reliableCourseDeg(target);
   return rotationDeg === null ? { look: 'noHeading' } : { look: 'ship', rotationDeg };

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { NoTargets } from '../../features/ais/NoTargets';
@@ -32,24 +32,7 @@ export function AisScreen({ route: { params } }: Props): ReactNode {
   const gravest = useStore(lookout.state, ({ targets }) => (split ? targets.at(0) : undefined));
   const shown = tapped ?? gravest;
   const shownMmsi = shown?.mmsi ?? null;
-  const leavingForChart = useRef(false);
-
-  // The chart marks the selected target too, so it stays selected only when asked for there.
-  useFocusEffect(
-    useCallback(() => {
-      leavingForChart.current = false;
-      lookout.select(shownMmsi);
-      return () => {
-        if (leavingForChart.current) setTappedMmsi(null);
-        else lookout.select(null);
-      };
-    }, [lookout, shownMmsi]),
-  );
-
-  function showOnChart(): void {
-    leavingForChart.current = true;
-    navigation.navigate('Chart', { target: shown?.mmsi });
-  }
+  useFocusEffect(useCallback(() => lookout.select(shownMmsi), [lookout, shownMmsi]));
 
   const openSettings = (): void => navigation.navigate('Safety', { screen: 'AisSettings' });
   const noTargets = <NoTargets onOpenSettings={openSettings} />;
@@ -77,14 +60,10 @@ export function AisScreen({ route: { params } }: Props): ReactNode {
             />
           </Screen>
         }
-        detail={shown ? <TargetPane target={shown} onShowOnChart={showOnChart} /> : noTargets}
+        detail={shown ? <TargetPane target={shown} /> : noTargets}
       />
       {!split && tappedMmsi && (
-        <TargetSheet
-          mmsi={tappedMmsi}
-          onClose={() => setTappedMmsi(null)}
-          onShowOnChart={showOnChart}
-        />
+        <TargetSheet mmsi={tappedMmsi} onClose={() => setTappedMmsi(null)} />
       )}
     </>
   );

@@ -46,6 +46,13 @@ walk('chart', [
     steps: [restartAfter(() => (HTMLCanvasElement.prototype.getContext = () => null))],
     shows: 'chart.cannotDraw',
   },
+  {
+    name: 'target card',
+    path,
+    traffic: [DANGEROUS_SHIP],
+    steps: ['#alarm-subject'],
+    shows: '#target-card',
+  },
   { name: 'route sheet', path, steps: ['#helm-route'], shows: 'cockpit.passage.stop' },
   {
     name: 'position sheet',

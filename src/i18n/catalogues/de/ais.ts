@@ -16,6 +16,7 @@ export const ais: Translation<'ais'> = {
   retrying: 'Neuer Versuch läuft. Ausguck halten.',
   noOwnFix:
     'Ohne eigene Position gibt es keinen Kollisionsalarm. Seenotsender lösen weiterhin Alarm aus.',
+  presets: { offshore: 'Hochsee', standard: 'Standard', closeWaters: 'Enges Revier' },
   harbourMode: { title: 'Hafenmodus', text: 'Kein Alarm für Schiffe unter %{speed}' },
   empty: {
     unsupported: {
@@ -43,6 +44,8 @@ export const ais: Translation<'ais'> = {
     test: 'Testsignal',
     danger: 'Kollisionsgefahr',
     lost: 'Ziel verloren',
+    clearing: 'Kommt frei',
+    aircraft: 'SAR-Luftfahrzeug',
     aid: 'Seezeichen',
     unjudged: 'Kein CPA ohne eigene Position',
     closing: 'Nähert sich',
@@ -53,8 +56,10 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'Der Seenotsender hat noch keine Position gesendet. Er ist in Funkreichweite: Ausguck halten.',
   forgotten: 'Dieses AIS-Ziel wird nicht mehr empfangen.',
-  beaconForgotten:
-    'Dieser Seenotsender wird nicht mehr empfangen. Seine letzte Position war %{position}.',
+  beaconForgotten: 'Dieser Seenotsender wurde zuletzt %{age} empfangen, auf %{position}.',
+  silentNote:
+    'Dieser Seenotsender wurde zuletzt %{age} empfangen. Er kann seitdem abgetrieben sein.',
+  safetyText: 'Sicherheitsmeldung, %{age}: %{text}',
   showOnChart: 'Auf der Karte zeigen',
   plot: {
     label: 'Skizze der Lage des AIS-Ziels zum eigenen Schiff, Norden oben',

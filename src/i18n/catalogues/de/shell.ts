@@ -28,6 +28,7 @@ export const shell: Translation<'shell'> = {
     waypoint: 'Nächster Wegpunkt: %{name}',
     arrived: 'Ziel erreicht: %{name}',
     harbourModeEnded: 'Der Hafenmodus ist beendet. Stillliegende Schiffe lösen wieder Alarm aus.',
+    gatewayBack: 'Das Gateway ist wieder verbunden.',
     fuelEstimated: 'Der Verbrauch in der Zeit ohne Position wurde auf %{volume} geschätzt.',
   },
   moreNotices: {

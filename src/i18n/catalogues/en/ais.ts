@@ -13,6 +13,7 @@ export const ais = {
   },
   retrying: 'Still trying. Keep a good lookout.',
   noOwnFix: 'Without your own position there is no collision alarm. Distress beacons still sound.',
+  presets: { offshore: 'Offshore', standard: 'Standard', closeWaters: 'Close waters' },
   harbourMode: { title: 'Harbour mode', text: 'No alarm for ships under %{speed}' },
   empty: {
     unsupported: {
@@ -40,6 +41,8 @@ export const ais = {
     test: 'Test signal',
     danger: 'Risk of collision',
     lost: 'Lost target',
+    clearing: 'Clearing',
+    aircraft: 'Rescue aircraft',
     aid: 'Aid to navigation',
     unjudged: 'No CPA without your own position',
     closing: 'Closing',
@@ -49,7 +52,9 @@ export const ais = {
   lostNote: 'Its reports have stopped, so it may no longer be where it is shown.',
   noBeaconFix: 'The beacon has not sent a position yet. It is within radio range: keep a lookout.',
   forgotten: 'This target is no longer received.',
-  beaconForgotten: 'This beacon is no longer received. Its last position was %{position}.',
+  beaconForgotten: 'This beacon was last heard %{age}, at %{position}.',
+  silentNote: 'This beacon was last heard %{age}. It may have drifted since.',
+  safetyText: 'Safety message, %{age}: %{text}',
   showOnChart: 'Show on chart',
   plot: {
     label: 'Sketch of where the target is from your boat, north up',

@@ -26,6 +26,7 @@ export const shell = {
     waypoint: 'Now steering to %{name}',
     arrived: 'Arrived at %{name}',
     harbourModeEnded: 'Harbour mode has ended. Stopped ships raise alarms again.',
+    gatewayBack: 'The gateway is back.',
     fuelEstimated: 'Fuel used while there was no position is estimated at %{volume}.',
   },
   moreNotices: {

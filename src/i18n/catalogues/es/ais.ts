@@ -15,6 +15,7 @@ export const ais: Translation<'ais'> = {
   },
   retrying: 'Se sigue intentando. Extrema la vigilancia.',
   noOwnFix: 'Sin tu posición no hay alarma de abordaje. Las radiobalizas siguen dando la alarma.',
+  presets: { offshore: 'Alta mar', standard: 'Estándar', closeWaters: 'Aguas angostas' },
   harbourMode: { title: 'Modo puerto', text: 'Sin alarma para barcos a menos de %{speed}' },
   empty: {
     unsupported: {
@@ -42,6 +43,8 @@ export const ais: Translation<'ais'> = {
     test: 'Señal de prueba',
     danger: 'Riesgo de abordaje',
     lost: 'Blanco perdido',
+    clearing: 'Quedando en franquía',
+    aircraft: 'Aeronave de salvamento',
     aid: 'Ayuda a la navegación',
     unjudged: 'Sin tu posición no hay CPA',
     closing: 'Se acerca',
@@ -52,7 +55,10 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'La radiobaliza aún no ha enviado su posición. Está dentro del alcance de la radio: mantén la vigilancia.',
   forgotten: 'Este blanco ya no se recibe.',
-  beaconForgotten: 'Esta radiobaliza ya no se recibe. Su última posición fue %{position}.',
+  beaconForgotten: 'Esta radiobaliza se recibió por última vez %{age}, en %{position}.',
+  silentNote:
+    'Esta radiobaliza se recibió por última vez %{age}. Puede haber derivado desde entonces.',
+  safetyText: 'Mensaje de seguridad, %{age}: %{text}',
   showOnChart: 'Mostrar en la carta',
   plot: {
     label: 'Croquis del blanco respecto a tu barco, con el norte arriba',

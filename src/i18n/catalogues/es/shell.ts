@@ -28,6 +28,7 @@ export const shell: Translation<'shell'> = {
     waypoint: 'Siguiente waypoint: %{name}',
     arrived: 'Llegada a destino: %{name}',
     harbourModeEnded: 'El modo puerto ha terminado. Los barcos parados vuelven a dar alarma.',
+    gatewayBack: 'La pasarela vuelve a estar conectada.',
     fuelEstimated: 'El consumo durante el tiempo sin posición se estima en %{volume}.',
   },
   moreNotices: {

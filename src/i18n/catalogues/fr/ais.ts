@@ -16,6 +16,7 @@ export const ais: Translation<'ais'> = {
   retrying: 'Nouvel essai en cours. Renforcez la veille.',
   noOwnFix:
     'Sans votre position, pas d’alarme d’abordage. Les balises de détresse donnent toujours l’alarme.',
+  presets: { offshore: 'Au large', standard: 'Standard', closeWaters: 'Eaux étroites' },
   harbourMode: { title: 'Mode port', text: 'Pas d’alarme pour les navires à moins de %{speed}' },
   empty: {
     unsupported: {
@@ -43,6 +44,8 @@ export const ais: Translation<'ais'> = {
     test: 'Signal de test',
     danger: 'Risque d’abordage',
     lost: 'Cible perdue',
+    clearing: 'Passe clair',
+    aircraft: 'Aéronef de sauvetage',
     aid: 'Aide à la navigation',
     unjudged: 'Pas de CPA sans votre position',
     closing: 'Se rapproche',
@@ -53,7 +56,9 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'La balise n’a pas encore transmis de position. Elle est à portée radio\u00a0: assurez la veille.',
   forgotten: 'Cette cible n’est plus reçue.',
-  beaconForgotten: 'Cette balise n’est plus reçue. Sa dernière position était %{position}.',
+  beaconForgotten: 'Cette balise a été reçue pour la dernière fois %{age}, par %{position}.',
+  silentNote: 'Cette balise a été reçue pour la dernière fois %{age}. Elle a pu dériver depuis.',
+  safetyText: 'Message de sécurité, %{age}\u00a0: %{text}',
   showOnChart: 'Voir sur la carte',
   plot: {
     label: 'Schéma de la cible par rapport à votre bateau, nord en haut',

@@ -29,6 +29,7 @@ export const shell: Translation<'shell'> = {
     arrived: 'Arrivée à destination\u00a0: %{name}',
     harbourModeEnded:
       'Le mode port a pris fin. Les navires à l’arrêt déclenchent de nouveau l’alarme.',
+    gatewayBack: 'La passerelle est de nouveau connectée.',
     fuelEstimated: 'La consommation pendant l’absence de position est estimée à %{volume}.',
   },
   moreNotices: {

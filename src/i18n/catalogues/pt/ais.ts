@@ -16,6 +16,7 @@ export const ais: Translation<'ais'> = {
   retrying: 'A tentar de novo. Reforce a vigia.',
   noOwnFix:
     'Sem a sua posição não há alarme de abalroamento. As radiobalizas continuam a dar o alarme.',
+  presets: { offshore: 'Alto mar', standard: 'Padrão', closeWaters: 'Águas restritas' },
   harbourMode: { title: 'Modo porto', text: 'Sem alarme para navios a menos de %{speed}' },
   empty: {
     unsupported: {
@@ -43,6 +44,8 @@ export const ais: Translation<'ais'> = {
     test: 'Sinal de teste',
     danger: 'Risco de abalroamento',
     lost: 'Alvo perdido',
+    clearing: 'A ficar safo',
+    aircraft: 'Aeronave de salvamento',
     aid: 'Ajuda à navegação',
     unjudged: 'Sem a sua posição não há CPA',
     closing: 'A aproximar-se',
@@ -53,7 +56,10 @@ export const ais: Translation<'ais'> = {
   noBeaconFix:
     'A radiobaliza ainda não enviou a posição. Está ao alcance do rádio: mantenha a vigia.',
   forgotten: 'Este alvo já não é recebido.',
-  beaconForgotten: 'Esta radiobaliza já não é recebida. A última posição foi %{position}.',
+  beaconForgotten: 'Esta radiobaliza foi recebida pela última vez %{age}, em %{position}.',
+  silentNote:
+    'Esta radiobaliza foi recebida pela última vez %{age}. Pode ter derivado desde então.',
+  safetyText: 'Mensagem de segurança, %{age}: %{text}',
   showOnChart: 'Mostrar na carta',
   plot: {
     label: 'Esquema do alvo em relação à sua embarcação, com o norte para cima',

@@ -28,6 +28,7 @@ export const shell: Translation<'shell'> = {
     waypoint: 'Waypoint seguinte: %{name}',
     arrived: 'Chegada ao destino: %{name}',
     harbourModeEnded: 'O modo porto terminou. Os navios parados voltam a dar alarme.',
+    gatewayBack: 'O gateway voltou a ter ligação.',
     fuelEstimated: 'O consumo durante o tempo sem posição foi estimado em %{volume}.',
   },
   moreNotices: {
