@@ -15,8 +15,8 @@ const FARTHEST_USEFUL_ZOOM = 5;
 const CLOSE_ZOOM = 14;
 /** Clear of the pills, the button column, the scale and the attribution. */
 const CONTROLS_PADDING: Padding = { top: 84, right: 96, bottom: 56, left: 48 };
-/** A symbol with its ring. */
-const EDGE_PX = 32;
+/** Nearer to the edge, a symbol may lie under a pill or a button. */
+const EDGE_PX = 80;
 const GLIDE_MS = 300;
 const ZOOM_NOISE = 0.01;
 const PAN_NOISE_PX = 4;

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,12 +12,16 @@ import { Button, Icon, Text, Touchable } from '../../ui';
 import { useTargetActions } from '../ais/useTargetActions';
 import { useRemedy } from './useRemedy';
 
+/** On a lower phone, large figures under a long text would leave nothing of the chart. */
+const LARGE_FIGURES_FROM_HEIGHT = 700;
+
 /** The most urgent alarm that nobody has acknowledged. */
 export function AlarmBanner(): ReactNode {
   const wording = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { navigation, split } = useLayout();
+  const { height } = useWindowDimensions();
   const { alarms } = useServices();
   const [alarm, ...waiting] = useStore(alarms.state).alarms.filter((each) => !each.acknowledged);
   const text = alarm ? alarmText(alarm, wording) : null;
@@ -31,6 +35,7 @@ export function AlarmBanner(): ReactNode {
 
   if (!text) return null;
   const roomy = navigation === 'rail' && split;
+  const cramped = navigation === 'tabBar' && height < LARGE_FIGURES_FROM_HEIGHT;
   const ground = {
     backgroundColor: colors.alarm,
     paddingLeft: insets.left + (roomy ? space.lg : space.md),
@@ -52,7 +57,12 @@ export function AlarmBanner(): ReactNode {
       </View>
       <View style={[styles.figures, roomy && styles.roomy]}>
         {text.figures.map((figure, place) => (
-          <Text key={place} color="onAlarm" style={figureStyles[roomy ? 'md' : 'xs']}>
+          <Text
+            key={place}
+            variant="captionStrong"
+            color="onAlarm"
+            style={!cramped && figureStyles[roomy ? 'md' : 'xs']}
+          >
             {figure}
           </Text>
         ))}

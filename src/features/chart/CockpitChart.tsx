@@ -41,11 +41,17 @@ function mmsiOf(hit: Hit | null, { marks }: Services): string | null {
 
 export function CockpitChart({ request, onShowTarget, children }: Props): ReactNode {
   const services = useServices();
-  const { helm, mob, settings } = services;
+  const { helm, lookout, mob, settings } = services;
   const { t } = useWording();
   const { openMob, openDistress } = useShortcuts();
   const overlays = useLiveOverlays();
-  const ruler = useRuler(useLayout().desktop);
+  const { desktop, navigation } = useLayout();
+  const ruler = useRuler(desktop);
+  // On a phone, the full set of buttons would spill over the encounter.
+  const fewButtons = useStore(
+    lookout.state,
+    ({ selectedMmsi }) => selectedMmsi !== null && navigation !== 'rail',
+  );
   const wind = useChartWind(useStore(helm.state, ({ passage }) => passage?.waypoints));
   const camera = useRef<ChartCamera>(null);
   const following = useFollowing();
@@ -104,22 +110,26 @@ export function CockpitChart({ request, onShowTarget, children }: Props): ReactN
         <ChartControls
           withWind
           camera={camera}
-          buttons={[
-            ...ruler.buttons,
-            {
-              testID: 'chart-night',
-              icon: 'weather-night',
-              label: t('settings.night.title'),
-              onPress: goToNight,
-            },
-            following.button,
-            {
-              testID: 'chart-go-to',
-              icon: 'navigation-variant-outline',
-              label: t('marks.goTo'),
-              onPress: () => setChoosing(true),
-            },
-          ]}
+          buttons={
+            fewButtons
+              ? [following.button]
+              : [
+                  ...ruler.buttons,
+                  {
+                    testID: 'chart-night',
+                    icon: 'weather-night',
+                    label: t('settings.night.title'),
+                    onPress: goToNight,
+                  },
+                  following.button,
+                  {
+                    testID: 'chart-go-to',
+                    icon: 'navigation-variant-outline',
+                    label: t('marks.goTo'),
+                    onPress: () => setChoosing(true),
+                  },
+                ]
+          }
         >
           {children}
         </ChartControls>

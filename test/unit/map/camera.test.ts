@@ -172,3 +172,14 @@ test.each([
   expect(scale.text.replace(/\s/, ' ')).toBe(text);
   expect(distanceNm(boat, end) / lengthNm).toBeCloseTo(1, 1.7);
 });
+
+test.each([
+  [5, 0],
+  [150, 1],
+])('a chart of half the width keeps a ship %d px off by zooming out %d', (x, levels) => {
+  const { camera, view } = mounted([boat]);
+  const ship = positionAt(view(), { x, y: 0 });
+  camera.keepInView(() => [ship]);
+  camera.resize({ ...SIZE, width: SIZE.width / 2 });
+  expect(view().zoom).toBeCloseTo(COASTAL_ZOOM - levels);
+});
