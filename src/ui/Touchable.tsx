@@ -36,7 +36,8 @@ export function Touchable({
   const view = useRef<View>(null);
 
   function pressOnce(event?: GestureResponderEvent): void {
-    if (event && !immediate) {
+    // For a key, a browser hands over its own event, which has no `nativeEvent`.
+    if (event?.nativeEvent && !immediate) {
       if (isShielded(event.nativeEvent)) return;
       shieldTap(event.nativeEvent, view.current?.getBoundingClientRect());
     }
