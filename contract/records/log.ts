@@ -28,7 +28,7 @@ const logEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('mob'),
-    /** "located" is the first fix of a MOB that started without one. */
+    /** "located" is the first fix of a MOB that started without a fresh one. */
     stage: z.enum(['started', 'located', 'ended']),
     at: latLonSchema.nullable(),
   }),

@@ -3,8 +3,8 @@ import { isPoor, STALE_FIX_MS } from '../fix';
 import { SECOND_MS } from '../measures';
 import type { Reading } from '../ports';
 import { ticked, type ReceiverClock } from './receiverClock';
-import { TRAIL_MS, velocityAlong } from './trail';
-import { withLatest, type Dated, type Velocity } from './velocity';
+import { extended, velocityAlong } from './trail';
+import type { Dated, Velocity } from './velocity';
 
 /** Spans a missed round of a receiver that sends every 2 s, yet lets no figure stay frozen. */
 const CARRY_OVER_MS = 5 * SECOND_MS;
@@ -134,7 +134,7 @@ export function addFix(receiver: Receiver, report: Report): void {
   const fix = { ...report, at };
   receiver.fix = fix;
   receiver.intervalMs = at - before.at;
-  receiver.trail = withLatest(receiver.trail, fix, TRAIL_MS);
+  receiver.trail = extended(receiver.trail, fix);
   // Only a gateway tells one fix in several parts.
   if (report.source !== 'gateway') receiver.velocity = receiver.accuracy = null;
   addFigures(receiver, report);

@@ -2,10 +2,12 @@ import type { LatLon } from '../../../contract/records';
 import { wrap180 } from '../geo/angles';
 import { EARTH_RADIUS_NM } from '../geo/sphere';
 import { KNOTS_PER_MPS, METRES_PER_NM, RADIANS_PER_DEGREE, SECOND_MS } from '../measures';
-import { DAMPING_MS, velocityOf, type Dated, type Velocity } from './velocity';
+import { DAMPING_MS, velocityOf, withLatest, type Dated, type Velocity } from './velocity';
 
 /** Positions that jitter, or have few decimals, need this long to show a velocity. */
-export const TRAIL_MS = 30 * SECOND_MS;
+const TRAIL_MS = 30 * SECOND_MS;
+/** Ten positions a second tell no more than one. */
+const LEAST_STEP_MS = 700;
 /** A turning boat leaves the line between its neighbouring positions by less than this. */
 const JITTER_M = 1;
 /** From this speed, positions alone show where the boat is going. */
@@ -19,6 +21,11 @@ type Point = { x: number; y: number; s: number };
 
 const mean = (values: number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+
+export function extended(trail: Dated<LatLon>[], latest: Dated<LatLon>): Dated<LatLon>[] {
+  const due = latest.at - trail[trail.length - 1].at >= LEAST_STEP_MS;
+  return due ? withLatest(trail, latest, TRAIL_MS) : trail;
+}
 
 function jitterM(points: Point[]): number {
   const misses = points.slice(1, -1).map(({ x, y, s }, index) => {
