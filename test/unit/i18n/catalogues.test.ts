@@ -1,5 +1,5 @@
+import { filledTexts, textsOf } from '../../../dev/inspect/texts';
 import { LANGUAGES } from '../../../src/lib/settings';
-import { textsOf } from './support';
 
 const words = (list) => new RegExp(`(?<![\\p{L}-])(${list.replaceAll(', ', '|')})(?!\\p{L})`, 'iu');
 
@@ -11,7 +11,7 @@ const FAULTS = {
     'an empty text or a stray space': /^$|^\s|\s$| {2}/,
     'a straight quote or apostrophe': /['"]/,
     'three points for an ellipsis': /\.{3}/,
-    'a malformed placeholder': /[{}]/,
+    'a malformed placeholder': /[{}]|undefined/,
     'a breaking space before a unit':
       /\d (kn|nd|nós|NM|sm|MN|M|km|m|ft|[lL]|gal|min|s|h)(?![\p{L}’])/u,
   },
@@ -34,12 +34,18 @@ const FAULTS = {
     ...SPACED_PERCENT,
     'foreign quotation marks': /[“”„‘]/,
     'an unopened question or exclamation': /^[^¿]*\?|^[^¡]*!/,
+    'a name after a preposition that would contract': words('(a|de) El Ferrol'),
+    'a time without its article': words('(a|de|desde|hasta|para) \\d\\d:\\d\\d'),
+    'a plural article for one o’clock': words('las 01:40'),
     'the formal address': words('usted, pulse, introduzca, seleccione'),
   },
   pt: {
     ...TIGHT_PUNCTUATION,
     'foreign quotation marks': /[“”„‘]/,
     'a space before %': /\s%/,
+    'a name after a preposition that would take its article': words('(a|até|de|em|para|por) Porto'),
+    'a time without its article': words('(a|até|de|desde|em|para) \\d\\d:\\d\\d'),
+    'a plural article for one o’clock': words('(às|as|das) 01:40'),
     'a Brazilian word': words(
       'você, telas?, arquivos?, configurações, compartilh\\w+, salvar, registros?, boreste, aplicativos?, usuários?, celular, tanques?, excluir',
     ),
@@ -48,6 +54,8 @@ const FAULTS = {
     ...SPACED_PERCENT,
     'foreign quotation marks': /[“”„‘]/,
     'no no-break space at punctuation': /[^\u00a0]([;?!»]|:(\s|$))|«[^\u00a0]/,
+    'a name after a preposition that would contract': words('(à|de) Le Havre, (de|que) Audierne'),
+    'a time without its preposition': words('(le|du|au) \\d\\d:\\d\\d'),
     'the familiar address': words('tu, toi, tes'),
   },
 };
@@ -66,6 +74,7 @@ const FALSE_FRIENDS = [
   },
   { en: 'heading', de: 'Überschrift', es: 'encabezado', pt: 'título', fr: 'titre' },
   { en: 'courses?', de: 'Lehrgang', es: 'cursos?', pt: 'cursos?', fr: 'cours' },
+  { en: 'courses?(?!.*bearing)', de: 'Peilung', es: 'demora', pt: 'azimute', fr: 'relèvement' },
   { en: 'course over ground', de: 'Steuerkurs', pt: 'proa', fr: 'cap' },
   { en: 'fix', de: 'Reparatur', es: 'arreglo', pt: 'correção', fr: 'correctif' },
   { en: 'track', de: 'Titel, Spur', es: 'pista', pt: 'faixa', fr: 'piste' },
@@ -100,8 +109,9 @@ const FALSE_FRIENDS = [
 
 const PLACEHOLDER = /%\{\w+\}/g;
 
-/** As it reads once filled in. A bracketed question mark is a symbol, not punctuation. */
-const filled = (text) => text.replace(PLACEHOLDER, 'X').replace(/\(±?\?\)/g, 'X');
+/** A bracketed question mark is a symbol, not punctuation. */
+const asRead = (language) =>
+  filledTexts(language).map(({ key, text }) => ({ key, text: text.replace('(±?)', '(±)') }));
 
 /** A singular may spell its count out. */
 function outline({ key, form, text }) {
@@ -119,16 +129,22 @@ describe.each(LANGUAGES)('the %s catalogue', (language) => {
     expect(texts.map(outline).sort()).toEqual(english.map(outline).sort());
   });
 
+  test('says how long DISTRESS must be held', () => {
+    const { text } = texts.find(({ key }) => key === 'emergency.procedure');
+    expect(text).toMatch(/DISTRESS[^.]*5\ss|5\ss[^.]*DISTRESS/);
+  });
+
   test('has the same placeholders in singular and plural', () => {
     const outlines = (wanted) => texts.filter(({ form }) => form === wanted).map(outline);
     expect(outlines('one')).toEqual(outlines('other'));
   });
 
-  test('keeps to its typography, address and vocabulary', () => {
+  test('keeps to its typography, grammar and vocabulary, with real values filled in', () => {
+    const read = asRead(language);
     const found = Object.entries({ ...FAULTS.all, ...FAULTS[language] }).flatMap(
       ([fault, pattern]) =>
-        texts
-          .filter(({ text }) => pattern.test(filled(text)))
+        read
+          .filter(({ text }) => pattern.test(text))
           .map(({ key, text }) => `${key} has ${fault}: ${text}`),
     );
     expect(found).toEqual([]);
@@ -138,11 +154,13 @@ describe.each(LANGUAGES)('the %s catalogue', (language) => {
 test.each(LANGUAGES.filter((language) => language !== 'en'))(
   '%s has no false friend',
   (language) => {
-    const texts = textsOf(language);
+    const texts = asRead(language);
     const found = FALSE_FRIENDS.filter((term) => term[language]).flatMap((term) => {
       const [meant, wrong] = [words(term.en), words(term[language])];
-      const keys = english.filter(({ text }) => meant.test(filled(text))).map(({ key }) => key);
-      return texts.filter(({ key, text }) => keys.includes(key) && wrong.test(filled(text)));
+      const keys = english
+        .filter(({ text }) => meant.test(text.replace(PLACEHOLDER, '')))
+        .map(({ key }) => key);
+      return texts.filter(({ key, text }) => keys.includes(key) && wrong.test(text));
     });
     expect(found).toEqual([]);
   },

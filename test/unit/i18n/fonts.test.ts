@@ -1,9 +1,10 @@
 import { openSync } from 'fontkit';
 
+import { textsOf } from '../../../dev/inspect/texts';
 import { LANGUAGE_NAMES } from '../../../src/i18n/locale';
 import { LANGUAGES } from '../../../src/lib/settings';
 import { fonts } from '../../../src/theme/typography';
-import { everyWording, textsOf } from './support';
+import { everyWording } from './support';
 
 function lacking(font, text) {
   const [family, weight] = font.split('_');

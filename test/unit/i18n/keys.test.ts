@@ -1,7 +1,7 @@
 import path from 'node:path';
 import ts from 'typescript';
 
-import { textsOf } from './support';
+import { textsOf } from '../../../dev/inspect/texts';
 
 const ROOT = path.resolve(__dirname, '../../..');
 const CATALOGUES = path.join(ROOT, 'src/i18n/catalogues');

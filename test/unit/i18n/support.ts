@@ -1,4 +1,3 @@
-import { CATALOGUES } from '../../../src/i18n/catalogues';
 import { createWording } from '../../../src/i18n/wording';
 import { DEFAULT_SETTINGS } from '../../../src/lib/settings';
 
@@ -16,15 +15,3 @@ export const everyWording = () =>
 
 /** Shows no-break spaces as "_", so that expectations can be read. */
 export const visible = (text) => text.replaceAll('\u00a0', '_');
-
-/** Every text of a language. Both forms of a plural share their key. */
-export function textsOf(language) {
-  const walk = (node, path) => {
-    if (typeof node === 'string') return [{ key: path.join('.'), text: node }];
-    if ('one' in node && 'other' in node) {
-      return Object.entries(node).map(([form, text]) => ({ key: path.join('.'), form, text }));
-    }
-    return Object.entries(node).flatMap(([name, child]) => walk(child, [...path, name]));
-  };
-  return walk(CATALOGUES[language], []);
-}

@@ -11,10 +11,11 @@ export const ais = {
     one: '%{count} target · limits %{distance} and %{time}',
     other: '%{count} targets · limits %{distance} and %{time}',
   },
-  retrying: 'Still trying. Keep a good lookout.',
-  noOwnFix: 'Without your own position there is no collision alarm. Distress beacons still sound.',
+  retrying: 'Trying to reconnect. Keep a good lookout.',
+  noOwnFix:
+    'Without your own position there is no collision alarm. Distress beacons still raise an alarm.',
   presets: { offshore: 'Offshore', standard: 'Standard', closeWaters: 'Close waters' },
-  harbourMode: { title: 'Harbour mode', text: 'No alarm for ships under %{speed}' },
+  harbourMode: { title: 'Harbour mode', text: 'No alarm for ships slower than %{speed}' },
   empty: {
     unsupported: {
       title: 'AIS needs the phone or tablet app',
@@ -35,7 +36,7 @@ export const ais = {
     },
   },
   setUp: 'Set up gateway',
-  list: { byDanger: 'By danger', approach: 'closest approach %{distance} in %{time}' },
+  list: { byDanger: 'Most dangerous first', approach: 'closest approach %{distance} in %{time}' },
   standing: {
     distress: 'Distress',
     test: 'Test signal',
@@ -51,14 +52,14 @@ export const ais = {
   passes: { ahead: 'Passes ahead of you', astern: 'Passes astern of you' },
   lostNote: 'Its reports have stopped, so it may no longer be where it is shown.',
   noBeaconFix: 'The beacon has not sent a position yet. It is within radio range: keep a lookout.',
-  forgotten: 'This target is no longer received.',
+  forgotten: 'Nothing more has been heard from this target.',
   beaconForgotten: 'This beacon was last heard %{age}, at %{position}.',
   silentNote: 'This beacon was last heard %{age}. It may have drifted since.',
   safetyText: 'Safety message, %{age}: %{text}',
   showOnChart: 'Show on chart',
   plot: {
     label: 'Sketch of where the target is from your boat, north up',
-    own: 'Own boat',
+    own: 'Your boat',
     north: 'North',
   },
   figure: {
@@ -120,8 +121,8 @@ export const ais = {
     protocol: 'Protocol',
     host: 'Address',
     hostHint: {
-      tcp: 'It is in the gateway’s manual, such as 192.168.1.1.',
-      udp: 'Not needed: UDP hears every sender on the port.',
+      tcp: 'See the gateway’s manual. For example, 192.168.1.1.',
+      udp: 'UDP needs no address, only the port.',
     },
     hostError: 'Enter an address such as 192.168.1.1 or boat.local.',
     port: 'Port',

@@ -2,8 +2,8 @@ export const anchor = {
   title: 'Anchor watch',
   standing: {
     off: 'Not running',
-    noFix: 'No position: not watching',
-    poorFix: 'GPS too poor to tell',
+    noFix: 'No position: dragging cannot be detected',
+    poorFix: 'GPS too inaccurate to detect dragging',
     inside: 'Inside the swing circle',
     edge: 'At the edge of the swing circle',
     outside: 'Outside the swing circle',
@@ -32,7 +32,8 @@ export const anchor = {
     discarded: 'The change to the anchor watch was not applied.',
   },
   start: 'Start anchor watch here',
-  startHint: 'Start as the anchor goes down. You can correct its position afterwards.',
+  startHint:
+    'Start the watch as you let go the anchor. You can correct the anchor’s position afterwards.',
   needsFix: 'The anchor watch needs a GPS fix.',
   checkGps: 'Check GPS',
   end: {

@@ -1,22 +1,23 @@
 export const backend = {
   unreachable: 'The server cannot be reached. Try again when you have internet.',
-  noServer: 'This copy of the app was built without a server address.',
+  noServer: 'This version of the app has no server address.',
   badAnswer:
     'The server’s answer could not be read. On harbour WiFi, you may have to sign in first.',
-  refused: 'The server did not understand the request. Look for an update of the app.',
+  refused: 'The server did not understand the request. Check for an app update.',
   busy: 'The server is busy. Try again in a minute.',
-  serverError: 'The server has a fault. Try again later.',
+  serverError: 'Something went wrong on the server. Try again later.',
   noStation: 'There is no tide station within %{distance}. Choose another place.',
   unknownStation: 'The server does not know this tide station. Choose another in the route editor.',
   noForecast: 'There is no forecast for this area. You can import a GRIB file.',
   notGrib: 'This is not a GRIB file. Choose one that ends in .grb or .grb2.',
-  gribCut: 'The GRIB file is cut short. Download it again.',
+  gribCut: 'The GRIB file is incomplete. Download it again.',
   gribDamaged: 'The GRIB file is damaged. Download it again.',
-  gribNoWind: 'The GRIB file holds no surface wind. Request one with wind at 10\u00a0m.',
+  gribNoWind: 'The GRIB file has no surface wind. Request one with wind at 10\u00a0m.',
   gribProjected:
     'The GRIB file has a projected grid. Request one with a regular latitude and longitude grid.',
-  gribUnsupported: 'The GRIB file is packed in a way that cannot be read. Try another provider.',
+  gribUnsupported:
+    'The GRIB file uses a compression that Alidade cannot read. Try another provider.',
   gribTooLarge:
-    'The GRIB file is over %{size}\u00a0MB or unpacks to too much. Request a smaller area or fewer days.',
+    'The GRIB file is over %{size}\u00a0MB or too large once unpacked. Request a smaller area or fewer days.',
   gribOutsideArea: 'The GRIB file has no wind for this area.',
 } as const;

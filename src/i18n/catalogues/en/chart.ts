@@ -2,7 +2,7 @@ export const chart = {
   name: 'Chart',
   unofficial: 'Unofficial chart',
   caution:
-    'This chart shows no dependable depths and does not replace official charts. The skipper stays responsible.',
+    'This chart shows no reliable depths and does not replace official charts. The skipper remains responsible.',
   sources: 'Sources',
   scale: 'Scale: %{distance}',
   cannotDraw:

@@ -1,17 +1,17 @@
 export const cockpit = {
-  fuel: 'Fuel',
-  fuelDoubtful: 'Fuel?',
-  rest: 'Rest, calculated',
+  fuel: 'Fuel use',
+  fuelDoubtful: 'Fuel use?',
+  rest: 'Fuel left',
   fuelShort: '%{volume} short',
   onArrival: 'on arrival',
-  gpsAge: 'GPS age',
+  gpsAge: 'Last fix',
   distance: 'Distance',
   daysLater: '+%{days}\u00a0d',
   about: 'about %{length}',
   terms: {
-    gpsAge: 'Age of the last known position',
+    gpsAge: 'Time since the last GPS fix',
     gpsPoor: 'Poor GPS accuracy',
-    fuelDoubtful: 'Fuel use, doubtful at this speed',
+    fuelDoubtful: 'Fuel use, unreliable at this speed',
     fuelNeeded: 'Fuel needed',
   },
   steer: {
@@ -46,8 +46,8 @@ export const cockpit = {
     toDestination: 'To the destination: %{name}',
     offToPort: 'XTE\u00a0%{distance}, boat to port of the leg',
     offToStarboard: 'XTE\u00a0%{distance}, boat to starboard of the leg',
-    basis: 'Times are at the present speed. Fuel is for motoring all the way.',
-    runsDry: 'Under engine, that is %{volume} more than is calculated to be left.',
+    basis: 'Times assume your present speed. Fuel assumes that you motor all the way.',
+    runsDry: 'There is not enough fuel to motor there. By calculation you are %{volume} short.',
     runsLow: 'That leaves less than %{share} in the tank.',
     previous: 'Previous waypoint',
     next: 'Next waypoint',
@@ -57,7 +57,7 @@ export const cockpit = {
   },
   offer: {
     title: 'Switch to %{name}?',
-    text: 'You have cut the turn and are on the next leg.',
+    text: 'You have cut the corner and are on the next leg.',
     accept: 'Switch',
     decline: 'Keep waypoint',
   },
@@ -65,7 +65,7 @@ export const cockpit = {
   track: {
     pill: 'Track %{distance}',
     duration: 'Time',
-    goesOn: 'The track is recorded until you end it.',
+    goesOn: 'The track keeps recording until you end it.',
     keep: 'Keep recording',
     end: 'End track',
     ended: 'Track ended',
@@ -87,12 +87,12 @@ export const cockpit = {
     none: 'No position',
     present: 'Present position',
     lastKnown: 'Last known position',
-    age: 'Age',
+    age: 'Age of fix',
     poor: 'Poor fix: the boat may be %{distance} from this position. Check it by other means.',
     source: 'Source',
     gateway: {
       name: 'The boat’s gateway',
-      note: 'Its accuracy can only be estimated (≈), and is unknown (±?) if the receiver reports too little.',
+      note: 'Its accuracy is an estimate (≈), or unknown (±?) if the receiver does not report it.',
     },
     device: {
       name: 'This device’s GPS',
@@ -103,7 +103,7 @@ export const cockpit = {
     unasked:
       'With access to your location, this device’s GPS gives the position whenever the boat’s gateway does not.',
     deniedOnDevice:
-      'Alidade may not use this device’s GPS. Allow location for the app in the system settings.',
+      'Alidade is not allowed to use this device’s GPS. Allow location for the app in the system settings.',
     deniedInBrowser:
       'The browser blocks your location. Allow it in the site settings beside the address bar.',
     openSettings: 'Open system settings',

@@ -14,8 +14,8 @@ export const common = {
   retry: 'Try again',
   name: 'Name',
   position: 'Position',
-  readAs: 'Read as %{position}',
-  readAsTime: 'Read as %{time}',
+  readAs: 'Understood as %{position}',
+  readAsTime: 'Understood as %{time}',
   east: 'East',
   west: 'West',
   discard: {

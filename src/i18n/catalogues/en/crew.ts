@@ -41,7 +41,7 @@ export const crew = {
     },
   },
   cover: {
-    title: 'Cover',
+    title: 'Watch cover',
     whole: 'All 24 hours are covered.',
     gaps: 'Nobody on watch: %{times}',
     overlaps: 'Watches overlap: %{times}',

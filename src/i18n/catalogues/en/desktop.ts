@@ -8,26 +8,26 @@ export const desktop = {
   },
   drop: {
     title: 'Drop GPX files here',
-    text: 'You will see what they hold before anything is added.',
+    text: 'You will see what is in them before anything is added.',
   },
   keys: {
     title: 'Keyboard shortcuts',
     control: 'Ctrl',
     shift: 'Shift',
     characters: 'Single-key shortcuts',
-    charactersHint: 'Turn them off if they disturb voice control or a screen reader',
+    charactersHint: 'Turn them off if they interfere with voice control or a screen reader',
   },
   ruler: {
     title: 'Ruler',
-    first: 'Set the start of the measurement on the chart',
-    next: 'Set the next point',
+    first: 'Choose the point to measure from',
+    next: 'Choose the next point',
     total: 'Total',
-    bearing: 'Bearing',
-    lastBearing: 'Last bearing',
+    bearing: 'Course',
+    lastBearing: 'Last course',
     removeLast: 'Remove the last point',
   },
   order: {
-    grip: 'Place of %{name} in the route',
+    grip: 'Reorder waypoint: %{name}',
     moved: '‘%{name}’ is now waypoint %{number}.',
   },
 } as const;

@@ -22,7 +22,7 @@ export const distress = {
   stop: 'Stop steering to it',
   direct: 'Straight to the position',
   routeWaits: 'The route ‘%{name}’ resumes afterwards.',
-  mobFirst: 'The cockpit steers to your own MOB position until you end the MOB.',
+  mobFirst: 'The instruments point to your own MOB position until you end the MOB.',
   correct: 'Correct position',
   delete: 'Delete position',
   deleted: 'Position deleted',

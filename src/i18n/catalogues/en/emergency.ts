@@ -3,7 +3,7 @@ export const emergency = {
   summary: 'MAYDAY call and emergency numbers',
   channel: 'VHF channel',
   procedure:
-    'Press DISTRESS first, if the radio has DSC. Then call at high power. Repeat if nobody answers.',
+    'If the radio has DSC, first hold DISTRESS down for 5\u00a0s. Then call at high power. Repeat if nobody answers.',
   natureLabel: 'Nature of distress',
   natureName: {
     sinking: 'Sinking',
@@ -17,7 +17,7 @@ export const emergency = {
   },
   nature: {
     sinking: 'We are sinking',
-    flooding: 'We are flooding',
+    flooding: 'We are taking on water',
     fire: 'Fire on board',
     aground: 'We are aground',
     mob: 'Man overboard',
@@ -63,12 +63,12 @@ export const emergency = {
   },
   coordinate: '%{degrees} degrees, %{minutes} decimal %{tenths} minutes %{hemisphere}',
   held: {
-    title: 'Position, held for reading',
+    title: 'Position to read out',
     refresh: 'Update position',
-    none: 'No GPS fix yet. Read the position from the radio or the plotter, or give it from a known place.',
+    none: 'No GPS fix yet. Read the position from the radio or the plotter, or give a bearing and distance from a known place.',
   },
   vesselMissing:
-    'With the vessel’s name, call sign, MMSI and persons on board entered, the call fills itself in.',
+    'Enter the vessel’s name, call sign, MMSI and persons on board, and they will appear in the call.',
   phone: {
     title: 'Emergency numbers',
     cannotCall: 'This device cannot make calls. Dial %{number} on a phone.',
@@ -82,7 +82,7 @@ export const emergency = {
     us: 'United States: all emergencies',
   },
   radioFirst: {
-    title: 'The radio comes first',
-    text: 'A phone needs coverage, and nearby boats do not hear it. Short numbers work only on that country’s networks. Numbers can change, so check them before you sail.',
+    title: 'Use the radio first',
+    text: 'A phone needs a signal, and nearby boats cannot hear the call. Short numbers work only on that country’s networks. Numbers can change, so check them before you sail.',
   },
 } as const;

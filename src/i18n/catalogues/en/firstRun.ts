@@ -9,14 +9,14 @@ export const firstRun = {
     title: 'Before you cast off',
     charts: {
       title: 'The charts are not official',
-      text: 'They come from open community data and show no dependable depths. Carry up-to-date official charts.',
+      text: 'They come from open community data and show no reliable depths. Carry up-to-date official charts.',
     },
     aid: {
-      title: 'An aid can fail',
+      title: 'Electronics can fail',
       text: 'GPS can be wrong, not every vessel sends AIS, and the fuel figures are calculated, not measured.',
     },
     skipper: {
-      title: 'The skipper stays responsible',
+      title: 'The skipper remains responsible',
       text: 'Keep a proper lookout, and check your position by other means too.',
     },
     accept: 'I understand',
@@ -24,11 +24,11 @@ export const firstRun = {
   location: {
     title: 'Your position',
     why: {
-      title: 'Location, to navigate',
+      title: 'Location is needed to navigate',
       text: 'It puts your boat on the chart and gives speed, course, steering and collision warnings.',
     },
     alarms: {
-      title: 'Notifications, for alarms',
+      title: 'Notifications are needed for alarms',
       text: 'They show an alarm while Alidade is in the background, and are used for nothing else.',
     },
     privacy: {

@@ -33,7 +33,7 @@ export const gpx = {
     other: '%{count} items are already on this device.',
   },
   nothingNew: 'This file holds nothing new.',
-  nothing: 'This file holds no routes, tracks or marks.',
+  nothing: 'There are no routes, tracks or marks in this file.',
   add: {
     one: 'Add %{count} item',
     other: 'Add %{count} items',

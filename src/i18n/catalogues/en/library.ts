@@ -2,7 +2,7 @@ export const library = {
   search: 'Search routes',
   noMatch: 'No route found. Check the spelling, or try a part of the name.',
   sortByName: 'Sort by name',
-  showAll: 'Fit the routes on the chart',
+  showAll: 'Show all routes on the chart',
   added: '‘%{name}’ was added.',
   reverse: 'Reverse route',
   reversedName: '%{name} (reversed)',
@@ -19,7 +19,7 @@ export const library = {
     folder: 'Move folder',
     up: 'Move up',
     down: 'Move down',
-    place: 'Place %{place} of %{places}',
+    place: 'Number %{place} of %{places} in the list',
     into: 'Folder',
     done: '‘%{name}’ was moved.',
   },
@@ -36,7 +36,7 @@ export const library = {
     shared: 'The routes meet at %{name}. Both originals are kept.',
     linked:
       'A new leg of %{distance} leads from %{from} to %{to}. Check it on the chart before you sail it.',
-    tooLong: 'A route holds at most %{count} waypoints. Shorten one of the two first.',
+    tooLong: 'A route can have at most %{count} waypoints. Shorten one of the two first.',
     save: 'Save as a new route',
   },
 } as const;

@@ -16,7 +16,7 @@ export const logbook = {
   heard: 'Distress call heard',
   distressAt: 'Distress position: %{position}',
   mob: {
-    located: 'MOB position fixed',
+    located: 'MOB position marked',
     ended: 'MOB ended',
     at: 'MOB position: %{position}',
   },
@@ -26,8 +26,8 @@ export const logbook = {
   logged: 'Logged at %{time}: %{entry}',
   track: {
     recording: 'Recording the track',
-    idle: 'No track is recording',
-    startsItself: 'A track also starts with a route or an entry.',
+    idle: 'No track is being recorded',
+    startsItself: 'A track also starts when you activate a route or log an entry.',
     start: 'Start track',
     end: 'End',
     endQuestion: 'End this track?',
@@ -42,7 +42,7 @@ export const logbook = {
     correct: 'Correct entry',
     manoeuvre: 'Manoeuvre',
     time: 'Time',
-    future: 'That time is still to come.',
+    future: 'That time is in the future.',
     remark: 'Remarks',
     delete: 'Delete entry',
     deleted: 'Entry deleted',

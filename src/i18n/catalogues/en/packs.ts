@@ -25,7 +25,7 @@ export const packs = {
     downloading: 'Storing charts: %{percent}',
     failed: 'Charts incomplete: %{percent}',
     done: 'Charts ready offline',
-    outgrown: 'The route reaches beyond its charts',
+    outgrown: 'Charts cover only part of the route',
   },
   failure: {
     cancelled: 'The download was cancelled. What is stored so far is kept.',

@@ -5,19 +5,19 @@ export const paper = {
   made: 'Made with Alidade on %{moment}.',
   plan: {
     number: 'No.',
-    bearing: 'BRG',
+    bearing: 'Course',
     leg: 'Leg',
-    light: 'Light',
+    light: 'Daylight',
     arrival: 'Arrival',
-    boat: 'Own boat',
-    liveAt: 'Live plan, from the boat',
+    boat: 'Present position',
+    liveAt: 'Live plan, from the present position',
     window: 'Passage window',
     legend:
-      'BRG is the true bearing of the leg to that waypoint. Fuel counts from the departure. A ring in the sketch is a tidal gate.',
+      'Courses are true, for the leg to that waypoint. Fuel is the total since departure. A ring in the sketch is a tidal gate.',
     tides:
       'The tides are a prediction, not an official table. Wind and air pressure change times and heights.',
     disclaimer:
-      'This plan is an aid to navigation. The route is not checked for depths or dangers, and the charts are not official. The skipper stays responsible.',
+      'This plan is an aid to navigation. The route is not checked for depths or dangers, and the charts are not official. The skipper remains responsible.',
   },
   logbook: {
     export: 'Logbook as PDF',

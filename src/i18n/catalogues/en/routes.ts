@@ -28,9 +28,9 @@ export const routes = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG\u00a0°%{true}',
+    bearing: 'Course\u00a0°%{true}',
     spokenStart: '%{name}, start of the route',
-    spoken: '%{name}, bearing %{bearing}, %{distance} from the previous waypoint',
+    spoken: '%{name}, course %{bearing}, %{distance} from the previous waypoint',
   },
   showWhole: 'Show the whole route',
   editor: {
@@ -40,10 +40,10 @@ export const routes = {
     dragToMove: 'Drag to move, press + to insert',
     needsTwo: 'Saving needs at least two waypoints.',
     howTo:
-      'Set the waypoints on the chart in the order you will sail them. Each leg is listed here with its bearing and distance.',
-    full: 'A route holds at most %{count} waypoints. Delete one, or continue in a new route.',
+      'Place the waypoints on the chart in the order you will sail them. Each leg is listed here with its course and distance.',
+    full: 'A route can have at most %{count} waypoints. Delete one, or continue in a new route.',
     rejoins:
-      'This route is active. If you save a changed path, the boat rejoins it at the nearest leg.',
+      'This route is active. If you save changes to its waypoints, navigation continues from the nearest leg.',
     byCoordinates: 'Add by coordinates',
     showChart: 'Show the chart',
     showList: 'Show the waypoint list',

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   language: {
     title: 'Language',
-    device: 'Follow the device',
+    device: 'Same as the device',
   },
   units: {
     title: 'Units',
@@ -68,7 +68,7 @@ export const settings = {
     title: 'Instruments explained',
     summary: 'SOG, BRG, CPA and the others',
     groups: {
-      boat: 'Own boat',
+      boat: 'Your boat',
       route: 'Route',
       fuel: 'Fuel',
       traffic: 'AIS targets',
@@ -113,7 +113,7 @@ export const settings = {
       },
       ttg: {
         name: 'Time to go',
-        meaning: 'How long it takes to the next waypoint at your present speed.',
+        meaning: 'How long it will take to reach the next waypoint at your present speed.',
       },
       eta: {
         name: 'Estimated time of arrival',
@@ -130,17 +130,18 @@ export const settings = {
       },
       fuel: {
         name: 'Fuel use',
-        meaning: 'Per hour at your present speed, calculated from the vessel’s consumption points.',
+        meaning:
+          'Per hour at your present speed, calculated from the fuel figures that you entered for the boat.',
       },
       rest: {
-        name: 'Fuel remaining',
+        name: 'Fuel left',
         meaning:
-          'Calculated, not measured. Compare it with the tank’s own gauge. It turns amber if you would arrive with less than 15%, and says in red how much is short if you would not arrive. A sailing boat gets these warnings only with its engine on.',
+          'Calculated, not measured, so check it against the fuel gauge. It turns amber if you would arrive with less than 15%, and red, with the amount missing, if you would run out. A sailing boat gets these warnings only with its engine on.',
       },
       range: {
         name: 'Range',
         meaning:
-          'How far the fuel lasts under engine at your present speed, with no reserve. Under sail, or below displacement speed, it is given at displacement speed.',
+          'How far you can motor at your present speed, with no reserve. Under sail, or below displacement speed, it assumes displacement speed.',
       },
       cpa: {
         name: 'Closest point of approach',

@@ -23,7 +23,7 @@ export const shell = {
     other: '%{count} more alarms',
   },
   news: {
-    waypoint: 'Now steering to %{name}',
+    waypoint: 'Next waypoint: %{name}',
     arrived: 'Arrived at %{name}',
     harbourModeEnded: 'Harbour mode has ended. Stopped ships raise alarms again.',
     gatewayBack: 'The gateway is back.',
@@ -61,6 +61,6 @@ export const shell = {
       other: '%{count} routes',
     },
     activeRoute: 'Active: %{name}',
-    fuelLeft: '%{volume} left, calculated',
+    fuelLeft: 'About %{volume} of fuel left',
   },
 } as const;

@@ -8,7 +8,7 @@ export const sync = {
     title: 'Enter a key',
     hint: 'Type or paste it from the other device. Capitals and hyphens do not matter.',
     merges:
-      'The data on this device is merged with that on the others. Of two vessels, the one already shared is kept.',
+      'The data on this device is merged with that on the others. If both have vessel details, the synced ones are kept.',
     confirm: 'Start syncing',
     unknown: 'The server does not know this key. Compare it with the one on the other device.',
     done: 'The key was accepted.',
@@ -43,8 +43,8 @@ export const sync = {
   },
   noneWaiting: 'No changes waiting',
   setAside: {
-    one: '%{count} item from another device could not be read. Look for an update of the app.',
-    other: '%{count} items from other devices could not be read. Look for an update of the app.',
+    one: '%{count} item from another device could not be read. Check for an app update.',
+    other: '%{count} items from other devices could not be read. Check for an app update.',
   },
   now: 'Sync now',
   busy: 'One moment…',
@@ -53,21 +53,20 @@ export const sync = {
     notAKey: 'A key has 26 letters and digits, and no U. Check what you entered.',
     storage: 'This device could not save the change. Check that it has free space, and try again.',
     noServer:
-      'This copy of the app was built without a server address, so it cannot sync. You can pass on routes, tracks and marks as GPX files.',
+      'This version of the app has no server address, so it cannot sync. You can pass on routes, tracks and marks as GPX files.',
     unknownKey:
       'The server no longer knows this key. Its copy may have been erased from another device. Your data is still here, and registering the key again sends it to the server.',
     unknownCursor:
-      'The server has gone back to an earlier state. Your data is still here. Trying again exchanges all of it.',
-    quotaFull:
-      'This key’s %{size}\u00a0MB on the server are full. Export old trips and delete them.',
+      'The server was reset to an earlier state. Your data is still here. Try again to sync all of it afresh.',
+    quotaFull: 'Your %{size}\u00a0MB on the server are used up. Export old trips and delete them.',
     pushTooLarge:
       'The server refused an upload as too large. Ask whoever runs it to allow %{size}\u00a0MB.',
   },
   privacy: {
     title: 'What the server can read',
-    sent: 'With sync on, it holds your routes, marks, saved trips with their log entries, crew, watch schedule, vessel details, and the tank level with the position where it was counted.',
+    sent: 'With sync on, it stores your routes, marks, saved trips with their log entries, crew, watch schedule, vessel details, and the fuel level with the boat’s position at that time.',
     readable: 'They are not encrypted there, so whoever runs the server can read them.',
-    kept: 'The running recording, AIS targets, stored charts and settings stay on this device.',
+    kept: 'The track being recorded, AIS targets, stored charts and settings stay on this device.',
   },
   stopHere: {
     action: 'Stop syncing on this device',
@@ -85,8 +84,8 @@ export const sync = {
   },
   redrawn: {
     title: 'Route changed on another device',
-    text: 'You are still following it as it was.',
-    accept: 'Join the new one',
+    text: 'You are still following the old version.',
+    accept: 'Follow the new one',
     decline: 'Keep this one',
   },
   editor: {

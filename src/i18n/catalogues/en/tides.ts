@@ -39,7 +39,7 @@ export const tides = {
   offline: 'No data offline',
   none: 'No tide data',
   substitute:
-    'This is the nearest station stored on this device. A nearer one may exist, with a different tide.',
+    'This is the nearest station stored on this device. There may be a nearer one with different tides.',
   download: {
     start: 'Download 7 days',
     busy: 'Downloading…',
@@ -59,19 +59,19 @@ export const tides = {
     },
   },
   unsteady: {
-    HW: 'At %{station} the time of high water jumps from day to day, because the tide is double or flat. It cannot time a gate, so choose another station.',
-    LW: 'At %{station} the time of low water jumps from day to day, because the tide is double or flat. It cannot time a gate, so choose another station.',
+    HW: 'At %{station} the time of high water jumps from day to day, because the tide is double or flat. It is no guide to when a gate opens, so choose another station.',
+    LW: 'At %{station} the time of low water jumps from day to day, because the tide is double or flat. It is no guide to when a gate opens, so choose another station.',
   },
   form: {
     gate: 'Tidal gate',
     reference: 'Open around',
     before: 'Hours before',
     after: 'Hours after',
-    neverOpen: 'Enter more than 0 before or after.',
+    neverOpen: 'Enter some hours before or after, or the gate is never open.',
     station: 'Tide station',
     nearest: 'Nearest tide station',
-    steady: 'Nearest with steady times',
-    awaited: 'Found as soon as the server answers',
+    steady: 'Nearest with regular tides',
+    awaited: 'Chosen once the server can be reached',
     saved: 'Saved tide station',
     advice:
       'The hours must suit this station and your direction of travel. For another station, first look at its harbour under Weather and tide.',

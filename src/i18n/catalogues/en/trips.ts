@@ -1,9 +1,9 @@
 export const trips = {
   title: 'Trips',
-  unnamed: 'Trip of %{date}',
+  unnamed: 'Trip on %{date}',
   empty: {
     title: 'No trips yet',
-    text: 'End a track, and it is kept here with its log entries.',
+    text: 'When you end a track, it is saved here with its log entries.',
     action: 'Open the logbook',
   },
   missing: {

@@ -13,7 +13,7 @@ export const vessel = {
   },
   none: {
     title: 'No vessel yet',
-    text: 'Describe your boat and her engine to see fuel use, tank level and range.',
+    text: 'Enter your boat and engine details to see fuel use, fuel left and range.',
   },
   noFuel: {
     title: 'Fuel is not being calculated',
@@ -36,13 +36,13 @@ export const vessel = {
     callSignPattern: 'Use 3 to 10 letters and digits.',
     mmsiPattern: 'An MMSI has 9 digits.',
     countFuel: 'Calculate fuel',
-    countFuelHint: 'Tank level and range from your speed',
+    countFuelHint: 'Works out fuel left and range from your speed',
     speed: 'Speed',
     planes: 'The boat planes',
-    planesHint: 'Adds a second consumption point',
+    planesHint: 'Adds a fuel figure for planing speed',
     planingTooSlow: 'Must be faster than the displacement speed.',
     planingTooFrugal: 'Cannot be less than at displacement speed.',
-    resetsFactor: 'Changing a consumption point sets the calibration factor back to 1.',
+    resetsFactor: 'Changing these speeds or fuel figures resets the calibration factor to 1.',
     capacity: 'Tank capacity',
     overCapacity: 'That is more than the tank holds.',
     fullNow: 'The tank is full now',
@@ -50,28 +50,28 @@ export const vessel = {
   },
   tank: {
     title: 'Tank',
-    remaining: 'Fuel remaining, calculated',
+    remaining: 'Fuel left (calculated)',
     ofCapacity: 'of %{capacity}',
     range: 'Range',
-    rangeBasis: 'The range is under engine at %{speed}, with no reserve.',
+    rangeBasis: 'The range assumes motoring at %{speed}, with no reserve.',
     rangeNeedsFix: 'The range shows once GPS gives a position and a speed.',
     low: 'Low fuel: less than %{share} is left. Refuel soon.',
     estimated: 'Estimated use while there was no GPS fix: %{volume}. Check the level on board.',
     beyondPoints:
-      'The boat is making more than twice the speed of its fastest consumption point. Check the points: the real use may be higher.',
+      'The boat is going over twice as fast as any speed you gave a fuel figure for. Check those figures: actual consumption may be higher.',
   },
   engine: {
     title: 'Engine',
-    on: 'On: fuel is being counted',
-    off: 'Off: no fuel is being counted',
-    makingWay: 'A motor boat’s engine counts as on while it makes way',
+    on: 'On: fuel use is being calculated',
+    off: 'Off: no fuel is being used',
+    makingWay: 'A motor boat’s engine is taken to be on while it makes way',
   },
   level: {
-    title: 'Set the level by hand',
-    when: 'When the gauge on board reads differently',
+    title: 'Correct the fuel level',
+    when: 'If the fuel gauge shows something else',
     now: 'In the tank now',
     holds: 'The tank holds %{capacity}.',
-    skipsCalibration: 'After this, the next fill to full will not change the calibration factor.',
+    skipsCalibration: 'After this, your next fill-up will not change the calibration factor.',
   },
   curve: {
     title: 'Consumption curve',
@@ -83,7 +83,7 @@ export const vessel = {
   calibration: {
     factor: 'Calibration factor',
     lastRefuel: 'Last refuelled',
-    how: 'From one full tank to the next, the factor matches the curve to what the engine really used.',
+    how: 'Each time you fill up, this factor adjusts the calculation to what the engine really used.',
   },
   refuel: {
     title: 'Refuel',
@@ -94,18 +94,18 @@ export const vessel = {
     levelAfter: 'Level afterwards',
     newFactor: 'New factor',
     basis:
-      'Before calibration, the curve gave %{volume} since the tank was last full. The factor so far is %{factor}.',
-    partFills: 'Part fills since then count too: %{volume}.',
+      'Your fuel figures alone give %{volume} used since the tank was last full. The present factor is %{factor}.',
+    partFills: 'Top-ups since then count too: %{volume}.',
     skipped: {
-      partFill: 'The factor stays at %{factor}. A part fill counts towards the next fill to full.',
+      partFill: 'The factor stays at %{factor}. This top-up counts when you next fill the tank.',
       tooLittleUsed:
         'The factor stays at %{factor}: too little has been used since the tank was last full.',
       handSet:
-        'The factor stays at %{factor}: the level was set by hand since the tank was last full.',
+        'The factor stays at %{factor}: you have corrected the level since the tank was last full.',
       estimatedGap:
         'The factor stays at %{factor}: part of the use was estimated while there was no GPS fix.',
       curveChanged:
-        'The factor stays at %{factor}: the consumption points were changed since the tank was last full.',
+        'The factor stays at %{factor}: you have changed the fuel figures since the tank was last full.',
     },
     save: 'Record refuelling',
     recorded: 'Refuelling recorded: %{volume}',

@@ -4,7 +4,7 @@ export const watch = {
     body: 'Position and alarms keep working with the screen locked.',
   },
   stopped: {
-    title: 'Watch stopped',
+    title: 'Alarm monitoring has stopped',
     body: 'Alidade has no position or is no longer running. Open the app and check where the boat is.',
   },
   channels: {
@@ -15,7 +15,7 @@ export const watch = {
   },
   limits: {
     location: {
-      title: 'No watch with the screen locked',
+      title: 'No monitoring with the screen locked',
       text: 'Turn on location for Alidade.',
     },
     precision: {
@@ -23,7 +23,7 @@ export const watch = {
       text: 'Turn on precise location.',
     },
     refused: {
-      title: 'The system refused the background watch',
+      title: 'The system has blocked background monitoring',
       text: 'Keep the screen on and check the app’s settings.',
     },
     notifications: {
@@ -41,7 +41,7 @@ export const watch = {
       ais: 'AIS alarms',
       anchor: 'anchor watch',
       mob: 'MOB',
-      fuel: 'fuel count',
+      fuel: 'fuel calculation',
       log: 'track and logbook',
       depth: 'depth',
       lockedScreen: 'lock screen alarms',
@@ -51,5 +51,5 @@ export const watch = {
     },
   },
   browser:
-    'A browser keeps watch only while this tab is in front and the screen is on. For the night, use the phone or tablet app.',
+    'In a browser, alarms work only while this tab is in front and the screen is on. For the night, use the phone or tablet app.',
 } as const;

@@ -19,7 +19,7 @@ export const wind = {
     failed: 'The forecast could not be loaded',
   },
   importInstead: 'Choose another place, or import a GRIB file.',
-  notRenewed: 'The forecast could not be renewed. This one was stored %{age}.',
+  notRenewed: 'The forecast could not be updated. This one was stored %{age}.',
   showLatest: 'Show the latest wind',
   chart: {
     hint: 'A half feather is 5\u00a0kn, a whole one 10, a pennant 50',
@@ -41,7 +41,8 @@ export const wind = {
     times: 'Period',
     past: 'This file is out of date: all its times are in the past.',
     alone: 'Only the chosen GRIB file is shown.',
-    elsewhere: 'The file does not cover the chosen place. Show it to go to its area.',
+    elsewhere:
+      'The file does not cover the chosen place. Showing it takes you to the area that it covers.',
     inTable: 'Show in the table',
     remove: 'Remove import',
     removed: 'The import was removed.',
