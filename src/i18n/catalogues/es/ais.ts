@@ -13,14 +13,17 @@ export const ais: Translation<'ais'> = {
     one: '%{count} blanco · límites %{distance} y %{time}',
     other: '%{count} blancos · límites %{distance} y %{time}',
   },
-  retrying: 'Se sigue intentando. Extrema la vigilancia.',
+  retrying: 'Intentando reconectar. Extrema la vigilancia.',
   noOwnFix: 'Sin tu posición no hay alarma de abordaje. Las radiobalizas siguen dando la alarma.',
   presets: { offshore: 'Alta mar', standard: 'Estándar', closeWaters: 'Aguas angostas' },
-  harbourMode: { title: 'Modo puerto', text: 'Sin alarma para barcos a menos de %{speed}' },
+  harbourMode: {
+    title: 'Modo puerto',
+    text: 'Sin alarma para barcos con velocidad inferior a %{speed}',
+  },
   empty: {
     unsupported: {
       title: 'El AIS necesita la app para móvil o tableta',
-      text: 'Un navegador no puede conectarse a la pasarela wifi de a bordo. Para ver los barcos en la carta y recibir alarmas de abordaje, usa Alidade en un móvil o una tableta.',
+      text: 'Un navegador no puede conectarse a la pasarela NMEA del barco. Para ver los barcos en la carta y recibir alarmas de abordaje, usa Alidade en un móvil o una tableta.',
     },
     off: {
       title: 'Los barcos a tu alrededor',
@@ -37,7 +40,10 @@ export const ais: Translation<'ais'> = {
     },
   },
   setUp: 'Configurar pasarela',
-  list: { byDanger: 'Por peligro', approach: 'máxima aproximación de %{distance} en %{time}' },
+  list: {
+    byDanger: 'Mayor riesgo primero',
+    approach: 'pasará a una distancia mínima de %{distance} dentro de %{time}',
+  },
   standing: {
     distress: 'Socorro',
     test: 'Señal de prueba',
@@ -54,7 +60,7 @@ export const ais: Translation<'ais'> = {
   lostNote: 'Ha dejado de recibirse y puede que ya no esté donde se muestra.',
   noBeaconFix:
     'La radiobaliza aún no ha enviado su posición. Está dentro del alcance de la radio: mantén la vigilancia.',
-  forgotten: 'Este blanco ya no se recibe.',
+  forgotten: 'No se ha vuelto a recibir señal de este blanco.',
   beaconForgotten: 'Esta radiobaliza se recibió por última vez %{age}, en %{position}.',
   silentNote:
     'Esta radiobaliza se recibió por última vez %{age}. Puede haber derivado desde entonces.',
@@ -62,7 +68,7 @@ export const ais: Translation<'ais'> = {
   showOnChart: 'Mostrar en la carta',
   plot: {
     label: 'Croquis del blanco respecto a tu barco, con el norte arriba',
-    own: 'Barco propio',
+    own: 'Tu barco',
     north: 'Norte',
   },
   figure: {
@@ -118,14 +124,14 @@ export const ais: Translation<'ais'> = {
       'Suena si un barco va a pasar más cerca que el límite de CPA y antes del límite de TCPA.',
     cpa: 'Límite de CPA',
     tcpa: 'Límite de TCPA',
-    use: 'Usar la pasarela de a bordo',
+    use: 'Usar la pasarela NMEA',
     useHint: 'AIS y posición por wifi, en NMEA\u00a00183',
     connection: 'Conexión',
     protocol: 'Protocolo',
     host: 'Dirección',
     hostHint: {
-      tcp: 'Figura en el manual de la pasarela, por ejemplo 192.168.1.1.',
-      udp: 'No hace falta: UDP recibe a cualquier emisor en ese puerto.',
+      tcp: 'Consulta el manual de la pasarela. Por ejemplo, 192.168.1.1.',
+      udp: 'Con UDP no hace falta dirección, solo el puerto.',
     },
     hostError: 'Introduce una dirección como 192.168.1.1 o barco.local.',
     port: 'Puerto',

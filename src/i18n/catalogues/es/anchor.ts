@@ -4,20 +4,20 @@ export const anchor: Translation<'anchor'> = {
   title: 'Guardia de fondeo',
   standing: {
     off: 'Desactivada',
-    noFix: 'Sin posición: no hay vigilancia',
-    poorFix: 'GPS demasiado impreciso',
+    noFix: 'Sin posición: no se puede detectar el garreo',
+    poorFix: 'GPS impreciso: no se puede detectar el garreo',
     inside: 'Dentro del círculo de borneo',
     edge: 'En el límite del círculo de borneo',
     outside: 'Fuera del círculo de borneo',
   },
-  distance: 'Al ancla',
+  distance: 'Distancia',
   bearing: 'Demora al ancla',
   plot: 'El círculo de borneo, con el barco y su estela',
   radius: {
     label: 'Radio de borneo',
     less: 'Reducir el radio',
     more: 'Aumentar el radio',
-    hint: 'Cuenta la cadena filada y la eslora. La alarma suena al superar este radio más la precisión del GPS.',
+    hint: 'Suma la cadena filada y la eslora. La alarma suena al superar este radio más el error del GPS.',
   },
   point: {
     title: 'Posición del ancla',
@@ -34,7 +34,7 @@ export const anchor: Translation<'anchor'> = {
     discarded: 'El cambio en la guardia de fondeo no se ha aplicado.',
   },
   start: 'Iniciar la guardia aquí',
-  startHint: 'Iníciala al largar el ancla. Después puedes corregir su posición.',
+  startHint: 'Inicia la guardia al dar fondo. Después puedes corregir la posición del ancla.',
   needsFix: 'La guardia de fondeo necesita una posición GPS.',
   checkGps: 'Comprobar el GPS',
   end: {

@@ -2,12 +2,13 @@ import type { Translation } from '../../keys';
 
 export const backend: Translation<'backend'> = {
   unreachable: 'No se puede conectar con el servidor. Inténtalo de nuevo cuando tengas internet.',
-  noServer: 'Esta versión de la aplicación se compiló sin dirección de servidor.',
+  noServer: 'Esta versión de la aplicación no tiene dirección de servidor.',
   badAnswer:
     'No se pudo leer la respuesta del servidor. En el wifi del puerto quizá debas iniciar sesión antes.',
-  refused: 'El servidor no entendió la petición. Busca una actualización de la aplicación.',
+  refused:
+    'El servidor no ha entendido la petición. Comprueba si hay una actualización de la aplicación.',
   busy: 'El servidor está ocupado. Inténtalo de nuevo en un minuto.',
-  serverError: 'El servidor tiene un fallo. Inténtalo más tarde.',
+  serverError: 'Algo ha fallado en el servidor. Inténtalo más tarde.',
   noStation: 'No hay ninguna estación de mareas a menos de %{distance}. Elige otro lugar.',
   unknownStation:
     'El servidor no conoce esta estación de mareas. Elige otra en el editor de rutas.',
@@ -19,7 +20,7 @@ export const backend: Translation<'backend'> = {
   gribProjected:
     'El archivo GRIB tiene una malla proyectada. Pide uno con malla regular de latitud y longitud.',
   gribUnsupported:
-    'No se puede leer la codificación de este archivo GRIB. Prueba con otro proveedor.',
+    'El archivo GRIB usa una compresión que Alidade no puede leer. Prueba con otro proveedor.',
   gribTooLarge:
     'El archivo GRIB supera los %{size}\u00a0MB o es demasiado grande al descomprimirlo. Pide una zona menor o menos días.',
   gribOutsideArea: 'El archivo GRIB no tiene viento para esta zona.',

@@ -9,8 +9,8 @@ export const chart: Translation<'chart'> = {
   scale: 'Escala: %{distance}',
   cannotDraw:
     'La carta necesita WebGL. Activa la aceleración gráfica o usa otro navegador. Los instrumentos y las alarmas siguen funcionando.',
-  follow: 'Seguir el barco',
-  awaitingFix: 'Aún no hay posición. La carta seguirá el barco en cuanto la haya.',
+  follow: 'Seguir al barco',
+  awaitingFix: 'Aún no hay posición. La carta seguirá al barco en cuanto la haya.',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   layers: {

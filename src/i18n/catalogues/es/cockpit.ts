@@ -3,17 +3,17 @@ import type { Translation } from '../../keys';
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Consumo',
   fuelDoubtful: '¿Consumo?',
-  rest: 'Queda, calculado',
-  fuelShort: 'faltan %{volume}',
+  rest: 'Comb. restante',
+  fuelShort: 'falta: %{volume}',
   onArrival: 'al llegar',
-  gpsAge: 'GPS hace',
+  gpsAge: 'Último GPS',
   distance: 'Distancia',
   daysLater: '+%{days}\u00a0d',
   about: 'aproximadamente %{length}',
   terms: {
-    gpsAge: 'Antigüedad de la última posición conocida',
+    gpsAge: 'Tiempo desde la última posición GPS',
     gpsPoor: 'GPS impreciso',
-    fuelDoubtful: 'Consumo, dudoso a esta velocidad',
+    fuelDoubtful: 'Consumo, poco fiable a esta velocidad',
     fuelNeeded: 'Combustible necesario',
   },
   steer: {
@@ -48,8 +48,10 @@ export const cockpit: Translation<'cockpit'> = {
     toDestination: 'Hasta el destino: %{name}',
     offToPort: 'XTE\u00a0%{distance}, barco a babor del tramo',
     offToStarboard: 'XTE\u00a0%{distance}, barco a estribor del tramo',
-    basis: 'Las horas son a la velocidad actual. El consumo supone ir siempre a motor.',
-    runsDry: 'A motor, son %{volume} más que el combustible restante calculado.',
+    basis:
+      'Los tiempos se calculan con la velocidad actual, y el consumo, como si fueras siempre a motor.',
+    runsDry:
+      'No hay combustible suficiente para llegar a motor. Según el cálculo, necesitas %{volume} más.',
     runsLow: 'Quedará menos del %{share} en el depósito.',
     previous: 'Waypoint anterior',
     next: 'Waypoint siguiente',
@@ -67,7 +69,7 @@ export const cockpit: Translation<'cockpit'> = {
   track: {
     pill: 'Track %{distance}',
     duration: 'Duración',
-    goesOn: 'El track se graba hasta que lo finalices.',
+    goesOn: 'El track sigue grabándose hasta que lo finalices.',
     keep: 'Seguir grabando',
     end: 'Finalizar track',
     ended: 'Track finalizado',
@@ -93,19 +95,19 @@ export const cockpit: Translation<'cockpit'> = {
     poor: 'GPS impreciso: el barco puede estar a %{distance} de esta posición. Compruébala por otros medios.',
     source: 'Fuente',
     gateway: {
-      name: 'Pasarela de a bordo',
-      note: 'Su precisión solo se puede estimar (≈), y se desconoce (±?) si el receptor no da datos suficientes.',
+      name: 'Pasarela NMEA',
+      note: 'Su precisión es estimada (≈), o se desconoce (±?) si el receptor no la indica.',
     },
     device: {
       name: 'GPS de este dispositivo',
-      note: 'La posición de la pasarela de a bordo tiene prioridad siempre que se recibe.',
+      note: 'La posición de la pasarela NMEA tiene prioridad siempre que se recibe.',
     },
     searching:
       'Esperando una posición GPS. Comprueba que la ubicación está activada y que el dispositivo está a cielo abierto.',
     unasked:
-      'Con acceso a tu ubicación, el GPS de este dispositivo da la posición cuando la pasarela no lo hace.',
+      'Con acceso a tu ubicación, el GPS de este dispositivo da la posición cuando no la da la pasarela NMEA.',
     deniedOnDevice:
-      'Alidade no puede usar el GPS de este dispositivo. Permite la ubicación en los ajustes del sistema.',
+      'Alidade no tiene permiso para usar el GPS de este dispositivo. Permite la ubicación en los ajustes del sistema.',
     deniedInBrowser:
       'El navegador bloquea tu ubicación. Permítela en los ajustes del sitio, junto a la barra de direcciones.',
     openSettings: 'Abrir ajustes del sistema',

@@ -16,8 +16,8 @@ export const common: Translation<'common'> = {
   retry: 'Reintentar',
   name: 'Nombre',
   position: 'Posición',
-  readAs: 'Interpretada como %{position}',
-  readAsTime: 'Leída como %{time}',
+  readAs: 'Se interpreta como %{position}',
+  readAsTime: 'Se interpreta como %{time}',
   east: 'Este',
   west: 'Oeste',
   discard: {

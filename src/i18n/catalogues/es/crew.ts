@@ -43,7 +43,7 @@ export const crew: Translation<'crew'> = {
     },
   },
   cover: {
-    title: 'Cobertura',
+    title: 'Horas cubiertas',
     whole: 'Las 24 horas están cubiertas.',
     gaps: 'Nadie de guardia: %{times}',
     overlaps: 'Guardias solapadas: %{times}',

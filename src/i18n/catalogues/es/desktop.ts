@@ -21,15 +21,15 @@ export const desktop: Translation<'desktop'> = {
   },
   ruler: {
     title: 'Regla',
-    first: 'Marca en la carta el inicio de la medición',
-    next: 'Marca el siguiente punto',
+    first: 'Elige el punto desde el que medir',
+    next: 'Elige el siguiente punto',
     total: 'Total',
-    bearing: 'Demora',
-    lastBearing: 'Última demora',
+    bearing: 'Rumbo',
+    lastBearing: 'Último rumbo',
     removeLast: 'Quitar el último punto',
   },
   order: {
-    grip: 'Lugar de %{name} en la ruta',
+    grip: 'Reordenar waypoint: %{name}',
     moved: '«%{name}» es ahora el waypoint %{number}.',
   },
 };

@@ -24,7 +24,7 @@ export const distress: Translation<'distress'> = {
   stop: 'Detener el guiado',
   direct: 'Directo a la posición',
   routeWaits: 'La ruta «%{name}» se reanuda después.',
-  mobFirst: 'Los instrumentos guían a tu posición MOB hasta que termines el MOB.',
+  mobFirst: 'Los instrumentos apuntan a tu propia posición MOB hasta que termines el MOB.',
   correct: 'Corregir posición',
   delete: 'Eliminar posición',
   deleted: 'Posición eliminada',

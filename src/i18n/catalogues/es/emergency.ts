@@ -5,7 +5,7 @@ export const emergency: Translation<'emergency'> = {
   summary: 'Llamada MAYDAY y teléfonos de emergencia',
   channel: 'Canal VHF',
   procedure:
-    'Pulsar primero DISTRESS si la radio tiene LSD. Después llamar a máxima potencia. Repetir si nadie responde.',
+    'Si la radio tiene LSD (DSC), primero mantener pulsado DISTRESS 5\u00a0s. Después llamar a máxima potencia. Repetir si nadie responde.',
   natureLabel: 'Naturaleza del peligro',
   natureName: {
     sinking: 'Hundimiento',
@@ -14,7 +14,7 @@ export const emergency: Translation<'emergency'> = {
     aground: 'Varada',
     mob: 'Hombre al agua',
     collision: 'Abordaje',
-    medical: 'Médica',
+    medical: 'Caso médico',
     other: 'Otro',
   },
   nature: {
@@ -29,12 +29,12 @@ export const emergency: Translation<'emergency'> = {
   },
   call: {
     thisIs: 'AQUÍ %{names}',
-    callSign: 'Distintivo %{callSign}',
+    callSign: 'Distintivo de llamada %{callSign}',
     position: 'Mi posición es %{position}',
-    lastKnown: 'Mi última posición conocida, a las %{time}, es %{position}',
-    earlier: 'Mi posición a las %{time} era %{position}',
-    fell: 'Una persona cayó al agua a las %{time}',
-    fellAt: 'Una persona cayó al agua a las %{time}, en la posición %{position}',
+    lastKnown: 'Mi última posición conocida, hora %{time}, es %{position}',
+    earlier: 'Mi posición, hora %{time}, era %{position}',
+    fell: 'Una persona ha caído al agua, hora %{time}',
+    fellAt: 'Una persona ha caído al agua, hora %{time}, en la posición %{position}',
     assistance: 'Necesito auxilio inmediato',
     persons: 'Personas a bordo: %{persons}',
     over: 'CAMBIO',
@@ -65,12 +65,12 @@ export const emergency: Translation<'emergency'> = {
   },
   coordinate: '%{degrees} grados, %{minutes} coma %{tenths} minutos %{hemisphere}',
   held: {
-    title: 'Posición, fijada para leer',
+    title: 'Posición para la llamada',
     refresh: 'Actualizar la posición',
-    none: 'Aún no hay posición GPS. Leerla en la radio o el plóter, o darla desde un punto conocido.',
+    none: 'Aún no hay posición GPS. Consultarla en la radio o el plóter, o dar demora y distancia desde un punto conocido.',
   },
   vesselMissing:
-    'Con el nombre, el distintivo, el MMSI y las personas a bordo, la llamada se rellena sola.',
+    'Introduce el nombre del barco, el distintivo, el MMSI y las personas a bordo, y aparecerán en la llamada.',
   phone: {
     title: 'Teléfonos de emergencia',
     cannotCall: 'Este dispositivo no puede llamar. Marcar el %{number} en un teléfono.',
@@ -84,7 +84,7 @@ export const emergency: Translation<'emergency'> = {
     us: 'Estados Unidos: emergencias',
   },
   radioFirst: {
-    title: 'La radio es lo primero',
-    text: 'Un teléfono necesita cobertura y los barcos cercanos no lo oyen. Los números cortos solo funcionan en las redes de cada país. Pueden cambiar: compruébalos antes de zarpar.',
+    title: 'Usa primero la radio',
+    text: 'El teléfono necesita cobertura y los barcos cercanos no oyen la llamada. Los números cortos solo funcionan en las redes de cada país. Los números pueden cambiar: compruébalos antes de zarpar.',
   },
 };

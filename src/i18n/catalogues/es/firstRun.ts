@@ -26,12 +26,12 @@ export const firstRun: Translation<'firstRun'> = {
   location: {
     title: 'Tu posición',
     why: {
-      title: 'Ubicación, para navegar',
+      title: 'La ubicación hace falta para navegar',
       text: 'Sitúa tu barco en la carta y da la velocidad, el rumbo, la corrección de rumbo y las alarmas de abordaje.',
     },
     alarms: {
-      title: 'Notificaciones, para las alarmas',
-      text: 'Muestran una alarma cuando Alidade está en segundo plano y no se usan para nada más.',
+      title: 'Las alarmas necesitan notificaciones',
+      text: 'Las notificaciones te avisan de una alarma cuando Alidade está en segundo plano y no se usan para nada más.',
     },
     privacy: {
       title: 'Sin rastreo',

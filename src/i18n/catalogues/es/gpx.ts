@@ -90,7 +90,7 @@ export const gpx: Translation<'gpx'> = {
   untimed: 'Importado el %{date}, sin horas',
   toRoute: {
     title: 'Crear una ruta a partir del track',
-    text: 'La ruta sigue el track con menos puntos. Recorta las curvas y cruza los huecos en línea recta, así que comprueba cada tramo en la carta. La salida no cambia.',
+    text: 'La ruta sigue el track con menos puntos. Ataja en los giros y cruza los huecos en línea recta, así que comprueba cada tramo en la carta. La salida guardada no cambia.',
     confirm: 'Crear ruta',
     tooShort: 'Este track es demasiado corto para una ruta.',
   },

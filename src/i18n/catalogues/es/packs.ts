@@ -27,7 +27,7 @@ export const packs: Translation<'packs'> = {
     downloading: 'Guardando cartas: %{percent}',
     failed: 'Cartas incompletas: %{percent}',
     done: 'Cartas disponibles sin conexión',
-    outgrown: 'La ruta se sale de sus cartas',
+    outgrown: 'Las cartas no cubren toda la ruta',
   },
   failure: {
     cancelled: 'La descarga se ha cancelado. Lo ya guardado se conserva.',

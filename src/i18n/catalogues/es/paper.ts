@@ -7,15 +7,15 @@ export const paper: Translation<'paper'> = {
   made: 'Creado con Alidade el %{moment}.',
   plan: {
     number: 'N.º',
-    bearing: 'BRG',
+    bearing: 'Rumbo',
     leg: 'Tramo',
-    light: 'Luz',
+    light: 'Día/noche',
     arrival: 'Llegada',
-    boat: 'Barco propio',
-    liveAt: 'Plan en directo, desde el barco',
+    boat: 'Posición actual',
+    liveAt: 'Plan en tiempo real, desde la posición actual',
     window: 'Ventana de paso',
     legend:
-      'BRG es la demora verdadera del tramo hasta ese waypoint. El combustible se cuenta desde la salida. Un círculo en el croquis es un paso condicionado por la marea.',
+      'Los rumbos son verdaderos y corresponden al tramo que llega a ese waypoint. El combustible es el total desde la salida. Un círculo en el croquis es un paso condicionado por la marea.',
     tides:
       'Las mareas son una predicción, no una tabla oficial. El viento y la presión cambian las horas y las alturas.',
     disclaimer:

@@ -31,9 +31,9 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG\u00a0°%{true}',
+    bearing: 'Rumbo\u00a0°%{true}',
     spokenStart: '%{name}, inicio de la ruta',
-    spoken: '%{name}, demora %{bearing}, a %{distance} del waypoint anterior',
+    spoken: '%{name}, rumbo %{bearing}, a %{distance} del waypoint anterior',
   },
   showWhole: 'Ver toda la ruta',
   editor: {
@@ -41,12 +41,12 @@ export const routes: Translation<'routes'> = {
     tapToAdd: 'Toca la carta para añadir un waypoint',
     clickToAdd: 'Haz clic en la carta para añadir un waypoint',
     dragToMove: 'Arrastra para mover, +\u00a0para insertar',
-    needsTwo: 'Para guardar hacen falta dos waypoints.',
+    needsTwo: 'Para guardar, pon al menos dos waypoints.',
     howTo:
-      'Coloca los waypoints en la carta en el orden en que navegarás. Aquí aparece cada tramo con su demora y su distancia.',
+      'Coloca los waypoints en la carta en el orden en que los recorrerás. Aquí aparece cada tramo con su rumbo y su distancia.',
     full: 'Una ruta admite como máximo %{count} waypoints. Elimina uno o continúa en una ruta nueva.',
     rejoins:
-      'Esta ruta está activa. Si guardas otro trazado, el barco la retoma en el tramo más cercano.',
+      'Esta ruta está activa. Si guardas cambios en sus waypoints, la navegación continúa desde el tramo más cercano.',
     byCoordinates: 'Añadir por coordenadas',
     showChart: 'Mostrar la carta',
     showList: 'Mostrar la lista de waypoints',

@@ -70,7 +70,7 @@ export const settings: Translation<'settings'> = {
     title: 'Guía de instrumentos',
     summary: 'SOG, BRG, CPA y los demás',
     groups: {
-      boat: 'Barco propio',
+      boat: 'Tu barco',
       route: 'Ruta',
       fuel: 'Combustible',
       traffic: 'Blancos AIS',
@@ -80,12 +80,13 @@ export const settings: Translation<'settings'> = {
     terms: {
       sog: {
         name: 'Velocidad sobre el fondo',
-        meaning: 'Tu velocidad según el GPS, corriente incluida.',
+        meaning:
+          'Tu velocidad según el GPS, corriente incluida. En los manuales: velocidad efectiva.',
       },
       cog: {
         name: 'Rumbo sobre el fondo',
         meaning:
-          'La dirección en la que avanzas. La corriente y el abatimiento la apartan del rumbo de proa.',
+          'La dirección en la que avanzas. La corriente y el abatimiento la apartan del rumbo de proa. En los manuales: rumbo efectivo.',
       },
       gps: {
         name: 'Precisión del GPS',
@@ -115,7 +116,7 @@ export const settings: Translation<'settings'> = {
       },
       ttg: {
         name: 'Tiempo restante',
-        meaning: 'Lo que falta hasta el siguiente waypoint a la velocidad actual.',
+        meaning: 'Cuánto tardarás en llegar al siguiente waypoint a la velocidad actual.',
       },
       eta: {
         name: 'Hora estimada de llegada',
@@ -132,17 +133,18 @@ export const settings: Translation<'settings'> = {
       },
       fuel: {
         name: 'Consumo',
-        meaning: 'Por hora a la velocidad actual, calculado con los puntos de consumo del barco.',
+        meaning:
+          'Por hora a la velocidad actual, calculado con los datos de consumo que has indicado para el barco.',
       },
       rest: {
         name: 'Combustible restante',
         meaning:
-          'Calculado, no medido. Compáralo con el indicador del depósito. Se pone en ámbar si vas a llegar con menos del 15\u00a0%, e indica en rojo cuánto falta si no alcanza. Un velero solo recibe estos avisos con el motor en marcha.',
+          'Se calcula, no se mide, así que compáralo con el indicador del depósito. Se pone en ámbar si vas a llegar con menos del 15\u00a0%, y en rojo, con la cantidad que falta, si no alcanza. Un velero solo recibe estos avisos con el motor en marcha.',
       },
       range: {
         name: 'Autonomía',
         meaning:
-          'Hasta dónde alcanza el combustible a motor y a la velocidad actual, sin reserva. A vela, o por debajo de la velocidad de desplazamiento, se da a la de desplazamiento.',
+          'La distancia que puedes recorrer a motor a la velocidad actual, sin dejar reserva. A vela, o si vas más despacio que la velocidad de desplazamiento, se calcula con esta última.',
       },
       cpa: {
         name: 'Punto de máxima aproximación',

@@ -63,6 +63,6 @@ export const shell: Translation<'shell'> = {
       other: '%{count} rutas',
     },
     activeRoute: 'Activa: %{name}',
-    fuelLeft: 'Quedan %{volume}, según el cálculo',
+    fuelLeft: 'Aprox. %{volume} en el depósito',
   },
 };

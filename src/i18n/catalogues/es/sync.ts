@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Introducir una clave',
     hint: 'Escribe o pega la del otro dispositivo. Las mayúsculas y los guiones no importan.',
     merges:
-      'Los datos de este dispositivo se combinan con los de los demás. Si hay dos barcos, se conserva el ya compartido.',
+      'Los datos de este dispositivo se combinan con los de los demás. Si hay datos del barco en ambos lados, se conservan los ya sincronizados.',
     confirm: 'Empezar a sincronizar',
     unknown: 'El servidor no conoce esta clave. Compárala con la del otro dispositivo.',
     done: 'Se ha aceptado la clave.',
@@ -27,7 +27,7 @@ export const sync: Translation<'sync'> = {
     off: 'Desactivada',
     starting: 'Leyendo la clave…',
     syncing: 'Sincronizando…',
-    synced: 'Sincronizado %{when}',
+    synced: 'Sincronizado: %{when}',
     waiting: 'Esperando al servidor',
     paused: 'Sincronización en pausa',
   },
@@ -45,9 +45,9 @@ export const sync: Translation<'sync'> = {
   },
   noneWaiting: 'Sin cambios pendientes',
   setAside: {
-    one: 'No se ha podido leer %{count} elemento de otro dispositivo. Busca una actualización de la aplicación.',
+    one: 'No se ha podido leer %{count} elemento de otro dispositivo. Comprueba si hay una actualización de la aplicación.',
     other:
-      'No se han podido leer %{count} elementos de otros dispositivos. Busca una actualización de la aplicación.',
+      'No se han podido leer %{count} elementos de otros dispositivos. Comprueba si hay una actualización de la aplicación.',
   },
   now: 'Sincronizar ahora',
   busy: 'Un momento…',
@@ -61,17 +61,17 @@ export const sync: Translation<'sync'> = {
     unknownKey:
       'El servidor ya no conoce esta clave. Puede que su copia se haya borrado desde otro dispositivo. Tus datos siguen aquí y se envían al servidor al registrar de nuevo la clave.',
     unknownCursor:
-      'El servidor ha vuelto a un estado anterior. Tus datos siguen aquí. Al reintentar se sincroniza todo.',
+      'El servidor se ha restablecido a un estado anterior. Tus datos siguen aquí. Vuelve a intentarlo para sincronizarlo todo de nuevo.',
     quotaFull:
-      'Los %{size}\u00a0MB de esta clave en el servidor están llenos. Exporta salidas antiguas y elimínalas.',
+      'Has agotado tus %{size}\u00a0MB en el servidor. Exporta salidas antiguas y elimínalas.',
     pushTooLarge:
       'El servidor ha rechazado un envío por su tamaño. Pide a quien lo gestiona que admita %{size}\u00a0MB.',
   },
   privacy: {
     title: 'Qué puede leer el servidor',
-    sent: 'Al sincronizar, guarda tus rutas, marcas, salidas terminadas con sus anotaciones, tripulación, turnos de guardia, datos del barco y el nivel del depósito con la posición donde se calculó.',
+    sent: 'Al sincronizar, el servidor guarda tus rutas, marcas, salidas terminadas con sus anotaciones, tripulación, turnos de guardia, datos del barco y el nivel de combustible con la posición del barco en ese momento.',
     readable: 'Allí no están cifrados, así que quien gestiona el servidor puede leerlos.',
-    kept: 'La grabación en curso, los blancos AIS, las cartas guardadas y los ajustes se quedan en este dispositivo.',
+    kept: 'El track que se está grabando, los blancos AIS, las cartas guardadas y los ajustes se quedan en este dispositivo.',
   },
   stopHere: {
     action: 'Dejar de sincronizar en este dispositivo',
@@ -89,7 +89,7 @@ export const sync: Translation<'sync'> = {
   },
   redrawn: {
     title: 'Ruta modificada en otro dispositivo',
-    text: 'Sigues el trazado anterior.',
+    text: 'Aún sigues la versión anterior.',
     accept: 'Seguir la nueva',
     decline: 'Mantener esta',
   },

@@ -1,7 +1,7 @@
 import type { Translation } from '../../keys';
 
 export const tides: Translation<'tides'> = {
-  title: 'Tiempo y marea',
+  title: 'Meteo y mareas',
   summary: 'Curva de marea, ventanas de paso y viento',
   place: {
     boat: 'En el barco',
@@ -14,7 +14,7 @@ export const tides: Translation<'tides'> = {
   },
   at: 'Marea en %{station}',
   away: 'A\u00a0%{distance}',
-  datum: 'Alturas sobre %{datum}',
+  datum: 'Alturas sobre el nivel %{datum}',
   curve: 'Curva de marea',
   now: 'Ahora',
   earlier: 'Un día antes',
@@ -62,21 +62,21 @@ export const tides: Translation<'tides'> = {
     },
   },
   unsteady: {
-    HW: 'En %{station} la hora de la pleamar salta de un día a otro, porque la marea es doble o plana. No sirve para calcular una ventana de paso: elige otra estación.',
-    LW: 'En %{station} la hora de la bajamar salta de un día a otro, porque la marea es doble o plana. No sirve para calcular una ventana de paso: elige otra estación.',
+    HW: 'En %{station} la hora de la pleamar cambia bruscamente de un día a otro, porque la marea es doble o plana. No sirve para saber cuándo se abre un paso: elige otra estación.',
+    LW: 'En %{station} la hora de la bajamar cambia bruscamente de un día a otro, porque la marea es doble o plana. No sirve para saber cuándo se abre un paso: elige otra estación.',
   },
   form: {
     gate: 'Paso condicionado por la marea',
     reference: 'Abierto en torno a',
     before: 'Horas antes',
     after: 'Horas después',
-    neverOpen: 'Introduce más de 0 antes o después.',
+    neverOpen: 'Indica horas antes o después, o el paso nunca estará abierto.',
     station: 'Estación de mareas',
     nearest: 'Estación de mareas más cercana',
-    steady: 'La más cercana con horas regulares',
-    awaited: 'Se busca en cuanto responda el servidor',
+    steady: 'La más cercana con marea regular',
+    awaited: 'Se elegirá cuando responda el servidor',
     saved: 'Estación de mareas guardada',
     advice:
-      'Las horas deben corresponder a esta estación y a tu sentido de navegación. Para otra estación, consulta antes su puerto en «Tiempo y marea».',
+      'Las horas deben corresponder a esta estación y a tu sentido de navegación. Para otra estación, consulta antes su puerto en «Meteo y mareas».',
   },
 };

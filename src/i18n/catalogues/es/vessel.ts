@@ -15,7 +15,7 @@ export const vessel: Translation<'vessel'> = {
   },
   none: {
     title: 'Aún no hay barco',
-    text: 'Describe tu barco y su motor para ver el consumo, el nivel del depósito y la autonomía.',
+    text: 'Introduce los datos del barco y del motor para ver el consumo, el combustible restante y la autonomía.',
   },
   noFuel: {
     title: 'No se calcula el combustible',
@@ -34,17 +34,17 @@ export const vessel: Translation<'vessel'> = {
     name: 'Nombre del barco',
     type: 'Tipo',
     radio: 'Radio y tripulación',
-    radioHint: 'Todo es opcional. Con tu MMSI, el barco propio nunca aparece como blanco AIS.',
+    radioHint: 'Todo es opcional. Si indicas tu MMSI, tu barco nunca aparece como blanco AIS.',
     callSignPattern: 'Usa de 3 a 10 letras y cifras.',
     mmsiPattern: 'Un MMSI tiene 9 cifras.',
     countFuel: 'Calcular combustible',
-    countFuelHint: 'Nivel y autonomía según tu velocidad',
+    countFuelHint: 'Estima lo que queda y la autonomía según tu velocidad',
     speed: 'Velocidad',
     planes: 'El barco planea',
-    planesHint: 'Añade un segundo punto de consumo',
+    planesHint: 'Añade el consumo a velocidad de planeo',
     planingTooSlow: 'Debe superar la velocidad de desplazamiento.',
     planingTooFrugal: 'No puede ser menor que en desplazamiento.',
-    resetsFactor: 'Al cambiar un punto de consumo, el factor de calibración vuelve a 1.',
+    resetsFactor: 'Al cambiar estas velocidades o consumos, el factor de calibración vuelve a 1.',
     capacity: 'Capacidad',
     overCapacity: 'Es más de lo que cabe en el depósito.',
     fullNow: 'El depósito está lleno',
@@ -52,29 +52,29 @@ export const vessel: Translation<'vessel'> = {
   },
   tank: {
     title: 'Depósito',
-    remaining: 'Combustible restante, calculado',
+    remaining: 'Combustible restante (calculado)',
     ofCapacity: 'de %{capacity}',
     range: 'Autonomía',
-    rangeBasis: 'La autonomía es a motor y a %{speed}, sin descontar la reserva.',
+    rangeBasis: 'La autonomía supone ir a motor a %{speed}, sin dejar reserva.',
     rangeNeedsFix: 'La autonomía aparece cuando el GPS da posición y velocidad.',
     low: 'Nivel de combustible bajo: queda menos del %{share}. Reposta pronto.',
     estimated:
       'Consumo estimado mientras no hubo posición GPS: %{volume}. Comprueba el nivel a bordo.',
     beyondPoints:
-      'El barco navega a más del doble de la velocidad de su punto de consumo más rápido. Revisa los puntos: el consumo real puede ser mayor.',
+      'El barco va a más del doble de la velocidad más alta de tus datos de consumo. Revísalos: el consumo real puede ser mayor.',
   },
   engine: {
     title: 'Motor',
-    on: 'En marcha: se cuenta el consumo',
-    off: 'Parado: no se cuenta el consumo',
-    makingWay: 'En un barco a motor, el motor se considera en marcha al navegar',
+    on: 'En marcha: se calcula el consumo',
+    off: 'Parado: no consume combustible',
+    makingWay: 'En un barco a motor, se considera en marcha mientras haya arrancada',
   },
   level: {
-    title: 'Corregir el nivel a mano',
-    when: 'Si el indicador de a bordo marca otra cosa',
+    title: 'Corregir el nivel',
+    when: 'Si el indicador del depósito marca otra cosa',
     now: 'Nivel actual',
     holds: 'El depósito admite %{capacity}.',
-    skipsCalibration: 'Después, el próximo llenado completo no cambiará el factor de calibración.',
+    skipsCalibration: 'Si lo corriges, el próximo llenado no cambiará el factor de calibración.',
   },
   curve: {
     title: 'Curva de consumo',
@@ -86,29 +86,29 @@ export const vessel: Translation<'vessel'> = {
   calibration: {
     factor: 'Factor de calibración',
     lastRefuel: 'Último repostaje',
-    how: 'De un depósito lleno al siguiente, el factor ajusta la curva al consumo real del motor.',
+    how: 'Cada vez que llenas el depósito, este factor ajusta el cálculo al consumo real del motor.',
   },
   refuel: {
     title: 'Repostar',
     amount: 'Cantidad repostada',
     toFull: 'Depósito lleno',
     hardlyFull:
-      'Según el cálculo, en el depósito caben %{volume} más. Si no ha quedado lleno, desactiva «%{toFull}».',
+      'Según el cálculo, en el depósito hay sitio para %{volume}. Si no ha quedado lleno, desactiva «%{toFull}».',
     levelAfter: 'Nuevo nivel',
     newFactor: 'Nuevo factor',
     basis:
-      'Sin calibrar, la curva dio %{volume} desde el último llenado completo. El factor actual es %{factor}.',
-    partFills: 'También cuentan los repostajes parciales: %{volume}.',
+      'Sin calibrar, tus datos dan un consumo de %{volume} desde el último llenado completo. El factor actual es %{factor}.',
+    partFills: 'También cuentan los repostajes parciales desde entonces: %{volume}.',
     skipped: {
       partFill:
-        'El factor sigue en %{factor}. Un repostaje parcial cuenta en el próximo llenado completo.',
+        'El factor sigue en %{factor}. Este repostaje parcial contará cuando vuelvas a llenar el depósito.',
       tooLittleUsed:
         'El factor sigue en %{factor}: se ha consumido demasiado poco desde el último llenado completo.',
       handSet:
-        'El factor sigue en %{factor}: el nivel se indicó a mano después del último llenado completo.',
+        'El factor sigue en %{factor}: has corregido el nivel después del último llenado completo.',
       estimatedGap: 'El factor sigue en %{factor}: parte del consumo se estimó sin posición GPS.',
       curveChanged:
-        'El factor sigue en %{factor}: los puntos de consumo cambiaron después del último llenado completo.',
+        'El factor sigue en %{factor}: has cambiado los datos de consumo después del último llenado completo.',
     },
     save: 'Anotar repostaje',
     recorded: 'Repostaje anotado: %{volume}',

@@ -6,7 +6,7 @@ export const watch: Translation<'watch'> = {
     body: 'La posición y las alarmas siguen activas con la pantalla bloqueada.',
   },
   stopped: {
-    title: 'Vigilancia interrumpida',
+    title: 'Vigilancia de alarmas detenida',
     body: 'Alidade no tiene posición o se ha cerrado. Abre la aplicación y comprueba dónde está el barco.',
   },
   channels: {
@@ -34,7 +34,7 @@ export const watch: Translation<'watch'> = {
     },
   },
   fault: {
-    title: 'Ha fallado: %{job}',
+    title: 'No funciona: %{job}',
     text: 'Reinicia la aplicación.',
     how: 'Cierra Alidade del todo y vuelve a abrirla. La ruta, el track y la guardia de fondeo continúan.',
     jobs: {
@@ -48,10 +48,10 @@ export const watch: Translation<'watch'> = {
       depth: 'sonda',
       lockedScreen: 'alarma con pantalla bloqueada',
       downloads: 'descarga de viento y cartas',
-      storage: 'guardado',
+      storage: 'guardado de datos',
       sync: 'sincronización',
     },
   },
   browser:
-    'El navegador solo vigila mientras esta pestaña está en primer plano y la pantalla encendida. Para la noche, usa la aplicación del móvil o la tableta.',
+    'En un navegador, las alarmas solo funcionan con esta pestaña en primer plano y la pantalla encendida. Para la noche, usa la aplicación del móvil o la tableta.',
 };
