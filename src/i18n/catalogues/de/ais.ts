@@ -13,11 +13,14 @@ export const ais: Translation<'ais'> = {
     one: '%{count} Ziel · Grenzen %{distance}, %{time}',
     other: '%{count} Ziele · Grenzen %{distance}, %{time}',
   },
-  retrying: 'Neuer Versuch läuft. Ausguck halten.',
+  retrying: 'Neuer Verbindungsversuch. Gut Ausguck halten.',
   noOwnFix:
     'Ohne eigene Position gibt es keinen Kollisionsalarm. Seenotsender lösen weiterhin Alarm aus.',
   presets: { offshore: 'Hochsee', standard: 'Standard', closeWaters: 'Enges Revier' },
-  harbourMode: { title: 'Hafenmodus', text: 'Kein Alarm für Schiffe unter %{speed}' },
+  harbourMode: {
+    title: 'Hafenmodus',
+    text: 'Kein Alarm für Schiffe mit weniger als %{speed} Fahrt',
+  },
   empty: {
     unsupported: {
       title: 'AIS gibt es in der App für Smartphone und Tablet',
@@ -38,13 +41,16 @@ export const ais: Translation<'ais'> = {
     },
   },
   setUp: 'Gateway einrichten',
-  list: { byDanger: 'Nach Gefahr', approach: 'kleinster Passierabstand %{distance} in %{time}' },
+  list: {
+    byDanger: 'Größte Gefahr oben',
+    approach: 'kleinster Passierabstand %{distance} in %{time}',
+  },
   standing: {
     distress: 'Seenot',
     test: 'Testsignal',
     danger: 'Kollisionsgefahr',
     lost: 'Ziel verloren',
-    clearing: 'Kommt frei',
+    clearing: 'Gefahr nimmt ab',
     aircraft: 'SAR-Luftfahrzeug',
     aid: 'Seezeichen',
     unjudged: 'Kein CPA ohne eigene Position',
@@ -55,14 +61,14 @@ export const ais: Translation<'ais'> = {
   lostNote: 'Es kommen keine Meldungen mehr. Die angezeigte Position kann falsch sein.',
   noBeaconFix:
     'Der Seenotsender hat noch keine Position gesendet. Er ist in Funkreichweite: Ausguck halten.',
-  forgotten: 'Dieses AIS-Ziel wird nicht mehr empfangen.',
+  forgotten: 'Von diesem AIS-Ziel wurde nichts mehr empfangen.',
   beaconForgotten: 'Dieser Seenotsender wurde zuletzt %{age} empfangen, auf %{position}.',
   silentNote:
     'Dieser Seenotsender wurde zuletzt %{age} empfangen. Er kann seitdem abgetrieben sein.',
   safetyText: 'Sicherheitsmeldung, %{age}: %{text}',
   showOnChart: 'Auf der Karte zeigen',
   plot: {
-    label: 'Skizze der Lage des AIS-Ziels zum eigenen Schiff, Norden oben',
+    label: 'Skizze: Lage des AIS-Ziels zum eigenen Schiff, Nord oben',
     own: 'Eigenes Schiff',
     north: 'Nord',
   },
@@ -125,8 +131,8 @@ export const ais: Translation<'ais'> = {
     protocol: 'Protokoll',
     host: 'Adresse',
     hostHint: {
-      tcp: 'Steht im Handbuch des Gateways, etwa 192.168.1.1.',
-      udp: 'Nicht nötig: UDP empfängt jeden Sender auf dem Port.',
+      tcp: 'Siehe Handbuch des Gateways. Beispiel: 192.168.1.1.',
+      udp: 'UDP braucht keine Adresse, nur den Port.',
     },
     hostError: 'Geben Sie eine Adresse wie 192.168.1.1 oder boot.local ein.',
     port: 'Port',

@@ -4,8 +4,8 @@ export const anchor: Translation<'anchor'> = {
   title: 'Ankerwache',
   standing: {
     off: 'Nicht aktiv',
-    noFix: 'Keine Position: keine Überwachung',
-    poorFix: 'GPS zu ungenau',
+    noFix: 'Keine Position: Slippen nicht erkennbar',
+    poorFix: 'GPS zu ungenau: Slippen nicht erkennbar',
     inside: 'Im Schwojkreis',
     edge: 'Am Rand des Schwojkreises',
     outside: 'Außerhalb des Schwojkreises',
@@ -17,7 +17,7 @@ export const anchor: Translation<'anchor'> = {
     label: 'Schwojradius',
     less: 'Radius verkleinern',
     more: 'Radius vergrößern',
-    hint: 'Gesteckte Kette und Bootslänge einrechnen. Der Alarm ertönt jenseits von Radius plus GPS-Genauigkeit.',
+    hint: 'Gesteckte Kette und Bootslänge einrechnen. Der Alarm ertönt, wenn der Abstand größer ist als Radius plus GPS-Genauigkeit.',
   },
   point: {
     title: 'Ankerposition',
@@ -34,7 +34,8 @@ export const anchor: Translation<'anchor'> = {
     discarded: 'Die Änderung der Ankerwache wurde nicht übernommen.',
   },
   start: 'Ankerwache hier starten',
-  startHint: 'Beim Fallen des Ankers starten. Seine Position lässt sich danach korrigieren.',
+  startHint:
+    'Ankerwache starten, wenn der Anker fällt. Die Ankerposition lässt sich danach korrigieren.',
   needsFix: 'Die Ankerwache braucht eine GPS-Position.',
   checkGps: 'GPS prüfen',
   end: {

@@ -3,12 +3,12 @@ import type { Translation } from '../../keys';
 export const backend: Translation<'backend'> = {
   unreachable:
     'Der Server ist nicht erreichbar. Versuchen Sie es erneut, sobald Sie Internet haben.',
-  noServer: 'Diese Version der App wurde ohne Serveradresse erstellt.',
+  noServer: 'Diese Version der App hat keine Serveradresse.',
   badAnswer:
     'Die Antwort des Servers ist nicht lesbar. Im Hafen-WLAN ist vielleicht erst eine Anmeldung nötig.',
-  refused: 'Der Server hat die Anfrage nicht verstanden. Suchen Sie nach einem Update der App.',
+  refused: 'Der Server hat die Anfrage nicht verstanden. Prüfen Sie, ob es ein App-Update gibt.',
   busy: 'Der Server ist ausgelastet. Versuchen Sie es in einer Minute erneut.',
-  serverError: 'Der Server hat eine Störung. Versuchen Sie es später erneut.',
+  serverError: 'Auf dem Server ist ein Fehler aufgetreten. Versuchen Sie es später erneut.',
   noStation: 'Im Umkreis von %{distance} gibt es keine Pegelstation. Wählen Sie einen anderen Ort.',
   unknownStation:
     'Der Server kennt diese Pegelstation nicht. Wählen Sie im Routeneditor eine andere.',
@@ -21,8 +21,8 @@ export const backend: Translation<'backend'> = {
   gribProjected:
     'Die GRIB-Datei hat ein projiziertes Gitter. Fordern Sie eine mit regelmäßigem Breiten- und Längengitter an.',
   gribUnsupported:
-    'Die Kodierung dieser GRIB-Datei ist nicht lesbar. Versuchen Sie einen anderen Anbieter.',
+    'Die GRIB-Datei ist so komprimiert, dass Alidade sie nicht lesen kann. Versuchen Sie es mit einem anderen Anbieter.',
   gribTooLarge:
-    'Die GRIB-Datei hat über %{size}\u00a0MB oder ist entpackt zu groß. Fordern Sie ein kleineres Gebiet oder weniger Tage an.',
+    'Die GRIB-Datei ist größer als %{size}\u00a0MB oder nach dem Entpacken zu groß. Fordern Sie ein kleineres Gebiet oder weniger Tage an.',
   gribOutsideArea: 'Die GRIB-Datei enthält keinen Wind für dieses Gebiet.',
 };

@@ -3,17 +3,17 @@ import type { Translation } from '../../keys';
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Verbrauch',
   fuelDoubtful: 'Verbrauch?',
-  rest: 'Rest, berechnet',
+  rest: 'Restmenge',
   fuelShort: '%{volume} fehlen',
   onArrival: 'am Ziel',
-  gpsAge: 'GPS-Alter',
+  gpsAge: 'Ohne GPS',
   distance: 'Distanz',
-  daysLater: '+%{days}\u00a0T',
+  daysLater: '+%{days}\u00a0d',
   about: 'etwa %{length}',
   terms: {
-    gpsAge: 'Alter der letzten bekannten Position',
+    gpsAge: 'Zeit seit der letzten GPS-Position',
     gpsPoor: 'GPS ungenau',
-    fuelDoubtful: 'Verbrauch, bei dieser Fahrt unsicher',
+    fuelDoubtful: 'Verbrauch, bei dieser Geschwindigkeit ungenau',
     fuelNeeded: 'Kraftstoffbedarf',
   },
   steer: {
@@ -27,8 +27,8 @@ export const cockpit: Translation<'cockpit'> = {
     starboard: '%{angle} nach Steuerbord',
   },
   offLeg: {
-    port: { brief: 'Bb', full: 'Bb versetzt', spoken: 'nach Backbord versetzt' },
-    starboard: { brief: 'Stb', full: 'Stb versetzt', spoken: 'nach Steuerbord versetzt' },
+    port: { brief: 'Bb', full: 'Bb versetzt', spoken: 'Schiff nach Backbord versetzt' },
+    starboard: { brief: 'Stb', full: 'Stb versetzt', spoken: 'Schiff nach Steuerbord versetzt' },
   },
   nextCourse: 'dann',
   depthBelow: {
@@ -50,11 +50,12 @@ export const cockpit: Translation<'cockpit'> = {
     offToStarboard: 'XTE\u00a0%{distance}, nach Steuerbord versetzt',
     basis:
       'Die Zeiten gelten bei gleichbleibender Fahrt, der Verbrauch für die ganze Strecke unter Motor.',
-    runsDry: 'Unter Motor sind das %{volume} mehr als die berechnete Restmenge.',
+    runsDry:
+      'Unter Motor reicht der Kraftstoff nicht bis zum Ziel. Berechnete Fehlmenge: %{volume}.',
     runsLow: 'Danach sind weniger als %{share} im Tank.',
     previous: 'Voriger Wegpunkt',
     next: 'Nächster Wegpunkt',
-    rejoin: 'Neu einsteigen',
+    rejoin: 'Zurück zur Route',
     stop: 'Navigation beenden',
     stopped: 'Navigation beendet',
   },
@@ -68,7 +69,7 @@ export const cockpit: Translation<'cockpit'> = {
   track: {
     pill: 'Track %{distance}',
     duration: 'Dauer',
-    goesOn: 'Der Track wird aufgezeichnet, bis Sie ihn beenden.',
+    goesOn: 'Der Track wird weiter aufgezeichnet, bis Sie ihn beenden.',
     keep: 'Weiter aufzeichnen',
     end: 'Track beenden',
     ended: 'Track beendet',
@@ -90,12 +91,12 @@ export const cockpit: Translation<'cockpit'> = {
     none: 'Keine Position',
     present: 'Aktuelle Position',
     lastKnown: 'Letzte bekannte Position',
-    age: 'Alter',
+    age: 'Erfasst vor',
     poor: 'GPS ungenau: Das Schiff kann %{distance} von dieser Position entfernt sein. Prüfen Sie sie mit anderen Mitteln.',
     source: 'Quelle',
     gateway: {
       name: 'Gateway an Bord',
-      note: 'Die Genauigkeit lässt sich nur schätzen (≈) und ist unbekannt (±?), wenn der Empfänger zu wenig meldet.',
+      note: 'Die Genauigkeit ist geschätzt (≈) oder unbekannt (±?), wenn der Empfänger sie nicht meldet.',
     },
     device: {
       name: 'GPS dieses Geräts',

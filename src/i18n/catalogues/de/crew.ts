@@ -43,7 +43,7 @@ export const crew: Translation<'crew'> = {
     },
   },
   cover: {
-    title: 'Besetzung',
+    title: 'Besetzung der Wachen',
     whole: 'Alle 24 Stunden sind besetzt.',
     gaps: 'Niemand auf Wache: %{times}',
     overlaps: 'Wachen überschneiden sich: %{times}',

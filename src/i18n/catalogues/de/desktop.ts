@@ -21,15 +21,15 @@ export const desktop: Translation<'desktop'> = {
   },
   ruler: {
     title: 'Lineal',
-    first: 'Anfang der Messung in die Karte setzen',
-    next: 'Nächsten Punkt setzen',
+    first: 'Startpunkt der Messung wählen',
+    next: 'Nächsten Punkt wählen',
     total: 'Gesamt',
-    bearing: 'Peilung',
-    lastBearing: 'Letzte Peilung',
+    bearing: 'Kurs',
+    lastBearing: 'Letzter Kurs',
     removeLast: 'Letzten Punkt entfernen',
   },
   order: {
-    grip: 'Platz von %{name} in der Route',
+    grip: 'Wegpunkt umsortieren: %{name}',
     moved: '„%{name}“ ist jetzt Wegpunkt %{number}.',
   },
 };

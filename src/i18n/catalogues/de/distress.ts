@@ -25,7 +25,7 @@ export const distress: Translation<'distress'> = {
   stop: 'Ansteuerung beenden',
   direct: 'Direkt zur Position',
   routeWaits: 'Die Route „%{name}“ wird danach fortgesetzt.',
-  mobFirst: 'Das Cockpit führt zur eigenen MOB-Position, bis Sie MOB beenden.',
+  mobFirst: 'Die Instrumente führen zur eigenen MOB-Position, bis Sie MOB beenden.',
   correct: 'Position korrigieren',
   delete: 'Position löschen',
   deleted: 'Position gelöscht',

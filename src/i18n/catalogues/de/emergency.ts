@@ -5,7 +5,7 @@ export const emergency: Translation<'emergency'> = {
   summary: 'MAYDAY-Ruf und Notrufnummern',
   channel: 'UKW-Kanal',
   procedure:
-    'Zuerst DISTRESS drücken, falls das Funkgerät DSC hat. Dann mit hoher Leistung rufen. Ohne Antwort wiederholen.',
+    'Hat das Funkgerät DSC, zuerst DISTRESS 5\u00a0s gedrückt halten. Dann mit hoher Leistung rufen. Kommt keine Antwort, wiederholen.',
   natureLabel: 'Art des Notfalls',
   natureName: {
     sinking: 'Sinken',
@@ -19,7 +19,7 @@ export const emergency: Translation<'emergency'> = {
   },
   nature: {
     sinking: 'Wir sinken',
-    flooding: 'Wassereinbruch',
+    flooding: 'Wir haben Wassereinbruch',
     fire: 'Feuer an Bord',
     aground: 'Wir sind auf Grund gelaufen',
     mob: 'Mensch über Bord',
@@ -31,16 +31,16 @@ export const emergency: Translation<'emergency'> = {
     thisIs: 'HIER IST %{names}',
     callSign: 'Rufzeichen %{callSign}',
     position: 'Meine Position ist %{position}',
-    lastKnown: 'Meine letzte bekannte Position, um %{time}, ist %{position}',
+    lastKnown: 'Meine letzte bekannte Position um %{time} war %{position}',
     earlier: 'Meine Position um %{time} war %{position}',
-    fell: 'Eine Person fiel um %{time} über Bord',
-    fellAt: 'Eine Person fiel um %{time} über Bord, auf Position %{position}',
+    fell: 'Um %{time} ist eine Person über Bord gefallen',
+    fellAt: 'Um %{time} ist eine Person über Bord gefallen, auf Position %{position}',
     assistance: 'Ich benötige sofortige Hilfe',
     persons: 'Personen an Bord: %{persons}',
     over: 'OVER',
   },
   blank: {
-    name: '[Bootsname]',
+    name: '[Schiffsname]',
     position: '[Peilung und Distanz von einem bekannten Ort]',
     nature: '[Art des Notfalls]',
     persons: '[Anzahl]',
@@ -65,15 +65,15 @@ export const emergency: Translation<'emergency'> = {
   },
   coordinate: '%{degrees} Grad, %{minutes} Komma %{tenths} Minuten %{hemisphere}',
   held: {
-    title: 'Position, festgehalten',
+    title: 'Position zum Vorlesen',
     refresh: 'Position aktualisieren',
-    none: 'Noch keine GPS-Position. Position vom Funkgerät oder Plotter ablesen oder von einem bekannten Ort aus angeben.',
+    none: 'Noch keine GPS-Position. Position vom Funkgerät oder Plotter ablesen oder Peilung und Distanz von einem bekannten Ort angeben.',
   },
   vesselMissing:
-    'Sind Bootsname, Rufzeichen, MMSI und Personenzahl eingetragen, füllt sich der Notruf von selbst aus.',
+    'Tragen Sie Schiffsname, Rufzeichen, MMSI und Personenzahl ein, dann stehen sie im Notruf.',
   phone: {
     title: 'Notrufnummern',
-    cannotCall: 'Dieses Gerät kann nicht telefonieren. %{number} auf einem Telefon wählen.',
+    cannotCall: 'Mit diesem Gerät sind keine Anrufe möglich. Am Telefon %{number} wählen.',
     eu: 'Europäische Union: allgemeiner Notruf',
     uk: 'Vereinigtes Königreich: „Coastguard“ verlangen',
     germany: 'Deutschland: Seenotleitung Bremen',
@@ -84,7 +84,7 @@ export const emergency: Translation<'emergency'> = {
     us: 'USA: allgemeiner Notruf',
   },
   radioFirst: {
-    title: 'Funk geht vor',
-    text: 'Ein Telefon braucht Empfang, und Boote in der Nähe hören nicht mit. Kurzwahlen gelten nur in den Netzen des Landes. Nummern können sich ändern: vor dem Törn prüfen.',
+    title: 'Zuerst über Funk rufen',
+    text: 'Ein Telefon braucht Empfang, und Schiffe in der Nähe hören den Notruf nicht mit. Kurzwahlen gelten nur in den Netzen des jeweiligen Landes. Nummern können sich ändern: vor dem Törn prüfen.',
   },
 };

@@ -14,7 +14,7 @@ export const firstRun: Translation<'firstRun'> = {
       text: 'Sie stammen aus freien Community-Daten und zeigen keine verlässlichen Tiefen. Führen Sie berichtigte amtliche Seekarten mit.',
     },
     aid: {
-      title: 'Hilfsmittel können ausfallen',
+      title: 'Elektronik kann ausfallen',
       text: 'GPS kann ungenau sein, nicht jedes Schiff sendet AIS, und die Kraftstoffwerte sind berechnet, nicht gemessen.',
     },
     skipper: {
@@ -26,11 +26,11 @@ export const firstRun: Translation<'firstRun'> = {
   location: {
     title: 'Ihre Position',
     why: {
-      title: 'Standort für die Navigation',
-      text: 'Er zeigt Ihr Schiff auf der Seekarte und liefert Fahrt, Kurs, Steueranzeige und Kollisionswarnungen.',
+      title: 'Die Navigation braucht den Standort',
+      text: 'Damit sehen Sie Ihr Schiff auf der Seekarte und erhalten Fahrt, Kurs, Steueranzeige und Kollisionswarnungen.',
     },
     alarms: {
-      title: 'Mitteilungen für Alarme',
+      title: 'Für Alarme sind Mitteilungen nötig',
       text: 'Sie dienen nur dazu, Alarme zu melden, während Alidade im Hintergrund ist.',
     },
     privacy: {

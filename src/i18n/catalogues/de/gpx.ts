@@ -28,7 +28,7 @@ export const gpx: Translation<'gpx'> = {
     one: '%{count} Punkt',
     other: '%{count} Punkte',
   },
-  more: 'Und %{count} weitere',
+  more: 'Und %{count} mehr',
   skipKnown: 'Duplikate auslassen',
   known: {
     one: '%{count} Objekt ist schon auf diesem Gerät.',
@@ -83,7 +83,7 @@ export const gpx: Translation<'gpx'> = {
         '%{count} Markierungen haben keine gültige Position und werden ausgelassen. Die erste steht in Zeile %{line}.',
     },
     garbled:
-      'Einige Buchstaben waren nicht lesbar, etwa in „%{name}“. Speichern Sie die Datei mit der Kodierung UTF-8, um sie zu erhalten.',
+      'Einige Buchstaben waren nicht lesbar, etwa in „%{name}“. Speichern Sie die Datei mit der Kodierung UTF-8, damit sie erhalten bleiben.',
   },
   export: {
     route: 'Route als GPX exportieren',
@@ -95,7 +95,7 @@ export const gpx: Translation<'gpx'> = {
   untimed: 'Importiert am %{date}, ohne Zeitangaben',
   toRoute: {
     title: 'Route aus dem Track erstellen',
-    text: 'Die Route folgt dem Track mit weniger Punkten. Sie schneidet Kurven und überbrückt Lücken geradlinig. Prüfen Sie daher jeden Abschnitt auf der Karte. Die Fahrt bleibt unverändert.',
+    text: 'Die Route folgt dem Track mit weniger Punkten. Sie schneidet Kurven und überbrückt Lücken geradlinig. Prüfen Sie daher jeden Abschnitt auf der Karte. Der Track bleibt unverändert.',
     confirm: 'Route erstellen',
     tooShort: 'Dieser Track ist zu kurz für eine Route.',
   },

@@ -5,7 +5,7 @@ export const library: Translation<'library'> = {
   noMatch:
     'Keine Route gefunden. Prüfen Sie die Schreibweise oder suchen Sie nach einem Teil des Namens.',
   sortByName: 'Nach Namen sortieren',
-  showAll: 'Routen in die Karte einpassen',
+  showAll: 'Alle Routen auf der Karte zeigen',
   added: '„%{name}“ wurde angelegt.',
   reverse: 'Route umkehren',
   reversedName: '%{name} (umgekehrt)',
@@ -22,7 +22,7 @@ export const library: Translation<'library'> = {
     folder: 'Ordner verschieben',
     up: 'Nach oben',
     down: 'Nach unten',
-    place: 'Platz %{place} von %{places}',
+    place: 'Nummer %{place} von %{places} in der Liste',
     into: 'Ordner',
     done: '„%{name}“ wurde verschoben.',
   },
@@ -36,12 +36,13 @@ export const library: Translation<'library'> = {
       'Zum Verbinden sind zwei Routen nötig. Legen Sie zuerst eine weitere an oder importieren Sie eine.',
     more: 'Weitere Routen finden Sie über die Suche.',
     ends: 'Von %{from} nach %{to}',
-    turn: 'Richtung von %{name} umkehren',
+    turn: 'Richtung der Route „%{name}“ umkehren',
     swap: 'Reihenfolge tauschen',
-    shared: 'Die Routen treffen sich bei %{name}. Beide Originale bleiben erhalten.',
+    shared: 'Die Routen treffen sich am Wegpunkt „%{name}“. Beide Originale bleiben erhalten.',
     linked:
-      'Ein neuer Abschnitt von %{distance} führt von %{from} nach %{to}. Prüfen Sie ihn vor der Fahrt auf der Karte.',
-    tooLong: 'Eine Route hat höchstens %{count} Wegpunkte. Kürzen Sie zuerst eine der beiden.',
+      'Ein neuer Abschnitt (%{distance}) verbindet die Wegpunkte „%{from}“ und „%{to}“. Prüfen Sie ihn vor der Fahrt auf der Karte.',
+    tooLong:
+      'Eine Route kann höchstens %{count} Wegpunkte haben. Kürzen Sie zuerst eine der beiden.',
     save: 'Als neue Route speichern',
   },
 };

@@ -18,7 +18,7 @@ export const logbook: Translation<'logbook'> = {
   heard: 'Notruf empfangen',
   distressAt: 'Seenotposition: %{position}',
   mob: {
-    located: 'MOB-Position festgehalten',
+    located: 'MOB-Position markiert',
     ended: 'MOB beendet',
     at: 'MOB-Position: %{position}',
   },
@@ -28,8 +28,8 @@ export const logbook: Translation<'logbook'> = {
   logged: 'Um %{time} eingetragen: %{entry}',
   track: {
     recording: 'Track wird aufgezeichnet',
-    idle: 'Kein Track läuft',
-    startsItself: 'Ein Track beginnt auch mit einer Route oder einem Eintrag.',
+    idle: 'Keine Trackaufzeichnung',
+    startsItself: 'Ein Track beginnt auch, wenn Sie eine Route aktivieren oder etwas eintragen.',
     start: 'Track starten',
     end: 'Beenden',
     endQuestion: 'Diesen Track beenden?',

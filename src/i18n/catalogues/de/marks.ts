@@ -69,7 +69,7 @@ export const marks: Translation<'marks'> = {
   aim: {
     first: 'Tippen Sie auf der Karte auf Ihr Ziel.',
     position: 'Zum Verschieben das Ziel ziehen oder auf die Karte tippen.',
-    port: 'Ungefähre Position. Ziel auf die Hafeneinfahrt ziehen oder dort tippen.',
-    town: 'Ungefähre Ortsmitte, eventuell ohne Hafen. Ziel auf die Einfahrt ziehen.',
+    port: 'Die Position ist nur ungefähr. Ziel auf die Hafeneinfahrt ziehen oder dort tippen.',
+    town: 'Das ist die Ortsmitte, vielleicht gibt es keinen Hafen. Ziel auf die Einfahrt ziehen.',
   },
 };

@@ -28,7 +28,7 @@ export const packs: Translation<'packs'> = {
     downloading: 'Karten werden gespeichert: %{percent}',
     failed: 'Karten unvollständig: %{percent}',
     done: 'Karten offline verfügbar',
-    outgrown: 'Die Route reicht über ihre Karten hinaus',
+    outgrown: 'Karten nur für einen Teil der Route',
   },
   failure: {
     cancelled: 'Der Download wurde abgebrochen. Das bisher Gespeicherte bleibt erhalten.',

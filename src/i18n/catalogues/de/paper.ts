@@ -7,15 +7,15 @@ export const paper: Translation<'paper'> = {
   made: 'Erstellt mit Alidade am %{moment}.',
   plan: {
     number: 'Nr.',
-    bearing: 'BRG',
+    bearing: 'Kurs',
     leg: 'Abschnitt',
-    light: 'Licht',
+    light: 'Tag/Nacht',
     arrival: 'Ankunft',
-    boat: 'Eigenes Schiff',
-    liveAt: 'Live-Plan, ab Schiffsposition',
+    boat: 'Aktuelle Position',
+    liveAt: 'Live-Plan, ab der aktuellen Position',
     window: 'Tidenfenster',
     legend:
-      'BRG ist die rechtweisende Peilung des Abschnitts zum Wegpunkt. Der Kraftstoff zählt ab der Abfahrt. Ein Ring in der Skizze ist eine gezeitenabhängige Passage.',
+      'Die Kurse sind rechtweisend und gelten für den Abschnitt zum jeweiligen Wegpunkt. Der Kraftstoff ist ab der Abfahrt aufsummiert. Ein Ring in der Skizze markiert eine gezeitenabhängige Passage.',
     tides:
       'Die Gezeiten sind vorausberechnet und keine amtliche Tafel. Wind und Luftdruck ändern Zeiten und Höhen.',
     disclaimer:

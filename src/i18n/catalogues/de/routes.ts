@@ -31,9 +31,9 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Wegpunkt',
-    bearing: 'BRG\u00a0°%{true}',
+    bearing: 'Kurs\u00a0°%{true}',
     spokenStart: '%{name}, Anfang der Route',
-    spoken: '%{name}, Peilung %{bearing}, %{distance} vom vorigen Wegpunkt',
+    spoken: '%{name}, Kurs %{bearing}, %{distance} vom vorigen Wegpunkt',
   },
   showWhole: 'Ganze Route anzeigen',
   editor: {
@@ -43,10 +43,10 @@ export const routes: Translation<'routes'> = {
     dragToMove: 'Ziehen verschiebt, +\u00a0fügt ein',
     needsTwo: 'Zum Speichern sind zwei Wegpunkte nötig.',
     howTo:
-      'Setzen Sie die Wegpunkte in Fahrtrichtung in die Karte. Hier erscheint jeder Abschnitt mit Peilung und Distanz.',
-    full: 'Eine Route hat höchstens %{count} Wegpunkte. Löschen Sie einen oder legen Sie eine weitere Route an.',
+      'Setzen Sie die Wegpunkte der Reihe nach vom Start bis zum Ziel in die Karte. Hier erscheint jeder Abschnitt mit Kurs und Distanz.',
+    full: 'Eine Route kann höchstens %{count} Wegpunkte haben. Löschen Sie einen oder legen Sie eine weitere Route an.',
     rejoins:
-      'Diese Route ist aktiv. Wird ein geänderter Verlauf gespeichert, steigt das Schiff am nächstgelegenen Abschnitt neu ein.',
+      'Diese Route ist aktiv. Wenn Sie geänderte Wegpunkte speichern, geht die Navigation am nächstgelegenen Abschnitt weiter.',
     byCoordinates: 'Koordinaten eingeben',
     showChart: 'Karte anzeigen',
     showList: 'Wegpunktliste anzeigen',

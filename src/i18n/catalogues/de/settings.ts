@@ -114,7 +114,7 @@ export const settings: Translation<'settings'> = {
       },
       ttg: {
         name: 'Restfahrzeit',
-        meaning: 'Die Zeit bis zum nächsten Wegpunkt bei der aktuellen Fahrt.',
+        meaning: 'So lange dauert es bei der aktuellen Geschwindigkeit bis zum nächsten Wegpunkt.',
       },
       eta: {
         name: 'Voraussichtliche Ankunftszeit',
@@ -132,17 +132,17 @@ export const settings: Translation<'settings'> = {
       fuel: {
         name: 'Verbrauch',
         meaning:
-          'Pro Stunde bei der aktuellen Fahrt, berechnet aus den Verbrauchspunkten des Schiffs.',
+          'Pro Stunde bei der aktuellen Geschwindigkeit, berechnet aus den Verbrauchswerten, die Sie für das Schiff eingegeben haben.',
       },
       rest: {
         name: 'Restmenge',
         meaning:
-          'Berechnet, nicht gemessen. Vergleichen Sie den Wert mit der Tankanzeige. Er wird gelb, wenn am Ziel weniger als 15\u00a0% bleiben, und nennt in Rot die Fehlmenge, wenn es nicht bis dorthin reicht. Ein Segelboot erhält diese Warnungen nur bei laufendem Motor.',
+          'Berechnet, nicht gemessen. Vergleichen Sie den Wert daher mit der Tankanzeige. Er wird gelb, wenn am Ziel weniger als 15\u00a0% bleiben, und zeigt in Rot die Fehlmenge, wenn der Kraftstoff nicht reicht. Ein Segelboot erhält diese Warnungen nur bei laufendem Motor.',
       },
       range: {
         name: 'Reichweite',
         meaning:
-          'So weit reicht der Kraftstoff unter Motor bei der aktuellen Fahrt, ohne Reserve. Unter Segeln oder unterhalb der Verdrängerfahrt gilt sie für Verdrängerfahrt.',
+          'So weit kommen Sie unter Motor bei der aktuellen Geschwindigkeit, ohne Reserve. Unter Segeln oder unterhalb der Verdrängerfahrt wird mit Verdrängerfahrt gerechnet.',
       },
       cpa: {
         name: 'Kleinster Passierabstand',

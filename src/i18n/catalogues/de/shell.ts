@@ -63,6 +63,6 @@ export const shell: Translation<'shell'> = {
       other: '%{count} Routen',
     },
     activeRoute: 'Aktiv: %{name}',
-    fuelLeft: 'Rest %{volume}, berechnet',
+    fuelLeft: 'Noch etwa %{volume} im Tank',
   },
 };

@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Schlüssel eingeben',
     hint: 'Vom anderen Gerät abtippen oder einfügen. Großschreibung und Bindestriche spielen keine Rolle.',
     merges:
-      'Die Daten dieses Geräts werden mit denen der anderen zusammengeführt. Von zwei Schiffen bleibt das bereits geteilte.',
+      'Die Daten dieses Geräts werden mit denen der anderen zusammengeführt. Gibt es auf beiden Seiten Schiffsdaten, gelten die bereits abgeglichenen.',
     confirm: 'Abgleich starten',
     unknown:
       'Der Server kennt diesen Schlüssel nicht. Vergleichen Sie ihn mit dem auf dem anderen Gerät.',
@@ -28,7 +28,7 @@ export const sync: Translation<'sync'> = {
     off: 'Aus',
     starting: 'Schlüssel wird gelesen…',
     syncing: 'Abgleich läuft…',
-    synced: 'Abgeglichen %{when}',
+    synced: 'Abgeglichen: %{when}',
     waiting: 'Warten auf den Server',
     paused: 'Abgleich pausiert',
   },
@@ -46,9 +46,9 @@ export const sync: Translation<'sync'> = {
   },
   noneWaiting: 'Keine Änderung offen',
   setAside: {
-    one: '%{count} Datensatz eines anderen Geräts war nicht lesbar. Suchen Sie nach einem Update der App.',
+    one: '%{count} Datensatz eines anderen Geräts war nicht lesbar. Prüfen Sie, ob es ein App-Update gibt.',
     other:
-      '%{count} Datensätze anderer Geräte waren nicht lesbar. Suchen Sie nach einem Update der App.',
+      '%{count} Datensätze anderer Geräte waren nicht lesbar. Prüfen Sie, ob es ein App-Update gibt.',
   },
   now: 'Jetzt abgleichen',
   busy: 'Einen Moment…',
@@ -62,17 +62,17 @@ export const sync: Translation<'sync'> = {
     unknownKey:
       'Der Server kennt diesen Schlüssel nicht mehr. Vielleicht hat ein anderes Gerät die Serverkopie gelöscht. Ihre Daten sind noch hier und gehen beim Neuanmelden wieder an den Server.',
     unknownCursor:
-      'Der Server wurde auf einen früheren Stand zurückgesetzt. Ihre Daten sind noch hier. Ein neuer Versuch gleicht alles ab.',
+      'Der Server wurde auf einen früheren Stand zurückgesetzt. Ihre Daten sind noch hier. Versuchen Sie es erneut, um alles neu abzugleichen.',
     quotaFull:
-      'Die %{size}\u00a0MB dieses Schlüssels auf dem Server sind voll. Exportieren und löschen Sie alte Fahrten.',
+      'Ihr Speicherplatz auf dem Server (%{size}\u00a0MB) ist belegt. Exportieren und löschen Sie alte Fahrten.',
     pushTooLarge:
       'Der Server hat einen Upload als zu groß abgelehnt. Bitten Sie den Betreiber, %{size}\u00a0MB zuzulassen.',
   },
   privacy: {
     title: 'Was der Server lesen kann',
-    sent: 'Bei aktivem Abgleich speichert er Routen, Markierungen, beendete Fahrten samt Einträgen, Crew, Wachplan, Schiffsdaten und den Tankinhalt mit der Position, an der er berechnet wurde.',
+    sent: 'Bei aktivem Abgleich speichert er Routen, Markierungen, beendete Fahrten samt Einträgen, Crew, Wachplan, Schiffsdaten und den Tankinhalt mit der Schiffsposition zu diesem Zeitpunkt.',
     readable: 'Die Daten liegen dort unverschlüsselt. Wer den Server betreibt, kann sie lesen.',
-    kept: 'Die laufende Aufzeichnung, AIS-Ziele, gespeicherte Karten und Einstellungen bleiben auf diesem Gerät.',
+    kept: 'Die laufende Trackaufzeichnung, AIS-Ziele, gespeicherte Karten und Einstellungen bleiben auf diesem Gerät.',
   },
   stopHere: {
     action: 'Abgleich auf diesem Gerät beenden',

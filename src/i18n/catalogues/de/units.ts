@@ -42,7 +42,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} US-Gallone pro Stunde', other: '%{count} US-Gallonen pro Stunde' },
   },
   days: {
-    symbol: 'T',
+    symbol: 'd',
     spoken: { one: '%{count} Tag', other: '%{count} Tage' },
   },
   hours: {

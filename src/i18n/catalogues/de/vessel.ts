@@ -15,7 +15,7 @@ export const vessel: Translation<'vessel'> = {
   },
   none: {
     title: 'Noch kein Schiff',
-    text: 'Beschreiben Sie Schiff und Motor, um Verbrauch, Tankinhalt und Reichweite zu sehen.',
+    text: 'Geben Sie die Daten von Schiff und Motor ein, um Verbrauch, Restmenge und Reichweite zu sehen.',
   },
   noFuel: {
     title: 'Kraftstoff wird nicht berechnet',
@@ -39,13 +39,14 @@ export const vessel: Translation<'vessel'> = {
     callSignPattern: 'Verwenden Sie 3 bis 10 Buchstaben und Ziffern.',
     mmsiPattern: 'Eine MMSI hat 9 Ziffern.',
     countFuel: 'Kraftstoff berechnen',
-    countFuelHint: 'Tankinhalt und Reichweite aus der Fahrt',
+    countFuelHint: 'Restmenge und Reichweite anhand der Geschwindigkeit',
     speed: 'Fahrt',
     planes: 'Gleitfahrt möglich',
-    planesHint: 'Ergänzt einen zweiten Verbrauchspunkt',
+    planesHint: 'Ergänzt einen Verbrauchswert für Gleitfahrt',
     planingTooSlow: 'Muss über der Verdrängerfahrt liegen.',
     planingTooFrugal: 'Darf nicht kleiner sein als bei Verdrängerfahrt.',
-    resetsFactor: 'Wird ein Verbrauchspunkt geändert, steht der Kalibrierfaktor wieder auf 1.',
+    resetsFactor:
+      'Wenn Sie diese Geschwindigkeiten oder Verbrauchswerte ändern, wird der Kalibrierfaktor auf 1 zurückgesetzt.',
     capacity: 'Tankgröße',
     overCapacity: 'So viel fasst der Tank nicht.',
     fullNow: 'Der Tank ist jetzt voll',
@@ -53,7 +54,7 @@ export const vessel: Translation<'vessel'> = {
   },
   tank: {
     title: 'Tank',
-    remaining: 'Restmenge, berechnet',
+    remaining: 'Restmenge (berechnet)',
     ofCapacity: 'von %{capacity}',
     range: 'Reichweite',
     rangeBasis: 'Die Reichweite gilt unter Motor bei %{speed}, ohne Abzug einer Reserve.',
@@ -62,24 +63,24 @@ export const vessel: Translation<'vessel'> = {
     estimated:
       'Geschätzter Verbrauch ohne GPS-Position: %{volume}. Prüfen Sie den Tankinhalt an Bord.',
     beyondPoints:
-      'Das Schiff läuft mehr als doppelt so schnell wie beim schnellsten Verbrauchspunkt. Prüfen Sie die Punkte: Der tatsächliche Verbrauch kann höher sein.',
+      'Das Schiff läuft mehr als doppelt so schnell wie die höchste Fahrt in Ihren Verbrauchswerten. Prüfen Sie die Werte: Der tatsächliche Verbrauch kann höher sein.',
   },
   engine: {
     title: 'Motor',
-    on: 'An: Verbrauch wird erfasst',
-    off: 'Aus: Verbrauch wird nicht erfasst',
-    makingWay: 'Bei Motorbooten gilt der Motor als an, solange sie fahren',
+    on: 'An: Verbrauch wird berechnet',
+    off: 'Aus: kein Verbrauch',
+    makingWay: 'Solange ein Motorboot Fahrt macht, gilt der Motor als eingeschaltet',
   },
   level: {
     title: 'Tankinhalt korrigieren',
-    when: 'Wenn die Tankanzeige an Bord abweicht',
+    when: 'Wenn die Tankanzeige etwas anderes zeigt',
     now: 'Jetzt im Tank',
     holds: 'Der Tank fasst %{capacity}.',
     skipsCalibration: 'Das nächste Volltanken ändert danach den Kalibrierfaktor nicht.',
   },
   curve: {
     title: 'Verbrauchskurve',
-    spoken: 'Kurve des Verbrauchs über der Fahrt',
+    spoken: 'Kurve des Verbrauchs je nach Geschwindigkeit',
     point: '%{rate} bei %{speed}',
     now: 'Aktuelle Fahrt',
     uncalibrated: 'Vor der Kalibrierung',
@@ -87,30 +88,30 @@ export const vessel: Translation<'vessel'> = {
   calibration: {
     factor: 'Kalibrierfaktor',
     lastRefuel: 'Zuletzt getankt',
-    how: 'Von einem vollen Tank zum nächsten gleicht der Faktor die Kurve an den tatsächlichen Verbrauch an.',
+    how: 'Bei jedem Volltanken passt dieser Faktor die Berechnung an den tatsächlichen Verbrauch an.',
   },
   refuel: {
     title: 'Tanken',
     amount: 'Getankte Menge',
     toFull: 'Vollgetankt',
     hardlyFull:
-      'Rechnerisch passen %{volume} in den Tank. Ist er jetzt nicht voll, schalten Sie „%{toFull}“ aus.',
+      'Rechnerisch ist im Tank Platz für %{volume}. Ist er jetzt nicht voll, schalten Sie „%{toFull}“ aus.',
     levelAfter: 'Inhalt danach',
     newFactor: 'Neuer Faktor',
     basis:
-      'Ohne Kalibrierung ergab die Kurve %{volume} seit dem letzten Volltanken. Der bisherige Faktor ist %{factor}.',
-    partFills: 'Teilbetankungen seitdem zählen mit: %{volume}.',
+      'Ihre Verbrauchswerte allein ergeben %{volume} seit dem letzten Volltanken. Der bisherige Faktor ist %{factor}.',
+    partFills: 'Seitdem Nachgetanktes zählt mit: %{volume}.',
     skipped: {
       partFill:
-        'Der Faktor bleibt bei %{factor}. Eine Teilbetankung zählt beim nächsten Volltanken mit.',
+        'Der Faktor bleibt bei %{factor}. Die nachgetankte Menge zählt beim nächsten Volltanken mit.',
       tooLittleUsed:
         'Der Faktor bleibt bei %{factor}: Seit dem letzten Volltanken wurde zu wenig verbraucht.',
       handSet:
-        'Der Faktor bleibt bei %{factor}: Der Tankinhalt wurde seit dem letzten Volltanken von Hand eingegeben.',
+        'Der Faktor bleibt bei %{factor}: Sie haben den Tankinhalt seit dem letzten Volltanken korrigiert.',
       estimatedGap:
         'Der Faktor bleibt bei %{factor}: Ein Teil des Verbrauchs wurde ohne GPS-Position geschätzt.',
       curveChanged:
-        'Der Faktor bleibt bei %{factor}: Die Verbrauchspunkte wurden seit dem letzten Volltanken geändert.',
+        'Der Faktor bleibt bei %{factor}: Sie haben die Verbrauchswerte seit dem letzten Volltanken geändert.',
     },
     save: 'Betankung eintragen',
     recorded: 'Betankung eingetragen: %{volume}',

@@ -6,7 +6,7 @@ export const watch: Translation<'watch'> = {
     body: 'Position und Alarme laufen auch bei gesperrtem Bildschirm weiter.',
   },
   stopped: {
-    title: 'Überwachung unterbrochen',
+    title: 'Alarmüberwachung ausgefallen',
     body: 'Alidade hat keine Position oder läuft nicht mehr. Öffnen Sie die App und prüfen Sie, wo das Schiff ist.',
   },
   channels: {
@@ -25,7 +25,7 @@ export const watch: Translation<'watch'> = {
       text: 'Erlauben Sie den genauen Standort.',
     },
     refused: {
-      title: 'System verweigert Hintergrundbetrieb',
+      title: 'System blockiert Überwachung im Hintergrund',
       text: 'Lassen Sie den Bildschirm an und prüfen Sie die App-Einstellungen.',
     },
     notifications: {
@@ -34,24 +34,24 @@ export const watch: Translation<'watch'> = {
     },
   },
   fault: {
-    title: 'Ausgefallen: %{job}',
+    title: 'Ausfall: %{job}',
     text: 'Starten Sie die App neu.',
     how: 'Alidade ganz schließen und neu öffnen. Route, Track und Ankerwache laufen danach weiter.',
     jobs: {
-      position: 'Position',
-      steering: 'Kurskorrektur',
+      position: 'Positionsbestimmung',
+      steering: 'Steueranzeige',
       ais: 'AIS-Alarme',
       anchor: 'Ankerwache',
-      mob: 'MOB',
-      fuel: 'Kraftstoffrechner',
+      mob: 'MOB-Funktion',
+      fuel: 'Kraftstoffberechnung',
       log: 'Track und Logbuch',
-      depth: 'Tiefe',
+      depth: 'Tiefenanzeige',
       lockedScreen: 'Alarme bei Bildschirmsperre',
-      downloads: 'Laden von Wind und Karten',
-      storage: 'Speichern',
-      sync: 'Synchronisierung',
+      downloads: 'Wind- und Kartendownload',
+      storage: 'Datenspeicherung',
+      sync: 'Geräteabgleich',
     },
   },
   browser:
-    'Ein Browser hält nur Wache, solange dieser Tab im Vordergrund und der Bildschirm an ist. Nutzen Sie für die Nacht die App auf Smartphone oder Tablet.',
+    'Im Browser funktionieren Alarme nur, solange dieser Tab im Vordergrund und der Bildschirm an ist. Nutzen Sie für die Nacht die App auf Smartphone oder Tablet.',
 };

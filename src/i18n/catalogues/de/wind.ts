@@ -3,7 +3,7 @@ import type { Translation } from '../../keys';
 export const wind: Translation<'wind'> = {
   title: 'Wind',
   now: 'Jetzt',
-  from: 'Aus',
+  from: 'Richtung',
   beaufort: 'Bft',
   spoken: '%{time}: aus %{direction}, %{speed}, Windstärke %{force}',
   earlier: 'Wind einen Tag früher',
@@ -21,7 +21,7 @@ export const wind: Translation<'wind'> = {
     failed: 'Die Vorhersage ließ sich nicht laden',
   },
   importInstead: 'Wählen Sie einen anderen Ort oder importieren Sie eine GRIB-Datei.',
-  notRenewed: 'Die Vorhersage ließ sich nicht neu laden. Diese wurde %{age} gespeichert.',
+  notRenewed: 'Die Vorhersage ließ sich nicht aktualisieren. Diese wurde %{age} gespeichert.',
   showLatest: 'Neuesten Wind zeigen',
   chart: {
     hint: 'Halbe Fieder 5\u00a0kn, ganze 10, Wimpel 50',
@@ -44,7 +44,7 @@ export const wind: Translation<'wind'> = {
     past: 'Diese Datei ist veraltet: Ihr Zeitraum liegt in der Vergangenheit.',
     alone: 'Nur die gewählte GRIB-Datei wird gezeigt.',
     elsewhere:
-      'Die Datei deckt den gewählten Ort nicht ab. Zeigen Sie sie an, um zu ihrem Gebiet zu wechseln.',
+      'Die Datei deckt den gewählten Ort nicht ab. Beim Anzeigen wechseln Sie in das Gebiet der Datei.',
     inTable: 'In der Tabelle zeigen',
     remove: 'Import entfernen',
     removed: 'Der Import wurde entfernt.',
