@@ -13,23 +13,26 @@ export const ais: Translation<'ais'> = {
     one: '%{count} cible · seuils %{distance} et %{time}',
     other: '%{count} cibles · seuils %{distance} et %{time}',
   },
-  retrying: 'Nouvel essai en cours. Renforcez la veille.',
+  retrying: 'Tentative de reconnexion. Assurez une veille attentive.',
   noOwnFix:
-    'Sans votre position, pas d’alarme d’abordage. Les balises de détresse donnent toujours l’alarme.',
-  presets: { offshore: 'Au large', standard: 'Standard', closeWaters: 'Eaux étroites' },
-  harbourMode: { title: 'Mode port', text: 'Pas d’alarme pour les navires à moins de %{speed}' },
+    'Sans votre position, pas d’alarme de collision. Les balises de détresse déclenchent toujours une alarme.',
+  presets: { offshore: 'Au large', standard: 'Standard', closeWaters: 'Eaux resserrées' },
+  harbourMode: {
+    title: 'Mode port',
+    text: 'Pas d’alarme pour les navires dont la vitesse est inférieure à %{speed}',
+  },
   empty: {
     unsupported: {
       title: 'L’AIS nécessite l’application pour téléphone ou tablette',
-      text: 'Un navigateur web ne peut pas se connecter à la passerelle Wi-Fi du bord. Pour voir les navires et recevoir les alarmes d’abordage, utilisez Alidade sur téléphone ou tablette.',
+      text: 'Un navigateur web ne peut pas se connecter à la passerelle NMEA du bateau. Pour voir les navires et recevoir les alarmes de collision, utilisez Alidade sur téléphone ou tablette.',
     },
     off: {
       title: 'Voir les navires alentour',
-      text: 'Connectez-vous au Wi-Fi du bord et saisissez l’adresse de la passerelle NMEA pour recevoir les cibles AIS et les alarmes d’abordage.',
+      text: 'Connectez-vous au Wi-Fi du bord et saisissez l’adresse de la passerelle NMEA pour recevoir les cibles AIS et les alarmes de collision.',
     },
     connecting: { title: 'En attente de données', text: 'Cela prend quelques secondes.' },
     connected: {
-      title: 'Aucun navire reçu pour l’instant',
+      title: 'Aucun navire capté pour l’instant',
       text: 'Si des navires sont en vue et qu’aucun n’apparaît en trois minutes, vérifiez le récepteur AIS et son antenne.',
     },
     lost: {
@@ -38,7 +41,10 @@ export const ais: Translation<'ais'> = {
     },
   },
   setUp: 'Configurer la passerelle',
-  list: { byDanger: 'Par danger', approach: 'rapprochement maximal à %{distance} dans %{time}' },
+  list: {
+    byDanger: 'Par ordre de danger',
+    approach: 'rapprochement maximal à %{distance} dans %{time}',
+  },
   standing: {
     distress: 'Détresse',
     test: 'Signal de test',
@@ -52,17 +58,17 @@ export const ais: Translation<'ais'> = {
     notClosing: 'Ne se rapproche pas',
   },
   passes: { ahead: 'Passe sur votre avant', astern: 'Passe sur votre arrière' },
-  lostNote: 'Cette cible n’est plus reçue et n’est peut-être plus à la position affichée.',
+  lostNote: 'Cette cible n’est plus captée\u00a0: elle a pu quitter la position affichée.',
   noBeaconFix:
-    'La balise n’a pas encore transmis de position. Elle est à portée radio\u00a0: assurez la veille.',
-  forgotten: 'Cette cible n’est plus reçue.',
-  beaconForgotten: 'Cette balise a été reçue pour la dernière fois %{age}, par %{position}.',
-  silentNote: 'Cette balise a été reçue pour la dernière fois %{age}. Elle a pu dériver depuis.',
+    'La balise n’a pas encore transmis de position. Elle est à portée radio\u00a0: assurez une veille visuelle.',
+  forgotten: 'Aucun nouveau signal n’a été reçu de cette cible.',
+  beaconForgotten: 'Cette balise a été captée pour la dernière fois %{age}, par %{position}.',
+  silentNote: 'Cette balise a été captée pour la dernière fois %{age}. Elle a pu dériver depuis.',
   safetyText: 'Message de sécurité, %{age}\u00a0: %{text}',
   showOnChart: 'Voir sur la carte',
   plot: {
     label: 'Schéma de la cible par rapport à votre bateau, nord en haut',
-    own: 'Mon bateau',
+    own: 'Votre bateau',
     north: 'Nord',
   },
   figure: {
@@ -84,7 +90,7 @@ export const ais: Translation<'ais'> = {
   },
   type: {
     fishing: 'Bateau de pêche',
-    towing: 'Navire en remorquage',
+    towing: 'Navire remorquant',
     dredging: 'Drague',
     diving: 'Opérations de plongée',
     military: 'Navire militaire',
@@ -113,19 +119,19 @@ export const ais: Translation<'ais'> = {
   },
   settings: {
     title: 'Réglages AIS',
-    alarm: 'Alarme d’abordage',
+    alarm: 'Alarme de collision',
     alarmHint:
       'Sonne si un navire va passer plus près que le seuil de CPA, dans un délai inférieur au seuil de TCPA.',
     cpa: 'Seuil de CPA',
     tcpa: 'Seuil de TCPA',
-    use: 'Utiliser la passerelle du bord',
+    use: 'Utiliser la passerelle NMEA',
     useHint: 'AIS et position par Wi-Fi, en NMEA\u00a00183',
     connection: 'Connexion',
     protocol: 'Protocole',
     host: 'Adresse',
     hostHint: {
-      tcp: 'Indiquée dans la notice de la passerelle, par exemple 192.168.1.1.',
-      udp: 'Inutile\u00a0: l’UDP reçoit tout émetteur sur ce port.',
+      tcp: 'Voir la notice de la passerelle. Exemple\u00a0: 192.168.1.1.',
+      udp: 'En UDP, l’adresse est inutile\u00a0: le port suffit.',
     },
     hostError: 'Saisissez une adresse comme 192.168.1.1 ou bateau.local.',
     port: 'Port',

@@ -4,8 +4,8 @@ export const anchor: Translation<'anchor'> = {
   title: 'Veille au mouillage',
   standing: {
     off: 'Désactivée',
-    noFix: 'Pas de position\u00a0: aucune surveillance',
-    poorFix: 'GPS trop imprécis',
+    noFix: 'Pas de position\u00a0: dérapage indétectable',
+    poorFix: 'GPS trop imprécis pour détecter un dérapage',
     inside: 'Dans le cercle d’évitage',
     edge: 'En limite du cercle d’évitage',
     outside: 'Hors du cercle d’évitage',
@@ -34,8 +34,9 @@ export const anchor: Translation<'anchor'> = {
     discarded: 'La modification de la veille au mouillage n’a pas été appliquée.',
   },
   start: 'Démarrer la veille ici',
-  startHint: 'Démarrez en mouillant l’ancre. Vous pourrez corriger sa position ensuite.',
-  needsFix: 'La veille au mouillage a besoin d’une position GPS.',
+  startHint:
+    'Démarrez la veille au moment de mouiller. Vous pourrez corriger la position de l’ancre ensuite.',
+  needsFix: 'La veille au mouillage nécessite une position GPS.',
   checkGps: 'Vérifier le GPS',
   end: {
     open: 'Arrêter la veille…',

@@ -3,23 +3,23 @@ import type { Translation } from '../../keys';
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Conso',
   fuelDoubtful: 'Conso\u00a0?',
-  rest: 'Reste, calculé',
+  rest: 'Carb. restant',
   fuelShort: 'manque %{volume}',
   onArrival: 'à l’arrivée',
-  gpsAge: 'GPS il y a',
+  gpsAge: 'Sans GPS',
   distance: 'Distance',
   daysLater: '+%{days}\u00a0j',
   about: 'environ %{length}',
   terms: {
-    gpsAge: 'Ancienneté de la dernière position connue',
+    gpsAge: 'Temps écoulé depuis la dernière position GPS',
     gpsPoor: 'GPS imprécis',
-    fuelDoubtful: 'Consommation, incertaine à cette vitesse',
+    fuelDoubtful: 'Consommation, peu fiable à cette vitesse',
     fuelNeeded: 'Carburant nécessaire',
   },
   steer: {
     port: 'Bâbord',
     starboard: 'Tribord',
-    onCourse: 'Sur la route',
+    onCourse: 'Bon cap',
     idle: 'Correction',
   },
   steerSpoken: {
@@ -49,8 +49,9 @@ export const cockpit: Translation<'cockpit'> = {
     offToPort: 'XTE\u00a0%{distance}, bateau à bâbord du segment',
     offToStarboard: 'XTE\u00a0%{distance}, bateau à tribord du segment',
     basis:
-      'Les heures valent à la vitesse actuelle. La consommation suppose tout le trajet au moteur.',
-    runsDry: 'Au moteur, c’est %{volume} de plus que le carburant restant calculé.',
+      'Les temps sont calculés à votre vitesse actuelle, et le carburant pour un trajet entièrement au moteur.',
+    runsDry:
+      'Le carburant ne suffit pas pour y arriver au moteur. D’après le calcul, il manque %{volume}.',
     runsLow: 'Il restera moins de %{share} dans le réservoir.',
     previous: 'Waypoint précédent',
     next: 'Waypoint suivant',
@@ -90,23 +91,23 @@ export const cockpit: Translation<'cockpit'> = {
     none: 'Pas de position',
     present: 'Position actuelle',
     lastKnown: 'Dernière position connue',
-    age: 'Ancienneté',
+    age: 'Âge du point',
     poor: 'GPS imprécis\u00a0: le bateau peut se trouver à %{distance} de cette position. Vérifiez-la par d’autres moyens.',
     source: 'Source',
     gateway: {
-      name: 'Passerelle du bord',
-      note: 'Sa précision ne peut être qu’estimée (≈). Elle est inconnue si le récepteur en dit trop peu.',
+      name: 'Passerelle NMEA',
+      note: 'La précision est estimée (≈), ou inconnue (±?) si le récepteur ne l’indique pas.',
     },
     device: {
       name: 'GPS de cet appareil',
-      note: 'La position de la passerelle du bord est prioritaire dès qu’elle est reçue.',
+      note: 'La position fournie par la passerelle NMEA est prioritaire dès qu’elle est reçue.',
     },
     searching:
       'En attente d’une position GPS. Vérifiez que la localisation est activée et que l’appareil a une vue dégagée du ciel.',
     unasked:
       'Avec l’accès à la localisation, le GPS de cet appareil donne la position quand la passerelle ne le fait pas.',
     deniedOnDevice:
-      'Alidade n’a pas accès au GPS de cet appareil. Autorisez la localisation dans les réglages du système.',
+      'Alidade n’a pas l’autorisation d’utiliser le GPS de cet appareil. Autorisez la localisation pour l’application dans les réglages du système.',
     deniedInBrowser:
       'Le navigateur bloque la localisation. Autorisez-la dans les paramètres du site, près de la barre d’adresse.',
     openSettings: 'Ouvrir les réglages du système',

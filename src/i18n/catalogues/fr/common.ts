@@ -16,8 +16,8 @@ export const common: Translation<'common'> = {
   retry: 'Réessayer',
   name: 'Nom',
   position: 'Position',
-  readAs: 'Interprétée comme %{position}',
-  readAsTime: 'Lue comme %{time}',
+  readAs: 'Position retenue\u00a0: %{position}',
+  readAsTime: 'Heure retenue\u00a0: %{time}',
   east: 'Est',
   west: 'Ouest',
   discard: {

@@ -43,9 +43,9 @@ export const crew: Translation<'crew'> = {
     },
   },
   cover: {
-    title: 'Couverture',
+    title: 'Continuité des quarts',
     whole: 'Les 24 heures sont couvertes.',
-    gaps: 'Aucun quart assuré\u00a0: %{times}',
+    gaps: 'Personne de quart\u00a0: %{times}',
     overlaps: 'Des quarts se chevauchent\u00a0: %{times}',
   },
   text: {

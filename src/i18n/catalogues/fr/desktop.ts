@@ -21,15 +21,15 @@ export const desktop: Translation<'desktop'> = {
   },
   ruler: {
     title: 'Règle',
-    first: 'Placez le début de la mesure sur la carte',
-    next: 'Placez le point suivant',
+    first: 'Choisissez le point de départ de la mesure',
+    next: 'Choisissez le point suivant',
     total: 'Total',
-    bearing: 'Relèvement',
-    lastBearing: 'Dernier relèvement',
+    bearing: 'Route',
+    lastBearing: 'Dernière route',
     removeLast: 'Retirer le dernier point',
   },
   order: {
-    grip: 'Rang de %{name} dans la route',
+    grip: 'Changer le rang du waypoint\u00a0: %{name}',
     moved: '«\u00a0%{name}\u00a0» est maintenant le waypoint %{number}.',
   },
 };

@@ -7,8 +7,8 @@ export const distress: Translation<'distress'> = {
     other: '%{count} positions',
   },
   empty: {
-    title: 'Aucune reçue',
-    text: 'Les balises de détresse reçues par AIS s’affichent ici. Si vous entendez une position à la radio, saisissez-la pour y faire route.',
+    title: 'Aucune position reçue',
+    text: 'Les balises de détresse captées par l’AIS s’affichent ici. Si vous entendez une position à la radio, saisissez-la pour faire route vers elle.',
   },
   add: 'Saisir une position',
   heard: {
@@ -20,11 +20,12 @@ export const distress: Translation<'distress'> = {
   entered: 'Saisie %{age}',
   silent: 'Aucun signal depuis %{duration}',
   mayHaveDrifted: 'C’est la dernière position émise. La balise a pu dériver depuis.',
-  steer: 'Y faire route',
+  steer: 'S’y rendre',
   stop: 'Arrêter le guidage',
   direct: 'Droit sur la position',
   routeWaits: 'La route «\u00a0%{name}\u00a0» reprendra ensuite.',
-  mobFirst: 'Les instruments guident vers votre position MOB tant que le MOB n’est pas terminé.',
+  mobFirst:
+    'Les instruments pointent vers votre propre position MOB tant que vous n’avez pas terminé le MOB.',
   correct: 'Corriger la position',
   delete: 'Supprimer la position',
   deleted: 'Position supprimée',

@@ -5,7 +5,7 @@ export const emergency: Translation<'emergency'> = {
   summary: 'Appel MAYDAY et numéros de secours',
   channel: 'Canal VHF',
   procedure:
-    'Appuyer d’abord sur DISTRESS si la VHF a l’ASN. Appeler ensuite à pleine puissance. Répéter en l’absence de réponse.',
+    'Si la VHF a l’ASN (DSC), maintenir d’abord DISTRESS enfoncé 5\u00a0s. Appeler ensuite à pleine puissance. Répéter en l’absence de réponse.',
   natureLabel: 'Nature de la détresse',
   natureName: {
     sinking: 'Naufrage',
@@ -31,10 +31,10 @@ export const emergency: Translation<'emergency'> = {
     thisIs: 'ICI %{names}',
     callSign: 'Indicatif %{callSign}',
     position: 'Ma position est %{position}',
-    lastKnown: 'Ma dernière position connue, à %{time}, est %{position}',
+    lastKnown: 'Ma dernière position connue, à %{time}, était %{position}',
     earlier: 'Ma position à %{time} était %{position}',
     fell: 'Une personne est tombée à la mer à %{time}',
-    fellAt: 'Une personne est tombée à la mer à %{time}, à la position %{position}',
+    fellAt: 'Une personne est tombée à la mer à %{time}, en position %{position}',
     assistance: 'Je demande une assistance immédiate',
     persons: 'Personnes à bord\u00a0: %{persons}',
     over: 'À VOUS',
@@ -65,12 +65,12 @@ export const emergency: Translation<'emergency'> = {
   },
   coordinate: '%{degrees} degrés, %{minutes} virgule %{tenths} minutes %{hemisphere}',
   held: {
-    title: 'Position figée pour l’appel',
+    title: 'Position à annoncer',
     refresh: 'Actualiser la position',
-    none: 'Pas encore de position GPS. La lire sur la VHF ou le traceur, ou la donner depuis un point connu.',
+    none: 'Pas encore de position GPS. La lire sur la VHF ou le traceur, ou donner le relèvement et la distance depuis un point connu.',
   },
   vesselMissing:
-    'Une fois le nom, l’indicatif, le MMSI et le nombre de personnes saisis, l’appel se remplit tout seul.',
+    'Saisissez le nom du bateau, l’indicatif, le MMSI et le nombre de personnes à bord\u00a0: ils figureront dans l’appel.',
   phone: {
     title: 'Numéros de secours',
     cannotCall: 'Cet appareil ne peut pas téléphoner. Composer le %{number} sur un téléphone.',
@@ -84,7 +84,7 @@ export const emergency: Translation<'emergency'> = {
     us: 'États-Unis\u00a0: tous secours',
   },
   radioFirst: {
-    title: 'La VHF d’abord',
-    text: 'Un téléphone a besoin de réseau et les bateaux proches ne l’entendent pas. Les numéros courts ne fonctionnent que dans leur pays. Ils peuvent changer\u00a0: vérifiez-les avant de partir.',
+    title: 'Appelez d’abord par VHF',
+    text: 'Un téléphone a besoin de réseau, et les bateaux proches n’entendent pas l’appel. Les numéros courts ne fonctionnent que sur les réseaux du pays concerné. Les numéros peuvent changer\u00a0: vérifiez-les avant de partir.',
   },
 };

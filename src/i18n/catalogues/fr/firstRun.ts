@@ -14,7 +14,7 @@ export const firstRun: Translation<'firstRun'> = {
       text: 'Elles proviennent de données collaboratives ouvertes et ne donnent pas de profondeurs fiables. Embarquez des cartes officielles à jour.',
     },
     aid: {
-      title: 'L’électronique a ses limites',
+      title: 'L’électronique peut tomber en panne',
       text: 'Le GPS peut se tromper, tous les navires n’émettent pas en AIS et le carburant est calculé, non mesuré.',
     },
     skipper: {
@@ -26,11 +26,11 @@ export const firstRun: Translation<'firstRun'> = {
   location: {
     title: 'Votre position',
     why: {
-      title: 'La localisation, pour naviguer',
-      text: 'Elle place votre bateau sur la carte et donne la vitesse, la route, le guidage et les alarmes d’abordage.',
+      title: 'La localisation est nécessaire pour naviguer',
+      text: 'Elle place votre bateau sur la carte et donne la vitesse, la route, le guidage et les alarmes de collision.',
     },
     alarms: {
-      title: 'Les notifications, pour les alarmes',
+      title: 'Les notifications sont nécessaires aux alarmes',
       text: 'Elles signalent une alarme quand Alidade n’est pas à l’écran et ne servent à rien d’autre.',
     },
     privacy: {

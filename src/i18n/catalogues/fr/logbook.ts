@@ -18,7 +18,7 @@ export const logbook: Translation<'logbook'> = {
   heard: 'Appel de détresse reçu',
   distressAt: 'Position de détresse\u00a0: %{position}',
   mob: {
-    located: 'Position MOB relevée',
+    located: 'Position MOB marquée',
     ended: 'MOB terminé',
     at: 'Position MOB\u00a0: %{position}',
   },
@@ -29,14 +29,14 @@ export const logbook: Translation<'logbook'> = {
   track: {
     recording: 'Trace en cours',
     idle: 'Aucune trace en cours',
-    startsItself: 'Une trace démarre aussi avec une route ou une entrée.',
+    startsItself: 'La trace démarre aussi quand vous activez une route ou notez un événement.',
     start: 'Démarrer la trace',
     end: 'Terminer',
     endQuestion: 'Terminer cette trace\u00a0?',
-    endResult: 'Elle est enregistrée avec ses entrées et ne pourra pas être reprise.',
+    endResult: 'Elle sera enregistrée avec son journal et ne pourra pas être reprise.',
   },
   empty: {
-    title: 'Aucune entrée pour l’instant',
+    title: 'Le journal est encore vide',
     text: 'Touchez une manœuvre pour la noter. Tant qu’une trace est en cours, la position est notée à chaque heure ronde.',
   },
   entry: {
@@ -44,7 +44,7 @@ export const logbook: Translation<'logbook'> = {
     correct: 'Corriger l’entrée',
     manoeuvre: 'Manœuvre',
     time: 'Heure',
-    future: 'Cette heure est dans le futur.',
+    future: 'Cette heure n’est pas encore passée.',
     remark: 'Observations',
     delete: 'Supprimer l’entrée',
     deleted: 'Entrée supprimée',

@@ -16,7 +16,7 @@ export const packs: Translation<'packs'> = {
   tooLong:
     'Cette route dépasse la limite de %{most} tuiles ou de %{distance}. Divisez-la en routes plus courtes.',
   outgrown:
-    'La route a changé et sort désormais de ses cartes enregistrées. Enregistrez-les de nouveau pour ajouter ce qui manque.',
+    'La route a changé et les cartes enregistrées ne la couvrent plus entièrement. Enregistrez-les de nouveau pour ajouter ce qui manque.',
   figures: {
     estimate: 'Taille estimée',
     size: 'Taille',
@@ -28,7 +28,7 @@ export const packs: Translation<'packs'> = {
     downloading: 'Enregistrement des cartes\u00a0: %{percent}',
     failed: 'Cartes incomplètes\u00a0: %{percent}',
     done: 'Cartes disponibles hors ligne',
-    outgrown: 'La route sort de ses cartes',
+    outgrown: 'Les cartes ne couvrent pas toute la route',
   },
   failure: {
     cancelled: 'Le téléchargement a été annulé. Ce qui est déjà enregistré est conservé.',

@@ -7,17 +7,17 @@ export const paper: Translation<'paper'> = {
   made: 'Créé avec Alidade le %{moment}.',
   plan: {
     number: 'Nº',
-    bearing: 'BRG',
+    bearing: 'Route',
     leg: 'Segment',
-    light: 'Lumière',
+    light: 'Jour/nuit',
     arrival: 'Arrivée',
-    boat: 'Mon bateau',
-    liveAt: 'Plan en direct, depuis le bateau',
+    boat: 'Position actuelle',
+    liveAt: 'Plan en direct, depuis la position actuelle',
     window: 'Créneau de passage',
     legend:
-      'BRG est le relèvement vrai du segment menant à ce waypoint. Le carburant est compté depuis le départ. Un cercle sur le croquis est un passage soumis à la marée.',
+      'La route indiquée est la route vraie du segment menant au waypoint. Le carburant est cumulé depuis le départ. Sur le croquis, un cercle signale un passage soumis à la marée.',
     tides:
-      'Les marées sont une prédiction, non un annuaire officiel. Le vent et la pression modifient heures et hauteurs.',
+      'Les marées sont des prédictions et ne remplacent pas l’annuaire officiel. Le vent et la pression modifient heures et hauteurs.',
     disclaimer:
       'Ce plan est une aide à la navigation. Ni les sondes ni les dangers ne sont vérifiés sur la route, et les cartes ne sont pas officielles. Le chef de bord reste responsable.',
   },
@@ -35,7 +35,7 @@ export const paper: Translation<'paper'> = {
       wind: 'Vent (%{unit})',
     },
     corrected: '%{entry} (entrée corrigée)',
-    empty: 'Il n’y a aucune entrée.',
+    empty: 'Rien n’a été noté au journal.',
     legend:
       'SOG est la vitesse fond et COG la route fond vraie. Le vent est une prévision, non une mesure.',
   },

@@ -3,7 +3,7 @@ import type { Translation } from '../../keys';
 export const plan: Translation<'plan'> = {
   title: 'Plan de traversée',
   summary: 'Heures d’arrivée, marées et carburant',
-  needsRoute: 'Un plan de traversée suit une route. Créez-en d’abord une.',
+  needsRoute: 'Il faut une route pour établir un plan de traversée. Commencez par en créer une.',
   export: 'Export PDF',
   time: 'Durée',
   speed: 'Vitesse',
@@ -23,8 +23,9 @@ export const plan: Translation<'plan'> = {
   },
   live: {
     title: 'En direct',
-    about: 'Depuis le bateau, à la SOG moyenne des 10\u00a0dernières minutes',
-    from: 'Du bateau, %{offset}',
+    about:
+      'Depuis votre position actuelle, à la vitesse fond moyenne des 10\u00a0dernières minutes',
+    from: 'Départ d’ici, %{offset}',
     speed: 'SOG moyenne',
     noFix:
       'Le plan en direct a besoin d’une position. En attendant, voici le plan depuis le premier waypoint.',
@@ -41,30 +42,30 @@ export const plan: Translation<'plan'> = {
     closedUntil: 'Passage fermé jusqu’à %{time}',
     noData: 'Aucune donnée de marée enregistrée pour ce passage à cette heure.',
     noEta: 'Sans heure d’arrivée, ce passage ne peut pas être vérifié.',
-    predicted: 'Les marées sont des prédictions, pas un annuaire officiel.',
+    predicted: 'Les marées sont des prédictions et ne remplacent pas l’annuaire officiel.',
     tooFar:
-      'Les données de marée couvrent les %{days}\u00a0prochains jours. Vérifiez les passages à l’approche du départ.',
+      'Les données de marée ne vont pas au-delà de %{days}\u00a0jours. Revérifiez les passages à l’approche du départ.',
   },
   advice: {
-    earlier: 'Partez %{duration} plus tôt pour trouver tous les passages ouverts.',
-    later: 'Partez %{duration} plus tard pour trouver tous les passages ouverts.',
-    none: 'À cette vitesse, aucun départ, à un jour près, ne respecte tous les créneaux.',
+    earlier: 'Partez %{duration} plus tôt pour respecter tous les créneaux de marée.',
+    later: 'Partez %{duration} plus tard pour respecter tous les créneaux de marée.',
+    none: 'À cette vitesse, aucun départ, à un jour près, ne respecte tous les créneaux de marée.',
     unknown:
       'Un passage est fermé. Les données de marée enregistrées ne suffisent pas à trouver un meilleur départ.',
     apply: 'Partir le %{moment}',
   },
   fuel: {
     title: 'Carburant',
-    ifMotoring: 'Carburant au moteur',
+    ifMotoring: 'Consommation au moteur',
     motoring: 'Au moteur',
     of: 'sur %{level}',
-    needs: 'La traversée consomme %{needed}, pour %{level} dans le réservoir.',
-    left: 'Il reste %{left} à l’arrivée.',
-    lowAlready: 'Le niveau est déjà sous %{reserve}.',
-    lowBy: 'Le niveau passe sous %{reserve} avant %{name}.',
-    emptyBy: 'Le réservoir est vide avant %{name}.',
+    needs: 'Il faut %{needed} pour la traversée, et le réservoir contient %{level}.',
+    left: 'Il restera %{left} à l’arrivée.',
+    lowAlready: 'Le réservoir est déjà à moins de %{reserve}.',
+    lowBy: 'Le réservoir sera à moins de %{reserve} avant «\u00a0%{name}\u00a0».',
+    emptyBy: 'Le réservoir sera vide avant «\u00a0%{name}\u00a0».',
     beyondCurve:
-      'Cette vitesse dépasse de loin les points de consommation\u00a0: la consommation réelle peut être bien plus forte.',
+      'Cette vitesse dépasse de loin celles pour lesquelles vous avez indiqué une consommation\u00a0: le moteur peut consommer bien plus.',
     now: 'Dans le réservoir',
     onArrival: 'À l’arrivée',
   },

@@ -31,9 +31,9 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG\u00a0°%{true}',
+    bearing: 'Route\u00a0°%{true}',
     spokenStart: '%{name}, départ de la route',
-    spoken: '%{name}, relèvement %{bearing}, à %{distance} du waypoint précédent',
+    spoken: '%{name}, route %{bearing}, à %{distance} du waypoint précédent',
   },
   showWhole: 'Voir toute la route',
   editor: {
@@ -41,12 +41,12 @@ export const routes: Translation<'routes'> = {
     tapToAdd: 'Touchez la carte pour ajouter un waypoint',
     clickToAdd: 'Cliquez sur la carte pour ajouter un waypoint',
     dragToMove: 'Glisser pour déplacer, +\u00a0pour insérer',
-    needsTwo: 'Il faut deux waypoints pour enregistrer.',
+    needsTwo: 'Il faut au moins deux waypoints pour enregistrer.',
     howTo:
-      'Placez les waypoints sur la carte dans l’ordre de passage. Chaque segment s’affiche ici avec son relèvement et sa distance.',
+      'Placez les waypoints sur la carte dans l’ordre de passage. Chaque segment s’affiche ici avec sa route vraie et sa distance.',
     full: 'Une route compte au plus %{count} waypoints. Supprimez-en un ou continuez dans une nouvelle route.',
     rejoins:
-      'Cette route est active. Si vous enregistrez un autre tracé, le bateau la rejoint au segment le plus proche.',
+      'Cette route est active. Si vous enregistrez un autre tracé, la navigation reprend au segment le plus proche.',
     byCoordinates: 'Ajouter par coordonnées',
     showChart: 'Afficher la carte',
     showList: 'Afficher la liste des waypoints',

@@ -70,7 +70,7 @@ export const settings: Translation<'settings'> = {
     title: 'Guide des instruments',
     summary: 'SOG, BRG, CPA et les autres',
     groups: {
-      boat: 'Mon bateau',
+      boat: 'Votre bateau',
       route: 'Route',
       fuel: 'Carburant',
       traffic: 'Cibles AIS',
@@ -116,7 +116,8 @@ export const settings: Translation<'settings'> = {
       },
       ttg: {
         name: 'Temps restant',
-        meaning: 'La durée jusqu’au prochain waypoint à la vitesse actuelle.',
+        meaning:
+          'Le temps nécessaire pour atteindre le prochain waypoint à votre vitesse actuelle.',
       },
       eta: {
         name: 'Heure estimée d’arrivée',
@@ -134,17 +135,17 @@ export const settings: Translation<'settings'> = {
       fuel: {
         name: 'Consommation',
         meaning:
-          'Par heure à la vitesse actuelle, calculée d’après les points de consommation du bateau.',
+          'Par heure, à votre vitesse actuelle. Elle est calculée d’après les consommations que vous avez indiquées pour le bateau.',
       },
       rest: {
         name: 'Carburant restant',
         meaning:
-          'Calculé, et non mesuré. Comparez-le à la jauge du réservoir. Il passe à l’orange s’il doit rester moins de 15\u00a0% à l’arrivée, et indique en rouge ce qui manque s’il ne suffit pas. Un voilier ne reçoit ces avertissements que moteur en marche.',
+          'Calculé, et non mesuré\u00a0: comparez-le à la jauge. Il passe à l’orange s’il doit rester moins de 15\u00a0% à l’arrivée, et au rouge, avec la quantité manquante, si vous risquez la panne sèche. Sur un voilier, ces avertissements n’apparaissent que moteur en marche.',
       },
       range: {
         name: 'Autonomie',
         meaning:
-          'La distance que permet le carburant au moteur à la vitesse actuelle, sans réserve. Sous voiles, ou en dessous de la vitesse en déplacement, elle est donnée à cette dernière.',
+          'La distance que vous pouvez parcourir au moteur à votre vitesse actuelle, sans garder de réserve. Sous voiles, ou en dessous de la vitesse indiquée pour le mode déplacement, c’est celle-ci qui sert au calcul.',
       },
       cpa: {
         name: 'Point de rapprochement maximal',

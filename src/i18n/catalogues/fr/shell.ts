@@ -16,7 +16,7 @@ export const shell: Translation<'shell'> = {
     text: 'Les alarmes ne fonctionnent pas. Vérifiez que l’application peut enregistrer des données et qu’il reste de l’espace, puis rouvrez-la.',
   },
   crashed: {
-    title: 'Cette vue ne fonctionne plus',
+    title: 'Cet écran ne fonctionne plus',
     text: 'Les alarmes, le suivi de la route et l’enregistrement de la trace continuent.',
   },
   acknowledge: 'Acquitter',
@@ -64,6 +64,6 @@ export const shell: Translation<'shell'> = {
       other: '%{count} routes',
     },
     activeRoute: 'Active\u00a0: %{name}',
-    fuelLeft: 'Reste %{volume}, par calcul',
+    fuelLeft: 'Reste environ %{volume} de carburant',
   },
 };

@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Saisir une clé',
     hint: 'Saisissez ou collez celle de l’autre appareil. Majuscules et tirets sont sans importance.',
     merges:
-      'Les données de cet appareil sont fusionnées avec celles des autres. S’il y a deux bateaux, celui déjà partagé l’emporte.',
+      'Les données de cet appareil sont fusionnées avec celles des autres. Si un bateau est configuré des deux côtés, celui qui est déjà synchronisé est conservé.',
     confirm: 'Lancer la synchronisation',
     unknown: 'Le serveur ne connaît pas cette clé. Comparez-la à celle de l’autre appareil.',
     done: 'La clé a été acceptée.',
@@ -27,16 +27,16 @@ export const sync: Translation<'sync'> = {
     off: 'Désactivée',
     starting: 'Lecture de la clé…',
     syncing: 'Synchronisation…',
-    synced: 'Synchronisé %{when}',
+    synced: 'Synchronisé\u00a0: %{when}',
     waiting: 'En attente du serveur',
     paused: 'Synchronisation en pause',
   },
   pause: {
     unknownKey: 'Clé inconnue',
     unknownCursor: 'Serveur réinitialisé',
-    quotaFull: 'Plus de place sur le serveur',
+    quotaFull: 'Espace du serveur épuisé',
   },
-  last: 'Dernière fois\u00a0: %{date}, %{time}',
+  last: 'Dernière synchronisation\u00a0: %{date}, %{time}',
   upToDate: 'À jour',
   never: 'Pas encore synchronisé',
   waiting: {
@@ -45,9 +45,9 @@ export const sync: Translation<'sync'> = {
   },
   noneWaiting: 'Aucune modification en attente',
   setAside: {
-    one: '%{count} élément d’un autre appareil est illisible. Cherchez une mise à jour de l’application.',
+    one: '%{count} élément d’un autre appareil est illisible. Vérifiez que l’application est à jour.',
     other:
-      '%{count} éléments d’autres appareils sont illisibles. Cherchez une mise à jour de l’application.',
+      '%{count} éléments d’autres appareils sont illisibles. Vérifiez que l’application est à jour.',
   },
   now: 'Synchroniser maintenant',
   busy: 'Un instant…',
@@ -61,17 +61,17 @@ export const sync: Translation<'sync'> = {
     unknownKey:
       'Le serveur ne connaît plus cette clé. Sa copie a peut-être été effacée depuis un autre appareil. Vos données sont toujours ici, et réenregistrer la clé les lui renvoie.',
     unknownCursor:
-      'Le serveur est revenu à un état antérieur. Vos données sont toujours ici. Réessayez pour tout synchroniser.',
+      'Le serveur a été restauré à un état antérieur. Vos données sont toujours ici. Réessayez pour tout resynchroniser.',
     quotaFull:
-      'Les %{size}\u00a0Mo de cette clé sur le serveur sont pleins. Exportez d’anciennes sorties, puis supprimez-les.',
+      'Votre espace de %{size}\u00a0Mo sur le serveur est plein. Exportez d’anciennes sorties, puis supprimez-les.',
     pushTooLarge:
       'Le serveur a refusé un envoi trop volumineux. Demandez à son exploitant d’autoriser %{size}\u00a0Mo.',
   },
   privacy: {
     title: 'Ce que le serveur peut lire',
-    sent: 'Avec la synchronisation, il conserve vos routes, repères, sorties terminées avec leurs entrées, équipage, tableau des quarts, données du bateau et le niveau du réservoir avec la position où il a été calculé.',
+    sent: 'Quand la synchronisation est activée, il conserve vos routes, vos repères, vos sorties enregistrées et leur journal, l’équipage, le tableau des quarts, les données du bateau, ainsi que le niveau de carburant et la position du bateau à ce moment-là.',
     readable: 'Ces données n’y sont pas chiffrées\u00a0: l’exploitant du serveur peut les lire.',
-    kept: 'L’enregistrement en cours, les cibles AIS, les cartes enregistrées et les réglages restent sur cet appareil.',
+    kept: 'La trace en cours, les cibles AIS, les cartes enregistrées et les réglages restent sur cet appareil.',
   },
   stopHere: {
     action: 'Ne plus synchroniser cet appareil',
@@ -89,8 +89,8 @@ export const sync: Translation<'sync'> = {
   },
   redrawn: {
     title: 'Route modifiée sur un autre appareil',
-    text: 'Vous suivez toujours l’ancien tracé.',
-    accept: 'Rejoindre la nouvelle',
+    text: 'Vous suivez toujours l’ancienne version.',
+    accept: 'Suivre la nouvelle',
     decline: 'Garder celle-ci',
   },
   editor: {

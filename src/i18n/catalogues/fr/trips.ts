@@ -5,7 +5,7 @@ export const trips: Translation<'trips'> = {
   unnamed: 'Sortie du %{date}',
   empty: {
     title: 'Aucune sortie',
-    text: 'Terminez une trace\u00a0: elle sera conservée ici avec ses entrées.',
+    text: 'Quand vous terminez une trace, elle est conservée ici avec son journal.',
     action: 'Ouvrir le journal de bord',
   },
   missing: {
@@ -19,7 +19,7 @@ export const trips: Translation<'trips'> = {
   engine: 'Moteur',
   engineTime: 'Moteur\u00a0%{duration}',
   noPoints: 'Aucune position n’a été enregistrée pendant cette sortie.',
-  noEntries: 'Cette sortie n’a aucune entrée.',
+  noEntries: 'Rien n’a été noté au journal pendant cette sortie.',
   show: 'Voir sur la carte',
   hide: 'Masquer «\u00a0%{name}\u00a0» sur la carte',
   hideBrief: 'Masquer la sortie',
@@ -27,5 +27,5 @@ export const trips: Translation<'trips'> = {
   exportGpx: 'Exporter la trace en GPX',
   rename: 'Renommer la sortie',
   delete: 'Supprimer la sortie',
-  deleted: '«\u00a0%{name}\u00a0» a été supprimée avec ses entrées.',
+  deleted: 'La sortie «\u00a0%{name}\u00a0» et son journal ont été supprimés.',
 };

@@ -10,7 +10,7 @@ export const units: Translation<'units'> = {
     spoken: { one: '%{count} kilomètre par heure', other: '%{count} kilomètres par heure' },
   },
   nauticalMiles: {
-    symbol: 'M',
+    symbol: 'MN',
     spoken: { one: '%{count} mille marin', other: '%{count} milles marins' },
   },
   kilometres: {

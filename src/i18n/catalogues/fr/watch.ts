@@ -6,7 +6,7 @@ export const watch: Translation<'watch'> = {
     body: 'La position et les alarmes restent actives, même écran verrouillé.',
   },
   stopped: {
-    title: 'Veille interrompue',
+    title: 'Surveillance interrompue',
     body: 'Alidade n’a plus de position ou ne fonctionne plus. Ouvrez l’application et vérifiez où se trouve le bateau.',
   },
   channels: {
@@ -17,7 +17,7 @@ export const watch: Translation<'watch'> = {
   },
   limits: {
     location: {
-      title: 'Pas de veille écran verrouillé',
+      title: 'Écran verrouillé\u00a0: aucune surveillance',
       text: 'Activez la localisation pour Alidade.',
     },
     precision: {
@@ -25,7 +25,7 @@ export const watch: Translation<'watch'> = {
       text: 'Activez la position exacte.',
     },
     refused: {
-      title: 'Veille en arrière-plan refusée',
+      title: 'Surveillance en arrière-plan bloquée',
       text: 'Gardez l’écran allumé et vérifiez les réglages de l’application.',
     },
     notifications: {
@@ -34,24 +34,24 @@ export const watch: Translation<'watch'> = {
     },
   },
   fault: {
-    title: 'En panne\u00a0: %{job}',
+    title: 'Hors service\u00a0: %{job}',
     text: 'Redémarrez l’application.',
-    how: 'Fermez complètement Alidade et rouvrez-la. La route, la trace et la veille au mouillage reprennent.',
+    how: 'Fermez complètement l’application, puis rouvrez-la. La route, la trace et la veille au mouillage reprendront.',
     jobs: {
-      position: 'position',
-      steering: 'correction de route',
+      position: 'suivi de la position',
+      steering: 'guidage',
       ais: 'alarmes AIS',
       anchor: 'veille au mouillage',
-      mob: 'MOB',
+      mob: 'fonction MOB',
       fuel: 'calcul du carburant',
       log: 'trace et journal de bord',
-      depth: 'sonde',
+      depth: 'affichage de la profondeur',
       lockedScreen: 'alarmes sur écran verrouillé',
       downloads: 'téléchargement du vent et des cartes',
-      storage: 'enregistrement',
+      storage: 'enregistrement des données',
       sync: 'synchronisation',
     },
   },
   browser:
-    'Un navigateur n’assure la veille que si cet onglet reste au premier plan et l’écran allumé. Pour la nuit, utilisez l’application sur téléphone ou tablette.',
+    'Dans un navigateur web, les alarmes ne fonctionnent que si cet onglet est au premier plan et l’écran allumé. Pour la nuit, utilisez l’application sur téléphone ou tablette.',
 };

@@ -5,13 +5,13 @@ export const wind: Translation<'wind'> = {
   now: 'Actuel',
   from: 'Direction',
   beaufort: 'Bft',
-  spoken: '%{time}\u00a0: du %{direction}, %{speed}, force %{force}',
+  spoken: '%{time}\u00a0: vent du %{direction}, %{speed}, force %{force}',
   earlier: 'Vent un jour plus tôt',
   later: 'Vent un jour plus tard',
   caution: 'Vent moyen issu d’un modèle météo. Les rafales sont plus fortes.',
   source: {
     forecast: 'Prévision, émise %{age}',
-    simulated: 'Simulé, émis %{age}',
+    simulated: 'Simulation, émise %{age}',
     import: 'Fichier GRIB, émis %{age}',
   },
   lack: {
@@ -43,7 +43,8 @@ export const wind: Translation<'wind'> = {
     times: 'Période',
     past: 'Ce fichier est périmé\u00a0: toute sa période est passée.',
     alone: 'Seul le fichier GRIB choisi est affiché.',
-    elsewhere: 'Le fichier ne couvre pas le lieu choisi. Affichez-le pour aller à sa zone.',
+    elsewhere:
+      'Le fichier ne couvre pas le lieu choisi. En l’affichant, vous passez à la zone qu’il couvre.',
     inTable: 'Afficher dans le tableau',
     remove: 'Retirer l’import',
     removed: 'L’import a été retiré.',
