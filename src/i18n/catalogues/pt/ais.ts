@@ -13,19 +13,22 @@ export const ais: Translation<'ais'> = {
     one: '%{count} alvo · limites %{distance} e %{time}',
     other: '%{count} alvos · limites %{distance} e %{time}',
   },
-  retrying: 'A tentar de novo. Reforce a vigia.',
+  retrying: 'A tentar restabelecer a ligação. Reforce a vigia.',
   noOwnFix:
-    'Sem a sua posição não há alarme de abalroamento. As radiobalizas continuam a dar o alarme.',
+    'Sem a sua posição não há alarme de colisão. As radiobalizas continuam a acionar o alarme.',
   presets: { offshore: 'Alto mar', standard: 'Padrão', closeWaters: 'Águas restritas' },
-  harbourMode: { title: 'Modo porto', text: 'Sem alarme para navios a menos de %{speed}' },
+  harbourMode: {
+    title: 'Modo porto',
+    text: 'Sem alarme para navios com velocidade inferior a %{speed}',
+  },
   empty: {
     unsupported: {
       title: 'O AIS requer a aplicação para telemóvel ou tablet',
-      text: 'Um navegador não consegue ligar-se ao gateway Wi-Fi de bordo. Para ver os navios na carta e ter alarmes de abalroamento, use o Alidade num telemóvel ou tablet.',
+      text: 'Um navegador web não consegue ligar-se ao gateway Wi-Fi de bordo. Para ver os navios na carta e ter alarmes de colisão, use o Alidade num telemóvel ou tablet.',
     },
     off: {
       title: 'Veja os navios à sua volta',
-      text: 'Ligue-se ao Wi-Fi de bordo e introduza o endereço do gateway NMEA para receber alvos AIS e alarmes de abalroamento.',
+      text: 'Ligue-se ao Wi-Fi de bordo e introduza o endereço do gateway NMEA para receber alvos AIS e alarmes de colisão.',
     },
     connecting: { title: 'À espera de dados', text: 'Demora alguns segundos.' },
     connected: {
@@ -38,7 +41,7 @@ export const ais: Translation<'ais'> = {
     },
   },
   setUp: 'Configurar gateway',
-  list: { byDanger: 'Por perigo', approach: 'maior aproximação de %{distance} dentro de %{time}' },
+  list: { byDanger: 'Por risco', approach: 'distância mínima de %{distance} dentro de %{time}' },
   standing: {
     distress: 'Socorro',
     test: 'Sinal de teste',
@@ -52,18 +55,19 @@ export const ais: Translation<'ais'> = {
     notClosing: 'Não se aproxima',
   },
   passes: { ahead: 'Passa pela sua proa', astern: 'Passa pela sua popa' },
-  lostNote: 'Deixou de ser recebido e pode já não estar onde é mostrado.',
+  lostNote: 'O sinal deixou de chegar e o alvo pode já não estar onde é mostrado.',
   noBeaconFix:
     'A radiobaliza ainda não enviou a posição. Está ao alcance do rádio: mantenha a vigia.',
-  forgotten: 'Este alvo já não é recebido.',
-  beaconForgotten: 'Esta radiobaliza foi recebida pela última vez %{age}, em %{position}.',
+  forgotten: 'Não voltou a haver sinal deste alvo.',
+  beaconForgotten:
+    'O último sinal desta radiobaliza foi recebido %{age}, com a posição %{position}.',
   silentNote:
-    'Esta radiobaliza foi recebida pela última vez %{age}. Pode ter derivado desde então.',
+    'O último sinal desta radiobaliza foi recebido %{age}. Pode ter derivado desde então.',
   safetyText: 'Mensagem de segurança, %{age}: %{text}',
   showOnChart: 'Mostrar na carta',
   plot: {
     label: 'Esquema do alvo em relação à sua embarcação, com o norte para cima',
-    own: 'A minha embarcação',
+    own: 'A sua embarcação',
     north: 'Norte',
   },
   figure: {
@@ -114,7 +118,7 @@ export const ais: Translation<'ais'> = {
   },
   settings: {
     title: 'Definições de AIS',
-    alarm: 'Alarme de abalroamento',
+    alarm: 'Alarme de colisão',
     alarmHint:
       'Soa se um navio for passar mais perto do que o limite de CPA e antes do limite de TCPA.',
     cpa: 'Limite de CPA',
@@ -125,8 +129,8 @@ export const ais: Translation<'ais'> = {
     protocol: 'Protocolo',
     host: 'Endereço',
     hostHint: {
-      tcp: 'Consta do manual do gateway, por exemplo 192.168.1.1.',
-      udp: 'Não é necessário: o UDP recebe qualquer emissor nessa porta.',
+      tcp: 'Consulte o manual do gateway. Por exemplo, 192.168.1.1.',
+      udp: 'Em UDP não é preciso endereço, basta a porta.',
     },
     hostError: 'Introduza um endereço como 192.168.1.1 ou barco.local.',
     port: 'Porta',

@@ -2,12 +2,12 @@ import type { Translation } from '../../keys';
 
 export const backend: Translation<'backend'> = {
   unreachable: 'Não é possível contactar o servidor. Tente de novo quando tiver internet.',
-  noServer: 'Esta versão da aplicação foi compilada sem endereço de servidor.',
+  noServer: 'Esta versão da aplicação não tem endereço de servidor.',
   badAnswer:
     'Não foi possível ler a resposta do servidor. No Wi-Fi do porto, pode ter de iniciar sessão primeiro.',
-  refused: 'O servidor não compreendeu o pedido. Procure uma atualização da aplicação.',
+  refused: 'O servidor não compreendeu o pedido. Veja se há uma atualização da aplicação.',
   busy: 'O servidor está ocupado. Tente de novo dentro de um minuto.',
-  serverError: 'O servidor tem uma falha. Tente mais tarde.',
+  serverError: 'Ocorreu um erro no servidor. Tente mais tarde.',
   noStation: 'Não há nenhuma estação de maré a menos de %{distance}. Escolha outro local.',
   unknownStation: 'O servidor não conhece esta estação de maré. Escolha outra no editor de rotas.',
   noForecast: 'Não há previsão para esta zona. Pode importar um ficheiro GRIB.',
@@ -18,7 +18,7 @@ export const backend: Translation<'backend'> = {
   gribProjected:
     'O ficheiro GRIB tem uma grelha projetada. Peça um com grelha regular de latitude e longitude.',
   gribUnsupported:
-    'Não é possível ler a codificação deste ficheiro GRIB. Experimente outro fornecedor.',
+    'O ficheiro GRIB usa uma compressão que o Alidade não consegue ler. Experimente outro fornecedor.',
   gribTooLarge:
     'O ficheiro GRIB excede %{size}\u00a0MB ou fica demasiado grande ao descomprimir. Peça uma zona menor ou menos dias.',
   gribOutsideArea: 'O ficheiro GRIB não tem vento para esta zona.',

@@ -16,11 +16,11 @@ export const chart: Translation<'chart'> = {
   layers: {
     title: 'Camadas da carta',
     base: 'Mapa base',
-    baseHint: 'Costas e portos, sempre com marcas marítimas',
+    baseHint: 'Costas e portos, sempre com a balizagem',
     satellite: 'Satélite',
     satelliteHint: 'Precisa de ligação à internet',
     noToken: 'Indisponível: esta versão da aplicação não tem chave de acesso da Mapbox',
-    seamarks: 'Marcas marítimas',
+    seamarks: 'Balizagem',
   },
   distress: 'Posição de socorro',
 };

@@ -3,17 +3,17 @@ import type { Translation } from '../../keys';
 export const cockpit: Translation<'cockpit'> = {
   fuel: 'Consumo',
   fuelDoubtful: 'Consumo?',
-  rest: 'Resta, calculado',
-  fuelShort: 'faltam %{volume}',
+  rest: 'Combustível',
+  fuelShort: 'falta: %{volume}',
   onArrival: 'à chegada',
-  gpsAge: 'GPS há',
+  gpsAge: 'Último GPS',
   distance: 'Distância',
   daysLater: '+%{days}\u00a0d',
   about: 'cerca de %{length}',
   terms: {
-    gpsAge: 'Idade da última posição conhecida',
+    gpsAge: 'Tempo desde a última posição GPS',
     gpsPoor: 'GPS impreciso',
-    fuelDoubtful: 'Consumo, duvidoso a esta velocidade',
+    fuelDoubtful: 'Consumo, pouco fiável a esta velocidade',
     fuelNeeded: 'Combustível necessário',
   },
   steer: {
@@ -48,8 +48,9 @@ export const cockpit: Translation<'cockpit'> = {
     toDestination: 'Até ao destino: %{name}',
     offToPort: 'XTE\u00a0%{distance}, embarcação a bombordo da pernada',
     offToStarboard: 'XTE\u00a0%{distance}, embarcação a estibordo da pernada',
-    basis: 'As horas são à velocidade atual. O consumo pressupõe ir sempre a motor.',
-    runsDry: 'A motor, são mais %{volume} do que o combustível restante calculado.',
+    basis: 'Os tempos pressupõem a velocidade atual. O consumo pressupõe todo o percurso a motor.',
+    runsDry:
+      'Não há combustível suficiente para lá chegar a motor. Em falta, pelo cálculo: %{volume}.',
     runsLow: 'Ficará menos de %{share} no depósito.',
     previous: 'Waypoint anterior',
     next: 'Waypoint seguinte',
@@ -59,7 +60,7 @@ export const cockpit: Translation<'cockpit'> = {
   },
   offer: {
     title: 'Passar para «%{name}»?',
-    text: 'Atalhou e já está na pernada seguinte.',
+    text: 'Cortou caminho e já está na pernada seguinte.',
     accept: 'Mudar',
     decline: 'Manter',
   },
@@ -67,7 +68,7 @@ export const cockpit: Translation<'cockpit'> = {
   track: {
     pill: 'Trajeto %{distance}',
     duration: 'Duração',
-    goesOn: 'O trajeto é gravado até o terminar.',
+    goesOn: 'A gravação continua até terminar o trajeto.',
     keep: 'Continuar a gravar',
     end: 'Terminar trajeto',
     ended: 'Trajeto terminado',
@@ -89,12 +90,12 @@ export const cockpit: Translation<'cockpit'> = {
     none: 'Sem posição',
     present: 'Posição atual',
     lastKnown: 'Última posição conhecida',
-    age: 'Idade',
+    age: 'Obtida há',
     poor: 'GPS impreciso: a embarcação pode estar a %{distance} desta posição. Confirme-a por outros meios.',
     source: 'Fonte',
     gateway: {
       name: 'Gateway de bordo',
-      note: 'A precisão só pode ser estimada (≈) e é desconhecida (±?) se o recetor não der dados suficientes.',
+      note: 'A precisão é uma estimativa (≈), ou é desconhecida (±?) se o recetor não a indicar.',
     },
     device: {
       name: 'GPS deste dispositivo',
@@ -105,7 +106,7 @@ export const cockpit: Translation<'cockpit'> = {
     unasked:
       'Com acesso à localização, o GPS deste dispositivo dá a posição quando o gateway não a dá.',
     deniedOnDevice:
-      'O Alidade não pode usar o GPS deste dispositivo. Permita a localização nas definições do sistema.',
+      'O Alidade não tem autorização para usar o GPS deste dispositivo. Permita a localização nas definições do sistema.',
     deniedInBrowser:
       'O navegador bloqueia a localização. Permita-a nas definições do site, junto à barra de endereço.',
     openSettings: 'Abrir definições do sistema',

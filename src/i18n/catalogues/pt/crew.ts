@@ -43,7 +43,7 @@ export const crew: Translation<'crew'> = {
     },
   },
   cover: {
-    title: 'Cobertura',
+    title: 'Cobertura dos quartos',
     whole: 'As 24 horas estão cobertas.',
     gaps: 'Ninguém de quarto: %{times}',
     overlaps: 'Quartos sobrepostos: %{times}',

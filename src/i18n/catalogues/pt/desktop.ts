@@ -21,15 +21,15 @@ export const desktop: Translation<'desktop'> = {
   },
   ruler: {
     title: 'Régua',
-    first: 'Marque na carta o início da medição',
+    first: 'Marque o ponto onde começa a medição',
     next: 'Marque o ponto seguinte',
     total: 'Total',
-    bearing: 'Azimute',
-    lastBearing: 'Último azimute',
+    bearing: 'Rumo',
+    lastBearing: 'Último rumo',
     removeLast: 'Remover o último ponto',
   },
   order: {
-    grip: 'Lugar de %{name} na rota',
+    grip: 'Reordenar waypoint: %{name}',
     moved: '«%{name}» é agora o waypoint %{number}.',
   },
 };

@@ -5,7 +5,7 @@ export const emergency: Translation<'emergency'> = {
   summary: 'Chamada MAYDAY e números de emergência',
   channel: 'Canal VHF',
   procedure:
-    'Premir primeiro DISTRESS se o rádio tiver DSC. Depois chamar na potência máxima. Repetir se ninguém responder.',
+    'Se o rádio tiver DSC, manter primeiro DISTRESS premido 5\u00a0s. Depois chamar na potência máxima. Repetir se ninguém responder.',
   natureLabel: 'Natureza do perigo',
   natureName: {
     sinking: 'A afundar',
@@ -31,17 +31,17 @@ export const emergency: Translation<'emergency'> = {
     thisIs: 'AQUI %{names}',
     callSign: 'Indicativo %{callSign}',
     position: 'A minha posição é %{position}',
-    lastKnown: 'A minha última posição conhecida, às %{time}, é %{position}',
-    earlier: 'A minha posição às %{time} era %{position}',
-    fell: 'Uma pessoa caiu ao mar às %{time}',
-    fellAt: 'Uma pessoa caiu ao mar às %{time}, na posição %{position}',
+    lastKnown: 'A minha última posição conhecida, à hora %{time}, é %{position}',
+    earlier: 'A minha posição, à hora %{time}, era %{position}',
+    fell: 'Caiu uma pessoa ao mar. Hora da queda: %{time}',
+    fellAt: 'Caiu uma pessoa ao mar. Hora da queda: %{time}, na posição %{position}',
     assistance: 'Preciso de assistência imediata',
     persons: 'Pessoas a bordo: %{persons}',
     over: 'ESCUTO',
   },
   blank: {
     name: '[nome da embarcação]',
-    position: '[azimute e distância desde um ponto conhecido]',
+    position: '[azimute e distância a partir de um ponto conhecido]',
     nature: '[natureza do perigo]',
     persons: '[número]',
   },
@@ -65,12 +65,12 @@ export const emergency: Translation<'emergency'> = {
   },
   coordinate: '%{degrees} graus, %{minutes} vírgula %{tenths} minutos %{hemisphere}',
   held: {
-    title: 'Posição, fixada para ler',
+    title: 'Posição a transmitir',
     refresh: 'Atualizar a posição',
-    none: 'Ainda sem posição GPS. Ler a posição no rádio ou no plotter, ou indicá-la a partir de um ponto conhecido.',
+    none: 'Ainda sem posição GPS. Ler a posição no rádio ou no plotter, ou dar o azimute e a distância a partir de um ponto conhecido.',
   },
   vesselMissing:
-    'Com o nome, o indicativo, o MMSI e as pessoas a bordo, a chamada fica preenchida.',
+    'Indique o nome da embarcação, o indicativo, o MMSI e o número de pessoas a bordo para que constem da chamada.',
   phone: {
     title: 'Números de emergência',
     cannotCall: 'Este dispositivo não faz chamadas. Marcar o %{number} num telefone.',
@@ -84,7 +84,7 @@ export const emergency: Translation<'emergency'> = {
     us: 'Estados Unidos: emergência geral',
   },
   radioFirst: {
-    title: 'Primeiro, o rádio',
-    text: 'Um telefone precisa de rede e as embarcações próximas não o ouvem. Os números curtos só funcionam nas redes de cada país. Podem mudar: confirme-os antes de largar.',
+    title: 'Usar primeiro o rádio',
+    text: 'O telemóvel precisa de rede e as embarcações próximas não ouvem a chamada. Os números curtos só funcionam nas redes do próprio país. Os números podem mudar: confirme-os antes de largar.',
   },
 };

@@ -26,11 +26,11 @@ export const firstRun: Translation<'firstRun'> = {
   location: {
     title: 'A sua posição',
     why: {
-      title: 'Localização, para navegar',
-      text: 'Coloca a embarcação na carta e dá a velocidade, o rumo, a correção de rumo e os alarmes de abalroamento.',
+      title: 'A localização é necessária para navegar',
+      text: 'Coloca a embarcação na carta e dá a velocidade, o rumo, a correção de rumo e os alarmes de colisão.',
     },
     alarms: {
-      title: 'Notificações, para os alarmes',
+      title: 'Os alarmes precisam das notificações',
       text: 'Mostram um alarme quando o Alidade está em segundo plano e não servem para mais nada.',
     },
     privacy: {

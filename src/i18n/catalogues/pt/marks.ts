@@ -60,7 +60,7 @@ export const marks: Translation<'marks'> = {
     townsCredit: 'Localidades costeiras, selecionadas e com posições arredondadas',
   },
   goTo: 'Ir para',
-  goToNamed: 'Ir para %{name}…',
+  goToNamed: 'Ir para «%{name}»…',
   goHere: 'Ir para aqui',
   direct: 'Direto ao destino',
   target: 'Posição escolhida',
@@ -69,7 +69,7 @@ export const marks: Translation<'marks'> = {
   aim: {
     first: 'Toque no seu destino na carta.',
     position: 'Para mover o destino, arraste-o ou toque na carta.',
-    port: 'Posição aproximada. Arraste o destino para a entrada do porto ou toque nela.',
-    town: 'Centro aproximado da localidade, talvez sem porto. Arraste o destino para a entrada.',
+    port: 'A posição é aproximada. Arraste o destino para a entrada do porto ou toque nela.',
+    town: 'É o centro da localidade, que pode não ter porto. Arraste o destino para a entrada.',
   },
 };

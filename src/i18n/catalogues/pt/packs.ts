@@ -8,14 +8,14 @@ export const packs: Translation<'packs'> = {
   resume: 'Retomar a transferência',
   openSettings: 'Mudar a fonte',
   extent:
-    'Abrange o mapa base e as marcas marítimas até %{distance} de cada lado da rota. A vista de satélite não é guardada.',
+    'Abrange o mapa base e a balizagem até %{distance} de cada lado da rota. A vista de satélite não é guardada.',
   goesOn: 'Pode fechar esta janela. A transferência continua enquanto a aplicação estiver aberta.',
   capped:
     'Com todo o detalhe, esta rota excede o limite de %{most} mosaicos, pelo que as cartas vão até ao zoom %{zoom}. Para mais detalhe junto à costa, guarde também rotas mais curtas.',
   tooLong:
     'Esta rota excede o limite de %{most} mosaicos ou %{distance}. Divida-a em rotas mais curtas.',
   outgrown:
-    'A rota mudou e sai agora das cartas guardadas. Guarde-as de novo para acrescentar o que falta.',
+    'A rota mudou e as cartas guardadas já não a cobrem toda. Guarde-as de novo para acrescentar o que falta.',
   figures: {
     estimate: 'Tamanho aprox.',
     size: 'Tamanho',
@@ -27,7 +27,7 @@ export const packs: Translation<'packs'> = {
     downloading: 'A guardar as cartas: %{percent}',
     failed: 'Cartas incompletas: %{percent}',
     done: 'Cartas disponíveis offline',
-    outgrown: 'A rota sai das suas cartas',
+    outgrown: 'As cartas só cobrem parte da rota',
   },
   failure: {
     cancelled: 'A transferência foi cancelada. O que já foi guardado mantém-se.',
@@ -37,7 +37,7 @@ export const packs: Translation<'packs'> = {
     refused:
       'O servidor de cartas recusou ou redirecionou a transferência. Verifique o endereço e a chave de acesso nas definições das cartas.',
     notATile:
-      'Chegou algo que não é uma carta. Se esta rede Wi-Fi tiver página de acesso, inicie sessão e retome a transferência.',
+      'A resposta recebida não é uma carta. Se esta rede Wi-Fi tiver página de acesso, inicie sessão e retome a transferência.',
     missing:
       'Falta ao servidor parte do mapa base desta rota. Retome mais tarde ou verifique o endereço nas definições das cartas.',
     diskFull:

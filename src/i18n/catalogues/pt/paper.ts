@@ -4,18 +4,18 @@ export const paper: Translation<'paper'> = {
   page: 'Página %{page} de %{pages}',
   making: 'A criar o PDF…',
   failed: 'Não foi possível criar o PDF. Tente de novo.',
-  made: 'Criado com o Alidade em %{moment}.',
+  made: 'Criado com o Alidade: %{moment}.',
   plan: {
     number: 'N.º',
-    bearing: 'BRG',
+    bearing: 'Rumo',
     leg: 'Pernada',
-    light: 'Luz',
+    light: 'Dia/noite',
     arrival: 'Chegada',
-    boat: 'A minha embarcação',
-    liveAt: 'Plano em direto, desde a embarcação',
+    boat: 'Posição atual',
+    liveAt: 'Plano em tempo real, desde a posição atual',
     window: 'Janela de passagem',
     legend:
-      'BRG é o azimute verdadeiro da pernada até esse waypoint. O combustível conta desde a largada. Um círculo no esboço é uma passagem condicionada pela maré.',
+      'Os rumos são verdadeiros e referem-se à pernada até esse waypoint. O combustível é o total desde a largada. Um círculo no esboço é uma passagem condicionada pela maré.',
     tides:
       'As marés são uma previsão, não uma tabela oficial. O vento e a pressão alteram as horas e as alturas.',
     disclaimer:

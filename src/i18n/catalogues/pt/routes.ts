@@ -31,9 +31,9 @@ export const routes: Translation<'routes'> = {
   },
   legs: {
     waypoint: 'Waypoint',
-    bearing: 'BRG\u00a0°%{true}',
+    bearing: 'Rumo\u00a0°%{true}',
     spokenStart: '%{name}, início da rota',
-    spoken: '%{name}, azimute %{bearing}, a %{distance} do waypoint anterior',
+    spoken: '%{name}, rumo %{bearing}, a %{distance} do waypoint anterior',
   },
   showWhole: 'Ver toda a rota',
   editor: {
@@ -43,10 +43,10 @@ export const routes: Translation<'routes'> = {
     dragToMove: 'Arraste para mover, +\u00a0para inserir',
     needsTwo: 'São precisos dois waypoints para guardar.',
     howTo:
-      'Coloque os waypoints na carta pela ordem em que vai navegar. Cada pernada aparece aqui com o azimute e a distância.',
-    full: 'Uma rota tem no máximo %{count} waypoints. Elimine um ou continue numa nova rota.',
+      'Coloque os waypoints na carta pela ordem em que vai navegar. Cada pernada aparece aqui com o rumo e a distância.',
+    full: 'Uma rota pode ter no máximo %{count} waypoints. Elimine um ou continue numa nova rota.',
     rejoins:
-      'Esta rota está ativa. Se guardar outro traçado, a embarcação retoma-a na pernada mais próxima.',
+      'Esta rota está ativa. Se guardar alterações aos waypoints, a navegação continua na pernada mais próxima.',
     byCoordinates: 'Adicionar por coordenadas',
     showChart: 'Mostrar a carta',
     showList: 'Mostrar a lista de waypoints',

@@ -70,7 +70,7 @@ export const settings: Translation<'settings'> = {
     title: 'Guia dos instrumentos',
     summary: 'SOG, BRG, CPA e os restantes',
     groups: {
-      boat: 'A minha embarcação',
+      boat: 'A sua embarcação',
       route: 'Rota',
       fuel: 'Combustível',
       traffic: 'Alvos AIS',
@@ -94,7 +94,7 @@ export const settings: Translation<'settings'> = {
       depth: {
         name: 'Profundidade',
         meaning:
-          'Da sonda de bordo através do gateway, só enquanto é recebida. É medida sob a superfície, a quilha ou o transdutor, conforme a regulação da sonda.',
+          'Vem da sonda de bordo, através do gateway, e só aparece enquanto é recebida. É medida sob a superfície, a quilha ou o transdutor, conforme a regulação da sonda.',
       },
       track: {
         name: 'Trajeto',
@@ -115,7 +115,7 @@ export const settings: Translation<'settings'> = {
       },
       ttg: {
         name: 'Tempo restante',
-        meaning: 'Quanto falta até ao waypoint seguinte à velocidade atual.',
+        meaning: 'Quanto tempo falta para chegar ao waypoint seguinte, à velocidade atual.',
       },
       eta: {
         name: 'Hora estimada de chegada',
@@ -133,17 +133,17 @@ export const settings: Translation<'settings'> = {
       fuel: {
         name: 'Consumo',
         meaning:
-          'Por hora à velocidade atual, calculado a partir dos pontos de consumo da embarcação.',
+          'Por hora, à velocidade atual, calculado a partir dos consumos que indicou para a embarcação.',
       },
       rest: {
         name: 'Combustível restante',
         meaning:
-          'Calculado, não medido. Compare-o com o indicador do depósito. Fica a âmbar se for chegar com menos de 15%, e indica a vermelho quanto falta se não der para chegar. Um veleiro só recebe estes avisos com o motor ligado.',
+          'É calculado, não medido: compare-o com o indicador de combustível. Fica a âmbar se for chegar com menos de 15%, e a vermelho, com a quantidade em falta, se não der para chegar. Um veleiro só recebe estes avisos com o motor ligado.',
       },
       range: {
         name: 'Autonomia',
         meaning:
-          'Até onde chega o combustível a motor e à velocidade atual, sem reserva. À vela, ou abaixo da velocidade de deslocamento, é dada à de deslocamento.',
+          'A distância que pode fazer a motor à velocidade atual, sem deixar reserva. À vela, ou abaixo da velocidade de deslocamento, o cálculo usa a velocidade de deslocamento.',
       },
       cpa: {
         name: 'Ponto de maior aproximação',

@@ -9,7 +9,7 @@ export const shell: Translation<'shell'> = {
   },
   otherTab: {
     title: 'O Alidade já está aberto noutro separador',
-    text: 'Continue lá ou feche esse separador. Este inicia-se então sozinho.',
+    text: 'Continue nesse separador ou feche-o. Se o fechar, este arranca sozinho.',
   },
   failed: {
     title: 'Não foi possível iniciar o Alidade',
@@ -63,6 +63,6 @@ export const shell: Translation<'shell'> = {
       other: '%{count} rotas',
     },
     activeRoute: 'Ativa: %{name}',
-    fuelLeft: 'Restam %{volume}, por cálculo',
+    fuelLeft: 'Cerca de %{volume} no depósito',
   },
 };

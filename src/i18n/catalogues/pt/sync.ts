@@ -10,7 +10,7 @@ export const sync: Translation<'sync'> = {
     title: 'Introduzir uma chave',
     hint: 'Escreva ou cole a do outro dispositivo. As maiúsculas e os hífenes são indiferentes.',
     merges:
-      'Os dados deste dispositivo juntam-se aos dos outros. Havendo duas embarcações, fica a já partilhada.',
+      'Os dados deste dispositivo juntam-se aos dos outros. Se ambos tiverem dados da embarcação, ficam os já sincronizados.',
     confirm: 'Começar a sincronizar',
     unknown: 'O servidor não conhece esta chave. Compare-a com a do outro dispositivo.',
     done: 'A chave foi aceite.',
@@ -27,7 +27,7 @@ export const sync: Translation<'sync'> = {
     off: 'Desligada',
     starting: 'A ler a chave…',
     syncing: 'A sincronizar…',
-    synced: 'Sincronizado %{when}',
+    synced: 'Sincronizado: %{when}',
     waiting: 'À espera do servidor',
     paused: 'Sincronização em pausa',
   },
@@ -45,9 +45,9 @@ export const sync: Translation<'sync'> = {
   },
   noneWaiting: 'Sem alterações pendentes',
   setAside: {
-    one: 'Não foi possível ler %{count} item de outro dispositivo. Procure uma atualização da aplicação.',
+    one: 'Não foi possível ler %{count} item de outro dispositivo. Veja se há uma atualização da aplicação.',
     other:
-      'Não foi possível ler %{count} itens de outros dispositivos. Procure uma atualização da aplicação.',
+      'Não foi possível ler %{count} itens de outros dispositivos. Veja se há uma atualização da aplicação.',
   },
   now: 'Sincronizar agora',
   busy: 'Um momento…',
@@ -61,17 +61,17 @@ export const sync: Translation<'sync'> = {
     unknownKey:
       'O servidor já não conhece esta chave. Outro dispositivo pode ter apagado a cópia do servidor. Os seus dados continuam aqui e seguem para o servidor se voltar a registar a chave.',
     unknownCursor:
-      'O servidor voltou a um estado anterior. Os seus dados continuam aqui. Uma nova tentativa sincroniza tudo.',
+      'O servidor foi reposto num estado anterior. Os seus dados continuam aqui. Tente de novo para voltar a sincronizar tudo.',
     quotaFull:
-      'Os %{size}\u00a0MB desta chave no servidor estão cheios. Exporte saídas antigas e elimine-as.',
+      'Esgotou o seu espaço no servidor (%{size}\u00a0MB). Exporte saídas antigas e elimine-as.',
     pushTooLarge:
       'O servidor recusou um envio por ser demasiado grande. Peça a quem o gere que permita %{size}\u00a0MB.',
   },
   privacy: {
     title: 'O que o servidor pode ler',
-    sent: 'Ao sincronizar, guarda as suas rotas, marcas, saídas terminadas com os registos, tripulação, escala de quartos, dados da embarcação e o nível do depósito com a posição onde foi calculado.',
+    sent: 'Com a sincronização ligada, o servidor guarda as suas rotas, marcas, saídas terminadas com os registos, tripulação, escala de quartos, dados da embarcação e o nível de combustível, com a posição do barco nesse momento.',
     readable: 'Os dados não ficam cifrados, pelo que quem gere o servidor os pode ler.',
-    kept: 'A gravação em curso, os alvos AIS, as cartas guardadas e as definições ficam neste dispositivo.',
+    kept: 'O trajeto em gravação, os alvos AIS, as cartas guardadas e as definições ficam neste dispositivo.',
   },
   stopHere: {
     action: 'Deixar de sincronizar neste dispositivo',
@@ -89,8 +89,8 @@ export const sync: Translation<'sync'> = {
   },
   redrawn: {
     title: 'Rota alterada noutro dispositivo',
-    text: 'Continua a seguir o traçado anterior.',
-    accept: 'Entrar na nova',
+    text: 'Ainda está a seguir a versão anterior.',
+    accept: 'Seguir a nova',
     decline: 'Manter esta',
   },
   editor: {

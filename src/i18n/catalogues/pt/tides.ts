@@ -1,7 +1,7 @@
 import type { Translation } from '../../keys';
 
 export const tides: Translation<'tides'> = {
-  title: 'Tempo e maré',
+  title: 'Vento e marés',
   summary: 'Curva de maré, janelas de passagem e vento',
   place: {
     boat: 'Na embarcação',
@@ -12,9 +12,9 @@ export const tides: Translation<'tides'> = {
       'Escolha um porto, uma marca ou uma posição para ver a maré e o vento. Não é preciso GPS.',
     tap: 'Toque no local de que quer ver a maré e o vento.',
   },
-  at: 'Maré em %{station}',
+  at: 'Maré: %{station}',
   away: 'A\u00a0%{distance}',
-  datum: 'Alturas acima de %{datum}',
+  datum: 'Alturas acima do nível de referência (%{datum})',
   curve: 'Curva de maré',
   now: 'Agora',
   earlier: 'Um dia antes',
@@ -62,21 +62,21 @@ export const tides: Translation<'tides'> = {
     },
   },
   unsteady: {
-    HW: 'Em %{station} a hora da preia-mar salta de um dia para o outro, porque a maré é dupla ou plana. Não serve para calcular uma janela de passagem: escolha outra estação.',
-    LW: 'Em %{station} a hora da baixa-mar salta de um dia para o outro, porque a maré é dupla ou plana. Não serve para calcular uma janela de passagem: escolha outra estação.',
+    HW: '%{station}: a hora da preia-mar salta de um dia para o outro, porque a maré é dupla ou pouco marcada. Não serve para saber quando abre uma passagem. Escolha outra estação.',
+    LW: '%{station}: a hora da baixa-mar salta de um dia para o outro, porque a maré é dupla ou pouco marcada. Não serve para saber quando abre uma passagem. Escolha outra estação.',
   },
   form: {
     gate: 'Passagem condicionada pela maré',
-    reference: 'Aberta em torno de',
+    reference: 'Aberta por volta da',
     before: 'Horas antes',
     after: 'Horas depois',
-    neverOpen: 'Introduza mais de 0 antes ou depois.',
+    neverOpen: 'Indique algumas horas antes ou depois, senão a passagem nunca abre.',
     station: 'Estação de maré',
     nearest: 'Estação de maré mais próxima',
-    steady: 'A mais próxima com horas regulares',
-    awaited: 'É determinada assim que o servidor responder',
+    steady: 'A mais próxima com marés regulares',
+    awaited: 'Será escolhida quando houver ligação ao servidor',
     saved: 'Estação de maré guardada',
     advice:
-      'As horas devem corresponder a esta estação e ao sentido da viagem. Para outra estação, consulte primeiro o seu porto em «Tempo e maré».',
+      'As horas devem corresponder a esta estação e ao sentido da viagem. Para usar outra estação, consulte primeiro o respetivo porto em «Vento e marés».',
   },
 };

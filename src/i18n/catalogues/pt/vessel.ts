@@ -15,7 +15,7 @@ export const vessel: Translation<'vessel'> = {
   },
   none: {
     title: 'Ainda sem embarcação',
-    text: 'Descreva a embarcação e o motor para ver o consumo, o nível do depósito e a autonomia.',
+    text: 'Indique os dados da embarcação e do motor para ver o consumo, o combustível restante e a autonomia.',
   },
   noFuel: {
     title: 'O combustível não está a ser calculado',
@@ -27,8 +27,8 @@ export const vessel: Translation<'vessel'> = {
     hint: 'A velocidade habitual a motor sem planar e o que o motor consome a essa velocidade.',
   },
   planing: {
-    title: 'Velocidade de planeio',
-    hint: 'A velocidade habitual em planeio e o que o motor consome a essa velocidade.',
+    title: 'Velocidade a planar',
+    hint: 'A velocidade habitual a planar e o que o motor consome a essa velocidade.',
   },
   form: {
     name: 'Nome da embarcação',
@@ -38,13 +38,13 @@ export const vessel: Translation<'vessel'> = {
     callSignPattern: 'Use 3 a 10 letras e algarismos.',
     mmsiPattern: 'Um MMSI tem 9 algarismos.',
     countFuel: 'Calcular combustível',
-    countFuelHint: 'Nível e autonomia a partir da velocidade',
+    countFuelHint: 'Estima o que resta e a autonomia a partir da velocidade',
     speed: 'Velocidade',
     planes: 'Casco planante',
-    planesHint: 'Acrescenta um segundo ponto de consumo',
+    planesHint: 'Acrescenta o consumo a planar',
     planingTooSlow: 'Tem de superar a velocidade de deslocamento.',
     planingTooFrugal: 'Não pode ser menor do que em deslocamento.',
-    resetsFactor: 'Ao alterar um ponto de consumo, o fator de calibração volta a 1.',
+    resetsFactor: 'Ao alterar estas velocidades ou consumos, o fator de calibração volta a 1.',
     capacity: 'Capacidade',
     overCapacity: 'É mais do que cabe no depósito.',
     fullNow: 'O depósito está atestado',
@@ -52,26 +52,26 @@ export const vessel: Translation<'vessel'> = {
   },
   tank: {
     title: 'Depósito',
-    remaining: 'Combustível restante, calculado',
+    remaining: 'Combustível restante (calculado)',
     ofCapacity: 'de %{capacity}',
     range: 'Autonomia',
-    rangeBasis: 'A autonomia é a motor e a %{speed}, sem descontar a reserva.',
+    rangeBasis: 'A autonomia pressupõe navegar a motor a %{speed}, sem deixar reserva.',
     rangeNeedsFix: 'A autonomia aparece quando o GPS dá posição e velocidade.',
     low: 'Nível de combustível baixo: resta menos de %{share}. Abasteça em breve.',
     estimated:
       'Consumo estimado enquanto não houve posição GPS: %{volume}. Verifique o nível a bordo.',
     beyondPoints:
-      'A embarcação navega a mais do dobro da velocidade do ponto de consumo mais rápido. Reveja os pontos: o consumo real pode ser maior.',
+      'A embarcação vai a mais do dobro da maior velocidade para que indicou o consumo. Reveja esses valores: o consumo real pode ser maior.',
   },
   engine: {
     title: 'Motor',
-    on: 'Ligado: o consumo é contado',
-    off: 'Desligado: o consumo não é contado',
-    makingWay: 'Num barco a motor, o motor considera-se ligado ao navegar',
+    on: 'Ligado: a calcular o consumo',
+    off: 'Desligado: não há consumo',
+    makingWay: 'Num barco a motor, considera-se ligado enquanto houver seguimento',
   },
   level: {
-    title: 'Corrigir o nível à mão',
-    when: 'Se o indicador de bordo marcar outro valor',
+    title: 'Corrigir o nível do depósito',
+    when: 'Se o indicador de combustível marcar outro valor',
     now: 'Nível atual',
     holds: 'O depósito leva %{capacity}.',
     skipsCalibration: 'Depois disto, o fator de calibração não muda da próxima vez que atestar.',
@@ -86,30 +86,29 @@ export const vessel: Translation<'vessel'> = {
   calibration: {
     factor: 'Fator de calibração',
     lastRefuel: 'Último abastecimento',
-    how: 'De um depósito atestado ao seguinte, o fator ajusta a curva ao consumo real do motor.',
+    how: 'Sempre que atesta, este fator ajusta o cálculo ao que o motor realmente consumiu.',
   },
   refuel: {
     title: 'Abastecer',
     amount: 'Quantidade abastecida',
     toFull: 'Depósito atestado',
     hardlyFull:
-      'Pelo cálculo, cabem mais %{volume} no depósito. Se não ficou cheio, desative «%{toFull}».',
+      'Pelo cálculo, há espaço para %{volume} no depósito. Se não ficou cheio, desative «%{toFull}».',
     levelAfter: 'Novo nível',
     newFactor: 'Novo fator',
     basis:
-      'Sem calibração, a curva deu %{volume} desde que o depósito foi atestado. O fator atual é %{factor}.',
-    partFills: 'Os abastecimentos parciais também contam: %{volume}.',
+      'Só pelos consumos que indicou, terá gasto %{volume} desde a última vez que atestou. O fator atual é %{factor}.',
+    partFills: 'Os abastecimentos parciais desde então também contam: %{volume}.',
     skipped: {
       partFill:
-        'O fator mantém-se em %{factor}. Um abastecimento parcial conta da próxima vez que atestar.',
+        'O fator mantém-se em %{factor}. Este abastecimento parcial conta da próxima vez que atestar.',
       tooLittleUsed:
         'O fator mantém-se em %{factor}: consumiu-se muito pouco desde que o depósito foi atestado.',
-      handSet:
-        'O fator mantém-se em %{factor}: o nível foi indicado à mão depois de o depósito ter sido atestado.',
+      handSet: 'O fator mantém-se em %{factor}: corrigiu o nível desde a última vez que atestou.',
       estimatedGap:
         'O fator mantém-se em %{factor}: parte do consumo foi estimada sem posição GPS.',
       curveChanged:
-        'O fator mantém-se em %{factor}: os pontos de consumo foram alterados depois de o depósito ter sido atestado.',
+        'O fator mantém-se em %{factor}: alterou os consumos desde a última vez que atestou.',
     },
     save: 'Registar abastecimento',
     recorded: 'Abastecimento registado: %{volume}',

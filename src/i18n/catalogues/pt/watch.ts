@@ -6,7 +6,7 @@ export const watch: Translation<'watch'> = {
     body: 'A posição e os alarmes continuam ativos com o ecrã bloqueado.',
   },
   stopped: {
-    title: 'Vigia interrompida',
+    title: 'Os alarmes deixaram de funcionar',
     body: 'O Alidade está sem posição ou deixou de funcionar. Abra a aplicação e verifique onde está a embarcação.',
   },
   channels: {
@@ -17,7 +17,7 @@ export const watch: Translation<'watch'> = {
   },
   limits: {
     location: {
-      title: 'Sem vigia com o ecrã bloqueado',
+      title: 'Sem alarmes com o ecrã bloqueado',
       text: 'Ative a localização para o Alidade.',
     },
     precision: {
@@ -25,7 +25,7 @@ export const watch: Translation<'watch'> = {
       text: 'Ative a localização exata.',
     },
     refused: {
-      title: 'O sistema recusou a vigia em segundo plano',
+      title: 'O sistema bloqueou os alarmes em segundo plano',
       text: 'Mantenha o ecrã ligado e verifique as definições da aplicação.',
     },
     notifications: {
@@ -34,7 +34,7 @@ export const watch: Translation<'watch'> = {
     },
   },
   fault: {
-    title: 'Falhou: %{job}',
+    title: 'Não funciona: %{job}',
     text: 'Reinicie a aplicação.',
     how: 'Feche o Alidade por completo e volte a abri-lo. A rota, o trajeto e a vigia de fundeio continuam.',
     jobs: {
@@ -45,13 +45,13 @@ export const watch: Translation<'watch'> = {
       mob: 'MOB',
       fuel: 'cálculo de combustível',
       log: 'registo do trajeto e do diário',
-      depth: 'sonda',
+      depth: 'leitura da sonda',
       lockedScreen: 'alarme com ecrã bloqueado',
       downloads: 'transferência de vento e cartas',
-      storage: 'gravação',
+      storage: 'gravação de dados',
       sync: 'sincronização',
     },
   },
   browser:
-    'O navegador só mantém a vigia com este separador em primeiro plano e o ecrã ligado. Para a noite, use a aplicação no telemóvel ou no tablet.',
+    'Num navegador web, os alarmes só funcionam com este separador em primeiro plano e o ecrã ligado. Para a noite, use a aplicação no telemóvel ou no tablet.',
 };

@@ -43,7 +43,8 @@ export const wind: Translation<'wind'> = {
     times: 'Período',
     past: 'Este ficheiro expirou: todo o seu período já passou.',
     alone: 'Só é mostrado o ficheiro GRIB escolhido.',
-    elsewhere: 'O ficheiro não abrange o local escolhido. Mostre-o para ir para a zona dele.',
+    elsewhere:
+      'O ficheiro não abrange o local escolhido. Ao mostrá-lo, passa para a zona que ele abrange.',
     inTable: 'Mostrar na tabela',
     remove: 'Remover importação',
     removed: 'A importação foi removida.',
