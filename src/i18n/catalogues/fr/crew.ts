@@ -45,7 +45,7 @@ export const crew: Translation<'crew'> = {
   cover: {
     title: 'Continuité des quarts',
     whole: 'Les 24 heures sont couvertes.',
-    gaps: 'Personne de quart\u00a0: %{times}',
+    gaps: 'Personne n’est de quart\u00a0: %{times}',
     overlaps: 'Des quarts se chevauchent\u00a0: %{times}',
   },
   text: {
