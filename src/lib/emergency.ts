@@ -1,4 +1,5 @@
 import type { LatLon, Mark } from '../../contract/records';
+import { SILENT_BEACON_MS } from './ais/beacon';
 import type { PastFix } from './fix';
 import { MINUTE_MS } from './measures';
 
@@ -37,8 +38,8 @@ export function callPosition(held: Known, latest: Known, nowMs: number): CallPos
   return { fix, ageMs, standing: latest.live || latest.fix !== fix ? 'earlier' : 'lastKnown' };
 }
 
-/** A beacon sends each minute, and its mark can be a minute behind. */
-const SILENT_AFTER_MS = 3 * MINUTE_MS;
+/** A beacon's mark can be a minute behind its reports. */
+const SILENT_AFTER_MS = SILENT_BEACON_MS + MINUTE_MS;
 
 /** How long a beacon has not been heard. Null while it is sending, and for a typed position. */
 export function silenceMs({ beacon, receivedAt }: Mark, nowMs: number): number | null {

@@ -2,14 +2,17 @@ import type { CollisionCause } from '../lib/alarms/alarm';
 import { approachOf, motionOf, type Motion } from '../lib/ais/approach';
 import { isSilencedInHarbour, type Situation } from '../lib/ais/judge';
 import type { Target } from '../lib/ais/target';
+import { MINUTE_MS } from '../lib/measures';
 import type { Alarms } from './alarms';
 
 /** A yacht yaws, so one ship drifts in and out of the limits dozens of times in one encounter. */
-const REARM_MS = 120_000;
+const REARM_MS = 2 * MINUTE_MS;
 /** Farther beyond the CPA limit than a ship's own yawing takes it. */
 const WELL_CLEAR_NM = 0.75;
 const CLOSE_QUARTERS_NM = 0.1;
 const CLOSE_QUARTERS_MIN = 3;
+/** A boat in company can stay inside the limits for hours, and come close more than once. */
+const REARM_CLOSE_MS = 5 * MINUTE_MS;
 
 export type CollisionWatch = {
   /** Sounds if it must. Gives the present figures while the target's alarm stands. */
@@ -22,7 +25,7 @@ type Standing = {
   /** The own boat when the ship was last inside the limits. */
   ownThen: Motion;
   turnedClear: boolean;
-  wasClose: boolean;
+  closeAt: number;
   soundedAgain: boolean;
 };
 
@@ -37,12 +40,13 @@ export function createCollisionWatch(alarms: Alarms): CollisionWatch {
     const { at, own, limits, harbourMode } = situation;
     const { mmsi, dangerous } = target;
     const alarm = standing.get(mmsi);
+    const close = isClose(target);
     if (own && dangerous && (!alarm || alarm.turnedClear)) {
       standing.set(mmsi, {
         insideAt: at,
         ownThen: own,
         turnedClear: false,
-        wasClose: isClose(target),
+        closeAt: close ? at : -Infinity,
         soundedAgain: false,
       });
       alarms.raise(causeOf(target, false));
@@ -67,11 +71,12 @@ export function createCollisionWatch(alarms: Alarms): CollisionWatch {
       const clearNm = limits.cpaNm + WELL_CLEAR_NM;
       alarm.turnedClear ||= [own, unturned].every((boat) => staysBeyond(clearNm, boat, target));
     }
-    if (!alarm.wasClose && isClose(target)) {
-      alarm.wasClose = alarm.soundedAgain = true;
+    if (close && at - alarm.closeAt >= REARM_CLOSE_MS) {
+      alarm.soundedAgain = true;
       alarms.raise(causeOf(target, true));
     }
-    return causeOf(target, alarm.soundedAgain && isClose(target));
+    if (close) alarm.closeAt = at;
+    return causeOf(target, alarm.soundedAgain && close);
   }
 
   return { review, forget };

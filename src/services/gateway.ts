@@ -74,9 +74,9 @@ export function startGateway(
   }
 
   function onMessage(message: Message): void {
-    if (message.kind !== 'ais') instrumentsAt = clock.monotonic();
-    if (message.kind === 'ais') lookout.receive(message);
-    else if (message.kind === 'depth') sounder.receive(message);
+    if (message.kind === 'ais') return lookout.receive(message);
+    instrumentsAt = clock.monotonic();
+    if (message.kind === 'depth') sounder.receive(message);
     else position.fromGateway(message);
   }
 

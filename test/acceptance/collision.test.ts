@@ -158,6 +158,25 @@ test('it sounds once more at close quarters', async () => {
 });
 
 test.each([
+  [4, 1],
+  [6, 2],
+])(
+  'a boat that stays inside the limits and turns at us again %i min later makes %i sounds',
+  async (minutes, soundings) => {
+    const app = await onWatch();
+    const atUs = { ...NORDLYS, lat: 0.2 * MILE, lon: 0, sogKn: 6 };
+    app.hear(atUs);
+    app.acknowledgeAll();
+    for (let report = 0; report < 2 * minutes; report++) {
+      app.hear({ ...atUs, cogDeg: 120 });
+      app.sail(30);
+    }
+    app.hear(atUs);
+    expect(app.raised).toHaveLength(soundings);
+  },
+);
+
+test.each([
   ['ahead', 0.8],
   ['astern', 1.2],
 ])('a crossing ship is seen to pass %s', async (passes, eastNm) => {
@@ -301,6 +320,19 @@ test('a ship that is clearing does not hide a danger behind it in the banner', a
   app.hear({ ...NORDLYS, cogDeg: 90 });
   app.sail(1);
   expect(app.shownAlarms().map(({ cause }) => cause.mmsi)).toEqual([MOORED.mmsi, NORDLYS.mmsi]);
+});
+
+test('nor does it hide a dragging anchor, in the banner, the tone or the notices', async () => {
+  const app = await onWatch();
+  const kinds = () => app.shownAlarms().map(({ cause }) => cause.kind);
+  app.anchor.start();
+  app.hear(NORDLYS);
+  app.hear({ ...NORDLYS, cogDeg: 90 });
+  app.sail(90, { sogKn: 2, cogDeg: 180 });
+  expect(kinds()).toEqual(['anchor', 'collision']);
+  expect(app.device.sound.repeating).toBe('anchor');
+  app.acknowledgeAll();
+  expect(kinds()).toEqual(['anchor', 'collision']);
 });
 
 test.each([

@@ -76,11 +76,12 @@ export function byUrgency(a: Alarm, b: Alarm): number {
   return (
     Number(a.acknowledged) - Number(b.acknowledged) ||
     Number(a.over) - Number(b.over) ||
+    Number(isShip('clearing', a)) - Number(isShip('clearing', b)) ||
     KINDS.indexOf(a.cause.kind) - KINDS.indexOf(b.cause.kind) ||
-    gravityOf(b) - gravityOf(a)
+    Number(isShip('closeQuarters', b)) - Number(isShip('closeQuarters', a))
   );
 }
 
-function gravityOf({ cause }: Alarm): number {
-  return cause.kind === 'collision' ? Number(cause.closeQuarters) - Number(cause.clearing) : 0;
+function isShip(stage: 'clearing' | 'closeQuarters', { cause }: Alarm): boolean {
+  return cause.kind === 'collision' && cause[stage];
 }
