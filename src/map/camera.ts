@@ -4,7 +4,7 @@ import type { LatLon } from '../../contract/records';
 import { clamp } from '../lib/measures';
 import type { Stop } from '../lib/ports';
 import { COASTAL_ZOOM, fitViewpoint, MAX_ZOOM, MIN_ZOOM, type Padding } from './fit';
-import { centreAhead } from './lookAhead';
+import { centreFor } from './lookAhead';
 import { offsetOf, type Size, type Viewpoint } from './mercator';
 
 /** With nothing to show: the coasts of western Europe, where the app's languages are at home. */
@@ -86,8 +86,8 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
   /** The view at a zoom, with what is being followed in its place. */
   function viewAt(zoom: number): Viewpoint {
     const view = { centre: followed ?? goal.centre, zoom };
-    if (!followed || aheadDeg === null || !shownSize) return view;
-    return { centre: centreAhead(view, aheadDeg, shownSize), zoom };
+    if (!followed || !shownSize) return view;
+    return { centre: centreFor(view, aheadDeg, shownSize), zoom };
   }
 
   function shows(

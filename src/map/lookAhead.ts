@@ -34,8 +34,11 @@ export function nextLookAhead(before: LookAhead | null, { sogKn, cogDeg, at }: F
 /** From the middle to a third of the way in, or less on a small chart. */
 const leadPx = (lengthPx: number): number => clamp(lengthPx / 2 - EDGE_PX, 0, lengthPx / 6);
 
-/** The centre that moves a boat from the middle to a third from the trailing edge. */
-export function centreAhead(onBoat: Viewpoint, courseDeg: number, size: Size): LatLon {
+/** The centre that puts a moving boat a third from the trailing edge, and a still one in the middle. */
+export function centreFor(onBoat: Viewpoint, courseDeg: number | null, size: Size): LatLon {
+  // On so low a chart the pills reach the middle, so the boat keeps below them on any course.
+  if (size.height < 2 * EDGE_PX) return positionAt(onBoat, { x: 0, y: -size.height / 6 });
+  if (courseDeg === null) return onBoat.centre;
   const angle = courseDeg * RADIANS_PER_DEGREE;
   return positionAt(onBoat, {
     x: Math.sin(angle) * leadPx(size.width),

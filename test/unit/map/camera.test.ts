@@ -9,7 +9,7 @@ import { nextLookAhead } from '../../../src/map/lookAhead';
 import { fromLngLat, offsetOf, positionAt } from '../../../src/map/mercator';
 import { scaleFor } from '../../../src/map/scale';
 
-const SIZE = { width: 360, height: 220 };
+const SIZE = { width: 360, height: 240 };
 const boat = { lat: 50.75, lon: -1.4 };
 const later = { lat: 50.75, lon: -1.401 };
 const aside = { lat: 50.8, lon: -1.3 };
@@ -122,6 +122,7 @@ describe('following', () => {
 
 describe('looking ahead', () => {
   const TABLET = { width: 1080, height: 600 };
+  const UNDER_PILLS = { width: 360, height: 216 };
   const near = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
   test.each([
@@ -129,7 +130,9 @@ describe('looking ahead', () => {
     [90, TABLET, near(-180, 0)],
     [270, SIZE, near(60, 0)],
     [180, SIZE, near(0, 0)],
-  ])('on %d° in %j the boat keeps its place through a zoom', (courseDeg, size, place) => {
+    [90, UNDER_PILLS, near(0, 36)],
+    [null, UNDER_PILLS, near(0, 36)],
+  ])('on %s° in %j the boat keeps its place through a zoom', (courseDeg, size, place) => {
     const { camera, view } = mounted();
     camera.follow(boat, courseDeg);
     camera.resize(size);
