@@ -4,6 +4,7 @@ import type { Signal } from '../lib/signal';
 export type Announcement =
   | { kind: 'waypoint'; name: string }
   | { kind: 'arrived'; name: string | null }
+  | { kind: 'harbourModeOn' }
   | { kind: 'harbourModeEnded' }
   | { kind: 'howToRestart' }
   | { kind: 'gatewayBack' }

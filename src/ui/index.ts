@@ -42,7 +42,7 @@ export { MenuSheet, type MenuItem } from './sheets/MenuSheet';
 export { Sheet } from './sheets/Sheet';
 export { SheetHost } from './sheets/SheetHost';
 export { isSheetOpen, useSheetOpen } from './sheets/sheetStack';
-export { Toast, useToast, useToastUndo, type ToastMessage } from './sheets/Toast';
+export { useToast, useToastUndo } from './sheets/Toast';
 export { useDismissKey } from './sheets/useDismissKey';
 export { Slider, SliderTrack } from './Slider';
 export { Split } from './Split';

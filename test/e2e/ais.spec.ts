@@ -66,6 +66,11 @@ test('check 8: a 972 beacon sounds, in harbour mode too, and leaves a mark', asy
   gateway,
   sounds,
 }) => {
+  const moored = { mmsi: '235000005', ...destination(BOAT, 0, 0.7), sogKn: 0, cogDeg: 0 };
+  gateway.send(aivdm({ type: 1, ...moored }));
+  await page.getByTestId('alarm-remedy').click();
+  await tap(page, 'Undo');
+  await expect.poll(sounds.repeating).toBe('collision');
   await page.getByRole('switch', { name: 'Harbour mode' }).check();
   const position = { lat: 50.71, lon: -1.46 };
   gateway.setTraffic(
@@ -77,7 +82,7 @@ test('check 8: a 972 beacon sounds, in harbour mode too, and leaves a mark', asy
     /Distress: MOB beacon 972\s000\s003/,
   );
   await expect.poll(sounds.repeating).toBe('distress');
-  await expect(rows(page)).toHaveText([/MOB beacon/, /OSPREY/]);
+  await expect(rows(page)).toHaveText([/MOB beacon/, /235\s000\s005/, /OSPREY/]);
   await untilStored(page, '"kind":"distress"');
 
   await page.getByTestId('alarm-subject').click();

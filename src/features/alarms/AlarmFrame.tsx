@@ -21,10 +21,10 @@ export function AlarmFrame({ underBanner, children }: Props): ReactNode {
       <InsetsTaken top>
         <AlarmBanner />
         {underBanner}
-        <View style={styles.frame}>
-          <SheetHost>{children}</SheetHost>
+        <SheetHost>
+          {children}
           <Announcer />
-        </View>
+        </SheetHost>
       </InsetsTaken>
     </View>
   );

@@ -1,16 +1,23 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import type { Wording } from '../../i18n/wording';
+import { STATIONARY_KN } from '../../lib/ais/approach';
 import type { Announcement } from '../../services/announcements';
-import { Toast, type ToastMessage } from '../../ui';
+import { useToast } from '../../ui';
 
 function worded(news: Announcement, { t, format }: Wording): string {
   switch (news.kind) {
     case 'waypoint':
     case 'arrived':
       return news.name ? t(`shell.news.${news.kind}`, { name: news.name }) : t('cockpit.arrived');
+    case 'harbourModeOn':
+      return joined(
+        t('ais.harbourMode.title'),
+        t('ais.harbourMode.text', { speed: format.speed(STATIONARY_KN).text }),
+      );
     case 'harbourModeEnded':
       return t('shell.news.harbourModeEnded');
     case 'howToRestart':
@@ -22,14 +29,20 @@ function worded(news: Announcement, { t, format }: Wording): string {
   }
 }
 
-/** Shows the services' announcements in a toast of their own, which displaces no offer to undo. */
-export function Announcer(): ReactNode {
-  const { announcements } = useServices();
+/** Shows each announcement in a toast. */
+export function Announcer(): null {
+  const { announcements, harbourMode } = useServices();
   const wording = useWording();
-  const [message, setMessage] = useState<ToastMessage | null>(null);
+  const toast = useToast();
   useEffect(
-    () => announcements.listen((news) => setMessage({ text: worded(news, wording), atTop: true })),
-    [announcements, wording],
+    () =>
+      announcements.listen((news) => {
+        // Its button lies next to Acknowledge, and a slip of the finger would silence a ship ahead.
+        const onUndo =
+          news.kind === 'harbourModeOn' ? (): void => harbourMode.set(false) : undefined;
+        toast({ text: worded(news, wording), atTop: true, onUndo, aside: !onUndo });
+      }),
+    [announcements, harbourMode, toast, wording],
   );
-  return message && <Toast message={message} onDone={() => setMessage(null)} />;
+  return null;
 }

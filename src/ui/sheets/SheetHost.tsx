@@ -1,7 +1,8 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { space } from '../../theme';
 import { Layer } from './Layer';
 import { useSheetOpen } from './sheetStack';
 import { ShowToast, Toast, ToastHeight, ToastUndo, type ToastMessage } from './Toast';
@@ -15,7 +16,14 @@ type Props = { children: ReactNode };
 export function SheetHost({ children }: Props): ReactNode {
   const sheetOpen = useSheetOpen();
   const [toast, setToast] = useState<ToastMessage | null>(null);
+  const [aside, setAside] = useState<ToastMessage | null>(null);
   const [toastHeight, setToastHeight] = useState(0);
+  const show = useCallback(
+    (message: ToastMessage) => (message.aside ? setAside : setToast)(message),
+    [],
+  );
+  // At the foot it would lie over a sheet's buttons.
+  const toastAtTop = toast !== null && (toast.atTop || sheetOpen);
 
   function undo(): void {
     setToast(null);
@@ -24,7 +32,7 @@ export function SheetHost({ children }: Props): ReactNode {
 
   return (
     <View style={styles.fill}>
-      <ShowToast value={setToast}>
+      <ShowToast value={show}>
         <ToastHeight value={toast ? toastHeight : 0}>
           <PortalProvider>
             <Layer covered={sheetOpen} style={styles.fill}>
@@ -36,9 +44,16 @@ export function SheetHost({ children }: Props): ReactNode {
       {toast && (
         <Toast
           message={toast}
-          sheetOpen={sheetOpen}
+          top={toastAtTop ? 0 : null}
           onHeight={setToastHeight}
           onDone={() => setToast(null)}
+        />
+      )}
+      {aside && (
+        <Toast
+          message={aside}
+          top={toastAtTop ? toastHeight + space.sm : 0}
+          onDone={() => setAside(null)}
         />
       )}
     </View>

@@ -22,6 +22,8 @@ export type ToastMessage = {
   offer?: { label: string; onPress: () => void };
   /** For where the foot of the screen must stay in view, as the instruments must. */
   atTop?: boolean;
+  /** For news that nobody asked for: it neither displaces nor covers another toast. */
+  aside?: boolean;
 };
 
 export const ShowToast = createContext<((message: ToastMessage) => void) | null>(null);
@@ -45,13 +47,13 @@ export const ToastHeight = createContext(0);
 
 type Props = {
   message: ToastMessage;
-  /** Moves it to the top, off the sheet's buttons. */
-  sheetOpen?: boolean;
+  /** The room that it leaves above itself. Null puts it at the foot. */
+  top: number | null;
   onHeight?: (height: number) => void;
   onDone: () => void;
 };
 
-export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNode {
+export function Toast({ message, top, onHeight, onDone }: Props): ReactNode {
   const { t, language } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -78,7 +80,7 @@ export function Toast({ message, sheetOpen, onHeight, onDone }: Props): ReactNod
   }
 
   const edge =
-    message.atTop || sheetOpen ? { top: insets.top + space.md } : { bottom: insets.bottom + LIFT };
+    top === null ? { bottom: insets.bottom + LIFT } : { top: insets.top + space.md + top };
   return (
     <View style={[styles.place, edge, !pressable && styles.untouchable]}>
       <View
