@@ -12,7 +12,7 @@ const CASES = [
   { name: 'Le Havre', hour: 17, day: 14, count: 2 },
   { name: 'Audierne', hour: 1, day: 1, count: 1 },
   { name: 'El Ferrol', hour: 0, day: 8, count: 0 },
-  { name: 'Porto', hour: 12, day: 21, count: 1200 },
+  { name: 'Funchal', hour: 12, day: 21, count: 1200 },
 ];
 
 /** Every text of a language. Both forms of a plural share their key. */

@@ -80,7 +80,7 @@ test('the summary says what cannot be added, and why', async () => {
 
   app.gpxImport.close();
   await open(app, '<gpx/>');
-  expect(told()).toEqual(['This file holds no routes, tracks or marks.']);
+  expect(told()).toEqual(['There are no routes, tracks or marks in this file.']);
 });
 
 test('a second import knows what is there, though not what was deleted', async () => {

@@ -82,7 +82,7 @@ test.each(Object.keys(DUTIES))('the %s alone keeps the watch, across a restart',
   expect([first.device.position.background.text, warning(first)]).toEqual([null, undefined]);
   begin(first);
   if (!isTrack) first.recorder.stop();
-  expect(warning(first).title).toBe('Watch stopped');
+  expect(warning(first).title).toBe('Alarm monitoring has stopped');
 
   const app = await first.restart();
   expect(app.device.position.background.text.title).toBe('Alidade is keeping watch');
@@ -117,7 +117,7 @@ test('both texts follow a change of language', async () => {
   app.anchor.start();
   app.settings.update({ language: 'fr' });
   expect(app.device.position.background.text.title).toBe('Alidade assure la veille');
-  expect(warning(app).title).toBe('Veille interrompue');
+  expect(warning(app).title).toBe('Surveillance interrompue');
 });
 
 test('a permission is asked for when first needed, and after a refusal the settings open', async () => {

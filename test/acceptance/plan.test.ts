@@ -178,10 +178,10 @@ describe('the advice', () => {
 });
 
 test.each([
-  [80, /takes 30.* leaves 50/],
-  [32, /under 15.?% by WP 2\.$/],
-  [22, /by WP 1\. The tank runs dry before WP 3\./],
-  [12, /already under 15/],
+  [80, /needs 30.* leaves 50/],
+  [32, /below 15.?% before WP 2\.$/],
+  [22, /before WP 1\. The tank runs dry before WP 3\./],
+  [12, /already below 15/],
 ])('the fuel verdict with %s L in the tank', (levelL, verdict) => {
   const { fuel } = plan({
     waypoints: route(...Array(4)),

@@ -61,9 +61,9 @@ test('check 12: an A4 PDF lists the ETA and the light phase of each waypoint', a
     /Mark 1 54°\s?30\.0[^M]+ 17:50 Day/,
     /Mark 2 54°\s?3.+ 6\.0 NM 18:50 Twilight/,
     /Mark 3 54°\s?4.+ 6\.0 NM 19:50 Night/,
-    /Fuel if motoring .*falls under 15\s?% by Mark 3/,
+    /Fuel if motoring .*drops below 15\s?% before Mark 3/,
     /No tide data is stored for this gate/,
-    /ETAs ignore tidal streams.*The skipper stays responsible/,
+    /ETAs do not allow for tidal streams.*The skipper remains responsible/,
   ]) {
     expect(page.text).toMatch(part);
   }
@@ -102,7 +102,7 @@ test('a gate at a station whose high water jumps says so, and is not called open
 test('a live plan of a boat at rest prints no times', async () => {
   const live = { boat: { lat: 54.4, lon: 10.25 }, speedKn: 0 };
   const [{ text }] = await pagesOf(northward(1), '2027-10-09T12:00Z', live);
-  expect(text).toMatch(/Live plan, from the boat .*Own boat .*6\.0 NM — —/);
+  expect(text).toMatch(/Live plan, from the present position .*Present position .*6\.0 NM — —/);
 });
 
 test('the sketch crosses 180° the short way, north up and true to its scale', async () => {

@@ -22,7 +22,7 @@ test('check 5: running the tank from 16 L down to 14 L warns once', async ({
   // A litre every three seconds.
   await field(page, 'Fuel use').fill('1200');
   await tap(page, 'Save');
-  await page.getByRole('button', { name: 'Set the level by hand' }).click();
+  await page.getByRole('button', { name: 'Correct the fuel level' }).click();
   await field(page, 'In the tank now').fill('16');
   await tap(page, 'Save');
   await expect(level).toHaveText('16of 100 L');
@@ -69,7 +69,7 @@ test('a part fill adds its litres and says why the factor stays', async ({
   await expect(doubt).toBeVisible();
   await page.getByRole('switch', { name: 'Filled to full' }).click();
   await expect(doubt).toBeHidden();
-  await expect(page.getByText('The factor stays at 1.00. A part fill')).toBeVisible();
+  await expect(page.getByText('The factor stays at 1.00. This top-up')).toBeVisible();
 
   await field(page, 'Fuel taken on').fill('200');
   await tap(page, 'Record refuelling');

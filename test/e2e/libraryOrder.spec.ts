@@ -104,7 +104,7 @@ test('two routes are joined at their shared waypoint, unless that passes 2,000',
   await tap(page, 'Join routes');
   for (const name of ['Passage 0', 'Passage 1'])
     await shown(page, 'route-choice').filter({ hasText: name }).click();
-  await expect(page.getByText('A route holds at most 2,000 waypoints.')).toBeVisible();
+  await expect(page.getByText('A route can have at most 2,000 waypoints.')).toBeVisible();
   await field(page, 'Name').press('Enter');
   await expect(button(page, 'Save as a new route')).toBeDisabled();
 });

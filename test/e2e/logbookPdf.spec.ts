@@ -12,7 +12,7 @@ test('the logbook downloads as an A4 PDF after the network has gone', async ({
   await page.route(/^http/, (route) => route.abort('aborted'));
 
   expect(await downloadPdf(pdfButton(page))).toEqual({
-    name: expect.stringMatching(/^Logbook – Trip of .+\.pdf$/),
+    name: expect.stringMatching(/^Logbook – Trip on .+\.pdf$/),
     sizeMm: [210, 297],
     text: expect.stringMatching(/Anchored .*Page 1 of 1/),
   });

@@ -32,7 +32,7 @@ test('a route takes 2,000 waypoints and refuses the next', async ({
   await expect(shown(page, 'chart').locator('canvas')).toBeVisible();
 
   await tapChart(page, [0, 90], [-100, -90]);
-  await expect(page.getByText('A route holds at most 2,000 waypoints.')).toBeVisible();
+  await expect(page.getByText('A route can have at most 2,000 waypoints.')).toBeVisible();
 
   await tap(page, 'Show the waypoint list');
   await expect(shown(page, 'route-waypoint').filter({ hasText: 'WP 2000' })).toBeInViewport();

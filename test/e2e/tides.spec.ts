@@ -51,7 +51,7 @@ test('a waypoint becomes a tidal gate at the proposed station', async ({ page, o
   ]) {
     await locate(page, key).click();
   }
-  const steady = page.getByRole('radio', { name: /Nearest with steady times/ });
+  const steady = page.getByRole('radio', { name: /Nearest with regular tides/ });
   await expect(steady).toBeChecked();
   await page.getByRole('radio', { name: /Nearest tide station.+away/ }).click();
   await expect(page.getByText(/time of high water jumps from day to day/)).toBeVisible();

@@ -62,7 +62,7 @@ test('check 9: twenty kills lose no point that had been written', async ({
   await tap(page, 'Trips');
   // The other one is the scenario's own.
   await expect(page.getByTestId('trip-row')).toHaveCount(2);
-  await page.getByRole('button', { name: /More actions for Trip of/ }).click();
+  await page.getByRole('button', { name: /More actions for Trip on/ }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByText('Export track as GPX').click(),

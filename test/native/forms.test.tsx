@@ -65,8 +65,8 @@ test('a typed quantity follows a change of units, and is stored in litres', asyn
 });
 
 test.each([
-  ['East', 1.25, /Read as 50°\s30.000′\sN, 001°\s15.000′\sE/],
-  ['West', -1.25, /Read as 50°\s30.000′\sN, 001°\s15.000′\sW/],
+  ['East', 1.25, /Understood as 50°\s30.000′\sN, 001°\s15.000′\sE/],
+  ['West', -1.25, /Understood as 50°\s30.000′\sN, 001°\s15.000′\sW/],
 ])('a position with "O" is saved only after the answer %s', async (side, lon, echo) => {
   const { onSave } = await open();
   await type('Position', '50 30 n 1 15 o');

@@ -12,8 +12,9 @@ const FAULTS = {
     'a straight quote or apostrophe': /['"]/,
     'three points for an ellipsis': /\.{3}/,
     'a malformed placeholder': /[{}]|undefined/,
+    // A count alone with its unit is only ever spoken.
     'a breaking space before a unit':
-      /\d (kn|nd|nós|NM|sm|MN|M|km|m|ft|[lL]|gal|min|s|h)(?![\p{L}’])/u,
+      /(?<!^[\d\s]*)\d (kn|nd|nós|NM|sm|MN|M|km|m|ft|[lL]|gal|min|s|h)(?![\p{L}’])/u,
   },
   en: {
     ...TIGHT_PUNCTUATION,
@@ -43,7 +44,9 @@ const FAULTS = {
     ...TIGHT_PUNCTUATION,
     'foreign quotation marks': /[“”„‘]/,
     'a space before %': /\s%/,
-    'a name after a preposition that would take its article': words('(a|até|de|em|para|por) Porto'),
+    'a name after a preposition that would take its article': words(
+      '(a|até|de|em|para|por) Funchal',
+    ),
     'a time without its article': words('(a|até|de|desde|em|para) \\d\\d:\\d\\d'),
     'a plural article for one o’clock': words('(às|as|das) 01:40'),
     'a Brazilian word': words(

@@ -19,7 +19,7 @@ test.each([
   ['es-MX', '6.4_kn 2.49_MN 3.1_L/h 72_% 080°v 1_jun_2025 hace 12_s'],
   ['pt-PT', '6,4_nós 2,49_MN 3,1_L/h 72% 080°v 1_jun._2025 há 12_s'],
   ['pt-BR', '6,4_nós 2,49_MN 3,1_L/h 72% 080°v 1_de_jun._de_2025 há 12_s'],
-  ['fr-FR', '6,4_nd 2,49_M 3,1_L/h 72_% 080°v 1er_juin_2025 il y a 12_s'],
+  ['fr-FR', '6,4_nd 2,49_MN 3,1_L/h 72_% 080°v 1er_juin_2025 il y a 12_s'],
 ])('%s writes figures its own way', (tag, expected) => {
   inZone(0);
   const { format } = wordingFor(tag);
