@@ -10,6 +10,7 @@ import {
 import type { TileLayer, TileSource, TileStore } from '../lib/ports';
 import type { Settings } from '../lib/settings';
 import type { Level } from './overlay';
+import { rasterPaint } from './rasterPaint';
 
 export type Raster = {
   name: TileLayer;
@@ -34,27 +35,6 @@ type Band = {
 const TILES_MAX_ZOOM = 18;
 /** The map's zoom counts in tiles of 512 px, and it takes the nearest zoom of our 256 px ones. */
 const mapZoomLeaving = (tileZoom: number): number => tileZoom - 0.5;
-
-// Spelt out, as the phone library keeps a property's last value when it is merely left out.
-const AS_SERVED = {
-  'raster-brightness-min': 0,
-  'raster-brightness-max': 1,
-  'raster-contrast': 0,
-  'raster-saturation': 0,
-  'raster-hue-rotate': 0,
-};
-
-const AT_NIGHT: Record<TileLayer, Partial<typeof AS_SERVED>> = {
-  // Water and land are almost equally pale, so they are pulled apart before they are darkened.
-  base: { 'raster-saturation': 0.55, 'raster-contrast': 0.9, 'raster-brightness-max': 0.02 },
-  // Black topmarks and lettering are lifted to grey, and red and green stay as they are.
-  seamarks: {
-    'raster-saturation': 0.4,
-    'raster-brightness-min': 0.2,
-    'raster-brightness-max': 0.55,
-  },
-  satellite: { 'raster-brightness-max': 0.3 },
-};
 
 /**
  * In place of a tile that fails, MapLibre magnifies any coarser one that it has. At sea, one cached
@@ -125,7 +105,7 @@ export function rastersFor(
         source: id,
         beforeId: level,
         ...(shownUpTo !== undefined && { maxzoom: mapZoomLeaving(shownUpTo) }),
-        paint: { ...AS_SERVED, ...(settings.night && AT_NIGHT[name]) },
+        paint: rasterPaint(name, settings.night),
       },
     };
   }
