@@ -6,6 +6,10 @@ export const DAY_MS = 24 * HOUR_MS;
 export const METRES_PER_NM = 1852;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export function clamp(value: number, least: number, most: number): number {
+  return Math.min(most, Math.max(least, value));
+}
+
 export function roundTo(value: number, decimals: number): number {
   return Number(value.toFixed(decimals));
 }

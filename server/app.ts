@@ -4,10 +4,12 @@ import express, { type Express } from 'express';
 
 import { API_PATHS } from '../contract/paths';
 import { SYNC_QUOTA_BYTES } from '../contract/sync';
+import type { Charts } from './charts/charts';
 import type { Clock } from './clock';
 import { createSyncStore } from './db/syncStore';
 import { answerError, ApiError } from './errors';
 import { allowAnyOrigin, forbidCaching, limitRate, securityHeaders } from './guards';
+import { chartListRoutes, chartTileRoutes } from './routes/charts';
 import { gribRoutes } from './routes/grib';
 import { healthRoutes } from './routes/health';
 import { syncRoutes } from './routes/sync';
@@ -25,6 +27,7 @@ type Parts = {
   db: Database;
   clock: Clock;
   forecasts: Forecasts;
+  charts: Charts;
   /** The folder of the built web app. Without it, only the API is served. */
   webRoot?: string;
   /** How many reverse proxies stand in front, whose word on the client's address is believed. */
@@ -38,6 +41,7 @@ export function createApp({
   db,
   clock,
   forecasts,
+  charts,
   webRoot,
   trustedProxies = 0,
   requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
@@ -50,8 +54,9 @@ export function createApp({
   app.use(API_PATHS, allowAnyOrigin, forbidCaching);
   // Before the limit, so that a busy server is not taken for a dead one.
   app.use(healthRoutes(db));
+  app.use(chartTileRoutes(charts));
   app.use(API_PATHS, limitRate(requestsPerMinute));
-  app.use(tideRoutes(clock), windRoutes(forecasts), gribRoutes());
+  app.use(tideRoutes(clock), windRoutes(forecasts), gribRoutes(), chartListRoutes(charts));
   app.use(syncRoutes(createSyncStore(db, quotaBytes), newKeysPerHour));
   if (webRoot) app.use(webAppRoutes(webRoot));
   app.use(() => {

@@ -6,6 +6,8 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createApp } from './app';
+import { NO_CHARTS } from './charts/charts';
+import { folderCharts } from './charts/folder';
 import { openDatabase } from './db/open';
 import { readSettings } from './settings';
 import { folderForecasts } from './wind/folder';
@@ -32,6 +34,7 @@ async function serve(): Promise<void> {
     db,
     clock: Date,
     forecasts: settings.WIND_DIR ? folderForecasts(settings.WIND_DIR) : NO_FORECASTS,
+    charts: settings.CHARTS_DIR ? folderCharts(settings.CHARTS_DIR, Date) : NO_CHARTS,
     webRoot,
     trustedProxies: settings.TRUSTED_PROXIES,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,

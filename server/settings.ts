@@ -11,11 +11,14 @@ function isFolder(path: string): boolean {
   return statSync(path, { throwIfNoEntry: false })?.isDirectory() ?? false;
 }
 
+const folder = z.string().refine(isFolder, 'Expected a folder that exists');
+
 const settingsSchema = z.object({
   PORT: wholeNumber.pipe(z.number().max(HIGHEST_PORT)).default(3000),
   HOST: z.string().optional(),
   DATABASE_FILE: z.string().default('data/alidade.db'),
-  WIND_DIR: z.string().refine(isFolder, 'Expected a folder that exists').optional(),
+  WIND_DIR: folder.optional(),
+  CHARTS_DIR: folder.optional(),
   TRUSTED_PROXIES: wholeNumber.optional(),
   REQUESTS_PER_MINUTE: wholeNumber.pipe(z.number().min(1)).optional(),
   NEW_KEYS_PER_HOUR: wholeNumber.optional(),

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import { createApp } from '../../server/app';
+import { NO_CHARTS } from '../../server/charts/charts';
+import { folderCharts } from '../../server/charts/folder';
 import { openDatabase } from '../../server/db/open';
 import { LOOPBACK } from '../addresses';
 import { simulatedForecasts } from '../simulator/forecast';
@@ -10,6 +12,8 @@ import { simulatedForecasts } from '../simulator/forecast';
 export async function serveApi(port: number): Promise<void> {
   const db = openDatabase(path.resolve(__dirname, `../.expo/server-${port}.db`));
   process.on('exit', () => db.close());
-  const app = createApp({ db, clock: Date, forecasts: simulatedForecasts });
+  const { CHARTS_DIR } = process.env;
+  const charts = CHARTS_DIR ? folderCharts(CHARTS_DIR, Date) : NO_CHARTS;
+  const app = createApp({ db, clock: Date, forecasts: simulatedForecasts, charts });
   await once(app.listen(port, LOOPBACK), 'listening');
 }

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
+import type { Worker } from 'node:worker_threads';
 
 import pLimit from 'p-limit';
 
 import { GribError, tooLarge } from '../grib/error';
+import { startWorker } from '../threads';
 import type { Jobs, Reply } from './worker';
 
 /** What one job may take. */
@@ -19,12 +20,6 @@ export const ALLOWANCE: Allowance = { seconds: 30, memoryMb: 1024 };
 const WATCH_EVERY_MS = 50;
 /** An idle thread is ended, which gives back all the memory that it took. */
 const IDLE_MS = 10_000;
-
-function startWorker(): Worker {
-  return new Worker(path.join(__dirname, 'worker.ts'), {
-    execArgv: ['--require', require.resolve('tsx/cjs')],
-  });
-}
 
 /** A thread's own limits leave out buffers and WebAssembly, so the growth of the process is watched. */
 async function replyOf(worker: Worker, { seconds, memoryMb }: Allowance): Promise<Reply> {
@@ -59,7 +54,7 @@ export function createDecoder(allowance: Allowance): Decoder {
   async function run(name: keyof Jobs, input: unknown): Promise<unknown> {
     clearTimeout(idle);
     // Without a listener, a fault in an idle thread would end the server.
-    const running: Worker = (worker ??= startWorker().on(
+    const running: Worker = (worker ??= startWorker(path.join(__dirname, 'worker.ts')).on(
       'error',
       () => worker === running && endWorker(),
     ));

@@ -8,7 +8,7 @@ import { assembleWind } from './assemble';
 import { ALLOWANCE, createDecoder } from './decoder';
 import type { Forecasts, WindRequest } from './forecasts';
 import { pairFields, type Frame, type Vectors } from './frames';
-import { listFiles, type StoredFile } from './storedFiles';
+import { listFiles, type StoredFile } from '../storedFiles';
 import type { StoredField } from './worker';
 
 /** Enough for ten days of a worldwide 0.25° model in steps of three hours. */

@@ -12,7 +12,7 @@ import { findWindFields } from '../grib/messages';
 import { readValues } from '../grib/values';
 import { readVectors, type Frame, type Vectors } from './frames';
 import { importFile } from './importFile';
-import { isUnchanged, type StoredFile } from './storedFiles';
+import { isUnchanged, type StoredFile } from '../storedFiles';
 
 export type StoredField = Field & { file: StoredFile };
 

@@ -5,7 +5,3 @@ export * from '../../contract/measures';
 
 export const METRES_PER_FOOT = 0.3048;
 export const KNOTS_PER_MPS = 3600 / METRES_PER_NM;
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
-}
