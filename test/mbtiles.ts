@@ -19,7 +19,14 @@ const LAYOUTS = {
 };
 
 /** `tiles` holds pairs of "z/x/y", with rows from the north, and bytes. */
-export function writeMbtiles(file, tiles, { layout = 'indexed', metadata = {} } = {}) {
+export function writeMbtiles(
+  file: string,
+  tiles: Iterable<[string, Buffer]>,
+  {
+    layout = 'indexed',
+    metadata = {},
+  }: { layout?: keyof typeof LAYOUTS; metadata?: object | null } = {},
+): void {
   const db = new Sqlite(file);
   db.exec(`BEGIN; ${LAYOUTS[layout]}`);
   const insert = db.prepare('INSERT INTO tiles VALUES (?, ?, ?, ?)');

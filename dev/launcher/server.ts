@@ -12,8 +12,8 @@ import { simulatedForecasts } from '../simulator/forecast';
 export async function serveApi(port: number): Promise<void> {
   const db = openDatabase(path.resolve(__dirname, `../.expo/server-${port}.db`));
   process.on('exit', () => db.close());
-  const { CHARTS_DIR } = process.env;
-  const charts = CHARTS_DIR ? folderCharts(CHARTS_DIR, Date) : NO_CHARTS;
+  const chartsDir = process.env.CHARTS_DIR;
+  const charts = chartsDir ? folderCharts(chartsDir, Date) : NO_CHARTS;
   const app = createApp({ db, clock: Date, forecasts: simulatedForecasts, charts });
   await once(app.listen(port, LOOPBACK), 'listening');
 }

@@ -1,12 +1,13 @@
 import path from 'node:path';
 
-import Sqlite, { type Database } from 'better-sqlite3';
+import type { Database } from 'better-sqlite3';
 
 import type { Chart, ChartCover } from '../../contract/charts';
 import { imageType } from '../../contract/images';
 import { latitudeAt } from '../../contract/mercator';
 import { creditOf } from './credit';
-import { flipRow, openMbtiles, TILE_QUERY } from './mbtiles';
+import { copyWithIndexes, isIndexed } from './indexing';
+import { flipRow, openMbtiles } from './mbtiles';
 
 export type SurveyJob = { file: string; copyFile: string };
 /** `readFrom` is the file itself, or its indexed copy. */
@@ -49,49 +50,25 @@ function checkRaster(db: Database): void {
   );
 }
 
-/** Whether SQLite finds a tile by all three of its numbers, without reading a whole table. */
-function isIndexed(db: Database): boolean {
-  const plan = db.prepare(`EXPLAIN QUERY PLAN ${TILE_QUERY}`).all(0, 0, 0) as { detail: string }[];
-  const steps = plan.map(({ detail }) => detail).join('\n');
-  return !/\b(SCAN|AUTOMATIC)\b/.test(steps) && /(=\?.*){3}/.test(steps);
-}
-
-/** The operator's file is never written to, and a view cannot be indexed, hence a copy. */
-function copyWithIndex({ file, copyFile }: SurveyJob): Database {
-  const copy = new Sqlite(copyFile);
+function using<T>(file: string, read: (db: Database) => T): T {
+  const db = openMbtiles(file);
   try {
-    copy.prepare('ATTACH ? AS original').run(file);
-    copy.exec(`
-      PRAGMA main.journal_mode = OFF;
-      PRAGMA main.synchronous = OFF;
-      CREATE TABLE main.tiles (zoom_level INTEGER, tile_column INTEGER, tile_row INTEGER,
-        tile_data BLOB, UNIQUE (zoom_level, tile_column, tile_row));
-      INSERT OR REPLACE INTO main.tiles
-        SELECT zoom_level, tile_column, tile_row, tile_data FROM original.tiles;`);
-    return copy;
-  } catch (error) {
-    copy.close();
-    throw error;
+    return read(db);
+  } finally {
+    db.close();
   }
 }
 
 /** Zooms and bounds come from the tiles, since the metadata is often wrong. Throws with the cause. */
-export function survey(job: SurveyJob): Survey {
-  const original = openMbtiles(job.file);
-  let indexed = original;
-  try {
-    checkRaster(original);
-    if (!isIndexed(original)) indexed = copyWithIndex(job);
-    const cover = (indexed.prepare(EXTENTS_QUERY).raw().all() as Extent[]).map(coverOf);
+export function survey({ file, copyFile }: SurveyJob): Survey {
+  const readFrom = using(file, isIndexed) ? file : copyFile;
+  if (readFrom === copyFile) copyWithIndexes(file, copyFile);
+  return using(readFrom, (db) => {
+    if (!isIndexed(db)) throw new Error('Its tiles cannot be indexed');
+    checkRaster(db);
+    const cover = (db.prepare(EXTENTS_QUERY).raw().all() as Extent[]).map(coverOf);
     if (cover.length === 0) throw new Error('None of its tiles lies on the map');
-    const name = (metadata(original, 'name') || path.parse(job.file).name).slice(
-      0,
-      MAX_NAME_LENGTH,
-    );
-    const credit = creditOf(metadata(original, 'attribution'), name);
-    return { name, credit, cover, readFrom: indexed.name };
-  } finally {
-    original.close();
-    indexed.close();
-  }
+    const name = (metadata(db, 'name') || path.parse(file).name).slice(0, MAX_NAME_LENGTH);
+    return { name, credit: creditOf(metadata(db, 'attribution'), name), cover, readFrom };
+  });
 }

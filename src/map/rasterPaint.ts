@@ -9,15 +9,21 @@ const AS_SERVED = {
   'raster-hue-rotate': 0,
 };
 
+/**
+ * Swapping the ends of the brightness range makes a negative, and half a turn of hue gives each
+ * colour its own hue back. Black lettering turns grey, and red and green buoys stay red and green.
+ */
+const INVERTED = {
+  'raster-brightness-min': 0.65,
+  'raster-brightness-max': 0,
+  'raster-hue-rotate': 180,
+  // Water and land differ more in hue than in lightness.
+  'raster-saturation': 0.3,
+};
+
 const AT_NIGHT: Record<TileLayer, Partial<typeof AS_SERVED>> = {
-  // Water and land are almost equally pale, so they are pulled apart before they are darkened.
-  base: { 'raster-saturation': 0.55, 'raster-contrast': 0.9, 'raster-brightness-max': 0.02 },
-  // Black topmarks and lettering are lifted to grey, and red and green stay as they are.
-  seamarks: {
-    'raster-saturation': 0.4,
-    'raster-brightness-min': 0.2,
-    'raster-brightness-max': 0.55,
-  },
+  base: INVERTED,
+  seamarks: INVERTED,
   satellite: { 'raster-brightness-max': 0.3 },
 };
 

@@ -51,7 +51,7 @@ test('a route moves between folders by mouse and by keyboard', async ({ page }) 
   await button(page, 'Move route').press('Enter');
   await page.getByRole('radio', { name: 'Day sails' }).press('Space');
   await button(page, 'Move down').press('Enter');
-  await expect(page.getByText('Place 2 of 2')).toBeVisible();
+  await expect(page.getByText('Number 2 of 2 in the list')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(shown(page, 'route-row')).toHaveText([/^Cowes/, /^Lym/, /^Needles/, /^Hamble/]);
   await page.getByRole('button', { name: /^Day sails/, expanded: true }).press('Enter');

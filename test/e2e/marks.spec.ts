@@ -45,7 +45,7 @@ test('a long press adds a harbour entry, which is edited, restored and steered t
   await tap(page, 'Go to');
   await page.getByRole('textbox').fill('lymington');
   await page.getByTestId('place-row').filter({ hasText: 'Lymington' }).click();
-  await expect(page.getByTestId('aim')).toContainText('Approximate');
+  await expect(page.getByTestId('aim')).toContainText('This is the town centre');
   await expect(page.getByTestId('helm-waypoint')).not.toHaveText('Lymington');
   await expect(page.getByTestId('chart-follow')).not.toBeChecked();
   await tap(page, 'Go here');
