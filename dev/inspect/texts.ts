@@ -88,6 +88,7 @@ function valuesFor(
     'alarms.tcpa': { time: duration },
     'anchor.change.radius': each('from to', length),
     'anchor.point.hint': { step: length },
+    'packs.holds.charts': { names: 'Rudee Inlet, Le Havre' },
     'packs.list.extent': each('from to', count),
     'plan.gate.open': { from: time, to: later },
     'wind.grib.corners': each('from to', position),

@@ -1,11 +1,12 @@
-import { create, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
+import { chartListSchema } from '../../contract/charts';
 import { errorBodySchema } from '../../contract/errors';
 import { SYNC_STATUS, syncPageSchema, syncReceiptSchema } from '../../contract/sync';
 import { tideCacheSchema } from '../../contract/tides';
 import { windGridSchema } from '../../contract/wind';
-import { failingBackend, type Answer, type Backend } from '../lib/backend';
+import { failingBackend, NO_CHARTS, type Answer, type Backend } from '../lib/backend';
 import { MINUTE_MS, SECOND_MS } from '../lib/measures';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
@@ -21,14 +22,24 @@ function asHolderOf(key: string, method: string, url: string): AxiosRequestConfi
   return { method, url, headers: { Authorization: `Bearer ${key}` } };
 }
 
+/** An older server answers an address that it does not know with 404, or with the app's page. */
+function isAbsent({ status, headers }: AxiosResponse): boolean {
+  return status === 404 || (status === 200 && `${headers['content-type']}`.includes('text/html'));
+}
+
 /** The app's own server. An empty address counts as unset. */
 export function createBackend(baseURL: string | undefined): Backend {
   if (!baseURL) return failingBackend('noServer');
   const http = create({ baseURL, adapter: 'fetch', timeout: TIMEOUT_MS, validateStatus: null });
 
-  async function ask<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<Answer<T>> {
+  async function ask<T>(
+    schema: z.ZodType<T>,
+    request: AxiosRequestConfig,
+    ifAbsent?: T,
+  ): Promise<Answer<T>> {
     const response = await http.request<unknown>(request).catch(() => null);
     if (!response) return { ok: false, problem: 'unreachable' };
+    if (ifAbsent && isAbsent(response)) return { ok: true, value: ifAbsent };
     const problem = KNOWN_BY_STATUS.find((code) => SYNC_STATUS[code] === response.status);
     if (problem && request.headers?.Authorization) return { ok: false, problem };
     const refusal = errorBodySchema.safeParse(response.data);
@@ -39,6 +50,8 @@ export function createBackend(baseURL: string | undefined): Backend {
 
   return {
     hasServer: true,
+    address: baseURL.replace(/\/+$/, ''),
+    charts: () => ask(chartListSchema, { url: '/charts' }, NO_CHARTS),
     tides: (params) => ask(tideCacheSchema, { url: '/tides', params }),
     wind: ({ bbox, ...times }) =>
       ask(windGridSchema, {

@@ -36,7 +36,7 @@ export function createTileStore(name: string): TileStore {
   }
 
   return {
-    template: (layer) => `${root().uri.replace(/\/$/, '')}/${layer}/{z}/{x}/{y}${IMAGE}`,
+    template: (set) => `${root().uri.replace(/\/$/, '')}/${set}/{z}/{x}/{y}${IMAGE}`,
     async sizeOf(key) {
       await makeWay();
       const image = fileAt(key + IMAGE);
@@ -47,9 +47,14 @@ export function createTileStore(name: string): TileStore {
     async put(key, bytes) {
       const file = fileAt(key + UNFINISHED);
       file.parentDirectory.create({ intermediates: true, idempotent: true });
-      if (bytes.length === 0) return fileAt(key + EMPTY).create({ overwrite: true });
-      file.write(bytes);
-      await file.move(fileAt(key + IMAGE), { overwrite: true });
+      if (bytes.length === 0) {
+        fileAt(key + EMPTY).create({ overwrite: true });
+      } else {
+        file.write(bytes);
+        await file.move(fileAt(key + IMAGE), { overwrite: true });
+      }
+      const replaced = fileAt(key + (bytes.length === 0 ? IMAGE : EMPTY));
+      if (replaced.exists) replaced.delete();
     },
     async keepOnly(keys) {
       if (root().exists) await prune(root(), '', keys);

@@ -30,7 +30,7 @@ export function createTileStore(name: string): TileStore {
   });
 
   return {
-    template: (layer) => `${scheme}${layer}/{z}/{x}/{y}`,
+    template: (set) => `${scheme}${set}/{z}/{x}/{y}`,
     sizeOf: async (key) => (await read(key))?.length ?? null,
     async put(key, bytes) {
       const { store, done } = (await database()).transaction('tiles', 'readwrite', {

@@ -1,3 +1,4 @@
+import type { ChartList } from '../../contract/charts';
 import type { ErrorCode } from '../../contract/errors';
 import type { LatLon } from '../../contract/records';
 import type { SyncPage, SyncReceipt, SyncRecord } from '../../contract/sync';
@@ -13,6 +14,10 @@ export type Answer<T> = { ok: true; value: T } | { ok: false; problem: BackendPr
 export type Backend = {
   /** False in a build with no server address. */
   hasServer: boolean;
+  /** With no slash at its end. */
+  address: string;
+  /** A server from before it had charts has none. */
+  charts(): Promise<Answer<ChartList>>;
   tides(
     query: LatLon & { from: string; days: number; station?: string },
   ): Promise<Answer<TideCache>>;
@@ -35,11 +40,15 @@ export type Backend = {
   erase(key: string): Promise<Answer<SyncReceipt>>;
 };
 
+export const NO_CHARTS: ChartList = { version: '', charts: [] };
+
 /** A backend whose every call meets the same problem. */
 export function failingBackend(problem: BackendProblem): Backend {
   const fail = async (): Promise<Answer<never>> => ({ ok: false, problem });
   return {
     hasServer: problem !== 'noServer',
+    address: '',
+    charts: fail,
     tides: fail,
     wind: fail,
     grib: fail,

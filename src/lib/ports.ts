@@ -1,4 +1,5 @@
 import type { Backend } from './backend';
+import type { TileSet } from './charts/tile';
 import type { Printout } from './printout';
 import type { GatewayAddress } from './settings';
 
@@ -150,7 +151,7 @@ export type TileSource = {
 /** Tiles on the device, under keys such as `base/8/127/85`. */
 export type TileStore = {
   /** The `{z}/{x}/{y}` address at which the map finds them. */
-  template(layer: TileLayer): string;
+  template(set: TileSet): string;
   /** In bytes. Null if it is not stored. */
   sizeOf(key: string): Promise<number | null>;
   /** All or nothing. A tile of no bytes counts as stored, and draws nothing. */

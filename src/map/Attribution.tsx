@@ -5,22 +5,24 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useChartSources } from '../hooks/useChartSources';
 import { useWording } from '../hooks/useWording';
 import { distinctCredits } from '../lib/charts/sources';
-import type { TileLayer } from '../lib/ports';
 import { type ChartColors, fonts, iconSize, space } from '../theme';
 import { Card, Icon, Row, Sheet, Text, Touchable } from '../ui';
+import type { Raster } from './rasters';
 
 const MAPBOX_WORDMARK = 'mapbox';
 /** 60 %: enough to read on over a satellite picture. */
 const GROUND_ALPHA = '99';
 
-type Props = { layers: TileLayer[]; ink: ChartColors };
+type Props = { rasters: Raster[]; ink: ChartColors };
 
 /** Names the chart's sources. Their links are a tap away, so a stray finger cannot leave the app. */
-export function Attribution({ layers, ink }: Props): ReactNode {
+export function Attribution({ rasters, ink }: Props): ReactNode {
   const sources = useChartSources();
   const { t } = useWording();
   const [open, setOpen] = useState(false);
-  const credits = distinctCredits(layers.flatMap((layer) => sources.credits[layer]));
+  const credits = distinctCredits(
+    rasters.flatMap((raster) => raster.credits ?? sources.credits[raster.name]),
+  );
   const names = [t('chart.unofficial'), ...credits.map(({ text }) => text)];
   const ground = { backgroundColor: `${ink.halo}${GROUND_ALPHA}` };
   const lettering = { color: ink.label };

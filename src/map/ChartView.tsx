@@ -65,9 +65,9 @@ export function ChartView(props: Props): ReactNode {
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
   const chosen = useStore(settings.state);
-  const rasters = useRasters();
-  const ink = rasters[0].name === 'satellite' && !chosen.night ? satelliteChart : theme.chart;
   const [camera] = useState(() => createCamera(props.initialPoints));
+  const rasters = useRasters(camera);
+  const ink = rasters[0].name === 'satellite' && !chosen.night ? satelliteChart : theme.chart;
   const [failed, setFailed] = useState(false);
   const ready = useStore(camera.state, ({ size }) => size !== null) && seen;
   const farOut = useStore(camera.state, (now) => now.viewpoint.zoom < OUTLINE_MAX_ZOOM + 1);
@@ -131,7 +131,7 @@ export function ChartView(props: Props): ReactNode {
           {!failed && (
             <View style={styles.foot}>
               <ScaleBar camera={camera} ink={ink} />
-              <Attribution ink={ink} layers={rasters.map(({ name }) => name)} />
+              <Attribution ink={ink} rasters={rasters} />
             </View>
           )}
         </View>

@@ -7,7 +7,7 @@ import type {
 import type { Feature } from 'geojson';
 
 import type { LatLon } from '../../contract/records';
-import { PACK_ZOOMS } from '../lib/charts/tile';
+import { PACK_ZOOMS, TILES_MAX_ZOOM } from '../lib/charts/tile';
 import type { ChartColors } from '../theme';
 
 /** The chart's stack, from the bottom. A layer names its level, so overlays can come in any order. */
@@ -19,7 +19,13 @@ export const LEVELS = [
     (zoom) => [`stored-base-${zoom}`, `live-${zoom}`, `stored-seamarks-${zoom}`] as const,
   ),
   'closeTiles',
+  ...Array.from(
+    { length: TILES_MAX_ZOOM + 1 },
+    (_, zoom) => [`stored-chart-${zoom}`, `live-chart-${zoom}`] as const,
+  ).flat(),
+  'storedSeamarks',
   'seamarks',
+  'chartSeamarks',
   'wind',
   'tracks',
   'lines',

@@ -6,20 +6,33 @@ import {
   PACK_MIN_ZOOM,
   PACK_ZOOMS,
   SEAMARKS_MIN_ZOOM,
+  serverSet,
+  TILES_MAX_ZOOM,
+  PACK_LAYERS,
+  type PackLayer,
 } from '../lib/charts/tile';
-import type { TileLayer, TileSource, TileStore } from '../lib/ports';
+import type { Credit, TileLayer, TileSource, TileStore } from '../lib/ports';
 import type { Settings } from '../lib/settings';
 import type { Level } from './overlay';
 import { rasterPaint } from './rasterPaint';
+import type { Sheet } from './sheets';
 
 export type Raster = {
   name: TileLayer;
+  /** Only on the server's charts, which are listed only while they are in view. */
+  credits?: Credit[];
   source: { id: string; tiles: string[]; tileSize: number; minzoom: number; maxzoom: number };
   layer: RasterLayerSpecification & { beforeId: Level };
 };
 
-/** The packs on the device: each one's top zoom, and a number that changes with their tiles. */
-type Stored = Pick<TileStore, 'template'> & { topZooms: readonly number[]; revision: number };
+/** The packs on the device: their top zooms for each layer, and a number that changes with their tiles. */
+type Stored = Pick<TileStore, 'template'> & {
+  topZooms: Record<PackLayer, readonly number[]>;
+  revision: number;
+};
+
+/** The server's charts that are in view. */
+type Server = { template(layer: PackLayer): string; sheets: readonly Sheet[] };
 
 /** Tiles from one address and a range of zooms. */
 type Band = {
@@ -30,9 +43,9 @@ type Band = {
   zooms: [least: number, most: number];
   /** The last tile zoom for which it stands in, magnified. Without it, there is no last. */
   shownUpTo?: number;
+  credits?: Credit[];
 };
 
-const TILES_MAX_ZOOM = 18;
 /** The map's zoom counts in tiles of 512 px, and it takes the nearest zoom of our 256 px ones. */
 const mapZoomLeaving = (tileZoom: number): number => tileZoom - 0.5;
 
@@ -41,7 +54,11 @@ const mapZoomLeaving = (tileZoom: number): number => tileZoom - 0.5;
  * overview tile would so hide a whole pack. Hence each zoom is a band of its own, with its stored
  * tiles under its live ones but above all coarser ones.
  */
-function baseWithPacks(live: string, { template, topZooms, revision }: Stored): Band[] {
+function baseWithPacks(live: string, stored: Stored, underCharts: boolean): Band[] {
+  const { template, topZooms, revision } = stored;
+  const held = PACK_LAYERS.filter((layer) => topZooms[layer].length > 0);
+  if (held.length === 0) return [wholeLayer('base', live)];
+
   function liveBand(level: Level, least: number, most: number): Band {
     // It stays for one more zoom, to fill in while the next band loads.
     const shownUpTo = most < TILES_MAX_ZOOM ? most + 1 : undefined;
@@ -56,16 +73,21 @@ function baseWithPacks(live: string, { template, topZooms, revision }: Stored): 
   }
 
   function storedBands(zoom: number): Band[] {
-    const top = topZooms.includes(zoom);
-    return layersAt(zoom).map((name) => ({
-      name,
-      // A source asks for a missing tile only once, so new tiles need a new source.
-      id: `stored-${name}-${zoom}-${top ? 'top' : 'inner'}-${revision}`,
-      template: template(name),
-      level: `stored-${name}-${zoom}`,
-      zooms: [zoom, zoom],
-      shownUpTo: top ? undefined : zoom,
-    }));
+    return layersAt(zoom, held).map((name) => {
+      const top = topZooms[name].includes(zoom);
+      // The server's charts lie over the whole base map, and must not hide a buoy.
+      const raised = name === 'seamarks' && underCharts;
+      const level = raised ? 'storedSeamarks' : (`stored-${name}-${zoom}` as const);
+      return {
+        name,
+        // A source asks for a missing tile only once, so new tiles need a new source.
+        id: `${level}-${zoom}-${top ? 'top' : 'inner'}-${revision}`,
+        template: template(name),
+        level,
+        zooms: [zoom, zoom],
+        shownUpTo: top ? undefined : zoom,
+      };
+    });
   }
 
   return [
@@ -82,11 +104,30 @@ function wholeLayer(name: TileLayer, template: string): Band {
     : { ...band, level: 'tiles', zooms: [0, TILES_MAX_ZOOM] };
 }
 
-/** The tile layers that the settings ask for, the lowest first. */
+/** A band for each zoom in view, so that the closest tile there is lies on top, stored or live. */
+function chartBands(name: PackLayer, stored: Stored, server: Server): Band[] {
+  const bands = new Map<string, Band>();
+  for (const sheet of server.sheets.filter(({ layer }) => layer === name)) {
+    const { zoom, credit } = sheet;
+    const level = `${sheet.stored ? 'stored' : 'live'}-chart-${zoom}` as const;
+    const id = `${level}-${name}${sheet.stored ? `-${stored.revision}` : ''}`;
+    bands.set(id, {
+      name,
+      id,
+      template: sheet.stored ? stored.template(serverSet(name)) : server.template(name),
+      level: name === 'base' ? level : sheet.stored ? 'storedSeamarks' : 'chartSeamarks',
+      zooms: [zoom, zoom],
+      credits: [...(bands.get(id)?.credits ?? []), credit],
+    });
+  }
+  return [...bands.values()];
+}
+
+/** The tile layers that the settings ask for, the base map or satellite view first. */
 export function rastersFor(
   templates: TileSource['templates'],
   settings: Pick<Settings, 'chartLayer' | 'seamarksOnSatellite' | 'night'>,
-  stored?: Stored,
+  more?: { stored: Stored; server: Server },
 ): Raster[] {
   function raster({
     name,
@@ -95,9 +136,11 @@ export function rastersFor(
     level,
     zooms: [minzoom, maxzoom],
     shownUpTo,
+    credits,
   }: Band): Raster {
     return {
       name,
+      credits,
       source: { id, tiles: [template], tileSize: 256, minzoom, maxzoom },
       layer: {
         id,
@@ -110,13 +153,16 @@ export function rastersFor(
     };
   }
 
-  const seamarks = wholeLayer('seamarks', templates.seamarks);
+  const charts = (name: PackLayer): Band[] =>
+    more ? chartBands(name, more.stored, more.server) : [];
+  const seamarks = [wholeLayer('seamarks', templates.seamarks), ...charts('seamarks')];
   if (settings.chartLayer === 'base' || templates.satellite === null) {
-    const base = stored?.topZooms.length
-      ? baseWithPacks(templates.base, stored)
+    const over = charts('base');
+    const base = more
+      ? baseWithPacks(templates.base, more.stored, over.length > 0)
       : [wholeLayer('base', templates.base)];
-    return [...base, seamarks].map(raster);
+    return [...base, ...over, ...seamarks].map(raster);
   }
   const satellite = wholeLayer('satellite', templates.satellite);
-  return (settings.seamarksOnSatellite ? [satellite, seamarks] : [satellite]).map(raster);
+  return (settings.seamarksOnSatellite ? [satellite, ...seamarks] : [satellite]).map(raster);
 }

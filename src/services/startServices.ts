@@ -28,6 +28,7 @@ import { startPositionAlarm } from './positionAlarm';
 import { followProgress, type Progress } from './progress';
 import { createPulse } from './pulse';
 import { openRecorder, type Recorder } from './recorder';
+import { createServerCharts, type ServerCharts } from './serverCharts';
 import { createSounder, type Sounder } from './sounder';
 import { startStoppedWarning } from './stoppedWarning';
 import { openSync } from './sync/openSync';
@@ -62,6 +63,7 @@ export type Services = Pick<
     distressPositions: DistressPositions;
     fuel: Fuel;
     paper: Paper;
+    serverCharts: ServerCharts;
     packs: Packs;
     gpxImport: GpxImport;
     gpxExport: GpxExport;
@@ -118,6 +120,7 @@ export async function startServices(device: Device): Promise<Services> {
   position.start();
   const guardedLookout = { ...lookout, receive: guardOf('ais')(lookout.receive) };
   const gateway = startGateway(...inputsFor('ais'), guardedLookout, sounder);
+  const serverCharts = createServerCharts(baseFor('downloads'));
   const sync = await openSync(baseFor('sync'));
 
   return {
@@ -153,7 +156,8 @@ export async function startServices(device: Device): Promise<Services> {
     mob,
     distressPositions: createDistressPositions(base, logbook),
     fuel,
-    packs: startPacks(baseFor('downloads')),
+    serverCharts,
+    packs: startPacks(baseFor('downloads'), serverCharts),
     paper: createPaper(base, wording, recorder, fuel),
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),

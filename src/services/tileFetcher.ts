@@ -11,18 +11,18 @@ const FIRST_PAUSE_MS = { unreachable: SECOND_MS, busy: 15 * SECOND_MS };
 /** A server that wants a longer pause fails the pack, so that the skipper is not left waiting. */
 const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
 
-/** No bytes stand for a tile with no seamarks on it. */
+/** No bytes stand for a tile with no seamarks on it, or one that our server's charts lack. */
 type Outcome = Uint8Array | PackFailure;
 
 export type TileFetcher = (template: string, tile: Tile, signal: AbortSignal) => Promise<Outcome>;
 
-function judge({ layer }: Tile, answer: TileAnswer | null): Outcome {
+function judge({ set }: Tile, answer: TileAnswer | null): Outcome {
   if (!answer) return 'unreachable';
   const { status, bytes } = answer;
   if (status === 429) return 'busy';
   if (status >= 500) return 'unreachable';
   const nothing = status === 404 || status === 204 || (status === 200 && bytes.length === 0);
-  if (nothing) return layer === 'seamarks' ? new Uint8Array() : 'missing';
+  if (nothing) return set === 'base' ? 'missing' : new Uint8Array();
   if (status !== 200) return 'refused';
   return isImage(bytes) ? bytes : 'notATile';
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { chartListSchema, type ChartList } from '../../contract/charts';
 import {
   crewMemberSchema,
   folderSchema,
@@ -23,6 +24,7 @@ import {
 } from '../../contract/records';
 import { heardBeaconSchema } from '../lib/ais/beacon';
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
+import { NO_CHARTS } from '../lib/backend';
 import { chartPackSchema } from '../lib/charts/pack';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
@@ -75,6 +77,7 @@ export type Stores = {
   fuelCount: Document<FuelCount>;
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   chartPacks: Document<z.infer<typeof chartPacksSchema>>;
+  serverCharts: Document<ChartList>;
   windIndex: Document<z.infer<typeof windIndexSchema>>;
   importing: Document<z.infer<typeof importingSchema>>;
   routes: Collection<Route>;
@@ -117,6 +120,7 @@ export async function openStores(device: Device): Promise<Stores> {
       packs: [],
       leftovers: false,
     }),
+    serverCharts: openDocument(disk, 'server-charts.jsonl', chartListSchema, NO_CHARTS),
     windIndex: openDocument(disk, 'wind.jsonl', windIndexSchema, { heads: [], leftovers: [] }),
     importing: openDocument(disk, 'importing.jsonl', importingSchema, { trackIds: [] }),
     routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),

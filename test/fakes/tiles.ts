@@ -14,7 +14,7 @@ export const answer = (status, bytes = new Uint8Array(), retryAfter = null) => (
   retryAfter,
 });
 
-/** Gives one fixed tile for the base map and a 404 for seamarks, until `respond` is replaced. */
+/** Gives one fixed tile, but a 404 for every other row of seamarks, until `respond` is replaced. */
 export function fakeTileSource() {
   const source = {
     templates: {
@@ -25,7 +25,8 @@ export function fakeTileSource() {
     credits: { base: [{ text: '© Test', url: null }], seamarks: [], satellite: [] },
     /** Every address ever asked for. */
     asked: [],
-    respond: (url, _signal) => (url.includes('seamarks') ? answer(404) : answer(200, TILE)),
+    respond: (url, _signal) =>
+      /seamarks.*[13579]\.png/.test(url) ? answer(404) : answer(200, TILE),
     async fetch(url, signal) {
       source.asked.push(url);
       return source.respond(url, signal);

@@ -70,7 +70,7 @@ test('a limited watch shows a banner that opens the settings, until it is mended
   expect(banner).not.toBeOnTheScreen();
 });
 
-test('with OpenStreetMap as the base, storing charts says why not and opens the setting', async () => {
+test('with OpenStreetMap as the base, the seamarks are stored, and the sheet says so', async () => {
   const device = fakeDevice();
   device.tiles.templates.base = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
   await openUnderWay(device);
@@ -78,8 +78,9 @@ test('with OpenStreetMap as the base, storing charts says why not and opens the 
   await fireEventAsync.press(screen.getByText('Store charts along route'));
   expect(screen.getByText(/does not allow downloads/)).toBeOnTheScreen();
   await fireEventAsync.press(screen.getByTestId('pack-action'));
-  expect(screen.getByTestId('source-base')).toHaveTextContent(/tile\.openstreetmap\.org/);
-  expect(device.tiles.asked).toEqual([]);
+  expect(screen.getByTestId('pack-contents')).toHaveTextContent(/^Covers the seamarks .+ outline/);
+  expect(await screen.findByText('Seamarks ready offline')).toBeOnTheScreen();
+  expect(device.tiles.asked.filter((url) => !url.includes('seamarks'))).toEqual([]);
 });
 
 test('a saved trip shows in the list, and opens with its figures and entries', async () => {

@@ -46,3 +46,12 @@ test.each([
 test('a build without an address says so', async () => {
   expect(await createBackend('').tides(QUERY)).toEqual({ ok: false, problem: 'noServer' });
 });
+
+test.each([
+  [404, 'application/json', { ok: true, value: { version: '', charts: [] } }],
+  [200, 'text/html', { ok: true, value: { version: '', charts: [] } }],
+  [502, 'text/html', { ok: false, problem: 'badAnswer' }],
+])('only an older server has no charts: %i with %s', async (status, type, expected) => {
+  const handler = (_, response) => response.writeHead(status, { 'Content-Type': type }).end('{}');
+  expect(await answerFrom(handler, (backend) => backend.charts())).toEqual(expected);
+});

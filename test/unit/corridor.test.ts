@@ -1,10 +1,15 @@
 import * as fc from 'fast-check';
 
 import { cleanTemplate, isTemplate } from '../../src/lib/charts/address';
-import { covers, estimatePack, tilesOf } from '../../src/lib/charts/pack';
+import * as estimate from '../../src/lib/charts/estimate';
+import * as extent from '../../src/lib/charts/extent';
 import { tileKey } from '../../src/lib/charts/tile';
 import { destination } from '../../src/lib/geo/sphere';
 
+const { covers, isSamePassage } = extent;
+const BOTH = { layers: ['base', 'seamarks'], charts: [] };
+const estimatePack = (path, offer = BOTH) => estimate.estimatePack(path, offer);
+const tilesOf = (pack) => extent.tilesOf({ ...BOTH, ...pack });
 const pathOf = (...points) => points.map(([lat, lon]) => ({ lat, lon }));
 
 /** The slippy-map formula, written apart from the app's. */
@@ -61,6 +66,48 @@ test('only an edit that takes the corridor beyond the pack outgrows it', () => {
   expect(covers(pack, [to, from])).toBe(true);
   expect(covers(pack, [from, { lat: 50.21, lon: -2 }, to])).toBe(true);
   expect(covers(pack, [from, { lat: 50.21, lon: -2.05 }, to])).toBe(false);
+});
+
+test('a reversed route is the same passage, and half of it is not', () => {
+  const [from, half, to] = pathOf([50, -2], [50.25, -2], [50.5, -2]);
+  const pack = { path: [from, to], zoomMax: 14 };
+  expect(isSamePassage(pack, [to, half, from])).toBe(true);
+  expect(isSamePassage(pack, [from, half])).toBe(false);
+});
+
+describe('with charts on the server', () => {
+  const chart = (name, bbox, zooms) => ({
+    name,
+    layer: 'base',
+    credit: { text: name, url: null },
+    cover: zooms.map((zoom) => ({ zoom, bbox })),
+  });
+  const region = chart('Region', [-6, 49, 2, 52], [6, 10, 12, 14, 15, 16, 17, 18]);
+  const harbour = chart('Harbour', [-2.01, 50.49, -1.99, 50.51], [17, 18]);
+  const far = chart('Far', [10, 54, 11, 55], [12]);
+
+  test('the corridor, the harbours at its ends and a harbour chart on the way fit the cap', () => {
+    const path = pathOf([50, -2], [51, -2]);
+    const pack = estimatePack(path, { layers: ['seamarks'], charts: [region, harbour, far] });
+    const keys = new Set(tilesOf(pack).map(tileKey));
+    const has = (point, zoom) => keys.has(`server-${keyAt(point, zoom)}`);
+    const [onTheWay, atSea] = pathOf([50.5, -2], [50.25, -2.1]);
+    expect(keys.size).toBe(pack.tileCount);
+    expect(keys.size).toBeLessThanOrEqual(20_000);
+    expect(pack.charts.map(({ name }) => name)).toEqual(['Region', 'Harbour']);
+    expect([6, 13, 14, 15, 18].map((zoom) => has(atSea, zoom))).toEqual([
+      true,
+      false,
+      true,
+      true,
+      false,
+    ]);
+    expect([...path, onTheWay].map((point) => has(point, 18))).toEqual([true, true, true]);
+  });
+
+  test('with no layer and no chart near, there is nothing to store', () => {
+    expect(estimatePack(pathOf([50, -2], [51, -2]), { layers: [], charts: [far] })).toBeNull();
+  });
 });
 
 test.each([

@@ -5,11 +5,12 @@ import { useChartSources } from '../../hooks/useChartSources';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { barToStoring, hostOf } from '../../lib/charts/address';
+import { hostOf } from '../../lib/charts/address';
 import { PACK_LAYERS, type PackLayer } from '../../lib/charts/tile';
 import { Card, EmptyState, Note, Row, Text } from '../../ui';
 import { PackRow } from './PackRow';
 import { SourceSheet } from './SourceSheet';
+import { useBars } from './useBars';
 
 const ICONS = { base: 'map-outline', seamarks: 'lighthouse' } as const;
 
@@ -19,7 +20,7 @@ export function ChartSettings(): ReactNode {
   const { templates } = useChartSources();
   const { packs } = useStore(useServices().packs.state);
   const [editing, setEditing] = useState<PackLayer | null>(null);
-  const bar = barToStoring(templates);
+  const bars = useBars();
 
   return (
     <>
@@ -35,7 +36,9 @@ export function ChartSettings(): ReactNode {
           />
         ))}
       </Card>
-      {bar && <Note tone="warning" text={t(`packs.barred.${bar}`)} />}
+      {bars.map((text) => (
+        <Note key={text} tone="info" text={text} />
+      ))}
       {packs.length === 0 ? (
         <EmptyState
           icon="tray-arrow-down"

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import type { Estimate } from '../../lib/charts/pack';
-import { PACK_MIN_ZOOM } from '../../lib/charts/tile';
+import type { Estimate } from '../../lib/charts/estimate';
+import { zoomRange } from '../../lib/charts/extent';
 import { space } from '../../theme';
 import { Figure } from '../../ui';
 
@@ -12,6 +12,7 @@ type Props = { figures: Estimate; estimated: boolean };
 export function PackFigures({ figures, estimated }: Props): ReactNode {
   const { t, format } = useWording();
   const size = format.fileSize(figures.bytes);
+  const { from, to } = zoomRange(figures);
   return (
     <View testID="pack-figures" style={styles.figures}>
       <Figure
@@ -22,7 +23,7 @@ export function PackFigures({ figures, estimated }: Props): ReactNode {
       <Figure label={t('packs.figures.tiles')} value={format.count(figures.tileCount)} />
       <Figure
         label={t('packs.figures.zoom')}
-        value={`${format.number(PACK_MIN_ZOOM)}–${format.number(figures.zoomMax)}`}
+        value={`${format.number(from)}–${format.number(to)}`}
       />
     </View>
   );

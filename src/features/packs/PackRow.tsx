@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { zoomRange } from '../../lib/charts/extent';
 import type { ChartPack } from '../../lib/charts/pack';
-import { PACK_MIN_ZOOM } from '../../lib/charts/tile';
 import { Thumbnail } from '../../map/Thumbnail';
 import { Row, useToast } from '../../ui';
 import { useStoredRoute } from '../routes/useStoredRoute';
@@ -19,11 +19,12 @@ export function PackRow({ pack }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const saved = useStoredRoute(pack.routeId);
   const route = saved ?? { id: pack.routeId, name: pack.name, waypoints: pack.path };
-  const { standing } = usePack(route);
+  const { standing, dated } = usePack(route);
+  const { from, to } = zoomRange(pack);
   const extent = t('packs.list.extent', {
     size: format.fileSize(pack.bytes).text,
-    from: format.number(PACK_MIN_ZOOM),
-    to: format.number(pack.zoomMax),
+    from: format.number(from),
+    to: format.number(to),
   });
 
   function remove(): void {
@@ -37,7 +38,7 @@ export function PackRow({ pack }: Props): ReactNode {
         testID="pack-row"
         leading={<Thumbnail paths={[pack.path]} />}
         title={route.name}
-        subtitle={`${extent}\n${standing}`}
+        subtitle={[extent, standing, dated].filter(Boolean).join('\n')}
         onPress={() => setOpen(true)}
         menu={[
           {

@@ -1,23 +1,20 @@
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useChartSources } from '../../hooks/useChartSources';
 import { useServices } from '../../hooks/useServices';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { barToStoring } from '../../lib/charts/address';
-import { CORRIDOR_NM } from '../../lib/charts/corridor';
-import {
-  estimatePack,
-  MAX_PACK_ROUTE_NM,
-  MAX_PACK_TILES,
-  type PackRoute,
-} from '../../lib/charts/pack';
-import { PACK_MAX_ZOOM } from '../../lib/charts/tile';
+import { MAX_PACK_TILES } from '../../lib/charts/estimate';
+import { MAX_PACK_ROUTE_NM } from '../../lib/charts/extent';
+import type { PackRoute } from '../../lib/charts/pack';
+import { PACK_LAYERS, PACK_MAX_ZOOM } from '../../lib/charts/tile';
 import { Thumbnail } from '../../map/Thumbnail';
 import { space } from '../../theme';
 import { Button, Card, Gauge, Note, Sheet, Text } from '../../ui';
+import { PackContents } from './PackContents';
 import { PackFigures } from './PackFigures';
+import { useBars } from './useBars';
+import { useEstimate } from './useEstimate';
 import { usePack } from './usePack';
 
 const GAUGE_COLORS = { downloading: 'accent', done: 'starboard', failed: 'warning' } as const;
@@ -29,13 +26,13 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
   const { packs } = useServices();
   const { t, format } = useWording();
   const { openChartSettings } = useShortcuts();
-  const { templates } = useChartSources();
-  const { pack: stored, outgrown, standing } = usePack(route);
-  const estimate = useMemo(() => estimatePack(route.waypoints), [route.waypoints]);
+  const bars = useBars();
+  const { pack: stored, outgrown, standing, dated } = usePack(route);
+  const estimate = useEstimate(route);
   // A pack that the route has outgrown gives way to the offer of a new one.
   const pack = outgrown && stored?.status !== 'downloading' ? undefined : stored;
-  const bar = !pack || pack.status === 'failed' ? barToStoring(templates) : null;
   const figures = pack ?? estimate;
+  const barred = !figures && bars.length === PACK_LAYERS.length;
   const capped = figures !== null && figures.zoomMax < PACK_MAX_ZOOM;
 
   function toSettings(): void {
@@ -44,19 +41,19 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
   }
 
   function action(): ComponentProps<typeof Button> {
-    if (bar) return { label: t('packs.openSettings'), icon: 'cog-outline', onPress: toSettings };
+    if (barred) return { label: t('packs.openSettings'), icon: 'cog-outline', onPress: toSettings };
     switch (pack?.status) {
       case 'downloading':
         return {
           label: t('packs.cancel'),
           variant: 'secondary',
-          onPress: () => packs.cancel(route.id),
+          onPress: () => packs.cancel(pack.routeId),
         };
       case 'failed':
         return {
-          label: t('packs.resume'),
+          label: t(pack.failure === 'noSeamarks' ? 'packs.fetchAgain' : 'packs.resume'),
           icon: 'tray-arrow-down',
-          onPress: () => packs.resume(route.id),
+          onPress: () => packs.resume(pack.routeId),
         };
       case 'done':
         return { label: t('common.done'), onPress: onClose };
@@ -78,8 +75,8 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={<Button testID="pack-action" {...action()} />}
     >
-      {bar && <Note tone="warning" text={t(`packs.barred.${bar}`)} />}
-      {!bar && pack?.failure && (
+      {barred && bars.map((text) => <Note key={text} tone="warning" text={text} />)}
+      {pack?.failure && (
         <Note
           tone={pack.failure === 'cancelled' ? 'info' : 'error'}
           text={t(`packs.failure.${pack.failure}`)}
@@ -94,6 +91,11 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
             <Text testID="pack-standing" variant="caption" color="muted">
               {standing}
             </Text>
+            {pack && dated && (
+              <Text variant="caption" color="muted">
+                {dated}
+              </Text>
+            )}
           </View>
         </View>
         {pack && (
@@ -105,6 +107,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
         )}
         {figures && <PackFigures figures={figures} estimated={!pack} />}
       </Card>
+      {figures && <PackContents extent={figures} />}
       {capped && (
         <Note
           tone="warning"
@@ -114,7 +117,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
           })}
         />
       )}
-      {!figures && (
+      {!figures && !barred && (
         <Note
           tone="error"
           text={t('packs.tooLong', {
@@ -123,11 +126,21 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
           })}
         />
       )}
-      <Text variant="caption" color="muted">
-        {pack?.status === 'downloading'
-          ? t('packs.goesOn')
-          : t('packs.extent', { distance: format.distance(CORRIDOR_NM, 1).text })}
-      </Text>
+      {!barred && (
+        <Text variant="caption" color="muted">
+          {pack?.status === 'downloading'
+            ? t('packs.goesOn')
+            : [...bars, t('packs.noSatellite')].join(' ')}
+        </Text>
+      )}
+      {pack?.status === 'done' && (
+        <Button
+          label={t('packs.update')}
+          icon="refresh"
+          variant="secondary"
+          onPress={() => packs.update(pack.routeId)}
+        />
+      )}
     </Sheet>
   );
 }

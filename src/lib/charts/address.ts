@@ -1,12 +1,13 @@
-import { PACK_LAYERS, type PackLayer, type Tile } from './tile';
+import type { Tile } from './tile';
 
 const PLACEHOLDERS = ['{z}', '{x}', '{y}'];
 
 /** Their terms forbid storing tiles in bulk. */
 const OPENSTREETMAP_HOSTS = /(^|\.)(openstreetmap\.[a-z]+|osm\.org)$/;
 const MAPBOX_HOSTS = /(^|\.)mapbox\.(com|cn)$/;
+const OPENSEAMAP_HOSTS = /(^|\.)openseamap\.org$/;
 
-export function tileUrl(template: string, { z, x, y }: Omit<Tile, 'layer'>): string {
+export function tileUrl(template: string, { z, x, y }: Omit<Tile, 'set'>): string {
   return template.replaceAll('{z}', `${z}`).replaceAll('{x}', `${x}`).replaceAll('{y}', `${y}`);
 }
 
@@ -42,15 +43,16 @@ export function isTemplate(template: string): boolean {
   );
 }
 
-/** Why no pack may be made from these addresses, or null if one may. */
-export function barToStoring(
-  templates: Record<PackLayer, string>,
-): 'openStreetMap' | 'mapbox' | 'invalid' | null {
-  const hosts = PACK_LAYERS.map((layer) => hostOf(templates[layer]) ?? '');
-  if (hosts.some((host) => OPENSTREETMAP_HOSTS.test(host))) return 'openStreetMap';
-  if (hosts.some((host) => MAPBOX_HOSTS.test(host))) return 'mapbox';
-  return PACK_LAYERS.every((layer) => isTemplate(templates[layer])) ? null : 'invalid';
+/** Why no tiles may be stored from this address, or null if they may. */
+export function barToStoring(template: string): 'openStreetMap' | 'mapbox' | 'invalid' | null {
+  const host = hostOf(template) ?? '';
+  if (OPENSTREETMAP_HOSTS.test(host)) return 'openStreetMap';
+  if (MAPBOX_HOSTS.test(host)) return 'mapbox';
+  return isTemplate(template) ? null : 'invalid';
 }
+
+export const isOpenSeaMap = (template: string): boolean =>
+  OPENSEAMAP_HOSTS.test(hostOf(template) ?? '');
 
 /** Tile servers ask every app to name itself. */
 export function userAgent(version: string | undefined, system: string): string {

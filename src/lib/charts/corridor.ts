@@ -1,4 +1,5 @@
 import type { LatLon } from '../../../contract/records';
+import type { Bbox } from '../../../contract/wind';
 import { latitudeAt, mercatorY } from '../geo/mercator';
 import { bearingDeg, destination, distanceNm, EARTH_RADIUS_NM } from '../geo/sphere';
 import { clamp, RADIANS_PER_DEGREE } from '../measures';
@@ -8,6 +9,10 @@ export const CORRIDOR_NM = 5;
 const STEP_NM = 2;
 /** Circles this wide, a step apart, leave no gap at the corridor's edge. */
 export const GAPLESS_RADIUS_NM = Math.hypot(CORRIDOR_NM, STEP_NM / 2);
+
+const WORLD: Bbox = [-180, -90, 180, 90];
+/** In tiles. A box that ends on a tile's edge does not take in the next tile. */
+const EDGE = 0.01;
 
 /** The waypoints, and points at most a step apart on the great circles between them. */
 export function stepsAlong(path: readonly LatLon[]): LatLon[] {
@@ -31,7 +36,7 @@ function reachDeg(centreLat: number, radiusRad: number, south: number, north: nu
 }
 
 /**
- * The tiles of one zoom that come within a radius of any point, each as `y * 2 ** zoom + x`.
+ * The tiles of one zoom in a box that come within a radius of any point, each as `y * side + x`.
  * It gives up once it has more than `most`, so an ocean costs no more than a coast.
  */
 export function cellsNear(
@@ -39,22 +44,27 @@ export function cellsNear(
   radiusNm: number,
   zoom: number,
   most = Infinity,
+  [west, south, east, north]: Bbox = WORLD,
 ): Set<number> {
   const side = 2 ** zoom;
   const radiusRad = radiusNm / EARTH_RADIUS_NM;
   const radiusDeg = radiusRad / RADIANS_PER_DEGREE;
-  const rowAt = (lat: number): number => clamp(Math.floor(mercatorY(lat) * side), 0, side - 1);
-  const columnAt = (lon: number): number => Math.floor((lon / 360 + 0.5) * side);
+  const rowAt = (lat: number, nudge = 0): number =>
+    clamp(Math.floor(mercatorY(lat) * side + nudge), 0, side - 1);
+  const columnAt = (lon: number, nudge = 0): number => Math.floor((lon / 360 + 0.5) * side + nudge);
+  const [top, bottom] = [rowAt(north, EDGE), rowAt(south, -EDGE)];
+  const [left, right] = [columnAt(west, EDGE), columnAt(east, -EDGE)];
   const cells = new Set<number>();
 
   for (const { lat, lon } of points) {
-    const lastRow = rowAt(lat - radiusDeg);
-    for (let y = rowAt(lat + radiusDeg); y <= lastRow; y++) {
+    const lastRow = Math.min(bottom, rowAt(lat - radiusDeg));
+    for (let y = Math.max(top, rowAt(lat + radiusDeg)); y <= lastRow; y++) {
       const reach = reachDeg(lat, radiusRad, latitudeAt((y + 1) / side), latitudeAt(y / side));
-      const lastColumn = columnAt(lon + reach);
+      const [first, last] = [columnAt(lon - reach), columnAt(lon + reach)];
       // Columns past 180° wrap round.
-      for (let x = columnAt(lon - reach); x <= lastColumn; x++) {
-        cells.add(y * side + ((x + side) % side));
+      for (const wrap of [0, side, -side]) {
+        const end = Math.min(right, last + wrap);
+        for (let x = Math.max(left, first + wrap); x <= end; x++) cells.add(y * side + x);
       }
     }
     if (cells.size > most) break;

@@ -1,12 +1,17 @@
 import type { Credit, TileSource } from '../ports';
 import type { Settings } from '../settings';
+import { barToStoring } from './address';
 import type { ChartPack } from './pack';
-import type { PackLayer } from './tile';
+import { PACK_LAYERS, type PackLayer } from './tile';
 
 export type ChartSources = Pick<TileSource, 'templates' | 'credits'>;
 
 export function distinctCredits(credits: Credit[]): Credit[] {
   return [...new Map(credits.map((credit) => [credit.text, credit])).values()];
+}
+
+export function storableLayers(templates: ChartSources['templates']): PackLayer[] {
+  return PACK_LAYERS.filter((layer) => barToStoring(templates[layer]) === null);
 }
 
 /** The build's sources with the skipper's in their place, credited along with the packs' own. */

@@ -1,19 +1,29 @@
-export const PACK_LAYERS = ['base', 'seamarks'] as const;
-export type PackLayer = (typeof PACK_LAYERS)[number];
+import { CHART_LAYERS, type ChartLayer } from '../../../contract/charts';
+
+export const PACK_LAYERS = CHART_LAYERS;
+export type PackLayer = ChartLayer;
+
+/** A layer from its tile address, or from the charts of our own server. Each is stored apart. */
+export type TileSet = PackLayer | `server-${PackLayer}`;
+export const serverSet = (layer: PackLayer): TileSet => `server-${layer}`;
+export const isServerSet = (set: TileSet): boolean => set.startsWith('server-');
 
 export const PACK_ZOOMS = [8, 9, 10, 11, 12, 13, 14];
 export const PACK_MIN_ZOOM = PACK_ZOOMS[0];
 export const PACK_MAX_ZOOM = PACK_ZOOMS[PACK_ZOOMS.length - 1];
 /** OpenSeaMap draws nothing farther out. */
 export const SEAMARKS_MIN_ZOOM = 9;
+/** No closer tile is drawn or stored. */
+export const TILES_MAX_ZOOM = 18;
 
-export type Tile = { layer: PackLayer; z: number; x: number; y: number };
+export type Tile = { set: TileSet; z: number; x: number; y: number };
 
 /** Its name in the tile store. Packs that overlap name the same tiles, and so share them. */
-export const tileKey = ({ layer, z, x, y }: Tile): string => `${layer}/${z}/${x}/${y}`;
+export const tileKey = ({ set, z, x, y }: Tile): string => `${set}/${z}/${x}/${y}`;
 
-export function layersAt(zoom: number): readonly PackLayer[] {
-  return zoom < SEAMARKS_MIN_ZOOM ? ['base'] : PACK_LAYERS;
+/** Those of the layers that have tiles of this zoom. */
+export function layersAt(zoom: number, layers: readonly PackLayer[]): PackLayer[] {
+  return layers.filter((layer) => layer === 'base' || zoom >= SEAMARKS_MIN_ZOOM);
 }
 
 /** Enough for a signature, and for a closing mark with some padding after it. */

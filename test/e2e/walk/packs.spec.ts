@@ -1,3 +1,4 @@
+import { TILE } from '../../fakes/tiles';
 import { untilStored } from '../fixtures/storage';
 import { walk } from '../walker';
 
@@ -7,6 +8,17 @@ const TO_SHEET = ['#chart-layers', 'packs.title'];
 const behindLoginPage = ({ page }) =>
   page.route('**/tiles/**', (route) => route.fulfill({ body: 'Log in to the marina WiFi' }));
 
+/** A base map, and seamarks that come with this status. */
+const answering =
+  (status) =>
+  ({ page }) =>
+    page.route('**/tiles/**', (route) =>
+      route.fulfill({
+        body: Buffer.from(TILE),
+        status: route.request().url().includes('seamarks') ? status : 200,
+      }),
+    );
+
 const toSettings = async ({ page, openExternal }) => {
   await untilStored(page, 'notATile');
   await openExternal(path);
@@ -15,7 +27,19 @@ const toSettings = async ({ page, openExternal }) => {
 const FAILED = [behindLoginPage, ...TO_SHEET, '#pack-action'];
 
 walk('packs', [
-  { name: 'estimate', path: '/', steps: TO_SHEET, shows: 'packs.extent' },
+  { name: 'estimate', path: '/', steps: TO_SHEET, shows: 'packs.figures.estimate' },
+  {
+    name: 'no seamarks',
+    path: '/',
+    steps: [answering(204), ...TO_SHEET, '#pack-action'],
+    shows: 'packs.failure.noSeamarks',
+  },
+  {
+    name: 'ready',
+    path: '/',
+    steps: [answering(200), ...TO_SHEET, '#pack-action'],
+    shows: 'packs.update',
+  },
   {
     name: 'failed',
     path: '/',

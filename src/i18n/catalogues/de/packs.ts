@@ -7,8 +7,21 @@ export const packs: Translation<'packs'> = {
   cancel: 'Download abbrechen',
   resume: 'Download fortsetzen',
   openSettings: 'Kartenquelle ändern',
-  extent:
-    'Umfasst Grundkarte und Seezeichen bis %{distance} beiderseits der Route. Die Satellitenansicht wird nicht gespeichert.',
+  update: 'Karten aktualisieren',
+  fetchAgain: 'Erneut abrufen',
+  dated: 'Gespeichert am %{date}',
+  undated: 'Speicherdatum unbekannt',
+  noSatellite: 'Die Satellitenansicht wird nicht gespeichert.',
+  holds: {
+    both: 'Umfasst Grundkarte und Seezeichen bis %{distance} beiderseits der Route.',
+    base: 'Umfasst die Grundkarte bis %{distance} beiderseits der Route.',
+    seamarks: 'Umfasst die Seezeichen bis %{distance} beiderseits der Route.',
+    charts: 'Enthält diese Karten, so weit sie reichen: %{names}.',
+    outline:
+      'Offline erscheinen sie über dem eingebauten Küstenumriss, in dem Felsen und kleine Inseln fehlen.',
+    outlineBeyond:
+      'Außerhalb davon erscheint der eingebaute Küstenumriss, in dem Felsen und kleine Inseln fehlen.',
+  },
   goesOn:
     'Sie können dieses Fenster schließen. Der Download läuft weiter, solange die App geöffnet ist.',
   capped:
@@ -28,6 +41,10 @@ export const packs: Translation<'packs'> = {
     downloading: 'Karten werden gespeichert: %{percent}',
     failed: 'Karten unvollständig: %{percent}',
     done: 'Karten offline verfügbar',
+    seamarksDone: 'Seezeichen offline verfügbar',
+    noSeamarks: 'Nicht bereit: keine Seezeichen erhalten',
+    updating: 'Karten werden aktualisiert: %{percent}',
+    updateFailed: 'Aktualisierung unvollständig, ältere Karten bleiben erhalten',
     outgrown: 'Karten nur für einen Teil der Route',
   },
   failure: {
@@ -41,16 +58,18 @@ export const packs: Translation<'packs'> = {
       'Statt einer Karte kam etwas anderes zurück. Falls dieses WLAN eine Anmeldeseite hat, melden Sie sich an und setzen Sie den Download fort.',
     missing:
       'Dem Server fehlt ein Teil der Grundkarte entlang dieser Route. Setzen Sie den Download später fort oder prüfen Sie die Adresse in den Karteneinstellungen.',
+    noSeamarks:
+      'Der Server hat für diese Route keine Seezeichen geliefert. Vielleicht ist er gestört, oder es gibt in diesem Revier keine. Rufen Sie sie später erneut ab.',
+    barred:
+      'Diese Karten wurden mit einer Quelle begonnen, die nicht mehr eingestellt ist. Tragen Sie sie in den Karteneinstellungen wieder ein, oder löschen Sie die Karten und speichern Sie sie neu.',
     diskFull:
       'Auf diesem Gerät ist kein Platz für weitere Karten. Geben Sie Speicher frei oder löschen Sie andere Karten und setzen Sie den Download fort.',
   },
   barred: {
     openStreetMap:
-      'Die Karte kommt vom öffentlichen OpenStreetMap-Server, der keine Downloads für die Offline-Nutzung erlaubt. Tragen Sie zum Speichern eine Quelle ein, die das gestattet.',
-    mapbox:
-      'Die Karte kommt von Mapbox. Dort sind Massendownloads untersagt. Tragen Sie zum Speichern eine Quelle ein, die das gestattet.',
-    invalid:
-      'Die Adresse einer Kartenquelle ist ungültig. Korrigieren Sie sie, um Karten zu speichern.',
+      '%{name}: Der öffentliche OpenStreetMap-Server erlaubt keine Downloads für die Offline-Nutzung.',
+    mapbox: '%{name}: Mapbox erlaubt keine Downloads für die Offline-Nutzung.',
+    invalid: '%{name}: Die Adresse ist ungültig, daher lässt sich von dort nichts speichern.',
   },
   list: {
     title: 'Gespeicherte Karten',

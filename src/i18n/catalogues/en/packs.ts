@@ -5,8 +5,21 @@ export const packs = {
   cancel: 'Cancel download',
   resume: 'Resume download',
   openSettings: 'Change chart source',
-  extent:
-    'Covers the base map and seamarks for %{distance} on either side of the route. The satellite view is not stored.',
+  update: 'Update charts',
+  fetchAgain: 'Fetch again',
+  dated: 'Stored on %{date}',
+  undated: 'Date of storing unknown',
+  noSatellite: 'The satellite view is not stored.',
+  holds: {
+    both: 'Covers the base map and seamarks for %{distance} on either side of the route.',
+    base: 'Covers the base map for %{distance} on either side of the route.',
+    seamarks: 'Covers the seamarks for %{distance} on either side of the route.',
+    charts: 'Includes these charts, as far as they reach: %{names}.',
+    outline:
+      'Offline they show over the built-in outline of the coast, which lacks rocks and small islands.',
+    outlineBeyond:
+      'Beyond them you see the built-in outline of the coast, which lacks rocks and small islands.',
+  },
   goesOn: 'You can close this window. The download goes on while the app is open.',
   capped:
     'In full detail this route needs more than the limit of %{most} tiles, so its charts end at zoom %{zoom}. For more detail near the coast, store shorter routes too.',
@@ -25,6 +38,10 @@ export const packs = {
     downloading: 'Storing charts: %{percent}',
     failed: 'Charts incomplete: %{percent}',
     done: 'Charts ready offline',
+    seamarksDone: 'Seamarks ready offline',
+    noSeamarks: 'Not ready: no seamarks arrived',
+    updating: 'Updating charts: %{percent}',
+    updateFailed: 'Update incomplete, older charts kept',
     outgrown: 'Charts cover only part of the route',
   },
   failure: {
@@ -37,15 +54,18 @@ export const packs = {
       'Something other than a chart came back. If this WiFi has a sign-in page, sign in, then resume.',
     missing:
       'The server lacks part of the base map along this route. Resume later, or check its address in the chart settings.',
+    noSeamarks:
+      'The server sent no seamarks for this route. It may be out of order, or there are none in these waters. Fetch them again later.',
+    barred:
+      'These charts were begun with a source that is no longer set. Enter it again in the chart settings, or delete the charts and store them anew.',
     diskFull:
       'This device has no room for more charts. Free some space or delete other stored charts, then resume.',
   },
   barred: {
     openStreetMap:
-      'The chart comes from OpenStreetMap’s public server, which does not allow downloads for offline use. To store charts, enter a source that does.',
-    mapbox:
-      'The chart comes from Mapbox, which does not allow bulk downloads. To store charts, enter a source that does.',
-    invalid: 'The address of a chart source is not valid. Correct it to store charts.',
+      '%{name}: OpenStreetMap’s public server does not allow downloads for offline use.',
+    mapbox: '%{name}: Mapbox does not allow downloads for offline use.',
+    invalid: '%{name}: the address is not valid, so nothing can be stored from it.',
   },
   list: {
     title: 'Stored charts',

@@ -7,8 +7,21 @@ export const packs: Translation<'packs'> = {
   cancel: 'Cancelar la descarga',
   resume: 'Reanudar la descarga',
   openSettings: 'Cambiar la fuente',
-  extent:
-    'Abarca el mapa base y las señales marítimas hasta %{distance} a cada lado de la ruta. La vista de satélite no se guarda.',
+  update: 'Actualizar las cartas',
+  fetchAgain: 'Descargar de nuevo',
+  dated: 'Fecha de descarga: %{date}',
+  undated: 'Fecha de descarga desconocida',
+  noSatellite: 'La vista de satélite no se guarda.',
+  holds: {
+    both: 'Abarca el mapa base y las señales marítimas hasta %{distance} a cada lado de la ruta.',
+    base: 'Abarca el mapa base hasta %{distance} a cada lado de la ruta.',
+    seamarks: 'Abarca las señales marítimas hasta %{distance} a cada lado de la ruta.',
+    charts: 'Incluye estas cartas, hasta donde llegan: %{names}.',
+    outline:
+      'Sin conexión se ven sobre el contorno de costa integrado, en el que faltan rocas e islotes.',
+    outlineBeyond:
+      'Fuera de ellas se ve el contorno de costa integrado, en el que faltan rocas e islotes.',
+  },
   goesOn: 'Puedes cerrar esta ventana. La descarga continúa mientras la aplicación esté abierta.',
   capped:
     'Con todo el detalle, esta ruta supera el límite de %{most} teselas, así que sus cartas llegan al zoom %{zoom}. Para más detalle en la costa, guarda también rutas más cortas.',
@@ -27,6 +40,10 @@ export const packs: Translation<'packs'> = {
     downloading: 'Guardando cartas: %{percent}',
     failed: 'Cartas incompletas: %{percent}',
     done: 'Cartas disponibles sin conexión',
+    seamarksDone: 'Señales marítimas disponibles sin conexión',
+    noSeamarks: 'Sin completar: no han llegado señales marítimas',
+    updating: 'Actualizando cartas: %{percent}',
+    updateFailed: 'Actualización incompleta, se conservan las cartas anteriores',
     outgrown: 'Las cartas no cubren toda la ruta',
   },
   failure: {
@@ -40,15 +57,18 @@ export const packs: Translation<'packs'> = {
       'Ha llegado algo que no es una carta. Si este wifi tiene página de acceso, inicia sesión y reanuda la descarga.',
     missing:
       'Al servidor le falta parte del mapa base de esta ruta. Reanuda la descarga más tarde o comprueba su dirección en los ajustes de las cartas.',
+    noSeamarks:
+      'El servidor no ha enviado señales marítimas para esta ruta. Puede que esté averiado o que no haya ninguna en estas aguas. Descárgalas de nuevo más tarde.',
+    barred:
+      'Estas cartas se empezaron a guardar con una fuente que ya no está configurada. Vuelve a indicarla en los ajustes de las cartas, o elimínalas y guárdalas de nuevo.',
     diskFull:
       'No queda espacio para más cartas en este dispositivo. Libera espacio o elimina otras cartas y reanuda la descarga.',
   },
   barred: {
     openStreetMap:
-      'La carta procede del servidor público de OpenStreetMap, que no permite descargas para usarlas sin conexión. Para guardar cartas, indica una fuente que lo permita.',
-    mapbox:
-      'La carta procede de Mapbox, que no permite descargas masivas. Para guardar cartas, indica una fuente que las permita.',
-    invalid: 'La dirección de una fuente no es válida. Corrígela para guardar cartas.',
+      '%{name}: el servidor público de OpenStreetMap no permite descargas para uso sin conexión.',
+    mapbox: '%{name}: Mapbox no permite descargas para uso sin conexión.',
+    invalid: '%{name}: la dirección no es válida, así que no se puede guardar nada de ella.',
   },
   list: {
     title: 'Cartas guardadas',

@@ -7,8 +7,21 @@ export const packs: Translation<'packs'> = {
   cancel: 'Annuler le téléchargement',
   resume: 'Reprendre le téléchargement',
   openSettings: 'Changer de source',
-  extent:
-    'Couvre le fond de carte et le balisage sur %{distance} de part et d’autre de la route. La vue satellite n’est pas enregistrée.',
+  update: 'Mettre à jour les cartes',
+  fetchAgain: 'Télécharger de nouveau',
+  dated: 'Date d’enregistrement\u00a0: %{date}',
+  undated: 'Date d’enregistrement inconnue',
+  noSatellite: 'La vue satellite n’est pas enregistrée.',
+  holds: {
+    both: 'Couvre le fond de carte et le balisage sur %{distance} de part et d’autre de la route.',
+    base: 'Couvre le fond de carte sur %{distance} de part et d’autre de la route.',
+    seamarks: 'Couvre le balisage sur %{distance} de part et d’autre de la route.',
+    charts: 'Comprend ces cartes, dans la limite de leur couverture\u00a0: %{names}.',
+    outline:
+      'Hors ligne, il s’affiche sur le trait de côte intégré, où manquent les roches et les îlots.',
+    outlineBeyond:
+      'Au-delà s’affiche le trait de côte intégré, où manquent les roches et les îlots.',
+  },
   goesOn:
     'Vous pouvez fermer cette fenêtre. Le téléchargement continue tant que l’application est ouverte.',
   capped:
@@ -28,6 +41,10 @@ export const packs: Translation<'packs'> = {
     downloading: 'Enregistrement des cartes\u00a0: %{percent}',
     failed: 'Cartes incomplètes\u00a0: %{percent}',
     done: 'Cartes disponibles hors ligne',
+    seamarksDone: 'Balisage disponible hors ligne',
+    noSeamarks: 'Incomplet\u00a0: aucun balisage reçu',
+    updating: 'Mise à jour des cartes\u00a0: %{percent}',
+    updateFailed: 'Mise à jour incomplète, anciennes cartes conservées',
     outgrown: 'Les cartes ne couvrent pas toute la route',
   },
   failure: {
@@ -41,15 +58,18 @@ export const packs: Translation<'packs'> = {
       'La réponse reçue n’est pas une carte. Si ce Wi-Fi a une page de connexion, connectez-vous, puis reprenez.',
     missing:
       'Il manque au serveur une partie du fond de carte de cette route. Reprenez plus tard ou vérifiez son adresse dans les réglages des cartes.',
+    noSeamarks:
+      'Le serveur n’a envoyé aucun balisage pour cette route. Il est peut-être en panne, ou ces eaux ne sont pas balisées. Téléchargez-le de nouveau plus tard.',
+    barred:
+      'L’enregistrement de ces cartes a commencé avec une source qui n’est plus configurée. Indiquez-la de nouveau dans les réglages des cartes, ou supprimez les cartes et enregistrez-les de nouveau.',
     diskFull:
       'Il n’y a plus de place pour les cartes sur cet appareil. Libérez de l’espace ou supprimez d’autres cartes, puis reprenez.',
   },
   barred: {
     openStreetMap:
-      'La carte provient du serveur public d’OpenStreetMap, qui interdit le téléchargement pour un usage hors ligne. Pour enregistrer des cartes, indiquez une source qui l’autorise.',
-    mapbox:
-      'La carte provient de Mapbox, qui interdit le téléchargement en masse. Pour enregistrer des cartes, indiquez une source qui l’autorise.',
-    invalid: 'L’adresse d’une source n’est pas valide. Corrigez-la pour enregistrer des cartes.',
+      '%{name}\u00a0: le serveur public d’OpenStreetMap interdit le téléchargement pour un usage hors ligne.',
+    mapbox: '%{name}\u00a0: Mapbox interdit le téléchargement pour un usage hors ligne.',
+    invalid: '%{name}\u00a0: l’adresse n’est pas valide, rien ne peut donc en être enregistré.',
   },
   list: {
     title: 'Cartes enregistrées',

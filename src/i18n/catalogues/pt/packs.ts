@@ -7,8 +7,21 @@ export const packs: Translation<'packs'> = {
   cancel: 'Cancelar a transferência',
   resume: 'Retomar a transferência',
   openSettings: 'Mudar a fonte',
-  extent:
-    'Abrange o mapa base e a balizagem até %{distance} de cada lado da rota. A vista de satélite não é guardada.',
+  update: 'Atualizar as cartas',
+  fetchAgain: 'Transferir de novo',
+  dated: 'Data da transferência: %{date}',
+  undated: 'Data da transferência desconhecida',
+  noSatellite: 'A vista de satélite não é guardada.',
+  holds: {
+    both: 'Abrange o mapa base e a balizagem até %{distance} de cada lado da rota.',
+    base: 'Abrange o mapa base até %{distance} de cada lado da rota.',
+    seamarks: 'Abrange a balizagem até %{distance} de cada lado da rota.',
+    charts: 'Inclui estas cartas, até onde chegam: %{names}.',
+    outline:
+      'Offline, aparece sobre o contorno da costa integrado, no qual faltam rochedos e ilhéus.',
+    outlineBeyond:
+      'Fora delas aparece o contorno da costa integrado, no qual faltam rochedos e ilhéus.',
+  },
   goesOn: 'Pode fechar esta janela. A transferência continua enquanto a aplicação estiver aberta.',
   capped:
     'Com todo o detalhe, esta rota excede o limite de %{most} mosaicos, pelo que as cartas vão até ao zoom %{zoom}. Para mais detalhe junto à costa, guarde também rotas mais curtas.',
@@ -27,6 +40,10 @@ export const packs: Translation<'packs'> = {
     downloading: 'A guardar as cartas: %{percent}',
     failed: 'Cartas incompletas: %{percent}',
     done: 'Cartas disponíveis offline',
+    seamarksDone: 'Balizagem disponível offline',
+    noSeamarks: 'Por concluir: a balizagem não chegou',
+    updating: 'A atualizar as cartas: %{percent}',
+    updateFailed: 'Atualização incompleta, mantêm-se as cartas anteriores',
     outgrown: 'As cartas só cobrem parte da rota',
   },
   failure: {
@@ -40,15 +57,18 @@ export const packs: Translation<'packs'> = {
       'A resposta recebida não é uma carta. Se esta rede Wi-Fi tiver página de acesso, inicie sessão e retome a transferência.',
     missing:
       'Falta ao servidor parte do mapa base desta rota. Retome mais tarde ou verifique o endereço nas definições das cartas.',
+    noSeamarks:
+      'O servidor não enviou balizagem para esta rota. Pode estar avariado, ou não haver nenhuma nestas águas. Transfira-a de novo mais tarde.',
+    barred:
+      'Estas cartas começaram a ser guardadas com uma fonte que já não está definida. Volte a indicá-la nas definições das cartas, ou elimine-as e guarde-as de novo.',
     diskFull:
       'Não há espaço para mais cartas neste dispositivo. Liberte espaço ou elimine outras cartas e retome a transferência.',
   },
   barred: {
     openStreetMap:
-      'A carta vem do servidor público do OpenStreetMap, que não permite transferências para uso offline. Para guardar cartas, indique uma fonte que o permita.',
-    mapbox:
-      'A carta vem da Mapbox, que não permite transferências em massa. Para guardar cartas, indique uma fonte que as permita.',
-    invalid: 'O endereço de uma fonte não é válido. Corrija-o para guardar cartas.',
+      '%{name}: o servidor público do OpenStreetMap não permite transferências para uso offline.',
+    mapbox: '%{name}: a Mapbox não permite transferências para uso offline.',
+    invalid: '%{name}: o endereço não é válido, pelo que nada pode ser guardado a partir dele.',
   },
   list: {
     title: 'Cartas guardadas',

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import { chartListSchema, type Chart } from '../../../contract/charts';
+import { latLonSchema, type LatLon } from '../../../contract/records';
+import { pathLengthNm } from '../geo/sphere';
+import { cellsNear, CORRIDOR_NM, GAPLESS_RADIUS_NM, stepsAlong } from './corridor';
+import {
+  layersAt,
+  PACK_LAYERS,
+  PACK_MAX_ZOOM,
+  PACK_MIN_ZOOM,
+  PACK_ZOOMS,
+  serverSet,
+  tileKey,
+  type Tile,
+  type TileSet,
+} from './tile';
+
+/** More than a voyage round the world. Merely walking a longer route would stall the app. */
+export const MAX_PACK_ROUTE_NM = 40_000;
+
+/** Says which tiles a pack has. The defaults are for the packs of release 1.0. */
+export const extentSchema = z.object({
+  path: z.array(latLonSchema).min(1),
+  /** The whole corridor is held up to this zoom. */
+  zoomMax: z.number().int().min(PACK_MIN_ZOOM).max(PACK_MAX_ZOOM),
+  /** The layers that come from their tile addresses. */
+  layers: z.array(z.enum(PACK_LAYERS)).default([...PACK_LAYERS]),
+  /** The server's charts, each with only the part of its cover that is held. */
+  charts: chartListSchema.shape.charts.default([]),
+});
+export type Extent = z.infer<typeof extentSchema>;
+
+export function tilesIn(set: TileSet, zoom: number, cells: ReadonlySet<number>): Tile[] {
+  const side = 2 ** zoom;
+  return [...cells].map((cell) => ({ set, z: zoom, x: cell % side, y: Math.floor(cell / side) }));
+}
+
+function chartTiles(steps: readonly LatLon[], charts: readonly Chart[]): Tile[] {
+  const tiles = charts.flatMap(({ layer, cover }) =>
+    cover.flatMap(({ zoom, bbox }) =>
+      tilesIn(serverSet(layer), zoom, cellsNear(steps, GAPLESS_RADIUS_NM, zoom, Infinity, bbox)),
+    ),
+  );
+  return [...new Map(tiles.map((tile) => [tileKey(tile), tile])).values()];
+}
+
+/** Lowest zoom first, so that half a pack already shows the whole route. */
+export function tilesOf({ path, zoomMax, layers, charts }: Extent): Tile[] {
+  const steps = stepsAlong(path);
+  const tiles = PACK_ZOOMS.filter((zoom) => zoom <= zoomMax && layers.length > 0).flatMap(
+    (zoom) => {
+      const cells = cellsNear(steps, GAPLESS_RADIUS_NM, zoom);
+      return layersAt(zoom, layers).flatMap((layer) => tilesIn(layer, zoom, cells));
+    },
+  );
+  return [...tiles, ...chartTiles(steps, charts)].sort((a, b) => a.z - b.z);
+}
+
+export function zoomRange({ zoomMax, layers, charts }: Extent): { from: number; to: number } {
+  const zooms = [
+    ...PACK_ZOOMS.filter((zoom) => zoom <= zoomMax && layersAt(zoom, layers).length > 0),
+    ...charts.flatMap(({ cover }) => cover.map(({ zoom }) => zoom)),
+  ];
+  return { from: Math.min(...zooms), to: Math.max(...zooms) };
+}
+
+type Corridor = { path: readonly LatLon[]; zoomMax: number };
+
+/** Whether the pack takes in the whole corridor of a route as it is now. */
+export function covers({ path, zoomMax }: Corridor, waypoints: readonly LatLon[]): boolean {
+  if (pathLengthNm(waypoints) > MAX_PACK_ROUTE_NM) return false;
+  const held = cellsNear(stepsAlong(path), GAPLESS_RADIUS_NM, zoomMax);
+  // Without the margin, so that reversing a route or splitting a leg asks for nothing new.
+  const needed = cellsNear(stepsAlong(waypoints), CORRIDOR_NM, zoomMax, held.size);
+  return [...needed].every((cell) => held.has(cell));
+}
+
+/** True of a reversed route or a copy. A part of the route is not, as it may get more detail. */
+export function isSamePassage(pack: Corridor, waypoints: readonly LatLon[]): boolean {
+  return (
+    Math.abs(pathLengthNm(pack.path) - pathLengthNm(waypoints)) < CORRIDOR_NM &&
+    covers(pack, waypoints) &&
+    covers({ path: waypoints, zoomMax: pack.zoomMax }, pack.path)
+  );
+}
+
+export function shareTiles(
+  one: readonly LatLon[],
+  other: readonly LatLon[],
+  zoom: number,
+): boolean {
+  const [ours, theirs] = [one, other].map((path) =>
+    cellsNear(stepsAlong(path), GAPLESS_RADIUS_NM, zoom),
+  );
+  return [...ours].some((cell) => theirs.has(cell));
+}

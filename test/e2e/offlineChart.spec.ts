@@ -1,0 +1,80 @@
+import { createCanvas } from '@napi-rs/canvas';
+
+import { expect } from './fixtures';
+import { field, tap } from './fixtures/controls';
+import { coloursOf } from './fixtures/pixels';
+import { test } from './fixtures/production';
+import { untilStored } from './fixtures/storage';
+import { locate } from './walker/entry';
+
+const BASE_MAP = 'https://tile.openstreetmap.org';
+const SEAMARKS = 'https://tiles.openseamap.org';
+const BUOY_COLOUR = '#c020c0';
+/** In the Solent, off Newtown. */
+const BOAT = { latitude: 50.735, longitude: -1.41, accuracy: 7 };
+
+test.use({ paintsChart: true });
+
+/** Clear, but for one large mark. */
+function seamarkTile() {
+  const context = createCanvas(256, 256).getContext('2d');
+  context.fillStyle = BUOY_COLOUR;
+  context.fillRect(96, 96, 64, 64);
+  return context.canvas.encode('png');
+}
+
+test('with default settings, one press stores a chart that shows offline after a restart', async ({
+  page,
+  context,
+  production: { origin, stop },
+  tileServer,
+  problems,
+}) => {
+  const fetched = [];
+  const bodies = { [BASE_MAP]: tileServer.image, [SEAMARKS]: await seamarkTile() };
+  let online = true;
+  for (const [server, body] of Object.entries(bodies)) {
+    await context.route(`${server}/**`, (route) => {
+      fetched.push(route.request().url());
+      return online ? route.fulfill({ body }) : route.abort('internetdisconnected');
+    });
+  }
+
+  await context.setGeolocation(BOAT);
+  await context.grantPermissions(['geolocation']);
+  await page.goto(`${origin}/voyage/routes/new`);
+  for (const label of ['Continue', 'I understand', 'Continue', 'Skip']) await tap(page, label);
+  for (const position of ['50.75 -1.38', '50.72 -1.45']) {
+    await tap(page, 'Add by coordinates');
+    await field(page, 'Position').fill(position);
+    await tap(page, 'Add waypoint');
+  }
+  await tap(page, 'Save route');
+  await page.getByTestId('route-row').click();
+  await tap(page, 'Activate route');
+  await locate(page, '#chart-layers').click();
+  await page.getByRole('button', { name: 'Store charts along route' }).click();
+  await expect(page.getByTestId('pack-figures')).toContainText(/Approx\. size.+9–14/);
+  await expect(page.getByTestId('pack-contents')).toHaveText(/^Covers the seamarks .+ outline/);
+  await page.waitForLoadState('networkidle');
+
+  fetched.length = 0;
+  await page.getByTestId('pack-action').click();
+  await expect(page.getByTestId('pack-standing')).toHaveText('Seamarks ready offline', {
+    timeout: 60_000,
+  });
+  await untilStored(page, '"status":"done"');
+  await expect(page.getByTestId('pack-figures')).toContainText(`Tiles${fetched.length}Zoom`);
+  expect(fetched.filter((url) => !url.startsWith(SEAMARKS))).toEqual([]);
+
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  online = false;
+  stop();
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.goto(origin);
+  await expect.poll(() => coloursOf(locate(page, '#chart'))).toContain(BUOY_COLOUR);
+
+  // The browser logs each request that fails.
+  await page.close();
+  problems.splice(0, Infinity, ...problems.filter((text) => !text.includes('Failed to load')));
+});
