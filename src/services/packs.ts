@@ -95,7 +95,7 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
   /** And it is as old as they are. */
   function dateFor({ path, zoomMax }: Extent): number | null {
     const dates = all()
-      .filter((pack) => pack.bytes > 0 || pack.update)
+      .filter((pack) => pack.bytes > 0)
       .filter((pack) => shareTiles(pack.path, path, Math.min(zoomMax, pack.zoomMax)))
       .map(dateOf);
     const known = dates.filter((date) => date !== null);
@@ -114,7 +114,9 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     const progress = download.progress();
     const renewal = find(routeId)?.update;
     if (!progress || !renewal) return { ...progress };
-    return { ...progress, update: { ...renewal, renewedCount: download.settledCount() } };
+    // Its size stays that of the old tiles, which are all still there.
+    const renewedCount = download.settledCount();
+    return { storedCount: progress.storedCount, update: { ...renewal, renewedCount } };
   }
 
   async function eraseLeftovers(): Promise<void> {
@@ -151,7 +153,7 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     if (charts.length + pack.layers.length === 0) {
       return save(changed(pack.routeId, { ...EMPTY, status: 'failed', failure: 'missing' }));
     }
-    const done = { ...progress, charts, status: 'done', failure, update: null } as const;
+    const done = { ...download.progress(), charts, status: 'done', failure, update: null } as const;
     if (!pack.update) return save(changed(pack.routeId, done));
     save(changed(pack.routeId, done), true);
     inTurn(eraseLeftovers);
@@ -187,9 +189,9 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     const pack = find(routeId);
     const planned = pack?.status === 'done' && estimate(pack.path, pack);
     if (!planned) return;
-    const { path, zoomMax, layers, charts, storedAt } = pack;
+    const { path, zoomMax, layers, charts, storedAt, bytes } = pack;
     const renewal = { old: { path, zoomMax, layers, charts, storedAt }, renewedCount: 0 };
-    const change = { ...planned, ...EMPTY, ...RUNNING, storedAt: device.clock.now() };
+    const change = { ...planned, bytes, storedCount: 0, ...RUNNING, storedAt: device.clock.now() };
     save(changed(routeId, { ...change, update: renewal }));
     queue(routeId);
   }

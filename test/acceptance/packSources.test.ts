@@ -126,6 +126,7 @@ describe('an update', () => {
     await settle();
     expect([packOf(app).failure, dateOf(packOf(app))]).toEqual([failure, START]);
     expect(sizesOf(app)).toEqual(before);
+    expect(packOf(app).bytes).toBe(before.length * TILE.length);
   });
 
   test('takes away a buoy that has gone', async () => {

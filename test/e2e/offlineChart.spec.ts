@@ -34,11 +34,19 @@ test('with default settings, one press stores a chart that shows offline after a
   const bodies = { [BASE_MAP]: tileServer.image, [SEAMARKS]: await seamarkTile() };
   let online = true;
   for (const [server, body] of Object.entries(bodies)) {
-    await context.route(`${server}/**`, (route) => {
-      fetched.push(route.request().url());
-      return online ? route.fulfill({ body }) : route.abort('internetdisconnected');
-    });
+    await context.route(`${server}/**`, (route) =>
+      online ? route.fulfill({ body }) : route.abort('internetdisconnected'),
+    );
   }
+  // The map draws meanwhile. Only a pack's requests bypass the cache.
+  await page.exposeFunction('onPackRequest', (url) => fetched.push(url));
+  await page.addInitScript(() => {
+    const realFetch = window.fetch;
+    window.fetch = (url, options) => {
+      if (options?.cache === 'no-store') void window.onPackRequest(url);
+      return realFetch(url, options);
+    };
+  });
 
   await context.setGeolocation(BOAT);
   await context.grantPermissions(['geolocation']);
@@ -56,9 +64,8 @@ test('with default settings, one press stores a chart that shows offline after a
   await page.getByRole('button', { name: 'Store charts along route' }).click();
   await expect(page.getByTestId('pack-figures')).toContainText(/Approx\. size.+9–14/);
   await expect(page.getByTestId('pack-contents')).toHaveText(/^Covers the seamarks .+ outline/);
-  await page.waitForLoadState('networkidle');
+  expect(fetched).toEqual([]);
 
-  fetched.length = 0;
   await page.getByTestId('pack-action').click();
   await expect(page.getByTestId('pack-standing')).toHaveText('Seamarks ready offline', {
     timeout: 60_000,

@@ -95,7 +95,7 @@ describe('with charts on the server', () => {
     expect(keys.size).toBe(pack.tileCount);
     expect(keys.size).toBeLessThanOrEqual(20_000);
     expect(pack.charts.map(({ name }) => name)).toEqual(['Region', 'Harbour']);
-    expect([6, 13, 14, 15, 18].map((zoom) => has(atSea, zoom))).toEqual([
+    expect([10, 13, 14, 15, 18].map((zoom) => has(atSea, zoom))).toEqual([
       true,
       false,
       true,
@@ -105,8 +105,9 @@ describe('with charts on the server', () => {
     expect([...path, onTheWay].map((point) => has(point, 18))).toEqual([true, true, true]);
   });
 
-  test('with no layer and no chart near, there is nothing to store', () => {
-    expect(estimatePack(pathOf([50, -2], [51, -2]), { layers: [], charts: [far] })).toBeNull();
+  test('with no layer and no chart near but a world map, there is nothing to store', () => {
+    const charts = [far, chart('World', [-180, -85, 180, 85], [0, 1])];
+    expect(estimatePack(pathOf([50, -2], [51, -2]), { layers: [], charts })).toBeNull();
   });
 });
 

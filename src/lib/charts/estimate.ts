@@ -5,7 +5,15 @@ import { destination, pathLengthNm } from '../geo/sphere';
 import { areaOf, contains, overlaps, widened } from '../wind/area';
 import { cellsNear, GAPLESS_RADIUS_NM, stepsAlong } from './corridor';
 import { MAX_PACK_ROUTE_NM, tilesIn, type Extent } from './extent';
-import { layersAt, PACK_ZOOMS, serverSet, tileKey, TILES_MAX_ZOOM, type TileSet } from './tile';
+import {
+  layersAt,
+  PACK_MIN_ZOOM,
+  PACK_ZOOMS,
+  serverSet,
+  tileKey,
+  TILES_MAX_ZOOM,
+  type TileSet,
+} from './tile';
 
 export const MAX_PACK_TILES = 20_000;
 /** Round the first and the last waypoint, where the closest zooms matter most. */
@@ -94,7 +102,8 @@ export function estimatePack(waypoints: readonly LatLon[], offer: Offer): Estima
   const area = widened(areaOf(steps));
   let patches = offer.charts.flatMap((chart) =>
     chart.cover
-      .filter(({ zoom, bbox }) => zoom <= TILES_MAX_ZOOM && overlaps(area, bbox))
+      .filter(({ zoom }) => zoom >= PACK_MIN_ZOOM && zoom <= TILES_MAX_ZOOM)
+      .filter(({ bbox }) => overlaps(area, bbox))
       .map((cover) => ({ ...cover, chart })),
   );
   const cellsAt = (zoom: number, bbox?: Bbox): Set<number> =>
