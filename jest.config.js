@@ -1,6 +1,6 @@
 // These ship only as ES modules.
 const ES_MODULES =
-  '@exodus/bytes|encoding-sniffer|geodesy|make-plural|@neaps|geokdbush|kdbush|tinyqueue';
+  '@exodus/bytes|encoding-sniffer|geodesy|make-plural|@neaps|geokdbush|kdbush|tinyqueue|pbf';
 // These ship untranspiled, for Metro.
 const PHONE_MODULES = '@?react-native|@?expo|@react-navigation|@maplibre|jspdf';
 

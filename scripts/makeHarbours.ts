@@ -1,6 +1,9 @@
 // Makes the bundled harbour database from sea-ports and the coastal towns among GeoNames' cities.
+// Its argument is Natural Earth's 1:10m land as GeoJSON. The built-in coast would not do: it closes
+// lagoons and rivers, and so loses such harbours as Martigues, Tönning and Knysna.
+import type { FeatureCollection, MultiPolygon } from 'geojson';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { MAX_NAME_LENGTH, type LatLon } from '../contract/records';
 import { fold } from '../src/i18n/search';
@@ -9,7 +12,6 @@ import { distanceNm } from '../src/lib/geo/sphere';
 import { NAME_SEPARATOR, STEPS_PER_DEGREE, type HarbourFile } from '../src/lib/harbour';
 import { RADIANS_PER_DEGREE } from '../src/lib/measures';
 import { segmentGapPx } from '../src/map/hit';
-import { landPolygons } from '../src/map/land';
 import { fromLngLat } from '../src/map/mercator';
 
 /** 3 km. The coastline is coarse, and a town's position is its centre. */
@@ -50,9 +52,11 @@ function gapNm(town: LatLon, shore: Shore): number {
   return segmentGapPx(step(town, shore), step(shore, shore.to)) * NM_PER_DEGREE;
 }
 
+const landFile = process.argv[2];
+if (!landFile) throw new Error('Name the file: npm run harbours -- land.geojson');
 const shoresAround = gridOf(
-  landPolygons(read('world-atlas/land-10m.json'))
-    .flat()
+  read<FeatureCollection<MultiPolygon>>(resolve(landFile))
+    .features.flatMap(({ geometry }) => geometry.coordinates.flat())
     .flatMap((ring) =>
       ring.slice(1).map((to, i) => ({ ...fromLngLat(ring[i]), to: fromLngLat(to) })),
     ),

@@ -2,9 +2,11 @@ import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import type { MultiPolygon, Position } from 'geojson';
 import { readFileSync } from 'node:fs';
 
+import { COAST_MAX_ZOOM, openCoast } from '../../src/lib/coast/archive';
+import { landPolygons, shoreLines } from '../../src/lib/coast/piece';
 import { clamp } from '../../src/lib/measures';
-import { landPolygons } from '../../src/map/land';
 import type { Pixels } from '../../src/map/mercator';
+import { coastFile } from '../headless/coast';
 import { inWorld, metresPerPixel, onTile, type Tile, TILE_PX } from './tile';
 
 /** Just inside the box that the detailed coast was cut to. */
@@ -17,18 +19,10 @@ const MAX_CUT_DEG = 0.002;
 /** How far beyond a tile a shore can still tint it. */
 const MARGIN_PX = 600;
 
-const read = (file: string): unknown => JSON.parse(readFileSync(require.resolve(file), 'utf8'));
+/** In the Mercator square. The land is in rings, and the shores leave out where it was cut. */
+type Outline = { land: Pixels[][]; shores: Pixels[][] };
 
-function lazyRings(load: () => Position[][][]): () => Pixels[][] {
-  let rings: Pixels[][] | undefined;
-  const project = (ring: Position[]): Pixels[][] => {
-    const points = ring.map(([lon, lat]) => inWorld({ lat, lon }));
-    // What runs over one edge of the world comes in again at the other.
-    const over = points.find(({ x }) => x < 0 || x > 1);
-    return over ? [points, points.map(({ x, y }) => ({ x: x - Math.sign(over.x), y }))] : [points];
-  };
-  return () => (rings ??= load().flat().flatMap(project));
-}
+const project = (path: Position[]): Pixels[] => path.map(([lon, lat]) => inWorld({ lat, lon }));
 
 /** The coast was traced from a grid, and shows its steps unless their corners are cut. */
 function cutCorners(ring: Position[]): Position[] {
@@ -42,13 +36,34 @@ function cutCorners(ring: Position[]): Position[] {
   });
 }
 
-const coarse = lazyRings(() => landPolygons(read('world-atlas/land-50m.json')));
-const fine = lazyRings(() => landPolygons(read('world-atlas/land-10m.json')));
-const solent = lazyRings(() =>
-  (read('./solent-coast.geojson') as MultiPolygon).coordinates.map((rings) =>
-    rings.map(cutCorners).map(cutCorners),
-  ),
+const world = openCoast(coastFile());
+
+function worldAround({ z, x, y }: Tile): Outline {
+  const levels = Math.max(0, z - COAST_MAX_ZOOM);
+  // Only close in do the shallows of a shore reach into the next tile.
+  const reach = z < DETAIL_FROM_ZOOM ? 0 : 1;
+  const area = {
+    z: z - levels,
+    left: (x - reach) >> levels,
+    right: (x + reach) >> levels,
+    top: Math.max(0, y - reach) >> levels,
+    bottom: Math.min(2 ** z - 1, y + reach) >> levels,
+  };
+  const pieces = world.squaresIn(area).map(world.read);
+  return {
+    land: pieces.flatMap(landPolygons).flat().map(project),
+    shores: pieces.flatMap(shoreLines).map(project),
+  };
+}
+
+const solentFile: MultiPolygon = JSON.parse(
+  readFileSync(require.resolve('./solent-coast.geojson'), 'utf8'),
 );
+const solentRings = solentFile.coordinates.flat().map(cutCorners).map(cutCorners).map(project);
+const solent: Outline = {
+  land: solentRings,
+  shores: solentRings.map((ring) => [...ring, ring[0]]),
+};
 
 /** One bit for each side of the tile that a point lies far beyond. */
 function sidesBeyond({ x, y }: Pixels): number {
@@ -68,7 +83,6 @@ function pathOf(rings: Pixels[][], tile: Tile): Path2D {
       if (i === 0) path.moveTo(x, y);
       else path.lineTo(x, y);
     });
-    path.closePath();
   }
   return path;
 }
@@ -82,17 +96,18 @@ export type CoastLook = {
   paintLand(context: SKRSContext2D, tile: Tile): void;
 };
 
-function paintRings(context: SKRSContext2D, tile: Tile, rings: Pixels[][], look: CoastLook): void {
-  const land = pathOf(rings, tile);
+function paintOutline(context: SKRSContext2D, tile: Tile, outline: Outline, look: CoastLook): void {
+  const [land, shores] = [pathOf(outline.land, tile), pathOf(outline.shores, tile)];
   const edge = (colour: string, widthPx: number): void => {
     context.strokeStyle = colour;
     context.lineWidth = 2 * widthPx;
-    context.stroke(land);
+    context.stroke(shores);
   };
   context.save();
   context.fillStyle = look.sea;
   context.fillRect(0, 0, TILE_PX, TILE_PX);
   context.lineJoin = 'round';
+  context.lineCap = 'round';
   for (const { colour, widthM } of look.shallows) {
     edge(colour, Math.min(MARGIN_PX, widthM / metresPerPixel(tile)));
   }
@@ -103,18 +118,18 @@ function paintRings(context: SKRSContext2D, tile: Tile, rings: Pixels[][], look:
 }
 
 export function paintCoast(context: SKRSContext2D, tile: Tile, look: CoastLook): void {
-  if (tile.z < DETAIL_FROM_ZOOM) return paintRings(context, tile, coarse(), look);
+  if (tile.z < DETAIL_FROM_ZOOM) return paintOutline(context, tile, worldAround(tile), look);
   const [[left, top], [right, bottom]] = SOLENT_CORNERS.map((corner) => {
     const { x, y } = onTile(tile, inWorld(corner));
     return [x, y].map((px) => Math.round(clamp(px, 0, TILE_PX)));
   });
   const detailedShare = ((right - left) * (bottom - top)) / TILE_PX ** 2;
-  if (detailedShare < 1) paintRings(context, tile, fine(), look);
+  if (detailedShare < 1) paintOutline(context, tile, worldAround(tile), look);
   if (detailedShare === 0) return;
   context.save();
   context.beginPath();
   context.rect(left, top, right - left, bottom - top);
   context.clip();
-  paintRings(context, tile, solent(), look);
+  paintOutline(context, tile, solent, look);
   context.restore();
 }

@@ -28,8 +28,10 @@ export function createHeadlessDevice(clock: Clock): Device {
       templates: { base: '', seamarks: '', satellite: null },
       credits: { base: [], seamarks: [], satellite: [] },
       fetch: () => Promise.reject(new Error('A headless device has no network.')),
+      canShow: async () => false,
     },
     tileStore: createMemoryTileStore(),
+    readCoast: () => Promise.reject(new Error('A headless device draws no coast.')),
     sound: { playOnce: nothing, repeat: nothing, watchBlocked: watchNothing },
     notifications: {
       request: async () => {},

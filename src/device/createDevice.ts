@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Device } from '../lib/ports';
 import { createBackend } from './backend';
 import { createClock } from './clock';
+import { readCoast } from './coast';
 import { createFiles } from './files';
 import { gateway } from './gateway';
 import { locales } from './locales';
@@ -39,6 +40,7 @@ export function createDevice(): Device {
       headers: tileHeaders,
     }),
     tileStore: createTileStore('alidade-tiles'),
+    readCoast,
     sound: createSound(),
     notifications: createNotifications(),
   };

@@ -1,3 +1,4 @@
+import { isImage } from '../lib/charts/tile';
 import { SECOND_MS } from '../lib/measures';
 import type { TileSource } from '../lib/ports';
 
@@ -12,6 +13,8 @@ const OPENSTREETMAP_CREDIT = {
 
 /** A server that draws tiles on demand can take many seconds over the first. */
 const TIMEOUT_MS = 30 * SECOND_MS;
+/** A tile that takes longer leaves the chart bare meanwhile. */
+const SHOW_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** An empty setting counts as unset, as it does in a `.env` file with its values left blank. */
 type BuildSettings = {
@@ -44,6 +47,12 @@ export function createTiles({
         { text: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
       ],
     },
+    canShow: (url) =>
+      fetch(url, { headers, signal: AbortSignal.timeout(SHOW_TIMEOUT_MS) })
+        .then(
+          async (response) => response.ok && isImage(new Uint8Array(await response.arrayBuffer())),
+        )
+        .catch(() => false),
     async fetch(url, signal) {
       const response = await fetch(url, {
         headers,

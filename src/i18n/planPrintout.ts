@@ -196,6 +196,7 @@ export function planPrintout(
     ),
     notes: [
       `${t('plan.noStreams')} ${t('paper.plan.legend')}`,
+      t('paper.plan.coast'),
       t('paper.plan.disclaimer'),
       ...sourceNotes(plan, nowMs, wording),
       t('paper.made', { moment: moment(nowMs, wording) }),

@@ -146,6 +146,8 @@ export type TileSource = {
   credits: Record<TileLayer, Credit[]>;
   /** Follows no redirect. Rejects if no whole answer comes in time. */
   fetch(url: string, signal: AbortSignal): Promise<TileAnswer>;
+  /** Whether a map would soon get a picture from there, from a cache too. */
+  canShow(url: string): Promise<boolean>;
 };
 
 /** Tiles on the device, under keys such as `base/8/127/85`. */
@@ -192,6 +194,8 @@ export type Device = {
   backend: Backend;
   tiles: TileSource;
   tileStore: TileStore;
+  /** The bytes of `assets/coast.zip`. */
+  readCoast(): Promise<Uint8Array>;
   sound: Sound;
   notifications: Notifications;
 };

@@ -30,6 +30,9 @@ type SketchMark = SketchPoint & {
 };
 
 export type PrintedSketch = {
+  /** Rings, of which one inside another is water. */
+  land: SketchPoint[][];
+  shores: SketchPoint[][];
   line: SketchPoint[];
   marks: SketchMark[];
   scale: { text: string; lengthMm: number };

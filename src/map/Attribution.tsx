@@ -5,6 +5,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useChartSources } from '../hooks/useChartSources';
 import { useWording } from '../hooks/useWording';
 import { distinctCredits } from '../lib/charts/sources';
+import { COAST_CREDIT } from '../lib/coast/credit';
 import { type ChartColors, fonts, iconSize, space } from '../theme';
 import { Card, Icon, Row, Sheet, Text, Touchable } from '../ui';
 import type { Raster } from './rasters';
@@ -20,9 +21,10 @@ export function Attribution({ rasters, ink }: Props): ReactNode {
   const sources = useChartSources();
   const { t } = useWording();
   const [open, setOpen] = useState(false);
-  const credits = distinctCredits(
-    rasters.flatMap((raster) => raster.credits ?? sources.credits[raster.name]),
-  );
+  const credits = distinctCredits([
+    ...rasters.flatMap((raster) => raster.credits ?? sources.credits[raster.name]),
+    COAST_CREDIT,
+  ]);
   const names = [t('chart.unofficial'), ...credits.map(({ text }) => text)];
   const ground = { backgroundColor: `${ink.halo}${GROUND_ALPHA}` };
   const lettering = { color: ink.label };

@@ -15,9 +15,10 @@ import { type CameraState, type ChartCamera, createCamera } from './camera';
 import { Canvas } from './canvas/Canvas';
 import { hitAt } from './hit';
 import type { Size, Viewpoint } from './mercator';
+import { OutlineNotice } from './OutlineNotice';
 import type { Hit, Overlay } from './overlay';
-import { OUTLINE_MAX_ZOOM, worldOverlay } from './overlays/world';
 import { ScaleBar } from './ScaleBar';
+import { useCoastOverlay } from './useCoastOverlay';
 import { useCropped } from './useCropped';
 import { type Draggable, useDrag } from './useDrag';
 import { useHarbourOverlay } from './useHarbourOverlay';
@@ -70,7 +71,7 @@ export function ChartView(props: Props): ReactNode {
   const ink = rasters[0].name === 'satellite' && !chosen.night ? satelliteChart : theme.chart;
   const [failed, setFailed] = useState(false);
   const ready = useStore(camera.state, ({ size }) => size !== null) && seen;
-  const farOut = useStore(camera.state, (now) => now.viewpoint.zoom < OUTLINE_MAX_ZOOM + 1);
+  const coast = useCoastOverlay(camera, ready && !failed);
   const dragging = useDrag(camera, props.draggable);
   const harbours = useHarbourOverlay(camera, withHarbours && ready);
   const overlays = withHarbours ? [harbours, ...props.overlays] : props.overlays;
@@ -91,8 +92,7 @@ export function ChartView(props: Props): ReactNode {
     return camera.state.subscribe(report);
   }, [camera, onRest]);
 
-  const drawn = [...useCropped(camera, overlays)];
-  if (ready && farOut) drawn.push(worldOverlay());
+  const drawn = [coast, ...useCropped(camera, overlays)];
   if (dragging) drawn.push(dragging.overlay);
 
   const pressAt = (position: LatLon): ChartPress => ({
@@ -128,6 +128,7 @@ export function ChartView(props: Props): ReactNode {
         </View>
         <View style={[styles.furniture, insets, Boolean(props.footer) && styles.onFooter]}>
           <View style={styles.controls}>{props.children}</View>
+          {ready && !failed && <OutlineNotice camera={camera} rasters={rasters} ink={ink} />}
           {!failed && (
             <View style={styles.foot}>
               <ScaleBar camera={camera} ink={ink} />

@@ -14,7 +14,7 @@ const ICON_SCALE = 0.5;
 const ICON_MARGIN_PX = 15;
 
 /** Each of these layers draws the features whose `look` property is one of its `looks`. */
-function wearing(looks: string[]): FilterSpecification {
+export function wearing(looks: string[]): FilterSpecification {
   return ['match', ['get', 'look'], looks, true, false];
 }
 

@@ -8,7 +8,6 @@ import type { ChartColors } from '../theme';
 import { textStyles } from '../theme/typography';
 import { pointFeature } from './features';
 import { type Level, LEVELS, type Overlay, type OverlayLayer, type VectorLayer } from './overlay';
-import { OUTLINE_MAX_ZOOM } from './overlays/world';
 import type { Raster } from './rasters';
 
 /** All that a renderer draws. */
@@ -32,7 +31,7 @@ export const EMPTY_STYLE = {
   ),
 };
 
-/** Sea under the world outline, and grey wherever a tile is missing closer in. */
+/** Grey and not blue, since the built-in coast does not vouch for its water. */
 export function backgroundLayer(
   ink: ChartColors,
 ): BackgroundLayerSpecification & { beforeId: Level } {
@@ -40,7 +39,7 @@ export function backgroundLayer(
     id: 'blank',
     type: 'background',
     beforeId: 'background',
-    paint: { 'background-color': ['step', ['zoom'], ink.sea, OUTLINE_MAX_ZOOM, ink.missingTile] },
+    paint: { 'background-color': ink.missingTile },
   };
 }
 

@@ -2,10 +2,13 @@ import type { LatLon } from '../../contract/records';
 import type { Wording } from '../i18n/wording';
 import type { Plan } from '../lib/plan/plan';
 import { SKETCH_MM, type PrintedSketch, type SketchPoint } from '../lib/printout';
+import type { Coast } from '../services/coast';
 import { lineFeature } from './features';
 import { fitViewpoint } from './fit';
-import { fromLngLat, offsetOf } from './mercator';
+import { fromLngLat, offsetOf, type Pixels } from './mercator';
 import { scaleFor } from './scale';
+import { coastInFrame } from './sketchCoast';
+import { coastArea } from './viewArea';
 
 const PX_PER_MM = 4;
 const SIZE = { width: SKETCH_MM.width * PX_PER_MM, height: SKETCH_MM.height * PX_PER_MM };
@@ -14,8 +17,16 @@ const PADDING = { top: 36, right: 56, bottom: 56, left: 40 };
 /** A longer route has names only at its ends and gates, and about this many numbers. */
 const MAX_NAMED = 12;
 
+function inMm({ x, y }: Pixels): SketchPoint {
+  return { x: (x + SIZE.width / 2) / PX_PER_MM, y: (y + SIZE.height / 2) / PX_PER_MM };
+}
+
 /** The route as the chart would draw it, with the waypoints numbered as in the plan's table. */
-export function sketchPlan({ boat, waypoints, rows }: Plan, { t, format }: Wording): PrintedSketch {
+export async function sketchPlan(
+  { boat, waypoints, rows }: Plan,
+  { t, format }: Wording,
+  coast: Coast,
+): Promise<PrintedSketch> {
   const stops = [...(boat ? [boat] : []), ...waypoints];
   const path = stops.flatMap((to, index) =>
     lineFeature(stops[index - 1] ?? to, to)
@@ -25,10 +36,9 @@ export function sketchPlan({ boat, waypoints, rows }: Plan, { t, format }: Wordi
   const viewpoint = fitViewpoint(path, SIZE, PADDING);
   const scale = scaleFor(viewpoint, format);
 
-  function onPaper(position: LatLon): SketchPoint {
-    const { x, y } = offsetOf(viewpoint, position);
-    return { x: (x + SIZE.width / 2) / PX_PER_MM, y: (y + SIZE.height / 2) / PX_PER_MM };
-  }
+  const onPaper = (position: LatLon): SketchPoint => inMm(offsetOf(viewpoint, position));
+  const frame = { viewpoint, size: SIZE };
+  const { land, shores } = coastInFrame(await coast.piecesIn(coastArea(frame)), frame);
 
   const numberEvery = Math.ceil(rows.length / MAX_NAMED);
   const marks = rows.map(({ waypoint, gate }, index) => {
@@ -41,6 +51,8 @@ export function sketchPlan({ boat, waypoints, rows }: Plan, { t, format }: Wordi
   if (boat)
     marks.push({ ...onPaper(boat), labels: [t('paper.plan.boat')], major: true, ringed: false });
   return {
+    land: land.map((ring) => ring.map(inMm)),
+    shores: shores.map((shore) => shore.map(inMm)),
     line: path.map(onPaper),
     marks,
     scale: { text: scale.text, lengthMm: scale.widthPx / PX_PER_MM },

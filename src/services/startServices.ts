@@ -6,6 +6,7 @@ import { startAlarmNotifications } from './alarmNotifications';
 import { createAlarms } from './alarms';
 import { createAnchor, type Anchor } from './anchor';
 import type { Base } from './base';
+import { createCoast, type Coast } from './coast';
 import { createDistressPositions, type DistressPositions } from './distressPositions';
 import { followDuties } from './duties';
 import { createGuards, guardedPosition, guardedPulse } from './faults';
@@ -69,6 +70,7 @@ export type Services = Pick<
     gpxExport: GpxExport;
     harbourMode: HarbourMode;
     harbours: Harbours;
+    coast: Coast;
     lookout: Lookout;
     sounder: Sounder;
     anchor: Anchor;
@@ -163,6 +165,7 @@ export async function startServices(device: Device): Promise<Services> {
     gpxExport: createGpxExport(base, wording),
     harbourMode,
     harbours: createHarbours(),
+    coast: createCoast(device),
     lookout,
     sounder,
     anchor,

@@ -70,10 +70,9 @@ const dayChart = {
   label: '#0f2438',
   halo: '#ffffff',
   missingTile: '#c9ced3',
-  /** The bundled world outline. */
-  sea: '#b9dbe6',
+  /** The built-in coast. Its water is `missingTile`. */
   land: '#f1ecdd',
-  shore: '#8aa3ab',
+  shore: '#5c6b75',
 };
 
 export type ChartColors = typeof dayChart;
@@ -89,9 +88,8 @@ const nightChart: ChartColors = {
   label: '#ab7c4e',
   halo: '#000000',
   missingTile: '#121212',
-  sea: '#040a0e',
-  land: '#18130d',
-  shore: '#38301f',
+  land: '#2e2416',
+  shore: '#80694a',
 };
 
 export type Theme = { palette: PaletteName; colors: Colors; chart: ChartColors };

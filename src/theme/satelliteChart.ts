@@ -13,4 +13,6 @@ export const satelliteChart: ChartColors = {
   label: '#ffffff',
   halo: '#0a1521',
   missingTile: '#4b5157',
+  land: '#2f3a2a',
+  shore: '#c2b897',
 };

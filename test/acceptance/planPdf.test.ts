@@ -1,4 +1,5 @@
 import { DEMO_VESSEL } from '../../dev/browser/demoData';
+import { coastFile } from '../../dev/headless/coast';
 import { nodePdf } from '../../dev/headless/pdf';
 import { SKETCH_MM } from '../../src/lib/printout';
 import { sketchPlan } from '../../src/map/sketch';
@@ -26,7 +27,9 @@ const northward = (count) =>
     lon: 10.25,
   }));
 
-function shown(app, waypoints, departure, more = {}) {
+const readCoast = async () => coastFile();
+
+async function shown(app, waypoints, departure, more = {}) {
   const plan = planOf({
     waypoints,
     departureMs: Date.parse(departure),
@@ -38,13 +41,14 @@ function shown(app, waypoints, departure, more = {}) {
     grids: [],
     ...more,
   });
-  return { name: 'Kiel – Ærø', plan, sketch: sketchPlan(plan, app.wording.state.getState()) };
+  const sketch = await sketchPlan(plan, app.wording.state.getState(), app.coast);
+  return { name: 'Kiel – Ærø', plan, sketch };
 }
 
 async function pagesOf(...passage) {
-  const app = await launch({ ...fakeDevice(), pdf: nodePdf });
+  const app = await launch({ ...fakeDevice(), pdf: nodePdf, readCoast });
   app.fuel.saveVessel(VESSEL);
-  return readPdf((await app.paper.plan(shown(app, ...passage))).content);
+  return readPdf((await app.paper.plan(await shown(app, ...passage))).content);
 }
 
 beforeAll(() => setZone(120, 60, '2027-10-31T01:00Z'));
@@ -62,6 +66,7 @@ test('check 12: an A4 PDF lists the ETA and the light phase of each waypoint', a
     /Mark 2 54°\s?3.+ 6\.0 NM 18:50 Twilight/,
     /Mark 3 54°\s?4.+ 6\.0 NM 19:50 Night/,
     /Fuel if motoring .*drops below 15\s?% before Mark 3/,
+    /rocks and small islands are missing.*© OpenStreetMap contributors, ODbL/,
     /No tide data is stored for this gate/,
     /ETAs do not allow for tidal streams.*The skipper remains responsible/,
   ]) {
@@ -111,7 +116,7 @@ test('the sketch crosses 180° the short way, north up and true to its scale', a
     [0, -179],
     [1, -179],
   ].map(([lat, lon]) => ({ name: 'Mark', lat, lon }));
-  const { line, marks, scale } = shown(await launch(), corners, '2027-10-09T12:00Z').sketch;
+  const { line, marks, scale } = (await shown(await launch(), corners, '2027-10-09T12:00Z')).sketch;
   const [west, east, north] = marks;
   const nmPerMm = parseFloat(scale.text) / scale.lengthMm;
 
@@ -120,4 +125,19 @@ test('the sketch crosses 180° the short way, north up and true to its scale', a
   expect(
     line.filter(({ x, y }) => x < 0 || y < 0 || x > SKETCH_MM.width || y > SKETCH_MM.height),
   ).toEqual([]);
+});
+
+test('the sketch has Taveuni on both sides of 180°, and nothing beyond its frame', async () => {
+  const corners = [179.8, -179.8].map((lon) => ({ name: 'Mark', lat: -16.85, lon }));
+  const app = await launch({ ...fakeDevice(), readCoast });
+  const { land, shores, marks } = (await shown(app, corners, '2027-10-09T12:00Z')).sketch;
+  const meridianMm = (marks[0].x + marks[1].x) / 2;
+  const near = land.flat().filter(({ x }) => Math.abs(x - meridianMm) < 10);
+
+  expect(near.some(({ x }) => x < meridianMm - 1)).toBe(true);
+  expect(near.some(({ x }) => x > meridianMm + 1)).toBe(true);
+  for (const { x, y } of [...land, ...shores].flat()) {
+    expect(Math.abs(x - SKETCH_MM.width / 2)).toBeLessThan(SKETCH_MM.width / 2 + 0.01);
+    expect(Math.abs(y - SKETCH_MM.height / 2)).toBeLessThan(SKETCH_MM.height / 2 + 0.01);
+  }
 });

@@ -118,17 +118,22 @@ test('one tap goes to night, with land and water dark and still apart', async ({
 test.describe('with no tiles', () => {
   test.use({ viewport: { width: 620, height: 900 } });
 
-  test('the chart is grey, and the world outline from afar', async ({ page, openExternal }) => {
+  test('the built-in coast shows on grey water, and says what it lacks', async ({
+    page,
+    openExternal,
+  }) => {
     await page.route('**/tiles/**', (route) =>
       route.fulfill({ body: 'Log in to the marina WiFi' }),
     );
     await openExternal();
     await expectColour(page).toBe(DAY.boat);
-    await expectColour(page, ASHORE).toBe(DAY.missingTile);
+    await expectColour(page, ASHORE).toBe(DAY.land);
+    await expectColour(page, AFLOAT).toBe(DAY.missingTile);
+    await expect(page.getByText('Outline only: rocks and small islands are missing')).toBeVisible();
     await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 6 });
     // Those spots on the page are now in Normandy and in the middle of the Channel.
     await expectColour(page, ASHORE).toBe(DAY.land);
-    await expectColour(page, { lat: 50.744, lon: -1.365 }).toBe(DAY.sea);
+    await expectColour(page, { lat: 50.744, lon: -1.365 }).toBe(DAY.missingTile);
   });
 });
 

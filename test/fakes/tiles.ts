@@ -27,6 +27,7 @@ export function fakeTileSource() {
     asked: [],
     respond: (url, _signal) =>
       /seamarks.*[13579]\.png/.test(url) ? answer(404) : answer(200, TILE),
+    canShow: async () => true,
     async fetch(url, signal) {
       source.asked.push(url);
       return source.respond(url, signal);

@@ -84,7 +84,7 @@ test('the map names the app to tile servers, and takes its font from the device'
     expect.stringMatching(/^Alidade\//),
   ]);
   expect(style['font-faces'].Inter_600SemiBold[0].url).toBe('file:///fonts/inter.ttf');
-  expect(hosts('data').map(({ props }) => props.id)).toEqual(['route', 'route-labels']);
+  expect(hosts('data').map(({ props }) => props.id)).toEqual(['coast', 'route', 'route-labels']);
 });
 
 test('a press gives its position and the waypoint under it', async () => {

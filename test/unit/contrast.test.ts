@@ -36,6 +36,11 @@ describe.each(Object.values(THEMES))('the $palette palette', ({ colors, chart })
     expect(contrast(chart[ink], chart.halo)).toBeGreaterThanOrEqual(4.5);
   });
 
+  test('the built-in shore is plain to see, and its land differs from its water', () => {
+    expect(contrast(chart.shore, chart.missingTile)).toBeGreaterThanOrEqual(3);
+    expect(contrast(chart.land, chart.missingTile)).toBeGreaterThanOrEqual(1.2);
+  });
+
   test.each(['route', 'boat'])('the %s stands out on the chart', (ink) => {
     expect(contrast(chart[ink], chart.halo)).toBeGreaterThanOrEqual(3);
     expect(contrast(chart[ink], chart.missingTile)).toBeGreaterThanOrEqual(3);

@@ -20,6 +20,9 @@ export const BLOCK_GAP_MM = 5;
 export const SKETCH = {
   ink: INK,
   frame: RULE,
+  land: '#efe9d8',
+  shore: '#9aa5ad',
+  shoreMm: 0.12,
   route: ACCENT,
   fontSize: 7.5,
   thinMm: 0.25,

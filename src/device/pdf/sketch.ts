@@ -32,16 +32,28 @@ function drawScale(
 export function drawSketch(doc: jsPDF, sketch: PrintedSketch, corner: SketchPoint): void {
   const { width, height } = SKETCH_MM;
   const onPage = ({ x, y }: SketchPoint): SketchPoint => ({ x: x + corner.x, y: y + corner.y });
+  function trace(path: SketchPoint[]): void {
+    const [start, ...rest] = path.map(onPage);
+    doc.moveTo(start.x, start.y);
+    for (const { x, y } of rest) doc.lineTo(x, y);
+  }
+
+  // One path for all the land, so that no viewer shows a seam where two pieces meet.
+  doc.setFillColor(SKETCH.land);
+  sketch.land.forEach(trace);
+  if (sketch.land.length > 0) doc.fillEvenOdd();
+  doc.setDrawColor(SKETCH.shore).setLineWidth(SKETCH.shoreMm).setLineJoin('round');
+  sketch.shores.forEach(trace);
+  if (sketch.shores.length > 0) doc.stroke();
+
   doc.setFont(FONT, 'normal').setFontSize(SKETCH.fontSize).setTextColor(SKETCH.ink);
   doc
     .setDrawColor(SKETCH.frame)
     .setLineWidth(SKETCH.thinMm)
     .rect(corner.x, corner.y, width, height);
 
-  const [start, ...rest] = sketch.line.map(onPage);
-  doc.setDrawColor(SKETCH.route).setLineWidth(SKETCH.routeMm).setLineJoin('round');
-  doc.moveTo(start.x, start.y);
-  for (const { x, y } of rest) doc.lineTo(x, y);
+  doc.setDrawColor(SKETCH.route).setLineWidth(SKETCH.routeMm);
+  trace(sketch.line);
   doc.stroke();
 
   doc.setDrawColor(SKETCH.ink).setFillColor(SKETCH.ink).setLineWidth(SKETCH.thinMm);

@@ -7,9 +7,9 @@ import { usePdfExport } from '../paper/usePdfExport';
 
 /** The action that prints the very plan that is shown, for a menu or a button. */
 export function usePlanExport(name: string, plan: Plan): MenuItem {
-  const { paper } = useServices();
+  const { paper, coast } = useServices();
   const wording = useWording();
-  return usePdfExport(wording.t('plan.export'), () =>
-    paper.plan({ name, plan, sketch: sketchPlan(plan, wording) }),
+  return usePdfExport(wording.t('plan.export'), async () =>
+    paper.plan({ name, plan, sketch: await sketchPlan(plan, wording, coast) }),
   );
 }

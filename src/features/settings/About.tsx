@@ -5,11 +5,12 @@ import { Linking } from 'react-native';
 import { useChartSources } from '../../hooks/useChartSources';
 import { useWording } from '../../hooks/useWording';
 import { UNKNOWN } from '../../i18n/numerals';
+import { COAST_CREDIT } from '../../lib/coast/credit';
 import { Card, Icon, Row, Text } from '../../ui';
 
 const CAUTIONS = ['charts', 'aid', 'skipper'] as const;
 const TILE_LAYERS = ['base', 'seamarks', 'satellite'] as const;
-const OUTLINE_CREDIT = { source: 'Natural Earth', url: 'https://www.naturalearthdata.com' };
+const OUTLINE_CREDIT = { source: `${COAST_CREDIT.text} (ODbL)`, url: COAST_CREDIT.url };
 const PORTS_CREDIT = {
   source: 'sea-ports, © 2016 marchah (MIT)',
   url: 'https://github.com/marchah/sea-ports',

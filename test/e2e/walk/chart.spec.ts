@@ -47,6 +47,17 @@ walk('chart', [
     shows: 'chart.cannotDraw',
   },
   {
+    name: 'outline only',
+    path,
+    steps: [
+      async ({ page }) => {
+        await page.route('**/tiles/**', (route) => route.fulfill({ body: 'No tiles here' }));
+        await page.reload();
+      },
+    ],
+    shows: 'chart.outlineOnly',
+  },
+  {
     name: 'target card',
     path,
     traffic: [DANGEROUS_SHIP],

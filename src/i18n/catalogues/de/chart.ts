@@ -7,6 +7,7 @@ export const chart: Translation<'chart'> = {
     'Diese Karte zeigt keine verlässlichen Tiefen und ersetzt keine amtlichen Seekarten. Die Verantwortung bleibt beim Skipper.',
   sources: 'Quellen',
   scale: 'Maßstab: %{distance}',
+  outlineOnly: 'Nur Umriss: Felsen und kleine Inseln fehlen',
   cannotDraw:
     'Die Karte braucht WebGL. Schalten Sie die Grafikbeschleunigung ein oder wechseln Sie den Browser. Instrumente und Alarme laufen weiter.',
   follow: 'Dem Schiff folgen',

@@ -14,6 +14,8 @@ export const paper: Translation<'paper'> = {
     boat: 'Aktuelle Position',
     liveAt: 'Live-Plan, ab der aktuellen Position',
     window: 'Tidenfenster',
+    coast:
+      'Die Küste in der Skizze ist nur ein Umriss: Felsen und kleine Inseln fehlen. Küste: © OpenStreetMap-Mitwirkende, ODbL.',
     legend:
       'Die Kurse sind rechtweisend und gelten für den Abschnitt zum jeweiligen Wegpunkt. Der Kraftstoff ist ab der Abfahrt aufsummiert. Ein Ring in der Skizze markiert eine gezeitenabhängige Passage.',
     tides:

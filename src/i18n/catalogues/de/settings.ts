@@ -158,7 +158,7 @@ export const settings: Translation<'settings'> = {
     title: 'Über Alidade',
     version: 'Alidade %{version}',
     summary: 'Version, Haftungshinweis und Quellen',
-    outline: 'Weltkarte',
+    outline: 'Mitgelieferte Küstenlinie',
     tideStations: 'Pegelstationen',
     translations: 'Übersetzungen',
     modelMade:

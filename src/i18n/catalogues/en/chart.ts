@@ -5,6 +5,7 @@ export const chart = {
     'This chart shows no reliable depths and does not replace official charts. The skipper remains responsible.',
   sources: 'Sources',
   scale: 'Scale: %{distance}',
+  outlineOnly: 'Outline only: rocks and small islands are missing',
   cannotDraw:
     'The chart needs WebGL. Switch on graphics acceleration or use another browser. Instruments and alarms still work.',
   follow: 'Follow the boat',

@@ -12,6 +12,8 @@ export const paper = {
     boat: 'Present position',
     liveAt: 'Live plan, from the present position',
     window: 'Passage window',
+    coast:
+      'The coast in the sketch is an outline only: rocks and small islands are missing. Coast: © OpenStreetMap contributors, ODbL.',
     legend:
       'Courses are true, for the leg to that waypoint. Fuel is the total since departure. A ring in the sketch is a tidal gate.',
     tides:

@@ -157,7 +157,7 @@ export const settings = {
     title: 'About Alidade',
     version: 'Alidade %{version}',
     summary: 'Version, disclaimer and sources',
-    outline: 'World outline',
+    outline: 'Built-in coastline',
     tideStations: 'Tide stations',
     translations: 'Translations',
     modelMade:

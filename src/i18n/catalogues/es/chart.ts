@@ -7,6 +7,7 @@ export const chart: Translation<'chart'> = {
     'Esta carta no muestra sondas fiables ni sustituye a las cartas oficiales. La responsabilidad sigue siendo del patrón.',
   sources: 'Fuentes',
   scale: 'Escala: %{distance}',
+  outlineOnly: 'Solo contorno: faltan rocas e islotes',
   cannotDraw:
     'La carta necesita WebGL. Activa la aceleración gráfica o usa otro navegador. Los instrumentos y las alarmas siguen funcionando.',
   follow: 'Seguir al barco',

@@ -14,6 +14,8 @@ export const paper: Translation<'paper'> = {
     boat: 'Posición actual',
     liveAt: 'Plan en tiempo real, desde la posición actual',
     window: 'Ventana de paso',
+    coast:
+      'La costa del croquis es solo un contorno: faltan rocas e islotes. Costa: © colaboradores de OpenStreetMap, ODbL.',
     legend:
       'Los rumbos son verdaderos y corresponden al tramo que llega a ese waypoint. El combustible es el total desde la salida. Un círculo en el croquis es un paso condicionado por la marea.',
     tides:

@@ -160,7 +160,7 @@ export const settings: Translation<'settings'> = {
     title: 'Acerca de Alidade',
     version: 'Alidade %{version}',
     summary: 'Versión, advertencia y fuentes',
-    outline: 'Mapa del mundo',
+    outline: 'Línea de costa integrada',
     tideStations: 'Estaciones de mareas',
     translations: 'Traducciones',
     modelMade:

@@ -7,6 +7,7 @@ export const chart: Translation<'chart'> = {
     'Cette carte ne donne pas de profondeurs fiables et ne remplace pas les cartes officielles. Le chef de bord reste responsable.',
   sources: 'Sources de la carte',
   scale: 'Échelle : %{distance}',
+  outlineOnly: 'Contour seul\u00a0: roches et îlots absents',
   cannotDraw:
     'La carte a besoin de WebGL. Activez l’accélération graphique ou changez de navigateur. Les instruments et les alarmes fonctionnent toujours.',
   follow: 'Suivre le bateau',

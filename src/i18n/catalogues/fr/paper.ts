@@ -14,6 +14,8 @@ export const paper: Translation<'paper'> = {
     boat: 'Position actuelle',
     liveAt: 'Plan en direct, depuis la position actuelle',
     window: 'Créneau de passage',
+    coast:
+      'La côte du croquis n’est qu’un contour\u00a0: roches et îlots sont absents. Côte\u00a0: © les contributeurs d’OpenStreetMap, ODbL.',
     legend:
       'La route indiquée est la route vraie du segment menant au waypoint. Le carburant est cumulé depuis le départ. Sur le croquis, un cercle signale un passage soumis à la marée.',
     tides:

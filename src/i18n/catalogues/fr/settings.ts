@@ -162,7 +162,7 @@ export const settings: Translation<'settings'> = {
     title: 'À propos d’Alidade',
     version: 'Alidade %{version}',
     summary: 'Version, avertissement et sources',
-    outline: 'Carte du monde',
+    outline: 'Trait de côte intégré',
     tideStations: 'Stations de marée',
     translations: 'Traductions',
     modelMade:

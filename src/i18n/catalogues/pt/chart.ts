@@ -7,6 +7,7 @@ export const chart: Translation<'chart'> = {
     'Esta carta não mostra profundidades fiáveis nem substitui as cartas oficiais. A responsabilidade continua a ser do comandante.',
   sources: 'Fontes',
   scale: 'Escala: %{distance}',
+  outlineOnly: 'Só o contorno: faltam rochas e ilhotas',
   cannotDraw:
     'A carta precisa de WebGL. Ative a aceleração gráfica ou use outro navegador. Os instrumentos e os alarmes continuam a funcionar.',
   follow: 'Seguir a embarcação',

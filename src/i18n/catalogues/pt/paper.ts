@@ -14,6 +14,8 @@ export const paper: Translation<'paper'> = {
     boat: 'Posição atual',
     liveAt: 'Plano em tempo real, desde a posição atual',
     window: 'Janela de passagem',
+    coast:
+      'A costa do esboço é só um contorno: faltam rochas e ilhotas. Costa: © colaboradores do OpenStreetMap, ODbL.',
     legend:
       'Os rumos são verdadeiros e referem-se à pernada até esse waypoint. O combustível é o total desde a largada. Um círculo no esboço é uma passagem condicionada pela maré.',
     tides:

@@ -159,7 +159,7 @@ export const settings: Translation<'settings'> = {
     title: 'Acerca do Alidade',
     version: 'Alidade %{version}',
     summary: 'Versão, advertência e fontes',
-    outline: 'Mapa-múndi',
+    outline: 'Linha de costa integrada',
     tideStations: 'Estações de maré',
     translations: 'Traduções',
     modelMade:

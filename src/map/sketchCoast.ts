@@ -1,0 +1,45 @@
+import { bboxClip } from '@turf/bbox-clip';
+import type { BBox, MultiLineString, MultiPolygon, Position } from 'geojson';
+
+import { type CoastPiece, landPolygons, shoreLines } from '../lib/coast/piece';
+import { mercatorY } from '../lib/geo/mercator';
+import type { Frame } from './crop';
+import { type Pixels, positionAt, worldPx } from './mercator';
+
+/** The rings of the land and the lines of its shore within a view, from the view's middle. */
+export function coastInFrame(
+  pieces: CoastPiece[],
+  { viewpoint, size }: Frame,
+): { land: Pixels[][]; shores: Pixels[][] } {
+  const { centre, zoom } = viewpoint;
+  const [north, south] = [-1, 1].map(
+    (side) => positionAt(viewpoint, { x: 0, y: (side * size.height) / 2 }).lat,
+  );
+  const halfDeg = (180 * size.width) / worldPx(zoom);
+
+  function cut(geometry: MultiPolygon | MultiLineString): Pixels[][] {
+    // Across 180°, the same view lies a whole turn to the east or west.
+    const middles = [-360, 0, 360].map((turn) => centre.lon + turn);
+    return middles
+      .filter((middle) => Math.abs(middle) - halfDeg < 180)
+      .flatMap((middle) => {
+        const box: BBox = [middle - halfDeg, south, middle + halfDeg, north];
+        return pathsOf(bboxClip(geometry, box).geometry).map((path) =>
+          path.map(([lon, lat]) => ({
+            x: ((lon - middle) / 360) * worldPx(zoom),
+            y: (mercatorY(lat) - mercatorY(centre.lat)) * worldPx(zoom),
+          })),
+        );
+      });
+  }
+
+  return {
+    land: cut({ type: 'MultiPolygon', coordinates: pieces.flatMap(landPolygons) }),
+    shores: cut({ type: 'MultiLineString', coordinates: pieces.flatMap(shoreLines) }),
+  };
+}
+
+function pathsOf(geometry: ReturnType<typeof bboxClip>['geometry']): Position[][] {
+  if (geometry.type === 'LineString') return [geometry.coordinates];
+  return geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : geometry.coordinates;
+}

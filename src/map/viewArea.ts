@@ -1,0 +1,29 @@
+import { type Area, COAST_MAX_ZOOM } from '../lib/coast/archive';
+import { mercatorY } from '../lib/geo/mercator';
+import { clamp } from '../lib/measures';
+import type { Frame } from './crop';
+import { worldPx } from './mercator';
+
+/** Around a chart's view, so that a pan finds the land already there. */
+export const COAST_MARGIN_PX = 128;
+
+/** The tiles of zoom `z` that a view touches, with a margin around it. */
+export function areaInView({ viewpoint, size }: Frame, z: number, marginPx = 0): Area {
+  const { centre, zoom } = viewpoint;
+  const tileAt = (share: number, offsetPx: number): number =>
+    Math.floor((share + offsetPx / worldPx(zoom)) * 2 ** z);
+  const [x, y] = [centre.lon / 360 + 0.5, mercatorY(centre.lat)];
+  const [acrossPx, downPx] = [size.width / 2 + marginPx, size.height / 2 + marginPx];
+  return {
+    z,
+    left: tileAt(x, -acrossPx),
+    right: tileAt(x, acrossPx),
+    top: Math.max(tileAt(y, -downPx), 0),
+    bottom: Math.min(tileAt(y, downPx), 2 ** z - 1),
+  };
+}
+
+/** The part of the built-in coast that a view needs. */
+export function coastArea(frame: Frame, marginPx = 0): Area {
+  return areaInView(frame, clamp(Math.floor(frame.viewpoint.zoom), 0, COAST_MAX_ZOOM), marginPx);
+}
