@@ -1,5 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 
+import { THEMES } from '../../src/theme/palettes';
 import { expect } from './fixtures';
 import { field, tap } from './fixtures/controls';
 import { coloursOf } from './fixtures/pixels';
@@ -79,7 +80,19 @@ test('with default settings, one press stores a chart that shows offline after a
   stop();
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
   await page.goto(origin);
-  await expect.poll(() => coloursOf(locate(page, '#chart'))).toContain(BUOY_COLOUR);
+  await expect
+    .poll(() => coloursOf(locate(page, '#chart')))
+    .toEqual(expect.arrayContaining([BUOY_COLOUR, THEMES.day.chart.land]));
+  await expect(locate(page, '#chart-outline-only')).toBeVisible();
+
+  await test.step('the way back needs no pack of its own', async () => {
+    await page.goto(`${origin}/voyage/routes`);
+    await tap(page, 'More actions for Route 1');
+    await tap(page, 'Reverse route');
+    await page.getByTestId('route-row').filter({ hasText: 'reversed' }).click();
+    await tap(page, 'Store charts');
+    await expect(page.getByTestId('pack-standing')).toHaveText('Seamarks ready offline');
+  });
 
   // The browser logs each request that fails.
   await page.close();
