@@ -8,6 +8,7 @@ test('the production build starts offline on any address', async ({
   page,
   context,
   production,
+  problems,
 }) => {
   const { origin, publishUpdate, stop } = production;
   await page.goto(origin);
@@ -42,10 +43,20 @@ test('the production build starts offline on any address', async ({
   });
 
   await test.step('the server’s own paths are never answered from the cache', async () => {
-    for (const api of ['/health', '/tides?lat=50&lon=-1', '/wind', '/grib', '/sync/records']) {
+    for (const api of [
+      '/health',
+      '/charts',
+      '/tides?lat=50&lon=-1',
+      '/wind',
+      '/grib',
+      '/sync/records',
+    ]) {
       const tab = await context.newPage();
       await expect(tab.goto(origin + api)).rejects.toThrow('ERR_CONNECTION_REFUSED');
       await tab.close();
     }
   });
+
+  // The browser logs each failed request for the list of charts.
+  problems.splice(0, Infinity, ...problems.filter((text) => !text.endsWith(`(${origin}/charts)`)));
 });
