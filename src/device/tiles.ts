@@ -1,4 +1,4 @@
-import { isImage } from '../lib/charts/tile';
+import { imageType } from '../../contract/images';
 import { SECOND_MS } from '../lib/measures';
 import type { TileSource } from '../lib/ports';
 
@@ -50,7 +50,8 @@ export function createTiles({
     canShow: (url) =>
       fetch(url, { headers, signal: AbortSignal.timeout(SHOW_TIMEOUT_MS) })
         .then(
-          async (response) => response.ok && isImage(new Uint8Array(await response.arrayBuffer())),
+          async (response) =>
+            response.ok && imageType(new Uint8Array(await response.arrayBuffer())) !== null,
         )
         .catch(() => false),
     async fetch(url, signal) {

@@ -1,6 +1,7 @@
+import { imageType } from '../../contract/images';
 import { hostOf, tileUrl } from '../lib/charts/address';
 import type { PackFailure } from '../lib/charts/pack';
-import { isImage, type Tile } from '../lib/charts/tile';
+import type { Tile } from '../lib/charts/tile';
 import { MINUTE_MS, SECOND_MS } from '../lib/measures';
 import type { TileAnswer } from '../lib/ports';
 import type { Base } from './base';
@@ -24,7 +25,8 @@ function judge({ set }: Tile, answer: TileAnswer | null): Outcome {
   const nothing = status === 404 || status === 204 || (status === 200 && bytes.length === 0);
   if (nothing) return set === 'base' ? 'missing' : new Uint8Array();
   if (status !== 200) return 'refused';
-  return isImage(bytes) ? bytes : 'notATile';
+  // A marina's login page comes with status 200 under any address.
+  return imageType(bytes) ? bytes : 'notATile';
 }
 
 /** Retry-After holds either seconds or a date. */

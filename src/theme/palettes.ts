@@ -78,7 +78,7 @@ const dayChart = {
 export type ChartColors = typeof dayChart;
 
 const nightChart: ChartColors = {
-  route: '#a3488f',
+  route: '#b456a0',
   track: '#9c6a35',
   ais: '#3f8a78',
   boat: '#d9a066',

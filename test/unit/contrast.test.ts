@@ -81,6 +81,11 @@ describe('tiles at night', () => {
     expect(contrast(seen(layer, ink), seen('base', ground))).toBeGreaterThanOrEqual(3);
   });
 
+  test.each(['route', 'track', 'ais', 'boat', 'danger', 'stale'])(
+    'what is drawn as %s stands out on their water',
+    (ink) => expect(contrast(THEMES.night.chart[ink], seen('base', WATER))).toBeGreaterThan(3),
+  );
+
   test('land and water are dark, and still apart', () => {
     const [land, water] = [LAND, WATER].map((ground) => seen('base', ground));
     expect(contrast(water, '#000000')).toBeLessThan(1.6);

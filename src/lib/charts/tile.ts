@@ -25,15 +25,3 @@ export const tileKey = ({ set, z, x, y }: Tile): string => `${set}/${z}/${x}/${y
 export function layersAt(zoom: number, layers: readonly PackLayer[]): PackLayer[] {
   return layers.filter((layer) => layer === 'base' || zoom >= SEAMARKS_MIN_ZOOM);
 }
-
-/** Enough for a signature, and for a closing mark with some padding after it. */
-const END_BYTES = 32;
-
-/** Judged by its bytes, since a marina's login page comes with status 200 under any address. */
-export function isImage(bytes: Uint8Array): boolean {
-  const head = String.fromCharCode(...bytes.subarray(0, END_BYTES));
-  const tail = String.fromCharCode(...bytes.subarray(-END_BYTES));
-  if (head.startsWith('\x89PNG')) return tail.includes('IEND');
-  if (head.startsWith('\xff\xd8\xff')) return tail.includes('\xff\xd9');
-  return head.startsWith('RIFF') && head.includes('WEBP');
-}
