@@ -14,16 +14,36 @@ const LAYERS = [
   'src/hooks',
   'src/theme',
   'src/services',
+  'src/presenters',
   'src/i18n',
   'src/store',
   'src/lib',
   'contract',
 ];
+const FEATURES = [
+  'frame',
+  'cockpit',
+  'settings',
+  'logbook',
+  'safety',
+  'ais',
+  'plan',
+  'routes',
+  'weather',
+  'places',
+  'chart',
+  'vessel',
+  'files',
+].map((subject) => `src/features/${subject}`);
 const VIEWS = LAYERS.slice(0, LAYERS.indexOf('src/services'));
 const LOGIC = LAYERS.slice(VIEWS.length);
 
+const oneWay = (folders) =>
+  folders.slice(1).map((target, index) => ({ target, from: folders.slice(0, index + 1) }));
+
 const zones = [
-  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
+  ...oneWay(LAYERS),
+  ...oneWay(FEATURES),
   { target: LAYERS, from: ['src/device', 'server'] },
   { target: 'src/device', from: [...VIEWS, 'src/services', 'src/store'] },
   { target: 'server', from: 'src' },

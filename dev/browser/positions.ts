@@ -6,7 +6,7 @@ const DEVICE_ACCURACY_M = 8;
 /** A device that may use its GPS, and never gets a fix from it. */
 export const noPosition: PositionSource = {
   request: () => Promise.resolve(),
-  watch({ onAccess }) {
+  subscribe({ onAccess }) {
     onAccess('granted');
     return () => {};
   },
@@ -22,7 +22,7 @@ export function deviceReading({ lat, lon, sogKn, cogDeg }: Omit<Reading, 'accura
 export function simulatedPosition(simulator: Link['simulator']): PositionSource {
   return {
     ...noPosition,
-    watch({ onAccess, onReading }) {
+    subscribe({ onAccess, onReading }) {
       onAccess('granted');
       return simulator.subscribe(({ status: { yacht } }) => {
         if (yacht && !yacht.gpsLost) onReading(deviceReading(yacht), 0);

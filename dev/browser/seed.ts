@@ -3,8 +3,8 @@ import { type Services, startServices } from '../../src/services/startServices';
 import { LOOPBACK } from '../addresses';
 import { createHandFedPosition } from '../headless/position';
 import { signOnDemoCrew } from './demoCrew';
-import { dropDemoMarks } from './demoMarks';
 import { DEMO_FOLDERS, DEMO_LEVEL_L, DEMO_ROUTES, DEMO_VESSEL } from './demoData';
+import { dropDemoMarks } from './demoMarks';
 import { sailPastTrip } from './pastTrip';
 
 /** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
@@ -13,7 +13,7 @@ const MARKER_PATH = 'scenario-port';
 /** `start` is where the boat sets out, if that is known beforehand. */
 type Opening = { port: number; firstRunDone: boolean; start: Reading | null };
 
-function fitOut({ fuel, folders, routes, helm, newId }: Services): void {
+function fitOut({ ownVessel, fuel, folders, routes, helm, newId }: Services): void {
   const folderIds = new Map<string | undefined, string>(
     DEMO_FOLDERS.map((name) => [name, folders.save({ name }).id]),
   );
@@ -25,7 +25,8 @@ function fitOut({ fuel, folders, routes, helm, newId }: Services): void {
     }),
   );
   helm.activate(demoRoute);
-  fuel.saveVessel(DEMO_VESSEL, DEMO_LEVEL_L);
+  ownVessel.save(DEMO_VESSEL);
+  fuel.setFirstLevel(DEMO_LEVEL_L);
   fuel.setEngine(true);
 }
 

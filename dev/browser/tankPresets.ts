@@ -11,9 +11,9 @@ const FALL_STEP_MS = 1000;
 const USED_L = 50;
 const PENDING_KEY = 'alidade-dev-fuel-used';
 
-function fitTank({ fuel }: Services): void {
-  const vessel = fuel.state.getState().vessel ?? DEMO_VESSEL;
-  fuel.saveVessel({ ...vessel, fuel: { ...(vessel.fuel ?? DEMO_VESSEL.fuel), tankL: TANK_L } });
+function fitTank({ ownVessel }: Services): void {
+  const vessel = ownVessel.state.getState().vessel ?? DEMO_VESSEL;
+  ownVessel.save({ ...vessel, fuel: { ...(vessel.fuel ?? DEMO_VESSEL.fuel), tankL: TANK_L } });
 }
 
 export async function runTankLow(services: Services): Promise<void> {

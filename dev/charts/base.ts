@@ -17,9 +17,9 @@ const LOOK: CoastLook = {
   },
 };
 
-type Place = [name: string, lat: number, lon: number, fromZoom: number];
+type PlaceName = [name: string, lat: number, lon: number, fromZoom: number];
 
-const ASHORE: Place[] = [
+const ASHORE: PlaceName[] = [
   ['Southampton', 50.925, -1.4, 8],
   ['Portsmouth', 50.81, -1.07, 9],
   ['Bournemouth', 50.745, -1.87, 9],
@@ -52,7 +52,7 @@ const ASHORE: Place[] = [
   ['Calbourne', 50.678, -1.4, 12],
 ];
 
-const AFLOAT: Place[] = [
+const AFLOAT: PlaceName[] = [
   ['English Channel', 50.2, -1.4, 7],
   ['The Solent', 50.739, -1.478, 11],
   ['Christchurch Bay', 50.705, -1.68, 11],
@@ -63,7 +63,7 @@ const AFLOAT: Place[] = [
 ];
 
 export const paintBase: Painter = (context, tile) => {
-  function letter(places: Place[], colour: string, spacing: string): void {
+  function letter(places: PlaceName[], colour: string, spacing: string): void {
     context.fillStyle = colour;
     context.letterSpacing = spacing;
     for (const [name, lat, lon, fromZoom] of places) {

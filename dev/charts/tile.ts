@@ -1,9 +1,9 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
+import { latitudeAt, mercatorY } from '../../contract/mercator';
 import type { LatLon } from '../../contract/records';
-import { latitudeAt, mercatorY } from '../../src/lib/geo/mercator';
 import { METRES_PER_NM } from '../../src/lib/measures';
-import { nmPerPixel, type Pixels } from '../../src/map/mercator';
+import { groundScaleNm, type Pixels } from '../../src/map/mercator';
 
 export const TILE_PX = 256;
 export const FONT = 'Chart';
@@ -23,5 +23,5 @@ export function onTile({ z, x, y }: Tile, point: Pixels): Pixels {
 export function metresPerPixel({ z, y }: Tile): number {
   const centre = { lat: latitudeAt((y + 0.5) / 2 ** z), lon: 0 };
   // MapLibre counts zoom in tiles of twice this size.
-  return nmPerPixel({ centre, zoom: z - 1 }) * METRES_PER_NM;
+  return groundScaleNm({ centre, zoom: z - 1 }) * METRES_PER_NM;
 }

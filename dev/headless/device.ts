@@ -15,7 +15,7 @@ export function createHeadlessDevice(clock: Clock): Device {
   return {
     clock,
     newId: randomUUID,
-    locales: { preferred: () => ['en-GB'], watch: watchNothing },
+    locales: { preferred: () => ['en-GB'], subscribe: watchNothing },
     position: createHandFedPosition(),
     gateway: null,
     files: createMemoryFiles(),
@@ -32,10 +32,10 @@ export function createHeadlessDevice(clock: Clock): Device {
     },
     tileStore: createMemoryTileStore(),
     readCoast: () => Promise.reject(new Error('A headless device draws no coast.')),
-    sound: { playOnce: nothing, repeat: nothing, watchBlocked: watchNothing },
+    sound: { playOnce: nothing, repeat: nothing, onBlocked: watchNothing },
     notifications: {
       request: async () => {},
-      watchAccess: watchNothing,
+      onAccess: watchNothing,
       nameChannels: nothing,
       show: nothing,
       warnAfter: nothing,

@@ -8,7 +8,7 @@ export function createHandFedPosition(): HandFedPosition {
   const readings = createSignal<Reading>();
   return {
     request: async () => {},
-    watch: ({ onReading }) => readings.listen((reading) => onReading(reading, 0)),
+    subscribe: ({ onReading }) => readings.listen((reading) => onReading(reading, 0)),
     openSettings: null,
     background: null,
     deliver: readings.emit,

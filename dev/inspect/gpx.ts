@@ -1,8 +1,8 @@
 import { openAsBlob } from 'node:fs';
 import { access } from 'node:fs/promises';
 
-import { problemTexts, refusalText } from '../../src/i18n/gpxText';
 import { isoTime } from '../../src/lib/measures';
+import { problemTexts, refusalText } from '../../src/presenters/gpxText';
 import { startHeadless } from '../headless/start';
 
 /** Prints what importing a file would add. What it could not add goes to standard error. */

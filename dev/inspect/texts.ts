@@ -1,8 +1,8 @@
 import { CATALOGUES } from '../../src/i18n/catalogues';
-import { momentText } from '../../src/i18n/planText';
 import { createWording, type Wording } from '../../src/i18n/wording';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/measures';
 import { DEFAULT_SETTINGS, LANGUAGES, type Language } from '../../src/lib/settings';
+import { momentText } from '../../src/presenters/planText';
 
 type Text = { key: string; form?: string; text: string };
 type Values = Record<string, string | number>;

@@ -6,7 +6,7 @@ import type { Locales } from '../lib/ports';
 export const locales: Locales = {
   preferred: () => getLocales().map(({ languageTag }) => languageTag),
   // The language is changed in the system's settings, so it shows when the app comes back.
-  watch(onChange) {
+  subscribe(onChange) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') onChange();
     });

@@ -2,7 +2,7 @@ import type { Locales } from '../lib/ports';
 
 export const locales: Locales = {
   preferred: () => [...navigator.languages],
-  watch(onChange) {
+  subscribe(onChange) {
     window.addEventListener('languagechange', onChange);
     return () => window.removeEventListener('languagechange', onChange);
   },

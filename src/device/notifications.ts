@@ -84,7 +84,7 @@ export function createNotifications(): Notifications {
       await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       reportAccess();
     },
-    watchAccess(listener) {
+    onAccess(listener) {
       const stop = access.listen(listener);
       const appState = AppState.addEventListener('change', (state) => {
         if (state === 'active') reportAccess();

@@ -12,7 +12,7 @@ export function createNotifications(): Notifications {
     async request() {
       if (permission() === 'default') await Notification.requestPermission();
     },
-    watchAccess(listener) {
+    onAccess(listener) {
       function report(): void {
         const answer = permission();
         listener(answer === 'default' ? 'unasked' : answer);

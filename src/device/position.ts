@@ -7,7 +7,7 @@ import type { Access, BackgroundLimit, PositionSource } from '../lib/ports';
 import { createLocationTask, EVERY_FIX, type LocationTask } from './locationTask';
 import { doubtZeros, toReading } from './reading';
 
-type Watcher = Parameters<PositionSource['watch']>[0];
+type Subscriber = Parameters<PositionSource['subscribe']>[0];
 
 /** No event tells of Android's quick-settings switch, and a failed stream must be reopened. */
 const RECHECK_MS = 5 * SECOND_MS;
@@ -38,7 +38,7 @@ async function openSettings(): Promise<void> {
 
 /** Keeps one stream of fixes open for as long as the system allows it, and the task beside it. */
 function follow(
-  watcher: Watcher,
+  subscriber: Subscriber,
   task: LocationTask,
   onLimit: (limit: BackgroundLimit | null) => void,
 ): { recheck(): Promise<void>; stop(): void } {
@@ -59,7 +59,7 @@ function follow(
     const given = toReading(coords);
     const reading = Platform.OS === 'android' ? doubtZeros(given, cogDeg) : given;
     cogDeg = reading.cogDeg;
-    watcher.onReading(reading, Math.max(0, Date.now() - timestamp));
+    subscriber.onReading(reading, Math.max(0, Date.now() - timestamp));
   }
 
   function onFailure(): void {
@@ -70,7 +70,7 @@ function follow(
     const previous = access;
     const permission = await Location.getForegroundPermissionsAsync();
     access = await accessOf(permission);
-    if (!stopped && access !== previous) watcher.onAccess(access);
+    if (!stopped && access !== previous) subscriber.onAccess(access);
 
     const wanted = !stopped && access === 'granted';
     const refused = await task.settle(wanted);
@@ -118,8 +118,8 @@ export function createPosition(): PositionSource {
       await Location.requestForegroundPermissionsAsync();
       await recheckAll();
     },
-    watch(watcher) {
-      const { recheck, stop } = follow(watcher, task, limit.setState);
+    subscribe(subscriber) {
+      const { recheck, stop } = follow(subscriber, task, limit.setState);
       rechecks.add(recheck);
       return () => {
         rechecks.delete(recheck);
@@ -128,11 +128,11 @@ export function createPosition(): PositionSource {
     },
     openSettings,
     background: {
-      keepWatch(text) {
+      keepRunning(text) {
         task.want(text);
         void recheckAll();
       },
-      watchLimit(listener) {
+      onLimit(listener) {
         listener(limit.getState());
         return limit.subscribe((current) => listener(current));
       },

@@ -71,14 +71,14 @@ export function createPosition(): PositionSource {
   return {
     // A grant for one visit does not show in every browser's permission state.
     request: async () => access.setState(await askForAccess()),
-    watch(watcher) {
+    subscribe(subscriber) {
       let stopReadings: Stop | null = null;
 
       function onAccess(current: Access | null): void {
         if (current === null) return;
-        watcher.onAccess(current);
+        subscriber.onAccess(current);
         stopReadings?.();
-        stopReadings = current === 'granted' ? streamReadings(watcher.onReading) : null;
+        stopReadings = current === 'granted' ? streamReadings(subscriber.onReading) : null;
       }
 
       const unsubscribe = access.subscribe(onAccess);

@@ -53,7 +53,7 @@ export function createSound(): Sound {
       else if (owed.size === 0) blocked.setState(false);
       owed.forEach(start);
     },
-    watchBlocked(listener) {
+    onBlocked(listener) {
       listener(blocked.getState());
       return blocked.subscribe((isBlocked) => listener(isBlocked));
     },

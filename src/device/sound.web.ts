@@ -72,7 +72,7 @@ export function createSound(): Sound {
       if (loadFailed && tone) void loadMissing();
       playWhatIsDue();
     },
-    watchBlocked(listener) {
+    onBlocked(listener) {
       listener(blocked.getState());
       return blocked.subscribe((isBlocked) => listener(isBlocked));
     },

@@ -5,7 +5,7 @@ import { reliableCourseDeg, STALE_FIX_MS, type Fix, type PastFix } from './fix';
 import { wrap360 } from './geo/angles';
 
 /** Long enough that a knee or a wave on the screen does not set it off. */
-export const MOB_HOLD_MS = 1500;
+export const HOLD_TO_RAISE_MS = 1500;
 
 /** A person in the water. Times are UTC milliseconds. */
 export const mobEventSchema = z.object({

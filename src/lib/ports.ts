@@ -36,16 +36,16 @@ export type BackgroundLimit = 'location' | 'precision' | 'refused';
 /** Keeps the app running and the readings coming while the screen is locked. */
 type Background = {
   /** Android shows the text for as long as the watch lasts. Null ends the watch. */
-  keepWatch(text: NotificationText | null): void;
+  keepRunning(text: NotificationText | null): void;
   /** Reports at once and on each change what stands in the way. */
-  watchLimit(listener: (limit: BackgroundLimit | null) => void): Stop;
+  onLimit(listener: (limit: BackgroundLimit | null) => void): Stop;
 };
 
 export type PositionSource = {
-  /** Shows the system's prompt. Its outcome reaches the watcher. */
+  /** Shows the system's prompt. Its outcome reaches the subscriber. */
   request(): Promise<void>;
   /** Never prompts. Reports the access at once and on each change, and readings while granted. */
-  watch(watcher: {
+  subscribe(subscriber: {
     onAccess(access: Access): void;
     /** `ageMs` is how long ago it was measured: systems hand over cached and batched readings. */
     onReading(reading: Reading, ageMs: number): void;
@@ -93,14 +93,14 @@ export type Sound = {
    */
   repeat(tone: Tone | null): void;
   /** Reports at once and on each change whether the system would keep an alarm silent. */
-  watchBlocked(listener: (blocked: boolean) => void): Stop;
+  onBlocked(listener: (blocked: boolean) => void): Stop;
 };
 
 export type Notifications = {
   /** Shows the system's prompt, if it has not been answered. */
   request(): Promise<void>;
   /** Never prompts. Reports the access soon, and again whenever it may have changed. */
-  watchAccess(listener: (access: Access) => void): Stop;
+  onAccess(listener: (access: Access) => void): Stop;
   /** Names each tone's channel in the system's settings. */
   nameChannels(nameOf: (tone: AlarmTone) => string): void;
   /** Shows an alarm while the app is out of sight. The same id replaces the earlier text. */
@@ -174,7 +174,7 @@ export type Secrets = {
 export type Locales = {
   /** The user's language tags, best first. */
   preferred(): string[];
-  watch(onChange: () => void): Stop;
+  subscribe(onChange: () => void): Stop;
 };
 
 /** All that the app knows of the world. The entry point builds it and hands it in. */

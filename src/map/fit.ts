@@ -1,5 +1,5 @@
+import { latitudeAt, mercatorY } from '../../contract/mercator';
 import type { LatLon } from '../../contract/records';
-import { latitudeAt, mercatorY } from '../lib/geo/mercator';
 import { clamp } from '../lib/measures';
 import { unwrap } from './features';
 import { type Pixels, positionAt, type Size, type Viewpoint, worldPx } from './mercator';

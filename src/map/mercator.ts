@@ -1,6 +1,6 @@
+import { latitudeAt, mercatorY } from '../../contract/mercator';
 import type { LatLon } from '../../contract/records';
 import { wrap180 } from '../lib/geo/angles';
-import { latitudeAt, mercatorY } from '../lib/geo/mercator';
 import { EARTH_RADIUS_NM } from '../lib/geo/sphere';
 import { RADIANS_PER_DEGREE } from '../lib/measures';
 
@@ -30,7 +30,7 @@ export function positionAt({ centre, zoom }: Viewpoint, offset: Pixels): LatLon 
   };
 }
 
-export function nmPerPixel({ centre, zoom }: Viewpoint): number {
+export function groundScaleNm({ centre, zoom }: Viewpoint): number {
   const parallelNm = 2 * Math.PI * EARTH_RADIUS_NM * Math.cos(centre.lat * RADIANS_PER_DEGREE);
   return parallelNm / worldPx(zoom);
 }

@@ -1,7 +1,7 @@
 import type { Format } from '../i18n/format';
 import type { Measure } from '../i18n/units';
 import { METRES_PER_NM } from '../lib/measures';
-import { nmPerPixel, type Viewpoint } from './mercator';
+import { groundScaleNm, type Viewpoint } from './mercator';
 
 export const MAX_SCALE_PX = 110;
 /** Under a tenth of a mile or kilometre, the scale is in metres or feet. */
@@ -15,7 +15,7 @@ function roundDown(limit: number): number {
 
 /** A round distance in the skipper's units, and its width at the middle of the chart. */
 export function scaleFor(viewpoint: Viewpoint, format: Format): { text: string; widthPx: number } {
-  const roomNm = nmPerPixel(viewpoint) * MAX_SCALE_PX;
+  const roomNm = groundScaleNm(viewpoint) * MAX_SCALE_PX;
   const [room, measure]: [number, Measure] =
     format.toShown(roomNm, 'distance') >= LEAST_DISTANCE
       ? [roomNm, 'distance']

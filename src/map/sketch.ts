@@ -2,7 +2,7 @@ import type { LatLon } from '../../contract/records';
 import type { Wording } from '../i18n/wording';
 import type { Plan } from '../lib/plan/plan';
 import { SKETCH_MM, type PrintedSketch, type SketchPoint } from '../lib/printout';
-import type { Coast } from '../services/coast';
+import type { Coast } from '../services/charts/coast';
 import { lineFeature } from './features';
 import { fitViewpoint } from './fit';
 import { fromLngLat, offsetOf, type Pixels } from './mercator';

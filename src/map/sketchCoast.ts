@@ -1,8 +1,8 @@
 import { bboxClip } from '@turf/bbox-clip';
 import type { BBox, MultiLineString, MultiPolygon, Position } from 'geojson';
 
+import { mercatorY } from '../../contract/mercator';
 import { type CoastPiece, landPolygons, shoreLines } from '../lib/coast/piece';
-import { mercatorY } from '../lib/geo/mercator';
 import type { Frame } from './crop';
 import { type Pixels, positionAt, worldPx } from './mercator';
 

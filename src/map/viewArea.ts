@@ -1,5 +1,5 @@
+import { mercatorY } from '../../contract/mercator';
 import { type Area, COAST_MAX_ZOOM } from '../lib/coast/archive';
-import { mercatorY } from '../lib/geo/mercator';
 import { clamp } from '../lib/measures';
 import type { Frame } from './crop';
 import { worldPx } from './mercator';

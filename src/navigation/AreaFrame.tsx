@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AlarmFrame } from '../features/alarms/AlarmFrame';
-import { NoticeBar } from '../features/alarms/NoticeBar';
-import { MenuBar } from '../features/desktop/MenuBar';
-import { WindowCommands } from '../features/desktop/WindowCommands';
-import { ExportSheet } from '../features/gpx/ExportSheet';
-import { ImportSheet } from '../features/gpx/ImportSheet';
+import { ExportSheet } from '../features/files/gpx/ExportSheet';
+import { ImportSheet } from '../features/files/gpx/ImportSheet';
+import { AlarmFrame } from '../features/frame/alarms/AlarmFrame';
+import { NoticeBar } from '../features/frame/alarms/NoticeBar';
+import { MenuBar } from '../features/frame/desktop/MenuBar';
+import { WindowCommands } from '../features/frame/desktop/WindowCommands';
 import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
 import { InsetsTaken } from '../ui';

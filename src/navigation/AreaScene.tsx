@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { CrashGuard } from '../features/recovery/CrashGuard';
+import { CrashGuard } from '../ui/CrashGuard';
 
 type Props = { children: ReactNode };
 

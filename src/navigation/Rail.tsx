@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MobButton } from '../features/mob/MobButton';
-import { TideWindow } from '../features/tides/TideWindow';
+import { MobButton } from '../features/safety/mob/MobButton';
+import { TideWindow } from '../features/weather/tides/TideWindow';
 import { useLayout } from '../hooks/useLayout';
 import { space, touch, useTheme } from '../theme';
 import { TABBED_AREAS, type AreaChoice } from './areas';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MobButton } from '../features/mob/MobButton';
+import { MobButton } from '../features/safety/mob/MobButton';
 import { space, touch, useTheme } from '../theme';
 import { TABBED_AREAS, type Area, type AreaChoice } from './areas';
 import { AreaTab } from './AreaTab';

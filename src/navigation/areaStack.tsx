@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CrashGuard } from '../features/recovery/CrashGuard';
+import { CrashGuard } from '../ui/CrashGuard';
 import { backAcrossAreas } from './backAcrossAreas';
 
 /** What the stacks of all areas share. Screens draw their own headers. */

@@ -7,10 +7,10 @@ import type {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import type { ShortcutParams } from '../hooks/useShortcuts';
+import type { OriginParams } from '../hooks/useOpenScreen';
 
 type StackScreen = {
-  route: { key: string; params?: ShortcutParams };
+  route: { key: string; params?: OriginParams };
   navigation: Pick<NavigationProp<ParamListBase>, 'getParent'>;
 };
 

@@ -1,6 +1,6 @@
 import type { Device } from '../lib/ports';
 import type { Stores } from '../store/openStores';
-import type { Alarms } from './alarms';
+import type { Alarms } from './alarms/alarms';
 import type { Announcements } from './announcements';
 import type { Pulse } from './pulse';
 

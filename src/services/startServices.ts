@@ -2,42 +2,43 @@ import type { Job } from '../lib/alarms/alarm';
 import type { Device } from '../lib/ports';
 import { createSignal } from '../lib/signal';
 import { openStores, type Stores } from '../store/openStores';
-import { startAlarmNotifications } from './alarmNotifications';
-import { createAlarms } from './alarms';
-import { createAnchor, type Anchor } from './anchor';
+import { createHarbourMode, type HarbourMode } from './ais/harbourMode';
+import { createLookout, type Lookout } from './ais/lookout';
+import { startAlarmNotifications } from './alarms/alarmNotifications';
+import { createAlarms } from './alarms/alarms';
+import { createGuards, guardedPosition, guardedPulse } from './alarms/faults';
+import { startBackgroundMode, type BackgroundMode } from './background/backgroundMode';
+import { followDuties } from './background/duties';
+import { startPositionAlarm } from './background/positionAlarm';
+import { startStoppedWarning } from './background/stoppedWarning';
 import type { Base } from './base';
-import { createCoast, type Coast } from './coast';
-import { createDistressPositions, type DistressPositions } from './distressPositions';
-import { followDuties } from './duties';
-import { createGuards, guardedPosition, guardedPulse } from './faults';
-import { createFuel, type Fuel } from './fuel';
-import { startFuelWarning } from './fuelWarning';
-import { startGateway, type GatewayLink } from './gateway';
-import { createGpxExport, type GpxExport } from './gpxExport';
-import { createGpxImport, type GpxImport } from './gpxImport';
-import { createHarbourMode, type HarbourMode } from './harbourMode';
-import { createHarbours, type Harbours } from './harbours';
-import { createHelm, type Helm } from './helm';
-import { createLibrary, type Library } from './library';
-import { createLogbook, type Logbook } from './logbook';
-import { createLookout, type Lookout } from './lookout';
-import { createMob, type Mob } from './mob';
-import { startPacks, type Packs } from './packs';
-import { createPaper, type Paper } from './paper';
-import { createPosition, type Position } from './position';
-import { startPositionAlarm } from './positionAlarm';
-import { followProgress, type Progress } from './progress';
+import { createCoast, type Coast } from './charts/coast';
+import { startPacks, type Packs } from './charts/packs';
+import { createServerCharts, type ServerCharts } from './charts/serverCharts';
+import { createGpxExport, type GpxExport } from './files/gpxExport';
+import { createGpxImport, type GpxImport } from './files/gpxImport';
+import { createPdfExport, type PdfExport } from './files/pdfExport';
+import { createHarbours, type Harbours } from './library/harbours';
+import { createLibrary, type Library } from './library/library';
+import { createLogbook, type Logbook } from './logbook/logbook';
+import { openRecorder, type Recorder } from './logbook/recorder';
+import { createTrips, type Trips } from './logbook/trips';
 import { createPulse } from './pulse';
-import { openRecorder, type Recorder } from './recorder';
-import { createServerCharts, type ServerCharts } from './serverCharts';
-import { createSounder, type Sounder } from './sounder';
-import { startStoppedWarning } from './stoppedWarning';
+import { startGateway, type GatewayLink } from './receivers/gateway';
+import { createPosition, type Position } from './receivers/position';
+import { createSounder, type Sounder } from './receivers/sounder';
+import { createAnchor, type Anchor } from './safety/anchor';
+import { createDistressPositions, type DistressPositions } from './safety/distressPositions';
+import { createMob, type Mob } from './safety/mob';
+import { createHelm, type Helm } from './steering/helm';
+import { followProgress, type Progress } from './steering/progress';
 import { openSync } from './sync/openSync';
 import type { Sync } from './sync/types';
-import { createTides, type Tides } from './tides';
-import { createTrips, type Trips } from './trips';
-import { startWatch, type Watch } from './watch';
-import { createWind, type WindService } from './wind';
+import { createFuel, type Fuel } from './vessel/fuel';
+import { startFuelWarning } from './vessel/fuelWarning';
+import { createOwnVessel, type OwnVessel } from './vessel/vessel';
+import { createTides, type Tides } from './weather/tides';
+import { createWind, type WindService } from './weather/wind';
 import { followWording, type CurrentWording } from './wording';
 
 const RETRY_WRITES_MS = 10_000;
@@ -62,8 +63,9 @@ export type Services = Pick<
     progress: Progress;
     mob: Mob;
     distressPositions: DistressPositions;
+    ownVessel: OwnVessel;
     fuel: Fuel;
-    paper: Paper;
+    pdfExport: PdfExport;
     serverCharts: ServerCharts;
     packs: Packs;
     gpxImport: GpxImport;
@@ -75,7 +77,7 @@ export type Services = Pick<
     sounder: Sounder;
     anchor: Anchor;
     gateway: GatewayLink;
-    watch: Watch;
+    backgroundMode: BackgroundMode;
     sync: Sync;
   };
 
@@ -102,7 +104,8 @@ export async function startServices(device: Device): Promise<Services> {
   const wind = createWind(...inputsFor('downloads'), recorder);
   const logbook = createLogbook(...inputsFor('log'), recorder, wind);
   const helm = createHelm(...inputsFor('steering'), recorder);
-  const fuel = createFuel(...inputsFor('fuel'), recorder, logbook, helm);
+  const ownVessel = createOwnVessel(base);
+  const fuel = createFuel(...inputsFor('fuel'), recorder, logbook, helm, ownVessel);
   const anchor = createAnchor(...inputsFor('anchor'));
   const harbourMode = createHarbourMode(...inputsFor('ais'));
   const lookout = createLookout(...inputsFor('ais'), logbook);
@@ -113,7 +116,7 @@ export async function startServices(device: Device): Promise<Services> {
   const mob = createMob(...inputsFor('mob'), logbook);
   startFuelWarning(baseFor('fuel'), fuel);
   const duties = followDuties(base, { helm, recorder, anchor, mob });
-  const watch = startWatch(...inputsFor('lockedScreen'), duties, wording);
+  const backgroundMode = startBackgroundMode(...inputsFor('lockedScreen'), duties, wording);
   startPositionAlarm(...inputsFor('position'), duties);
   startStoppedWarning(...inputsFor('lockedScreen'), duties, wording);
   baseFor('storage').pulse.every(RETRY_WRITES_MS, () => {
@@ -157,10 +160,11 @@ export async function startServices(device: Device): Promise<Services> {
     progress: followProgress(...inputsFor('steering'), helm),
     mob,
     distressPositions: createDistressPositions(base, logbook),
+    ownVessel,
     fuel,
     serverCharts,
     packs: startPacks(baseFor('downloads'), serverCharts),
-    paper: createPaper(base, wording, recorder, fuel),
+    pdfExport: createPdfExport(base, wording, recorder, ownVessel),
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),
     harbourMode,
@@ -170,7 +174,7 @@ export async function startServices(device: Device): Promise<Services> {
     sounder,
     anchor,
     gateway,
-    watch,
+    backgroundMode,
     sync,
   };
 }

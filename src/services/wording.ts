@@ -14,7 +14,7 @@ export function followWording({ device: { locales }, stores: { settings } }: Bas
   }
 
   const state = createStore(build);
-  locales.watch(() => state.setState(build()));
+  locales.subscribe(() => state.setState(build()));
   settings.state.subscribe(({ language, units }, before) => {
     if (language !== before.language || units !== before.units) state.setState(build());
   });

@@ -3,15 +3,15 @@ import type { ComponentType, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AlarmFrame } from '../features/alarms/AlarmFrame';
-import { useSounding } from '../features/alarms/useSounding';
-import { CrashGuard } from '../features/recovery/CrashGuard';
+import { AlarmFrame } from '../features/frame/alarms/AlarmFrame';
+import { useSounding } from '../features/frame/alarms/useSounding';
 import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
 import { AppNavigation } from '../navigation/AppNavigation';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { ThemeProvider, type PaletteName } from '../theme';
 import { TapShield } from '../ui';
+import { CrashGuard } from '../ui/CrashGuard';
 import { NightDimming } from './NightDimming';
 import { usePageLanguage } from './usePageLanguage';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { FullMessage } from '../features/recovery/FullMessage';
 import type { Wording } from '../i18n/wording';
 import { ThemeProvider } from '../theme';
+import { FullMessage } from '../ui/FullMessage';
 import type { Obstacle } from './launch';
 import { usePageLanguage } from './usePageLanguage';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useSounding } from '../features/alarms/useSounding';
+import { useSounding } from '../features/frame/alarms/useSounding';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../theme';
 

@@ -23,7 +23,7 @@ export function launch(device: Device): Readable<Progress> {
     progress.setState({ stage: 'held', obstacle, wording }, true);
   }
 
-  device.locales.watch(() => {
+  device.locales.subscribe(() => {
     const now = progress.getState();
     if (now.stage === 'held') hold(now.obstacle);
   });

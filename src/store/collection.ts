@@ -9,11 +9,11 @@ import type { Disk } from './disk';
 import type { Readable } from './readable';
 
 /** Where a record stands in a list. Its schema gives a new one a place. */
-type PlaceKey = 'folderId' | 'sortIndex';
+type OrderKey = 'folderId' | 'sortIndex';
 
 /** A record before it is stamped. Without an id it is a new one. */
-export type Draft<T extends Stamp> = Omit<T, keyof Stamp | PlaceKey> & {
-  [Key in keyof T & PlaceKey]?: T[Key];
+export type Draft<T extends Stamp> = Omit<T, keyof Stamp | OrderKey> & {
+  [Key in keyof T & OrderKey]?: T[Key];
 } & { id?: string };
 
 /** Records that are checked and stamped one by one, and then saved together or never. */

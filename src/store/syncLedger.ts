@@ -4,7 +4,7 @@ import type { Stamp } from '../../contract/records';
 import { FIRST_CURSOR, syncPageSchema, type SyncRecord } from '../../contract/sync';
 import type { Disk } from './disk';
 
-const placeSchema = z.object({
+const progressSchema = z.object({
   cursor: z.string(),
   /** The cursor that answered the last push. */
   pushed: z.string(),
@@ -14,18 +14,18 @@ const placeSchema = z.object({
   /** Something behind the cursor was lost here, so everything must be pulled again. */
   incomplete: z.boolean(),
 });
-type Place = z.infer<typeof placeSchema>;
+type SyncProgress = z.infer<typeof progressSchema>;
 
 const versionSchema = z.object({ atMs: z.number(), deleted: z.boolean() });
 type Version = z.infer<typeof versionSchema>;
 
 /** One line, so that the cursor never outlives a part of what it vouches for. */
 const ledgerSchema = z.object({
-  place: placeSchema,
+  place: progressSchema,
   onServer: z.array(z.tuple([z.string(), versionSchema])),
 });
 
-const BEGINNING: Place = {
+const BEGINNING: SyncProgress = {
   cursor: FIRST_CURSOR,
   pushed: FIRST_CURSOR,
   syncedAt: null,
@@ -40,8 +40,8 @@ const BEGINNING: Place = {
 export type SyncLedger = {
   /** Whether this installation was syncing when it last ran. */
   wasOn: boolean;
-  place(): Place;
-  move(change: Partial<Place>): void;
+  place(): SyncProgress;
+  move(change: Partial<SyncProgress>): void;
   /** By `refOf`. Only a pull adds to it, so it is true for as long as the server knows the cursor. */
   onServer: Map<string, Version>;
   /** By `refOf`: pulled, but not taken in. */

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 import { useLayout } from '../hooks/useLayout';
 import { space } from '../theme';
 
-function watchKeyboard(onChange: () => void): () => void {
+function subscribeToKeyboard(onChange: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', onChange),
     Keyboard.addListener('keyboardDidHide', onChange),
@@ -16,7 +16,7 @@ type Props = { style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** The pinned buttons of a screen or a sheet. */
 export function Footer({ style, children }: Props): ReactNode {
-  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const typing = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   // Above its keyboard, a phone on its side has room for the field or the buttons, not both.
   const cramped = useLayout().navigation === 'narrowRail' && typing;
   return children && !cramped ? <View style={[styles.footer, style]}>{children}</View> : null;

@@ -1,4 +1,4 @@
-import { alarmText } from '../../src/i18n/alarmText';
+import { alarmText } from '../../src/presenters/alarmText';
 import { launchWithGateway, withGateway } from '../fakes/watch';
 
 const BEACON = { mmsi: '972123456', lat: 50.7, lon: -1.4, sogKn: 0.2, navStatus: 14 };

@@ -1,6 +1,6 @@
 import { aivdo, sentence } from '../../dev/simulator/sentences';
-import { alarmText } from '../../src/i18n/alarmText';
 import { destination } from '../../src/lib/geo/sphere';
+import { alarmText } from '../../src/presenters/alarmText';
 import { launchWithGateway, MILE } from '../fakes/watch';
 
 // Seen from a stopped boat at (0, 0): CPA 0.2 NM in 8 minutes.
@@ -94,7 +94,7 @@ test('our own turn towards a ship sounds without waiting for its next report', a
 
 test('our own transponder and MMSI are never targets', async () => {
   const app = await onWatch();
-  app.fuel.saveVessel({
+  app.ownVessel.save({
     name: 'Tern',
     type: 'sail',
     callSign: null,

@@ -1,7 +1,7 @@
-import { scheduleText } from '../../src/i18n/scheduleText';
 import { coverOf, nextFreeSpan } from '../../src/lib/crew/cover';
 import { likelyRelief, membersOf, turnsAt, turnsOf } from '../../src/lib/crew/schedule';
 import { fromHHMM } from '../../src/lib/timeOfDay';
+import { scheduleText } from '../../src/presenters/scheduleText';
 import { launch } from '../fakes/app';
 import { wordingFor } from '../unit/i18n/support';
 

@@ -10,10 +10,8 @@ const burn = (app, litres) => app.sail(Math.round(litres * 10), UNDER_WAY);
 async function motoring({ tankL = 100, levelL, type = 'sail', engine = true } = {}) {
   const app = await launch();
   const fuel = { tankL, displacement: THIRSTY, planing: null };
-  app.fuel.saveVessel(
-    { name: 'Tern', type, callSign: null, mmsi: null, personsOnBoard: 2, fuel },
-    levelL,
-  );
+  app.ownVessel.save({ name: 'Tern', type, callSign: null, mmsi: null, personsOnBoard: 2, fuel });
+  if (levelL !== undefined) app.fuel.setFirstLevel(levelL);
   app.fuel.setEngine(engine);
   return app;
 }
@@ -90,12 +88,12 @@ describe('refuelling', () => {
     app.fuel.refuel({ litres: 30, toFull: true });
     burn(app, 10);
     const { vessel } = app.fuel.state.getState();
-    app.fuel.saveVessel({ ...vessel, name: 'Petrel' });
+    app.ownVessel.save({ ...vessel, name: 'Petrel' });
     expect(tankOf(app)).toMatchObject({
       levelL: expect.closeTo(85),
       calibrationFactor: expect.closeTo(1.5),
     });
-    app.fuel.saveVessel({
+    app.ownVessel.save({
       ...vessel,
       fuel: { ...vessel.fuel, displacement: { speedKn: 6, lph: 540 } },
     });

@@ -10,7 +10,7 @@ const figuresOf = (app) => app.fuel.state.getState();
 
 async function halfFull(type, engine, sogKn) {
   const app = await launch();
-  app.fuel.saveVessel({
+  app.ownVessel.save({
     name: 'Tern',
     type,
     callSign: null,

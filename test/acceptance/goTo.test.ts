@@ -1,6 +1,6 @@
 import { destination } from '../../src/lib/geo/sphere';
 import { followGoTo, goToPlace } from '../../src/lib/route/goTo';
-import { isSteering } from '../../src/services/helm';
+import { isSteering } from '../../src/services/steering/helm';
 import { launch } from '../fakes/app';
 
 const COVE = { name: 'Cove', lat: 0, lon: 0.1 };

@@ -1,6 +1,6 @@
-import { problemTexts } from '../../src/i18n/gpxText';
 import { countPlanned, withoutKnown } from '../../src/lib/gpx/plan';
 import { MARK_SYMBOLS } from '../../src/lib/marks';
+import { problemTexts } from '../../src/presenters/gpxText';
 import { launch } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 import { launchWithGateway } from '../fakes/watch';

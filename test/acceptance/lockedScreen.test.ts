@@ -126,8 +126,8 @@ test('a permission is asked for when first needed, and after a refusal the setti
   position.request = jest.fn(async () => position.setAccess('denied'));
   position.openSettings = jest.fn();
   notifications.request = jest.fn(async () => notifications.setAccess('granted'));
-  const { watch, recorder } = await launch(device);
-  const limits = () => watch.state.getState().limits;
+  const { backgroundMode, recorder } = await launch(device);
+  const limits = () => backgroundMode.state.getState().limits;
   position.setAccess('unasked');
   position.background.setLimit('location');
   notifications.setAccess('unasked');
@@ -140,7 +140,7 @@ test('a permission is asked for when first needed, and after a refusal the setti
   await settle();
   expect(limits()).toEqual(['location']);
 
-  watch.lift('location');
+  backgroundMode.lift('location');
   await settle();
   expect(position.request).toHaveBeenCalledTimes(1);
   expect(position.openSettings).toHaveBeenCalledTimes(1);
@@ -151,8 +151,8 @@ test('a permission is asked for when first needed, and after a refusal the setti
 test('a browser shows no banner, as no permission would help it', async () => {
   const device = fakeDevice();
   device.position.background = null;
-  const { watch, recorder } = await launch(device);
+  const { backgroundMode, recorder } = await launch(device);
   device.notifications.setAccess('denied');
   recorder.start();
-  expect([watch.worksLocked, watch.state.getState().limits]).toEqual([false, []]);
+  expect([backgroundMode.worksLocked, backgroundMode.state.getState().limits]).toEqual([false, []]);
 });

@@ -1,6 +1,6 @@
-import { entryText } from '../../src/i18n/entryText';
 import { logLines } from '../../src/lib/log/lines';
 import { movedTo } from '../../src/lib/log/times';
+import { entryText } from '../../src/presenters/entryText';
 import { launch } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 import { setZone } from '../fakes/zone';

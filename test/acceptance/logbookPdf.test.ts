@@ -25,14 +25,14 @@ const running = (app) => app.recorder.state.getState().track;
 const log = (app, manoeuvre, text) => app.logbook.add({ type: 'manoeuvre', manoeuvre }, text);
 
 async function printoutOf(app, track = running(app)) {
-  await app.paper.logbook(track);
+  await app.pdfExport.logbook(track);
   return app.device.pdf.printouts.at(-1);
 }
 
 /** Ten minutes north at six knots. */
 async function underWay(device) {
   const app = await launch(device);
-  app.fuel.saveVessel(VESSEL);
+  app.ownVessel.save(VESSEL);
   app.crew.save({ name: 'Łucja Żak', role: 'skipper' });
   app.crew.save({ name: 'Νίκος', role: 'guest' });
   app.fix({ lat: 54.5, lon: 10.25, sogKn: 6, cogDeg: 0 });
@@ -64,12 +64,12 @@ test('a saved trip prints its own entries, totals, vessel and crew while another
   app.recorder.stop();
   const [{ id }] = app.trips.state.getState().saved;
   app.trips.rename(id, 'Kiel Week');
-  app.fuel.saveVessel({ ...VESSEL, name: 'Tern' });
+  app.ownVessel.save({ ...VESSEL, name: 'Tern' });
   app.crew.save({ name: 'Newcomer', role: 'hand' });
   log(app, 'moored');
   app.sail(60);
 
-  const pdf = await app.paper.logbook(app.trips.state.getState().saved[0]);
+  const pdf = await app.pdfExport.logbook(app.trips.state.getState().saved[0]);
 
   const [printout] = app.device.pdf.printouts;
   expect(pdf).toEqual({ name: 'Logbook – Kiel Week', content: FIXED_PDF });
@@ -113,7 +113,7 @@ test('a corrected entry says so at its new time, a deleted one is gone, and a MO
 
 describe('the real PDF', () => {
   const printing = () => ({ ...fakeDevice(), pdf: nodePdf });
-  const pagesOf = async (app) => readPdf((await app.paper.logbook(running(app))).content);
+  const pagesOf = async (app) => readPdf((await app.pdfExport.logbook(running(app))).content);
 
   test.each([
     ['en', '12:15 Sails up Génois déroulé 54° 30.00′ N, 010° 15.00′ E 6.0 000°', 'Page 1 of 1'],

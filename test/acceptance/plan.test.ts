@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { departureSchema } from '../../src/features/plan/departureForm';
-import { fuelVerdict, gateText, newDayText, turnTexts } from '../../src/i18n/planText';
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../../src/lib/measures';
 import { gateStates } from '../../src/lib/tide/gates';
+import { fuelVerdict, gateText, newDayText, turnTexts } from '../../src/presenters/planText';
 import { launch, settle } from '../fakes/app';
 import { START } from '../fakes/device';
 import { planOf } from '../fakes/plan';

@@ -47,8 +47,8 @@ async function shown(app, waypoints, departure, more = {}) {
 
 async function pagesOf(...passage) {
   const app = await launch({ ...fakeDevice(), pdf: nodePdf, readCoast });
-  app.fuel.saveVessel(VESSEL);
-  return readPdf((await app.paper.plan(await shown(app, ...passage))).content);
+  app.ownVessel.save(VESSEL);
+  return readPdf((await app.pdfExport.plan(await shown(app, ...passage))).content);
 }
 
 beforeAll(() => setZone(120, 60, '2027-10-31T01:00Z'));

@@ -25,7 +25,7 @@ const kinds = (app) => app.raised.map(({ kind }) => kind);
 
 async function motoring(start) {
   const app = await aboard(start);
-  app.fuel.saveVessel(MOTOR_BOAT);
+  app.ownVessel.save(MOTOR_BOAT);
   app.recorder.start();
   return app;
 }

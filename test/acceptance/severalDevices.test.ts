@@ -30,7 +30,7 @@ describe('fuel', () => {
     fuel,
   };
   const UNDER_WAY = { sogKn: 6, cogDeg: 90 };
-  const aboard = () => pair((app) => app.fuel.saveVessel(VESSEL));
+  const aboard = () => pair((app) => app.ownVessel.save(VESSEL));
   const levels = (...apps) => apps.map((app) => Math.round(app.fuel.state.getState().tank.levelL));
 
   function motor(litres, counting, idle = []) {
@@ -104,7 +104,7 @@ describe('fuel', () => {
   });
 
   test.each([
-    ['renames the boat', (app) => app.fuel.saveVessel({ ...VESSEL, name: 'Skua' })],
+    ['renames the boat', (app) => app.ownVessel.save({ ...VESSEL, name: 'Skua' })],
     ['starts the engine', (app) => app.fuel.setEngine(true)],
   ])('a phone left at home that %s brings back no old level', async (_, act) => {
     const { tablet, phone } = await aboard();
@@ -178,11 +178,11 @@ describe('fuel', () => {
   test.each(['creates', 'enters'])('a new device that %s the key fills no tank', async (role) => {
     const backend = createMemorySyncBackend();
     const tablet = await launch({ ...fakeDevice(), backend });
-    tablet.fuel.saveVessel(VESSEL);
+    tablet.ownVessel.save(VESSEL);
     motor(70, [tablet]);
     tablet.wait(80);
     const desktop = await launch({ ...fakeDevice({ now: tablet.clock.now() }), backend });
-    desktop.fuel.saveVessel(VESSEL);
+    desktop.ownVessel.save(VESSEL);
     const [first, second] = role === 'creates' ? [desktop, tablet] : [tablet, desktop];
     await first.sync.createKey();
     await exchange(first);
@@ -195,7 +195,7 @@ describe('fuel', () => {
 
   test('a pulled vessel changes the gauges', async () => {
     const { tablet, phone } = await aboard();
-    phone.fuel.saveVessel({ ...VESSEL, name: 'Skua', fuel: { ...fuel, tankL: 200 } });
+    phone.ownVessel.save({ ...VESSEL, name: 'Skua', fuel: { ...fuel, tankL: 200 } });
     await exchange(tablet, phone);
     expect(tablet.fuel.state.getState()).toMatchObject({ vessel: { name: 'Skua' }, share: 0.5 });
   });

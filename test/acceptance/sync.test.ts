@@ -48,11 +48,11 @@ test.each([
     server,
     key,
   } = await fleet([0]);
-  helm.fuel.saveVessel({ ...BOAT, mmsi: '235000001' });
+  helm.ownVessel.save({ ...BOAT, mmsi: '235000001' });
   helm.saveRoute(LEG, 'Needles');
   await exchange(helm);
   const phone = await aboard(server, { now: START + HOUR_MS });
-  phone.fuel.saveVessel({ ...BOAT, name, callSign: 'MABC7' });
+  phone.ownVessel.save({ ...BOAT, name, callSign: 'MABC7' });
   phone.saveRoute(LEG, 'Cowes');
 
   expect(await phone.sync.join(groupSyncKey(key).toLowerCase())).toBeNull();
@@ -61,7 +61,7 @@ test.each([
     expect(app.routeNames()).toEqual(['Cowes', 'Needles']);
     expect(vesselOf(app)).toMatchObject({ name: 'Tern', mmsi: '235000001', callSign });
   }
-  phone.fuel.saveVessel({ ...BOAT, name: 'Petrel' });
+  phone.ownVessel.save({ ...BOAT, name: 'Petrel' });
   await exchange(phone, helm);
   expect(vesselOf(helm).name).toBe('Petrel');
 });
@@ -73,14 +73,15 @@ test('joining does not hand the others a first run’s full tank', async () => {
     key,
   } = await fleet([0]);
   const fuel = { tankL: 200, displacement: { speedKn: 6, lph: 3 }, planing: null };
-  helm.fuel.saveVessel({ ...BOAT, fuel }, 40);
+  helm.ownVessel.save({ ...BOAT, fuel });
+  helm.fuel.setFirstLevel(40);
   await exchange(helm);
   const phone = await aboard(server, { now: START + HOUR_MS });
-  phone.fuel.saveVessel({ ...BOAT, fuel });
+  phone.ownVessel.save({ ...BOAT, fuel });
   await phone.sync.join(key);
   await exchange(phone);
 
-  phone.fuel.saveVessel({ ...BOAT, fuel, name: 'Petrel' });
+  phone.ownVessel.save({ ...BOAT, fuel, name: 'Petrel' });
   await exchange(phone, helm);
   expect(helm.fuel.state.getState()).toMatchObject({
     vessel: { name: 'Petrel' },

@@ -38,7 +38,7 @@ test('a saved trip carries its totals and outline', async () => {
 describe('engine hours', () => {
   test('count a motor boat’s speed and its switch, but not twice', async () => {
     const app = await launch();
-    app.fuel.saveVessel(MOTOR_BOAT);
+    app.ownVessel.save(MOTOR_BOAT);
     const track = app.recorder.start();
     app.sail(300, { sogKn: 1, cogDeg: 0 });
     app.sail(300, { sogKn: 12 });
@@ -50,7 +50,7 @@ describe('engine hours', () => {
 
   test('do not carry a speed across hours of sleep', async () => {
     const app = await launch();
-    app.fuel.saveVessel(MOTOR_BOAT);
+    app.ownVessel.save(MOTOR_BOAT);
     const track = app.recorder.start();
     app.sail(60, { sogKn: 12, cogDeg: 0 });
     app.device.clock.skip(7_200_000);

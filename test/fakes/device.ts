@@ -15,8 +15,8 @@ function fakePosition() {
   const background = {
     /** What the device shows while it keeps watch. Null once told to keep none. */
     text: undefined,
-    keepWatch: (text) => (background.text = text),
-    watchLimit: limits.listen,
+    keepRunning: (text) => (background.text = text),
+    onLimit: limits.listen,
     setLimit: limits.emit,
   };
   return {
@@ -24,9 +24,9 @@ function fakePosition() {
     openSettings: null,
     background,
     setAccess: (access) => watchers.forEach((each) => each.onAccess(access)),
-    watch(watcher) {
-      watchers.push(watcher);
-      watcher.onAccess('granted');
+    subscribe(subscriber) {
+      watchers.push(subscriber);
+      subscriber.onAccess('granted');
       return () => {};
     },
     deliver: (reading, ageMs = 0) => watchers.forEach((each) => each.onReading(reading, ageMs)),
@@ -58,7 +58,7 @@ function fakeSound() {
       if (tone && tone !== sound.repeating) sound.started.push(tone);
       sound.repeating = tone;
     },
-    watchBlocked(listener) {
+    onBlocked(listener) {
       listener(false);
       return () => {};
     },
@@ -97,7 +97,7 @@ export function fakeDevice({
       ...headless.notifications,
       shown,
       coming,
-      watchAccess: access.listen,
+      onAccess: access.listen,
       setAccess: access.emit,
       show: (id, text) => shown.set(id, text),
       warnAfter: (id, text, delayMs) =>

@@ -18,7 +18,7 @@ const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(la
 async function reachLocationStep() {
   const device = fakeDevice();
   const prompts = [];
-  device.position.watch = () => () => {};
+  device.position.subscribe = () => () => {};
   device.position.request = async () => void prompts.push('location');
   device.notifications.request = async () => void prompts.push('notifications');
   await renderAsync(<Root progress={launch(device)} />);

@@ -84,7 +84,7 @@ test('access is read again on each return to the app, and silenced alarms count 
   expo.getNotificationChannelAsync.mockResolvedValueOnce({
     importance: expo.AndroidImportance.LOW,
   });
-  createNotifications().watchAccess((access) => accesses.push(access));
+  createNotifications().onAccess((access) => accesses.push(access));
   for (let visit = 0; visit < 3; visit++) {
     moveAppTo('active');
     await jest.runAllTimersAsync();

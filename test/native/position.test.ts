@@ -34,7 +34,7 @@ async function startWatching(status = 'granted') {
   const position = createPosition();
   const accesses = [];
   const onReading = jest.fn();
-  const stop = position.watch({ onAccess: (access) => accesses.push(access), onReading });
+  const stop = position.subscribe({ onAccess: (access) => accesses.push(access), onReading });
   await pass();
 
   /** Sends a fix and returns what the watcher made of it. */
@@ -47,14 +47,14 @@ async function startWatching(status = 'granted') {
   }
 
   const limits = [];
-  position.background.watchLimit((limit) => limits.push(limit));
+  position.background.onLimit((limit) => limits.push(limit));
 
-  async function keepWatch(text) {
-    position.background.keepWatch(text);
+  async function keepRunning(text) {
+    position.background.keepRunning(text);
     await pass();
   }
 
-  return { position, system, streams, accesses, limits, onReading, stop, send, keepWatch };
+  return { position, system, streams, accesses, limits, onReading, stop, send, keepRunning };
 }
 
 describe('access', () => {
@@ -127,10 +127,10 @@ describe('with the screen locked', () => {
   const started = location.startLocationUpdatesAsync;
 
   test('the task runs as a foreground service that never pauses, and follows its text', async () => {
-    const { keepWatch } = await startWatching();
-    await keepWatch(TEXT);
+    const { keepRunning } = await startWatching();
+    await keepRunning(TEXT);
     await pass(60_000);
-    await keepWatch({ ...TEXT, title: 'Hält Wache' });
+    await keepRunning({ ...TEXT, title: 'Hält Wache' });
     const options = {
       accuracy: Location.Accuracy.BestForNavigation,
       distanceInterval: 0,
@@ -146,9 +146,9 @@ describe('with the screen locked', () => {
 
   test('a task that an earlier run left behind is ended', async () => {
     location.hasStartedLocationUpdatesAsync.mockResolvedValueOnce(true);
-    const { keepWatch } = await startWatching();
+    const { keepRunning } = await startWatching();
     expect(location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
-    await keepWatch(null);
+    await keepRunning(null);
     expect(location.stopLocationUpdatesAsync.mock.calls).toEqual([[TASK]]);
   });
 
@@ -167,9 +167,9 @@ describe('with the screen locked', () => {
   });
 
   test('the task waits for the app to come into sight', async () => {
-    const { keepWatch } = await startWatching();
+    const { keepRunning } = await startWatching();
     moveAppTo('background');
-    await keepWatch(TEXT);
+    await keepRunning(TEXT);
     expect(started).not.toHaveBeenCalled();
     moveAppTo('active');
     await pass();
@@ -177,8 +177,8 @@ describe('with the screen locked', () => {
   });
 
   test('what limits the watch is reported until it is mended', async () => {
-    const { keepWatch, system, limits, send } = await startWatching('denied');
-    await keepWatch(TEXT);
+    const { keepRunning, system, limits, send } = await startWatching('denied');
+    await keepRunning(TEXT);
     started.mockRejectedValueOnce(new Error('Not allowed'));
     system.status = 'granted';
     await pass(5000);

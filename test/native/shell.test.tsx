@@ -15,7 +15,7 @@ jest.mock(
 );
 jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
 jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
-jest.mock('../../src/features/chart/CockpitChart', () => ({
+jest.mock('../../src/features/cockpit/CockpitChart', () => ({
   CockpitChart({ children }) {
     if (mockBroken === 'chart') throw new Error('The chart broke');
     return children;

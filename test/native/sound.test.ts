@@ -97,7 +97,7 @@ test('an alarm that the system paused sounds again within a second', async () =>
 test('what is raised during a telephone call shows as blocked, and sounds after it', async () => {
   const { sound, system, heard } = startSound();
   const reports = [];
-  sound.watchBlocked((blocked) => reports.push(blocked));
+  sound.onBlocked((blocked) => reports.push(blocked));
   system.onCall = true;
   sound.repeat('distress');
   sound.playOnce('warning');

@@ -1,6 +1,6 @@
 import { aisSettingsSchema } from '../../src/features/ais/settingsForm';
 import { shipKindOf, statusOf } from '../../src/lib/ais/codes';
-import { isLyingStill } from '../../src/lib/ais/standing';
+import { isLyingStill } from '../../src/lib/ais/targetStatus';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings';
 
 test('names ship types and statuses by their codes', () => {

@@ -23,7 +23,7 @@ async function startWatching(state: PermissionState, speed: number | null = null
   const position = createPosition();
   const accesses = [];
   const onReading = jest.fn();
-  position.watch({ onAccess: (access) => accesses.push(access), onReading });
+  position.subscribe({ onAccess: (access) => accesses.push(access), onReading });
   await pass();
   return { position, permission, receiver, geolocation, accesses, onReading };
 }

@@ -34,7 +34,7 @@ async function openPage(network = { up: true }) {
 
   const sound = createSound();
   const onBlocked = jest.fn();
-  sound.watchBlocked(onBlocked);
+  sound.onBlocked(onBlocked);
   await settle();
 
   async function click() {

@@ -1,11 +1,11 @@
+import { nextCourseDeg } from '../../src/lib/route/guidance';
 import {
   accuracyReadout,
   crossTrackReadout,
   depthReadout,
   etaReadout,
   passageProgress,
-} from '../../src/features/cockpit/readouts';
-import { nextCourseDeg } from '../../src/lib/route/guidance';
+} from '../../src/presenters/readouts';
 import { visible, wordingFor } from './i18n/support';
 
 const english = wordingFor('en-GB');

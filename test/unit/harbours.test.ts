@@ -1,7 +1,7 @@
 import { latLonSchema, nameSchema } from '../../contract/records';
 import { matches } from '../../src/i18n/search';
 import { distanceNm } from '../../src/lib/geo/sphere';
-import { createHarbours } from '../../src/services/harbours';
+import { createHarbours } from '../../src/services/library/harbours';
 
 const harbours = createHarbours();
 const SOLENT = { lat: 50.76, lon: -1.38 };

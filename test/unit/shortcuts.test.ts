@@ -1,5 +1,5 @@
-import { COMMANDS, MENUS } from '../../src/features/desktop/commands';
-import { commandFor } from '../../src/features/desktop/keys';
+import { commandFor } from '../../src/features/frame/desktop/keys';
+import { COMMANDS, MENUS } from '../../src/hooks/commands';
 
 test.each([
   ['newRoute', { key: 'n' }],

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import type { GatewayStatus } from '../../services/gateway';
+import type { GatewayStatus } from '../../services/receivers/gateway';
 import { EmptyState, type IconName } from '../../ui';
 
 const ICONS: Record<GatewayStatus, IconName> = {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import { whereText } from '../../i18n/whereText';
+import { whereText } from '../../presenters/whereText';
 import { space, useTheme } from '../../theme';
 import { Divider, IconButton, Text } from '../../ui';
 import { ForgottenNote } from './ForgottenNote';

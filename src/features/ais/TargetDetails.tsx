@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import { standingOf } from '../../lib/ais/standing';
 import type { Target } from '../../lib/ais/target';
+import { targetStatusOf } from '../../lib/ais/targetStatus';
 import { Card, Text } from '../../ui';
 import { EncounterPlot } from './EncounterPlot';
 import { TargetFacts } from './TargetFacts';
@@ -22,7 +22,7 @@ export function TargetDetails({ target, plotHeight }: Props): ReactNode {
       <Card testID="ais-details">
         <View>
           <Text variant="strong" color={targetColor(target)}>
-            {t(`ais.standing.${standingOf(target)}`)}
+            {t(`ais.standing.${targetStatusOf(target)}`)}
           </Text>
           {passes && <Text color="muted">{t(`ais.passes.${passes}`)}</Text>}
         </View>

@@ -1,13 +1,13 @@
-import { beaconName, silenceText } from '../../i18n/alarmText';
 import { joined } from '../../i18n/joined';
 import type { Wording } from '../../i18n/wording';
 import { beaconKind } from '../../lib/ais/beacon';
 import { shipKindOf, statusOf } from '../../lib/ais/codes';
-import { isLyingStill, standingOf, type Standing } from '../../lib/ais/standing';
 import type { Target } from '../../lib/ais/target';
+import { isLyingStill, targetStatusOf, type TargetStatus } from '../../lib/ais/targetStatus';
+import { beaconName, silenceText } from '../../presenters/alarmText';
 import type { ColorName } from '../../theme';
 
-const COLORS: Partial<Record<Standing, ColorName>> = {
+const COLORS: Partial<Record<TargetStatus, ColorName>> = {
   distress: 'port',
   danger: 'port',
   test: 'warning',
@@ -16,7 +16,7 @@ const COLORS: Partial<Record<Standing, ColorName>> = {
 };
 
 export function targetColor(target: Target): ColorName {
-  return COLORS[standingOf(target)] ?? 'text';
+  return COLORS[targetStatusOf(target)] ?? 'text';
 }
 
 export function targetName({ kind, mmsi, name }: Target, wording: Wording): string {
@@ -40,7 +40,7 @@ export function statusWord(target: Target, { t }: Wording): string | null {
 
 /** The one thing most worth knowing, which for a ship without a CPA is why it has none. */
 export function leadingWord(target: Target, wording: Wording): string | null {
-  const standing = standingOf(target);
+  const standing = targetStatusOf(target);
   if (standing !== 'lost' && standing !== 'danger' && isLyingStill(target))
     return statusWord(target, wording);
   if (standing === 'closing' || standing === 'unjudged') return typeWord(target, wording);

@@ -1,11 +1,11 @@
 import { type ComponentProps, type ReactNode, type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCommand } from '../../hooks/useCommand';
 import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import { space, touch } from '../../theme';
 import { IconButton } from '../../ui';
-import { useCommand } from '../desktop/useCommand';
 import { LayersSheet } from './LayersSheet';
 
 /** A floating button and the gap after it. */

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Stop } from '../../lib/ports';
 import { isUnderWay } from '../../lib/route/goTo';
 
-function watchAppState(onChange: () => void): Stop {
+function subscribeToAppState(onChange: () => void): Stop {
   const subscription = AppState.addEventListener('change', onChange);
   return () => subscription.remove();
 }
@@ -24,13 +24,18 @@ function WakeLock(): ReactNode {
  */
 export function KeepAwake(): ReactNode {
   const focused = useIsFocused();
-  const { helm, anchor, watch } = useServices();
+  const { helm, anchor, backgroundMode } = useServices();
   const anchored = useStore(anchor.state, ({ point }) => point !== null);
   const sailing = useStore(
     helm.state,
     ({ passage, goTo }) => isUnderWay(goTo) || passage?.stage === 'steering',
   );
   // A browser drops the lock when its tab is hidden, so it is taken anew on each return.
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  return inFront && (focused || sailing || (anchored && !watch.worksLocked)) && <WakeLock />;
+  const inFront = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
+  return (
+    inFront && (focused || sailing || (anchored && !backgroundMode.worksLocked)) && <WakeLock />
+  );
 }

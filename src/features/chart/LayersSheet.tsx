@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { Card, RadioList, Row, Sheet, SwitchRow } from '../../ui';
-import { StoreChartsRow } from '../packs/StoreChartsRow';
-import { StoreChartsSheet } from '../packs/StoreChartsSheet';
-import { useRouteInView } from '../packs/useRouteInView';
-import { useWindLayer } from '../wind/useWindLayer';
+import { StoreChartsRow } from './packs/StoreChartsRow';
+import { StoreChartsSheet } from './packs/StoreChartsSheet';
+import { useRouteInView } from './packs/useRouteInView';
+import { useWindLayer } from './useWindLayer';
 
 type Props = { withWind: boolean; onClose: () => void };
 
@@ -20,7 +20,7 @@ export function LayersSheet({ withWind, onClose }: Props): ReactNode {
   const hasSatellite = tiles.templates.satellite !== null;
   const shown = hasSatellite ? chartLayer : 'base';
   const route = useRouteInView();
-  const { openRoutes } = useShortcuts();
+  const { openRoutes } = useOpenScreen();
   const [storing, setStoring] = useState(false);
 
   function chooseRoute(): void {

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { isUnfinished } from '../../lib/route/passage';
-import { useAnchorOffer } from '../anchor/useAnchorOffer';
 import { PromptBar } from '../chart/PromptBar';
-import { useEndTrack } from './useEndTrack';
+import { useEndTrack } from '../logbook/useEndTrack';
+import { useAnchorOffer } from '../safety/anchor/useAnchorOffer';
 import { useStopRoute } from './useStopRoute';
 
 /** What comes after arriving. A waiting route goes on waiting until it is resumed or stopped. */

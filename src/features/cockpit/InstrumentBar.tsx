@@ -3,8 +3,8 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { space, useTheme } from '../../theme';
 import { Sheet } from '../../ui';
@@ -24,7 +24,7 @@ import type { Arrangement } from './useArrangement';
 export function InstrumentBar({ shape, large }: Arrangement): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
-  const { openRoutes, openVessel } = useShortcuts();
+  const { openRoutes, openVessel } = useOpenScreen();
   const details = useStore(useServices().helm.state, ({ goTo, passage }) =>
     goTo ? 'goTo' : passage && 'passage',
   );

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { isUnderWay } from '../../lib/route/goTo';
-import type { HelmState } from '../../services/helm';
+import type { HelmState } from '../../services/steering/helm';
 import { PromptBar } from '../chart/PromptBar';
 import { ArrivalPrompt } from './ArrivalPrompt';
 

@@ -5,9 +5,9 @@ import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { isPoor } from '../../lib/fix';
+import { accuracyReadout } from '../../presenters/readouts';
 import { figureStyles } from '../../theme';
 import { Card, Columns, Figure, Note, Row, Text } from '../../ui';
-import { accuracyReadout } from './readouts';
 import { useAccessAdvice } from './useAccessAdvice';
 
 export function PositionDetails(): ReactNode {

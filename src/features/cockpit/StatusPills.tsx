@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useLayout } from '../../hooks/useLayout';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import { useShortcuts } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
+import { depthReadout } from '../../presenters/readouts';
 import { Fitted, Pill } from '../../ui';
-import { useWatchSummary } from '../ais/useWatchSummary';
-import { AnchorPill } from '../anchor/AnchorPill';
-import { useSetEngine } from '../fuel/useSetEngine';
-import { ShownTripPill } from '../trips/ShownTripPill';
-import { depthReadout } from './readouts';
+import { useAisSummary } from '../ais/useAisSummary';
+import { ShownTripPill } from '../logbook/trips/ShownTripPill';
+import { AnchorPill } from '../safety/anchor/AnchorPill';
+import { useSetEngine } from '../vessel/fuel/useSetEngine';
 
 type Props = { brief: boolean };
 
 function AisPill(): ReactNode {
   const { t, format } = useWording();
-  const { openAis } = useShortcuts();
-  const { status, count, light, summary } = useWatchSummary();
+  const { openAis } = useOpenScreen();
+  const { status, count, light, summary } = useAisSummary();
   if (status === 'unsupported') return null;
   return (
     <Pill
@@ -35,7 +35,7 @@ function AisPill(): ReactNode {
 function TrackPill({ brief }: Props): ReactNode {
   const { t, format } = useWording();
   const { track, distanceNm } = useStore(useServices().recorder.state);
-  const { openLogbook } = useShortcuts();
+  const { openLogbook } = useOpenScreen();
   if (!track) return null;
   const { text, spoken } = format.distance(distanceNm, 1);
   return (
@@ -70,7 +70,7 @@ function EnginePill({ brief }: Props): ReactNode {
 
 function HarbourPill(): ReactNode {
   const { t } = useWording();
-  const { openAis } = useShortcuts();
+  const { openAis } = useOpenScreen();
   const on = useStore(useServices().harbourMode.state, (state) => state.on);
   if (!on) return null;
   return (

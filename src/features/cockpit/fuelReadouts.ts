@@ -3,7 +3,7 @@ import { joined } from '../../i18n/joined';
 import type { Wording } from '../../i18n/wording';
 import type { FuelOutlook } from '../../lib/fuel/needed';
 import { levelPercent } from '../../lib/fuel/tank';
-import type { FuelState } from '../../services/fuel';
+import type { FuelState } from '../../services/vessel/fuel';
 import type { ColorName } from '../../theme';
 import type { Reading } from './instruments/props';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LogEntry } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
-import { entryText } from '../../i18n/entryText';
 import type { Wording } from '../../i18n/wording';
+import { entryText } from '../../presenters/entryText';
 import { figureStyles, space } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
 import { ENTRY_ICONS } from './entryIcons';

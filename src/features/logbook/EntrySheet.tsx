@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { LogEntry } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { entryText } from '../../i18n/entryText';
 import { movedTo } from '../../lib/log/times';
 import { isoTime } from '../../lib/measures';
+import { entryText } from '../../presenters/entryText';
 import {
   Card,
   Columns,

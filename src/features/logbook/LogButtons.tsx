@@ -7,8 +7,8 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
 import { useToast } from '../../ui';
-import { useAnchorOffer } from '../anchor/useAnchorOffer';
-import { useSetEngine } from '../fuel/useSetEngine';
+import { useAnchorOffer } from '../safety/anchor/useAnchorOffer';
+import { useSetEngine } from '../vessel/fuel/useSetEngine';
 import { LogButton } from './LogButton';
 import type { LogSheet } from './LogSheets';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useWording } from '../../hooks/useWording';
 import { ConfirmSheet } from '../../ui';
-import { useEndTrack } from '../cockpit/useEndTrack';
-import { WatchChangeSheet } from '../crew/WatchChangeSheet';
+import { WatchChangeSheet } from './crew/WatchChangeSheet';
 import { NoteSheet } from './NoteSheet';
+import { useEndTrack } from './useEndTrack';
 
 export type LogSheet = 'custom' | 'watchChange' | 'endTrack';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useDistressMarks } from '../../hooks/useDistressMarks';
 import { useWording } from '../../hooks/useWording';
-import { distressName } from '../../i18n/placeNames';
+import { distressName } from '../../presenters/placeNames';
 import { space } from '../../theme';
 import { Card, Note, Row, SearchField, Sheet } from '../../ui';
-import { useDistressMarks } from '../distress/useDistressMarks';
 import { harbourChoice, positionChoice, type Choice } from './choice';
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { DistressRow, HarbourRow, MarkRow, PositionRow } from './PlaceRow';

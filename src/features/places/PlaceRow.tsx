@@ -7,11 +7,11 @@ import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
-import { distressAge, distressName, markName } from '../../i18n/placeNames';
 import { distanceNm } from '../../lib/geo/sphere';
 import type { Harbour } from '../../lib/harbour';
 import { symbolOf, type OwnMark } from '../../lib/marks';
 import { GLYPHS } from '../../map/icons/glyphs';
+import { distressAge, distressName, markName } from '../../presenters/placeNames';
 import { radius, space, useTheme, type ColorName } from '../../theme';
 import { Icon, Row, Text, type IconName } from '../../ui';
 

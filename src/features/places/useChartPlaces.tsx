@@ -13,11 +13,11 @@ import type { Overlay } from '../../map/overlay';
 import type { Draggable } from '../../map/useDrag';
 import { Card } from '../../ui';
 import { ChartPrompt } from '../chart/ChartPrompt';
-import type { MarkActions } from '../marks/useMarkActions';
 import { harbourChoice, type Choice } from './choice';
 import { HarbourOffer } from './HarbourOffer';
 import { PlaceSheet } from './PlaceSheet';
 import { useAim } from './useAim';
+import type { MarkActions } from './useMarkActions';
 import { usePlaceLinks } from './usePlaceLinks';
 import { WayFigures } from './WayFigures';
 

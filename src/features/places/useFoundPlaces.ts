@@ -2,14 +2,14 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contract/records';
+import { useOwnMarks } from '../../hooks/useOwnMarks';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { markName } from '../../i18n/placeNames';
 import { distanceNm } from '../../lib/geo/sphere';
 import type { Harbour } from '../../lib/harbour';
 import { symbolOf, type OwnMark } from '../../lib/marks';
+import { markName } from '../../presenters/placeNames';
 import { homeWaters } from '../chart/homeWaters';
-import { useOwnMarks } from '../marks/useOwnMarks';
 
 /** The order holds until the boat has come this far, so that rows do not swap under a finger. */
 const REORDER_NM = 0.5;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import { fuelTitle, fuelVerdict } from '../../i18n/planText';
 import { LOW_FUEL_SHARE } from '../../lib/fuel/tank';
 import type { PlanFuel } from '../../lib/plan/fuel';
+import { fuelTitle, fuelVerdict } from '../../presenters/planText';
 import { space, useTheme } from '../../theme';
 import { Card, Gauge, Text } from '../../ui';
 

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
-import { gateText, turnTexts } from '../../i18n/planText';
-import { stationText } from '../../i18n/tideText';
 import type { PlanGate } from '../../lib/plan/gate';
+import { gateText, turnTexts } from '../../presenters/planText';
+import { stationText } from '../../presenters/tideText';
 import { space } from '../../theme';
 import { Text } from '../../ui';
-import { SmallCurve } from '../tides/SmallCurve';
+import { SmallCurve } from '../weather/tides/SmallCurve';
 
 const CURVE_HEIGHT = 52;
 const COLORS = {

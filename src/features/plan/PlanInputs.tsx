@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
-import { momentText } from '../../i18n/planText';
+import { momentText } from '../../presenters/planText';
 import { radius, space, useTheme } from '../../theme';
 import { memoButton, Text, Touchable } from '../../ui';
 import { useShownPlan } from './ShownPlan';

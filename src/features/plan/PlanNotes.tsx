@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
-import { adviceText, momentText } from '../../i18n/planText';
 import { DAY_MS, MINUTE_MS } from '../../lib/measures';
-import { TIDE_REACH_DAYS } from '../../services/tides';
+import { adviceText, momentText } from '../../presenters/planText';
+import { TIDE_REACH_DAYS } from '../../services/weather/tides';
 import { Note } from '../../ui';
 import { useShownPlan } from './ShownPlan';
 import { useSetDeparture } from './useSetDeparture';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
-import { sourceText } from '../../i18n/windText';
 import { MINUTE_MS } from '../../lib/measures';
+import { sourceText } from '../../presenters/windText';
 import { Text } from '../../ui';
 import { useShownPlan } from './ShownPlan';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import { fuelTitle } from '../../i18n/planText';
 import type { Reckoning } from '../../lib/plan/reckoning';
+import { fuelTitle } from '../../presenters/planText';
 import { space } from '../../theme';
 import { Card, Figure, Text } from '../../ui';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
+import { useRoutes } from '../../hooks/useRoutes';
 import { useWording } from '../../hooks/useWording';
 import { Row, Sheet } from '../../ui';
-import { RouteChoices } from '../library/RouteChoices';
+import { RouteChoices } from '../routes/library/RouteChoices';
 import { RouteThumbnail } from '../routes/RouteThumbnail';
-import { useRoutes } from '../routes/useRoutes';
 
 type Props = Pick<Route, 'name' | 'waypoints'> & { onChoose: (route: Route) => void };
 

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
-import { lightText, planWindText } from '../../i18n/planText';
+import { lightText, planWindText } from '../../presenters/planText';
 import { LegRow } from '../routes/LegRow';
 import { useShownPlan } from './ShownPlan';
 

@@ -9,9 +9,9 @@ import { computePlan, type Plan } from '../../lib/plan/plan';
 import type { Reckoning } from '../../lib/plan/reckoning';
 import { gatesOf, gateTarget } from '../../lib/tide/gates';
 import { areaOf } from '../../lib/wind/area';
-import type { LiveStart } from '../../services/progress';
-import { useTides } from '../tides/useTides';
-import { useWindGrids } from '../wind/useWindGrids';
+import type { LiveStart } from '../../services/steering/progress';
+import { useTides } from '../weather/tides/useTides';
+import { useWindGrids } from '../weather/wind/useWindGrids';
 import { useReckoning } from './useReckoning';
 
 /** The advice tries a day later, and a gate may open for a tide that comes later still. */

@@ -3,13 +3,13 @@ import { useWording } from '../../hooks/useWording';
 import type { Plan } from '../../lib/plan/plan';
 import { sketchPlan } from '../../map/sketch';
 import type { MenuItem } from '../../ui';
-import { usePdfExport } from '../paper/usePdfExport';
+import { usePdfExport } from '../files/usePdfExport';
 
 /** The action that prints the very plan that is shown, for a menu or a button. */
 export function usePlanExport(name: string, plan: Plan): MenuItem {
-  const { paper, coast } = useServices();
+  const { pdfExport, coast } = useServices();
   const wording = useWording();
   return usePdfExport(wording.t('plan.export'), async () =>
-    paper.plan({ name, plan, sketch: await sketchPlan(plan, wording, coast) }),
+    pdfExport.plan({ name, plan, sketch: await sketchPlan(plan, wording, coast) }),
   );
 }

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { Route } from '../../../contract/records';
+import { useRoutes } from '../../hooks/useRoutes';
 import { useServices } from '../../hooks/useServices';
-import { useRoutes } from '../routes/useRoutes';
 
 /** The route that was chosen, or else the active one, or else the newest. */
 export function usePlannedRoute(chosenId?: string): Route | undefined {

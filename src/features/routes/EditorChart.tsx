@@ -6,7 +6,7 @@ import { canSave, canUndo } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { ChartPress } from '../../map/ChartView';
 import { Pill } from '../../ui';
-import type { Ruler } from '../ruler/useRuler';
+import type { Ruler } from '../chart/ruler/useRuler';
 import { legHandles } from './legHandles';
 import { RouteChart } from './RouteChart';
 import type { DraftEditing } from './useRouteDraft';

@@ -6,13 +6,13 @@ import type { LatLon } from '../../../contract/records';
 import { TIDE_KINDS } from '../../../contract/tides';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { backendText } from '../../i18n/backendText';
 import { joined } from '../../i18n/joined';
-import { unsteadyText } from '../../i18n/unsteadyText';
 import { distanceNm } from '../../lib/geo/sphere';
 import { stationsNear } from '../../lib/tide/stored';
+import { backendText } from '../../presenters/backendText';
+import { unsteadyText } from '../../presenters/unsteadyText';
 import { Columns, Note, QuantityField, RadioList, Segmented, Text } from '../../ui';
-import { useTides } from '../tides/useTides';
+import { useTides } from '../weather/tides/useTides';
 import type { WaypointValues } from './waypointForm';
 
 const MAX_STATIONS = 4;

@@ -2,16 +2,16 @@ import { memo, useEffect, useMemo, useRef, type ComponentProps, type ReactNode }
 import { useStore } from 'zustand';
 
 import type { Waypoint } from '../../../contract/records';
+import { useCommand } from '../../hooks/useCommand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { ChartView } from '../../map/ChartView';
 import { routeOverlay } from '../../map/overlays/route';
 import { ChartControls } from '../chart/ChartControls';
+import type { Ruler } from '../chart/ruler/useRuler';
 import { useBoatOverlay } from '../chart/useBoatOverlay';
 import { useFitButton } from '../chart/useFitButton';
-import { useCommand } from '../desktop/useCommand';
-import type { Ruler } from '../ruler/useRuler';
-import { useChartWind } from '../wind/useChartWind';
+import { useChartWind } from '../weather/wind/useChartWind';
 import { handleOverlay } from './legHandles';
 
 type Controls = ComponentProps<typeof ChartControls>;

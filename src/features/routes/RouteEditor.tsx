@@ -1,14 +1,14 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
+import { useCommand } from '../../hooks/useCommand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { canSave, hasChanges } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { Draft } from '../../store/collection';
 import { IconButton, Note, useLeaveGuard } from '../../ui';
-import { useCommand } from '../desktop/useCommand';
-import { useRuler } from '../ruler/useRuler';
+import { useRuler } from '../chart/ruler/useRuler';
 import { EditorChart } from './EditorChart';
 import { EditorFooter } from './EditorFooter';
 import { EditorSheet, type Task } from './EditorSheet';

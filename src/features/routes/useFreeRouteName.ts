@@ -1,6 +1,6 @@
+import { useRoutes } from '../../hooks/useRoutes';
 import { useWording } from '../../hooks/useWording';
 import { freeNames } from '../../lib/freeNames';
-import { useRoutes } from './useRoutes';
 
 /** The first of "Route 1", "Route 2", … that no route has yet. */
 export function useFreeRouteName(): string {

@@ -6,9 +6,9 @@ import { useWording } from '../../hooks/useWording';
 import { shortened } from '../../lib/names';
 import { reversedWaypoints } from '../../lib/route/combine';
 import { RenameSheet, useToast, type MenuItem } from '../../ui';
-import { useRouteExport } from '../gpx/useGpxExports';
-import { JoinSheet } from '../library/JoinSheet';
-import { useAddBeside } from '../library/useAddBeside';
+import { useRouteExport } from '../files/gpx/useGpxExports';
+import { JoinSheet } from './library/JoinSheet';
+import { useAddBeside } from './library/useAddBeside';
 import { useActiveRouteId } from './useActiveRouteId';
 import { useRouteLinks } from './useRouteLinks';
 

@@ -6,7 +6,7 @@ import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { LANGUAGE_NAMES } from '../../i18n/locale';
 import { Card, Row } from '../../ui';
-import { useSyncSummary } from '../sync/useSyncSummary';
+import { useSyncSummary } from './sync/useSyncSummary';
 import { TOPIC_NAMES, TOPICS, type Topic } from './topics';
 
 const MEASURES = ['speed', 'distance', 'volume', 'length'] as const;

@@ -1,13 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../../ui';
-import { ChartSettings } from '../packs/ChartSettings';
-import { SyncSettings } from '../sync/SyncSettings';
+import { ChartSettings } from '../chart/packs/ChartSettings';
 import { About } from './About';
 import { AlarmTest } from './AlarmTest';
 import { AppearanceChoice } from './AppearanceChoice';
 import { InstrumentHelp } from './InstrumentHelp';
 import { LanguageChoice } from './LanguageChoice';
+import { SyncSettings } from './sync/SyncSettings';
 import { UnitChoice } from './UnitChoice';
 
 /** A topic's name is also its link under /settings, and its group in the catalogue. */

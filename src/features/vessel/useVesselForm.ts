@@ -12,15 +12,16 @@ export type VesselForm = {
 };
 
 export function useVesselForm(): VesselForm {
-  const { fuel } = useServices();
-  const form = useSchemaForm(vesselFormSchema, toFormValues(fuel.state.getState().vessel));
+  const { ownVessel, fuel } = useServices();
+  const form = useSchemaForm(vesselFormSchema, toFormValues(ownVessel.state.getState().vessel));
   return {
     control: form.control,
     unsaved: form.formState.isDirty,
     save: (onSaved) =>
       void form.handleSubmit((values) => {
         const { vessel, levelL } = fromFormValues(values);
-        fuel.saveVessel(vessel, levelL);
+        ownVessel.save(vessel);
+        if (levelL !== undefined) fuel.setFirstLevel(levelL);
         onSaved();
       })(),
   };

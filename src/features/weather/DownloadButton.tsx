@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { backendText } from '../../i18n/backendText';
 import type { Wording } from '../../i18n/wording';
 import type { BackendProblem } from '../../lib/backend';
 import { areaOf } from '../../lib/wind/area';
+import { backendText } from '../../presenters/backendText';
 import { Button, useToast } from '../../ui';
 
 function outcomeText([tide, wind]: (BackendProblem | null)[], wording: Wording): string {

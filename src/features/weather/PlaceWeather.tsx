@@ -5,18 +5,18 @@ import type { LatLon } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { backendText } from '../../i18n/backendText';
 import { gateTarget } from '../../lib/tide/gates';
+import { backendText } from '../../presenters/backendText';
+import { lackText } from '../../presenters/tideText';
 import { space } from '../../theme';
 import { Card, EmptyState, Note, Text } from '../../ui';
-import { GateList } from '../tides/GateList';
-import { TideCard } from '../tides/TideCard';
-import { lackText } from '../../i18n/tideText';
-import { TurnTable } from '../tides/TurnTable';
-import { useGates } from '../tides/useGates';
-import { useShownDays } from '../tides/useShownDays';
-import { useTides } from '../tides/useTides';
-import { WindCard } from '../wind/WindCard';
+import { GateList } from './tides/GateList';
+import { TideCard } from './tides/TideCard';
+import { TurnTable } from './tides/TurnTable';
+import { useGates } from './tides/useGates';
+import { useShownDays } from './tides/useShownDays';
+import { useTides } from './tides/useTides';
+import { WindCard } from './wind/WindCard';
 
 type Props = {
   place: LatLon;

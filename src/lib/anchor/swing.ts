@@ -29,12 +29,12 @@ export function shifted(point: LatLon, towardsDeg: number, byM: number): LatLon 
 }
 
 /** `edge` is past the circle, but by less than the fix's accuracy. */
-export type Standing = 'off' | 'noFix' | 'poorFix' | 'inside' | 'edge' | 'outside';
+export type SwingStatus = 'off' | 'noFix' | 'poorFix' | 'inside' | 'edge' | 'outside';
 
 /** How the boat lies. Distance and bearing lead from the boat to the anchor. */
-export type Swing = { standing: Standing; distanceM: number | null; bearingDeg: number | null };
+export type Swing = { standing: SwingStatus; distanceM: number | null; bearingDeg: number | null };
 
-function standingOf(fix: Reading, point: LatLon, radiusM: number): Standing {
+function standingOf(fix: Reading, point: LatLon, radiusM: number): SwingStatus {
   if (isAdrift(fix, point, radiusM)) return 'outside';
   if (isPoor(fix)) return 'poorFix';
   return metresBetween(point, fix) > radiusM ? 'edge' : 'inside';

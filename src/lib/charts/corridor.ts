@@ -1,6 +1,6 @@
+import { latitudeAt, mercatorY } from '../../../contract/mercator';
 import type { LatLon } from '../../../contract/records';
 import type { Bbox } from '../../../contract/wind';
-import { latitudeAt, mercatorY } from '../geo/mercator';
 import { bearingDeg, destination, distanceNm, EARTH_RADIUS_NM } from '../geo/sphere';
 import { clamp, RADIANS_PER_DEGREE } from '../measures';
 

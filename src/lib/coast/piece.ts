@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 import Pbf from 'pbf';
 
-import { latitudeAt } from '../geo/mercator';
+import { latitudeAt } from '../../../contract/mercator';
 
 /** A square of the Mercator world, numbered as map tiles are. */
 export type Square = { z: number; x: number; y: number };

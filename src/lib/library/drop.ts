@@ -1,12 +1,12 @@
 import type { Entry } from './entries';
 
 /** In a folder or at the top level, and before a sibling or last. */
-export type Place = { folderId: string | null; beforeId: string | null };
+export type ListSlot = { folderId: string | null; beforeId: string | null };
 
 type DropMark = 'above' | 'below' | 'into';
 
 /** Where a dragged row would land, and the row that shows it. */
-export type Drop = { place: Place; markedId: string; mark: DropMark };
+export type Drop = { place: ListSlot; markedId: string; mark: DropMark };
 
 /** A row, and how far down it the pointer is. That is outside 0 to 1 beyond the list's ends. */
 type Spot = { index: number; share: number };
@@ -28,7 +28,7 @@ function nextHeading(entries: readonly Entry[], index: number): Entry | undefine
 }
 
 /** Where a row stands now. */
-export function placeOf(entries: readonly Entry[], index: number): Place {
+export function slotOf(entries: readonly Entry[], index: number): ListSlot {
   const { kind, folderId } = entries[index];
   return kind === 'route'
     ? { folderId, beforeId: routeIdAt(entries, index + 1) }
@@ -61,6 +61,6 @@ export function dropAt(entries: readonly Entry[], fromIndex: number, spot: Spot)
   const { kind, id } = entries[fromIndex];
   const drop = kind === 'route' ? routeDrop(entries, spot) : folderDrop(entries, spot);
   const { folderId, beforeId } = drop.place;
-  const now = placeOf(entries, fromIndex);
+  const now = slotOf(entries, fromIndex);
   return folderId === now.folderId && (beforeId === id || beforeId === now.beforeId) ? null : drop;
 }

@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 
-import type { AnchorState } from '../../services/anchor';
+import type { AnchorState } from '../../services/safety/anchor';
 import { circleFeature, pathFeature, pointFeature } from '../features';
 import { circleLayer, lineLayer } from '../layers';
 import type { Overlay } from '../overlay';

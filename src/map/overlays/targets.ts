@@ -13,10 +13,10 @@ import { courseVector } from './vector';
 /** Up to this many, handing the renderer all of them each second costs little. */
 const CROWD = 100;
 
-type Standing = 'ais' | 'danger' | 'stale';
+type TargetInk = 'ais' | 'danger' | 'stale';
 type ByStanding = ['match', ['get', 'standing'], 'danger', string, 'stale', string, string];
 
-function byStanding({ ais, danger, stale }: Record<Standing, string>): ByStanding {
+function byStanding({ ais, danger, stale }: Record<TargetInk, string>): ByStanding {
   return ['match', ['get', 'standing'], 'danger', danger, 'stale', stale, ais];
 }
 
@@ -44,7 +44,7 @@ function layers(ink: ChartColors): OverlayLayer[] {
   ];
 }
 
-function standingOf({ kind, dangerous, lost }: Target): Standing {
+function standingOf({ kind, dangerous, lost }: Target): TargetInk {
   if (kind === 'beacon' || dangerous) return 'danger';
   return lost ? 'stale' : 'ais';
 }

@@ -1,8 +1,8 @@
 import type { Feature, Position } from 'geojson';
 
+import { latitudeAt, mercatorY } from '../../../contract/mercator';
 import type { LatLon } from '../../../contract/records';
 import type { Bbox } from '../../../contract/wind';
-import { latitudeAt, mercatorY } from '../../lib/geo/mercator';
 import { barbOf, type BarbPath } from '../../lib/wind/barb';
 import type { Wind } from '../../lib/wind/wind';
 import type { ChartColors } from '../../theme';

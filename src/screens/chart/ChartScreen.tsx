@@ -2,10 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { TargetCard } from '../../features/ais/TargetCard';
-import { CockpitChart } from '../../features/chart/CockpitChart';
 import type { ChartRequest } from '../../features/chart/useFraming';
 import { useShownTarget } from '../../features/chart/useShownTarget';
 import { Cockpit } from '../../features/cockpit/Cockpit';
+import { CockpitChart } from '../../features/cockpit/CockpitChart';
 import { StatusPills } from '../../features/cockpit/StatusPills';
 
 type Props = StaticScreenProps<ChartRequest | undefined>;

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { BrandPanel } from '../../features/firstRun/BrandPanel';
-import { DisclaimerStep } from '../../features/firstRun/DisclaimerStep';
-import { LanguageStep } from '../../features/firstRun/LanguageStep';
-import { LocationStep } from '../../features/firstRun/LocationStep';
-import type { StepProps } from '../../features/firstRun/Step';
-import { VesselStep } from '../../features/firstRun/VesselStep';
+import { BrandPanel } from '../../features/settings/firstRun/BrandPanel';
+import { DisclaimerStep } from '../../features/settings/firstRun/DisclaimerStep';
+import { LanguageStep } from '../../features/settings/firstRun/LanguageStep';
+import { LocationStep } from '../../features/settings/firstRun/LocationStep';
+import type { StepProps } from '../../features/settings/firstRun/Step';
+import { VesselStep } from '../../features/settings/firstRun/VesselStep';
 import { useVesselForm } from '../../features/vessel/useVesselForm';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SettingsGear } from '../../features/hub/SettingsGear';
+import { SettingsGear } from '../../features/frame/hub/SettingsGear';
 import { EntryList } from '../../features/logbook/EntryList';
 import { LogbookLinks } from '../../features/logbook/LogbookLinks';
+import { LogbookPdfButton } from '../../features/logbook/LogbookPdfButton';
 import { LogButtons } from '../../features/logbook/LogButtons';
 import { LogSheets, type LogSheet } from '../../features/logbook/LogSheets';
 import { TrackCard } from '../../features/logbook/TrackCard';
 import { useOpenTrack } from '../../features/logbook/useOpenTrack';
-import { LogbookPdfButton } from '../../features/paper/LogbookPdfButton';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { space, widths } from '../../theme';

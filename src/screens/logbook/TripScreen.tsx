@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { TripInspector } from '../../features/trips/TripInspector';
-import { useTrip } from '../../features/trips/useTrip';
-import { useTripLinks } from '../../features/trips/useTripLinks';
+import { TripInspector } from '../../features/logbook/trips/TripInspector';
+import { useTrip } from '../../features/logbook/trips/useTrip';
+import { useTripLinks } from '../../features/logbook/trips/useTripLinks';
 import { useWording } from '../../hooks/useWording';
 import { EmptyState, Screen } from '../../ui';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TripRow } from '../../features/trips/TripRow';
-import { useTripLinks } from '../../features/trips/useTripLinks';
+import { TripRow } from '../../features/logbook/trips/TripRow';
+import { useTripLinks } from '../../features/logbook/trips/useTripLinks';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Card, Divider, EmptyState, Screen } from '../../ui';

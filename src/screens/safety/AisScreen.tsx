@@ -2,19 +2,19 @@ import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-na
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { AisStatusCards } from '../../features/ais/AisStatusCards';
 import { NoTargets } from '../../features/ais/NoTargets';
 import { TargetList } from '../../features/ais/TargetList';
 import { TargetPane } from '../../features/ais/TargetPane';
 import { TargetSheet } from '../../features/ais/TargetSheet';
 import { useTarget } from '../../features/ais/useTarget';
-import { WatchCards } from '../../features/ais/WatchCards';
 import { useLayout } from '../../hooks/useLayout';
+import type { OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { IconButton, Screen, Split } from '../../ui';
 
-type Props = StaticScreenProps<(ShortcutParams & { target?: string }) | undefined>;
+type Props = StaticScreenProps<(OriginParams & { target?: string }) | undefined>;
 
 export function AisScreen({ route: { params } }: Props): ReactNode {
   const { t } = useWording();
@@ -54,7 +54,7 @@ export function AisScreen({ route: { params } }: Props): ReactNode {
             }
           >
             <TargetList
-              header={<WatchCards onOpenSettings={openSettings} />}
+              header={<AisStatusCards onOpenSettings={openSettings} />}
               empty={!split && noTargets}
               onOpen={setTappedMmsi}
             />

@@ -3,28 +3,28 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AnchorButton } from '../../features/anchor/AnchorButton';
-import { ChangeQuestion } from '../../features/anchor/ChangeQuestion';
-import { DepthCard } from '../../features/anchor/DepthCard';
-import { PointCard } from '../../features/anchor/PointCard';
-import { RadiusCard } from '../../features/anchor/RadiusCard';
-import { SwingCard } from '../../features/anchor/SwingCard';
-import { SwingPlot } from '../../features/anchor/SwingPlot';
-import { useCircleDraft } from '../../features/anchor/useCircleDraft';
+import { AnchorButton } from '../../features/safety/anchor/AnchorButton';
+import { ChangeQuestion } from '../../features/safety/anchor/ChangeQuestion';
+import { DepthCard } from '../../features/safety/anchor/DepthCard';
+import { PointCard } from '../../features/safety/anchor/PointCard';
+import { RadiusCard } from '../../features/safety/anchor/RadiusCard';
+import { SwingCard } from '../../features/safety/anchor/SwingCard';
+import { SwingPlot } from '../../features/safety/anchor/SwingPlot';
+import { useCircleDraft } from '../../features/safety/anchor/useCircleDraft';
+import { useOpenScreen, type OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import { useShortcuts, type ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { space, widths } from '../../theme';
 import { Note, Screen } from '../../ui';
 
-type Props = StaticScreenProps<ShortcutParams | undefined>;
+type Props = StaticScreenProps<OriginParams | undefined>;
 
 export function AnchorScreen(_: Props): ReactNode {
   const { t } = useWording();
   const { goBack } = useNavigation();
-  const { openPosition } = useShortcuts();
+  const { openPosition } = useOpenScreen();
   const { width, height } = useWindowDimensions();
-  const { position, watch } = useServices();
+  const { position, backgroundMode } = useServices();
   const draft = useCircleDraft();
   const { point } = draft;
   const live = useStore(position.state, (state) => state.live);
@@ -46,7 +46,7 @@ export function AnchorScreen(_: Props): ReactNode {
               />
             )}
             <DepthCard />
-            {!watch.worksLocked && <Note tone="warning" text={t('watch.browser')} />}
+            {!backgroundMode.worksLocked && <Note tone="warning" text={t('watch.browser')} />}
             <RadiusCard draft={draft} />
             {point ? (
               <PointCard point={point} onMove={draft.move} />

@@ -3,15 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Mark } from '../../../contract/records';
-import { DistressCard } from '../../features/distress/DistressCard';
-import { HeardSheet } from '../../features/distress/HeardSheet';
-import { useDistressMarks } from '../../features/distress/useDistressMarks';
+import { DistressCard } from '../../features/safety/distress/DistressCard';
+import { HeardSheet } from '../../features/safety/distress/HeardSheet';
+import { useDistressMarks } from '../../hooks/useDistressMarks';
+import type { OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { Button, EmptyState, Note, Screen } from '../../ui';
 
-type Props = StaticScreenProps<ShortcutParams | undefined>;
+type Props = StaticScreenProps<OriginParams | undefined>;
 
 export function DistressScreen(_: Props): ReactNode {
   const { t } = useWording();

@@ -3,34 +3,32 @@ import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { KeepAwake } from '../../features/chart/KeepAwake';
-import { CallCard } from '../../features/emergency/CallCard';
-import { Cautions } from '../../features/emergency/Cautions';
-import { ChannelCard } from '../../features/emergency/ChannelCard';
-import { HeldPositionCard } from '../../features/emergency/HeldPositionCard';
-import { NatureChoice } from '../../features/emergency/NatureChoice';
-import { NumbersCard } from '../../features/emergency/NumbersCard';
-import { useHeldPosition } from '../../features/emergency/useHeldPosition';
+import { CallCard } from '../../features/safety/emergency/CallCard';
+import { Cautions } from '../../features/safety/emergency/Cautions';
+import { ChannelCard } from '../../features/safety/emergency/ChannelCard';
+import { HeldPositionCard } from '../../features/safety/emergency/HeldPositionCard';
+import { NatureChoice } from '../../features/safety/emergency/NatureChoice';
+import { NumbersCard } from '../../features/safety/emergency/NumbersCard';
+import { useHeldPosition } from '../../features/safety/emergency/useHeldPosition';
+import { useOpenScreen, type OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import { useShortcuts, type ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
-import { callWordings } from '../../i18n/mayday';
 import { NATURES_OF_DISTRESS, type NatureOfDistress } from '../../lib/emergency';
+import { callWordings } from '../../presenters/mayday';
 import { Columns, Note, Screen } from '../../ui';
 
 /** Two columns fit a wide screen, and three never do. */
 const COLUMN_WIDTH = 350;
 
-type Props = StaticScreenProps<
-  (ShortcutParams & { nature?: NatureOfDistress | 'none' }) | undefined
->;
+type Props = StaticScreenProps<(OriginParams & { nature?: NatureOfDistress | 'none' }) | undefined>;
 
 export function EmergencyScreen({ route: { params } }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { goBack, dispatch } = useNavigation();
-  const { openVessel } = useShortcuts();
-  const { fuel, mob } = useServices();
-  const vessel = useStore(fuel.state, (state) => state.vessel);
+  const { openVessel } = useOpenScreen();
+  const { ownVessel, mob } = useServices();
+  const { vessel } = useStore(ownVessel.state);
   const fall = useStore(mob.state, ({ event }) => event);
   const { held, refresh } = useHeldPosition();
   const wordings = useMemo(() => callWordings(wording), [wording]);

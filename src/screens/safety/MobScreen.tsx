@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MobActions } from '../../features/mob/MobActions';
-import { MobFigures } from '../../features/mob/MobFigures';
-import { MobFrame } from '../../features/mob/MobFrame';
-import { MobRow } from '../../features/mob/MobRow';
-import { RecoverySteps } from '../../features/mob/RecoverySteps';
+import { MobActions } from '../../features/safety/mob/MobActions';
+import { MobFigures } from '../../features/safety/mob/MobFigures';
+import { MobFrame } from '../../features/safety/mob/MobFrame';
+import { MobRow } from '../../features/safety/mob/MobRow';
+import { RecoverySteps } from '../../features/safety/mob/RecoverySteps';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { space, widths } from '../../theme';

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 
 import { PositionDetails } from '../../features/cockpit/PositionDetails';
 import { useAccessAdvice } from '../../features/cockpit/useAccessAdvice';
+import type { OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { EmptyState, Screen } from '../../ui';
 
-type Props = StaticScreenProps<ShortcutParams | undefined>;
+type Props = StaticScreenProps<OriginParams | undefined>;
 
 export function PositionScreen(_: Props): ReactNode {
   const { t } = useWording();

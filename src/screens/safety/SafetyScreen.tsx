@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Hub } from '../../features/hub/Hub';
-import { SAFETY_ENTRIES } from '../../features/hub/safetyEntries';
+import { Hub } from '../../features/frame/hub/Hub';
+import { SAFETY_ENTRIES } from '../../features/frame/hub/safetyEntries';
 import { useWording } from '../../hooks/useWording';
 
 export function SafetyScreen(): ReactNode {

@@ -9,12 +9,12 @@ import type { ReactNode } from 'react';
 import { TopicList } from '../../features/settings/TopicList';
 import { TOPIC_NAMES, TOPICS, type Topic } from '../../features/settings/topics';
 import { useLayout } from '../../hooks/useLayout';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
+import type { OriginParams } from '../../hooks/useOpenScreen';
 import { useWording } from '../../hooks/useWording';
 import { Screen, Split } from '../../ui';
 
 /** The topic comes from a link, so it may be anything. */
-type Props = StaticScreenProps<(ShortcutParams & { topic?: string }) | undefined>;
+type Props = StaticScreenProps<(OriginParams & { topic?: string }) | undefined>;
 
 /** A topic opens beside the list where there is room, and otherwise as a screen of its own. */
 export function SettingsScreen({ route: { params } }: Props): ReactNode {

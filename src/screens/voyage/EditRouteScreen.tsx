@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { MissingRoute } from '../../features/routes/MissingRoute';
 import { RouteEditor } from '../../features/routes/RouteEditor';
-import { useStoredRoute } from '../../features/routes/useStoredRoute';
+import { useStoredRoute } from '../../hooks/useStoredRoute';
 
 type Props = StaticScreenProps<{ id: string }>;
 

@@ -1,24 +1,24 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 
-import { useMarksExport } from '../../features/gpx/useGpxExports';
-import { useGpxImport } from '../../features/gpx/useGpxImport';
-import { MarksChart } from '../../features/marks/MarksChart';
-import { PlaceList } from '../../features/marks/PlaceList';
-import { useMarkActions } from '../../features/marks/useMarkActions';
-import { useOwnMarks } from '../../features/marks/useOwnMarks';
+import { useMarksExport } from '../../features/files/gpx/useGpxExports';
+import { useGpxImport } from '../../features/files/gpx/useGpxImport';
 import { harbourChoice, positionChoice, type Choice } from '../../features/places/choice';
+import { MarksChart } from '../../features/places/MarksChart';
+import { PlaceList } from '../../features/places/PlaceList';
 import { useChartPlaces } from '../../features/places/useChartPlaces';
+import { useMarkActions } from '../../features/places/useMarkActions';
 import { usePlaceLinks } from '../../features/places/usePlaceLinks';
 import { useLayout } from '../../hooks/useLayout';
+import type { OriginParams } from '../../hooks/useOpenScreen';
+import { useOwnMarks } from '../../hooks/useOwnMarks';
 import { useServices } from '../../hooks/useServices';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import type { OwnMark } from '../../lib/marks';
 import type { ChartCamera } from '../../map/camera';
 import { Button, InsetsTaken, MenuButton, Screen, Split } from '../../ui';
 
-type Props = StaticScreenProps<ShortcutParams | undefined>;
+type Props = StaticScreenProps<OriginParams | undefined>;
 
 /** Without room for a chart beside the list, places are shown on the cockpit's. */
 export function MarksScreen(_: Props): ReactNode {

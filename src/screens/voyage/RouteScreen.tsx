@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { RouteInspector } from '../../features/plan/RouteInspector';
 import { MissingRoute } from '../../features/routes/MissingRoute';
-import { RouteInspector } from '../../features/routes/RouteInspector';
-import { useStoredRoute } from '../../features/routes/useStoredRoute';
+import { useStoredRoute } from '../../hooks/useStoredRoute';
 
 type Props = StaticScreenProps<{ id: string }>;
 

@@ -11,7 +11,7 @@ import { Button, Screen, useLeaveGuard } from '../../ui';
 export function VesselFormScreen(): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const isNew = useStore(useServices().fuel.state, ({ vessel }) => vessel === null);
+  const isNew = useStore(useServices().ownVessel.state, ({ vessel }) => vessel === null);
   const form = useVesselForm();
   const guard = useLeaveGuard(form.unsaved);
 

@@ -2,26 +2,26 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { CalibrationCard } from '../../features/fuel/CalibrationCard';
-import { ConsumptionCard } from '../../features/fuel/ConsumptionCard';
-import { EngineSwitch } from '../../features/fuel/EngineSwitch';
-import { LevelRow } from '../../features/fuel/LevelRow';
-import { RefuelSheet } from '../../features/fuel/RefuelSheet';
-import { TankCard } from '../../features/fuel/TankCard';
+import { CalibrationCard } from '../../features/vessel/fuel/CalibrationCard';
+import { ConsumptionCard } from '../../features/vessel/fuel/ConsumptionCard';
+import { EngineSwitch } from '../../features/vessel/fuel/EngineSwitch';
+import { LevelRow } from '../../features/vessel/fuel/LevelRow';
+import { RefuelSheet } from '../../features/vessel/fuel/RefuelSheet';
+import { TankCard } from '../../features/vessel/fuel/TankCard';
 import { VesselCard } from '../../features/vessel/VesselCard';
+import type { OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import { widths } from '../../theme';
 import { Button, Card, Columns, EmptyState, IconButton, Screen } from '../../ui';
 
-type Props = StaticScreenProps<ShortcutParams | undefined>;
+type Props = StaticScreenProps<OriginParams | undefined>;
 
 export function VesselScreen(_: Props): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const { fuel } = useServices();
-  const vessel = useStore(fuel.state, (state) => state.vessel);
+  const { ownVessel, fuel } = useServices();
+  const { vessel } = useStore(ownVessel.state);
   const tank = useStore(fuel.state, (state) => state.tank);
   const [refuelling, setRefuelling] = useState(false);
 

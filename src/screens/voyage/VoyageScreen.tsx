@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Hub } from '../../features/hub/Hub';
-import { VOYAGE_ENTRIES } from '../../features/hub/voyageEntries';
+import { Hub } from '../../features/frame/hub/Hub';
+import { VOYAGE_ENTRIES } from '../../features/frame/hub/voyageEntries';
 import { useWording } from '../../hooks/useWording';
 
 export function VoyageScreen(): ReactNode {

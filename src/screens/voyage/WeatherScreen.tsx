@@ -3,19 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { PlaceChooser } from '../../features/places/PlaceChooser';
-import { useBoatPlace } from '../../features/tides/useBoatPlace';
 import { DownloadButton } from '../../features/weather/DownloadButton';
 import { PlaceCard } from '../../features/weather/PlaceCard';
 import { PlacePicker } from '../../features/weather/PlacePicker';
 import { PlaceWeather } from '../../features/weather/PlaceWeather';
-import { GribCard } from '../../features/wind/GribCard';
+import { useBoatPlace } from '../../features/weather/tides/useBoatPlace';
+import { GribCard } from '../../features/weather/wind/GribCard';
+import type { OriginParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
-import type { ShortcutParams } from '../../hooks/useShortcuts';
 import { useWording } from '../../hooks/useWording';
 import type { Place } from '../../lib/route/goTo';
 import { EmptyState, IconButton, Screen } from '../../ui';
 
-type Props = StaticScreenProps<ShortcutParams | undefined>;
+type Props = StaticScreenProps<OriginParams | undefined>;
 
 export function WeatherScreen(_: Props): ReactNode {
   const { t } = useWording();

@@ -1,6 +1,6 @@
-import { callWordings, maydayCall } from '../../../src/i18n/mayday';
-import { positionInWords, spelled } from '../../../src/i18n/radioWords';
 import { callPosition } from '../../../src/lib/emergency';
+import { callWordings, maydayCall } from '../../../src/presenters/mayday';
+import { positionInWords, spelled } from '../../../src/presenters/radioWords';
 import { wordingFor } from './support';
 
 const fix = { lat: 50.205, lon: -1.76, t: Date.parse('2027-06-01T03:04:50Z') };

@@ -4,7 +4,7 @@ import { createManualClock } from '../../../dev/headless/clock';
 import { coastFile } from '../../../dev/headless/coast';
 import { landPolygons, shoreLines } from '../../../src/lib/coast/piece';
 import { coastArea } from '../../../src/map/viewArea';
-import { createCoast } from '../../../src/services/coast';
+import { createCoast } from '../../../src/services/charts/coast';
 
 const file = coastFile();
 const clock = createManualClock(0);

@@ -5,7 +5,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { isPoor } from '../../../lib/fix';
-import { accuracyReadout } from '../readouts';
+import { accuracyReadout } from '../../../presenters/readouts';
 import { Instrument } from './Instrument';
 import type { InstrumentProps } from './props';
 import { WarningSign } from './WarningSign';

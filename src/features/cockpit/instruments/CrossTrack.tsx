@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
+import { crossTrackReadout, type LegSide } from '../../../presenters/readouts';
 import { MAX_FONT_SCALE, useTheme } from '../../../theme';
 import { Text } from '../../../ui';
-import { crossTrackReadout, type LegSide } from '../readouts';
 import { Instrument } from './Instrument';
 import type { InstrumentProps } from './props';
 

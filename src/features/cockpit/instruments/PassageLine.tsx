@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
-import { goToName } from '../../../i18n/placeNames';
 import { nextCourseDeg } from '../../../lib/route/guidance';
+import { goToName } from '../../../presenters/placeNames';
+import { passageProgress, passageTitle } from '../../../presenters/readouts';
 import { MAX_FONT_SCALE, space } from '../../../theme';
 import { Fitted, Icon, Text, Touchable } from '../../../ui';
-import { passageProgress, passageTitle } from '../readouts';
 import { useGoalDoubt } from '../useGoalDoubt';
 import { NextCourse } from './NextCourse';
 import { type InstrumentProps } from './props';

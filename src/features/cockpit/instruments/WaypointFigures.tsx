@@ -5,7 +5,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { MINUTE_MS } from '../../../lib/measures';
-import { etaReadout } from '../readouts';
+import { etaReadout } from '../../../presenters/readouts';
 import { Instrument } from './Instrument';
 import type { InstrumentProps } from './props';
 

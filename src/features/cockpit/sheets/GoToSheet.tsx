@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useServices } from '../../../hooks/useServices';
-import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useWording } from '../../../hooks/useWording';
-import { goToName } from '../../../i18n/placeNames';
+import { goToName } from '../../../presenters/placeNames';
 import { Button, Note, Sheet } from '../../../ui';
-import { TimingNote } from '../../mob/TimingNote';
+import { TimingNote } from '../../safety/mob/TimingNote';
 import { RunCard } from './RunCard';
 
 type Props = { onClose: () => void };
@@ -16,7 +16,7 @@ export function GoToSheet({ onClose }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { helm } = useServices();
-  const { openMob } = useShortcuts();
+  const { openMob } = useOpenScreen();
   const { goTo, passage, guidance } = useStore(helm.state);
   if (!goTo) return null;
   const isMob = goTo.kind === 'mob';

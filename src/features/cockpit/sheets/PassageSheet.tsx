@@ -7,8 +7,8 @@ import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
 import type { Wording } from '../../../i18n/wording';
 import { stepIndex } from '../../../lib/route/passage';
+import { passageProgress } from '../../../presenters/readouts';
 import { Sheet, Text } from '../../../ui';
-import { passageProgress } from '../readouts';
 import { PassageControls } from './PassageControls';
 import { RunCard } from './RunCard';
 

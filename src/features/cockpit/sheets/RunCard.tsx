@@ -9,9 +9,9 @@ import { fuelOutlook } from '../../../lib/fuel/needed';
 import { LOW_FUEL_SHARE } from '../../../lib/fuel/tank';
 import { MINUTE_MS } from '../../../lib/measures';
 import type { Run } from '../../../lib/route/guidance';
+import { etaReadout } from '../../../presenters/readouts';
 import { Card, Columns, Figure, Note, Text } from '../../../ui';
 import { outlookColor, shortfallReadout } from '../fuelReadouts';
-import { etaReadout } from '../readouts';
 
 type Props = {
   title: string;

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../../theme';
+import { InsetsTaken, SheetHost } from '../../../ui';
+import { AlarmBanner } from './AlarmBanner';
+import { Announcer } from './Announcer';
+import { useSounding } from './useSounding';
+
+type Props = { underBanner?: ReactNode; children: ReactNode };
+
+/** Keeps the alarm banner above its children and above any sheet that they open. */
+export function AlarmFrame({ underBanner, children }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const underStatusBar = useSounding() ? colors.alarm : colors.background;
+  return (
+    <View role="main" style={styles.frame}>
+      <View style={{ height: top, backgroundColor: underStatusBar }} />
+      <InsetsTaken top>
+        <AlarmBanner />
+        {underBanner}
+        <SheetHost>
+          {children}
+          <Announcer />
+        </SheetHost>
+      </InsetsTaken>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+
+import { useOwnMarks } from '../../hooks/useOwnMarks';
+import { useWording } from '../../hooks/useWording';
+import type { Overlay } from '../../map/overlay';
+import { marksOverlay } from '../../map/overlays/places';
+import { markName } from '../../presenters/placeNames';
+
+export function useMarksOverlay(): Overlay {
+  const marks = useOwnMarks();
+  const wording = useWording();
+  return useMemo(() => marksOverlay(marks, (mark) => markName(mark, wording)), [marks, wording]);
+}

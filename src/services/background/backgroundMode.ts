@@ -1,0 +1,84 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Access, BackgroundLimit } from '../../lib/ports';
+import type { Readable } from '../../store/readable';
+import type { Base } from '../base';
+import type { Position } from '../receivers/position';
+import type { CurrentWording } from '../wording';
+import type { Duties } from './duties';
+
+type Limit = BackgroundLimit | 'notifications';
+
+export type BackgroundMode = {
+  /** False in a browser. */
+  worksLocked: boolean;
+  /** What a running watch lacks. Empty while nothing is watched, and in a browser. */
+  state: Readable<{ limits: Limit[] }>;
+  /** Shows the system's prompt while it still has one, and its settings after that. */
+  lift(limit: Limit): void;
+};
+
+/** Has the device go on with the screen locked for as long as there is a duty. */
+export function startBackgroundMode(
+  { device }: Base,
+  position: Position,
+  duties: Duties,
+  wording: CurrentWording,
+): BackgroundMode {
+  const { notifications } = device;
+  const { background } = device.position;
+  const state = createStore<{ limits: Limit[] }>(() => ({ limits: [] }));
+  const asked = new Set<Limit>();
+  let backgroundLimit: BackgroundLimit | null = null;
+  let notificationAccess: Access = 'granted';
+  let prompts = Promise.resolve();
+
+  function promptFor(limit: Limit): (() => Promise<void>) | null {
+    if (limit === 'notifications') {
+      return notificationAccess === 'unasked' ? notifications.request : null;
+    }
+    return position.state.getState().access === 'unasked' ? position.request : null;
+  }
+
+  function ask(limit: Limit): void {
+    asked.add(limit);
+    // Android drops a prompt that comes while another shows. The banner outlasts one that fails.
+    prompts = prompts.then(() => promptFor(limit)?.()).catch(console.warn);
+  }
+
+  function review(): void {
+    const limits: Limit[] = [];
+    if (background && duties.getState().needsBackground) {
+      if (backgroundLimit) limits.push(backgroundLimit);
+      if (notificationAccess !== 'granted') limits.push('notifications');
+    }
+    if (!shallow(limits, state.getState().limits)) state.setState({ limits });
+    limits.filter((limit) => !asked.has(limit)).forEach(ask);
+  }
+
+  function keep(): void {
+    const { t } = wording.state.getState();
+    const text = { title: t('watch.running.title'), body: t('watch.running.body') };
+    background?.keepRunning(duties.getState().needsBackground ? text : null);
+    review();
+  }
+
+  background?.onLimit((limit) => {
+    backgroundLimit = limit;
+    review();
+  });
+  notifications.onAccess((access) => {
+    notificationAccess = access;
+    review();
+  });
+  duties.subscribe(keep);
+  wording.state.subscribe(keep);
+  keep();
+
+  return {
+    worksLocked: background !== null,
+    state,
+    lift: (limit) => (promptFor(limit) ? ask(limit) : position.openSettings?.()),
+  };
+}

@@ -1,0 +1,43 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Readable } from '../../store/readable';
+import type { Base } from '../base';
+import type { Recorder } from '../logbook/recorder';
+import type { Anchor } from '../safety/anchor';
+import type { Mob } from '../safety/mob';
+import { isSteering, type Helm } from '../steering/helm';
+
+type DutyState = {
+  /** Steering or an alarm depends on the fixes. */
+  guarding: boolean;
+  /** Something must go on with the screen locked. A track must, though it guards nothing. */
+  needsBackground: boolean;
+};
+
+export type Duties = Readable<DutyState>;
+
+type Sources = { helm: Helm; recorder: Recorder; anchor: Anchor; mob: Mob };
+
+/** The one place that knows whether anything is being watched. */
+export function followDuties({ stores: { settings } }: Base, sources: Sources): Duties {
+  const { helm, recorder, anchor, mob } = sources;
+
+  function read(): DutyState {
+    const guarding =
+      isSteering(helm.state.getState()) ||
+      anchor.state.getState().point !== null ||
+      mob.state.getState().event !== null ||
+      settings.state.getState().gatewayOn;
+    return { guarding, needsBackground: guarding || recorder.state.getState().track !== null };
+  }
+
+  const duties = createStore(read);
+  for (const { state } of [settings, ...Object.values(sources)]) {
+    state.subscribe(() => {
+      const now = read();
+      if (!shallow(now, duties.getState())) duties.setState(now);
+    });
+  }
+  return duties;
+}

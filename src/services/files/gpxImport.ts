@@ -1,0 +1,123 @@
+import { createStore } from 'zustand/vanilla';
+
+import { planImport, type Plan } from '../../lib/gpx/plan';
+import { readGpx } from '../../lib/gpx/read';
+import { GpxRefused, MAX_FILE_MB, type Refusal } from '../../lib/gpx/refusal';
+import type { PickedFile } from '../../lib/ports';
+import { between, type Steps } from '../../lib/steps';
+import { clearUpImport, storeImported } from '../../store/imported';
+import type { Readable } from '../../store/readable';
+import type { Base } from '../base';
+import type { CurrentWording } from '../wording';
+
+/** The larger megabyte, so that no system shows a refused file as under the limit. */
+const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
+const READING_SHARE = 0.7;
+
+type Stage =
+  | { stage: 'reading' | 'storing'; done: number }
+  | { stage: 'refused'; refusal: Refusal }
+  | { stage: 'summary'; plan: Plan };
+
+type ImportJob = Stage & { fileName: string };
+
+export type GpxImport = {
+  state: Readable<{ job: ImportJob | null }>;
+  pick(): Promise<void>;
+  /** Reads a file as far as its summary. While another is open, it waits its turn. */
+  importFile(file: PickedFile): Promise<void>;
+  /** Stores the summary's plan, or a part of it. Resolves to false if it was cancelled. */
+  add(plan: Plan): Promise<boolean>;
+  /** Cancels or dismisses the open job. */
+  close(): void;
+};
+
+export function createGpxImport(
+  { device, stores, pulse }: Base,
+  wording: CurrentWording,
+): GpxImport {
+  const state = createStore<{ job: ImportJob | null }>(() => ({ job: null }));
+  /** The first is the open one. */
+  const queue: { file: PickedFile }[] = [];
+  void clearUpImport(stores, stores.importing.state.getState().trackIds);
+
+  function show(stage: Stage): void {
+    state.setState({ job: { ...stage, fileName: queue[0].file.name } });
+  }
+
+  /** Resolves to whether the job was still open at the end. */
+  async function work(stage: 'reading' | 'storing', steps: Steps<void>): Promise<boolean> {
+    const [turn] = queue;
+    // Leaving the loop ends the steps, which then clean up.
+    for (const done of steps) {
+      show({ stage, done });
+      if (stage === 'storing') await stores.disk.flush();
+      await pulse.nextTurn();
+      if (queue[0] !== turn) return false;
+    }
+    return true;
+  }
+
+  function* summarise(bytes: Uint8Array): Steps<void> {
+    const contents = yield* between(0, READING_SHARE, readGpx(bytes));
+    const { t } = wording.state.getState();
+    const stored = {
+      routes: stores.routes.state.getState().items,
+      tracks: stores.tracks.state.getState().items,
+      marks: stores.marks.state.getState().items,
+    };
+    const planning = planImport(contents, stored, (kind, number) =>
+      t(`gpx.numbered.${kind}`, { number }),
+    );
+    show({ stage: 'summary', plan: yield* between(READING_SHARE, 1, planning) });
+  }
+
+  async function readFirst(): Promise<void> {
+    const [turn] = queue;
+    if (turn.file.size > MAX_FILE_BYTES) {
+      return show({ stage: 'refused', refusal: { reason: 'tooLarge', limit: MAX_FILE_MB } });
+    }
+    show({ stage: 'reading', done: 0 });
+    try {
+      const bytes = new Uint8Array(await turn.file.arrayBuffer());
+      if (queue[0] === turn) await work('reading', summarise(bytes));
+    } catch (error) {
+      const refusal: Refusal =
+        error instanceof GpxRefused ? error.refusal : { reason: 'unreadable' };
+      if (queue[0] === turn) show({ stage: 'refused', refusal });
+    }
+  }
+
+  async function importFile(file: PickedFile): Promise<void> {
+    if (queue.push({ file }) === 1) await readFirst();
+  }
+
+  function close(): void {
+    queue.shift();
+    if (queue.length > 0) void readFirst();
+    else state.setState({ job: null });
+  }
+
+  return {
+    state,
+    importFile,
+    close,
+    async pick() {
+      // A phone's picker fails on a file that is only in the cloud.
+      const unreadable = (error: unknown): PickedFile => ({
+        name: '',
+        size: 0,
+        arrayBuffer: () => Promise.reject(error),
+      });
+      const file = await device.pickFile().catch(unreadable);
+      if (file) await importFile(file);
+    },
+    async add(plan) {
+      if (state.getState().job?.stage !== 'summary') return false;
+      show({ stage: 'storing', done: 0 });
+      const added = await work('storing', storeImported(device, stores, plan));
+      if (added) close();
+      return added;
+    },
+  };
+}

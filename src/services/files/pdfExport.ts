@@ -1,0 +1,47 @@
+import type { Track } from '../../../contract/records';
+import type { Printout } from '../../lib/printout';
+import { logbookPrintout } from '../../presenters/pdf/logbookPrintout';
+import { planPrintout, type SketchedPlan } from '../../presenters/pdf/planPrintout';
+import type { Base } from '../base';
+import type { Recorder } from '../logbook/recorder';
+import type { OwnVessel } from '../vessel/vessel';
+import type { CurrentWording } from '../wording';
+
+/** The name has no extension. */
+export type NamedPdf = { name: string; content: Uint8Array };
+
+/** The documents that the app prints, in its present language. */
+export type PdfExport = {
+  logbook(track: Track): Promise<NamedPdf>;
+  plan(shown: SketchedPlan): Promise<NamedPdf>;
+};
+
+export function createPdfExport(
+  { device, stores }: Base,
+  wording: CurrentWording,
+  recorder: Recorder,
+  ownVessel: OwnVessel,
+): PdfExport {
+  async function print(printout: Printout): Promise<NamedPdf> {
+    return {
+      name: `${printout.kind} – ${printout.title}`,
+      content: await device.pdf.render(printout),
+    };
+  }
+
+  return {
+    async plan(shown) {
+      const { vessel } = ownVessel.state.getState();
+      return print(planPrintout(shown, vessel, device.clock.now(), wording.state.getState()));
+    },
+    async logbook(track) {
+      const trip = {
+        track,
+        totals: recorder.totals(track),
+        entries: stores.logEntries.state.getState().items,
+        ...recorder.aboard(track),
+      };
+      return print(logbookPrintout(trip, device.clock.now(), wording.state.getState()));
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { createStore } from 'zustand/vanilla';
+
+import { MIN_WAYPOINTS, type Route, type Track } from '../../../contract/records';
+import { HOUR_MS } from '../../lib/measures';
+import { namedWaypoints } from '../../lib/route/draft';
+import { routeAlong, type Line } from '../../lib/track/line';
+import type { Collection } from '../../store/collection';
+import type { Readable } from '../../store/readable';
+import { eraseParts, tallyParts } from '../../store/trackPoints';
+import type { Base } from '../base';
+
+/** Long after the offer to undo has gone. */
+const ERASE_AFTER_MS = HOUR_MS;
+
+type TripsState = {
+  /** The saved tracks, newest first. */
+  saved: Track[];
+  /** The one that the cockpit's chart draws. */
+  shownId: string | null;
+};
+
+export type Trips = Pick<Collection<Track>, 'remove' | 'restore'> & {
+  state: Readable<TripsState>;
+  rename(id: string, name: string): void;
+  show(id: string | null): void;
+  readLine(track: Track): Promise<Line>;
+  /** Saves a simplified copy as a route. Null if the track is too short for one. */
+  makeRoute(track: Track, name: string): Promise<Route | null>;
+};
+
+export function createTrips({ device: { clock, newId }, stores, pulse }: Base): Trips {
+  const { disk, tracks } = stores;
+  const saved = (): Track[] =>
+    tracks.state
+      .getState()
+      .items.filter(({ status }) => status === 'saved')
+      .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+  const state = createStore<TripsState>(() => ({ saved: saved(), shownId: null }));
+  tracks.state.subscribe(() => state.setState({ saved: saved() }));
+
+  async function eraseDeleted(): Promise<void> {
+    for (const { id, updatedAt } of tracks.removed()) {
+      const isDue = clock.now() - Date.parse(updatedAt) >= ERASE_AFTER_MS;
+      // Another device may have brought it back while an earlier one was being erased.
+      if (isDue && !tracks.get(id)) await eraseParts(disk, id);
+    }
+  }
+  void eraseDeleted();
+  pulse.every(ERASE_AFTER_MS, eraseDeleted);
+
+  async function readLine({ id, summary }: Track): Promise<Line> {
+    return (await tallyParts(disk, id, summary?.partCount ?? 0)).line();
+  }
+
+  return {
+    state,
+    remove: tracks.remove,
+    restore: tracks.restore,
+    rename(id, name) {
+      const track = tracks.get(id);
+      if (track) tracks.save({ ...track, name });
+    },
+    show: (shownId) => state.setState({ shownId }),
+    readLine,
+    async makeRoute(track, name) {
+      const path = routeAlong(await readLine(track));
+      if (path.length < MIN_WAYPOINTS) return null;
+      const points = path.map((position) => ({ ...position, id: newId(), name: null }));
+      return stores.routes.save({ name, waypoints: namedWaypoints(points) });
+    },
+  };
+}
