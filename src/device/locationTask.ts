@@ -28,7 +28,7 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
 export type LocationTask = {
   onLocation: Listen<Location.LocationObject>;
   want(text: NotificationText | null): void;
-  /** Brings the system in line with what is wanted. Calls must take turns. */
+  /** Starts or stops the system's task as wanted. Calls must not overlap. */
   settle(permitted: boolean): Promise<'refused' | null>;
 };
 
@@ -36,7 +36,7 @@ function start({ title, body }: NotificationText): Promise<void> {
   return Location.startLocationUpdatesAsync(TASK_NAME, {
     ...EVERY_FIX,
     activityType: Location.ActivityType.OtherNavigation,
-    // iOS would take a boat at anchor for a journey that has ended.
+    // Otherwise iOS pauses the updates when a boat at anchor stops moving.
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
@@ -56,7 +56,7 @@ async function end(): Promise<void> {
 
 export function createLocationTask(): LocationTask {
   let wanted: NotificationText | null = null;
-  // Nothing is touched until the services have spoken: the task may be what started the app.
+  // Waits until the services say what they need, as the task may be what started the app.
   let settled = true;
 
   return {

@@ -53,7 +53,7 @@ function follow(
   function onLocation({ coords, timestamp }: Location.LocationObject): void {
     // On iOS a negative accuracy means that the position itself is void.
     if (stopped || (coords.accuracy ?? 0) < 0) return;
-    // In sight, the stream and the task both bring each fix. Order proves nothing: clocks get set.
+    // In sight, the stream and the task both bring each fix. Times cannot order them, as clocks get set.
     if (timestamps.includes(timestamp)) return;
     timestamps = [...timestamps, timestamp].slice(-REMEMBERED_FIXES);
     const given = toReading(coords);

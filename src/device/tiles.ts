@@ -13,7 +13,7 @@ const OPENSTREETMAP_CREDIT = {
 
 /** A server that draws tiles on demand can take many seconds over the first. */
 const TIMEOUT_MS = 30 * SECOND_MS;
-/** A tile that takes longer leaves the chart bare meanwhile. */
+/** A slower tile counts as missing, as the chart has no base while it loads. */
 const SHOW_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** An empty setting counts as unset, as it does in a `.env` file with its values left blank. */

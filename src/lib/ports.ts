@@ -30,12 +30,12 @@ export type Access = 'unasked' | 'granted' | 'denied';
 
 export type NotificationText = { title: string; body: string };
 
-/** No location, only an approximate one, or a system that would not start the watch. */
+/** No location, only an approximate one, or a system that would not start background mode. */
 export type BackgroundLimit = 'location' | 'precision' | 'refused';
 
 /** Keeps the app running and the readings coming while the screen is locked. */
 type Background = {
-  /** Android shows the text for as long as the watch lasts. Null ends the watch. */
+  /** Android shows the text for as long as background mode lasts. Null ends it. */
   keepRunning(text: NotificationText | null): void;
   /** Reports at once and on each change what stands in the way. */
   onLimit(listener: (limit: BackgroundLimit | null) => void): Stop;

@@ -3,7 +3,7 @@ import type { Stop } from './ports';
 export type Listen<T> = (listener: (value: T) => void) => Stop;
 export type Signal<T> = { listen: Listen<T>; emit(value: T): void };
 
-/** For things that happen, as against state that holds. */
+/** An event emitter. State belongs in a store. */
 export function createSignal<T = void>(): Signal<T> {
   const listeners = new Set<(value: T) => void>();
   return {

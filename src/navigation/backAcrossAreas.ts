@@ -17,7 +17,7 @@ type StackScreen = {
 /** For each open screen, how many visits to areas the history held when it first showed. */
 const firstShownAt = new Map<string, number>();
 
-/** A stack takes every step back for itself, even where the last step came from another area. */
+/** A stack handles every Back itself, even where the last step came from another area. */
 export function backAcrossAreas({
   route,
   navigation,

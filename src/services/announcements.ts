@@ -1,6 +1,6 @@
 import type { Signal } from '../lib/signal';
 
-/** News that is shown in passing and needs no answer. */
+/** Events that are shown in a toast and need no answer. */
 export type Announcement =
   | { kind: 'waypoint'; name: string }
   | { kind: 'arrived'; name: string | null }

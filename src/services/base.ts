@@ -4,7 +4,7 @@ import type { Alarms } from './alarms/alarms';
 import type { Announcements } from './announcements';
 import type { Pulse } from './pulse';
 
-/** What every service stands on. */
+/** What every service is given. */
 export type Base = {
   device: Device;
   stores: Stores;

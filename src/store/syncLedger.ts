@@ -19,7 +19,7 @@ type SyncProgress = z.infer<typeof progressSchema>;
 const versionSchema = z.object({ atMs: z.number(), deleted: z.boolean() });
 type Version = z.infer<typeof versionSchema>;
 
-/** One line, so that the cursor never outlives a part of what it vouches for. */
+/** Cursor and stamps share one line, so that damage loses both or neither. */
 const ledgerSchema = z.object({
   place: progressSchema,
   onServer: z.array(z.tuple([z.string(), versionSchema])),

@@ -9,7 +9,7 @@ import { SteerToBeacon } from './SteerToBeacon';
 
 type Props = { mmsi: string; onDone: () => void };
 
-/** In place of a target that the lookout has forgotten. Of a beacon, the mark is left. */
+/** Shown once the lookout has dropped the target. For a beacon it links to the mark. */
 export function ForgottenNote({ mmsi, onDone }: Props): ReactNode {
   const { t, format } = useWording();
   const now = useNow();

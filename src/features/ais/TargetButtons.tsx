@@ -8,7 +8,7 @@ import { useTargetActions } from './useTargetActions';
 
 type Props = { target: Target; onDone?: () => void };
 
-/** The ways from a target's details to the chart. */
+/** The buttons that show a target on the chart or steer to it. */
 export function TargetButtons({ target: { kind, mmsi }, onDone }: Props): ReactNode {
   const { t } = useWording();
   const { showOnChart } = useTargetActions();

@@ -15,7 +15,7 @@ type Props = {
   onOpen: (mmsi: string) => void;
 };
 
-/** One card in looks, but made of slices, as only the rows in view are mounted. */
+/** Looks like one card, but each row draws its own part, as only those in view are mounted. */
 export function TargetList({ header, empty, onOpen }: Props): ReactNode {
   const { colors } = useTheme();
   const { targets, selectedMmsi } = useStore(useServices().lookout.state);

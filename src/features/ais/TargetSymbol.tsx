@@ -13,7 +13,7 @@ const OUTLINES = {
   aircraft: 'M0 -9V8M0 -3L-9 2M0 -3L9 2M0 7L-4 9M0 7L4 9',
   beacon: 'M-9 0a9 9 0 1 0 18 0a9 9 0 1 0 -18 0M-6 -6L6 6M6 -6L-6 6',
 };
-/** A ship whose bow points nobody knows where. */
+/** A ship with no heading or course. */
 const DOT = 'M-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0';
 
 type Props = { target: Target; at: Pixels };

@@ -38,7 +38,7 @@ export function statusWord(target: Target, { t }: Wording): string | null {
   return status && t(`ais.status.${status}`);
 }
 
-/** The one thing most worth knowing, which for a ship without a CPA is why it has none. */
+/** The target's main status. For a ship without a CPA, it says why there is none. */
 export function leadingWord(target: Target, wording: Wording): string | null {
   const standing = targetStatusOf(target);
   if (standing !== 'lost' && standing !== 'danger' && isLyingStill(target))

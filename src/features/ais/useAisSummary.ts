@@ -15,7 +15,7 @@ const LIGHTS: Record<GatewayStatus, ColorName> = {
 
 type AisSummary = { status: GatewayStatus; light: ColorName; count: number; summary: string };
 
-/** The state of the AIS watch, as its screen, its pill and the Safety hub tell it. */
+/** The AIS status for its screen, its pill and the Safety hub. */
 export function useAisSummary(): AisSummary {
   const { t, format } = useWording();
   const { gateway, lookout, settings } = useServices();

@@ -16,7 +16,7 @@ type Props = {
   testID: string;
 };
 
-/** A question that lies on the foot of a chart, which stays in use behind it. */
+/** A question over the bottom of a chart. The chart can still be used. */
 export function ChartPrompt({ title, text, main, other, testID }: Props): ReactNode {
   const footerHeight = use(FooterHeight)?.[0];
   return (

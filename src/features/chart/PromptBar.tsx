@@ -17,7 +17,7 @@ type Props = {
   testID: string;
 };
 
-/** A question that comes unasked. It takes its own room under the chart, so it covers nothing. */
+/** A question that the app raises. It has its own room under the chart, so it covers nothing. */
 export function PromptBar({ title, text, main, others, testID }: Props): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();

@@ -11,7 +11,7 @@ import type { ChartButton } from './ChartControls';
 
 type Following = {
   set(on: boolean): void;
-  /** Lets go of the boat for a while, without forgetting what the skipper chose. */
+  /** Suspends following, and keeps the skipper's choice for afterwards. */
   pause(paused: boolean): void;
   button: ChartButton;
   /** To be spread over the chart's own. */

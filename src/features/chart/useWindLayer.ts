@@ -1,6 +1,6 @@
 import { useServices } from '../../hooks/useServices';
 
-/** Gives the function that switches the chart's wind on or off. Off also lets go of a chosen import. */
+/** Gives the function that switches the chart's wind on or off. Off also deselects an import. */
 export function useWindLayer(): (on: boolean) => void {
   const { settings, wind } = useServices();
   return (windOnChart) => {

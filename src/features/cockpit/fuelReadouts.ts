@@ -14,7 +14,7 @@ export function outlookColor(outlook: FuelOutlook | null): ColorName | undefined
   return outlook?.warning ? WARNING_COLORS[outlook.warning] : undefined;
 }
 
-/** A tank that falls short never does so by 0.0. */
+/** At least the smallest figure shown, so that a shortfall never reads 0.0. */
 export function shortfallReadout({ shortL }: FuelOutlook, { format }: Wording): Quantity {
   return format.volume(Math.max(shortL, format.toStored(LEAST_SHOWN_VOLUME, 'volume')));
 }

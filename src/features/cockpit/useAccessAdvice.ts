@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import type { Note } from '../../ui';
 
-/** What stands between this device and a position, and the way to mend it. */
+/** Why this device has no position, and the action that mends it. */
 export function useAccessAdvice(): ComponentProps<typeof Note> | null {
   const { t } = useWording();
   const { state, request, openSettings } = useServices().position;

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { Track } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 
-/** Where the logbook lies open: at the running track, or else at the latest trip. */
+/** The track that the logbook shows: the running one, or else the latest trip. */
 export function useOpenTrack(): Track | undefined {
   const { recorder, trips } = useServices();
   const running = useStore(recorder.state, ({ track }) => track);

@@ -12,7 +12,7 @@ const SHOWN_MS = 10 * SECOND_MS;
 
 type Props = { harbour: Harbour; onTake: () => void; onLapse: () => void };
 
-/** All that a tap on a harbour or town brings, as it may be a stray one. Goes inside a ChartView. */
+/** A small offer for a tapped harbour or town, as the tap may be stray. Goes inside a ChartView. */
 export function HarbourOffer({ harbour, onTake, onLapse }: Props): ReactNode {
   const { t } = useWording();
   const lapse = useLatestCallback(onLapse);

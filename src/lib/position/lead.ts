@@ -39,7 +39,7 @@ function isMoreAccurate(a: Receiver, b: Receiver, now: number): boolean {
   return wasPoor(b, now) && !wasPoor(a, now) && accuracyOf(a, now) !== null && alive;
 }
 
-/** Whether it would have kept the lead all along its trail. */
+/** Whether it was steady enough to be the believed receiver for all of its trail. */
 function isSteady({ fix, trail, intervalMs }: Receiver, now: number): boolean {
   const unbroken = trail.slice(1).every(({ at }, index) => at - trail[index].at < FAIL_OVER_MS);
   return unbroken && now - fix.at + (intervalMs ?? Infinity) < FAIL_OVER_MS;

@@ -70,7 +70,7 @@ function misfitM(receiver: Receiver, report: Report): number {
   return offReckoningM(from, to, elapsedMs) + doubtM;
 }
 
-/** Of receivers that fit about equally, the oldest takes the report, so that it never starves. */
+/** Of receivers that fit about equally, the oldest takes the report, so that it never goes stale. */
 function bestFit(receivers: Receiver[], report: Report): Receiver | undefined {
   const misfits = receivers.map((receiver) => misfitM(receiver, report));
   const goodEnoughM = Math.min(...misfits) + SAME_SPOT_M;
@@ -95,7 +95,7 @@ export function sortIn(receivers: Receiver[], report: Report): Receiver[] {
     const full = receivers.length >= MAX_RECEIVERS;
     return [...receivers.filter((each) => !full || each !== longestSilent), newReceiver(report)];
   }
-  // Measured from the sender's own last word, so that a stall of the whole gateway drops nobody.
+  // Measured from the sender's last report, so that a stall of the gateway drops no receiver.
   const gone = kin.filter(({ heardAt }) => sender.heardAt - heardAt > STALE_FIX_MS);
   addFix(sender, report);
   findFrozen(receivers, sender);

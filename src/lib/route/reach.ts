@@ -8,7 +8,7 @@ import { hasPassed, type Leg } from './leg';
 /** Steering straight at a place or a last waypoint ends only this close to it. */
 const ARRIVAL_NM = 0.05;
 
-/** How far from a poor fix the boat may really be. A good fix is taken at its word. */
+/** How far from a poor fix the boat may really be. It is 0 for a good fix. */
 export function doubtNm(boat: Reading): number {
   return isPoor(boat) ? (boat.accuracyM ?? 0) / METRES_PER_NM : 0;
 }
@@ -17,7 +17,7 @@ export function isSurelyAt(boat: Reading, point: LatLon): boolean {
   return distanceNm(boat, point) + doubtNm(boat) <= ARRIVAL_NM;
 }
 
-/** Whether the leg's end is abeam or astern, wherever within its doubt the boat is. */
+/** Whether the leg's end is abeam or astern from every point within the fix's accuracy. */
 export function isSurelyPast(boat: Reading, { from, to }: Leg): boolean {
   const backDeg = bearingDeg(to, from);
   const end = backDeg !== null && isPoor(boat) ? destination(to, backDeg + 180, doubtNm(boat)) : to;

@@ -60,7 +60,7 @@ export function findTide(
   return nearest ? { tide: nearest, substitute: true } : null;
 }
 
-/** A look at a place neither shortens a download nor pushes one out before a mere look. */
+/** A tide that was only viewed never shortens a downloaded one, and is evicted before it. */
 export function withTide(
   stored: readonly StoredTide[],
   target: TideTarget,

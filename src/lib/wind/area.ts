@@ -4,7 +4,7 @@ import { wrap180, wrap360 } from '../geo/angles';
 
 /** Room to tack, and to sail on for some hours, without leaving a forecast. */
 const MARGIN_DEG = 0.5;
-/** A glance at a whole ocean must not cost megabytes. */
+/** Limits the request when the chart shows a whole ocean. */
 const MAX_VIEW_DEG = 12;
 
 /** The box around one or more points, each reached the short way from the one before. */

@@ -8,7 +8,7 @@ import type { Wind } from './wind';
 /** The skipper picked that model, so it leads until the server's run is this much newer. */
 const IMPORT_LEAD_MS = DAY_MS;
 
-/** A time that can be shown, and the grid that speaks for it. */
+/** A time that can be shown, and the grid that is used for it. */
 export type Moment = { utcMs: number; grid: Grid };
 export type WindReading = Moment & Wind;
 
@@ -29,7 +29,7 @@ export function readWind(grids: readonly Grid[], at: LatLon, utcMs: number): Win
   return null;
 }
 
-/** The present, and each later time at which the grid that speaks for it has a step of its own. */
+/** The present, and each later time that is a step of the grid used for it. */
 function fromNowOn<T extends Moment>(
   grids: readonly Grid[],
   nowMs: number,

@@ -15,7 +15,7 @@ const CLOSE_QUARTERS_MIN = 3;
 const REARM_CLOSE_MS = 5 * MINUTE_MS;
 
 export type CollisionMonitor = {
-  /** Sounds if it must. Gives the present figures while the target's alarm stands. */
+  /** Raises the alarm when it is due. Gives the present figures while the target's alarm lasts. */
   review(target: Target, situation: Situation): CollisionCause | null;
   forget(mmsi: string): void;
 };

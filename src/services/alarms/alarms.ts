@@ -22,7 +22,7 @@ export type Alarms = {
   show(causes: readonly AlarmCause[]): void;
   /** The cause has gone. An alarm that repeats still waits to be acknowledged. */
   clear(subject: AlarmSubject): void;
-  /** The skipper has done away with the cause, which needs no acknowledgement. */
+  /** The skipper has removed the cause, so the alarm needs no acknowledgement. */
   dismiss(subject: AlarmSubject): void;
   acknowledge(key: string): void;
   /** Plays a tone the way an alarm would. */

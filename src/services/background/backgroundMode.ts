@@ -13,13 +13,13 @@ type Limit = BackgroundLimit | 'notifications';
 export type BackgroundMode = {
   /** False in a browser. */
   worksLocked: boolean;
-  /** What a running watch lacks. Empty while nothing is watched, and in a browser. */
+  /** The permissions that background mode lacks. Empty while it is off, and in a browser. */
   state: Readable<{ limits: Limit[] }>;
   /** Shows the system's prompt while it still has one, and its settings after that. */
   lift(limit: Limit): void;
 };
 
-/** Has the device go on with the screen locked for as long as there is a duty. */
+/** Keeps the app running with the screen locked for as long as something needs it. */
 export function startBackgroundMode(
   { device }: Base,
   position: Position,

@@ -11,7 +11,7 @@ import { isSteering, type Helm } from '../steering/helm';
 type DutyState = {
   /** Steering or an alarm depends on the fixes. */
   guarding: boolean;
-  /** Something must go on with the screen locked. A track must, though it guards nothing. */
+  /** Something must run with the screen locked. A track must, though it raises no alarm. */
   needsBackground: boolean;
 };
 
@@ -19,7 +19,7 @@ export type Duties = Readable<DutyState>;
 
 type Sources = { helm: Helm; recorder: Recorder; anchor: Anchor; mob: Mob };
 
-/** The one place that knows whether anything is being watched. */
+/** The one place that decides whether anything depends on the fixes. */
 export function followDuties({ stores: { settings } }: Base, sources: Sources): Duties {
   const { helm, recorder, anchor, mob } = sources;
 

@@ -23,7 +23,7 @@ export function createEngineMeter(
 
   function readMs(): number {
     const sinceMs = clock.monotonic() - countedAt;
-    // The switch holds while the app sleeps, as the log has it. A speed tells only of its moment.
+    // The switch also counts while the app is closed. A speed counts only while fixes arrive.
     const ran = switchedOn || (running && sinceMs <= LOST_FIX_MS);
     return ranMs + (counting && ran ? sinceMs : 0);
   }

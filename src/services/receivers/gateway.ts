@@ -51,7 +51,7 @@ export function startGateway(
     heardAt = clock.monotonic();
     const { status } = state.getState();
     const withInstruments = heardAt - instrumentsAt < GATEWAY_LOST_MS;
-    // The next ship after a quiet spell is no news.
+    // A receiver that is only quiet between ships is not announced as back.
     const isBack = status === 'lost' && (hasSounded || withInstruments || !delivery);
     delivery = afterData(delivery, heardAt, status === 'lost', withInstruments);
     if (status === 'connected') return;

@@ -12,7 +12,7 @@ import { startDraggingAlarm, startPoorAccuracyAlarm } from './anchorAlarms';
 /** Shorter steps are the receiver's noise. */
 const TRAIL_STEP_M = 3;
 const TRAIL_STEP_MS = 10 * SECOND_MS;
-/** Four hours of a boat that never rests, and a night of one that lies quietly. */
+/** Enough for four hours of constant swinging, or a night of lying quietly. */
 const MAX_TRAIL_POINTS = 1440;
 const SAVE_TRAIL_MS = MINUTE_MS;
 

@@ -88,7 +88,7 @@ export function createHelm(
     return event ? { kind: 'mob', to: event.position } : stores.goTo.state.getState().chosen;
   }
 
-  /** Holds a passage up against the boat's position, and saves and shows the outcome. */
+  /** Advances a passage to the boat's position, then saves and shows it. */
   function steer(wanted: Passage | null): Passage | null {
     const fix = position.liveFix();
     const goTo = foremostGoTo();
@@ -204,7 +204,7 @@ export function createHelm(
     offerRedrawn();
   }
 
-  // Renaming or filing a route here is no consent to a path that was drawn elsewhere.
+  // Renaming or moving the route here must not adopt a path that another device drew.
   stores.routes.onEdit((route) =>
     takeChange(route, !isSamePath(route.waypoints, stored?.waypoints ?? [])),
   );

@@ -86,7 +86,7 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
     return running;
   }
 
-  // A log entry cannot wait, so the wind at the boat is kept at hand.
+  // A log entry reads the wind at once, so the grid at the boat is kept loaded.
   function followBoat(): void {
     const fix = position.liveFix();
     if (!fix) return;

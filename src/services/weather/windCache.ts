@@ -13,7 +13,7 @@ export type WindCache = {
   /** `heads` lists all, the latest first. `grids` are those that have been read, the best first. */
   state: Readable<{ heads: GridHead[]; grids: Grid[] }>;
   load(area: Bbox): Promise<void>;
-  /** Stops, keeping nothing, once `goOn` says no. Resolves to whether the grid was added. */
+  /** Stops, keeping nothing, once `goOn` returns false. Resolves to whether the grid was added. */
   add(head: GridHead, answer: WindGrid, goOn?: (done: number) => boolean): Promise<boolean>;
   /** Its files stay until the next start, so that it can be restored. */
   remove(head: GridHead): void;
@@ -84,7 +84,7 @@ export function createWindCache({ pulse, stores: { disk, windIndex } }: Base): W
     async add(head, answer, goOn = () => true) {
       const grid = blankGrid(head);
       const parts = partCount(head);
-      // A leftover until it is whole, so that the next start clears up after an interruption.
+      // Listed for erasing until it is whole, so that the next start cleans up after a crash.
       remove(head);
       for (let part = 0; part < parts && goOn(part / parts); part++) {
         if (part > 0) await pulse.nextTurn();

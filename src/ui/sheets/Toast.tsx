@@ -62,7 +62,7 @@ export function Toast({ message, top, onHeight, onDone }: Props): ReactNode {
   const { onUndo, offer } = message;
   const pressable = Boolean(onUndo ?? offer);
 
-  // Its text came ready worded, so it cannot follow a change of language. An undo is worth more.
+  // Its text cannot follow a change of language, so it goes, unless it offers an undo.
   useEffect(() => {
     if (language !== wordedIn.current && !message.onUndo) expire();
     wordedIn.current = language;

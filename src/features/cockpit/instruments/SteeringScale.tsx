@@ -4,7 +4,7 @@ import Svg, { G, Line, Rect } from 'react-native-svg';
 import type { Correction } from '../../../lib/route/guidance';
 import { useTheme } from '../../../theme';
 
-/** Past this the helm needs no scale to know what to do. */
+/** The scale ends here. A larger correction shows as a full bar. */
 const FULL_SCALE_DEG = 30;
 const TICK_DEG = 5;
 const TICKS_DEG = Array.from(

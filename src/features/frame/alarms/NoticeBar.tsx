@@ -54,7 +54,7 @@ export function NoticeBar({ onWatch }: Props): ReactNode {
   const canWait = useSyncNotices();
   const notices = [...useNotices(), ...(onWatch ? [] : canWait)];
   if (notices.length === 0) return null;
-  // Any change in what is wrong turns back to the most pressing.
+  // When the set of notices changes, the most urgent is shown again.
   return <NoticePages key={notices.map(({ id }) => id).join()} notices={notices} />;
 }
 

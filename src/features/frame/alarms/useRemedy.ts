@@ -12,7 +12,7 @@ export function useRemedy(cause: AlarmCause | undefined): Remedy | null {
   const { t } = useWording();
   const { announcements, harbourMode, mob } = useServices();
   const { hasChart, steerToBeacon } = useTargetActions();
-  // A MOB keeps the helm until it is ended.
+  // During a MOB, nothing else can be steered to.
   const rescuing = useStore(mob.state, ({ event }) => event !== null);
 
   function silenceHarbour(): void {

@@ -31,7 +31,7 @@ export function SwingPlot({ draft }: Props): ReactNode {
   const { point, radiusM } = useStore(anchor.state);
   const { fix, live } = useStore(position.state);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  // The scale is held during a drag, or the water would move under the finger.
+  // The scale is fixed during a drag, or the plot would zoom under the finger.
   const [drag, setDrag] = useState<{ view: SwingView; travel: Pixels } | null>(null);
   const centre = draft?.point ?? point ?? (live ? fix : null);
   const reachM = draft ? Math.max(draft.radiusM, draft.movedM + radiusM) : radiusM;

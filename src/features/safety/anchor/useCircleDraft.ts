@@ -34,7 +34,7 @@ export function useCircleDraft(): CircleDraft {
   const pending = movedM > 0 || radiusM !== watch.radiusM;
   const discard = (): void => setChanges({});
 
-  // Nobody should turn in believing in a radius that was never applied.
+  // Or the skipper might go to sleep relying on a radius that was never applied.
   const leave = useLatestCallback(() => {
     if (pending) toast({ text: t('anchor.change.discarded'), atTop: true });
     discard();

@@ -6,7 +6,7 @@ import { Card, Figure, Text } from '../../../ui';
 
 const DISTRESS_CHANNEL = 16;
 
-/** How to get on the air. */
+/** How to raise the alarm by radio. */
 export function ChannelCard(): ReactNode {
   const { t, format } = useWording();
   return (

@@ -20,7 +20,7 @@ type WindGrids = {
   retry(): void;
 };
 
-/** Keeps an area's wind at hand and fresh while the screen is in front. */
+/** Loads an area's wind, and renews it while the screen is in front. */
 export function useWindGrids(area: Bbox | null): WindGrids {
   const { wind } = useServices();
   const grids = useStore(wind.state, (state) => state.grids);
