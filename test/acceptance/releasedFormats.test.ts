@@ -1,6 +1,15 @@
-import { launch } from '../fakes/app';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { openDatabase } from '../../server/db/open';
+import { createBackend } from '../../src/device/backend';
+import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
-// Never made anew: these are the files as release 1.0.0 wrote them.
+import { TILE } from '../fakes/tiles';
+import { startServer } from '../startServer';
+// Never made anew: these and server2.db are the files as release 1.0.0 wrote them.
+import synced from '../stored/format1-synced.json';
 import format1 from '../stored/format1.json';
 
 test('what release 1.0.0 stored opens whole', async () => {
@@ -28,4 +37,77 @@ test('what release 1.0.0 stored opens whole', async () => {
   expect(await app.trips.readLine(stateOf('trips').saved[0])).not.toEqual([]);
   await app.disk.flush();
   expect(stateOf('disk')).toEqual({ writeFailed: false, troubles: [] });
+});
+
+describe('two devices and a server that release 1.0.0 left in sync', () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'alidade-released-'));
+  let server;
+  let backend;
+  beforeEach(async () => {
+    const file = path.join(mkdtempSync(path.join(folder, 'server-')), 'alidade.db');
+    copyFileSync(path.join(__dirname, '../stored/server2.db'), file);
+    server = await startServer({ db: openDatabase(file) });
+    backend = createBackend(server.origin);
+  });
+  afterEach(() => server.stop());
+  afterAll(() => rmSync(folder, { recursive: true }));
+
+  const now = Date.parse(synced.savedAt) + 60_000;
+  const tileKeys = synced.tileKeys.split(' ');
+  const upgrade = (name) =>
+    launch({
+      ...fakeDevice({
+        texts: new Map(Object.entries(synced[name])),
+        stored: new Map(name === 'tablet' ? tileKeys.map((key) => [key, TILE]) : []),
+        keychain: { key: synced.key },
+        now,
+      }),
+      backend,
+    });
+  const TANK = { levelL: expect.closeTo(150), calibrationFactor: expect.closeTo(1.2) };
+  const tankOf = (app) => app.fuel.state.getState().tank;
+
+  async function exchange(...apps) {
+    await settle();
+    for (const app of [...apps, ...apps]) await app.sync.retry();
+  }
+
+  test("the tablet keeps its charts, go-to, weather place and library's view", async () => {
+    const app = await upgrade('tablet');
+    await exchange(app);
+
+    expect(app.packs.state.getState().packs).toMatchObject([{ name: 'Hurst', status: 'done' }]);
+    expect([...app.device.tileStore.stored.keys()]).toEqual(tileKeys);
+    expect(app.helm.state.getState().goTo.to.name).toBe('Yarmouth');
+    expect(app.weatherPlace.state.getState().last.name).toBe('Cherbourg');
+    expect(app.library.view.getState()).toEqual({
+      byName: true,
+      collapsedIds: app.folders.state.getState().items.map(({ id }) => id),
+    });
+    expect(app.disk.state.getState()).toEqual({ writeFailed: false, troubles: [] });
+  });
+
+  test('both keep the level and the factor, before and after they sync', async () => {
+    const apps = [await upgrade('tablet'), await upgrade('phone')];
+    expect(apps.map(tankOf)).toMatchObject([TANK, TANK]);
+    await exchange(...apps);
+    expect(apps.map(tankOf)).toMatchObject([TANK, TANK]);
+    for (const app of apps) {
+      expect(app.sync.state.getState()).toMatchObject({
+        status: { phase: 'inSync' },
+        waitingCount: 0,
+        setAsideCount: 0,
+      });
+    }
+  });
+
+  test('a new device gets the tank, the route and the trips from the server alone', async () => {
+    const app = await launch({ ...fakeDevice({ now }), backend });
+    await app.sync.join(synced.key);
+    await exchange(app);
+
+    expect(tankOf(app)).toMatchObject(TANK);
+    expect(app.routes.state.getState().items).toMatchObject([{ name: 'Hurst' }]);
+    expect(app.trips.state.getState().saved).toHaveLength(3);
+  });
 });
