@@ -22,6 +22,7 @@ import type { Forecasts } from './wind/forecasts';
 const DEFAULT_REQUESTS_PER_MINUTE = 1200;
 /** A boat needs one key, once, and each may take a whole quota of the disk. */
 const DEFAULT_NEW_KEYS_PER_HOUR = 20;
+const DEFAULT_UPLOAD_SILENCE_MS = 20_000;
 
 type Parts = {
   db: Database;
@@ -35,6 +36,8 @@ type Parts = {
   requestsPerMinute?: number;
   newKeysPerHour?: number;
   quotaBytes?: number;
+  /** A GRIB upload that sends nothing for this long is dropped. */
+  uploadSilenceMs?: number;
 };
 
 export function createApp({
@@ -47,6 +50,7 @@ export function createApp({
   requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
   newKeysPerHour = DEFAULT_NEW_KEYS_PER_HOUR,
   quotaBytes = SYNC_QUOTA_BYTES,
+  uploadSilenceMs = DEFAULT_UPLOAD_SILENCE_MS,
 }: Parts): Express {
   const app = express();
   app.set('trust proxy', trustedProxies);
@@ -56,7 +60,12 @@ export function createApp({
   app.use(healthRoutes(db));
   app.use(chartTileRoutes(charts));
   app.use(API_PATHS, limitRate(requestsPerMinute));
-  app.use(tideRoutes(clock), windRoutes(forecasts), gribRoutes(), chartListRoutes(charts));
+  app.use(
+    tideRoutes(clock),
+    windRoutes(forecasts),
+    gribRoutes(uploadSilenceMs),
+    chartListRoutes(charts),
+  );
   app.use(syncRoutes(createSyncStore(db, quotaBytes), newKeysPerHour));
   if (webRoot) app.use(webAppRoutes(webRoot));
   app.use(() => {

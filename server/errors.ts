@@ -7,6 +7,7 @@ import { MAX_SYNC_REQUEST_MB, SYNC_STATUS, type SyncErrorCode } from '../contrac
 
 /** A push may hold thousands of records with the same fault. */
 const MAX_NAMED_ISSUES = 20;
+const BUSY_RETRY_S = 10;
 
 const SYNC_MESSAGES: Record<SyncErrorCode, string> = {
   unknownKey: 'The bearer key is missing or not registered.',
@@ -68,6 +69,7 @@ export const answerError: ErrorRequestHandler = (error, _request, response, _nex
     return;
   }
   if (code === 'unknownKey') response.set('WWW-Authenticate', 'Bearer');
+  if (code === 'busy') response.set('Retry-After', `${BUSY_RETRY_S}`);
   const body: ErrorBody = { error: { code, message } };
   response.status(status).type('json').set('Cache-Control', 'no-store').json(body);
 };

@@ -9,7 +9,6 @@ import { limitRate } from '../guards';
 /** A whole pack within a minute, with room for the chart on screen. */
 const TILES_PER_MINUTE = 30_000;
 const TILE_LIFE_S = 86_400;
-const RETRY_AFTER_S = 10;
 
 const tileNumber = z
   .string()
@@ -37,7 +36,6 @@ export function chartTileRoutes(charts: Charts): Router {
     async (request, response) => {
       const tile = await charts.tile(parseInput(addressSchema, request.params));
       if (tile === 'unsure') {
-        response.set('Retry-After', `${RETRY_AFTER_S}`);
         throw new ApiError(503, 'busy', 'New chart files are being read. Try again shortly.');
       }
       if (!tile) throw new ApiError(404, 'notFound', 'No chart has that tile.');

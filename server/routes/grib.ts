@@ -18,19 +18,26 @@ const readBody = bodyReader<Uint8Array>(
   () => tooLarge(SIZE_LIMIT),
 );
 
-export function gribRoutes(): Router {
+export function gribRoutes(silenceMs: number): Router {
   const decode = createDecoder(ALLOWANCE);
   const admit = boundedQueue(MAX_QUEUED_BYTES);
   return Router().post('/grib', async (request, response) => {
     const { bbox } = parseInput(gribQuerySchema, request.query);
     const announcedBytes = Number(request.get('Content-Length') ?? MAX_GRIB_BYTES);
+    const cancelled = new AbortController();
+    response.on('close', () => cancelled.abort());
     try {
       if (announcedBytes > MAX_GRIB_BYTES) throw tooLarge(SIZE_LIMIT);
-      const json = await admit(Math.max(announcedBytes, LEAST_SHARE_BYTES), async () =>
-        decode('upload', { bytes: (await readBody(request, response)) ?? new Uint8Array(), bbox }),
-      );
+      const json = await admit(Math.max(announcedBytes, LEAST_SHARE_BYTES), async () => {
+        // Node closes a socket that stays silent for this long, which frees its place in the queue.
+        request.setTimeout(silenceMs);
+        const bytes = (await readBody(request, response)) ?? new Uint8Array();
+        request.setTimeout(0);
+        return decode('upload', { bytes, bbox }, cancelled.signal);
+      });
       response.type('json').send(json);
     } catch (error) {
+      if (cancelled.signal.aborted) return;
       if (!(error instanceof GribError)) throw error;
       throw new ApiError(error.code === 'gribTooLarge' ? 413 : 422, error.code, error.message);
     }

@@ -14,29 +14,34 @@ export type Allowance = { seconds: number; memoryMb: number };
 export type Decoder = <Name extends keyof Jobs>(
   name: Name,
   input: Parameters<Jobs[Name]>[0],
+  signal?: AbortSignal,
 ) => Promise<Awaited<ReturnType<Jobs[Name]>>>;
 
 export const ALLOWANCE: Allowance = { seconds: 30, memoryMb: 1024 };
-const WATCH_EVERY_MS = 50;
+const CHECK_EVERY_MS = 50;
 /** An idle thread is ended, which gives back all the memory that it took. */
 const IDLE_MS = 10_000;
 
 /** A thread's own limits leave out buffers and WebAssembly, so the growth of the process is watched. */
-async function replyOf(worker: Worker, { seconds, memoryMb }: Allowance): Promise<Reply> {
+async function replyOf(
+  worker: Worker,
+  { seconds, memoryMb }: Allowance,
+  signal?: AbortSignal,
+): Promise<Reply> {
   const deadlineMs = performance.now() + seconds * 1000;
   const ceilingBytes = process.memoryUsage.rss() + memoryMb * 2 ** 20;
-  let watch: NodeJS.Timeout | undefined;
+  let checker: NodeJS.Timeout | undefined;
   const overrun = new Promise<never>((_, reject) => {
-    watch = setInterval(() => {
+    checker = setInterval(() => {
       if (performance.now() > deadlineMs) reject(tooLarge(`${seconds} seconds of decoding`));
       if (process.memoryUsage.rss() > ceilingBytes) reject(tooLarge(`${memoryMb} MB of memory`));
-    }, WATCH_EVERY_MS);
+    }, CHECK_EVERY_MS);
   });
   try {
-    const [reply] = await Promise.race([once(worker, 'message'), overrun]);
+    const [reply] = await Promise.race([once(worker, 'message', { signal }), overrun]);
     return reply;
   } finally {
-    clearInterval(watch);
+    clearInterval(checker);
   }
 }
 
@@ -51,7 +56,8 @@ export function createDecoder(allowance: Allowance): Decoder {
     worker = null;
   }
 
-  async function run(name: keyof Jobs, input: unknown): Promise<unknown> {
+  async function run(name: keyof Jobs, input: unknown, signal?: AbortSignal): Promise<unknown> {
+    signal?.throwIfAborted();
     clearTimeout(idle);
     // Without a listener, a fault in an idle thread would end the server.
     const running: Worker = (worker ??= startWorker(path.join(__dirname, 'worker.ts')).on(
@@ -59,7 +65,7 @@ export function createDecoder(allowance: Allowance): Decoder {
       () => worker === running && endWorker(),
     ));
     running.postMessage({ name, input });
-    const reply = await replyOf(running, allowance).catch((error: unknown) => {
+    const reply = await replyOf(running, allowance, signal).catch((error: unknown) => {
       endWorker();
       throw error;
     });
@@ -69,5 +75,5 @@ export function createDecoder(allowance: Allowance): Decoder {
     return reply.result;
   }
 
-  return ((name, input) => inTurn(run, name, input)) as Decoder;
+  return ((name, input, signal) => inTurn(run, name, input, signal)) as Decoder;
 }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
@@ -130,4 +132,33 @@ test('a full queue refuses at once, and has room again after a failure', async (
   await expect(failing).rejects.toThrow('cut');
   await expect(refused).rejects.toMatchObject({ status: 429, code: 'busy' });
   expect(await admit(3, async () => 'third')).toBe('third');
+});
+
+test('stalled uploads are dropped, and those that they kept out are told when to return', async () => {
+  const own = await startServer({ uploadSilenceMs: 1500 });
+  const post = () => fetch(`${own.origin}/grib`, { method: 'POST', body: wind() });
+  const headers = { 'Content-Length': MAX_GRIB_BYTES, Expect: '100-continue' };
+  const stalled = [1, 2, 3, 4].map(() =>
+    request(`${own.origin}/grib`, { method: 'POST', headers }),
+  );
+  const dropped = Promise.all(stalled.map((each) => once(each, 'error')));
+  await Promise.all(stalled.map((each) => once(each, 'continue')));
+
+  const refused = await post();
+  expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, '10']);
+  await dropped;
+  expect((await post()).status).toBe(200);
+  own.stop();
+});
+
+test('a cancelled job stops, whether it runs or waits, and the next one is decoded', async () => {
+  const decode = createDecoder(ALLOWANCE);
+  const canceller = new AbortController();
+  const slow = { bytes: repeated(ZEROS_40_MB_BZ2, 6) };
+  const cancelled = Promise.allSettled([1, 2].map(() => decode('upload', slow, canceller.signal)));
+  const next = decode('upload', { bytes: wind() });
+  setImmediate(() => canceller.abort());
+
+  expect((await cancelled).map(({ reason }) => reason.name)).toEqual(['AbortError', 'AbortError']);
+  expect(JSON.parse(await next).source).toBe('import');
 });

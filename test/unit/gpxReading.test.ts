@@ -96,6 +96,7 @@ test('nesting and points are limited', () => {
   expect(read(nested(64)).marks).toEqual([]);
   expect(read(nested(65))).toEqual({ reason: 'tooDeep', limit: 64 });
   expect(read(`<gpx><trk>${'<trkpt/>'.repeat(500_001)}</trk></gpx>`).reason).toBe('tooManyPoints');
+  expect(read(`<gpx>${'<trk/><rte/>'.repeat(250_001)}</gpx>`).reason).toBe('tooManyPoints');
 });
 
 test('a fault is named on its line, whatever stands around it and wherever a step ends', () => {

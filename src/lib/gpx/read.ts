@@ -32,6 +32,7 @@ type Scope = {
 
 const IGNORED: Scope = {};
 const POINT_ELEMENTS = new Set(['wpt', 'rtept', 'trkpt']);
+const PATH_ELEMENTS = new Set(['rte', 'trk']);
 
 function field<Key extends string>(owner: Record<Key, string>, key: Key, read = nameOf): Scope {
   return { text: (text) => void (owner[key] ||= read(text)) };
@@ -124,10 +125,17 @@ export function* readGpx(bytes: Uint8Array): Steps<GpxContents> {
   };
   const scopes = [file];
   let pointCount = 0;
+  // A route or track counts in place of its first point, so that an empty one counts too.
+  let nextIsCounted = false;
 
   yield* visitXml(bytes, {
     open(name, attributes, line) {
-      if (POINT_ELEMENTS.has(name) && ++pointCount > MAX_POINTS) {
+      const isPath = PATH_ELEMENTS.has(name);
+      if (isPath || POINT_ELEMENTS.has(name)) {
+        if (isPath || !nextIsCounted) pointCount++;
+        nextIsCounted = isPath;
+      }
+      if (pointCount > MAX_POINTS) {
         throw new GpxRefused({ reason: 'tooManyPoints', limit: MAX_POINTS });
       }
       scopes.push(scopes[scopes.length - 1].child?.(name, attributes, line) ?? IGNORED);
