@@ -47,8 +47,8 @@ export function createTiles({
         { text: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
       ],
     },
-    canShow: (url) =>
-      fetch(url, { headers, signal: AbortSignal.timeout(SHOW_TIMEOUT_MS) })
+    canShow: (url, cache) =>
+      fetch(url, { headers, cache, signal: AbortSignal.timeout(SHOW_TIMEOUT_MS) })
         .then(
           async (response) =>
             response.ok && imageType(new Uint8Array(await response.arrayBuffer())) !== null,

@@ -146,8 +146,8 @@ export type TileSource = {
   credits: Record<TileLayer, Credit[]>;
   /** Follows no redirect. Rejects if no whole answer comes in time. */
   fetch(url: string, signal: AbortSignal): Promise<TileAnswer>;
-  /** Whether a map would soon get a picture from there, from a cache too. */
-  canShow(url: string): Promise<boolean>;
+  /** Whether a map would soon get a picture from there. With 'no-cache' the server must answer. */
+  canShow(url: string, cache: 'default' | 'no-cache'): Promise<boolean>;
 };
 
 /** Tiles on the device, under keys such as `base/8/127/85`. */

@@ -41,10 +41,10 @@ export function createBaseCover(
     return source.tiles[0].startsWith(beforeKey) ? 'store' : 'ownServer';
   }
 
-  function ask(url: string, question: string): Promise<boolean> {
+  function ask(url: string, question: string, cache: 'default' | 'no-cache'): Promise<boolean> {
     const nowMs = clock.monotonic();
     for (const [key, { atMs }] of answers) if (nowMs - atMs >= ANSWER_HOLDS_MS) answers.delete(key);
-    const answer = answers.get(question) ?? { atMs: nowMs, shown: tiles.canShow(url) };
+    const answer = answers.get(question) ?? { atMs: nowMs, shown: tiles.canShow(url, cache) };
     answers.set(question, answer);
     return answer.shown;
   }
@@ -53,8 +53,9 @@ export function createBaseCover(
     const url = urlFor(raster, square);
     if (!url) return false;
     const origin = originOf(raster);
-    // Our server's charts have gaps. For a map of the whole world, one tile speaks for all.
-    if (origin !== 'store') return ask(url, origin === 'worldMap' ? raster.source.tiles[0] : url);
+    // A map of the whole world that answers has every tile. Offline, the cache may have this one.
+    if (origin === 'worldMap' && (await ask(url, raster.source.tiles[0], 'no-cache'))) return true;
+    if (origin !== 'store') return ask(url, url, 'default');
     const key = url.slice(beforeKey.length, url.length - afterKey.length);
     return Boolean(await tileStore.sizeOf(key));
   }

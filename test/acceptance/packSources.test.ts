@@ -2,7 +2,7 @@ import { createTiles } from '../../src/device/tiles';
 import { dateOf } from '../../src/lib/charts/pack';
 import { launch, settle } from '../fakes/app';
 import { fakeDevice, START } from '../fakes/device';
-import { hang, keysOf, packOf, packsOf, pass, routeAt, storedKeys } from '../fakes/packs';
+import { hang, keysOf, packOf, packsOf, pass, routeAt, store, storedKeys } from '../fakes/packs';
 import { answer, TILE } from '../fakes/tiles';
 import format1 from '../stored/format1.json';
 
@@ -31,7 +31,7 @@ async function withDefaults(respond, charts = [], device = fakeDevice()) {
 
 async function stored(respond = () => answer(200, TILE), charts = []) {
   const app = await withDefaults(respond, charts);
-  app.packs.store(routeAt(app, -1.4));
+  await store(app, routeAt(app, -1.4));
   await settle();
   return app;
 }
@@ -59,7 +59,7 @@ describe('with default settings', () => {
 
   test('two requests are open at most', async () => {
     const app = await stored(hang);
-    app.packs.store(routeAt(app, -3));
+    await store(app, routeAt(app, -3));
     await pass(app, 5);
     expect(app.device.tiles.asked).toHaveLength(2);
   });
@@ -77,7 +77,7 @@ describe('with default settings', () => {
   test('seamarks shared with another pack do not hide that the server is broken', async () => {
     const app = await stored();
     app.device.tiles.respond = () => answer(404);
-    app.packs.store(routeAt(app, -1.3));
+    await store(app, routeAt(app, -1.3));
     await settle();
     expect(packsOf(app)[1].failure).toBe('noSeamarks');
   });
@@ -93,7 +93,7 @@ describe('with default settings', () => {
 
   test('a pack is as old as the tiles that it takes over', async () => {
     const app = await restarted(await stored(), () => answer(200, TILE));
-    for (const lon of [-1.3, -3]) app.packs.store(routeAt(app, lon));
+    for (const lon of [-1.3, -3]) await store(app, routeAt(app, lon));
     expect(packsOf(app).map(dateOf)).toEqual([START, START, START + DAY_S * 1000]);
   });
 });
@@ -105,7 +105,7 @@ describe('an update', () => {
       ++asks > 100 ? hang(...ask) : answer(200, NEWER),
     );
     const { routeId, tileCount } = packOf(first);
-    first.packs.update(routeId);
+    await first.packs.update(routeId);
     await pass(first, 10);
     expect(dateOf(packOf(first))).toBe(START);
     expect(sizesOf(first).filter(Boolean)).toHaveLength(tileCount);
@@ -122,7 +122,7 @@ describe('an update', () => {
   ])('that fails as %s loses nothing', async (failure, status) => {
     const app = await restarted(await stored(), () => answer(status));
     const before = sizesOf(app);
-    app.packs.update(packOf(app).routeId);
+    await app.packs.update(packOf(app).routeId);
     await settle();
     expect([packOf(app).failure, dateOf(packOf(app))]).toEqual([failure, START]);
     expect(sizesOf(app)).toEqual(before);
@@ -132,7 +132,7 @@ describe('an update', () => {
   test('takes away a buoy that has gone', async () => {
     const app = await stored();
     app.device.tiles.respond = (url) => (url.includes('/9/') ? answer(404) : answer(200, TILE));
-    app.packs.update(packOf(app).routeId);
+    await app.packs.update(packOf(app).routeId);
     await settle();
     expect(packOf(app).status).toBe('done');
     expect(app.device.tileStore.stored.get('seamarks/9/254/172')).toHaveLength(0);
@@ -165,7 +165,7 @@ describe('the server’s charts', () => {
   test('stay stored through an update after the server has lost them', async () => {
     const first = await stored(undefined, [HARBOUR]);
     const app = await restarted(first, (url) => answer(url.includes('our.') ? 404 : 200, TILE));
-    app.packs.update(packOf(app).routeId);
+    await app.packs.update(packOf(app).routeId);
     await settle();
     expect(packOf(app).failure).toBe('missing');
     expect(sizesOf(app)).toEqual(sizesOf(first));
@@ -187,7 +187,7 @@ describe('the server’s charts', () => {
 
 test('a pack of release 1.0 opens whole, and its base map outlasts an update', async () => {
   const first = await launch();
-  first.packs.store(routeAt(first, -1.4));
+  await store(first, routeAt(first, -1.4));
   await settle();
   const { routeId, name, path, tileCount, bytes, credits } = packOf(first);
   const counts = { zoomMax: 14, tileCount, storedCount: tileCount, bytes };
@@ -204,7 +204,7 @@ test('a pack of release 1.0 opens whole, and its base map outlasts an update', a
   expect(storedKeys(app)).toEqual(storedKeys(first));
   expect(storedKeys(app)).toEqual(expect.arrayContaining(['base/8/127/86', 'seamarks/9/254/172']));
 
-  app.packs.update(routeId);
+  await app.packs.update(routeId);
   await settle();
   expect(packOf(app)).toMatchObject({ status: 'done', storedAt: START, credits });
   expect(storedKeys(app)).toEqual(storedKeys(first));

@@ -1,7 +1,7 @@
-import { estimatePack } from '../../src/lib/charts/estimate';
 import { chartSources } from '../../src/lib/charts/sources';
 import { launch, settle } from '../fakes/app';
-import { hang, keysOf, packOf, packsOf, pass, routeAt, storedKeys } from '../fakes/packs';
+import { fakeDevice } from '../fakes/device';
+import { hang, keysOf, packOf, packsOf, pass, routeAt, store, storedKeys } from '../fakes/packs';
 import { answer, TILE } from '../fakes/tiles';
 
 const LOGIN_PAGE = new TextEncoder().encode('<html>Welcome to the marina</html>');
@@ -13,7 +13,7 @@ async function storing(fault = undefined, goodCount = 100) {
   const good = source.respond;
   if (fault) source.respond = (...ask) => (source.asked.length > goodCount ? fault : good)(...ask);
   const route = routeAt(app, -1.4);
-  app.packs.store(route);
+  await store(app, route);
   await settle();
   return { app, source, route, mend: () => (source.respond = good) };
 }
@@ -25,7 +25,7 @@ function setSource(app, layer, template) {
 
 test('a pack stores the estimated tiles once each, though half of its seamarks are 404', async () => {
   const { app, source, route } = await storing();
-  const { tileCount } = estimatePack(route.waypoints, { layers: ['base', 'seamarks'], charts: [] });
+  const { tileCount } = await app.packs.estimate(route.waypoints);
   const bytes = source.asked.filter((url) => /base|[02468]\.png/.test(url)).length * TILE.length;
   expect(packOf(app)).toMatchObject({ status: 'done', zoomMax: 14, tileCount, bytes });
   expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
@@ -87,7 +87,7 @@ test.each(['40', 'Tue, 01 Jun 2027 10:15:40 GMT'])(
 test('two packs keep four requests open to each server, and cancelling ends those', async () => {
   const { app, source, route } = await storing(hang);
   const other = routeAt(app, -3);
-  app.packs.store(other);
+  await store(app, other);
   await pass(app);
   expect(packOf(app)).toMatchObject({ status: 'downloading', storedCount: 100 });
   app.packs.cancel(other.id);
@@ -95,6 +95,34 @@ test('two packs keep four requests open to each server, and cancelling ends thos
   await pass(app, 10);
   expect(source.asked).toHaveLength(108);
   expect(packsOf(app).map(({ failure }) => failure)).toEqual(['cancelled', 'cancelled']);
+});
+
+/** Each look at the clock finds that the turn is over. */
+async function onSlowDevice() {
+  const device = fakeDevice();
+  const { monotonic } = device.clock;
+  let workedMs = 0;
+  device.clock.monotonic = () => monotonic() + (workedMs += 20);
+  return launch(device);
+}
+
+test('a slow device works an estimate out over several turns', async () => {
+  const app = await onSlowDevice();
+  const done = jest.fn();
+  const estimate = app.packs.estimate(routeAt(app, -1.4).waypoints).finally(done);
+  for (let turn = 0; turn < 7; turn++) await settle();
+  expect(done).not.toHaveBeenCalled();
+  expect(await estimate).toMatchObject({ zoomMax: 14 });
+});
+
+test('a pack that is cancelled while its tiles are listed fetches none', async () => {
+  const app = await onSlowDevice();
+  const route = routeAt(app, -1.4);
+  await store(app, route);
+  await settle();
+  app.packs.cancel(route.id);
+  for (let turn = 0; turn < 50; turn++) await settle();
+  expect([packOf(app).failure, app.device.tiles.asked]).toEqual(['cancelled', []]);
 });
 
 test('a download goes on after a restart, without fetching stored tiles again', async () => {
@@ -108,7 +136,7 @@ test('a full disk fails the pack at once, and it can be resumed', async () => {
   const app = await launch();
   const put = jest.spyOn(app.device.tileStore, 'put').mockRejectedValue(new Error('ENOSPC'));
   app.device.tiles.respond = () => answer(200, TILE);
-  app.packs.store(routeAt(app, 0));
+  await store(app, routeAt(app, 0));
   await settle();
   expect(packOf(app)).toMatchObject({ status: 'failed', failure: 'diskFull', storedCount: 0 });
   expect(app.device.tiles.asked).toHaveLength(8);
@@ -120,7 +148,7 @@ test('a full disk fails the pack at once, and it can be resumed', async () => {
 
 test('packs share tiles, and deleting one leaves exactly the other', async () => {
   const { app, source, route } = await storing();
-  app.packs.store(routeAt(app, -1.3));
+  await store(app, routeAt(app, -1.3));
   await settle();
   expect(new Set(source.asked).size).toBe(source.asked.length);
   app.packs.remove(route.id);
@@ -146,7 +174,7 @@ test('deleting can be undone, and is finished after a restart', async () => {
 test('a pack that returns after its tiles were erased is not done', async () => {
   const { app, route } = await storing();
   const undo = app.packs.remove(route.id);
-  app.packs.store(routeAt(app, -3));
+  await store(app, routeAt(app, -3));
   await settle();
   undo();
   expect(packsOf(app).map(({ status }) => status)).toEqual(['done', 'failed']);
@@ -154,7 +182,7 @@ test('a pack that returns after its tiles were erased is not done', async () => 
 
 test('storing an edited route fetches what is new and erases what is left behind', async () => {
   const { app, source, route } = await storing();
-  app.packs.store({ ...routeAt(app, -1.3), id: route.id });
+  await store(app, { ...routeAt(app, -1.3), id: route.id });
   await settle();
   expect(packsOf(app)).toMatchObject([{ status: 'done' }]);
   expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
@@ -189,7 +217,7 @@ describe.each(['base', 'seamarks'])('with the %s layer at', (layer) => {
     source.asked.length = 0;
     setSource(app, layer, `${origin}/{z}/{x}/{y}.png`);
     app.packs.resume(route.id);
-    app.packs.store(routeAt(app, 0));
+    await store(app, routeAt(app, 0));
     await pass(app);
     const other = layer === 'base' ? 'seamarks' : 'base';
     expect(source.asked.filter((url) => !url.startsWith(`https://${other}.test/`))).toEqual([]);

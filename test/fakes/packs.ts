@@ -5,8 +5,12 @@ import { settle } from './app';
 export const packsOf = (app) => app.packs.state.getState().packs;
 export const packOf = (app) => packsOf(app)[0];
 export const storedKeys = (app) => [...app.device.tileStore.stored.keys()].sort();
-export const keysOf = (pack) => tilesOf(pack).map(tileKey).sort();
+export const keysOf = (pack) => [...tilesOf(pack)].flat().map(tileKey).sort();
 export const routeAt = (app, lon) => app.saveRoute([50.7, 50.72].map((lat) => [lat, lon]));
+
+export async function store(app, route) {
+  app.packs.store(route, await app.packs.estimate(route.waypoints));
+}
 
 export async function pass(app, seconds = 1) {
   await settle();

@@ -8,8 +8,8 @@ import { destination } from '../../src/lib/geo/sphere';
 
 const { covers, isSamePassage } = extent;
 const BOTH = { layers: ['base', 'seamarks'], charts: [] };
-const estimatePack = (path, offer = BOTH) => estimate.estimatePack(path, offer);
-const tilesOf = (pack) => extent.tilesOf({ ...BOTH, ...pack });
+const estimatePack = (path, offer = BOTH) => estimate.estimatePack(path, offer, async () => {});
+const tilesOf = (pack) => [...extent.tilesOf({ ...BOTH, ...pack })].flat();
 const pathOf = (...points) => points.map(([lat, lon]) => ({ lat, lon }));
 
 /** The slippy-map formula, written apart from the app's. */
@@ -46,18 +46,20 @@ test('a leg across 180° goes the short way', () => {
   expect(new Set(columns)).toEqual(new Set([255, 0]));
 });
 
-test('an ocean gets a lower top zoom, and exactly the tiles that were estimated', () => {
+test('an ocean gets a lower top zoom, and exactly the tiles that were estimated', async () => {
   const path = pathOf([28.1, -15.4], [14.1, -61]);
-  const { zoomMax, tileCount } = estimatePack(path);
+  const { zoomMax, tileCount } = await estimatePack(path);
   expect(tilesOf({ path, zoomMax })).toHaveLength(tileCount);
   expect(tileCount).toBeLessThanOrEqual(20_000);
   expect(tilesOf({ path, zoomMax: zoomMax + 1 }).length).toBeGreaterThan(20_000);
 });
 
-test('a route over the pole keeps to the cap, and one that crosses an ocean 2,000 times is refused', () => {
-  expect(estimatePack(pathOf([89, 0], [90, 0], [89, 180])).tileCount).toBeLessThanOrEqual(20_000);
+test('a route over the pole keeps to the cap, and one that crosses an ocean 2,000 times is refused', async () => {
+  expect((await estimatePack(pathOf([89, 0], [90, 0], [89, 180]))).tileCount).toBeLessThanOrEqual(
+    20_000,
+  );
   const zigzag = Array.from({ length: 2000 }, (_, index) => ({ lat: 0, lon: (index % 2) * 50 }));
-  expect(estimatePack(zigzag)).toBeNull();
+  expect(await estimatePack(zigzag)).toBeNull();
 });
 
 test('only an edit that takes the corridor beyond the pack outgrows it', () => {
@@ -86,9 +88,9 @@ describe('with charts on the server', () => {
   const harbour = chart('Harbour', [-2.01, 50.49, -1.99, 50.51], [17, 18]);
   const far = chart('Far', [10, 54, 11, 55], [12]);
 
-  test('the corridor, the harbours at its ends and a harbour chart on the way fit the cap', () => {
+  test('the corridor, the harbours at its ends and a harbour chart on the way fit the cap', async () => {
     const path = pathOf([50, -2], [51, -2]);
-    const pack = estimatePack(path, { layers: ['seamarks'], charts: [region, harbour, far] });
+    const pack = await estimatePack(path, { layers: ['seamarks'], charts: [region, harbour, far] });
     const keys = new Set(tilesOf(pack).map(tileKey));
     const has = (point, zoom) => keys.has(`server-${keyAt(point, zoom)}`);
     const [onTheWay, atSea] = pathOf([50.5, -2], [50.25, -2.1]);
@@ -105,9 +107,9 @@ describe('with charts on the server', () => {
     expect([...path, onTheWay].map((point) => has(point, 18))).toEqual([true, true, true]);
   });
 
-  test('with no layer and no chart near but a world map, there is nothing to store', () => {
+  test('with no layer and no chart near but a world map, there is nothing to store', async () => {
     const charts = [far, chart('World', [-180, -85, 180, 85], [0, 1])];
-    expect(estimatePack(pathOf([50, -2], [51, -2]), { layers: [], charts })).toBeNull();
+    expect(await estimatePack(pathOf([50, -2], [51, -2]), { layers: [], charts })).toBeNull();
   });
 });
 

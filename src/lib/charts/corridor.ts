@@ -26,13 +26,19 @@ export function stepsAlong(path: readonly LatLon[]): LatLon[] {
 }
 
 /** How far east and west a circle reaches between two parallels. */
-function reachDeg(centreLat: number, radiusRad: number, south: number, north: number): number {
+function reachOf(centreLat: number, radiusRad: number): (south: number, north: number) => number {
   const centre = centreLat * RADIANS_PER_DEGREE;
-  const widest = Math.asin(clamp(Math.sin(centre) / Math.cos(radiusRad), -1, 1));
-  const lat = clamp(widest, south * RADIANS_PER_DEGREE, north * RADIANS_PER_DEGREE);
-  const cosine =
-    (Math.cos(radiusRad) - Math.sin(centre) * Math.sin(lat)) / (Math.cos(centre) * Math.cos(lat));
-  return Math.acos(clamp(cosine, -1, 1)) / RADIANS_PER_DEGREE;
+  const [sinCentre, cosCentre, cosRadius] = [
+    Math.sin(centre),
+    Math.cos(centre),
+    Math.cos(radiusRad),
+  ];
+  const widest = Math.asin(clamp(sinCentre / cosRadius, -1, 1));
+  return (south, north) => {
+    const lat = clamp(widest, south * RADIANS_PER_DEGREE, north * RADIANS_PER_DEGREE);
+    const cosine = (cosRadius - sinCentre * Math.sin(lat)) / (cosCentre * Math.cos(lat));
+    return Math.acos(clamp(cosine, -1, 1)) / RADIANS_PER_DEGREE;
+  };
 }
 
 /**
@@ -57,12 +63,15 @@ export function cellsNear(
   const cells = new Set<number>();
 
   for (const { lat, lon } of points) {
+    if (lat + radiusDeg < south || lat - radiusDeg > north) continue;
+    const reachDeg = reachOf(lat, radiusRad);
     const lastRow = Math.min(bottom, rowAt(lat - radiusDeg));
     for (let y = Math.max(top, rowAt(lat + radiusDeg)); y <= lastRow; y++) {
-      const reach = reachDeg(lat, radiusRad, latitudeAt((y + 1) / side), latitudeAt(y / side));
-      const [first, last] = [columnAt(lon - reach), columnAt(lon + reach)];
+      const reach = reachDeg(latitudeAt((y + 1) / side), latitudeAt(y / side));
+      const first = columnAt(lon - reach);
+      const last = columnAt(lon + reach);
       // Columns past 180° wrap round.
-      for (const wrap of [0, side, -side]) {
+      for (let wrap = -side; wrap <= side; wrap += side) {
         const end = Math.min(right, last + wrap);
         for (let x = Math.max(left, first + wrap); x <= end; x++) cells.add(y * side + x);
       }

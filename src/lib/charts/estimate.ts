@@ -4,13 +4,12 @@ import type { Bbox } from '../../../contract/wind';
 import { destination, pathLengthNm } from '../geo/sphere';
 import { areaOf, contains, overlaps, widened } from '../wind/area';
 import { cellsNear, GAPLESS_RADIUS_NM, stepsAlong } from './corridor';
-import { MAX_PACK_ROUTE_NM, tilesIn, type Extent } from './extent';
+import { MAX_PACK_ROUTE_NM, type Extent } from './extent';
 import {
   layersAt,
+  PACK_MAX_ZOOM,
   PACK_MIN_ZOOM,
-  PACK_ZOOMS,
   serverSet,
-  tileKey,
   TILES_MAX_ZOOM,
   type TileSet,
 } from './tile';
@@ -55,32 +54,31 @@ const holds = (outer: ChartCover, inner: ChartCover): boolean =>
 
 /** Takes tiles for as long as they keep to the cap. */
 function createBasket(): {
-  take(batches: Batch[]): boolean;
+  /** False if it does not fit, and then none of it is taken. */
+  take(batch: Batch): boolean;
   contents(): Pick<Estimate, 'charts' | 'tileCount' | 'bytes'>;
 } {
-  const keys = new Set<string>();
+  const taken = new Map<string, Set<number>>();
+  let tileCount = 0;
   const covers = new Map<Chart, ChartCover[]>();
   let bytes = 0;
+
+  function note({ chart, ...cover }: Patch): void {
+    const held = covers.get(chart) ?? [];
+    if (held.some((other) => holds(other, cover))) return;
+    covers.set(chart, [...held.filter((other) => !holds(cover, other)), cover]);
+  }
+
   return {
-    take(batches) {
-      const fresh = new Map<string, TileSet>();
-      for (const { set, zoom, cells } of batches) {
-        for (const key of tilesIn(set, zoom, cells).map(tileKey)) {
-          if (!keys.has(key)) fresh.set(key, set);
-        }
-        if (keys.size + fresh.size > MAX_PACK_TILES) return false;
-      }
-      for (const [key, set] of fresh) {
-        keys.add(key);
-        bytes += TYPICAL_BYTES[set];
-      }
-      for (const { patch, cells } of batches) {
-        if (!patch || cells.size === 0) continue;
-        const { chart, ...cover } = patch;
-        const held = covers.get(chart) ?? [];
-        if (held.some((other) => holds(other, cover))) continue;
-        covers.set(chart, [...held.filter((other) => !holds(cover, other)), cover]);
-      }
+    take({ set, zoom, cells, patch }) {
+      const held = taken.get(`${set}/${zoom}`) ?? new Set();
+      const fresh = [...cells].filter((cell) => !held.has(cell));
+      if (tileCount + fresh.length > MAX_PACK_TILES) return false;
+      for (const cell of fresh) held.add(cell);
+      taken.set(`${set}/${zoom}`, held);
+      tileCount += fresh.length;
+      bytes += fresh.length * TYPICAL_BYTES[set];
+      if (patch && cells.size > 0) note(patch);
       return true;
     },
     contents: () => ({
@@ -88,19 +86,23 @@ function createBasket(): {
         ...chart,
         cover: cover.sort((a, b) => a.zoom - b.zoom),
       })),
-      tileCount: keys.size,
+      tileCount,
       bytes,
     }),
   };
 }
 
 /** The most detailed pack that keeps to the cap. Null if it would hold nothing. */
-export function estimatePack(waypoints: readonly LatLon[], offer: Offer): Estimate | null {
+export async function estimatePack(
+  waypoints: readonly LatLon[],
+  offer: Offer,
+  pace: () => Promise<void>,
+): Promise<Estimate | null> {
   if (pathLengthNm(waypoints) > MAX_PACK_ROUTE_NM) return null;
   const path = waypoints.map(({ lat, lon }) => ({ lat, lon }));
   const steps = stepsAlong(path);
   const area = widened(areaOf(steps));
-  let patches = offer.charts.flatMap((chart) =>
+  const patches = offer.charts.flatMap((chart) =>
     chart.cover
       .filter(({ zoom }) => zoom >= PACK_MIN_ZOOM && zoom <= TILES_MAX_ZOOM)
       .filter(({ bbox }) => overlaps(area, bbox))
@@ -114,28 +116,48 @@ export function estimatePack(waypoints: readonly LatLon[], offer: Offer): Estima
     cells: cellsAt(patch.zoom, patch.bbox),
     patch,
   });
-  const basket = createBasket();
 
-  let zoomMax: number | null = null;
-  for (const zoom of PACK_ZOOMS) {
+  function* batchesAt(zoom: number): Generator<Batch> {
     const cells = cellsAt(zoom);
-    const fits = basket.take([
-      ...layersAt(zoom, offer.layers).map((set) => ({ set, zoom, cells })),
-      ...patches.filter((patch) => patch.zoom <= zoom).map(batchOf),
-    ]);
-    if (!fits) break;
-    zoomMax = zoom;
-    patches = patches.filter((patch) => patch.zoom > zoom);
+    for (const set of layersAt(zoom, offer.layers)) yield { set, zoom, cells };
+    for (const patch of patches) if (patch.zoom === zoom) yield batchOf(patch);
   }
-  if (zoomMax === null) return null;
+
+  // A zoom is taken whole or not at all, so it is tried in a second basket first.
+  const [basket, trial] = [createBasket(), createBasket()];
+  async function takeZoom(zoom: number): Promise<boolean> {
+    const batches: Batch[] = [];
+    for (const batch of batchesAt(zoom)) {
+      await pace();
+      if (!trial.take(batch)) return false;
+      batches.push(batch);
+      await pace();
+    }
+    for (const batch of batches) {
+      basket.take(batch);
+      await pace();
+    }
+    return true;
+  }
+
+  let zoomMax = PACK_MIN_ZOOM - 1;
+  while (zoomMax < PACK_MAX_ZOOM && (await takeZoom(zoomMax + 1))) zoomMax++;
+  if (zoomMax < PACK_MIN_ZOOM) return null;
 
   // The room that is left goes to closer zooms. The smallest come first, and those are harbours.
   const ends = [path[0], path[path.length - 1]];
-  const closer = patches
-    .flatMap((patch) => [...ends.flatMap((end) => around(end, patch)), patch])
-    .map(batchOf)
-    .sort((a, b) => a.cells.size - b.cells.size);
-  for (const batch of closer) if (batch.cells.size <= MAX_PACK_TILES) basket.take([batch]);
+  const closer: Batch[] = [];
+  for (const patch of patches.filter(({ zoom }) => zoom > zoomMax)) {
+    for (const part of [...ends.flatMap((end) => around(end, patch)), patch]) {
+      const batch = batchOf(part);
+      if (batch.cells.size <= MAX_PACK_TILES) closer.push(batch);
+      await pace();
+    }
+  }
+  for (const batch of closer.sort((a, b) => a.cells.size - b.cells.size)) {
+    basket.take(batch);
+    await pace();
+  }
 
   const contents = basket.contents();
   return contents.tileCount > 0 ? { path, zoomMax, layers: offer.layers, ...contents } : null;

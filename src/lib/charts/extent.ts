@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { chartListSchema, type Chart } from '../../../contract/charts';
+import { chartListSchema } from '../../../contract/charts';
 import { latLonSchema, type LatLon } from '../../../contract/records';
 import { pathLengthNm } from '../geo/sphere';
 import { cellsNear, CORRIDOR_NM, GAPLESS_RADIUS_NM, stepsAlong } from './corridor';
@@ -11,7 +11,7 @@ import {
   PACK_MIN_ZOOM,
   PACK_ZOOMS,
   serverSet,
-  tileKey,
+  TILES_MAX_ZOOM,
   type Tile,
   type TileSet,
 } from './tile';
@@ -31,30 +31,27 @@ export const extentSchema = z.object({
 });
 export type Extent = z.infer<typeof extentSchema>;
 
-export function tilesIn(set: TileSet, zoom: number, cells: ReadonlySet<number>): Tile[] {
-  const side = 2 ** zoom;
-  return [...cells].map((cell) => ({ set, z: zoom, x: cell % side, y: Math.floor(cell / side) }));
-}
-
-function chartTiles(steps: readonly LatLon[], charts: readonly Chart[]): Tile[] {
-  const tiles = charts.flatMap(({ layer, cover }) =>
-    cover.flatMap(({ zoom, bbox }) =>
-      tilesIn(serverSet(layer), zoom, cellsNear(steps, GAPLESS_RADIUS_NM, zoom, Infinity, bbox)),
-    ),
-  );
-  return [...new Map(tiles.map((tile) => [tileKey(tile), tile])).values()];
-}
-
-/** Lowest zoom first, so that half a pack already shows the whole route. */
-export function tilesOf({ path, zoomMax, layers, charts }: Extent): Tile[] {
+/** Each tile once, in batches. Lowest zoom first, so that half a pack already shows the whole route. */
+export function* tilesOf({ path, zoomMax, layers, charts }: Extent): Generator<Tile[]> {
   const steps = stepsAlong(path);
-  const tiles = PACK_ZOOMS.filter((zoom) => zoom <= zoomMax && layers.length > 0).flatMap(
-    (zoom) => {
-      const cells = cellsNear(steps, GAPLESS_RADIUS_NM, zoom);
-      return layersAt(zoom, layers).flatMap((layer) => tilesIn(layer, zoom, cells));
-    },
-  );
-  return [...tiles, ...chartTiles(steps, charts)].sort((a, b) => a.z - b.z);
+  for (let z = PACK_MIN_ZOOM; z <= TILES_MAX_ZOOM; z++) {
+    const side = 2 ** z;
+    const tilesIn = (set: TileSet, cells: number[]): Tile[] =>
+      cells.map((cell) => ({ set, z, x: cell % side, y: Math.floor(cell / side) }));
+    const corridor = z <= zoomMax ? [...cellsNear(steps, GAPLESS_RADIUS_NM, z)] : [];
+    for (const layer of layersAt(z, layers)) yield tilesIn(layer, corridor);
+
+    for (const layer of PACK_LAYERS) {
+      const given = new Set<number>();
+      const boxes = charts.flatMap((chart) => (chart.layer === layer ? chart.cover : []));
+      for (const { bbox } of boxes.filter(({ zoom }) => zoom === z)) {
+        const cells = cellsNear(steps, GAPLESS_RADIUS_NM, z, Infinity, bbox);
+        const fresh = [...cells].filter((cell) => !given.has(cell));
+        for (const cell of fresh) given.add(cell);
+        yield tilesIn(serverSet(layer), fresh);
+      }
+    }
+  }
 }
 
 export function zoomRange({ zoomMax, layers, charts }: Extent): { from: number; to: number } {
@@ -67,8 +64,16 @@ export function zoomRange({ zoomMax, layers, charts }: Extent): { from: number; 
 
 type Corridor = { path: readonly LatLon[]; zoomMax: number };
 
+/** The usual case, which spares walking an ocean's corridor. Either way round. */
+function isSameLine(one: readonly LatLon[], other: readonly LatLon[]): boolean {
+  const matches = (line: readonly LatLon[]): boolean =>
+    line.every(({ lat, lon }, index) => lat === one[index].lat && lon === one[index].lon);
+  return one.length === other.length && (matches(other) || matches([...other].reverse()));
+}
+
 /** Whether the pack takes in the whole corridor of a route as it is now. */
 export function covers({ path, zoomMax }: Corridor, waypoints: readonly LatLon[]): boolean {
+  if (isSameLine(path, waypoints)) return true;
   if (pathLengthNm(waypoints) > MAX_PACK_ROUTE_NM) return false;
   const held = cellsNear(stepsAlong(path), GAPLESS_RADIUS_NM, zoomMax);
   // Without the margin, so that reversing a route or splitting a leg asks for nothing new.

@@ -1,9 +1,7 @@
 import { type Area, type CoastArchive, openCoast } from '../../lib/coast/archive';
 import type { CoastPiece } from '../../lib/coast/piece';
 import type { Device } from '../../lib/ports';
-
-/** After this much decoding, fixes and alarms get their turn. */
-const TURN_MS = 15;
+import { startPace } from './pace';
 
 /** The built-in coast. It is only ever drawn: it lacks rocks, so nothing is checked against it. */
 export type Coast = {
@@ -17,14 +15,11 @@ export function createCoast({ readCoast, clock }: Pick<Device, 'readCoast' | 'cl
 
   async function read(area: Area, signal?: AbortSignal): Promise<CoastPiece[]> {
     if (signal?.aborted) return [];
-    let sinceMs = clock.monotonic();
+    const pace = startPace(clock);
     archive ??= openCoast(await readCoast());
     const pieces: CoastPiece[] = [];
     for (const square of archive.squaresIn(area)) {
-      if (clock.monotonic() - sinceMs > TURN_MS) {
-        await clock.nextTurn();
-        sinceMs = clock.monotonic();
-      }
+      await pace();
       if (signal?.aborted) return [];
       pieces.push(archive.read(square));
     }

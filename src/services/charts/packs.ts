@@ -9,11 +9,13 @@ import {
   PACK_MIN_ZOOM,
   serverSet,
   tileKey,
+  type Tile,
   type TileSet,
 } from '../../lib/charts/tile';
 import { SECOND_MS } from '../../lib/measures';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
+import { startPace } from './pace';
 import { createDownloader, type Download } from './packDownload';
 import type { ServerCharts } from './serverCharts';
 
@@ -35,10 +37,12 @@ type PacksState = {
 /** The charts that are stored along routes. A pack goes by its route's id. */
 export type Packs = {
   state: Readable<PacksState>;
-  /** Stores what `estimatePack` promises, in place of the route's earlier pack. */
-  store(route: PackRoute): void;
+  /** What storing would fetch. Null if there is nothing to store, or too much. */
+  estimate(waypoints: PackRoute['waypoints']): Promise<Estimate | null>;
+  /** Takes the place of the route's earlier pack. */
+  store(route: PackRoute, planned: Estimate): void;
   /** Fetches a whole pack anew. Each old tile stays until its new one has come. */
-  update(routeId: string): void;
+  update(routeId: string): Promise<void>;
   cancel(routeId: string): void;
   resume(routeId: string): void;
   /** Gives the function that undoes it. */
@@ -48,6 +52,7 @@ export type Packs = {
 export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
   const { device, pulse } = base;
   const { chartPacks: saved, settings } = base.stores;
+  const clock = { monotonic: device.clock.monotonic, nextTurn: pulse.nextTurn };
   const startDownload = createDownloader(base);
   const state = createStore<PacksState>(() => ({
     packs: saved.state.getState().packs,
@@ -109,11 +114,22 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
   }
 
   /** With what an earlier pack holds and can no longer be had, so that an update loses nothing. */
-  function estimate(path: PackRoute['waypoints'], earlier?: Extent): Estimate | null {
+  function estimate(path: PackRoute['waypoints'], earlier?: Extent): Promise<Estimate | null> {
     const layers = new Set([...storableLayers(sources().templates), ...(earlier?.layers ?? [])]);
     const { charts } = serverCharts.state.getState();
     const gone = earlier?.charts.filter((held) => !charts.some(({ name }) => name === held.name));
-    return estimatePack(path, { layers: [...layers], charts: [...charts, ...(gone ?? [])] });
+    const offer = { layers: [...layers], charts: [...charts, ...(gone ?? [])] };
+    return estimatePack(path, offer, startPace(clock));
+  }
+
+  async function visitTiles(extents: Extent[], visit: (tile: Tile) => void): Promise<void> {
+    const pace = startPace(clock);
+    for (const extent of extents) {
+      for (const batch of tilesOf(extent)) {
+        await pace();
+        batch.forEach(visit);
+      }
+    }
   }
 
   function progressOf(routeId: string, download: Download): Partial<ChartPack> {
@@ -129,7 +145,9 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     if (!saved.state.getState().leftovers) return;
     const before = all();
     const kept = [...before, ...spared.keys()];
-    await device.tileStore.keepOnly(new Set(kept.flatMap(extentsOf).flatMap(tilesOf).map(tileKey)));
+    const keys = new Set<string>();
+    await visitTiles(kept.flatMap(extentsOf), (tile) => keys.add(tileKey(tile)));
+    await device.tileStore.keepOnly(keys);
     if (all() === before && kept.length === before.length) save(before, false);
     tilesChanged();
   }
@@ -138,9 +156,14 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     const pack = find(routeId);
     if (pack?.status !== 'downloading') return;
 
+    const tiles: Tile[] = [];
+    await visitTiles([pack], (tile) => tiles.push(tile));
+    // It was cancelled or replaced meanwhile.
+    if (find(routeId) !== pack) return;
+
     save(changed(routeId, { credits: creditsOf(pack) }));
     const download = startDownload({
-      tiles: tilesOf(pack),
+      tiles,
       templates: templates(),
       renewFrom: pack.update?.renewedCount,
     });
@@ -180,9 +203,7 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     save(changed(routeId, { ...(download && progressOf(routeId, download)), ...CANCELLED }));
   }
 
-  function store({ id: routeId, name, waypoints }: PackRoute): void {
-    const planned = estimate(waypoints);
-    if (!planned) return;
+  function store({ id: routeId, name }: PackRoute, planned: Estimate): void {
     cancel(routeId);
     const origin = { credits: creditsOf(planned), storedAt: dateFor(planned) };
     const pack = { routeId, name, ...planned, ...origin, ...EMPTY, ...RUNNING, update: null };
@@ -191,10 +212,10 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     queue(routeId);
   }
 
-  function update(routeId: string): void {
+  async function update(routeId: string): Promise<void> {
     const pack = find(routeId);
-    const planned = pack?.status === 'done' && estimate(pack.path, pack);
-    if (!planned) return;
+    const planned = pack?.status === 'done' && (await estimate(pack.path, pack));
+    if (!planned || find(routeId) !== pack) return;
     const { path, zoomMax, layers, charts, storedAt, bytes } = pack;
     const renewal = { old: { path, zoomMax, layers, charts, storedAt }, renewedCount: 0 };
     const change = { ...planned, bytes, storedCount: 0, ...RUNNING, storedAt: device.clock.now() };
@@ -237,5 +258,5 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
   inTurn(eraseLeftovers);
   for (const { routeId } of all()) inTurn(() => complete(routeId));
 
-  return { state, store, update, cancel, resume, remove };
+  return { state, estimate, store, update, cancel, resume, remove };
 }

@@ -15,7 +15,7 @@ const raster = (template, minzoom = 0, maxzoom = 18, more = {}) => ({
 
 function setUp(answer) {
   const [clock, tileStore] = [createManualClock(0), createMemoryTileStore()];
-  const canShow = jest.fn(async (url) => answer(url));
+  const canShow = jest.fn(async (url, cache) => answer(url, cache));
   const isCovered = createBaseCover({ clock, tileStore, tiles: { canShow } }, [PUBLIC]);
   return { clock, tileStore, canShow, isCovered };
 }
@@ -30,6 +30,13 @@ test('a public map is asked once in 30 s, however far the chart is panned', asyn
   online = false;
   clock.advance(ANSWER_HOLDS_MS);
   expect(await isCovered([raster(PUBLIC)], area(12, 0, 9, 4))).toBe(false);
+});
+
+test('offline, a tile in the cache covers only its own place', async () => {
+  const cached = 'https://public.test/12/101/201.png';
+  const { isCovered } = setUp((url, cache) => cache === 'default' && url === cached);
+  expect(await isCovered([raster(PUBLIC)], area(12, 100, 200, 2))).toBe(false);
+  expect(await isCovered([raster(PUBLIC)], area(12, 101, 201))).toBe(true);
 });
 
 test('stored base tiles cover what they reach, magnified too, and no server is asked', async () => {

@@ -28,12 +28,12 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
   const { openChartSettings } = useOpenScreen();
   const bars = useBars();
   const { pack: stored, outgrown, standing, dated } = usePack(route);
-  const estimate = useEstimate(route);
   // A pack that the route has outgrown gives way to the offer of a new one.
   const pack = outgrown && stored?.status !== 'downloading' ? undefined : stored;
+  const estimate = useEstimate(route, !pack);
   const figures = pack ?? estimate;
-  const barred = !figures && bars.length === PACK_LAYERS.length;
-  const capped = figures !== null && figures.zoomMax < PACK_MAX_ZOOM;
+  const barred = figures === null && bars.length === PACK_LAYERS.length;
+  const capped = figures && figures.zoomMax < PACK_MAX_ZOOM;
 
   function toSettings(): void {
     onClose();
@@ -64,7 +64,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
             : t('packs.store'),
           icon: 'tray-arrow-down',
           disabled: !estimate,
-          onPress: () => packs.store(route),
+          onPress: () => estimate && packs.store(route, estimate),
         };
     }
   }
@@ -117,7 +117,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
           })}
         />
       )}
-      {!figures && !barred && (
+      {figures === null && !barred && (
         <Note
           tone="error"
           text={t('packs.tooLong', {
@@ -138,7 +138,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
           label={t('packs.update')}
           icon="refresh"
           variant="secondary"
-          onPress={() => packs.update(pack.routeId)}
+          onPress={() => void packs.update(pack.routeId)}
         />
       )}
     </Sheet>
