@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 
 const unsubscribed = () => (): void => {};
 
-/** The saved routes. A screen that lies behind another catches up when it is back in view. */
+/** The saved routes. A hidden screen does not subscribe, so that a save renders only the shown one. */
 export function useRoutes(): Route[] {
   const { subscribe, getState } = useServices().routes.state;
   return useSyncExternalStore(useScreenInView() ? subscribe : unsubscribed, getState).items;

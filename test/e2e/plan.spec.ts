@@ -61,6 +61,41 @@ test('a new departure reaches the rows out of view, their labels and the screens
   await expect(page.getByRole('button', { name: /^Passage plan/ })).toContainText('20:10');
 });
 
+test('a dragged waypoint lands on the row under the pointer, past date headings and far down', async ({
+  page,
+  gateway,
+  openExternal,
+}) => {
+  // A day apart at five knots, so that each row has a date heading.
+  const waypoints = Array.from({ length: 40 }, (_, n) => ({
+    id: `w${n}`,
+    name: `Mark ${n}`,
+    lat: -40 + 2 * n,
+    lon: -25,
+  }));
+  const stamp = { id: 'north', updatedAt: '2026-06-01T00:00:00Z', deleted: false, sortIndex: 0 };
+  gateway.setBoat({ lat: 50, lon: -4 });
+  // High enough that the first rows are clear of the edge at which the list scrolls.
+  await page.setViewportSize({ width: 1280, height: 1400 });
+  await openExternal('/voyage/routes');
+  await replaceRoutes(page, [{ ...stamp, name: 'North', plannedSpeedKn: 5, waypoints }]);
+  await shown(page, 'route-row').click();
+  const grip = (n) => page.getByRole('slider', { name: new RegExp(`Mark ${n}\\b`) });
+
+  await grip(1).dragTo(grip(3));
+  await expect(grip(1)).toHaveAttribute('aria-valuenow', '4');
+  await grip(1).dragTo(grip(2));
+  await expect(grip(1)).toHaveAttribute('aria-valuenow', '2');
+
+  const { x } = (await grip(0).boundingBox())!;
+  await grip(0).hover();
+  await page.mouse.down();
+  await page.mouse.move(x, 1399);
+  await expect(grip(39)).toBeInViewport();
+  await page.mouse.up();
+  await expect(grip(0)).toHaveAttribute('aria-valuenow', '40');
+});
+
 test('a live plan stays with its route when the boat arrives', async ({
   page,
   gateway,

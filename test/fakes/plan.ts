@@ -1,4 +1,4 @@
 import { computePlan } from '../../src/lib/plan/plan';
-import { reckon } from '../../src/lib/plan/reckoning';
+import { computeLegs } from '../../src/lib/plan/legs';
 
-export const planOf = (passage) => computePlan(reckon(passage), passage);
+export const planOf = (passage) => computePlan(computeLegs(passage), passage);

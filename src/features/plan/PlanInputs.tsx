@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Route } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
+import type { Plan } from '../../lib/plan/plan';
 import { momentText } from '../../presenters/planText';
 import { radius, space, useTheme } from '../../theme';
-import { memoButton, Text, Touchable } from '../../ui';
-import { useShownPlan } from './ShownPlan';
+import { Text, Touchable } from '../../ui';
+import type { PlanChoice } from './usePlanSheets';
 
 type BoxProps = {
   label: string;
@@ -16,13 +18,7 @@ type BoxProps = {
   onPress: () => void;
 };
 
-const Box = memoButton(function Box({
-  label,
-  value,
-  testID,
-  editable,
-  onPress,
-}: BoxProps): ReactNode {
+function Box({ label, value, testID, editable, onPress }: BoxProps): ReactNode {
   const { colors } = useTheme();
   const ground = {
     backgroundColor: editable ? colors.surface : colors.raised,
@@ -45,11 +41,12 @@ const Box = memoButton(function Box({
   ) : (
     <View {...box} accessible />
   );
-});
+}
 
-/** Departure and speed. In live mode the boat sets both. */
-export function PlanInputs(): ReactNode {
-  const { route, plan, edit } = useShownPlan();
+type Props = { route: Route; plan: Plan; onEdit: (choice: PlanChoice) => void };
+
+/** Departure and speed. In live mode both are measured and cannot be edited. */
+export function PlanInputs({ route, plan, onEdit }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { boat, departureMs, speedKn } = plan;
@@ -65,14 +62,14 @@ export function PlanInputs(): ReactNode {
             : t('plan.departure.nowAt', { time: format.time(departureMs) })
         }
         editable={!boat}
-        onPress={() => edit('departure')}
+        onPress={() => onEdit('departure')}
       />
       <Box
         testID="plan-speed"
         label={t(boat ? 'plan.live.speed' : 'plan.speed')}
         value={format.speed(speedKn).text}
         editable={!boat}
-        onPress={() => edit('speed')}
+        onPress={() => onEdit('speed')}
       />
     </View>
   );

@@ -4,16 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Waypoint } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
+import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
 import type { Plan } from '../../lib/plan/plan';
-import type { Reckoning } from '../../lib/plan/reckoning';
-import { newDayText, planWindText } from '../../presenters/planText';
+import { lightText, newDayText, planWindText } from '../../presenters/planText';
 import { iconSize, space } from '../../theme';
 import { Icon, Text } from '../../ui';
-import { LegFigure, LegHead, useFigureColumn } from '../routes/LegRow';
+import { LegFigure, LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
 import { GateDetails } from './GateDetails';
-import { Timed } from './ShownPlan';
-import { SpokenRow } from './SpokenRow';
 
 const LIGHT_ICONS = {
   day: { name: 'weather-sunny', color: 'warning' },
@@ -28,9 +26,9 @@ function useEtaWidth(): number {
 }
 
 type Props = {
-  reckoning: Reckoning;
+  plan: Plan;
   index: number;
-  /** Where the forecast stands, if it is shown. */
+  /** Where the forecast is drawn. Left out to hide it. */
   wind?: 'beside' | 'below';
   selected: boolean;
   grip: ReactNode;
@@ -38,10 +36,10 @@ type Props = {
 };
 
 export function PlanHead({
-  reckoning,
+  plan,
   wind,
   gripped,
-}: Pick<Props, 'reckoning' | 'wind'> & { gripped: boolean }): ReactNode {
+}: Pick<Props, 'plan' | 'wind'> & { gripped: boolean }): ReactNode {
   const { t, format } = useWording();
   const column = useFigureColumn();
   const etaColumn = useFigureColumn(useEtaWidth());
@@ -52,7 +50,7 @@ export function PlanHead({
         {t('plan.eta')}
       </Text>
       <View style={styles.light} />
-      {reckoning.fuel && (
+      {plan.fuel && (
         <Text {...head} style={column}>
           {format.unit('volume')}
         </Text>
@@ -67,7 +65,7 @@ export function PlanHead({
 }
 
 export const PlanLine = memo(function PlanLine({
-  reckoning,
+  plan,
   index,
   wind,
   selected,
@@ -77,74 +75,54 @@ export const PlanLine = memo(function PlanLine({
   const wording = useWording();
   const { t, format } = wording;
   const etaWidth = useEtaWidth();
-  const { waypoint, leg, fuelL } = reckoning.rows[index];
-  const fuel = reckoning.fuel && leg && format.volume(fuelL);
-
-  function drawNewDay(plan: Plan): ReactNode {
-    const day = newDayText(plan, index, wording);
-    return (
-      day && (
-        <Text variant="captionStrong" color="accent" style={styles.day}>
-          {day}
-        </Text>
-      )
-    );
-  }
-
-  const drawEta = ({ rows }: Plan): string => format.time(rows[index].etaMs);
-
-  function drawLight({ rows }: Plan): ReactNode {
-    const { light } = rows[index];
-    return light && <Icon {...LIGHT_ICONS[light]} size="sm" />;
-  }
-
-  function drawWind({ rows }: Plan): ReactNode {
-    const reading = rows[index].wind;
-    const forecast = reading && planWindText(reading, wording);
-    if (wind === 'beside') return forecast ?? UNKNOWN;
-    return (
-      forecast && (
-        <Text variant="caption" color="muted" style={styles.below}>
-          {`${t('plan.wind')} ${forecast}`}
-        </Text>
-      )
-    );
-  }
-
-  function drawGate({ rows }: Plan): ReactNode {
-    const { gate } = rows[index];
-    return gate && <GateDetails gate={gate} place={waypoint} />;
-  }
+  const row = plan.rows[index];
+  const newDay = newDayText(plan, index, wording);
+  const eta = format.time(row.etaMs);
+  const fuel = plan.fuel && row.leg && format.volume(row.fuelL);
+  const forecast = row.wind && planWindText(row.wind, wording);
 
   return (
     <>
-      <Timed>{drawNewDay}</Timed>
+      {newDay && (
+        <Text variant="captionStrong" color="accent" style={styles.day}>
+          {newDay}
+        </Text>
+      )}
       <View style={[styles.line, wind === 'below' && styles.airy]}>
         {grip}
-        <SpokenRow
-          from={reckoning.waypoints[index - 1] ?? reckoning.boat ?? undefined}
-          to={waypoint}
+        <LegRow
+          from={plan.rows[index - 1]?.waypoint ?? plan.boat ?? undefined}
+          to={row.waypoint}
           selected={selected}
           gripped={Boolean(grip)}
           onPress={onPress}
-          index={index}
-          fuel={fuel && fuel.spoken}
-          withWind={wind === 'beside'}
+          spokenMore={joined(
+            `${t('plan.eta')} ${eta}`,
+            row.light && lightText(row.light, wording),
+            fuel && fuel.spoken,
+            wind === 'beside' && forecast && `${t('plan.wind')} ${forecast}`,
+          )}
         >
-          <LegFigure value={<Timed>{drawEta}</Timed>} width={etaWidth} />
+          <LegFigure value={eta} width={etaWidth} />
           <View style={styles.light}>
-            <Timed>{drawLight}</Timed>
+            {row.light && <Icon {...LIGHT_ICONS[row.light]} size="sm" />}
           </View>
-          {reckoning.fuel && <LegFigure value={fuel?.value} />}
+          {plan.fuel && <LegFigure value={fuel?.value} />}
           {wind === 'beside' && (
             <Text color="muted" style={styles.wind}>
-              <Timed>{drawWind}</Timed>
+              {forecast ?? UNKNOWN}
             </Text>
           )}
-        </SpokenRow>
+        </LegRow>
       </View>
-      {wind === 'below' && <Timed>{drawWind}</Timed>}
-      {waypoint.gate && <Timed>{drawGate}</Timed>}
+      {wind === 'below' && forecast && (
+        <Text
+          variant="caption"
+          color="muted"
+          style={styles.below}
+        >{`${t('plan.wind')} ${forecast}`}</Text>
+      )}
+      {row.gate && <GateDetails gate={row.gate} place={row.waypoint} />}
     </>
   );
 });
@@ -155,7 +133,7 @@ const styles = StyleSheet.create({
   day: { paddingHorizontal: space.lg, paddingTop: space.sm },
   light: { width: iconSize.sm, marginRight: -space.sm },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
-  // Drawn up to its waypoint, whose touch target is taller than its words.
+  // The negative margin closes the gap that the waypoint's touch target leaves under its text.
   below: {
     marginTop: -space.xs,
     pointerEvents: 'none',

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 
+import type { Route } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
 import { DAY_MS, MINUTE_MS } from '../../lib/measures';
+import type { Plan } from '../../lib/plan/plan';
 import { adviceText, momentText } from '../../presenters/planText';
 import { TIDE_REACH_DAYS } from '../../services/weather/tides';
 import { Note } from '../../ui';
-import { useShownPlan } from './ShownPlan';
 import { useSetDeparture } from './useSetDeparture';
 
-/** What stands in the plan's way, each with its remedy. */
-export function PlanNotes(): ReactNode {
-  const { route, plan } = useShownPlan();
+type Props = { route: Route; plan: Plan };
+
+/** The plan's warnings, with a button where another departure solves one. */
+export function PlanNotes({ route, plan }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const setDeparture = useSetDeparture(route);

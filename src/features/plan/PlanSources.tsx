@@ -4,15 +4,14 @@ import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { MINUTE_MS } from '../../lib/measures';
+import type { Plan } from '../../lib/plan/plan';
 import { sourceText } from '../../presenters/windText';
 import { Text } from '../../ui';
-import { useShownPlan } from './ShownPlan';
 
-type Props = { withWind: boolean };
+type Props = { plan: Plan; withWind: boolean };
 
-/** What the figures rest on, and what they leave out. */
-export function PlanSources({ withWind }: Props): ReactNode {
-  const { rows } = useShownPlan().plan;
+/** Names the sources of tide and wind, and says that tidal streams are left out. */
+export function PlanSources({ plan: { rows }, withWind }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const nowMs = useNow(MINUTE_MS);

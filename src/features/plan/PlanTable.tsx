@@ -7,7 +7,7 @@ import { WaypointList } from '../routes/WaypointList';
 import { PlanHead, PlanLine } from './PlanLine';
 import { PlanSources } from './PlanSources';
 
-type Props = Pick<ComponentProps<typeof PlanLine>, 'reckoning' | 'wind' | 'onPress'> &
+type Props = Pick<ComponentProps<typeof PlanLine>, 'plan' | 'wind' | 'onPress'> &
   Pick<ComponentProps<typeof WaypointList>, 'selectedId' | 'onMove'> & {
     /** Scrolls away with the table, which is why the rows draw their own card. */
     above: ReactNode;
@@ -15,7 +15,7 @@ type Props = Pick<ComponentProps<typeof PlanLine>, 'reckoning' | 'wind' | 'onPre
   };
 
 export function PlanTable({
-  reckoning,
+  plan,
   wind,
   selectedId,
   onPress,
@@ -24,7 +24,7 @@ export function PlanTable({
   below,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const { waypoints } = reckoning;
+  const { waypoints } = plan;
   const card = { backgroundColor: colors.surface, borderColor: colors.line };
   return (
     <WaypointList
@@ -35,14 +35,14 @@ export function PlanTable({
         <View style={styles.above}>
           {above}
           <View style={[cardSlices.each, cardSlices.first, card]}>
-            <PlanHead reckoning={reckoning} wind={wind} gripped={onMove !== undefined} />
+            <PlanHead plan={plan} wind={wind} gripped={onMove !== undefined} />
           </View>
         </View>
       }
       foot={
         <View style={styles.below}>
           {below}
-          <PlanSources withWind={wind !== undefined} />
+          <PlanSources plan={plan} withWind={wind !== undefined} />
         </View>
       }
       rowStyle={(index) => [
@@ -53,7 +53,7 @@ export function PlanTable({
       ]}
       drawRow={(index, grip) => (
         <PlanLine
-          reckoning={reckoning}
+          plan={plan}
           index={index}
           wind={wind}
           selected={waypoints[index].id === selectedId}

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import type { Reckoning } from '../../lib/plan/reckoning';
+import type { PlanLegs } from '../../lib/plan/legs';
 import { fuelTitle } from '../../presenters/planText';
 import { space } from '../../theme';
 import { Card, Figure, Text } from '../../ui';
 
-type Props = { reckoning: Reckoning };
+type Props = { legs: Pick<PlanLegs, 'distanceNm' | 'durationMs' | 'fuel'> };
 
-export function PlanTotals({ reckoning: { distanceNm, durationMs, fuel } }: Props): ReactNode {
+export function PlanTotals({ legs: { distanceNm, durationMs, fuel } }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const distance = format.distance(distanceNm, 1);

@@ -7,13 +7,10 @@ import { Row, Sheet } from '../../ui';
 import { RouteChoices } from '../routes/library/RouteChoices';
 import { RouteThumbnail } from '../routes/RouteThumbnail';
 
-type Props = Pick<Route, 'name' | 'waypoints'> & { onChoose: (route: Route) => void };
+type Props = { route: Route; onChoose: (route: Route) => void };
 
-function AllRoutes({ onChoose }: Pick<Props, 'onChoose'>): ReactNode {
-  return <RouteChoices routes={useRoutes()} onChoose={onChoose} />;
-}
-
-export function RouteChoice({ name, waypoints, onChoose }: Props): ReactNode {
+export function RouteChoice({ route, onChoose }: Props): ReactNode {
+  const routes = useRoutes();
   const { t } = useWording();
   const [open, setOpen] = useState(false);
 
@@ -26,14 +23,14 @@ export function RouteChoice({ name, waypoints, onChoose }: Props): ReactNode {
     <>
       <Row
         testID="plan-route"
-        title={name}
+        title={route.name}
         subtitle={t('cockpit.chooseRoute')}
-        leading={<RouteThumbnail waypoints={waypoints} />}
+        leading={<RouteThumbnail waypoints={route.waypoints} />}
         onPress={() => setOpen(true)}
       />
       {open && (
         <Sheet title={t('cockpit.chooseRoute')} onClose={() => setOpen(false)}>
-          <AllRoutes onChoose={choose} />
+          <RouteChoices routes={routes} onChoose={choose} />
         </Sheet>
       )}
     </>

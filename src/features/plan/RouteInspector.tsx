@@ -1,24 +1,34 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Route, Waypoint } from '../../../contract/records';
 import { useCommand } from '../../hooks/useCommand';
+import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import type { ChartPress } from '../../map/ChartView';
 import { IconButton, MenuButton } from '../../ui';
+import { PackNote } from '../chart/packs/PackNote';
 import { useStoreCharts } from '../chart/packs/useStoreCharts';
 import { useRuler } from '../chart/ruler/useRuler';
+import { ActiveBadge } from '../routes/ActiveBadge';
 import { PlanningButtons } from '../routes/PlanningButtons';
 import { PlanningFrame } from '../routes/PlanningFrame';
 import { RouteChart } from '../routes/RouteChart';
+import { useActiveRouteId } from '../routes/useActiveRouteId';
+import { useMoveWaypoint } from '../routes/useMoveWaypoint';
 import { usePlanningLayout } from '../routes/usePlanningLayout';
 import { useRouteActions } from '../routes/useRouteActions';
 import { useRouteLinks } from '../routes/useRouteLinks';
-import { InspectorTable } from './InspectorTable';
-import { ShownPlan } from './ShownPlan';
+import { FuelCard } from './FuelCard';
+import { PlanInputs } from './PlanInputs';
+import { PlanNotes } from './PlanNotes';
+import { PlanTable } from './PlanTable';
+import { PlanTotals } from './PlanTotals';
 import { usePlan } from './usePlan';
 import { usePlanExport } from './usePlanExport';
+import { usePlanSheets } from './usePlanSheets';
 
 type Props = { route: Route };
 
@@ -29,7 +39,12 @@ export function RouteInspector({ route }: Props): ReactNode {
   const { activate, edit, rename, reverse, join, exportGpx, remove, sheets } =
     useRouteActions(route);
   const charts = useStoreCharts(route);
-  const { reckoning, plan } = usePlan(route, null);
+  const plan = usePlan(route, null);
+  const { fuel } = plan;
+  const planSheets = usePlanSheets(route, plan);
+  const active = useActiveRouteId() === route.id;
+  const moveWaypoint = useMoveWaypoint(route.id);
+  const { desktop } = useLayout();
   const exportPdf = usePlanExport(name, plan);
   const openPlan = {
     label: t('plan.title'),
@@ -41,7 +56,7 @@ export function RouteInspector({ route }: Props): ReactNode {
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
 
-  // An edit may have taken the route out of view. A new departure leaves the chart as it is.
+  // Fits the chart again when a waypoint has moved, but not after other changes to the route.
   const path = useMemo(() => waypoints.map(({ lat, lon }) => [lat, lon]).join(), [waypoints]);
   const fit = useLatestCallback(() => camera.current?.fit(waypoints));
   useEffect(() => fit(), [fit, path]);
@@ -65,53 +80,68 @@ export function RouteInspector({ route }: Props): ReactNode {
   useCommand('deleteRoute', leaveAndRemove);
 
   return (
-    <ShownPlan route={route} plan={plan}>
-      <PlanningFrame
-        title={name}
-        onBack={toLibrary}
-        actions={
+    <PlanningFrame
+      title={name}
+      onBack={toLibrary}
+      actions={
+        <>
+          {wide && <IconButton {...edit} />}
+          <MenuButton
+            title={name}
+            items={[
+              openPlan,
+              ...(wide ? [] : [exportPdf]),
+              rename,
+              reverse,
+              join,
+              exportGpx,
+              { ...remove, onPress: leaveAndRemove },
+            ]}
+          />
+        </>
+      }
+      footer={
+        <PlanningButtons
+          primary={activate}
+          others={wide ? [charts.action, exportPdf] : [edit, charts.action]}
+        />
+      }
+      chart={
+        <RouteChart
+          camera={camera}
+          ruler={ruler}
+          waypoints={waypoints}
+          selectedId={selectedId}
+          onPress={selectHit}
+        />
+      }
+    >
+      <PlanTable
+        plan={plan}
+        selectedId={selectedId}
+        onPress={centre}
+        // Only on a desktop: on a touch screen, an attempt to scroll could reorder a saved route.
+        onMove={desktop ? moveWaypoint : undefined}
+        above={
           <>
-            {wide && <IconButton {...edit} />}
-            <MenuButton
-              title={name}
-              items={[
-                openPlan,
-                ...(wide ? [] : [exportPdf]),
-                rename,
-                reverse,
-                join,
-                exportGpx,
-                { ...remove, onPress: leaveAndRemove },
-              ]}
-            />
+            {active && (
+              <View style={styles.badge}>
+                <ActiveBadge />
+              </View>
+            )}
+            <PlanTotals legs={plan} />
+            <PackNote route={route} />
+            <PlanInputs route={route} plan={plan} onEdit={planSheets.open} />
+            <PlanNotes route={route} plan={plan} />
+            {(fuel?.lowBy || fuel?.beyondCurve) && <FuelCard fuel={fuel} />}
           </>
         }
-        footer={
-          <PlanningButtons
-            primary={activate}
-            others={wide ? [charts.action, exportPdf] : [edit, charts.action]}
-          />
-        }
-        chart={
-          <RouteChart
-            camera={camera}
-            ruler={ruler}
-            waypoints={waypoints}
-            selectedId={selectedId}
-            onPress={selectHit}
-          />
-        }
-      >
-        <InspectorTable
-          id={route.id}
-          name={name}
-          reckoning={reckoning}
-          selectedId={selectedId}
-          onPress={centre}
-        />
-        {charts.sheet}
-        {sheets}
-      </PlanningFrame>
-    </ShownPlan>
+      />
+      {planSheets.view}
+      {charts.sheet}
+      {sheets}
+    </PlanningFrame>
   );
 }
+
+const styles = StyleSheet.create({ badge: { flexDirection: 'row' } });

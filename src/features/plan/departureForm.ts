@@ -11,7 +11,7 @@ export function departureValues(utcMs: number): DepartureValues {
 }
 
 export function departureOf({ dayMs, time }: DepartureValues): number {
-  // An untouched time keeps its half of the hour that the clocks repeat.
+  // When the clocks go back an hour occurs twice, so an unedited time keeps its original instant.
   if (minuteOfDay(dayMs) === fromHHMM(time)) return dayMs;
   return new Date(dayMs).setHours(0, fromHHMM(time), 0, 0);
 }

@@ -5,7 +5,7 @@ import { sketchPlan } from '../../map/sketch';
 import type { MenuItem } from '../../ui';
 import { usePdfExport } from '../files/usePdfExport';
 
-/** The action that prints the very plan that is shown, for a menu or a button. */
+/** The action that exports the shown plan as a PDF, for a menu or a button. */
 export function usePlanExport(name: string, plan: Plan): MenuItem {
   const { pdfExport, coast } = useServices();
   const wording = useWording();

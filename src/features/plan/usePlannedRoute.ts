@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 /** The route that was chosen, or else the active one, or else the newest. */
 export function usePlannedRoute(chosenId?: string): Route | undefined {
   const routes = useRoutes();
-  // Also once the boat has arrived, or an open plan would turn into another route's.
+  // Includes a finished passage, so that an open plan keeps its route when the boat arrives.
   const activeId = useStore(useServices().helm.state, ({ passage }) => passage?.routeId);
   return (
     routes.find(({ id }) => id === chosenId) ??

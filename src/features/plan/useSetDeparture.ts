@@ -2,7 +2,7 @@ import type { Route } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { isoTime } from '../../lib/measures';
 
-/** Null is "now", which moves on with the clock. */
+/** Null stores no departure, so the plan starts at the current time. */
 export function useSetDeparture(route: Route): (utcMs: number | null) => void {
   const { routes } = useServices();
   return (utcMs) =>

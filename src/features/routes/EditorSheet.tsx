@@ -6,7 +6,7 @@ import { RenameSheet } from '../../ui';
 import type { DraftEditing } from './useRouteDraft';
 import { WaypointSheet } from './WaypointSheet';
 
-/** What the editor is asking for. */
+/** Which sheet the editor has open. */
 export type Task = { kind: 'rename' } | { kind: 'add' | 'change'; index: number };
 
 type Props = {

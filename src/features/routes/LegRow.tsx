@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import type { LatLon, Waypoint } from '../../../contract/records';
@@ -19,11 +19,11 @@ export function useFigureColumn(width = FIGURE_WIDTH): TextStyle {
   return { minWidth: width * useWindowDimensions().fontScale, textAlign: 'right' };
 }
 
-type FigureProps = { value?: ReactNode; width?: number };
+type FigureProps = { value?: string; width?: number };
 
-export const LegFigure = memo(function LegFigure({ value, width }: FigureProps): ReactNode {
+export function LegFigure({ value, width }: FigureProps): ReactNode {
   return <Text style={[figureStyles.xs, useFigureColumn(width)]}>{value}</Text>;
-});
+}
 
 export function LegHead({ gripped, children }: Pick<Props, 'gripped' | 'children'>): ReactNode {
   const { t, format } = useWording();
@@ -49,7 +49,7 @@ type Props = {
   from: LatLon | undefined;
   to: Waypoint;
   selected: boolean;
-  /** A grip stands before the row. */
+  /** The row has a grip on its left. */
   gripped: boolean;
   onPress: (waypoint: Waypoint) => void;
   /** Further columns, and what a screen reader says for them. */

@@ -1,11 +1,12 @@
-import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import type { Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { clamp } from '../../lib/measures';
 import { touch } from '../../theme';
-import { gripGesture, gripStyle, Icon, type PagePoint } from '../../ui';
-import { useLegRowHeight } from './LegRow';
+import { gripStyle, Icon } from '../../ui';
+import type { RowDrag } from './rowDrag';
 
 /** By the name of a key, or of a screen reader's action. */
 const STEPS: Record<string, number | undefined> = {
@@ -18,40 +19,21 @@ const STEPS: Record<string, number | undefined> = {
 };
 
 type Props = {
-  name: string;
+  waypoint: Waypoint;
   index: number;
   count: number;
-  /** The place that the row is being held over, or null once it is let go. */
-  onHover: (index: number | null) => void;
-  onMove: (index: number) => void;
+  drag: RowDrag<Waypoint, number>;
+  onMove: (waypoint: Waypoint, index: number) => void;
 };
 
 /** Moves a waypoint's row: by dragging, by the arrow keys, or by a screen reader's swipe. */
-export function OrderGrip({ name, index, count, onHover, onMove }: Props): ReactNode {
+export function OrderGrip({ waypoint, index, count, drag, onMove }: Props): ReactNode {
   const { t } = useWording();
-  const rowHeight = useLegRowHeight();
-  const [startY, setStartY] = useState<number | null>(null);
-  const placeAfter = (steps: number): number => clamp(index + steps, 0, count - 1);
-  const stepsTo = ({ pageY }: PagePoint): number =>
-    Math.round((pageY - (startY ?? pageY)) / rowHeight);
-
-  function take({ pageY }: PagePoint): void {
-    setStartY(pageY);
-    onHover(index);
-  }
-
-  function follow(at: PagePoint): void {
-    if (startY !== null) onHover(placeAfter(stepsTo(at)));
-  }
-
-  function cancel(): void {
-    setStartY(null);
-    onHover(null);
-  }
 
   function moveBy(steps = 0): void {
-    cancel();
-    if (placeAfter(steps) !== index) onMove(placeAfter(steps));
+    drag.cancel();
+    const to = clamp(index + steps, 0, count - 1);
+    if (to !== index) onMove(waypoint, to);
   }
 
   function onKeyDown(event: KeyboardEvent): void {
@@ -66,13 +48,13 @@ export function OrderGrip({ name, index, count, onHover, onMove }: Props): React
       accessible
       tabIndex={0}
       role="slider"
-      aria-label={t('desktop.order.grip', { name })}
+      aria-label={t('desktop.order.grip', { name: waypoint.name })}
       aria-valuemin={1}
       aria-valuemax={count}
       aria-valuenow={index + 1}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => moveBy(STEPS[nativeEvent.actionName])}
-      {...gripGesture({ take, follow, release: (at) => moveBy(stepsTo(at)), cancel })}
+      {...drag.gesture(waypoint.id)}
       style={styles.grip}
     >
       <Icon name="drag-vertical" color="muted" />

@@ -9,7 +9,7 @@ type Action = { label: string; icon: IconName; onPress: () => void; disabled?: b
 
 type Props = { primary: Action; others: Action[] };
 
-/** Where height is short, the lesser actions shrink to their icons and all share a line. */
+/** In a low window the secondary actions are icons, and all buttons are on one line. */
 export function PlanningButtons({ primary, others }: Props): ReactNode {
   return usePlanningLayout() === 'wide' ? (
     <>

@@ -25,7 +25,7 @@ type Props = Pick<ComponentProps<typeof ChartView>, 'draggable' | 'onPress' | 'o
     undo?: { disabled: boolean; onPress: () => void };
   };
 
-/** One route, the own boat and the ruler. While the ruler is out, the route cannot be changed here. */
+/** One route, the own boat and the ruler. While the ruler is on, the route cannot be changed here. */
 export const RouteChart = memo(function RouteChart({
   camera,
   waypoints,
@@ -44,7 +44,7 @@ export const RouteChart = memo(function RouteChart({
   const boat = useBoatOverlay();
   const wind = useChartWind(waypoints);
 
-  // A chart that opened before the first fix goes to the boat, unless work on it has begun.
+  // A chart that opened before the first fix centres on the boat, unless it is already in use.
   const awaitsBoat = useRef(!fix);
   useEffect(() => {
     if (waypoints.length > 0) awaitsBoat.current = false;
@@ -53,7 +53,7 @@ export const RouteChart = memo(function RouteChart({
     camera.current?.fit([fix]);
   }, [camera, fix, waypoints]);
 
-  // At a desk with no position, the last route tells where the skipper sails.
+  // Without a position, the chart opens on the last saved route.
   const home = fix ? [fix] : (routes.state.getState().items.at(-1)?.waypoints ?? []);
   const subject = waypoints.length > 0 ? waypoints : home;
   const fit = useFitButton('routes.showWhole', camera, subject);

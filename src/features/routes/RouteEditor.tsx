@@ -60,7 +60,7 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
     if (editing.checkRoom()) setTask({ kind: 'add', index: waypoints.length });
   }
 
-  // Above a list the chart would be too small to draw on, so there the two take turns.
+  // Above a list the chart would be too small to draw on, so only one of the two is shown.
   const listShown = listWanted && waypoints.length > 0;
 
   return (

@@ -5,25 +5,38 @@ import {
   View,
   type ListRenderItemInfo,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { Waypoint } from '../../../contract/records';
 import { useTheme } from '../../theme';
 import { useLegRowHeight } from './LegRow';
 import { OrderGrip } from './OrderGrip';
+import type { RowDrag } from './rowDrag';
+import { useRowDrag } from './useRowDrag';
 
 /** In heights of the list. Every edit redraws the rows that are mounted, so they are kept few. */
 const MOUNTED_WINDOW = 3;
 
-type Held = { from: number; to: number };
-
-/** How far a row is drawn from its own place while one is being dragged. */
-function shiftOf(index: number, { from, to }: Held, tops: readonly number[]): number {
+/** How far a row is drawn from its own place while row `from` is dragged over row `to`. */
+function shiftOf(index: number, from: number, to: number, tops: readonly number[]): number {
   const heldHeight = tops[from + 1] - tops[from];
   if (index === from) return to > from ? tops[to + 1] - tops[from + 1] : tops[to] - tops[from];
   if (index > from && index <= to) return -heldHeight;
   return index < from && index >= to ? heldHeight : 0;
+}
+
+type ShiftedProps = ViewProps & {
+  drag: RowDrag<Waypoint, number>;
+  shiftFor: (to: number) => number;
+};
+
+/** Subscribes to the drag itself, so that a pointer move renders only the rows that shift. */
+function Shifted({ drag, shiftFor, style, children }: ShiftedProps): ReactNode {
+  const translateY = useStore(drag.state, ({ drop }) => (drop === null ? 0 : shiftFor(drop)));
+  return <View style={[style, { transform: [{ translateY }] }]}>{children}</View>;
 }
 
 type Props = {
@@ -51,9 +64,15 @@ export function WaypointList({
   const { colors } = useTheme();
   const list = useRef<FlatList<Waypoint>>(null);
   const rowHeight = useLegRowHeight();
-  const [held, setHeld] = useState<Held | null>(null);
+  const { drag, listProps } = useRowDrag<Waypoint, number>(list, MOUNTED_WINDOW, {
+    items: waypoints,
+    dropAt: (from, { index }) => (index === from ? null : index),
+    onDrop: (from, to) => onMove?.(waypoints[from], to),
+  });
+  const pressedId = useStore(drag.state, (state) => state.pressedId);
+  const pressedIndex = waypoints.findIndex(({ id }) => id === pressedId);
   const [headHeight, setHeadHeight] = useState(0);
-  // By id, for the rows that turned out higher than a plain one.
+  // By id, for the rows whose measured height differs from `rowHeight`.
   const [heights, setHeights] = useState<ReadonlyMap<string, number>>(new Map());
   const selectedIndex = waypoints.findIndex(({ id }) => id === selectedId);
 
@@ -68,38 +87,39 @@ export function WaypointList({
     list.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: false });
   }, [selectedIndex]);
 
-  function hover(from: number, to: number | null): void {
-    if (to !== held?.to) setHeld(to === null ? null : { from, to });
-  }
-
   function measure({ id }: Waypoint, height: number): void {
-    // A screen that lies behind another measures as nothing.
+    // On a hidden screen every row measures 0.
     if (height === 0 || Math.abs(height - (heights.get(id) ?? rowHeight)) < 1) return;
     setHeights((known) => new Map(known).set(id, height));
   }
 
   const drawItem = ({ item, index }: ListRenderItemInfo<Waypoint>): ReactElement => (
     <View
+      ref={(view) => drag.setRow(item.id, view)}
       onLayout={({ nativeEvent }) => measure(item, nativeEvent.layout.height)}
-      style={[
-        rowStyle?.(index),
-        index === (held?.from ?? selectedIndex) && { backgroundColor: colors.raised },
-        held && { transform: [{ translateY: shiftOf(index, held, tops) }] },
-      ]}
     >
-      {index > 0 && <View style={[styles.line, { backgroundColor: colors.line }]} />}
-      {drawRow(
-        index,
-        onMove && (
-          <OrderGrip
-            name={item.name}
-            index={index}
-            count={waypoints.length}
-            onHover={(to) => hover(index, to)}
-            onMove={(to) => onMove(item, to)}
-          />
-        ),
-      )}
+      <Shifted
+        drag={drag}
+        shiftFor={(to) => shiftOf(index, pressedIndex, to, tops)}
+        style={[
+          rowStyle?.(index),
+          item.id === (pressedId ?? selectedId) && { backgroundColor: colors.raised },
+        ]}
+      >
+        {index > 0 && <View style={[styles.line, { backgroundColor: colors.line }]} />}
+        {drawRow(
+          index,
+          onMove && (
+            <OrderGrip
+              waypoint={item}
+              index={index}
+              count={waypoints.length}
+              drag={drag}
+              onMove={onMove}
+            />
+          ),
+        )}
+      </Shifted>
     </View>
   );
 
@@ -107,8 +127,7 @@ export function WaypointList({
     <FlatList
       ref={list}
       data={waypoints}
-      windowSize={MOUNTED_WINDOW}
-      scrollEnabled={!held}
+      {...listProps}
       keyboardShouldPersistTaps="handled"
       getItemLayout={(_, index) => ({
         index,

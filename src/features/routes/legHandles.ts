@@ -54,7 +54,7 @@ function layers(ink: ChartColors): OverlayLayer[] {
   ];
 }
 
-/** A + for each handle. A press on it is taken by the leg beneath. */
+/** A + for each handle. The leg under it receives the press. */
 export function handleOverlay(handles: readonly Handle[]): Overlay {
   const features = handles.map((handle) => pointFeature(handle, { fromZoom: handle.fromZoom }));
   return { id: 'leg-handles', features, layers };

@@ -1,6 +1,6 @@
 import { useLayout } from '../../hooks/useLayout';
 
-/** Where the chart stands: above the list, or beside it in a low window or a wide one. */
+/** Where the chart is: above the list, or beside it in a low window or a wide one. */
 export function usePlanningLayout(): 'stacked' | 'low' | 'wide' {
   const { navigation, split } = useLayout();
   if (navigation === 'narrowRail') return 'low';

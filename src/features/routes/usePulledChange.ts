@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 
 type PulledChange = 'changed' | 'deleted' | null;
 
-/** What another device has done to a route since this view opened. */
+/** How another device has changed a route since this view opened. */
 export function usePulledChange(routeId: string): PulledChange {
   const { routes } = useServices();
   const [change, setChange] = useState<PulledChange>(null);

@@ -9,7 +9,7 @@ type DropMark = 'above' | 'below' | 'into';
 export type Drop = { place: ListSlot; markedId: string; mark: DropMark };
 
 /** A row, and how far down it the pointer is. That is outside 0 to 1 beyond the list's ends. */
-type Spot = { index: number; share: number };
+export type Spot = { index: number; share: number };
 
 /** Counts from the top of the dragged row, since rows far from it may never have been laid out. */
 export function spotAt(heightsPx: readonly number[], fromIndex: number, offsetPx: number): Spot {
@@ -27,7 +27,7 @@ function nextHeading(entries: readonly Entry[], index: number): Entry | undefine
   return entries.slice(index + 1).find(({ kind }) => kind === 'heading');
 }
 
-/** Where a row stands now. */
+/** A row's present slot. */
 export function slotOf(entries: readonly Entry[], index: number): ListSlot {
   const { kind, folderId } = entries[index];
   return kind === 'route'
@@ -42,7 +42,7 @@ function routeDrop(entries: readonly Entry[], { index, share }: Spot): Drop {
   return { place: { folderId, beforeId }, markedId: id, mark };
 }
 
-/** Folders do not nest, so one always lands above a heading. The top level's is the last. */
+/** Folders do not nest, so one always lands above a heading. The last heading is the top level's. */
 function folderDrop(entries: readonly Entry[], { index, share }: Spot): Drop {
   const headings = entries.filter(({ kind }) => kind === 'heading');
   const heading =

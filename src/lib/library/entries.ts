@@ -28,7 +28,7 @@ type Spelling = {
   matches(text: string, query: string): boolean;
 };
 
-/** The folders in order and then the top level, which also takes routes whose folder is missing. */
+/** The folders in order and then the top level, which also lists routes whose folder is missing. */
 export function shelve(folders: readonly Folder[], routes: readonly Route[]): Shelf[] {
   const filed = new Map<string | null, Shelf>(
     inOrder(folders).map((folder) => [folder.id, { folder, routes: [] }]),

@@ -3,13 +3,13 @@ import type { Device } from '../ports';
 
 type Ranked = { id: string; sortIndex: number };
 
-/** Gives ever smaller indexes. They follow the clock, so that they agree between devices. */
+/** Gives ever smaller indexes. They come from the time, so they are comparable between devices. */
 export function newestFirst(clock: Device['clock']): () => number {
   let last = 0;
   return () => (last = Math.min(last - 1, -Math.floor(clock.now() / SECOND_MS)));
 }
 
-/** Equal indexes, which two devices can give, are settled the same way on both. */
+/** Two devices can assign the same index, so ties are broken in the same way on every device. */
 export function inOrder<T extends Ranked>(records: readonly T[]): T[] {
   return [...records].sort((a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1));
 }

@@ -5,10 +5,10 @@ import type { PlanGate } from './gate';
 export type Advice =
   /** The nearest departure that finds every gate open. */
   | { kind: 'earlier' | 'later'; departureMs: number; byMs: number }
-  /** No departure within a day does it, or the stored tides do not tell. */
+  /** `none`: no departure within a day finds them open. `unknown`: tide data is missing. */
   | { kind: 'none' | 'unknown' };
 
-/** The whole minutes within a day that lie on or beside an edge: nearest first, then later first. */
+/** Shifts in whole minutes, up to a day, at or next to each edge. Smallest first, later before earlier. */
 function shiftsBeside(edgesMs: readonly number[]): number[] {
   const minutes = edgesMs
     .map((edgeMs) => Math.round(edgeMs / MINUTE_MS))
@@ -41,7 +41,7 @@ export function adviseDeparture(
     if (meets(null)) doubtful = true;
     else return { kind: shiftMs > 0 ? 'later' : 'earlier', departureMs, byMs: Math.abs(shiftMs) };
   }
-  // Of a departure that has passed, less than the next day was tried.
+  // For a past departure the search covered less than a day from now, so failing proves nothing.
   if (plannedMs < nowMs) return null;
   return { kind: doubtful ? 'unknown' : 'none' };
 }

@@ -4,7 +4,7 @@ import type { Grid } from '../wind/grid';
 import { readWind, type WindReading } from '../wind/outlook';
 import { adviseDeparture, type Advice } from './advice';
 import { planGate, type PlanGate } from './gate';
-import type { ReckonedRow, Reckoning } from './reckoning';
+import type { LegsRow, PlanLegs } from './legs';
 
 export type Conditions = {
   departureMs: number;
@@ -16,23 +16,23 @@ export type Conditions = {
 };
 
 /** What depends on time is null without a speed. */
-export type PlanRow = Omit<ReckonedRow, 'runMs'> & {
+export type PlanRow = Omit<LegsRow, 'runMs'> & {
   etaMs: number | null;
   light: LightPhase | null;
   wind: WindReading | null;
   gate: PlanGate | null;
 };
 
-export type Plan = Omit<Reckoning, 'rows'> & {
+export type Plan = Omit<PlanLegs, 'rows'> & {
   departureMs: number;
   rows: PlanRow[];
   /** Only when a gate is closed and the boat has yet to leave. */
   advice: Advice | null;
 };
 
-export function computePlan(reckoning: Reckoning, conditions: Conditions): Plan {
+export function computePlan(legs: PlanLegs, conditions: Conditions): Plan {
   const { departureMs, nowMs, tides, grids } = conditions;
-  const rows = reckoning.rows.map(({ waypoint, leg, runMs, fuelL }): PlanRow => {
+  const rows = legs.rows.map(({ waypoint, leg, runMs, fuelL }): PlanRow => {
     const etaMs = runMs === null ? null : departureMs + runMs;
     const { gate } = waypoint;
     return {
@@ -45,6 +45,6 @@ export function computePlan(reckoning: Reckoning, conditions: Conditions): Plan 
       gate: gate ? planGate({ ...waypoint, gate }, etaMs, tides) : null,
     };
   });
-  const advice = reckoning.boat ? null : adviseDeparture(rows, departureMs, nowMs);
-  return { ...reckoning, departureMs, rows, advice };
+  const advice = legs.boat ? null : adviseDeparture(rows, departureMs, nowMs);
+  return { ...legs, departureMs, rows, advice };
 }

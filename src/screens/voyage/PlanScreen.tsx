@@ -1,7 +1,6 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { Route } from '../../../contract/records';
 import { RoutePlan } from '../../features/plan/RoutePlan';
 import { usePlannedRoute } from '../../features/plan/usePlannedRoute';
 import { useRouteLinks } from '../../features/routes/useRouteLinks';
@@ -15,13 +14,14 @@ export function PlanScreen({ route: { params } }: Props): ReactNode {
   const navigation = useNavigation();
   const { toNewRoute } = useRouteLinks();
   const route = usePlannedRoute(params?.id);
-  const choose = useCallback(
-    ({ id }: Route) => navigation.dispatch(CommonActions.setParams({ id })),
-    [navigation],
-  );
 
   return route ? (
-    <RoutePlan key={route.id} route={route} onChoose={choose} onBack={navigation.goBack} />
+    <RoutePlan
+      key={route.id}
+      route={route}
+      onChoose={({ id }) => navigation.dispatch(CommonActions.setParams({ id }))}
+      onBack={navigation.goBack}
+    />
   ) : (
     <Screen title={t('plan.title')} onBack={navigation.goBack}>
       <EmptyState

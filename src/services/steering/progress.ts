@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { STALE_FIX_MS, type Fix } from '../../lib/fix';
 import { MINUTE_MS } from '../../lib/measures';
-import type { ReckoningInput } from '../../lib/plan/reckoning';
+import type { LegsInput } from '../../lib/plan/legs';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
 import type { Position } from '../receivers/position';
@@ -13,7 +13,7 @@ const AVERAGE_MS = 10 * MINUTE_MS;
 const REFRESH_MS = 5000;
 
 /** What is left of the active route, from the boat, at the speed that it has been making. */
-export type LiveStart = Pick<ReckoningInput, 'boat' | 'waypoints' | 'speedKn'> & {
+export type LiveStart = Pick<LegsInput, 'boat' | 'waypoints' | 'speedKn'> & {
   departureMs: number;
 };
 

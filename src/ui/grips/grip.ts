@@ -1,13 +1,12 @@
 import { Platform } from 'react-native';
 
-export type PagePoint = { pageX: number; pageY: number };
+type PagePoint = { pageX: number; pageY: number };
 
 /** A browser also reports a pointer that was never pressed here, and cancels after each release. */
 export type GripListener = {
-  /** `inGripPx` is how far down the grip the pointer is. */
-  take(at: PagePoint, inGripPx: number): void;
+  take(at: PagePoint): void;
   follow(at: PagePoint): void;
-  release(at: PagePoint): void;
+  release(): void;
   cancel(): void;
 };
 

@@ -7,12 +7,12 @@ export function gripGesture(drag: GripListener): ViewProps {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent }) {
-      drag.take(nativeEvent, nativeEvent.locationY);
+      drag.take(nativeEvent);
       // Keeps Android's list from taking the gesture for a scroll.
       return true;
     },
     onResponderMove: ({ nativeEvent }) => drag.follow(nativeEvent),
-    onResponderRelease: ({ nativeEvent }) => drag.release(nativeEvent),
+    onResponderRelease: drag.release,
     onResponderTerminate: drag.cancel,
   };
 }

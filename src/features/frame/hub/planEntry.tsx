@@ -7,7 +7,7 @@ import { momentText } from '../../../presenters/planText';
 import { Note } from '../../../ui';
 import { PlanTotals } from '../../plan/PlanTotals';
 import { usePlannedRoute } from '../../plan/usePlannedRoute';
-import { useReckoning } from '../../plan/useReckoning';
+import { usePlanLegs } from '../../plan/usePlanLegs';
 import { useRouteLinks } from '../../routes/useRouteLinks';
 import type { HubEntry } from './Hub';
 import { HubRow } from './HubRow';
@@ -32,7 +32,7 @@ function PlanLink(): ReactNode {
 }
 
 function RouteTotals({ route }: { route: Route }): ReactNode {
-  return <PlanTotals reckoning={useReckoning(route, null)} />;
+  return <PlanTotals legs={usePlanLegs(route, null)} />;
 }
 
 function PlanGlimpse(): ReactNode {

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { nameOf } from '../../../lib/library/entries';
+import type { Drop } from '../../../lib/library/drop';
+import { nameOf, type Entry } from '../../../lib/library/entries';
 import { radius, space, touch, useTheme } from '../../../theme';
 import { Icon, Text } from '../../../ui';
-import type { RowDrag } from './rowDrag';
+import type { RowDrag } from '../rowDrag';
 
-type Props = { drag: RowDrag };
+type Props = { drag: RowDrag<Entry, Drop> };
 
 /** Names what is being dragged. It floats above the pointer, clear of the finger and the drop mark. */
 export function DragLabel({ drag }: Props): ReactNode {

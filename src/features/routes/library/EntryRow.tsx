@@ -4,20 +4,21 @@ import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { useWording } from '../../../hooks/useWording';
+import type { Drop } from '../../../lib/library/drop';
 import type { Entry } from '../../../lib/library/entries';
 import { radius, space, useTheme } from '../../../theme';
 import { Text } from '../../../ui';
 import { RouteRow } from '../RouteRow';
+import type { RowDrag } from '../rowDrag';
 import { useActiveRouteId } from '../useActiveRouteId';
 import { DragHandle } from './DragHandle';
 import { FolderRow } from './FolderRow';
-import type { RowDrag } from './rowDrag';
 
 const MARK_PX = 3;
 
 type Props = {
   entry: Entry;
-  drag: RowDrag;
+  drag: RowDrag<Entry, Drop>;
   draggable: boolean;
   /** Opens the sheet that moves a row without dragging. */
   onMove: (id: string) => void;
@@ -60,7 +61,7 @@ function PlainEntryRow({ entry, drag, draggable, onMove }: Props): ReactNode {
   return (
     <View
       testID="library-entry"
-      onLayout={({ nativeEvent }) => drag.noteHeight(id, nativeEvent.layout.height)}
+      ref={(view) => drag.setRow(id, view)}
       style={[
         styles.entry,
         { borderColor: colors.line },
@@ -79,7 +80,7 @@ function PlainEntryRow({ entry, drag, draggable, onMove }: Props): ReactNode {
   );
 }
 
-/** Entries are made anew on each change, which must not redraw the rows that it left alone. */
+/** Every change rebuilds all entries, so they are compared by their fields. */
 export const EntryRow = memo(
   PlainEntryRow,
   ({ entry: a, ...before }, { entry: b, ...now }) => shallow(a, b) && shallow(before, now),

@@ -22,7 +22,7 @@ export function FolderRow({ folder, routes, open, move }: Props): ReactNode {
   const [renaming, setRenaming] = useState(false);
   const count = routes.length;
 
-  // The routes go on naming the folder, so they return to it when it is restored.
+  // The routes keep their `folderId`, so they are in the folder again if it is restored.
   function remove(): void {
     folders.remove(id);
     toast({ text: t('library.folder.deleted', { name }), onUndo: () => folders.restore(id) });

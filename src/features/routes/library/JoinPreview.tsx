@@ -13,7 +13,7 @@ const SIDE = 148;
 const END_RADIUS = 4.5;
 const PART_COLORS = ['accent', 'starboard'] as const;
 
-/** Ties a part's row to its line in the picture. */
+/** Shows in a route's row how its line is drawn in the preview. */
 export function PartNumber({ index }: { index: number }): ReactNode {
   const { format } = useWording();
   const color = PART_COLORS[index];

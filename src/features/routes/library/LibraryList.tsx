@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
+import { dropAt, slotOf, type Drop } from '../../../lib/library/drop';
 import { nameOf, type Entry } from '../../../lib/library/entries';
-import { Card, useDismissKey, useToast } from '../../../ui';
+import { Card, useToast } from '../../../ui';
+import { useRowDrag } from '../useRowDrag';
 import { DragLabel } from './DragLabel';
 import { EntryRow } from './EntryRow';
 import { MoveSheet } from './MoveSheet';
-import { createRowDrag } from './rowDrag';
 
 /** In heights of the list. */
 const MOUNTED_WINDOW = 5;
@@ -22,33 +22,23 @@ export function LibraryList({ entries, draggable }: Props): ReactNode {
   const { t } = useWording();
   const toast = useToast();
   const focused = useIsFocused();
-  const frame = useRef<View>(null);
   const list = useRef<FlatList<Entry>>(null);
   const knownIds = useRef<Set<string>>(null);
-  const [drag] = useState(createRowDrag);
   const [movingId, setMovingId] = useState<string | null>(null);
-  const dragging = useStore(drag.state, ({ pressedId }) => pressedId !== null);
-  const pagesAway = useStore(drag.state, (state) => state.pagesAway);
+  const { drag, listProps } = useRowDrag<Entry, Drop>(list, MOUNTED_WINDOW, {
+    items: entries,
+    dropAt: (index, spot) => dropAt(entries, index, spot),
+    onDrop(index, { place }) {
+      const entry = entries[index];
+      library.move(entry.id, place);
+      toast({
+        text: t('library.move.done', { name: nameOf(entry) }),
+        onUndo: () => library.move(entry.id, slotOf(entries, index)),
+      });
+    },
+  });
 
-  useDismissKey(dragging, drag.cancel);
-  useEffect(() => drag.cancel, [drag]);
-  useEffect(() => {
-    drag.attach({
-      entries,
-      measure: (done) =>
-        frame.current?.measure((_x, _y, _width, height, _left, top) => done(top, height)),
-      scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
-      onMove({ entry, from, to }) {
-        library.move(entry.id, to);
-        toast({
-          text: t('library.move.done', { name: nameOf(entry) }),
-          onUndo: () => library.move(entry.id, from),
-        });
-      },
-    });
-  }, [drag, entries, library, t, toast]);
-
-  // What has just been made or imported is brought into view.
+  // Scrolls to a route or folder that has just been made or imported.
   useEffect(() => {
     if (!focused) return;
     const known = knownIds.current;
@@ -61,20 +51,16 @@ export function LibraryList({ entries, draggable }: Props): ReactNode {
   }, [entries, focused, folders, routes]);
 
   return (
-    <View ref={frame} collapsable={false} style={styles.shrink}>
+    <View style={styles.shrink}>
       <Card list style={styles.shrink}>
         <FlatList
           ref={list}
           testID="library-list"
           data={entries}
           extraData={draggable}
-          // The held row must stay mounted however far the list scrolls, or its gesture would end.
-          windowSize={MOUNTED_WINDOW + 2 * pagesAway}
-          scrollEnabled={Platform.OS === 'web' || !dragging}
-          scrollEventThrottle={1}
+          {...listProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.rows}
-          onScroll={({ nativeEvent }) => drag.noteScroll(nativeEvent.contentOffset.y)}
           onScrollToIndexFailed={({ index, averageItemLength }) =>
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
           }

@@ -8,7 +8,7 @@ import { useFullExport } from '../../files/gpx/useGpxExports';
 import { useGpxImport } from '../../files/gpx/useGpxImport';
 import { JoinSheet } from './JoinSheet';
 
-/** What acts on the whole library, for the end of its title line. */
+/** The title bar's menu, with the actions on the whole library. */
 export function LibraryMenu(): ReactNode {
   const { folders } = useServices();
   const { t } = useWording();

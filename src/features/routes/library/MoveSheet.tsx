@@ -54,7 +54,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** All that dragging does, for a keyboard, a screen reader or a moving deck. */
+/** Moves a route or folder without dragging: by keyboard, screen reader or single taps. */
 export function MoveSheet({ id, onClose }: Props): ReactNode {
   const { library } = useServices();
   const { t } = useWording();

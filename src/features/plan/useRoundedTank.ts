@@ -2,12 +2,12 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../hooks/useServices';
-import type { ReckoningInput } from '../../lib/plan/reckoning';
+import type { LegsInput } from '../../lib/plan/legs';
 
 const STEPS_PER_LITRE = 10;
 
-/** In steps, or a running engine would have the plan worked out again at every fix. */
-export function useShownTank(): ReckoningInput['tank'] {
+/** The level is rounded so that the plan is not recomputed at every fix while the engine runs. */
+export function useRoundedTank(): LegsInput['tank'] {
   return useStore(
     useServices().fuel.state,
     useShallow(

@@ -6,7 +6,7 @@ import { bearingDeg, distanceNm } from '../geo/sphere';
 import { HOUR_MS } from '../measures';
 import { planFuel, type PlanFuel } from './fuel';
 
-export type ReckoningInput = {
+export type LegsInput = {
   /** At least one. */
   waypoints: readonly Waypoint[];
   /** In live mode, where the first leg begins. */
@@ -17,7 +17,7 @@ export type ReckoningInput = {
 };
 
 /** Time and fuel count from the departure, and are null without a speed. */
-export type ReckonedRow = {
+export type LegsRow = {
   waypoint: Waypoint;
   /** The leg that ends here. Null where the passage begins. */
   leg: { bearingDeg: number | null; distanceNm: number } | null;
@@ -25,22 +25,22 @@ export type ReckonedRow = {
   fuelL: number | null;
 };
 
-/** The part of a plan that holds whenever the boat leaves. */
-export type Reckoning = {
+/** The part of a plan that does not depend on the departure time. */
+export type PlanLegs = {
   /** Set in live mode. */
   boat: LatLon | null;
   waypoints: readonly Waypoint[];
-  /** Null for a boat that is not getting anywhere. */
+  /** Null if unknown or below steerage speed. */
   speedKn: number | null;
   distanceNm: number;
   durationMs: number | null;
-  rows: ReckonedRow[];
+  rows: LegsRow[];
   /** Null without a fuel system or a speed. */
   fuel: PlanFuel | null;
 };
 
 /** At one speed over ground throughout: tidal streams are left out. */
-export function reckon(input: ReckoningInput): Reckoning {
+export function computeLegs(input: LegsInput): PlanLegs {
   const { waypoints, boat = null, vessel, tank } = input;
   const speedKn = input.speedKn !== null && input.speedKn >= STEERAGE_KN ? input.speedKn : null;
   const perNm =
@@ -50,7 +50,7 @@ export function reckon(input: ReckoningInput): Reckoning {
   const timeForMs = (nm: number): number | null => speedKn && Math.round((nm / speedKn) * HOUR_MS);
 
   let runNm = 0;
-  const rows = waypoints.map((waypoint, index): ReckonedRow => {
+  const rows = waypoints.map((waypoint, index): LegsRow => {
     const from = index === 0 ? boat : waypoints[index - 1];
     const leg = from && {
       bearingDeg: bearingDeg(from, waypoint),
