@@ -13,6 +13,8 @@ module.exports = {
       testMatch: ['<rootDir>/test/{unit,acceptance,server}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleError.ts'],
       transform: { '\\.[jt]sx?$': '@swc/jest' },
+      // Jest's sandbox makes each look-up of a global slow, and the geometry makes millions.
+      sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'String'],
       // It exports itself only to `import`, which Jest turns into `require`.
       moduleNameMapper: {
         '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor',
