@@ -1,4 +1,4 @@
-// Compiled by keys.test.ts and never run. The compiler objects to any of these that it accepts.
+// Type-checked and never run. The compiler objects to any of these that it accepts.
 import type { Translate, Translation } from '../../../src/i18n/keys';
 
 declare const t: Translate;

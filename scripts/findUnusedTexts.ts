@@ -1,11 +1,12 @@
 import path from 'node:path';
 import ts from 'typescript';
 
-import { textsOf } from '../../../dev/inspect/texts';
+import { textsOf } from '../dev/inspect/texts';
 
-const ROOT = path.resolve(__dirname, '../../..');
+// Fails if the catalogues hold a key that the app cannot reach.
+
+const ROOT = path.resolve(__dirname, '..');
 const CATALOGUES = path.join(ROOT, 'src/i18n/catalogues');
-const MISUSES = path.join(__dirname, 'misuses.ts');
 
 const { config } = ts.readConfigFile(path.join(ROOT, 'tsconfig.json'), ts.sys.readFile);
 const shipped = ts.parseJsonConfigFileContent(
@@ -13,11 +14,11 @@ const shipped = ts.parseJsonConfigFileContent(
   ts.sys,
   ROOT,
 );
-const program = ts.createProgram([...shipped.fileNames, MISUSES], shipped.options);
+const program = ts.createProgram(shipped.fileNames, shipped.options);
 const checker = program.getTypeChecker();
 
 /** Every string that a template can come to, by the types of what it holds. */
-function expand({ head, templateSpans }) {
+function expand({ head, templateSpans }: ts.TemplateExpression): string[] {
   return templateSpans.reduce(
     (starts, { expression, literal }) => {
       const declared = checker.getTypeAtLocation(expression);
@@ -30,13 +31,13 @@ function expand({ head, templateSpans }) {
 }
 
 /** The app's config reads its texts as properties, since `t` does not run there. */
-function keysReadAsProperty(node) {
+function keysReadAsProperty(node: ts.PropertyAccessExpression): string[] {
   const declaration = checker.getSymbolAtLocation(node)?.declarations?.[0];
   const file = declaration && path.parse(declaration.getSourceFile().fileName);
   return file?.dir.startsWith(CATALOGUES) ? [`${file.name}.${node.name.text}`] : [];
 }
 
-function keysNamedBy(node) {
+function keysNamedBy(node: ts.Node): string[] {
   if (ts.isStringLiteralLike(node)) return [node.text];
   if (ts.isTemplateExpression(node)) return expand(node);
   const inRoot =
@@ -44,17 +45,15 @@ function keysNamedBy(node) {
   return inRoot ? keysReadAsProperty(node) : [];
 }
 
-test('the app can reach every key', () => {
-  const unused = new Set(textsOf('en').map(({ key }) => key));
-  function visit(node) {
-    for (const key of keysNamedBy(node)) unused.delete(key);
-    ts.forEachChild(node, visit);
-  }
-  for (const file of shipped.fileNames) visit(program.getSourceFile(file));
-  expect([...unused]).toEqual([]);
-});
+const unused = new Set(textsOf('en').map(({ key }) => key));
 
-test('a wrong key or placeholder fails the type check', () => {
-  const complaints = program.getSemanticDiagnostics(program.getSourceFile(MISUSES));
-  expect(complaints.map(({ messageText }) => messageText)).toEqual([]);
-});
+function visit(node: ts.Node): void {
+  for (const key of keysNamedBy(node)) unused.delete(key);
+  ts.forEachChild(node, visit);
+}
+
+for (const file of program.getSourceFiles())
+  if (shipped.fileNames.includes(file.fileName)) visit(file);
+
+for (const key of unused) console.error(`Nothing uses the text ${key}.`);
+if (unused.size > 0) process.exitCode = 1;
