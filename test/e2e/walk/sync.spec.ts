@@ -38,6 +38,7 @@ walk('sync', [
     path,
     steps: [forgetKey, 'sync.start.create'],
     shows: 'sync.registerAgain',
+    changesFrame: true,
     provokes: /401/,
   },
   {
@@ -45,5 +46,6 @@ walk('sync', [
     path,
     steps: [redrawRoutes, 'sync.start.create', '#sync-now', '#tab-chart'],
     shows: '#helm-redrawn',
+    changesFrame: true,
   },
 ]);

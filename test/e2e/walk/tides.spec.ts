@@ -9,9 +9,9 @@ async function restartBeforeWideDate({ page }) {
 }
 
 walk('tides', [
-  { name: 'at the boat', path, shows: '#tide-curve' },
+  { name: 'at the boat', path, shows: '#tide-curve', changesFrame: true },
   { name: 'wide date at the edge', path, steps: [restartBeforeWideDate], shows: '#tide-curve' },
-  { name: 'no place', path, start: 'empty', shows: 'tides.place.none' },
+  { name: 'no place', path, start: 'empty', shows: 'tides.place.none', changesFrame: true },
   {
     name: 'gate fields',
     path: '/voyage/routes',

@@ -28,6 +28,8 @@ export type Entry = {
   steps?: Step[];
   /** Proves that the steps arrived, and that no change of size or language has led away. */
   shows: Target;
+  /** It shows a state of the rail or the menu bar, so every size is walked in every language. */
+  changesFrame?: boolean;
   /** The errors that the page is meant to log. Any other fails the entry. */
   provokes?: RegExp;
 };

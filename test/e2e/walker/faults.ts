@@ -53,26 +53,36 @@ async function inspect({ touchPx, slackPx, wordLetters, unworded }) {
     );
   }
 
+  /** Texts share most of their ancestors, and reading a style is slow. */
+  const frames = new Map();
+  function frameOf(element) {
+    if (!frames.has(element)) {
+      const { overflowX, overflowY, position, borderWidth } = getComputedStyle(element);
+      const encloses = element.matches(CONTROLS) || borderWidth !== '0px';
+      const rect = element.getBoundingClientRect();
+      frames.set(element, { overflowX, overflowY, position, encloses, rect });
+    }
+    return frames.get(element);
+  }
+
   /** Cut off where no scrolling brings it back, or running out of its control or card. */
   function isClipped({ element, bounds }, { from, to, overflow }) {
     let box = bounds;
     let inFlow = true;
     const leaves = (frame) => box[from] < frame[from] - slackPx || box[to] > frame[to] + slackPx;
     for (let outer = element; outer !== document.body; outer = outer.parentElement) {
-      const style = getComputedStyle(outer);
-      const frames = inFlow && (outer.matches(CONTROLS) || style.borderWidth !== '0px');
-      if (scrolls(style[overflow])) box = outer.getBoundingClientRect();
-      else if ((frames || style[overflow] !== 'visible') && leaves(outer.getBoundingClientRect()))
-        return true;
-      inFlow &&= style.position !== 'absolute';
+      const frame = frameOf(outer);
+      const limits = (inFlow && frame.encloses) || frame[overflow] !== 'visible';
+      if (scrolls(frame[overflow])) box = frame.rect;
+      else if (limits && leaves(frame.rect)) return true;
+      inFlow &&= frame.position !== 'absolute';
     }
     return leaves(new DOMRect(0, 0, innerWidth, innerHeight));
   }
 
   /** What scrolls may pass under what does not, and a toast floats over everything. */
   function planeOf(element) {
-    const isPlane =
-      element.matches('body, [role=status]') || scrolls(getComputedStyle(element).overflowY);
+    const isPlane = element.matches('body, [role=status]') || scrolls(frameOf(element).overflowY);
     return isPlane ? element : planeOf(element.parentElement);
   }
 
@@ -130,15 +140,20 @@ async function inspect({ touchPx, slackPx, wordLetters, unworded }) {
   const raw = new RegExp(unworded);
   for (const wording of wordings) if (wording && raw.test(wording)) report('Raw text', wording);
 
-  return [...faults];
+  // The rail and the menu bar stand around every screen, and have entries of their own.
+  const own = texts.filter(({ element }) => !element.closest('[role=navigation], [role=banner]'));
+  const words = own.flatMap(({ content }) => content.match(/\p{L}+/gu) ?? []);
+  return { faults: [...faults], words };
 }
 
 const LOOKS = 4;
 
-/** What is wrong with the page as it stands. A fault counts once it has outlasted several frames. */
-export async function findFaults(page: Page): Promise<string[]> {
-  let faults = await page.evaluate(inspect, LIMITS);
-  for (let look = 1; look < LOOKS && faults.length > 0; look++)
-    faults = await page.evaluate(inspect, LIMITS);
-  return faults;
+/** The page's words and faults. A fault counts once it has outlasted several frames. */
+export async function inspectPage(page: Page): Promise<{ faults: string[]; words: string[] }> {
+  let found = await page.evaluate(inspect, LIMITS);
+  for (let look = 1; look < LOOKS && found.faults.length > 0; look++)
+    found = await page.evaluate(inspect, LIMITS);
+  return found;
 }
+
+export const findFaults = async (page: Page) => (await inspectPage(page)).faults;
