@@ -1,2 +1,6 @@
-// Metro assumes this preset, but jest-expo's iOS and Android projects need it spelt out.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  // Metro assumes this preset, but jest-expo's iOS and Android projects need it spelt out.
+  presets: ['babel-preset-expo'],
+  // Jest cannot run `import()` as it stands.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

@@ -10,8 +10,7 @@ async function makeWorker(): Promise<void> {
     globDirectory: 'dist',
     globPatterns: ['**/*'],
     // The default leaves out node_modules, which is in the path of every font.
-    // These two are parts of jsPDF for printing HTML, which the app never loads.
-    globIgnores: ['**/{html2canvas,purify}-*.js'],
+    globIgnores: [],
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [API_PATHS],

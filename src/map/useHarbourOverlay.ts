@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useLatePart } from '../hooks/useLatePart';
 import { useServices } from '../hooks/useServices';
 import type { Camera } from './camera';
 import type { Overlay } from './overlay';
@@ -20,14 +21,14 @@ const coarse = (deg: number): number => Math.round(deg * CELLS_PER_DEGREE) / CEL
 
 /** The database's harbours around the middle of the chart, while it is zoomed in. */
 export function useHarbourOverlay({ state }: Camera, wanted: boolean): Overlay {
-  const { harbours } = useServices();
+  const harbours = useLatePart(useServices().harbours).value;
   const shown = useStore(state, ({ viewpoint }) => wanted && viewpoint.zoom >= FROM_ZOOM);
   const lat = useStore(state, ({ viewpoint }) => (shown ? coarse(viewpoint.centre.lat) : null));
   const lon = useStore(state, ({ viewpoint }) => (shown ? coarse(viewpoint.centre.lon) : null));
   const [overlay, setOverlay] = useState(NONE);
 
   useEffect(() => {
-    if (lat === null || lon === null) return;
+    if (!harbours || lat === null || lon === null) return;
     const timer = setTimeout(
       () => setOverlay(harboursOverlay(harbours.search('', { lat, lon }, MAX_SHOWN))),
       SETTLE_MS,

@@ -1,4 +1,5 @@
 import type { Job } from '../lib/alarms/alarm';
+import { createLatePart, type LatePart } from '../lib/latePart';
 import type { Device } from '../lib/ports';
 import { createSignal } from '../lib/signal';
 import { openStores, type Stores } from '../store/openStores';
@@ -18,7 +19,7 @@ import { createServerCharts, type ServerCharts } from './charts/serverCharts';
 import { createGpxExport, type GpxExport } from './files/gpxExport';
 import { createGpxImport, type GpxImport } from './files/gpxImport';
 import { createPdfExport, type PdfExport } from './files/pdfExport';
-import { createHarbours, type Harbours } from './library/harbours';
+import type { Harbours } from './library/harbours';
 import { createLibrary, type Library } from './library/library';
 import { createLogbook, type Logbook } from './logbook/logbook';
 import { openRecorder, type Recorder } from './logbook/recorder';
@@ -71,7 +72,7 @@ export type Services = Pick<
     gpxImport: GpxImport;
     gpxExport: GpxExport;
     harbourMode: HarbourMode;
-    harbours: Harbours;
+    harbours: LatePart<Harbours>;
     coast: Coast;
     lookout: Lookout;
     sounder: Sounder;
@@ -168,7 +169,7 @@ export async function startServices(device: Device): Promise<Services> {
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),
     harbourMode,
-    harbours: createHarbours(),
+    harbours: createLatePart(async () => (await import('./library/harbours')).createHarbours()),
     coast: createCoast(device),
     lookout,
     sounder,

@@ -25,6 +25,7 @@ export { gripGesture } from './grips/gripGesture';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { InsetsTaken } from './InsetsTaken';
+export { LoadFailure } from './LoadFailure';
 export { MenuButton } from './MenuButton';
 export { Note } from './Note';
 export { Pill } from './Pill';

@@ -1,6 +1,8 @@
 import { expect } from './fixtures';
+import { downloadPdf } from './fixtures/pdf';
 import { test } from './fixtures/production';
 import { untilStored } from './fixtures/storage';
+import { pickGpx, PLOTTER_FILE } from './gpxSteps';
 import { locate, THROUGH_FIRST_RUN } from './walker/entry';
 
 // The production build names the real tile servers, so this test stays off the chart.
@@ -30,6 +32,20 @@ test('the production build starts offline on any address', async ({
   for (const step of THROUGH_FIRST_RUN) await locate(page, step).click();
   await expect(page.getByText('Tap + to create your first route.')).toBeVisible();
   await untilStored(page, '"firstRunDone":true');
+
+  await test.step('the parts behind the first script are kept too', async () => {
+    await pickGpx(page, PLOTTER_FILE);
+    await locate(page, 'gpx.add').click();
+    await untilStored(page, 'Yeu');
+    await page.goto(`${origin}/voyage/plan`);
+    expect((await downloadPdf(locate(page, '#plan-export'))).text).toContain('Yeu');
+    await locate(page, '#plan-departure').click();
+    await expect(page.getByRole('button', { name: /^Today/ })).toBeVisible();
+    await page.goto(`${origin}/voyage/marks`);
+    await page.getByLabel('Search', { exact: true }).fill('laboe');
+    await expect(page.getByText('Laboe')).toBeVisible();
+  });
+
   await page.goto(`${origin}/settings/about?from=a.link`);
   await expect(locate(page, 'settings.about.modelMade')).toBeVisible();
 
@@ -57,6 +73,8 @@ test('the production build starts offline on any address', async ({
     }
   });
 
-  // The browser logs each failed request for the list of charts.
-  problems.splice(0, Infinity, ...problems.filter((text) => !text.endsWith(`(${origin}/charts)`)));
+  // The browser logs each failed request for the list of charts or the plan's wind.
+  const unanswered = (text) =>
+    text.endsWith(`(${origin}/charts)`) || text.includes(`(${origin}/wind?`);
+  problems.splice(0, Infinity, ...problems.filter((text) => !unanswered(text)));
 });

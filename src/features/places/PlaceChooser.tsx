@@ -8,6 +8,7 @@ import { space } from '../../theme';
 import { Card, Note, Row, SearchField, Sheet } from '../../ui';
 import { harbourChoice, positionChoice, type Choice } from './choice';
 import { CoordinatesSheet } from './CoordinatesSheet';
+import { HarboursFailure } from './HarboursFailure';
 import { DistressRow, HarbourRow, MarkRow, PositionRow } from './PlaceRow';
 import { useFoundPlaces } from './useFoundPlaces';
 
@@ -34,7 +35,7 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
   const [typing, setTyping] = useState(false);
   const searching = query.trim() !== '';
   const maxRows = searching ? MAX_FOUND : MAX_NEAREST;
-  const { marks, harbours, position } = useFoundPlaces(query, maxRows);
+  const { marks, harbours, position, complete } = useFoundPlaces(query, maxRows);
   const casualties = useDistressMarks().filter((mark) =>
     matches(`${distressName(mark, wording)} ${t('distress.title')} ${mark.note}`, query),
   );
@@ -105,7 +106,8 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
               ))}
             </Card>
           )}
-          {searching && !position && marks.length + harbours.length === 0 && (
+          <HarboursFailure />
+          {searching && complete && !position && marks.length + harbours.length === 0 && (
             <Note text={t('marks.notFound')} />
           )}
         </View>

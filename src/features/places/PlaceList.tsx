@@ -7,6 +7,7 @@ import type { Harbour } from '../../lib/harbour';
 import { OWN_KINDS, type OwnMark } from '../../lib/marks';
 import { space, useTheme } from '../../theme';
 import { Card, cardSlices, EmptyState, Note, SearchField, Text, type MenuItem } from '../../ui';
+import { HarboursFailure } from './HarboursFailure';
 import { HarbourRow, MarkRow, PositionRow } from './PlaceRow';
 import { useFoundPlaces } from './useFoundPlaces';
 
@@ -31,7 +32,7 @@ export function PlaceList({
   const { t } = useWording();
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
-  const { marks, harbours, position } = useFoundPlaces(query, MAX_HARBOURS);
+  const { marks, harbours, position, complete } = useFoundPlaces(query, MAX_HARBOURS);
   const ground = { backgroundColor: colors.surface, borderColor: colors.line };
   const sections = [
     ...OWN_KINDS.map((key) => ({
@@ -50,7 +51,8 @@ export function PlaceList({
         </Card>
       );
     }
-    if (query.trim() !== '') return sections.length === 0 && <Note text={t('marks.notFound')} />;
+    if (query.trim() !== '')
+      return complete && sections.length === 0 && <Note text={t('marks.notFound')} />;
     const text = t('marks.empty.text');
     if (sections.length > 0) return marks.length === 0 && <Note text={text} />;
     return (
@@ -65,6 +67,7 @@ export function PlaceList({
         placeholder={t('marks.searchFor')}
         onChangeText={setQuery}
       />
+      <HarboursFailure />
       <SectionList<OwnMark | Harbour, { title: string }>
         sections={sections}
         style={styles.list}

@@ -73,7 +73,8 @@ export function useChartPlaces(
   }
 
   function press({ position, hit }: ChartPress): boolean {
-    const harbour = !choice && hit?.kind === 'harbour' && harbours.get(hit.id);
+    const harbour =
+      !choice && hit?.kind === 'harbour' && harbours.state.getState().value?.get(hit.id);
     setTapped(harbour || null);
     if (choice) moveTo(position);
     else if (hit?.kind === 'mark') marks.open(hit.id);

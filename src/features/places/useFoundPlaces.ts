@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contract/records';
+import { useLatePart } from '../../hooks/useLatePart';
 import { useOwnMarks } from '../../hooks/useOwnMarks';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
@@ -19,6 +20,8 @@ type Found = {
   harbours: Harbour[];
   /** The query itself, if it reads as a position. */
   position: LatLon | null;
+  /** False until the harbours have loaded. */
+  complete: boolean;
 };
 
 /** The boat, or with no position the skipper's waters. */
@@ -34,7 +37,7 @@ function useOrigin(): LatLon | null {
 
 /** What a query finds, nearest first. A mark is also found by its symbol and its note. */
 export function useFoundPlaces(typed: string, maxHarbours: number): Found {
-  const { harbours } = useServices();
+  const harbours = useLatePart(useServices().harbours).value;
   const wording = useWording();
   const query = useDeferredValue(typed);
   const origin = useOrigin();
@@ -56,7 +59,8 @@ export function useFoundPlaces(typed: string, maxHarbours: number): Found {
     const reading = wording.parse.position(query);
     return {
       marks: ordered.filter(({ words }) => wording.matches(words, query)).map(({ mark }) => mark),
-      harbours: harbours.search(query, origin, maxHarbours),
+      harbours: harbours?.search(query, origin, maxHarbours) ?? [],
+      complete: harbours !== null,
       position: reading.ok ? reading.value : null,
     };
   }, [harbours, maxHarbours, ordered, origin, query, wording]);

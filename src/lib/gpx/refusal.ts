@@ -4,7 +4,7 @@ export const MAX_NESTING = 64;
 
 /** Why a whole file is turned down. */
 export type Refusal =
-  | { reason: 'unreadable' | 'empty' | 'notGpx' }
+  | { reason: 'unreadable' | 'notLoaded' | 'empty' | 'notGpx' }
   | { reason: 'tooLarge' | 'tooManyPoints' | 'tooDeep'; limit: number }
   | { reason: 'invalidXml' | 'bareAmpersand' | 'cutOff'; line: number };
 

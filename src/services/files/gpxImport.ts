@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { planImport, type Plan } from '../../lib/gpx/plan';
-import { readGpx } from '../../lib/gpx/read';
+import type { readGpx } from '../../lib/gpx/read';
 import { GpxRefused, MAX_FILE_MB, type Refusal } from '../../lib/gpx/refusal';
+import { createLatePart } from '../../lib/latePart';
 import type { PickedFile } from '../../lib/ports';
 import { between, type Steps } from '../../lib/steps';
 import { clearUpImport, storeImported } from '../../store/imported';
@@ -37,6 +38,7 @@ export function createGpxImport(
   wording: CurrentWording,
 ): GpxImport {
   const state = createStore<{ job: ImportJob | null }>(() => ({ job: null }));
+  const reader = createLatePart(async () => (await import('../../lib/gpx/read')).readGpx);
   /** The first is the open one. */
   const queue: { file: PickedFile }[] = [];
   void clearUpImport(stores, stores.importing.state.getState().trackIds);
@@ -58,8 +60,8 @@ export function createGpxImport(
     return true;
   }
 
-  function* summarise(bytes: Uint8Array): Steps<void> {
-    const contents = yield* between(0, READING_SHARE, readGpx(bytes));
+  function* summarise(reading: ReturnType<typeof readGpx>): Steps<void> {
+    const contents = yield* between(0, READING_SHARE, reading);
     const { t } = wording.state.getState();
     const stored = {
       routes: stores.routes.state.getState().items,
@@ -79,8 +81,11 @@ export function createGpxImport(
     }
     show({ stage: 'reading', done: 0 });
     try {
+      const read = await reader.load().catch(() => {
+        throw new GpxRefused({ reason: 'notLoaded' });
+      });
       const bytes = new Uint8Array(await turn.file.arrayBuffer());
-      if (queue[0] === turn) await work('reading', summarise(bytes));
+      if (queue[0] === turn) await work('reading', summarise(read(bytes)));
     } catch (error) {
       const refusal: Refusal =
         error instanceof GpxRefused ? error.refusal : { reason: 'unreadable' };

@@ -29,7 +29,7 @@ function directionOf(lat: number, lon: number): Direction {
   return [fromAxis * Math.cos(lonRad), fromAxis * Math.sin(lonRad), Math.sin(latRad)];
 }
 
-/** Runs on first use, to keep the file out of start-up. A browser would need the network for `import()`. */
+/** Runs on first use, to keep the file out of start-up. */
 function loadIndex(): Index {
   const file: HarbourFile = require('../../../assets/harbours.json');
   return {

@@ -14,6 +14,10 @@ export const common: Translation<'common'> = {
   moreFor: 'Weitere Aktionen für %{name}',
   clearSearch: 'Suche löschen',
   retry: 'Erneut versuchen',
+  notLoaded: {
+    harbours: 'Die Häfen ließen sich nicht laden. Prüfen Sie die Internetverbindung.',
+    calendar: 'Der Kalender ließ sich nicht laden. Prüfen Sie die Internetverbindung.',
+  },
   name: 'Name',
   position: 'Position',
   readAs: 'Erkannt als %{position}',

@@ -48,6 +48,8 @@ export const gpx: Translation<'gpx'> = {
   notExported: 'Nichts exportiert',
   pickAnother: 'Andere Datei wählen',
   refused: {
+    notLoaded:
+      'Der GPX-Import ließ sich nicht laden. Prüfen Sie die Internetverbindung und versuchen Sie es erneut.',
     unreadable:
       'Die Datei ließ sich nicht lesen. Kopieren Sie sie auf dieses Gerät und versuchen Sie es erneut.',
     empty: 'Die Datei ist leer. Exportieren Sie sie erneut.',

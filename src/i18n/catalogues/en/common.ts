@@ -12,6 +12,10 @@ export const common = {
   moreFor: 'More actions for %{name}',
   clearSearch: 'Clear the search',
   retry: 'Try again',
+  notLoaded: {
+    harbours: 'The harbours could not be loaded. Check your internet connection.',
+    calendar: 'The calendar could not be loaded. Check your internet connection.',
+  },
   name: 'Name',
   position: 'Position',
   readAs: 'Understood as %{position}',

@@ -46,6 +46,7 @@ export const gpx = {
   notExported: 'Nothing was exported',
   pickAnother: 'Choose another file',
   refused: {
+    notLoaded: 'The GPX import could not be loaded. Check your internet connection and try again.',
     unreadable: 'The file could not be read. Copy it to this device and try again.',
     empty: 'The file is empty. Export it again.',
     notGpx: 'This is not a GPX file. Unpack it if it is zipped, or export it again as GPX.',

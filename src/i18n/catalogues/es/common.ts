@@ -14,6 +14,10 @@ export const common: Translation<'common'> = {
   moreFor: 'Más acciones para %{name}',
   clearSearch: 'Borrar la búsqueda',
   retry: 'Reintentar',
+  notLoaded: {
+    harbours: 'No se pudieron cargar los puertos. Comprueba la conexión a internet.',
+    calendar: 'No se pudo cargar el calendario. Comprueba la conexión a internet.',
+  },
   name: 'Nombre',
   position: 'Posición',
   readAs: 'Se interpreta como %{position}',

@@ -48,6 +48,8 @@ export const gpx: Translation<'gpx'> = {
   notExported: 'No se ha exportado nada',
   pickAnother: 'Elegir otro archivo',
   refused: {
+    notLoaded:
+      'No se pudo cargar la importación de GPX. Comprueba la conexión a internet y vuelve a intentarlo.',
     unreadable: 'No se pudo leer el archivo. Cópialo en este dispositivo y vuelve a intentarlo.',
     empty: 'El archivo está vacío. Vuelve a exportarlo.',
     notGpx:

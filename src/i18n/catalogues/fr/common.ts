@@ -14,6 +14,10 @@ export const common: Translation<'common'> = {
   moreFor: 'Autres actions pour %{name}',
   clearSearch: 'Effacer la recherche',
   retry: 'Réessayer',
+  notLoaded: {
+    harbours: 'Les ports n’ont pas pu être chargés. Vérifiez la connexion à Internet.',
+    calendar: 'Le calendrier n’a pas pu être chargé. Vérifiez la connexion à Internet.',
+  },
   name: 'Nom',
   position: 'Position',
   readAs: 'Position retenue\u00a0: %{position}',

@@ -48,6 +48,8 @@ export const gpx: Translation<'gpx'> = {
   notExported: 'Rien n’a été exporté',
   pickAnother: 'Choisir un autre fichier',
   refused: {
+    notLoaded:
+      'L’import GPX n’a pas pu être chargé. Vérifiez la connexion à Internet et réessayez.',
     unreadable: 'Le fichier n’a pas pu être lu. Copiez-le sur cet appareil, puis réessayez.',
     empty: 'Le fichier est vide. Exportez-le à nouveau.',
     notGpx:

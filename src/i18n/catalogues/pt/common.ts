@@ -14,6 +14,10 @@ export const common: Translation<'common'> = {
   moreFor: 'Mais ações: %{name}',
   clearSearch: 'Limpar a pesquisa',
   retry: 'Tentar novamente',
+  notLoaded: {
+    harbours: 'Não foi possível carregar os portos. Verifique a ligação à internet.',
+    calendar: 'Não foi possível carregar o calendário. Verifique a ligação à internet.',
+  },
   name: 'Nome',
   position: 'Posição',
   readAs: 'Interpretada como %{position}',

@@ -48,6 +48,8 @@ export const gpx: Translation<'gpx'> = {
   notExported: 'Nada foi exportado',
   pickAnother: 'Escolher outro ficheiro',
   refused: {
+    notLoaded:
+      'Não foi possível carregar a importação de GPX. Verifique a ligação à internet e tente de novo.',
     unreadable: 'Não foi possível ler o ficheiro. Copie-o para este dispositivo e tente de novo.',
     empty: 'O ficheiro está vazio. Exporte-o de novo.',
     notGpx:
