@@ -79,10 +79,12 @@ export const pushSchema = z.object({
     .max(MAX_PUSH_RECORDS)
     .pipe(
       z.array(
-        syncRecordSchema.refine(
-          ({ data }) => nestsWithin(data, MAX_DATA_DEPTH),
-          `Expected data of at most ${MAX_DATA_DEPTH} levels`,
-        ),
+        syncRecordSchema
+          .refine(
+            ({ data }) => nestsWithin(data, MAX_DATA_DEPTH),
+            `Expected data of at most ${MAX_DATA_DEPTH} levels`,
+          )
+          .transform(withoutDeletedData),
       ),
     ),
   pushed: askedCursorSchema,
@@ -97,6 +99,8 @@ export type SyncReceipt = z.infer<typeof syncReceiptSchema>;
 export const syncPageSchema = syncReceiptSchema.extend({
   records: z.array(syncRecordSchema),
   more: z.boolean(),
+  /** The server's time, against which a device can tell a clock that is far ahead. */
+  now: timeSchema.optional(),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
 
@@ -120,6 +124,17 @@ export function fillPage<T extends { bytes: number }>(
   return { rows, more: false };
 }
 
+/** The contents of a deleted record are neither sent nor stored. */
+export function withoutDeletedData(record: SyncRecord): SyncRecord {
+  return record.deleted ? { ...record, data: null } : record;
+}
+
+const LAST_YEAR_MS = Date.UTC(9999, 0);
+
+/** No edit could be stamped later than the calendar's end, so its last year counts as the oldest. */
+export const rankOf = (utcMs: number): number => (utcMs >= LAST_YEAR_MS ? 0 : utcMs);
+export const stampMs = (updatedAt: string): number => rankOf(Date.parse(updatedAt));
+
 type Version = Pick<SyncRecord, 'updatedAt' | 'deleted' | 'data'>;
 
 function withSortedKeys(_name: string, value: unknown): unknown {
@@ -132,11 +147,11 @@ function tieBreaker({ deleted, data, updatedAt }: Version): string {
 }
 
 /**
- * Whether `version` replaces `held`, on a device and on the server alike. The later stamp wins, then
+ * Whether `version` replaces `held` on the server. The later stamp wins, then
  * a delete, then the content that sorts last. An equal version does not, so a repeat changes nothing.
  */
 export function supersedes(version: Version, held: Version | undefined): boolean {
   if (!held) return true;
-  const leadMs = Date.parse(version.updatedAt) - Date.parse(held.updatedAt);
+  const leadMs = stampMs(version.updatedAt) - stampMs(held.updatedAt);
   return leadMs === 0 ? tieBreaker(version) > tieBreaker(held) : leadMs > 0;
 }

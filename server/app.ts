@@ -66,7 +66,7 @@ export function createApp({
     gribRoutes(uploadSilenceMs),
     chartListRoutes(charts),
   );
-  app.use(syncRoutes(createSyncStore(db, quotaBytes), newKeysPerHour));
+  app.use(syncRoutes(createSyncStore(db, clock, quotaBytes), newKeysPerHour));
   if (webRoot) app.use(webAppRoutes(webRoot));
   app.use(() => {
     throw new ApiError(404, 'notFound', 'There is nothing at this address.');

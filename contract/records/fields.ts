@@ -13,10 +13,12 @@ export const latLonSchema = z.object({
 });
 export type LatLon = z.infer<typeof latLonSchema>;
 
-/** What every record carries. Deleting only sets the flag, so it can be undone and synced. */
+/** What every record carries. A deleted one keeps its id and stamp, so that the delete can be synced. */
 export const stampSchema = z.object({
   id: z.string().regex(/^[\w-]{1,80}$/),
   updatedAt: timeSchema,
   deleted: z.boolean(),
+  /** For each field: the stamp of its last edit, and the time on that device's clock. */
+  edits: z.record(z.string(), z.tuple([z.number(), z.number()])).optional(),
 });
 export type Stamp = z.infer<typeof stampSchema>;

@@ -1,3 +1,4 @@
+import { namesIn } from '../../src/lib/namesIn';
 import type { Files } from '../../src/lib/ports';
 
 export function createMemoryFiles(texts = new Map<string, string>()): Files {
@@ -5,6 +6,7 @@ export function createMemoryFiles(texts = new Map<string, string>()): Files {
     lock: async () => {},
     read: async (path) => texts.get(path) ?? null,
     exists: async (path) => texts.has(path),
+    list: async (folder) => namesIn(folder, texts.keys()),
     write: async (path, text) => void texts.set(path, text),
     append: async (path, text) => void texts.set(path, (texts.get(path) ?? '') + text),
     async move(from, to) {

@@ -5,8 +5,6 @@ export function createMemoryTileStore(tiles = new Map<string, Uint8Array>()): Ti
     template: (set) => `memory://${set}/{z}/{x}/{y}`,
     sizeOf: async (key) => tiles.get(key)?.length ?? null,
     put: async (key, bytes) => void tiles.set(key, bytes),
-    async keepOnly(keys) {
-      for (const key of tiles.keys()) if (!keys.has(key)) tiles.delete(key);
-    },
+    remove: async (keys) => keys.forEach((key) => tiles.delete(key)),
   };
 }

@@ -28,4 +28,9 @@ export const MIGRATIONS = [
     tag TEXT NOT NULL,
     PRIMARY KEY (key_id, last_seq)
   ) STRICT, WITHOUT ROWID`,
+  // 3: deleted records lose their contents.
+  `UPDATE sync_records SET json = json_set(json, '$.data', NULL) WHERE json ->> '$.deleted';
+  UPDATE sync_records SET bytes = octet_length(json) WHERE bytes != octet_length(json);
+  UPDATE sync_keys SET used_bytes =
+    (SELECT coalesce(sum(bytes), 0) FROM sync_records WHERE key_id = sync_keys.id)`,
 ];

@@ -10,13 +10,13 @@ export function openDatabase(file: string): Database {
   try {
     mkdirSync(path.dirname(file), { recursive: true });
     const db = new Sqlite(file);
+    // What a user erases must not linger in the file's free pages.
+    db.pragma('secure_delete = ON');
     migrate(db, MIGRATIONS);
     db.pragma('journal_mode = WAL');
     // What the server has confirmed must outlast a power cut.
     db.pragma('synchronous = FULL');
     db.pragma('foreign_keys = ON');
-    // What a user erases must not linger in the file's free pages.
-    db.pragma('secure_delete = ON');
     return db;
   } catch (cause) {
     throw new Error(`The database ${file} cannot be opened: ${(cause as Error).message}.`, {

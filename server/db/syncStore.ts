@@ -1,7 +1,9 @@
 import type { Database } from 'better-sqlite3';
 import { createHash } from 'node:crypto';
 
+import { isoTime } from '../../contract/measures';
 import { fillPage, supersedes, type SyncRecord } from '../../contract/sync';
+import type { Clock } from '../clock';
 import { syncRefusal } from '../errors';
 import { createSyncCursors } from './syncCursors';
 
@@ -23,7 +25,7 @@ function hashOf(key: string): Buffer {
   return createHash('sha256').update(key).digest();
 }
 
-export function createSyncStore(db: Database, quotaBytes: number): SyncStore {
+export function createSyncStore(db: Database, clock: Clock, quotaBytes: number): SyncStore {
   const cursors = createSyncCursors(db);
   const selectKey = db.prepare<[Buffer], KeyRow>(
     'SELECT id, last_seq AS lastSeq, used_bytes AS usedBytes FROM sync_keys WHERE hash = ?',
@@ -81,7 +83,8 @@ export function createSyncStore(db: Database, quotaBytes: number): SyncStore {
     const { rows, more } = fillPage(selectAfter.iterate(id, afterSeq));
     const cursor = cursors.at(id, rows.at(-1)?.seq ?? afterSeq);
     // The rows are JSON already, and parsing them would be most of a pull's work.
-    return `{"records":[${rows.map(({ json }) => json).join()}],"cursor":"${cursor}","more":${more}}`;
+    const records = rows.map(({ json }) => json).join();
+    return `{"records":[${records}],"cursor":"${cursor}","more":${more},"now":"${isoTime(clock.now())}"}`;
   }
 
   return {

@@ -6,7 +6,13 @@ import { errorBodySchema } from '../../contract/errors';
 import { SYNC_STATUS, syncPageSchema, syncReceiptSchema } from '../../contract/sync';
 import { tideCacheSchema } from '../../contract/tides';
 import { windGridSchema } from '../../contract/wind';
-import { failingBackend, NO_CHARTS, type Answer, type Backend } from '../lib/backend';
+import {
+  failingBackend,
+  NO_CHARTS,
+  type Answer,
+  type Backend,
+  type BackendProblem,
+} from '../lib/backend';
 import { MINUTE_MS, SECOND_MS } from '../lib/measures';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
@@ -17,6 +23,15 @@ const RECORDS_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** A proxy may send these with a page of its own, so their status alone counts. */
 const KNOWN_BY_STATUS = ['unknownKey', 'unknownCursor', 'pushTooLarge'] as const;
+
+/** What a proxy means by a page of its own. Harbour WiFi sends its sign-in page with 200 or 511. */
+function problemOfStatus(status: number): BackendProblem | null {
+  if (status === 401 || status === 403) return 'forbidden';
+  if (status === 413) return 'tooLargeForProxy';
+  if (status === 429) return 'rateLimited';
+  if (status >= 502 && status <= 504) return 'down';
+  return status === 500 ? 'serverError' : null;
+}
 
 function asHolderOf(key: string, method: string, url: string): AxiosRequestConfig {
   return { method, url, headers: { Authorization: `Bearer ${key}` } };
@@ -44,6 +59,8 @@ export function createBackend(baseURL: string | undefined): Backend {
     if (problem && request.headers?.Authorization) return { ok: false, problem };
     const refusal = errorBodySchema.safeParse(response.data);
     if (refusal.success) return { ok: false, problem: refusal.data.error.code };
+    const relayed = problemOfStatus(response.status);
+    if (relayed) return { ok: false, problem: relayed };
     const answer = schema.safeParse(response.data);
     return answer.success ? { ok: true, value: answer.data } : { ok: false, problem: 'badAnswer' };
   }

@@ -1,4 +1,5 @@
-import { File, Paths } from 'expo-file-system';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../lib/ports';
 
@@ -20,9 +21,14 @@ export function createFiles(name: string): Files {
     async read(path) {
       const file = fileAt(path);
       // On iOS, `text()` refuses the whole file if a write was torn inside a character.
-      return file.exists ? new TextDecoder().decode(await file.bytes()) : null;
+      // Expo's TextDecoder is far too slow for years of records.
+      return file.exists ? utf8toStringLoose(await file.bytes()) : null;
     },
     exists: async (path) => fileAt(path).exists,
+    async list(folder) {
+      const directory = new Directory(Paths.document, name, folder);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
     write: async (path, text) => writableAt(path).write(text),
     append: async (path, text) => writableAt(path).write(text, { append: true }),
     async move(from, to) {

@@ -1,5 +1,6 @@
 import { openDB, type DBSchema, type IDBPObjectStore } from 'idb';
 
+import { namesIn } from '../lib/namesIn';
 import type { Files } from '../lib/ports';
 
 /** A file is its chunks in the order of their keys, so an append rewrites nothing. */
@@ -68,6 +69,13 @@ export function createFiles(name: string): Files {
     read: async (path) => join(await (await database).getAllFromIndex('chunks', 'path', path)),
     exists: async (path) =>
       (await (await database).getKeyFromIndex('chunks', 'path', path)) !== undefined,
+    async list(folder) {
+      const index = (await database).transaction('chunks').store.index('path');
+      const paths: string[] = [];
+      let cursor = await index.openKeyCursor(null, 'nextunique');
+      for (; cursor; cursor = await cursor.continue()) paths.push(cursor.key);
+      return namesIn(folder, paths);
+    },
     write: (path, text) => change((chunks) => replace(chunks, path, text)),
     append: (path, text) => change((chunks) => chunks.add({ path, text })),
     move: (from, to) =>

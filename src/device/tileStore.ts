@@ -21,20 +21,6 @@ export function createTileStore(name: string): TileStore {
     if (++calls % CALLS_BETWEEN_BREAKS === 0) await new Promise((resume) => setTimeout(resume));
   }
 
-  async function prune(
-    folder: Directory,
-    prefix: string,
-    keys: ReadonlySet<string>,
-  ): Promise<void> {
-    for (const entry of folder.list()) {
-      await makeWay();
-      const path = `${prefix}${entry.name}`;
-      if (entry instanceof Directory) await prune(entry, `${path}/`, keys);
-      else if (!keys.has(path.replace(IMAGE, '').replace(EMPTY, ''))) entry.delete();
-    }
-    if (folder.list().length === 0) folder.delete();
-  }
-
   return {
     template: (set) => `${root().uri.replace(/\/$/, '')}/${set}/{z}/{x}/{y}${IMAGE}`,
     async sizeOf(key) {
@@ -56,8 +42,12 @@ export function createTileStore(name: string): TileStore {
       const replaced = fileAt(key + (bytes.length === 0 ? IMAGE : EMPTY));
       if (replaced.exists) replaced.delete();
     },
-    async keepOnly(keys) {
-      if (root().exists) await prune(root(), '', keys);
+    async remove(keys) {
+      for (const key of keys) {
+        await makeWay();
+        const files = [IMAGE, EMPTY, UNFINISHED].map((ending) => fileAt(key + ending));
+        for (const file of files) if (file.exists) file.delete();
+      }
     },
   };
 }

@@ -38,10 +38,9 @@ export function createTileStore(name: string): TileStore {
       });
       await Promise.all([store.put(bytes, key), done]);
     },
-    async keepOnly(keys) {
+    async remove(keys) {
       const { store, done } = (await database()).transaction('tiles', 'readwrite');
-      const unwanted = (await store.getAllKeys()).filter((key) => !keys.has(key));
-      await Promise.all([...unwanted.map((key) => store.delete(key)), done]);
+      await Promise.all([...keys.map((key) => store.delete(key)), done]);
     },
   };
 }

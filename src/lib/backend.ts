@@ -5,8 +5,11 @@ import type { SyncPage, SyncReceipt, SyncRecord } from '../../contract/sync';
 import type { TideCache } from '../../contract/tides';
 import type { Bbox, WindGrid } from '../../contract/wind';
 
-/** The server's own code, or: no answer, no address in this build, or an answer off the contract. */
-export type BackendProblem = ErrorCode | 'unreachable' | 'noServer' | 'badAnswer';
+/** What a proxy in front of the server says in its place. */
+type ProxyProblem = 'forbidden' | 'tooLargeForProxy' | 'down';
+
+/** Besides those: no answer, no address in this build, or an answer off the contract. */
+export type BackendProblem = ErrorCode | ProxyProblem | 'unreachable' | 'noServer' | 'badAnswer';
 
 export type Answer<T> = { ok: true; value: T } | { ok: false; problem: BackendProblem };
 

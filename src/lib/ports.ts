@@ -72,6 +72,8 @@ export type Files = {
   /** Null if there is no such file. */
   read(path: string): Promise<string | null>;
   exists(path: string): Promise<boolean>;
+  /** The names of the files and folders right inside it. None if there is no such folder. */
+  list(folder: string): Promise<string[]>;
   write(path: string, text: string): Promise<void>;
   /** Creates the file if need be, and costs the same at any length. */
   append(path: string, text: string): Promise<void>;
@@ -158,7 +160,8 @@ export type TileStore = {
   sizeOf(key: string): Promise<number | null>;
   /** All or nothing. A tile of no bytes counts as stored, and draws nothing. */
   put(key: string, bytes: Uint8Array): Promise<void>;
-  keepOnly(keys: ReadonlySet<string>): Promise<void>;
+  /** Passes over those that are not stored. */
+  remove(keys: readonly string[]): Promise<void>;
 };
 
 /** The sync key, kept apart from the files. */

@@ -4,11 +4,11 @@ import { CrewScreen } from '../screens/logbook/CrewScreen';
 import { LogbookScreen } from '../screens/logbook/LogbookScreen';
 import { TripScreen } from '../screens/logbook/TripScreen';
 import { TripsScreen } from '../screens/logbook/TripsScreen';
-import { AREA_STACK } from './areaStack';
+import { LIBRARY_STACK } from './areaStack';
 
 /** Each link continues /logbook. */
 export const logbookStack = createNativeStackNavigator({
-  ...AREA_STACK,
+  ...LIBRARY_STACK,
   screens: {
     LogbookHome: { screen: LogbookScreen, linking: '' },
     Crew: { screen: CrewScreen, linking: 'crew' },

@@ -10,11 +10,11 @@ import { VesselFormScreen } from '../screens/voyage/VesselFormScreen';
 import { VesselScreen } from '../screens/voyage/VesselScreen';
 import { VoyageScreen } from '../screens/voyage/VoyageScreen';
 import { WeatherScreen } from '../screens/voyage/WeatherScreen';
-import { AREA_STACK } from './areaStack';
+import { LIBRARY_STACK } from './areaStack';
 
 /** Each link continues /voyage. */
 export const voyageStack = createNativeStackNavigator({
-  ...AREA_STACK,
+  ...LIBRARY_STACK,
   screens: {
     VoyageHome: { screen: VoyageScreen, linking: '' },
     Routes: { screen: RoutesScreen, linking: 'routes' },

@@ -22,9 +22,11 @@ import { createPdfExport, type PdfExport } from './files/pdfExport';
 import type { Harbours } from './library/harbours';
 import { createLibrary, type Library } from './library/library';
 import { createLogbook, type Logbook } from './logbook/logbook';
+import { rebuildLostTrips } from './logbook/lostTrips';
 import { openRecorder, type Recorder } from './logbook/recorder';
 import { createTrips, type Trips } from './logbook/trips';
 import { createPulse } from './pulse';
+import { startPurging } from './purge';
 import { startGateway, type GatewayLink } from './receivers/gateway';
 import { createPosition, type Position } from './receivers/position';
 import { createSounder, type Sounder } from './receivers/sounder';
@@ -48,7 +50,10 @@ export type Services = Pick<
   Device,
   'clock' | 'newId' | 'share' | 'tiles' | 'tileStore' | 'sound' | 'notifications'
 > &
-  Pick<Stores, 'disk' | 'settings' | 'routes' | 'folders' | 'marks' | 'crew' | 'watchSlots'> &
+  Pick<
+    Stores,
+    'disk' | 'reading' | 'settings' | 'routes' | 'folders' | 'marks' | 'crew' | 'watchSlots'
+  > &
   Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
     hasServer: boolean;
     wording: CurrentWording;
@@ -123,6 +128,8 @@ export async function startServices(device: Device): Promise<Services> {
   baseFor('storage').pulse.every(RETRY_WRITES_MS, () => {
     if (disk.state.getState().writeFailed) void disk.flush();
   });
+  startPurging(baseFor('storage'));
+  rebuildLostTrips(base, recorder).catch(console.error);
   position.start();
   const guardedLookout = { ...lookout, receive: guardOf('ais')(lookout.receive) };
   const gateway = startGateway(...inputsFor('ais'), guardedLookout, sounder);
@@ -139,6 +146,7 @@ export async function startServices(device: Device): Promise<Services> {
     sound,
     notifications,
     disk,
+    reading: stores.reading,
     settings,
     routes,
     folders: stores.folders,

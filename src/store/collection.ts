@@ -2,11 +2,15 @@ import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Stamp } from '../../contract/records';
+import { stampMs } from '../../contract/sync';
 import { isoTime } from '../lib/measures';
 import type { Device } from '../lib/ports';
+import { hasContents, tombstoneOf, valueOf, withEditsNoted } from '../lib/records/edits';
+import { withUnknownFields } from '../lib/records/unknownFields';
 import { createSignal, type Listen, type Signal } from '../lib/signal';
 import type { Disk } from './disk';
 import type { Readable } from './readable';
+import { openRecordFile } from './recordFile';
 
 /** Where a record stands in a list. Its schema gives a new one a place. */
 type OrderKey = 'folderId' | 'sortIndex';
@@ -19,68 +23,104 @@ export type Draft<T extends Stamp> = Omit<T, keyof Stamp | OrderKey> & {
 /** Records that are checked and stamped one by one, and then saved together or never. */
 type Batch<T extends Stamp> = { add(draft: Draft<T>): T; save(): void };
 
+/**
+ * A long file is read behind the running app. Meanwhile single records can be found and saved, but
+ * `items` and `versions` hold only those saved since the start.
+ */
 export type Collection<T extends Stamp> = {
   /** The records that are not deleted, oldest first. */
-  state: Readable<{ items: T[] }>;
+  state: Readable<{ items: T[]; loading: boolean }>;
+  /** Resolves once `get` and `findLast` can answer. */
+  opened: Promise<void>;
+  /** Runs the task at once if all records have been read, and otherwise as soon as they have. */
+  whenLoaded(task: () => void): void;
+  /** Whether its file has ever been found damaged. */
+  wasDamaged(): Promise<boolean>;
   get(id: string): T | undefined;
+  findLast<Key extends keyof T & string>(field: Key, value: T[Key] & string): T | undefined;
   save(draft: Draft<T>): T;
   /** With one write and one change of state. If any draft is invalid, none is saved. */
   saveAll(drafts: readonly Draft<T>[]): T[];
   /** For more new records than can be checked in one turn. */
   batch(): Batch<T>;
   remove(id: string): void;
-  /** Undoes `remove`. */
+  removeAll(ids: readonly string[]): void;
+  /** Undoes `remove`, until the record is purged. */
   restore(id: string): void;
   /** The records that are deleted. Each one's `updatedAt` tells since when. */
-  removed(): T[];
+  removed(): Stamp[];
+  /** Erases the contents of records deleted that long ago. `onPurge` sees those deleted here. */
+  purge(afterMs: number, onPurge?: (records: T[]) => void): Promise<void>;
   /** Each change made on this device. */
   onEdit: Listen<T>;
   /** Each change that came from another device. */
   onPull: Listen<T>;
   /** Every record by its id, deleted or not. */
-  versions: ReadonlyMap<string, T>;
-  /** Stores other devices' records as they are stamped, with one write and one change of state. */
-  takeIn(pulled: readonly T[]): void;
+  versions(): ReadonlyMap<string, T | Stamp>;
+  /** Stores records as they are stamped, with one write and one change of state. */
+  takeIn(pulled: readonly (T | Stamp)[]): void;
   /** Has edits stamped later than a version that was seen but not taken in. */
   outdate(version: Pick<Stamp, 'id' | 'updatedAt'>): void;
 };
 
-export async function openCollection<T extends Stamp>(
+export function openCollection<T extends Stamp>(
   { clock, newId }: Pick<Device, 'clock' | 'newId'>,
   disk: Disk,
   path: string,
   schema: z.ZodType<T>,
-  writing: 'replace' | 'append' = 'replace',
-): Promise<Collection<T>> {
-  const file = disk.file(path, schema);
-  // In an appended file, a later line supersedes an earlier one with the same id.
-  const records = new Map((await file.read()).map((record) => [record.id, record]));
-  const living = (): { items: T[] } => ({ items: [...records.values()].filter((r) => !r.deleted) });
-  const state = createStore(living);
+): Collection<T> {
+  const file = openRecordFile(clock, disk, path, schema);
+  const state = createStore(() => ({ items: [] as T[], loading: true }));
   const edits = createSignal<T>();
   const pulls = createSignal<T>();
   const seenAt = new Map<string, string>();
+  /** Deleted records whose contents are still on disk, and since when on the monotonic clock. */
+  const unpurged = new Map<string, number>();
+
+  const isLiving = (record: T | Stamp | undefined): record is T => record?.deleted === false;
+  const living = (): T[] => [...file.all().values()].filter(isLiving);
+
+  const loaded = file.loaded.then((deletedIds) => {
+    for (const id of deletedIds) unpurged.set(id, clock.monotonic());
+    state.setState({ items: living(), loading: false });
+  });
 
   function stamped(draft: Draft<T>, deleted: boolean): T {
     const id = draft.id ?? newId();
-    const stored = records.get(id);
+    const stored = draft.id === undefined ? undefined : file.get(id);
     // Later than every version seen, even if the clock is slow or was set back.
     const seen = [stored?.updatedAt, seenAt.get(id)];
-    const stamp = Math.max(clock.now(), ...seen.map((at) => (at ? Date.parse(at) + 1 : 0)));
-    const given: Record<string, unknown> = { ...draft, id, updatedAt: isoTime(stamp), deleted };
-    const record = schema.parse(given);
+    const updatedAt = isoTime(
+      Math.max(clock.now(), ...seen.map((at) => (at ? stampMs(at) + 1 : 0))),
+    );
+    const { edits: _copied, ...given }: Record<string, unknown> = {
+      ...draft,
+      id,
+      updatedAt,
+      deleted,
+    };
+    const parsed = schema.parse(given);
+    if (!stored || !hasContents<T>(stored)) return parsed;
+
+    const record = withUnknownFields(parsed, stored, schema.parse(stored));
     // Parsing copies. A field that was left alone stays the same object, so its views stay too.
     for (const key in stored) if (given[key] === stored[key]) record[key] = stored[key];
-    return record;
+    return withEditsNoted(stored, record, Math.floor(clock.now()));
   }
 
-  function keep(changed: readonly T[], signal: Signal<T>): void {
+  function keep(changed: readonly (T | Stamp)[], signal: Signal<T>): void {
     if (changed.length === 0) return;
-    for (const record of changed) records.set(record.id, record);
-    if (writing === 'append') changed.forEach(file.append);
-    else file.replace([...records.values()]);
-    state.setState(living());
-    for (const record of changed) signal.emit(record);
+    // Listeners get a record that was deleted elsewhere with its last contents.
+    const told = changed.map((record) =>
+      hasContents<T>(record) ? record : { ...file.get(record.id), ...record },
+    );
+    changed.forEach((record, index) => {
+      file.put(record);
+      if (!record.deleted) unpurged.delete(record.id);
+      else if (hasContents<T>(told[index])) unpurged.set(record.id, clock.monotonic());
+    });
+    state.setState({ items: living() });
+    for (const record of told) if (hasContents<T>(record)) signal.emit(record);
   }
 
   function write(drafts: readonly Draft<T>[], deleted: boolean): T[] {
@@ -89,17 +129,34 @@ export async function openCollection<T extends Stamp>(
     return written;
   }
 
-  function setDeleted(id: string, deleted: boolean): void {
-    const record = records.get(id);
-    if (record) write([record], deleted);
+  function withContents(ids: readonly string[]): T[] {
+    return ids.map(file.get).filter((record): record is T => !!record && hasContents<T>(record));
+  }
+
+  async function purge(afterMs: number, onPurge?: (records: T[]) => void): Promise<void> {
+    const due = [...unpurged].filter(([, since]) => clock.monotonic() - since >= afterMs);
+    if (due.length === 0 || state.getState().loading) return;
+    const records = withContents(due.map(([id]) => id));
+    onPurge?.(records);
+    for (const record of records) file.put(tombstoneOf(record));
+    for (const [id] of due) unpurged.delete(id);
+    if (await file.compact()) return;
+    for (const [id] of due) if (file.get(id)?.deleted) unpurged.set(id, clock.monotonic());
   }
 
   return {
     state,
+    opened: Promise.race([file.opened, loaded]),
+    whenLoaded: (task) => (state.getState().loading ? void loaded.then(task) : task()),
+    wasDamaged: file.wasDamaged,
     get(id) {
-      const record = records.get(id);
-      return record?.deleted ? undefined : record;
+      const record = file.get(id);
+      return isLiving(record) ? record : undefined;
     },
+    findLast: (field, value) =>
+      [file.lastWith(field, value), ...state.getState().items]
+        .filter(isLiving)
+        .findLast((record) => valueOf(record, field) === value),
     save: (draft) => write([draft], false)[0],
     saveAll: (drafts) => write(drafts, false),
     batch() {
@@ -113,12 +170,14 @@ export async function openCollection<T extends Stamp>(
         save: () => keep(added, edits),
       };
     },
-    remove: (id) => setDeleted(id, true),
-    restore: (id) => setDeleted(id, false),
-    removed: () => [...records.values()].filter(({ deleted }) => deleted),
+    remove: (id) => void write(withContents([id]), true),
+    removeAll: (ids) => void write(withContents(ids), true),
+    restore: (id) => void write(withContents([id]), false),
+    removed: () => [...file.all().values()].filter(({ deleted }) => deleted),
+    purge,
     onEdit: edits.listen,
     onPull: pulls.listen,
-    versions: records,
+    versions: file.all,
     takeIn: (pulled) => keep(pulled, pulls),
     outdate: ({ id, updatedAt }) => void seenAt.set(id, updatedAt),
   };

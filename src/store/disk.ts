@@ -13,7 +13,6 @@ type DiskState = {
 
 export type Disk = {
   state: Readable<DiskState>;
-  /** A file is either replaced whole or appended to, never both. */
   file<T>(path: string, schema: z.ZodType<T>): StoredFile<T>;
   /** Retries failed writes, and resolves when every file is at rest: to true if all is written. */
   flush(): Promise<boolean>;
@@ -24,11 +23,13 @@ export function createDisk(device: FileDevice): Disk {
   const state = createStore<DiskState>(() => ({ writeFailed: false, troubles: [] }));
   const opened = new Map<string, StoredFile<unknown>>();
   const failing = new Set<string>();
+  const busy = new Set<string>();
 
   function open<T>(path: string, schema: z.ZodType<T>): StoredFile<T> {
     return createStoredFile(device, path, schema, {
       onTrouble: (trouble) =>
         state.setState(({ troubles }) => ({ troubles: [...troubles, { trouble, path }] })),
+      onBusy: (isBusy) => (isBusy ? busy.add(path) : busy.delete(path)),
       onWrite(succeeded) {
         if (succeeded) failing.delete(path);
         else failing.add(path);
@@ -45,7 +46,9 @@ export function createDisk(device: FileDevice): Disk {
       return opened.get(path) as StoredFile<T>;
     },
     async flush() {
-      await Promise.all([...opened.values()].map((file) => file.flush()));
+      await Promise.all(
+        [...new Set([...busy, ...failing])].map((path) => opened.get(path)?.flush()),
+      );
       return failing.size === 0;
     },
     dismiss: (dismissed) =>

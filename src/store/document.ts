@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Disk } from './disk';
@@ -12,8 +12,9 @@ export async function openDocument<T extends object>(
   path: string,
   schema: z.ZodType<T>,
   initial: T,
+  readingSchema = schema,
 ): Promise<Document<T>> {
-  const file = disk.file(path, schema);
+  const file = disk.file(path, readingSchema);
   const [saved = initial] = await file.read();
   const state = createStore<T>(() => saved);
   return {
@@ -24,4 +25,14 @@ export async function openDocument<T extends object>(
       state.setState(change);
     },
   };
+}
+
+/** The schema with each missing or wrong field, at any depth, read as its default. */
+export function withDefaults<T>(schema: z.ZodType<T>, defaults: T): z.ZodType<T> {
+  if (!(schema instanceof z.ZodObject)) return schema;
+  const fields = Object.entries(schema.shape).map(([key, field]) => {
+    const fallback = defaults[key as keyof T];
+    return [key, withDefaults(field, fallback).catch(fallback)];
+  });
+  return z.object(Object.fromEntries(fields)) as unknown as z.ZodType<T>;
 }

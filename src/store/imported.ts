@@ -49,8 +49,9 @@ function noteImporting({ importing }: Stores, change: (trackIds: string[]) => st
 /** Erases the points of those tracks that were never saved, after a cancel or a crash. */
 export async function clearUpImport(stores: Stores, trackIds: string[]): Promise<void> {
   if (trackIds.length === 0) return;
+  await new Promise<void>(stores.tracks.whenLoaded);
   for (const id of trackIds) {
-    if (!stores.tracks.versions.has(id)) await eraseParts(stores.disk, id);
+    if (!stores.tracks.versions().has(id)) await eraseParts(stores.disk, id);
   }
   const cleared = new Set(trackIds);
   if (await stores.disk.flush())

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 
 import { chartListSchema, type ChartList } from '../../contract/charts';
 import {
@@ -17,6 +18,7 @@ import {
   type LogEntry,
   type Mark,
   type Route,
+  type Stamp,
   type TankReport,
   type Track,
   type Vessel,
@@ -25,6 +27,7 @@ import {
 import { heardBeaconSchema } from '../lib/ais/beacon';
 import { anchorWatchSchema, NO_ANCHOR_WATCH, type AnchorWatch } from '../lib/anchor/swing';
 import { NO_CHARTS } from '../lib/backend';
+import { extentSchema } from '../lib/charts/extent';
 import { chartPackSchema } from '../lib/charts/pack';
 import { pastFixSchema } from '../lib/fix';
 import { fuelCountSchema, NO_FUEL_COUNT, type FuelCount } from '../lib/fuel/count';
@@ -37,22 +40,32 @@ import { passageSchema } from '../lib/route/passage';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../lib/settings';
 import { storedTideSchema } from '../lib/tide/stored';
 import { gridHeadSchema } from '../lib/wind/grid';
+import { openAnchorTrail, type AnchorTrailFile } from './anchorTrail';
 import { openCollection, type Collection } from './collection';
 import { createDisk, type Disk } from './disk';
-import { openDocument, type Document } from './document';
+import { openDocument, withDefaults, type Document } from './document';
+import type { Readable } from './readable';
 
 const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
-const anchorTrailSchema = z.object({ trail: z.array(latLonSchema) });
 const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const tidesSchema = z.object({ stored: z.array(storedTideSchema) });
 const weatherPlaceSchema = z.object({ last: placeSchema.nullable() });
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const beaconsSchema = z.object({ unacknowledged: z.array(heardBeaconSchema) });
-const engineMeterSchema = z.object({ ranMs: z.number().min(0), countedTo: z.number().nullable() });
+const engineMeterSchema = z.object({
+  ranMs: z.number().min(0),
+  countedTo: z.number().nullable(),
+  /** Its track was ended, whatever a damaged list of tracks may say. */
+  ended: z.boolean().default(false),
+});
 const harbourModeSchema = z.object({ on: z.boolean(), origin: latLonSchema.nullable() });
-/** `leftovers` is set while the tile store may hold tiles that no pack needs. */
-const chartPacksSchema = z.object({ packs: z.array(chartPackSchema), leftovers: z.boolean() });
+export const PACKS_FILE = 'chart-packs.jsonl';
+/** `erasing` holds deleted and replaced packs until the tiles that only they had are erased. */
+const chartPacksSchema = z.object({
+  packs: z.array(chartPackSchema),
+  erasing: z.array(extentSchema).default([]),
+});
 /** `leftovers` are grids whose files have still to be erased. */
 const windIndexSchema = z.object({
   heads: z.array(gridHeadSchema),
@@ -63,6 +76,9 @@ const importingSchema = z.object({ trackIds: z.array(trackSchema.shape.id) });
 
 export type Stores = {
   disk: Disk;
+  /** Whether any collection is still being read. */
+  reading: Readable<{ loading: boolean }>;
+  collections: Pick<Collection<Stamp>, 'whenLoaded' | 'purge'>[];
   settings: Document<Settings>;
   lastFix: Document<z.infer<typeof lastFixSchema>>;
   navigation: Document<z.infer<typeof navigationSchema>>;
@@ -73,7 +89,7 @@ export type Stores = {
   tides: Document<z.infer<typeof tidesSchema>>;
   weatherPlace: Document<z.infer<typeof weatherPlaceSchema>>;
   anchorWatch: Document<AnchorWatch>;
-  anchorTrail: Document<z.infer<typeof anchorTrailSchema>>;
+  anchorTrail: AnchorTrailFile;
   fuelCount: Document<FuelCount>;
   engineMeter: Document<z.infer<typeof engineMeterSchema>>;
   chartPacks: Document<z.infer<typeof chartPacksSchema>>;
@@ -95,9 +111,34 @@ export type Stores = {
 export async function openStores(device: Device): Promise<Stores> {
   const disk = createDisk(device);
   const onTop = { sortIndex: routeSchema.shape.sortIndex.default(newestFirst(device.clock)) };
-  return allOf<Stores>({
+  const collections = {
+    routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
+    folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),
+    marks: openCollection(device, disk, 'marks.jsonl', markSchema),
+    crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
+    watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),
+    vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),
+    tankReports: openCollection(device, disk, 'tank-reports.jsonl', tankReportSchema),
+    tracks: openCollection(device, disk, 'tracks.jsonl', trackSchema),
+    logEntries: openCollection(device, disk, 'log.jsonl', logEntrySchema),
+  };
+  const all = Object.values(collections);
+  const isLoading = (): boolean => all.some(({ state }) => state.getState().loading);
+  const reading = createStore(() => ({ loading: true }));
+  for (const each of all) each.whenLoaded(() => reading.setState({ loading: isLoading() }));
+
+  const stores = await allOf<Stores>({
     disk,
-    settings: openDocument(disk, 'settings.jsonl', settingsSchema, DEFAULT_SETTINGS),
+    reading,
+    collections: all,
+    ...collections,
+    settings: openDocument(
+      disk,
+      'settings.jsonl',
+      settingsSchema,
+      DEFAULT_SETTINGS,
+      withDefaults(settingsSchema, DEFAULT_SETTINGS),
+    ),
     lastFix: openDocument(disk, 'last-fix.jsonl', lastFixSchema, { fix: null }),
     navigation: openDocument(disk, 'navigation.jsonl', navigationSchema, { passage: null }),
     goTo: openDocument(disk, 'go-to.jsonl', goToSchema, { chosen: null }),
@@ -110,30 +151,30 @@ export async function openStores(device: Device): Promise<Stores> {
     tides: openDocument(disk, 'tides.jsonl', tidesSchema, { stored: [] }),
     weatherPlace: openDocument(disk, 'weather-place.jsonl', weatherPlaceSchema, { last: null }),
     anchorWatch: openDocument(disk, 'anchor.jsonl', anchorWatchSchema, NO_ANCHOR_WATCH),
-    anchorTrail: openDocument(disk, 'anchor-trail.jsonl', anchorTrailSchema, { trail: [] }),
+    anchorTrail: openAnchorTrail(disk),
     fuelCount: openDocument(disk, 'fuel.jsonl', fuelCountSchema, NO_FUEL_COUNT),
     engineMeter: openDocument(disk, 'engine-meter.jsonl', engineMeterSchema, {
       ranMs: 0,
       countedTo: null,
+      ended: false,
     }),
-    chartPacks: openDocument(disk, 'chart-packs.jsonl', chartPacksSchema, {
+    chartPacks: openDocument(disk, PACKS_FILE, chartPacksSchema, {
       packs: [],
-      leftovers: false,
+      erasing: [],
     }),
     serverCharts: openDocument(disk, 'server-charts.jsonl', chartListSchema, NO_CHARTS),
     windIndex: openDocument(disk, 'wind.jsonl', windIndexSchema, { heads: [], leftovers: [] }),
     importing: openDocument(disk, 'importing.jsonl', importingSchema, { trackIds: [] }),
-    routes: openCollection(device, disk, 'routes.jsonl', routeSchema.extend(onTop)),
-    folders: openCollection(device, disk, 'folders.jsonl', folderSchema.extend(onTop)),
     libraryView: openDocument(disk, 'library-view.jsonl', libraryViewSchema, DEFAULT_LIBRARY_VIEW),
-    marks: openCollection(device, disk, 'marks.jsonl', markSchema),
-    crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
-    watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),
-    vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),
-    tankReports: openCollection(device, disk, 'tank-reports.jsonl', tankReportSchema),
-    tracks: openCollection(device, disk, 'tracks.jsonl', trackSchema),
-    logEntries: openCollection(device, disk, 'log.jsonl', logEntrySchema, 'append'),
   });
+  // No alarm needs the log, and it is by far the longest file.
+  await Promise.all(all.filter((each) => each !== stores.logEntries).map(({ opened }) => opened));
+  return stores;
+}
+
+/** Resolves once every collection has been read. */
+export async function untilLoaded({ collections }: Stores): Promise<void> {
+  for (const each of collections) await new Promise<void>(each.whenLoaded);
 }
 
 async function allOf<T>(opening: { [K in keyof T]: T[K] | Promise<T[K]> }): Promise<T> {

@@ -5,10 +5,12 @@ import type { StoredFile } from './storedFile';
 
 /** Small enough to read without holding up an alarm. */
 const POINTS_PER_PART = 2000;
+export const TRACKS_FOLDER = 'tracks';
 
 export type PointWriter = { write(point: TrackPoint): void; partCount(): number };
 
-const partPath = (trackId: string, index: number): string => `tracks/${trackId}/${index}.jsonl`;
+const partPath = (trackId: string, index: number): string =>
+  `${TRACKS_FOLDER}/${trackId}/${index}.jsonl`;
 
 function partFile(disk: Disk, trackId: string, index: number): StoredFile<TrackPoint> {
   return disk.file(partPath(trackId, index), trackPointSchema);

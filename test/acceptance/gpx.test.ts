@@ -211,7 +211,7 @@ test('many marks are checked and written over many turns, and appear at once', a
   await open(app, `<gpx>${points('wpt', 10_000)}</gpx>`);
   void app.gpxImport.add(job(app).plan);
   const counts = [];
-  while (!app.device.files.texts.has('marks.jsonl')) {
+  while (!(app.device.files.texts.get('marks.jsonl')?.split('\n').length > 10_000)) {
     counts.push(items(app.marks).length);
     await app.clock.nextTurn();
   }

@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -110,4 +110,20 @@ describe('two devices and a server that release 1.0.0 left in sync', () => {
     expect(app.routes.state.getState().items).toMatchObject([{ name: 'Hurst' }]);
     expect(app.trips.state.getState().saved).toHaveLength(3);
   });
+});
+
+test("the server's upgrade erases what was deleted, and gives its room back", () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'alidade-released-'));
+  const file = path.join(folder, 'alidade.db');
+  copyFileSync(path.join(__dirname, '../stored/server2.db'), file);
+  expect(readFileSync(file).includes('Old pots')).toBe(true);
+
+  const db = openDatabase(file);
+  const rows = db.prepare('SELECT json FROM sync_records').pluck().all();
+  expect(db.prepare('SELECT used_bytes FROM sync_keys').pluck().get()).toBe(
+    Buffer.byteLength(rows.join('')),
+  );
+  db.close();
+  expect(readFileSync(file).includes('Old pots')).toBe(false);
+  rmSync(folder, { recursive: true });
 });

@@ -184,6 +184,7 @@ test('bad and unknown records are set aside, and a later edit beats them', async
   await helm.disk.flush();
 
   const restarted = await helm.kill();
+  await restarted.idle(1);
   expect(restarted.routeNames()).toEqual(['Cowes', 'Needles']);
   expect(restarted.syncState().setAsideCount).toBe(5);
   restarted.routes.save({ ...route, name: 'Hurst' });

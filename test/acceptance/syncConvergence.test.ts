@@ -14,7 +14,12 @@ async function exchangeOver(app, carry) {
 }
 
 const ACTIONS = {
-  edit: (app, { id, name }) => app.crew.save({ id, name, role: 'hand' }),
+  edit: (app, { id, name }) => app.crew.save({ role: 'hand', ...app.crew.get(id), id, name }),
+  promote: (app, { id }) => {
+    const member = app.crew.get(id);
+    if (member) app.crew.save({ ...member, role: member.role === 'hand' ? 'mate' : 'hand' });
+  },
+  purge: (app) => app.wait(80),
   remove: (app, { id }) => app.crew.remove(id),
   restore: (app, { id }) => app.crew.restore(id),
   renameTrip: (app, { trip, name }) => app.trips.rename(trip.id, name),
@@ -32,7 +37,7 @@ const clockError = fc.constantFrom(-12 * HOUR_MS, 0, 12 * HOUR_MS);
 const step = fc.record({
   device: fc.nat(2),
   action: fc.oneof(
-    fc.constantFrom('edit', 'exchange', 'kill'),
+    fc.constantFrom('edit', 'promote', 'exchange', 'kill'),
     fc.constantFrom(...Object.keys(ACTIONS)),
   ),
   id: fc.constantFrom(...IDS),
@@ -55,13 +60,20 @@ async function play(clockErrors, steps) {
     await app.disk.flush();
   }
   await exchange(...apps, ...apps, ...apps);
+  // Until then, only the device that deleted a record has its contents.
+  for (const app of apps) app.wait(80);
+  await exchange(...apps, ...apps);
 
+  const isEverDeleted = (id) => edits.some(({ made }) => made.id === id && made.deleted);
   for (const id of IDS) {
     const [final, ...others] = apps.map((app) => versionOn(app, id));
     expect(others).toEqual([final, final]);
     for (const { seen, made } of edits.filter((edit) => edit.made.id === id)) {
       expect(made.updatedAt > (seen?.updatedAt ?? '')).toBe(true);
       expect(final.updatedAt >= made.updatedAt).toBe(true);
+      if (seen?.name && seen.name !== made.name && !final.deleted && !isEverDeleted(id)) {
+        expect(final.name).not.toBe(seen.name);
+      }
     }
   }
   const trips = apps[0].savedTrips();

@@ -62,13 +62,17 @@ export async function launch(device = fakeDevice()) {
           lon,
         })),
       }),
-    /** New services over the same files. */
+    /** New services over the same files, once they have read them. */
     async restart(afterSeconds = 1) {
       await services.disk.flush();
       const now = device.clock.now() + afterSeconds * 1000;
       const stored = new Map(device.tileStore.stored);
       const keychain = { ...device.secrets.keychain };
-      return launch(fakeDevice({ texts: new Map(device.files.texts), stored, keychain, now }));
+      const app = await launch(
+        fakeDevice({ texts: new Map(device.files.texts), stored, keychain, now }),
+      );
+      while (app.reading.getState().loading) await settle();
+      return app;
     },
   };
 }

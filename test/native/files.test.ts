@@ -29,6 +29,13 @@ describe.each([
     expect(await files.read('a/b/route.json')).toBe('Île d’Yeu → Ærøskøbing ⛵\r\n');
   });
 
+  test('a folder lists what lies right inside it', async () => {
+    for (const path of ['trips/a/0', 'trips/a/1', 'trips/b', 'trips.jsonl'])
+      await files.write(path, '');
+    expect((await files.list('trips')).sort()).toEqual(['a', 'b']);
+    expect(await files.list('missing')).toEqual([]);
+  });
+
   test('appends create the file and keep their order without being awaited in turn', async () => {
     const lines = Array.from({ length: 25 }, (_, index) => `${index}\n`);
     await Promise.all(lines.map((line) => files.append('tracks/one', line)));

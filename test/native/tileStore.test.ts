@@ -19,11 +19,11 @@ test.each([
   const store = create();
   const keys = ['base/9/1/2', 'base/9/1/3', 'seamarks/9/1/2', 'seamarks/9/2/2'];
   const sizes = () => Promise.all(keys.map(store.sizeOf));
-  await store.keepOnly(new Set());
+  await store.remove(keys);
   expect(await sizes()).toEqual([null, null, null, null]);
   for (const key of keys) await store.put(key, key.startsWith('base') ? TILE : new Uint8Array());
   expect(await sizes()).toEqual([TILE.length, TILE.length, 0, 0]);
-  await store.keepOnly(new Set([keys[0], keys[2]]));
+  await store.remove([keys[1], keys[3]]);
   expect(await sizes()).toEqual([TILE.length, null, 0, null]);
   // An update finds one buoy gone and another laid.
   await store.put(keys[0], new Uint8Array());

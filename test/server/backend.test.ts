@@ -32,15 +32,20 @@ test.each([
 });
 
 test.each([
-  [401, 'unknownKey'],
-  [409, 'unknownCursor'],
-  [413, 'pushTooLarge'],
-])('a bare %d reads as %s, but only for sync', async (status, problem) => {
+  [401, 'unknownKey', 'forbidden'],
+  [403, 'forbidden', 'forbidden'],
+  [409, 'unknownCursor', 'badAnswer'],
+  [413, 'pushTooLarge', 'tooLargeForProxy'],
+  [502, 'down', 'down'],
+  [503, 'down', 'down'],
+  [511, 'badAnswer', 'badAnswer'],
+])('a bare %d reads as %s for sync, and as %s for GRIB', async (status, forSync, forGrib) => {
   const answers = await answerFrom(
     (_, reply) => reply.sendStatus(status),
-    (backend) => Promise.all([backend.push(randomKey(), [], '0'), backend.tides(QUERY)]),
+    (backend) =>
+      Promise.all([backend.push(randomKey(), [], '0'), backend.grib(new ArrayBuffer(8))]),
   );
-  expect(answers.map((answer) => answer.problem)).toEqual([problem, 'badAnswer']);
+  expect(answers.map((answer) => answer.problem)).toEqual([forSync, forGrib]);
 });
 
 test('a build without an address says so', async () => {
@@ -50,7 +55,7 @@ test('a build without an address says so', async () => {
 test.each([
   [404, 'application/json', { ok: true, value: { version: '', charts: [] } }],
   [200, 'text/html', { ok: true, value: { version: '', charts: [] } }],
-  [502, 'text/html', { ok: false, problem: 'badAnswer' }],
+  [502, 'text/html', { ok: false, problem: 'down' }],
 ])('only an older server has no charts: %i with %s', async (status, type, expected) => {
   const handler = (_, response) => response.writeHead(status, { 'Content-Type': type }).end('{}');
   expect(await answerFrom(handler, (backend) => backend.charts())).toEqual(expected);

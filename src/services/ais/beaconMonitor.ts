@@ -102,7 +102,7 @@ export function createBeaconMonitor(
     if (!position) return;
     const isFirstPosition = !placed.has(mmsi);
     placed.add(mmsi);
-    if (isFirstPosition) completeEntry(mmsi, position);
+    if (isFirstPosition) logEntries.whenLoaded(() => completeEntry(mmsi, position));
     // Further reports do not bring back a mark that the skipper has deleted.
     if (isNews || isFirstPosition || marks.get(beaconMarkId(mmsi))) mark(target);
   }

@@ -8,13 +8,14 @@ import {
   PACK_LAYERS,
   PACK_MIN_ZOOM,
   serverSet,
-  tileKey,
   type Tile,
   type TileSet,
 } from '../../lib/charts/tile';
 import { SECOND_MS } from '../../lib/measures';
+import { PACKS_FILE } from '../../store/openStores';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
+import { eraseTiles } from './eraseTiles';
 import { startPace } from './pace';
 import { createDownloader, type Download } from './packDownload';
 import type { ServerCharts } from './serverCharts';
@@ -60,6 +61,10 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
   }));
   /** Deleted packs whose tiles are still whole, and until when. */
   const spared = new Map<ChartPack, number>();
+  // A list that is damaged, unreadable or newer may name tiles that the known packs do not.
+  const knowsAllPacks = !base.stores.disk.state
+    .getState()
+    .troubles.some(({ path }) => path === PACKS_FILE);
   let active: { routeId: string; download: Download } | null = null;
   // Downloads and erasing take turns, so that no tile vanishes after a download has counted it.
   let turns = Promise.resolve();
@@ -71,8 +76,9 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     all().map((pack) => (pack.routeId === id ? { ...pack, ...change } : pack));
   const tilesChanged = (): void => state.setState(({ revision }) => ({ revision: revision + 1 }));
 
-  function save(packs: ChartPack[], leftovers = saved.state.getState().leftovers): void {
-    saved.update({ packs, leftovers });
+  /** The tiles of `gone` are erased later, unless a pack still needs them. */
+  function save(packs: ChartPack[], gone: Extent[] = []): void {
+    saved.update({ packs, erasing: [...saved.state.getState().erasing, ...gone] });
     state.setState({ packs });
   }
 
@@ -122,16 +128,6 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     return estimatePack(path, offer, startPace(clock));
   }
 
-  async function visitTiles(extents: Extent[], visit: (tile: Tile) => void): Promise<void> {
-    const pace = startPace(clock);
-    for (const extent of extents) {
-      for (const batch of tilesOf(extent)) {
-        await pace();
-        batch.forEach(visit);
-      }
-    }
-  }
-
   function progressOf(routeId: string, download: Download): Partial<ChartPack> {
     const progress = download.progress();
     const renewal = find(routeId)?.update;
@@ -142,13 +138,14 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
   }
 
   async function eraseLeftovers(): Promise<void> {
-    if (!saved.state.getState().leftovers) return;
-    const before = all();
-    const kept = [...before, ...spared.keys()];
-    const keys = new Set<string>();
-    await visitTiles(kept.flatMap(extentsOf), (tile) => keys.add(tileKey(tile)));
-    await device.tileStore.keepOnly(keys);
-    if (all() === before && kept.length === before.length) save(before, false);
+    const { erasing } = saved.state.getState();
+    if (erasing.length === 0 || !knowsAllPacks) return;
+    const undoable = [...spared.keys()].flatMap(extentsOf);
+    for (const gone of erasing)
+      await eraseTiles(base, gone, [...all().flatMap(extentsOf), ...undoable]);
+    if (undoable.length === 0) {
+      saved.update({ erasing: saved.state.getState().erasing.slice(erasing.length) });
+    }
     tilesChanged();
   }
 
@@ -157,7 +154,11 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     if (pack?.status !== 'downloading') return;
 
     const tiles: Tile[] = [];
-    await visitTiles([pack], (tile) => tiles.push(tile));
+    const pace = startPace(clock);
+    for (const batch of tilesOf(pack)) {
+      await pace();
+      batch.forEach((tile) => tiles.push(tile));
+    }
     // It was cancelled or replaced meanwhile.
     if (find(routeId) !== pack) return;
 
@@ -184,7 +185,7 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     }
     const done = { ...download.progress(), charts, status: 'done', failure, update: null } as const;
     if (!pack.update) return save(changed(pack.routeId, done));
-    save(changed(pack.routeId, done), true);
+    save(changed(pack.routeId, done), [pack.update.old]);
     inTurn(eraseLeftovers);
   }
 
@@ -207,7 +208,8 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     cancel(routeId);
     const origin = { credits: creditsOf(planned), storedAt: dateFor(planned) };
     const pack = { routeId, name, ...planned, ...origin, ...EMPTY, ...RUNNING, update: null };
-    if (find(routeId)) save(changed(routeId, pack), true);
+    const earlier = find(routeId);
+    if (earlier) save(changed(routeId, pack), extentsOf(earlier));
     else save([...all(), pack]);
     queue(routeId);
   }
@@ -233,7 +235,7 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     cancel(routeId);
     const pack = find(routeId);
     if (pack) spared.set(pack, device.clock.monotonic() + ERASE_AFTER_MS);
-    save(without(routeId), true);
+    save(without(routeId), pack && extentsOf(pack));
     return () => {
       if (!pack || find(routeId)) return;
       const whole = spared.delete(pack);

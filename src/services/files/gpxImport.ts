@@ -7,6 +7,7 @@ import { createLatePart } from '../../lib/latePart';
 import type { PickedFile } from '../../lib/ports';
 import { between, type Steps } from '../../lib/steps';
 import { clearUpImport, storeImported } from '../../store/imported';
+import { untilLoaded } from '../../store/openStores';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
 import type { CurrentWording } from '../wording';
@@ -85,6 +86,8 @@ export function createGpxImport(
         throw new GpxRefused({ reason: 'notLoaded' });
       });
       const bytes = new Uint8Array(await turn.file.arrayBuffer());
+      // What is stored already must be known, or it would be added again.
+      await untilLoaded(stores);
       if (queue[0] === turn) await work('reading', summarise(read(bytes)));
     } catch (error) {
       const refusal: Refusal =

@@ -38,7 +38,7 @@ export function createEngineMeter(
 
   function save(): void {
     count();
-    engineMeter.update({ ranMs, countedTo: clock.now() });
+    engineMeter.update({ ranMs, countedTo: clock.now(), ended: !counting });
   }
 
   pulse.onBeat(count);
@@ -59,6 +59,7 @@ export function createEngineMeter(
     },
     stop() {
       counting = false;
+      save();
     },
   };
 }

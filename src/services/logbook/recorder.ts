@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Aboard, Track, TrackPoint, TrackSummary } from '../../../contract/records';
+import { trackClockShift } from '../../lib/clockShift';
 import type { Fix } from '../../lib/fix';
 import { isoTime } from '../../lib/measures';
 import { fixBehind, isPointDue, pointOf, startsSegment } from '../../lib/track/sampling';
@@ -53,8 +54,9 @@ const IDLE: RecorderState = { track: null, distanceNm: 0, settled: [], tail: [] 
 export async function openRecorder(base: Base, position: Position): Promise<Recorder> {
   const { clock } = base.device;
   const { disk, tracks, vessels, crew } = base.stores;
-  const stored = tracks.state.getState().items;
-  const interrupted = stored.find(({ status }) => status === 'recording');
+  const { ended } = base.stores.engineMeter.state.getState();
+  const interrupted = ended ? undefined : tracks.findLast('status', 'recording');
+  const takeClockShiftMs = trackClockShift(clock);
   const engine = createEngineMeter(base, position, interrupted !== undefined);
   const state = createStore<RecorderState>(() => IDLE);
   let recording: Recording | null = null;
@@ -111,6 +113,15 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
     if (track) tracks.save({ ...track, summary: { ...summary, ...tally.counts() } });
   }
 
+  /** When the clock is set, the start moves with it, so that the trip keeps its true length. */
+  function followClock(): void {
+    const shiftMs = takeClockShiftMs();
+    if (!recording || shiftMs === 0) return;
+    const startedAt = isoTime(Date.parse(recording.track.startedAt) + shiftMs);
+    recording.track = tracks.save({ ...recording.track, startedAt });
+    state.setState({ track: recording.track });
+  }
+
   function totals(track: Track): TrackTotals {
     const { startedAt, summary } = tracks.get(track.id) ?? track;
     return (
@@ -136,7 +147,8 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
     const last = await readLastPoint(disk, interrupted.id, partCount);
     void catchUp(begin(interrupted, partCount, last), partCount);
   }
-  stored.forEach(finishSaving);
+  tracks.whenLoaded(() => tracks.state.getState().items.forEach(finishSaving));
+  base.pulse.onBeat(followClock);
   position.onFix(record);
 
   return {
@@ -144,6 +156,7 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
     totals,
     aboard,
     start() {
+      followClock();
       if (recording) return recording.track;
       engine.start();
       const track = tracks.save({
@@ -158,11 +171,11 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
       return track;
     },
     stop() {
+      followClock();
       if (!recording) return;
       const { track, tally, writer } = recording;
       const summary = { ...tally.counts(), ...totals(track), partCount: writer.partCount() };
       recording = null;
-      engine.stop();
       const saved = tracks.save({
         ...track,
         endedAt: isoTime(clock.now()),
@@ -170,6 +183,7 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
         summary,
         aboard: aboard(track),
       });
+      engine.stop();
       state.setState(IDLE);
       void finishSaving(saved);
     },

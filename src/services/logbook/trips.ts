@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { MIN_WAYPOINTS, type Route, type Track } from '../../../contract/records';
 import { HOUR_MS } from '../../lib/measures';
+import { hasContents } from '../../lib/records/edits';
 import { namedWaypoints } from '../../lib/route/draft';
 import { routeAlong, type Line } from '../../lib/track/line';
 import type { Collection } from '../../store/collection';
@@ -34,18 +35,23 @@ export function createTrips({ device: { clock, newId }, stores, pulse }: Base): 
     tracks.state
       .getState()
       .items.filter(({ status }) => status === 'saved')
-      .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+      .map((track) => ({ track, startMs: Date.parse(track.startedAt) }))
+      .sort((a, b) => b.startMs - a.startMs)
+      .map(({ track }) => track);
   const state = createStore<TripsState>(() => ({ saved: saved(), shownId: null }));
   tracks.state.subscribe(() => state.setState({ saved: saved() }));
 
   async function eraseDeleted(): Promise<void> {
-    for (const { id, updatedAt } of tracks.removed()) {
-      const isDue = clock.now() - Date.parse(updatedAt) >= ERASE_AFTER_MS;
+    for (const version of tracks.removed()) {
+      const ageMs = clock.now() - Date.parse(version.updatedAt);
+      // A stamp from a clock that was ahead says nothing of the age, but a purge ends the Undo.
+      const isDue = ageMs >= ERASE_AFTER_MS || (ageMs < -ERASE_AFTER_MS && !hasContents(version));
+      const { id } = version;
       // Another device may have brought it back while an earlier one was being erased.
       if (isDue && !tracks.get(id)) await eraseParts(disk, id);
     }
   }
-  void eraseDeleted();
+  tracks.whenLoaded(eraseDeleted);
   pulse.every(ERASE_AFTER_MS, eraseDeleted);
 
   async function readLine({ id, summary }: Track): Promise<Line> {

@@ -4,6 +4,7 @@ import type { LatLon } from '../../../contract/records';
 import { MAX_RADIUS_M, MIN_RADIUS_M, type AnchorWatch } from '../../lib/anchor/swing';
 import { metresBetween } from '../../lib/geo/sphere';
 import { clamp, MINUTE_MS, SECOND_MS } from '../../lib/measures';
+import { MAX_TRAIL_POINTS } from '../../store/anchorTrail';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
 import type { Position } from '../receivers/position';
@@ -12,8 +13,6 @@ import { startDraggingAlarm, startPoorAccuracyAlarm } from './anchorAlarms';
 /** Shorter steps are the receiver's noise. */
 const TRAIL_STEP_M = 3;
 const TRAIL_STEP_MS = 10 * SECOND_MS;
-/** Enough for four hours of constant swinging, or a night of lying quietly. */
-const MAX_TRAIL_POINTS = 1440;
 const SAVE_TRAIL_MS = MINUTE_MS;
 
 export type AnchorState = AnchorWatch & { trail: LatLon[] };
@@ -35,12 +34,18 @@ export function createAnchor(base: Base, position: Position): Anchor {
   const { anchorWatch, anchorTrail } = base.stores;
   const state = createStore<AnchorState>(() => ({
     ...anchorWatch.state.getState(),
-    ...anchorTrail.state.getState(),
+    trail: anchorTrail.saved,
   }));
   let steppedAt = -Infinity;
+  let unsavedCount = 0;
+
+  function restartTrail(trail: LatLon[]): void {
+    unsavedCount = 0;
+    anchorTrail.replace(trail);
+    state.setState({ trail });
+  }
 
   anchorWatch.state.subscribe((watch) => state.setState(watch));
-  anchorTrail.state.subscribe((saved) => state.setState(saved));
   startDraggingAlarm(base, position);
   startPoorAccuracyAlarm(base, position);
 
@@ -50,12 +55,13 @@ export function createAnchor(base: Base, position: Position): Anchor {
     const last = trail.at(-1);
     if (last && metresBetween(last, { lat, lon }) < TRAIL_STEP_M) return;
     steppedAt = at;
+    unsavedCount++;
     state.setState({ trail: [...trail, { lat, lon }].slice(-MAX_TRAIL_POINTS) });
   });
 
   base.pulse.every(SAVE_TRAIL_MS, () => {
-    const { trail } = state.getState();
-    if (trail !== anchorTrail.state.getState().trail) anchorTrail.update({ trail });
+    if (unsavedCount > 0) anchorTrail.extend(state.getState().trail, unsavedCount);
+    unsavedCount = 0;
   });
 
   return {
@@ -64,7 +70,7 @@ export function createAnchor(base: Base, position: Position): Anchor {
       const fix = position.liveFix();
       if (!fix) return;
       const point = { lat: fix.lat, lon: fix.lon };
-      anchorTrail.update({ trail: [point] });
+      restartTrail([point]);
       anchorWatch.update({ point });
     },
     move({ lat, lon }, radiusM = state.getState().radiusM) {
@@ -74,7 +80,7 @@ export function createAnchor(base: Base, position: Position): Anchor {
     setRadius: (radiusM) => anchorWatch.update({ radiusM: allowed(radiusM) }),
     end() {
       anchorWatch.update({ point: null });
-      anchorTrail.update({ trail: [] });
+      restartTrail([]);
     },
   };
 }

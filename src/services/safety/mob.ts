@@ -1,4 +1,5 @@
 import type { LatLon } from '../../../contract/records';
+import { trackClockShift } from '../../lib/clockShift';
 import { isAt } from '../../lib/emergency';
 import { bestPosition, type Fall, type MobEvent } from '../../lib/mob';
 import type { Readable } from '../../store/readable';
@@ -23,6 +24,7 @@ export function createMob(
 ): Mob {
   const running = (): MobEvent | null => mob.state.getState().event;
 
+  const takeClockShiftMs = trackClockShift(clock);
   const interrupted = running();
   if (interrupted?.acknowledged) alarms.show([{ kind: 'mob' }]);
   else if (interrupted) alarms.raise({ kind: 'mob' });
@@ -50,12 +52,22 @@ export function createMob(
     if (entry) logEntries.save({ ...entry, event: { type: 'mob', stage: 'started', at } });
   }
 
+  /** When the clock is set, the fall moves with it, so that the time in the water stays true. */
+  function followClock(): void {
+    const [event, shiftMs] = [running(), takeClockShiftMs()];
+    if (!event || shiftMs === 0) return;
+    const place = event.position && { ...event.position, t: event.position.t + shiftMs };
+    mob.update({ event: { ...event, t: event.t + shiftMs, position: place } });
+  }
+
   function locate(): void {
+    followClock();
     const event = running();
     const place = event && placeOf(event);
     if (!place || place === event.position) return;
     mob.update({ event: { ...event, position: place } });
-    if (event.position) moveLoggedStart(event.position, place);
+    const { position: former } = event;
+    if (former) logEntries.whenLoaded(() => moveLoggedStart(former, place));
     // A feed that lags improves on a stale position each second, which is not worth an entry.
     if (event.position && place.timing === 'stale') return;
     logbook.add({ type: 'mob', stage: 'located', at: place });
@@ -74,6 +86,7 @@ export function createMob(
       return { t, position: fix && { lat: fix.lat, lon: fix.lon, t: fix.t, timing } };
     },
     start(fall) {
+      followClock();
       if (running()) return;
       const place = placeOf(fall);
       alarms.raise({ kind: 'mob' });

@@ -1,4 +1,4 @@
-import { FIRST_CURSOR, type SyncPage } from '../../../contract/sync';
+import { stampMs, type SyncPage } from '../../../contract/sync';
 import type { BackendProblem } from '../../lib/backend';
 import { isoTime, MINUTE_MS } from '../../lib/measures';
 import type { SyncLedger } from '../../store/syncLedger';
@@ -6,11 +6,13 @@ import type { Base } from '../base';
 import { createInbox } from './inbox';
 import type { Kinds } from './kinds';
 import { createOutbox } from './outbox';
-import { createParts } from './parts';
+import { createParts, type Parts } from './parts';
 import type { SyncState } from './types';
+import { createUnsent } from './unsent';
 
 /** Healing pulls everything, so a file that keeps failing must not cause it over and over. */
 const HEAL_AGAIN_MS = 30 * MINUTE_MS;
+const ENTRIES_PER_TURN = 3000;
 
 export type Exchange = {
   /** Pulls and pushes in turn until nothing is left, calling `onWork` while much is under way. */
@@ -19,39 +21,55 @@ export type Exchange = {
   atRest(): Promise<void>;
   /** Has the next run exchange everything. */
   startOver(): void;
+  /** Has the next run look through the library for what is waiting. */
+  rescan(): void;
   /** Has the next run try all that was put off. */
   hurry(): void;
   counts(): Pick<SyncState, 'waitingCount' | 'setAsideCount'>;
 };
 
-/** Finds the records that a damaged file has lost since they were pulled. */
-function noteLostRecords(ledger: SyncLedger, kinds: Kinds): void {
+/** Finds the records that a damaged file has lost since they were pulled, and the pulled parts. */
+async function checkPulled(
+  ledger: SyncLedger,
+  kinds: Kinds,
+  parts: Parts,
+  nextTurn: () => Promise<void>,
+): Promise<void> {
+  let count = 0;
   for (const [ref, { atMs }] of ledger.onServer) {
+    if (++count % ENTRIES_PER_TURN === 0) await nextTurn();
     const [name, id] = ref.split(' ');
     const store = kinds.get(name)?.store;
-    const own = store?.versions.get(id);
-    if (!store || ledger.held.has(ref) || (own && Date.parse(own.updatedAt) >= atMs)) continue;
+    if (!store) parts.review(name, id);
+    const own = store?.versions().get(id);
+    if (!store || ledger.held.has(ref) || (own && stampMs(own.updatedAt) >= atMs)) continue;
     store.outdate({ id, updatedAt: isoTime(atMs) });
     ledger.move({ incomplete: true });
   }
 }
 
-export function createExchange(base: Base, ledger: SyncLedger, kinds: Kinds): Exchange {
+export async function openExchange(
+  base: Base,
+  ledger: SyncLedger,
+  kinds: Kinds,
+): Promise<Exchange> {
   const { device, stores, pulse } = base;
 
   const parts = createParts(stores, ledger);
-  const inbox = createInbox(stores, ledger, kinds, parts, pulse.nextTurn);
-  const outbox = createOutbox(device, ledger, kinds, parts);
-  const uncheckedTrips = new Set(stores.tracks.versions.keys());
+  const unsent = createUnsent(ledger, kinds, parts, pulse.nextTurn);
+  const inbox = createInbox(base, ledger, kinds, parts, unsent);
+  const outbox = createOutbox(device, ledger, kinds, parts, unsent);
+  const uncheckedTrips = new Set(stores.tracks.versions().keys());
+  let scanned: Promise<void> | null = null;
   let storing = Promise.resolve();
   let healFromMs = 0;
 
-  noteLostRecords(ledger, kinds);
+  await checkPulled(ledger, kinds, parts, pulse.nextTurn);
   stores.tracks.onEdit(({ id }) => uncheckedTrips.add(id));
 
   function startOver(): void {
-    ledger.onServer.clear();
-    ledger.move({ cursor: FIRST_CURSOR, pushed: FIRST_CURSOR, incomplete: false });
+    ledger.startOver();
+    scanned = null;
   }
 
   async function finishPull(): Promise<void> {
@@ -64,8 +82,9 @@ export function createExchange(base: Base, ledger: SyncLedger, kinds: Kinds): Ex
     }
   }
 
-  async function store({ records, cursor, more }: SyncPage): Promise<void> {
-    await inbox.receive(records);
+  async function store(page: SyncPage): Promise<void> {
+    const { cursor, more } = page;
+    await inbox.receive(page);
     if (cursor !== ledger.place().cursor) ledger.move({ cursor });
     if (!more) await finishPull();
     await ledger.save();
@@ -75,6 +94,8 @@ export function createExchange(base: Base, ledger: SyncLedger, kinds: Kinds): Ex
     async run(key, signal, onWork) {
       const tried = new Set<string>();
       while (!signal.aborted) {
+        await (scanned ??= unsent.rescan());
+        if (signal.aborted) break;
         const { cursor, pushed } = ledger.place();
         const page = await device.backend.pull(key, cursor, pushed);
         if (signal.aborted) break;
@@ -99,6 +120,7 @@ export function createExchange(base: Base, ledger: SyncLedger, kinds: Kinds): Ex
     },
     atRest: () => storing.catch(() => {}),
     startOver,
+    rescan: () => void (scanned = null),
     hurry() {
       healFromMs = 0;
       outbox.forgetRefusals();

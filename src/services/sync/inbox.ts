@@ -1,14 +1,18 @@
 import type { Stamp, Track } from '../../../contract/records';
-import { supersedes, type SyncRecord } from '../../../contract/sync';
-import type { Stores } from '../../store/openStores';
+import { stampMs, supersedes, type SyncPage, type SyncRecord } from '../../../contract/sync';
+import { haveSameOrigin } from '../../lib/records/edits';
+import { merged } from '../../lib/records/merge';
+import { readRecord } from '../../lib/records/unknownFields';
 import { refOf, versionOf, type SyncLedger } from '../../store/syncLedger';
-import { canBeOutdated, fromWire, toWire, TRACK, type Kind, type Kinds } from './kinds';
+import type { Base } from '../base';
+import { fromWire, toWire, TRACK, type Kind, type Kinds } from './kinds';
 import { TRACK_PART, type Parts } from './parts';
+import type { Unsent } from './unsent';
 
 const RECORDS_PER_TURN = 200;
 
 export type Inbox = {
-  receive(records: readonly SyncRecord[]): Promise<void>;
+  receive(page: SyncPage): Promise<void>;
   /** Ends a pull: takes in the trips that have become whole. */
   finish(): Promise<void>;
   setAsideCount(): number;
@@ -17,18 +21,19 @@ export type Inbox = {
 type Arrival = { name: string; record: Stamp };
 
 export function createInbox(
-  { tracks }: Stores,
+  { device: { clock }, stores: { tracks }, pulse }: Base,
   ledger: SyncLedger,
   kinds: Kinds,
   parts: Parts,
-  nextTurn: () => Promise<void>,
+  unsent: Unsent,
 ): Inbox {
   /** Of the held records, the good trips that wait for their parts. */
   const arriving = new WeakMap<SyncRecord, Track>();
+  let serverNowsMs: number[] = [];
 
   function hold(wire: SyncRecord): void {
     ledger.hold(wire);
-    if (canBeOutdated(wire)) kinds.get(wire.kind)?.store.outdate(wire);
+    kinds.get(wire.kind)?.store.outdate(wire);
   }
 
   /** Gives the record if it can be merged now, and holds it otherwise. */
@@ -44,24 +49,29 @@ export function createInbox(
     return [];
   }
 
-  function winnerOf(name: string, kind: Kind, pulled: Stamp): Stamp[] {
-    const own = kind.store.versions.get(pulled.id);
+  /** What to store in place of this device's version, if anything. */
+  function outcomeOf(name: string, kind: Kind, pulled: Stamp): Stamp[] {
+    const own = kind.store.versions().get(pulled.id);
     if (!own) return [pulled];
-    if (kind.onJoin && ledger.place().brought.includes(versionOf(name, own)))
-      return [kind.onJoin(own, pulled)];
     const [ours, theirs] = [toWire(name, own), toWire(name, pulled)];
-    if (supersedes(theirs, ours)) return [pulled];
-    // The winner of a tie has no later stamp to put it in the queue.
-    const tied = Date.parse(own.updatedAt) === Date.parse(pulled.updatedAt);
-    if (tied && supersedes(ours, theirs)) ledger.onServer.delete(refOf(name, own.id));
-    return [];
+    if (!supersedes(theirs, ours) && !supersedes(ours, theirs)) return [];
+    const isBrought = ledger.place().brought.includes(versionOf(name, own));
+    if (kind.onJoin && isBrought && !pulled.deleted && !haveSameOrigin(own, pulled)) {
+      return [kind.onJoin(own, pulled)];
+    }
+    const knownMs = ledger.onServer.get(refOf(name, own.id))?.atMs ?? -Infinity;
+    const result = merged(own, pulled, { knownMs, nowsMs: [...serverNowsMs, clock.now()] });
+    if (result === own) return [];
+    // Fields that are sound in each version may not be so together.
+    const checked = result === pulled ? pulled : readRecord(kind.schema, result);
+    return [checked ?? pulled];
   }
 
   /** In one turn, so that no edit can come between comparing and storing. */
   function merge(arrivals: readonly Arrival[]): void {
     for (const [name, kind] of kinds) {
       const ofKind = arrivals.filter((arrival) => arrival.name === name);
-      kind.store.takeIn(ofKind.flatMap(({ record }) => winnerOf(name, kind, record)));
+      kind.store.takeIn(ofKind.flatMap(({ record }) => outcomeOf(name, kind, record)));
       for (const { record } of ofKind) ledger.release(refOf(name, record.id));
     }
   }
@@ -70,18 +80,22 @@ export function createInbox(
   merge([...ledger.held.values()].flatMap(admit));
 
   return {
-    async receive(records) {
+    async receive({ records, now }) {
+      serverNowsMs = now ? [Date.parse(now)] : [];
       const arrivals: Arrival[] = [];
       for (const [index, wire] of records.entries()) {
         if (wire.kind !== TRACK_PART) arrivals.push(...admit(wire));
         else if (await parts.takeIn(wire)) ledger.release(refOf(wire.kind, wire.id));
         else hold(wire);
-        if (wire.kind === TRACK_PART || (index + 1) % RECORDS_PER_TURN === 0) await nextTurn();
+        if (wire.kind === TRACK_PART || (index + 1) % RECORDS_PER_TURN === 0)
+          await pulse.nextTurn();
       }
-      for (const { kind, id, updatedAt, deleted } of records) {
-        ledger.onServer.set(refOf(kind, id), { atMs: Date.parse(updatedAt), deleted });
-      }
+      // Before the ledger is brought up to date, since merging needs the version known until now.
       merge(arrivals);
+      for (const { kind, id, updatedAt, deleted } of records) {
+        ledger.note(refOf(kind, id), { atMs: stampMs(updatedAt), deleted });
+        unsent.review(kind, id);
+      }
     },
     async finish() {
       const whole: Arrival[] = [];

@@ -14,8 +14,10 @@ import {
   type Track,
   type Vessel,
 } from '../../../contract/records';
-import type { SyncRecord } from '../../../contract/sync';
+import { stampMs, withoutDeletedData, type SyncRecord } from '../../../contract/sync';
 import { isoTime } from '../../lib/measures';
+import { withEditsNoted } from '../../lib/records/edits';
+import { readRecord } from '../../lib/records/unknownFields';
 import type { Collection } from '../../store/collection';
 import type { Stores } from '../../store/openStores';
 import { versionOf } from '../../store/syncLedger';
@@ -28,8 +30,9 @@ const MAX_PARTS = 20_000;
 export type Kind<T extends Stamp = Stamp> = {
   store: Pick<Collection<T>, 'versions' | 'takeIn' | 'outdate' | 'onEdit' | 'onPull'>;
   schema: z.ZodType<T>;
+  /** Asked only of records that are not deleted. */
   staysHere?(record: T): boolean;
-  /** Settles the first meeting after a key was entered, in place of the stamps. */
+  /** After a key was entered, settles between two versions that were each made on its own. */
   onJoin?(own: T, shared: T): T;
 };
 
@@ -46,8 +49,9 @@ function joinVessels(own: Vessel, shared: Vessel): Vessel {
     ([field, value]) => value !== null && shared[field as keyof Vessel] === null,
   );
   if (filled.length === 0) return shared;
-  const updatedAt = isoTime(Date.parse(shared.updatedAt) + 1);
-  return { ...shared, ...Object.fromEntries(filled), updatedAt };
+  const filledMs = stampMs(shared.updatedAt) + 1;
+  const joined = { ...shared, ...Object.fromEntries(filled), updatedAt: isoTime(filledMs) };
+  return withEditsNoted(shared, joined, filledMs);
 }
 
 /** By their names on the wire, in the order they are sent: a trip's log goes before the trip. */
@@ -93,21 +97,17 @@ export function broughtAlong(kinds: Kinds): string[] {
   return [...kinds]
     .filter(([, kind]) => kind.onJoin)
     .flatMap(([name, { store }]) =>
-      [...store.versions.values()].map((own) => versionOf(name, own)),
+      [...store.versions().values()].map((own) => versionOf(name, own)),
     );
 }
 
 export function toWire(kind: string, { id, updatedAt, deleted, ...data }: Stamp): SyncRecord {
-  return { kind, id, updatedAt, deleted, data };
+  return withoutDeletedData({ kind, id, updatedAt, deleted, data });
 }
 
-/** No edit could be stamped later than the calendar's last moment. */
-export const canBeOutdated = ({ updatedAt }: SyncRecord): boolean => !updatedAt.startsWith('9999');
-
-/** Undefined if the record is bad. A delete needs no data where the record is known. */
-export function fromWire({ schema, store }: Kind, record: SyncRecord): Stamp | undefined {
-  const { id, updatedAt, deleted } = record;
-  const data = record.data ?? (deleted ? store.versions.get(id) : undefined);
-  if (typeof data !== 'object' || !canBeOutdated(record)) return undefined;
-  return schema.safeParse({ ...data, id, updatedAt, deleted }).data;
+/** Undefined if the record is bad. */
+export function fromWire({ schema }: Kind, record: SyncRecord): Stamp | undefined {
+  const { id, updatedAt, deleted, data } = withoutDeletedData(record);
+  if (typeof data !== 'object' || stampMs(updatedAt) !== Date.parse(updatedAt)) return undefined;
+  return readRecord(schema, { ...data, id, updatedAt, deleted });
 }

@@ -6,6 +6,7 @@ import { refOf, versionOf, type SyncLedger } from '../../store/syncLedger';
 import { toWire, type Kinds } from './kinds';
 import { TRACK_PART, type Parts } from './parts';
 import type { Outgoing } from './types';
+import type { Unsent } from './unsent';
 
 /** A request ends with the record that passes this: far below the limit, for a weak link's sake. */
 const BATCH_BYTES = 400_000;
@@ -33,33 +34,21 @@ export function createOutbox(
   ledger: SyncLedger,
   kinds: Kinds,
   parts: Parts,
+  unsent: Unsent,
 ): Outbox {
   const refused = new Map<string, { problem: BackendProblem; untilMs: number }>();
 
-  /** Where the ledger stood when nothing waited, so that an idle poll walks no library. */
-  let emptyAt: object | null = null;
-
-  for (const { store } of kinds.values()) {
-    for (const listen of [store.onEdit, store.onPull]) listen(() => (emptyAt = null));
-  }
-
-  function* newerHere(): Generator<Outgoing> {
+  function* waiting(): Generator<Outgoing> {
     for (const [name, kind] of kinds) {
-      for (const record of kind.store.versions.values()) {
-        const change = refOf(name, record.id);
-        const knownMs = ledger.onServer.get(change)?.atMs ?? -Infinity;
-        if (Date.parse(record.updatedAt) <= knownMs || kind.staysHere?.(record)) continue;
+      for (const id of unsent.idsOf(name)) {
+        const record = kind.store.versions().get(id);
+        if (!record || (!record.deleted && kind.staysHere?.(record))) continue;
         const version = versionOf(name, record);
-        yield { change, version, lot: version, load: async () => toWire(name, record) };
+        const load = async (): Promise<SyncRecord> => toWire(name, record);
+        yield { change: refOf(name, id), version, lot: version, load };
       }
     }
-  }
-
-  function waiting(): Outgoing[] {
-    if (emptyAt === ledger.place()) return [];
-    const all = [...newerHere(), ...parts.waiting()];
-    if (all.length === 0) emptyAt = ledger.place();
-    return all;
+    yield* parts.waiting();
   }
 
   const send: Outbox['send'] = async (key, batch, signal) => {

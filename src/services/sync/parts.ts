@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { trackPointSchema, type Track } from '../../../contract/records';
+import { trackPointSchema, type Stamp, type Track } from '../../../contract/records';
 import type { SyncRecord } from '../../../contract/sync';
 import { isoTime } from '../../lib/measures';
 import type { Stores } from '../../store/openStores';
+import type { FileTrouble } from '../../store/storedFile';
 import { refOf, versionOf, type SyncLedger } from '../../store/syncLedger';
 import { hasPart, mendPart, partAtPath, readStoredPart } from '../../store/trackPoints';
 import { TRACK } from './kinds';
@@ -23,6 +24,8 @@ const partRef = (trackId: string, index: number): string =>
 export type Parts = {
   /** What makes the server hold all the parts of a living trip, and none of a deleted one. */
   waiting(): Outgoing[];
+  /** To be called when a record, or the server's version of it, has changed. */
+  review(kind: string, id: string): void;
   /** Resolves to false if the record is bad. */
   takeIn(record: SyncRecord): Promise<boolean>;
   /** Also notes it in the ledger if a part is missing that has been pulled before. */
@@ -30,20 +33,39 @@ export type Parts = {
 };
 
 export function createParts({ disk, tracks }: Stores, ledger: SyncLedger): Parts {
+  /** The trips that may have parts waiting. */
+  const unsettled = new Set<string>();
+  /** One more than the highest part of each trip that was pulled. A deleted trip has no count. */
+  const pulledCounts = new Map<string, number>();
+
+  function review(kind: string, id: string): void {
+    if (kind === TRACK && waitingParts(id).length > 0) unsettled.add(id);
+    const [, trackId, index] = (kind === TRACK_PART && PART_ID.exec(id)) || [];
+    if (!trackId) return;
+    pulledCounts.set(trackId, Math.max(pulledCounts.get(trackId) ?? 0, Number(index) + 1));
+    const track = tracks.versions().get(trackId);
+    if (track && waitingPart(track, Number(index)).length > 0) unsettled.add(trackId);
+  }
+
   function noteLoss(trackId: string, index: number): void {
     const ref = partRef(trackId, index);
     const canBeHealed = ledger.onServer.get(ref)?.deleted === false && !ledger.held.has(ref);
     if (canBeHealed) ledger.move({ incomplete: true });
   }
 
-  disk.state.subscribe(({ troubles }, before) => {
-    for (const { trouble, path } of troubles.filter((each) => !before.troubles.includes(each))) {
+  function noteDamage(troubles: readonly { trouble: FileTrouble; path: string }[]): void {
+    for (const { trouble, path } of troubles) {
       const part = partAtPath(path);
       if (part && trouble === 'damaged') noteLoss(part.trackId, part.index);
     }
-  });
+  }
 
-  function waitingPart(track: Track, index: number): Outgoing[] {
+  noteDamage(disk.state.getState().troubles);
+  disk.state.subscribe(({ troubles }, before) =>
+    noteDamage(troubles.filter((each) => !before.troubles.includes(each))),
+  );
+
+  function waitingPart(track: Stamp, index: number): Outgoing[] {
     const { deleted } = track;
     const known = ledger.onServer.get(partRef(track.id, index));
     if ((known?.deleted ?? true) === deleted) return [];
@@ -62,18 +84,26 @@ export function createParts({ disk, tracks }: Stores, ledger: SyncLedger): Parts
     return [{ change: refOf(TRACK, track.id), version, lot, load }];
   }
 
+  function waitingParts(id: string): Outgoing[] {
+    const track = tracks.versions().get(id);
+    // Only once the server agrees, or two devices would free and send the same parts in turn.
+    if (!track || ledger.onServer.get(refOf(TRACK, id))?.deleted !== track.deleted) return [];
+    const length = (track.deleted ? pulledCounts.get(id) : tracks.get(id)?.summary?.partCount) ?? 0;
+    return Array.from({ length }, (_, index) => waitingPart(track, index)).flat();
+  }
+
   return {
-    waiting: () =>
-      [...tracks.versions.values()]
-        // Only once the server agrees, or two devices would free and send the same parts in turn.
-        .filter(({ id, deleted }) => ledger.onServer.get(refOf(TRACK, id))?.deleted === deleted)
-        // Freeing goes first, as the rest may need the room.
-        .sort((a, b) => Number(b.deleted) - Number(a.deleted))
-        .flatMap((track) =>
-          Array.from({ length: track.summary?.partCount ?? 0 }, (_, index) =>
-            waitingPart(track, index),
-          ).flat(),
-        ),
+    review,
+    waiting() {
+      const [freeing, sending]: Outgoing[][] = [[], []];
+      for (const id of unsettled) {
+        const waiting = waitingParts(id);
+        if (waiting.length === 0) unsettled.delete(id);
+        (tracks.get(id) ? sending : freeing).push(...waiting);
+      }
+      // Freeing goes first, as the rest may need the room.
+      return [...freeing, ...sending];
+    },
     async takeIn({ id, deleted, data }) {
       const [, trackId, index] = PART_ID.exec(id) ?? [];
       if (!trackId || tracks.get(trackId)?.status === 'recording') return false;

@@ -4,7 +4,7 @@ import type { BackendProblem } from '../../lib/backend';
 import { MINUTE_MS, SECOND_MS } from '../../lib/measures';
 import type { SyncLedger } from '../../store/syncLedger';
 import type { Base } from '../base';
-import { createExchange } from './exchange';
+import { openExchange } from './exchange';
 import type { Kinds } from './kinds';
 import { REFUSALS } from './outbox';
 import type { SyncState, SyncStatus } from './types';
@@ -12,6 +12,8 @@ import type { SyncState, SyncStatus } from './types';
 const POLL_MS = 10 * SECOND_MS;
 const FIRST_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = MINUTE_MS;
+/** A poll takes a moment. One that takes longer must not leave "Up to date" on the screen. */
+const SLOW_POLL_MS = 10 * SECOND_MS;
 /** A poll that brings nothing is not worth a write each time. */
 const SAVE_SYNCED_AT_MS = 5 * MINUTE_MS;
 
@@ -31,15 +33,16 @@ export type Schedule = {
   runNow(everything: boolean): Promise<void>;
 };
 
-export function createSchedule(
+export async function openSchedule(
   base: Base,
   ledger: SyncLedger,
   kinds: Kinds,
   state: StoreApi<SyncState>,
-): Schedule {
+): Promise<Schedule> {
   const { clock } = base.device;
-  const exchange = createExchange(base, ledger, kinds);
+  const exchange = await openExchange(base, ledger, kinds);
   let running: AbortController | null = null;
+  let startedMs = 0;
   let dueMs = 0;
   let backoffMs = 0;
   let edited = false;
@@ -68,6 +71,7 @@ export function createSchedule(
     if (!key) return;
     running?.abort();
     running = new AbortController();
+    startedMs = clock.monotonic();
     const { signal } = running;
     await exchange.atRest();
     if (signal.aborted) return;
@@ -99,7 +103,10 @@ export function createSchedule(
 
   for (const { store } of kinds.values()) store.onEdit(noteEdit);
   base.pulse.onBeat(() => {
-    if (running || state.getState().status.phase === 'paused') return;
+    const { phase } = state.getState().status;
+    const isSlow = running && clock.monotonic() - startedMs >= SLOW_POLL_MS;
+    if (isSlow && phase === 'inSync') show({ phase: 'waiting', reason: 'unreachable' });
+    if (running || phase === 'paused') return;
     if (clock.monotonic() >= dueMs || (edited && backoffMs === 0)) void run();
   });
 
@@ -113,6 +120,7 @@ export function createSchedule(
 
   return {
     start(key) {
+      exchange.rescan();
       state.setState({ key, status: { phase: 'syncing' }, syncedAt: ledger.place().syncedAt });
       void runNow(false);
     },

@@ -39,7 +39,7 @@ export type Sync = {
   state: Readable<SyncState>;
   createKey(): Promise<SyncProblem | null>;
   /** Takes the key as typed. It resolves once the key is accepted, and the merge follows. */
-  join(typed: string): Promise<SyncProblem | null>;
+  join(typed: string, signal?: AbortSignal): Promise<SyncProblem | 'cancelled' | null>;
   /** Exchanges now, and resolves when that has ended. The state tells how. */
   retry(): Promise<void>;
   /** For a key that the server no longer knows. */

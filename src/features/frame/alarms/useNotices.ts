@@ -8,6 +8,7 @@ import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
 import { ALARM_SOUNDS, type AlarmCause, type AlarmKind } from '../../../lib/alarms/alarm';
 import { alarmText } from '../../../presenters/alarmText';
+import { storedSubjects } from '../../../presenters/storageText';
 import type { ColorName } from '../../../theme';
 import type { IconName } from '../../../ui';
 import { useSounding } from './useSounding';
@@ -100,16 +101,19 @@ function useBackgroundNotices(): Notice[] {
 }
 
 function useStorageNotices(): Notice[] {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { disk } = useServices();
   const { writeFailed, troubles } = useStore(disk.state);
   const found = [...new Set(troubles.map(({ trouble }) => trouble))];
+  const pathsWith = (problem: string): string[] =>
+    troubles.filter(({ trouble }) => trouble === problem).map(({ path }) => path);
   return (writeFailed ? (['writeFailed', ...found] as const) : found).map((problem) => ({
     id: problem,
     icon: 'content-save-alert-outline',
     color: 'warning',
     title: t(`shell.storage.${problem}.title`),
-    detail: t(`shell.storage.${problem}.text`),
+    detail: joined(storedSubjects(pathsWith(problem), wording), t(`shell.storage.${problem}.text`)),
     ...(problem === 'writeFailed'
       ? { actionIcon: 'refresh', onPress: () => void disk.flush() }
       : { actionIcon: 'close', onPress: () => disk.dismiss(problem) }),

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { syncKeySchema } from '../../../../contract/sync';
@@ -30,10 +30,15 @@ export function JoinSheet({ onClose }: Props): ReactNode {
   const toast = useToast();
   const form = useSchemaForm(schema, { key: '' });
   const [trouble, setTrouble] = useState<SyncProblem | null>(null);
+  const attempt = useRef<AbortController | null>(null);
+  // A key that was discarded must not be joined when a slow server answers after all.
+  useEffect(() => () => attempt.current?.abort(), []);
 
   async function join({ key }: z.infer<typeof schema>): Promise<boolean> {
     setTrouble(null);
-    const problem = await sync.join(key);
+    attempt.current = new AbortController();
+    const problem = await sync.join(key, attempt.current.signal);
+    if (problem === 'cancelled') return false;
     const message = problem && KEY_ERRORS[problem];
     if (message) form.setError('key', { type: 'custom', message });
     else setTrouble(problem);

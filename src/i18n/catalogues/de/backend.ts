@@ -6,6 +6,10 @@ export const backend: Translation<'backend'> = {
   noServer: 'Diese Version der App hat keine Serveradresse.',
   badAnswer:
     'Die Antwort des Servers ist nicht lesbar. Im Hafen-WLAN ist vielleicht erst eine Anmeldung nötig.',
+  forbidden: 'Der Server verweigert den Zugriff. Wenden Sie sich an den Betreiber.',
+  tooLargeForProxy:
+    'Der Server nimmt keine Datei dieser Größe an. Versuchen Sie eine kleinere, oder bitten Sie den Betreiber, die Grenze anzuheben.',
+  down: 'Der Server ist zurzeit außer Betrieb. Versuchen Sie es später erneut.',
   refused: 'Der Server hat die Anfrage nicht verstanden. Prüfen Sie, ob es ein App-Update gibt.',
   busy: 'Der Server ist ausgelastet. Versuchen Sie es in einer Minute erneut.',
   serverError: 'Auf dem Server ist ein Fehler aufgetreten. Versuchen Sie es später erneut.',

@@ -39,7 +39,9 @@ export const shell: Translation<'shell'> = {
     title: 'Alarmton ist blockiert',
     text: 'Zum Einschalten hier tippen.',
   },
+  loading: { title: 'Ihre Daten werden geladen…', text: 'Karte und Alarme arbeiten bereits.' },
   storage: {
+    navigation: 'Navigation und Alarme',
     writeFailed: {
       title: 'Änderungen werden nicht gespeichert',
       text: 'Speicherplatz freigeben. Alarme funktionieren weiter.',

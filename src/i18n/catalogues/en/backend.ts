@@ -3,6 +3,10 @@ export const backend = {
   noServer: 'This version of the app has no server address.',
   badAnswer:
     'The server’s answer could not be read. On harbour WiFi, you may have to sign in first.',
+  forbidden: 'The server denied access. Ask whoever runs it.',
+  tooLargeForProxy:
+    'The server does not take a file of this size. Try a smaller one, or ask whoever runs it to raise the limit.',
+  down: 'The server is down at the moment. Try again later.',
   refused: 'The server did not understand the request. Check for an app update.',
   busy: 'The server is busy. Try again in a minute.',
   serverError: 'Something went wrong on the server. Try again later.',

@@ -37,7 +37,12 @@ export const shell = {
     title: 'Alarm sound is blocked',
     text: 'Tap here to turn it on.',
   },
+  loading: {
+    title: 'Opening your records…',
+    text: 'The chart and the alarms are already working.',
+  },
   storage: {
+    navigation: 'Navigation and alarms',
     writeFailed: {
       title: 'Changes are not being saved',
       text: 'Free some storage. Alarms still work.',

@@ -5,6 +5,10 @@ export const backend: Translation<'backend'> = {
   noServer: 'Esta versión de la aplicación no tiene dirección de servidor.',
   badAnswer:
     'No se pudo leer la respuesta del servidor. En el wifi del puerto quizá debas iniciar sesión antes.',
+  forbidden: 'El servidor ha denegado el acceso. Consulta a quien lo administra.',
+  tooLargeForProxy:
+    'El servidor no admite un archivo de este tamaño. Prueba con uno más pequeño o pide a quien lo administra que suba el límite.',
+  down: 'El servidor está fuera de servicio. Inténtalo más tarde.',
   refused:
     'El servidor no ha entendido la petición. Comprueba si hay una actualización de la aplicación.',
   busy: 'El servidor está ocupado. Inténtalo de nuevo en un minuto.',

@@ -39,7 +39,9 @@ export const shell: Translation<'shell'> = {
     title: 'Sonido de alarma bloqueado',
     text: 'Toca aquí para activarlo.',
   },
+  loading: { title: 'Cargando tus datos…', text: 'La carta y las alarmas ya funcionan.' },
   storage: {
+    navigation: 'Navegación y alarmas',
     writeFailed: {
       title: 'Los cambios no se están guardando',
       text: 'Libera espacio. Las alarmas siguen funcionando.',

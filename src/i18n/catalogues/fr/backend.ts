@@ -5,6 +5,10 @@ export const backend: Translation<'backend'> = {
   noServer: 'Cette version de l’application n’a pas d’adresse de serveur.',
   badAnswer:
     'La réponse du serveur est illisible. Sur le Wi-Fi du port, il faut peut-être d’abord s’identifier.',
+  forbidden: 'Le serveur refuse l’accès. Contactez son administrateur.',
+  tooLargeForProxy:
+    'Le serveur n’accepte pas un fichier de cette taille. Essayez-en un plus petit, ou demandez à son administrateur de relever la limite.',
+  down: 'Le serveur est hors service pour le moment. Réessayez plus tard.',
   refused: 'Le serveur n’a pas compris la demande. Vérifiez que l’application est à jour.',
   busy: 'Le serveur est occupé. Réessayez dans une minute.',
   serverError: 'Une erreur s’est produite sur le serveur. Réessayez plus tard.',

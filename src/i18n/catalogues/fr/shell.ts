@@ -40,7 +40,12 @@ export const shell: Translation<'shell'> = {
     title: 'Son des alarmes bloqué',
     text: 'Touchez ici pour l’activer.',
   },
+  loading: {
+    title: 'Chargement de vos données…',
+    text: 'La carte et les alarmes fonctionnent déjà.',
+  },
   storage: {
+    navigation: 'Navigation et alarmes',
     writeFailed: {
       title: 'Les modifications ne sont pas enregistrées',
       text: 'Libérez de l’espace. Les alarmes fonctionnent encore.',

@@ -5,6 +5,10 @@ export const backend: Translation<'backend'> = {
   noServer: 'Esta versão da aplicação não tem endereço de servidor.',
   badAnswer:
     'Não foi possível ler a resposta do servidor. No Wi-Fi do porto, pode ter de iniciar sessão primeiro.',
+  forbidden: 'O servidor recusou o acesso. Contacte quem o gere.',
+  tooLargeForProxy:
+    'O servidor não aceita um ficheiro deste tamanho. Tente um mais pequeno ou peça a quem o gere para aumentar o limite.',
+  down: 'O servidor está fora de serviço. Tente mais tarde.',
   refused: 'O servidor não compreendeu o pedido. Veja se há uma atualização da aplicação.',
   busy: 'O servidor está ocupado. Tente de novo dentro de um minuto.',
   serverError: 'Ocorreu um erro no servidor. Tente mais tarde.',

@@ -39,7 +39,12 @@ export const shell: Translation<'shell'> = {
     title: 'Som dos alarmes bloqueado',
     text: 'Toque aqui para o ativar.',
   },
+  loading: {
+    title: 'A carregar os seus dados…',
+    text: 'A carta e os alarmes já estão a funcionar.',
+  },
   storage: {
+    navigation: 'Navegação e alarmes',
     writeFailed: {
       title: 'As alterações não estão a ser guardadas',
       text: 'Liberte espaço. Os alarmes ainda funcionam.',

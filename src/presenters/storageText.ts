@@ -1,0 +1,25 @@
+import type { PlainKey } from '../i18n/keys';
+import type { Wording } from '../i18n/wording';
+
+/** By the start of a file's path. The others hold the state of steering, alarms or sync. */
+const SUBJECTS: [start: RegExp, subject: PlainKey][] = [
+  [/^(routes|folders)/, 'routes.title'],
+  [/^marks/, 'marks.title'],
+  [/^tracks/, 'trips.title'],
+  [/^log/, 'logbook.title'],
+  [/^(crew|watches)/, 'crew.title'],
+  [/^(vessel|fuel|tank)/, 'vessel.title'],
+  [/^(chart|server-charts)/, 'settings.charts.title'],
+  [/^(tides|wind|weather)/, 'tides.title'],
+  [/^(settings|library-view|harbour-mode)/, 'settings.title'],
+  [/^sync/, 'settings.sync.title'],
+  [/^anchor/, 'anchor.title'],
+];
+
+/** "Routes, Trips": what those files hold, as the skipper knows it. */
+export function storedSubjects(paths: readonly string[], { t }: Wording): string {
+  const subjects = paths.map(
+    (path) => SUBJECTS.find(([start]) => start.test(path))?.[1] ?? 'shell.storage.navigation',
+  );
+  return [...new Set(subjects)].map((subject) => t(subject)).join(', ');
+}
