@@ -78,6 +78,7 @@ export function openCollection<T extends Stamp>(
   const unpurged = new Map<string, number>();
 
   const isLiving = (record: T | Stamp | undefined): record is T => record?.deleted === false;
+  const isLatest = (record: Stamp): boolean => file.all().get(record.id) === record;
   const living = (): T[] => [...file.all().values()].filter(isLiving);
 
   const loaded = file.loaded.then((deletedIds) => {
@@ -108,18 +109,32 @@ export function openCollection<T extends Stamp>(
     return withEditsNoted(stored, record, Math.floor(clock.now()));
   }
 
+  /** Going through all records takes too long for each tap, once they are years' worth. */
+  function itemsAfter(before: readonly (Stamp | undefined)[], changed: readonly Stamp[]): T[] {
+    const { items } = state.getState();
+    if (before.every((record) => record === undefined) && changed.every(isLatest)) {
+      return items.concat(changed.filter(isLiving));
+    }
+    const place = changed.length === 1 && isLiving(before[0]) ? items.lastIndexOf(before[0]) : -1;
+    if (place < 0) return living();
+    const copy = items.slice();
+    copy.splice(place, 1, ...changed.filter(isLiving));
+    return copy;
+  }
+
   function keep(changed: readonly (T | Stamp)[], signal: Signal<T>): void {
     if (changed.length === 0) return;
     // Listeners get a record that was deleted elsewhere with its last contents.
     const told = changed.map((record) =>
       hasContents<T>(record) ? record : { ...file.get(record.id), ...record },
     );
+    const before = changed.map(({ id }) => file.all().get(id));
     changed.forEach((record, index) => {
       file.put(record);
       if (!record.deleted) unpurged.delete(record.id);
       else if (hasContents<T>(told[index])) unpurged.set(record.id, clock.monotonic());
     });
-    state.setState({ items: living() });
+    state.setState({ items: itemsAfter(before, changed) });
     for (const record of told) if (hasContents<T>(record)) signal.emit(record);
   }
 
@@ -154,9 +169,9 @@ export function openCollection<T extends Stamp>(
       return isLiving(record) ? record : undefined;
     },
     findLast: (field, value) =>
-      [file.lastWith(field, value), ...state.getState().items]
-        .filter(isLiving)
-        .findLast((record) => valueOf(record, field) === value),
+      [file.lastWith(field, value), ...state.getState().items].findLast(
+        (record): record is T => isLiving(record) && valueOf(record, field) === value,
+      ),
     save: (draft) => write([draft], false)[0],
     saveAll: (drafts) => write(drafts, false),
     batch() {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Raise it only together with a way to read every earlier format. */
 const FORMAT = 2;
 /** About 15 ms of a phone's time. */
-export const STEP_LENGTH = 120_000;
+export const STEP_LENGTH = 60_000;
 
 const headerSchema = z.object({ format: z.number().int(), count: z.number().optional() });
 

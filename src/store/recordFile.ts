@@ -7,7 +7,7 @@ import { readRecord } from '../lib/records/unknownFields';
 import type { Disk } from './disk';
 import { lastLineWith, STEP_LENGTH } from './lines';
 
-const RECORDS_PER_TURN = 20_000;
+const RECORDS_PER_TURN = 10_000;
 /** Spares a short file a rewrite at every other edit. */
 const SPARE_LINES = 20;
 
@@ -46,7 +46,7 @@ export function openRecordFile<T extends Stamp>(
   const opened = new Promise<void>((resolve) => (open = resolve));
 
   async function load(): Promise<string[]> {
-    const lines = await file.read((text) => {
+    const lines = await file.readInSteps((text) => {
       unread = text;
       if (text.length > STEP_LENGTH) open();
     });

@@ -15,8 +15,10 @@ export type StoredFile<T> = {
   exists(): Promise<boolean>;
   /** Whether it has ever been found damaged. */
   hasBackup(): Promise<boolean>;
-  /** Gives what can be read, setting a damaged file aside. `onText` gets the text unparsed first. */
-  read(onText?: (text: string) => void): Promise<T[]>;
+  /** Gives what can be read, setting a damaged file aside. */
+  read(): Promise<T[]>;
+  /** The same with turns for the alarms, so start-up must not wait for it. `onText` is called first. */
+  readInSteps(onText?: (text: string) => void): Promise<T[]>;
   replace(values: readonly T[]): void;
   append(value: T): void;
   /**
@@ -144,7 +146,10 @@ export function createStoredFile<T>(
     return succeeded;
   }
 
-  async function read(onText?: (text: string) => void): Promise<T[]> {
+  async function read(
+    nextTurn: () => Promise<void>,
+    onText?: (text: string) => void,
+  ): Promise<T[]> {
     let text: string | null;
     try {
       await finishInterruptedWrite();
@@ -156,7 +161,7 @@ export function createStoredFile<T>(
     }
     if (text === null) return [];
     onText?.(text);
-    const { values, condition } = await readLines(text, schema, clock.nextTurn);
+    const { values, condition } = await readLines(text, schema, nextTurn);
     protectedFromWrites = condition === 'newer';
     // A line that a failed append tore is no damage: the retry completes it.
     if (condition === 'whole' || attempt) return values;
@@ -188,7 +193,8 @@ export function createStoredFile<T>(
     erase: () => inTurn(() => succeeds(erase())),
     exists: () => inTurn(() => exists(path, draftPath)),
     hasBackup: () => inTurn(async () => salvaged !== null || exists(backupPath(1))),
-    read: (onText) => inTurn(() => read(onText)),
+    read: () => inTurn(() => read(async () => {})),
+    readInSteps: (onText) => inTurn(() => read(clock.nextTurn, onText)),
     replace(values) {
       replacement = values;
       additions = [];

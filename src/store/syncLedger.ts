@@ -97,7 +97,7 @@ export async function openSyncLedger(
 ): Promise<SyncLedger> {
   const file = disk.file('sync.jsonl', lineSchema);
   const heldFile = disk.file('sync-held.jsonl', syncPageSchema.shape.records.element);
-  const [stored, kept] = await Promise.all([file.read(), heldFile.read()]);
+  const [stored, kept] = await Promise.all([file.readInSteps(), heldFile.read()]);
   const lines = soundPart(stored);
   const onServer = new Map<string, Version>();
   const held = new Map(kept.map((record) => [refOf(record.kind, record.id), record]));

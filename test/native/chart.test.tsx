@@ -40,6 +40,9 @@ jest.mock('expo-asset', () => ({
   useAssets: () => [[{ localUri: 'file:///fonts/inter.ttf' }]],
 }));
 
+// The outline notice's timer would otherwise fire between two steps.
+jest.useFakeTimers();
+
 const { calls } = jest.requireMock('react-native/Libraries/TurboModule/TurboModuleRegistry');
 const lastCall = (method) => calls.findLast(([name]) => name === method);
 
@@ -73,6 +76,8 @@ async function open(props) {
   render(inFront(true));
   layOut();
   fireEvent(nativeMap(), 'didFinishLoadingStyle');
+  // The harbours arrive late.
+  await act(async () => {});
   return (focused) => screen.rerender(inFront(focused));
 }
 
@@ -132,5 +137,7 @@ test('Android gives up its map behind another screen, and the view is kept', asy
   setFocused(true);
   layOut();
   fireEvent(nativeMap(), 'didFinishLoadingStyle');
+  // The harbours arrive late.
+  await act(async () => {});
   expect(lastCall('setStop').at(-1)).toMatchObject({ center, zoom });
 });

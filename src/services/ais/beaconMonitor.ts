@@ -7,6 +7,9 @@ import { isoTime, MINUTE_MS } from '../../lib/measures';
 import type { Base } from '../base';
 import type { Logbook } from '../logbook/logbook';
 
+/** A beacon's entry is minutes old, and going through years of log would hold up its alarm. */
+const RECENT_ENTRIES = 5000;
+
 export type BeaconMonitor = {
   /** A report from the beacon has just arrived. */
   hear(beacon: Target): void;
@@ -47,7 +50,8 @@ export function createBeaconMonitor(
   const lastEntry = (mmsi: string): LogEntry | undefined =>
     logEntries.state
       .getState()
-      .items.findLast(({ event }) => event.type === 'distress' && event.beacon?.mmsi === mmsi);
+      .items.slice(-RECENT_ENTRIES)
+      .findLast(({ event }) => event.type === 'distress' && event.beacon?.mmsi === mmsi);
 
   /** After a restart it sounds again, but the logbook has it already. */
   function isLogged({ mmsi, test, lastSeen }: HeardBeacon): boolean {

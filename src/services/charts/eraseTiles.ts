@@ -2,9 +2,9 @@ import { shareTiles, tilesOf, type Extent } from '../../lib/charts/extent';
 import { PACK_MIN_ZOOM, tileKey } from '../../lib/charts/tile';
 import type { Base } from '../base';
 
-const TILES_PER_TURN = 2000;
+const TILES_PER_TURN = 1000;
 /** Comparing two packs' routes costs about as much as listing this many tiles. */
-const COMPARISON_TILES = 250;
+const COMPARISON_TILES = 200;
 
 /** Erases the tiles of `gone` that none of `kept` needs. Tiles that no list names are left alone. */
 export async function eraseTiles(
