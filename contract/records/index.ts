@@ -1,5 +1,6 @@
 export * from './crew';
 export * from './fields';
+export * from './fuel';
 export * from './log';
 export * from './marks';
 export * from './routes';

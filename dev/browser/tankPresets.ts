@@ -1,4 +1,3 @@
-import { burn, fullTank } from '../../src/lib/fuel/tank';
 import { isoTime } from '../../src/lib/measures';
 import type { Device } from '../../src/lib/ports';
 import type { Services } from '../../src/services/startServices';
@@ -38,9 +37,14 @@ export async function requestFuelUsed(services: Services): Promise<void> {
 export async function storeRequestedFuelUse(device: Device): Promise<void> {
   if (!sessionStorage.getItem(PENDING_KEY)) return;
   sessionStorage.removeItem(PENDING_KEY);
-  const { fuelCount, disk } = await openStores(device);
-  const tank = burn(fullTank(TANK_L, 1, isoTime(device.clock.now())), USED_L, false);
-  const { ledger } = fuelCount.state.getState();
-  fuelCount.update({ ledger: ledger && { ...ledger, tank }, countedTo: null });
+  const { fuelCount, fuelEntries, fuelUse, disk } = await openStores(device);
+  const { skewMs, loggedTo } = fuelCount.state.getState();
+  const at = Math.max(Math.round(device.clock.now()) + skewMs, loggedTo + 1);
+  const time = isoTime(device.clock.now());
+  // A full tank with the factor 1, and then the use.
+  fuelEntries.save({ at, time, event: { kind: 'refuel', litres: USED_L, toFull: true } });
+  fuelEntries.save({ at: at + 1, time, event: { kind: 'curveChanged' } });
+  fuelUse.save({ runs: [[at + 1, 1, USED_L, 0, false]] });
+  fuelCount.update({ countedTo: null, loggedTo: at + 2 });
   await disk.flush();
 }

@@ -1,4 +1,6 @@
+import type { SyncPage } from '../../contract/sync';
 import type { Device } from '../lib/ports';
+import type { Signal } from '../lib/signal';
 import type { Stores } from '../store/openStores';
 import type { Alarms } from './alarms/alarms';
 import type { Announcements } from './announcements';
@@ -11,4 +13,6 @@ export type Base = {
   pulse: Pulse;
   alarms: Alarms;
   announcements: Announcements;
+  /** Each answer to a pull, once its records have been taken in. */
+  pulledPages: Signal<SyncPage>;
 };

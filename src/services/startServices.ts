@@ -95,7 +95,14 @@ export async function startServices(device: Device): Promise<Services> {
   const stores = await openStores({ ...device, clock: { ...clock, nextTurn: pulse.nextTurn } });
   const { disk, settings, routes, marks } = stores;
   const alarms = createAlarms(sound, pulse);
-  const base: Base = { device, stores, pulse, alarms, announcements: createSignal() };
+  const base: Base = {
+    device,
+    stores,
+    pulse,
+    alarms,
+    announcements: createSignal(),
+    pulledPages: createSignal(),
+  };
 
   const guardOf = createGuards(alarms);
   const baseFor = (job: Job): Base => ({ ...base, pulse: guardedPulse(pulse, guardOf(job)) });
@@ -111,7 +118,7 @@ export async function startServices(device: Device): Promise<Services> {
   const logbook = createLogbook(...inputsFor('log'), recorder, wind);
   const helm = createHelm(...inputsFor('steering'), recorder);
   const ownVessel = createOwnVessel(base);
-  const fuel = createFuel(...inputsFor('fuel'), recorder, logbook, helm, ownVessel);
+  const fuel = createFuel(...inputsFor('fuel'), recorder, logbook, ownVessel);
   const anchor = createAnchor(...inputsFor('anchor'));
   const harbourMode = createHarbourMode(...inputsFor('ais'));
   const lookout = createLookout(...inputsFor('ais'), logbook);
@@ -121,7 +128,7 @@ export async function startServices(device: Device): Promise<Services> {
   // After the notifications, since an unacknowledged MOB sounds again at once.
   const mob = createMob(...inputsFor('mob'), logbook);
   startFuelWarning(baseFor('fuel'), fuel);
-  const duties = followDuties(base, { helm, recorder, anchor, mob });
+  const duties = followDuties(base, { helm, recorder, anchor, mob, fuel });
   const backgroundMode = startBackgroundMode(...inputsFor('lockedScreen'), duties, wording);
   startPositionAlarm(...inputsFor('position'), duties);
   startStoppedWarning(...inputsFor('lockedScreen'), duties, wording);

@@ -5,6 +5,8 @@ import { chartListSchema, type ChartList } from '../../contract/charts';
 import {
   crewMemberSchema,
   folderSchema,
+  fuelEntrySchema,
+  fuelUseSchema,
   latLonSchema,
   logEntrySchema,
   markSchema,
@@ -15,6 +17,8 @@ import {
   watchSlotSchema,
   type CrewMember,
   type Folder,
+  type FuelEntry,
+  type FuelUse,
   type LogEntry,
   type Mark,
   type Route,
@@ -103,6 +107,8 @@ export type Stores = {
   crew: Collection<CrewMember>;
   watchSlots: Collection<WatchSlot>;
   vessels: Collection<Vessel>;
+  fuelEntries: Collection<FuelEntry>;
+  fuelUse: Collection<FuelUse>;
   tankReports: Collection<TankReport>;
   tracks: Collection<Track>;
   logEntries: Collection<LogEntry>;
@@ -118,6 +124,8 @@ export async function openStores(device: Device): Promise<Stores> {
     crew: openCollection(device, disk, 'crew.jsonl', crewMemberSchema),
     watchSlots: openCollection(device, disk, 'watches.jsonl', watchSlotSchema),
     vessels: openCollection(device, disk, 'vessel.jsonl', vesselSchema),
+    fuelEntries: openCollection(device, disk, 'fuel-entries.jsonl', fuelEntrySchema),
+    fuelUse: openCollection(device, disk, 'fuel-use.jsonl', fuelUseSchema),
     tankReports: openCollection(device, disk, 'tank-reports.jsonl', tankReportSchema),
     tracks: openCollection(device, disk, 'tracks.jsonl', trackSchema),
     logEntries: openCollection(device, disk, 'log.jsonl', logEntrySchema),

@@ -1,4 +1,6 @@
-import { launch } from '../fakes/app';
+import { DAY_MS, HOUR_MS } from '../../src/lib/measures';
+import { launch, settle } from '../fakes/app';
+import { fakeDevice, START } from '../fakes/device';
 
 // 3,600 L/h would be a litre a second; this is a tenth of it at 6 kn.
 const THIRSTY = { speedKn: 6, lph: 360 };
@@ -74,12 +76,71 @@ describe('refuelling', () => {
   test.each([
     ['too little use', (app) => burn(app, 9)],
     ['a level set by hand', (app) => (burn(app, 30), app.fuel.setLevel(60))],
-    ['an estimated gap', (app) => (burn(app, 30), app.wait(120), app.fix({ lon: 0.01 }))],
+    ['a long estimated gap', (app) => (burn(app, 30), app.wait(120), app.fix({ lon: 0.01 }))],
   ])('%s leaves the factor alone', async (_, history) => {
     const app = await motoring();
     history(app);
     app.fuel.refuel({ litres: 45, toFull: true });
     expect(tankOf(app)).toMatchObject({ levelL: 100, calibrationFactor: 1, flaw: null });
+  });
+
+  test('a gap of 40 s in a trip does not stop the calibration', async () => {
+    const app = await motoring();
+    burn(app, 46);
+    app.wait(40);
+    app.fix({ lon: 500 / 600 / 60.04 });
+    expect(tankOf(app).estimatedL).toBeCloseTo(4, 1);
+    app.fuel.refuel({ litres: 60, toFull: true });
+    expect(tankOf(app).calibrationFactor).toBeCloseTo(1.2);
+  });
+
+  test('level and factor follow a refuel that is corrected, deleted and brought back', async () => {
+    const app = await motoring();
+    const figures = () =>
+      [tankOf(app).levelL, tankOf(app).calibrationFactor].map((n) => n.toFixed(1));
+    burn(app, 50);
+    const id = app.fuel.refuel({ litres: 6, toFull: true });
+    burn(app, 10);
+    expect(figures()).toEqual(['95.0', '0.5']);
+    expect(app.fuel.tankBefore(id).levelL).toBeCloseTo(50);
+    app.fuel.correct(app.fuel.entries.getState().items.at(-1), { litres: 60, toFull: true });
+    expect(figures()).toEqual(['88.0', '1.2']);
+    app.fuel.remove(id);
+    expect(figures()).toEqual(['40.0', '1.0']);
+    app.fuel.restore(id);
+    expect(figures()).toEqual(['88.0', '1.2']);
+  });
+
+  test('switching the calculation off keeps the figures, the level and the factor', async () => {
+    const first = await motoring();
+    const { vessel } = first.fuel.state.getState();
+    burn(first, 20);
+    first.fuel.refuel({ litres: 30, toFull: true });
+    burn(first, 10);
+    first.ownVessel.save({ ...vessel, fuel: null });
+    first.ownVessel.save({ ...vessel, fuel: null, name: 'Skua' });
+    const app = await first.restart();
+    expect(app.fuel.state.getState()).toMatchObject({
+      tank: null,
+      vessel: { keptFuel: vessel.fuel },
+    });
+    app.ownVessel.save(vessel);
+    expect(tankOf(app)).toMatchObject({
+      levelL: expect.closeTo(85),
+      calibrationFactor: expect.closeTo(1.5),
+      flaw: 'paused',
+    });
+  });
+
+  test.each([
+    [undefined, 150, 150],
+    [undefined, 80, 80],
+    [60, 150, 60],
+  ])('a tank set up at %s L whose size is corrected to %d holds %d', async (levelL, tankL, now) => {
+    const app = await motoring({ levelL });
+    const { vessel } = app.fuel.state.getState();
+    app.ownVessel.save({ ...vessel, fuel: { ...vessel.fuel, tankL } });
+    expect(tankOf(app).levelL).toBe(now);
   });
 
   test('renaming the boat keeps level and factor; new points drop the factor', async () => {
@@ -213,3 +274,134 @@ test.each([
     expect(tankOf(app).levelL).toBeCloseTo(levelL, 0);
   },
 );
+
+describe('a motor boat with no track', () => {
+  const stateOf = (app) => app.fuel.state.getState();
+  const afloat = () => motoring({ tankL: 1000, type: 'motor', engine: false });
+
+  async function reopened(sogKn, seconds, runNm) {
+    const before = await afloat();
+    before.fix({ sogKn, cogDeg: 0 });
+    before.wait(10);
+    const app = await before.restart(seconds - 10);
+    app.fix({ lat: runNm / 60.04 });
+    return app;
+  }
+
+  test('keeps the watch running under way and through a stop, but not all night', async () => {
+    const app = await afloat();
+    const { background } = app.device.position;
+    app.sail(5);
+    expect(background.text).toBeNull();
+    app.sail(20, UNDER_WAY);
+    app.sail(60, { sogKn: 0 });
+    expect(background.text).not.toBeNull();
+    app.wait(1800);
+    expect(background.text).toBeNull();
+  });
+
+  test('is charged for a cruise that went on while the app was closed', async () => {
+    const app = await reopened(6, 3600, 6);
+    expect(stateOf(app)).toMatchObject({ tank: { levelL: expect.closeTo(640, 0) }, offers: [] });
+  });
+
+  test.each([
+    [true, 640],
+    [false, 1000],
+  ])(
+    'is offered a trip between berths, and the answer %s leaves %d L',
+    async (accepted, levelL) => {
+      const app = await (await reopened(0, 10 * 3600, 6)).restart();
+      const [offer] = stateOf(app).offers;
+      expect(tankOf(app).levelL).toBe(1000);
+      app.fuel.answer(offer, accepted);
+      app.fuel.answer(offer, accepted);
+      for (const each of [app, await app.restart()])
+        expect(stateOf(each)).toMatchObject({
+          tank: { levelL: expect.closeTo(levelL, 0) },
+          offers: [],
+        });
+    },
+  );
+
+  test.each([
+    ['faster than the boat', 1200, 10],
+    ['farther than the tank lasts', 10 * 3600, 60],
+  ])('is neither charged nor offered a journey %s', async (_, seconds, runNm) => {
+    const app = await reopened(0, seconds, runNm);
+    expect(stateOf(app)).toMatchObject({ tank: { levelL: 1000 }, offers: [] });
+  });
+
+  test('burns nothing while the phone is in a car, unless the switch is on', async () => {
+    const app = await afloat();
+    for (const sogKn of [5, 10, 15, 25, 15, 8]) app.sail(20, { sogKn, cogDeg: 0 });
+    expect(stateOf(app)).toMatchObject({ tank: { levelL: 1000 }, ashore: true, motoring: false });
+    app.fuel.setEngine(true);
+    app.sail(20);
+    expect(tankOf(app).levelL).toBeLessThan(996);
+  });
+});
+
+test.each([-3 * HOUR_MS, 3 * HOUR_MS])('setting the clock by %d ms moves no litre', async (ms) => {
+  const first = await motoring();
+  burn(first, 20);
+  first.device.clock.setNow(first.clock.now() + ms);
+  burn(first, 10);
+  first.fuel.refuel({ litres: 36, toFull: true });
+  first.device.clock.setNow(first.clock.now() - ms);
+  burn(first, 10);
+  first.wait(10);
+  expect(tankOf(await first.restart())).toMatchObject({
+    levelL: expect.closeTo(88),
+    calibrationFactor: expect.closeTo(1.2),
+  });
+});
+
+test.each(['fuel.jsonl', 'fuel-use.jsonl'])(
+  'a crash that loses the last write of %s neither loses use nor doubles it',
+  async (path) => {
+    const app = await motoring();
+    const { texts } = app.device.files;
+    burn(app, 20);
+    app.wait(10);
+    await app.disk.flush();
+    const before = texts.get(path) ?? '{"format":2}';
+    app.fuel.setEngine(false);
+    await app.disk.flush();
+    const after = await launch(
+      fakeDevice({ texts: new Map(texts).set(path, before), now: app.clock.now() }),
+    );
+    after.wait(20);
+    expect(tankOf(after).levelL).toBeCloseTo(80);
+  },
+);
+
+test('the gauge is right while a long fuel log is still being read', async () => {
+  const first = await motoring({ levelL: 40 });
+  await first.disk.flush();
+  const trips = Array.from({ length: 2000 }, (_, day) => ({
+    id: `use-${day}`,
+    updatedAt: new Date(START).toISOString(),
+    deleted: false,
+    runs: [[START + day * DAY_MS, HOUR_MS, 0.01, 1, false]],
+  }));
+  const lines = [{ format: 2 }, ...trips].map((line) => JSON.stringify(line));
+  first.device.files.texts.set('fuel-use.jsonl', lines.join('\n'));
+  const untilFolded = async () => {
+    for (let turn = 0; turn < 100; turn++) await settle();
+  };
+  const second = await first.restart(2001 * 24 * 3600);
+  await untilFolded();
+  await second.disk.flush();
+
+  const app = await launch(
+    fakeDevice({ texts: new Map(second.device.files.texts), now: second.clock.now() }),
+  );
+  const shown = new Set([tankOf(app).levelL.toFixed(1)]);
+  app.fuel.state.subscribe(({ tank }) => shown.add(tank.levelL.toFixed(1)));
+  const id = app.fuel.refuel({ litres: 5, toFull: false });
+  expect(app.fuel.tankBefore(id)).toBeNull();
+  await untilFolded();
+  expect(app.fuel.tankBefore(id).levelL).toBeCloseTo(20);
+  expect([...shown]).toEqual(['20.0', '25.0']);
+});

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { openDatabase } from '../../server/db/open';
 import { createBackend } from '../../src/device/backend';
+import { DAY_MS } from '../../src/lib/measures';
 import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 import { TILE } from '../fakes/tiles';
@@ -54,13 +55,13 @@ describe('two devices and a server that release 1.0.0 left in sync', () => {
 
   const now = Date.parse(synced.savedAt) + 60_000;
   const tileKeys = synced.tileKeys.split(' ');
-  const upgrade = (name) =>
+  const upgrade = (name, files = {}, laterMs = 0) =>
     launch({
       ...fakeDevice({
-        texts: new Map(Object.entries(synced[name])),
+        texts: new Map(Object.entries({ ...synced[name], ...files })),
         stored: new Map(name === 'tablet' ? tileKeys.map((key) => [key, TILE]) : []),
         keychain: { key: synced.key },
-        now,
+        now: now + laterMs,
       }),
       backend,
     });
@@ -99,6 +100,44 @@ describe('two devices and a server that release 1.0.0 left in sync', () => {
         setAsideCount: 0,
       });
     }
+  });
+
+  test('the next full tank calibrates from the use and the part fill that were carried over', async () => {
+    const apps = [await upgrade('tablet'), await upgrade('phone')];
+    apps[0].fuel.refuel({ litres: 55, toFull: true });
+    await exchange(...apps);
+    const full = { levelL: 200, calibrationFactor: expect.closeTo(1.3) };
+    expect(apps.map(tankOf)).toMatchObject([full, full]);
+  });
+
+  test.each([
+    ['motors', (app) => app.sail(100, { sogKn: 6, cogDeg: 90 }), 114],
+    ['adds fuel', (app) => app.fuel.refuel({ litres: 15, toFull: false }), 141],
+    ['sets the level', (app) => app.fuel.setLevel(90), 66],
+  ])('the tablet %s, and days later the phone brings use it never sent', async (_, act, levelL) => {
+    const tablet = await upgrade('tablet');
+    tablet.fuel.setEngine(true);
+    tablet.jump({ lat: 50.7, lon: -1.46932 });
+    act(tablet);
+    tablet.fuel.setEngine(false);
+    await exchange(tablet);
+
+    // The next day, release 1.0 counted 20 L on the phone.
+    const [header, line] = synced.phone['fuel.jsonl'].split('\n');
+    const count = JSON.parse(line);
+    const { tank, reckoning, burns } = count.ledger;
+    const spell = { from: now + DAY_MS, to: now + DAY_MS + 200_000 };
+    Object.assign(tank, { levelL: 126, calculatedL: 70 });
+    reckoning.spells.push(spell);
+    reckoning.countedAt = spell.to;
+    burns.push({ ...spell, calculatedL: 20, gap: null });
+    const files = { 'fuel.jsonl': `${header}\n${JSON.stringify(count)}` };
+    const phone = await upgrade('phone', files, 3 * DAY_MS);
+    expect(tankOf(phone).levelL).toBeCloseTo(126);
+
+    await exchange(phone, tablet);
+    const apps = [tablet, phone, await phone.restart()];
+    expect(apps.map((app) => Math.round(tankOf(app).levelL))).toEqual([levelL, levelL, levelL]);
   });
 
   test('a new device gets the tank, the route and the trips from the server alone', async () => {

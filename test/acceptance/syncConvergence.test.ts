@@ -5,6 +5,14 @@ import { breakingAfter, exchange, fleet, losingReplies, makeTrip } from '../fake
 
 const IDS = ['a', 'b', 'c'];
 
+// A tenth of a litre each second at 6 kn.
+const fuel = { tankL: 1000, displacement: { speedKn: 6, lph: 360 }, planing: null };
+const VESSEL = { name: 'Tern', type: 'motor', callSign: null, mmsi: null, personsOnBoard: 2, fuel };
+
+const tankOn = (app) => app.fuel.state.getState().tank;
+const lastRefuelOn = (app) =>
+  app.fuel.entries.getState().items.findLast(({ event }) => event.kind === 'refuel');
+
 const versionOn = ({ crew }, id) => crew.get(id) ?? crew.removed().find((each) => each.id === id);
 
 async function exchangeOver(app, carry) {
@@ -25,6 +33,16 @@ const ACTIONS = {
   renameTrip: (app, { trip, name }) => app.trips.rename(trip.id, name),
   removeTrip: (app, { trip }) => app.trips.remove(trip.id),
   restoreTrip: (app, { trip }) => app.trips.restore(trip.id),
+  motor(app) {
+    const { lat = 50, lon = -1 } = app.position.state.getState().fix ?? {};
+    app.sail(20, { lat, lon, sogKn: 6, cogDeg: 90 });
+  },
+  addFuel: (app) => app.fuel.refuel({ litres: 1, toFull: false }),
+  fillUp: (app) => app.fuel.refuel({ litres: 3, toFull: true }),
+  setLevel: (app) => app.fuel.setLevel(500),
+  correctRefuel: (app) =>
+    lastRefuelOn(app) && app.fuel.correct(lastRefuelOn(app), { litres: 2, toFull: false }),
+  removeRefuel: (app) => lastRefuelOn(app) && app.fuel.remove(lastRefuelOn(app).id),
   idle: (app) => app.idle(2),
   exchange: (app) => exchange(app),
   loseReply: (app) => exchangeOver(app, losingReplies),
@@ -37,7 +55,7 @@ const clockError = fc.constantFrom(-12 * HOUR_MS, 0, 12 * HOUR_MS);
 const step = fc.record({
   device: fc.nat(2),
   action: fc.oneof(
-    fc.constantFrom('edit', 'promote', 'exchange', 'kill'),
+    fc.constantFrom('edit', 'promote', 'exchange', 'kill', 'motor'),
     fc.constantFrom(...Object.keys(ACTIONS)),
   ),
   id: fc.constantFrom(...IDS),
@@ -47,15 +65,20 @@ async function play(clockErrors, steps) {
   const { apps, onServer } = await fleet(clockErrors);
   const trip = makeTrip(apps[0]);
   const line = await apps[0].trips.readLine(trip);
+  apps[0].ownVessel.save(VESSEL);
+  await exchange(...apps);
   await apps[0].disk.flush();
   const edits = [];
+  let countedL = 0;
 
   for (const [index, { device, action, id }] of steps.entries()) {
     const app = apps[device];
     const seen = versionOn(app, id);
     const stop = app.crew.onEdit((made) => edits.push({ seen, made }));
+    const beforeL = tankOn(app).calculatedL;
     if (action === 'kill') apps[device] = await app.kill();
     else await ACTIONS[action](app, { id, trip, name: `Edit ${index}` });
+    if (action === 'motor') countedL += tankOn(app).calculatedL - beforeL;
     stop();
     await app.disk.flush();
   }
@@ -76,6 +99,9 @@ async function play(clockErrors, steps) {
       }
     }
   }
+  const tank = tankOn(apps[0]);
+  expect([...apps, await apps[0].kill()].map(tankOn)).toEqual([tank, tank, tank, tank]);
+  expect(tank.calculatedL).toBeLessThanOrEqual(countedL + 0.001);
   const trips = apps[0].savedTrips();
   expect(await onServer('trackPart').then((parts) => parts.filter((p) => !p.deleted))).toHaveLength(
     trips.length,

@@ -31,6 +31,11 @@ test.each([
   expect(fromFormValues(vesselFormSchema.parse(toFormValues(vessel)))).toEqual({ vessel });
 });
 
+test('setting up fuel opens with it on, and with the figures that were kept', () => {
+  const values = toFormValues({ ...launch, fuel: null, keptFuel: launch.fuel }, true);
+  expect(fromFormValues(vesselFormSchema.parse(values))).toEqual({ vessel: launch });
+});
+
 test('a part that is switched off is neither checked nor saved', () => {
   const { data } = withFuel({ planing: { on: false, speedKn: 'fast', lph: null } });
   expect(fromFormValues(data).vessel.fuel.planing).toBeNull();

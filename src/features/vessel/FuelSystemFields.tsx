@@ -38,10 +38,11 @@ function PointFields({ control, point }: Props & { point: 'displacement' | 'plan
 
 export function FuelSystemFields({ control }: Props): ReactNode {
   const { t } = useWording();
-  const factor = useStore(useServices().fuel.state, ({ tank }) => tank?.calibrationFactor);
+  const { state } = useServices().fuel;
+  const factor = useStore(state, ({ tank }) => tank?.calibrationFactor);
   const [planes, full] = useWatch({ control, name: ['fuel.planing.on', 'fuel.level.full'] });
-  // A tank that is being counted already keeps its level.
-  const newTank = factor === undefined;
+  // A tank that has been counted keeps its level.
+  const newTank = useStore(state, ({ tank, vessel }) => !tank && !vessel?.keptFuel);
 
   return (
     <>

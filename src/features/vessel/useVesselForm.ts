@@ -11,9 +11,13 @@ export type VesselForm = {
   save: (onSaved: () => void) => void;
 };
 
-export function useVesselForm(): VesselForm {
+/** `setUpFuel` opens it with the fuel calculation switched on. */
+export function useVesselForm(setUpFuel = false): VesselForm {
   const { ownVessel, fuel } = useServices();
-  const form = useSchemaForm(vesselFormSchema, toFormValues(ownVessel.state.getState().vessel));
+  const form = useSchemaForm(
+    vesselFormSchema,
+    toFormValues(ownVessel.state.getState().vessel, setUpFuel),
+  );
   return {
     control: form.control,
     unsaved: form.formState.isDirty,

@@ -57,10 +57,13 @@ export const vesselFormSchema = vesselSchema
 
 export type VesselValues = z.infer<typeof vesselFormSchema>;
 
-export function toFormValues(vessel: Vessel | null): DefaultValues<VesselValues> {
-  const { tankL, displacement, planing } = vessel?.fuel ?? {};
+export function toFormValues(
+  vessel: Vessel | null,
+  setUpFuel = false,
+): DefaultValues<VesselValues> {
+  const { tankL, displacement, planing } = vessel?.fuel ?? vessel?.keptFuel ?? {};
   const fuel = {
-    on: vessel?.fuel !== null,
+    on: setUpFuel || vessel?.fuel !== null,
     tankL,
     displacement: { speedKn: displacement?.speedKn, lph: displacement?.lph },
     planing: { on: Boolean(planing), speedKn: planing?.speedKn, lph: planing?.lph },

@@ -9,15 +9,30 @@ import { curveLimitKn, curveLph } from './curve';
 const UNDER_POWER_KN = 2;
 /** Farther than a boat swings at anchor. */
 export const MOVED_ON_NM = 0.5;
+/** Faster than the skipper walks to the car. */
+const CRUISING_KN = 4;
+/** Full throttle, against the usual speed on the plane. */
+const FLAT_OUT = 1.5;
 /** Without a speed, positions must be this far apart in time before their jitter averages out. */
 const IMPLIED_SPEED_MS = 10_000;
 
 export type Engine = { type: Vessel['type']; switchedOn: boolean };
 
-/** Litres before calibration. */
-export type Use = { calculatedL: number; estimated: boolean };
+/** Litres before calibration. A doubtful estimate may be of a journey made without the boat. */
+export type Use = { calculatedL: number; runNm: number; basis: 'measured' | 'plain' | 'doubtful' };
 
-const NOTHING: Use = { calculatedL: 0, estimated: false };
+const NOTHING: Use = { calculatedL: 0, runNm: 0, basis: 'measured' };
+
+/** Whether a device at this speed is more likely in a car than aboard. */
+export function outrunsBoat(system: FuelSystem, speedKn: number): boolean {
+  return speedKn > (system.planing ? system.planing.speedKn * FLAT_OUT : curveLimitKn(system));
+}
+
+/** With no track recording: the boat's own receiver saw both ends, or a cruise simply went on. */
+function isPlainlyAboard(from: Fix, to: Fix, impliedKn: number): boolean {
+  if (from.source === 'gateway' && to.source === 'gateway') return true;
+  return from.sogKn !== null && from.sogKn >= CRUISING_KN && impliedKn >= from.sogKn / 2;
+}
 
 export function isRunning({ type, switchedOn }: Engine, sogKn: number | null): boolean {
   return switchedOn || (type === 'motor' && sogKn !== null && sogKn > UNDER_POWER_KN);
@@ -44,22 +59,29 @@ export function fuelBetween(
     if (to.sogKn === null && elapsedMs < IMPLIED_SPEED_MS) return null;
     const sogKn = to.sogKn ?? impliedKn;
     return isRunning(engine, sogKn)
-      ? { calculatedL: curveLph(system, sogKn) * hours, estimated: false }
+      ? { calculatedL: curveLph(system, sogKn) * hours, runNm: sogKn * hours, basis: 'measured' }
       : NOTHING;
   }
 
-  // With no track recording, the device may well have travelled without the boat.
-  if (!recording) return NOTHING;
-  // So it did if the track began in the gap, too late for the boat to have come this far.
-  const recordedMs = to.t - Date.parse(recording.startedAt);
-  const reachNm = (curveLimitKn(system) * recordedMs) / HOUR_MS;
-  if (recordedMs < to.t - from.t && runNm > reachNm) return NOTHING;
   const fastestKn = Math.max(from.sogKn ?? 0, impliedKn);
+  if (recording) {
+    // The device came without the boat if the track began in the gap, too late to get this far.
+    const recordedMs = to.t - Date.parse(recording.startedAt);
+    const reachNm = (curveLimitKn(system) * recordedMs) / HOUR_MS;
+    if (recordedMs < to.t - from.t && runNm > reachNm) return NOTHING;
+  } else if (engine.type === 'sail' || outrunsBoat(system, Math.max(fastestKn, to.sogKn ?? 0))) {
+    return NOTHING;
+  }
   // A gap that began at the berth implies a crawl, however fast the boat has gone since it left.
   const seenRunning = isRunning(engine, Math.max(fastestKn, to.sogKn ?? 0));
   // From one berth to another no speed tells of the run, but a motor boat has no other way there.
   const movedOn = engine.type === 'motor' && runNm > MOVED_ON_NM;
   if (!seenRunning && !movedOn) return NOTHING;
   const speedKn = Math.max(fastestKn, system.displacement.speedKn);
-  return { calculatedL: (curveLph(system, speedKn) * runNm) / speedKn, estimated: true };
+  const calculatedL = (curveLph(system, speedKn) * runNm) / speedKn;
+  if (recording || isPlainlyAboard(from, to, impliedKn))
+    return { calculatedL, runNm, basis: 'plain' };
+  return movedOn && calculatedL <= system.tankL
+    ? { calculatedL, runNm, basis: 'doubtful' }
+    : NOTHING;
 }

@@ -9,12 +9,16 @@ const GREATEST_FACTOR = 2;
 /** Under both of these, where the nozzle happened to click off outweighs what was used. */
 const LEAST_CALIBRATION_L = 20;
 const LEAST_CALIBRATION_SHARE = 0.1;
+/** An interval with more of its use estimated cannot calibrate. */
+const MOST_ESTIMATED_SHARE = 0.1;
+/** A smaller estimate would read as 0.0 litres. */
+export const LEAST_SHOWN_L = 0.05;
 
 export type Refuel = { litres: number; toFull: boolean };
 type CalibrationSkip = 'partFill' | 'tooLittleUsed' | NonNullable<Tank['flaw']>;
 export type Calibration = { factor: number; skipped: CalibrationSkip | null };
 
-export function fullTank(tankL: number, calibrationFactor: number, at: string): Tank {
+export function fullTank(tankL: number, calibrationFactor: number, at: string | null): Tank {
   return {
     levelL: tankL,
     calibrationFactor,
@@ -32,7 +36,7 @@ export function burn(tank: Tank, calculatedL: number, estimated: boolean): Tank 
     ...tank,
     levelL: Math.max(0, tank.levelL - usedL),
     calculatedL: tank.calculatedL + calculatedL,
-    ...(estimated && { flaw: tank.flaw ?? 'estimatedGap', estimatedL: tank.estimatedL + usedL }),
+    estimatedL: tank.estimatedL + (estimated ? usedL : 0),
   };
 }
 
@@ -40,9 +44,17 @@ function nozzleDoubtL(tankL: number): number {
   return Math.min(LEAST_CALIBRATION_L, tankL * LEAST_CALIBRATION_SHARE);
 }
 
+function flawOf(tank: Tank, tankL: number): CalibrationSkip | null {
+  const { flaw, calculatedL, calibrationFactor, estimatedL } = tank;
+  if (flaw) return flaw;
+  if (calculatedL < nozzleDoubtL(tankL)) return 'tooLittleUsed';
+  return estimatedL > calculatedL * calibrationFactor * MOST_ESTIMATED_SHARE
+    ? 'estimatedGap'
+    : null;
+}
+
 export function calibrate(tank: Tank, tankL: number, { litres, toFull }: Refuel): Calibration {
-  const tooLittle = tank.calculatedL < nozzleDoubtL(tankL);
-  const skipped = !toFull ? 'partFill' : (tank.flaw ?? (tooLittle ? 'tooLittleUsed' : null));
+  const skipped = toFull ? flawOf(tank, tankL) : 'partFill';
   if (skipped) return { factor: tank.calibrationFactor, skipped };
   return {
     factor: clamp((litres + tank.addedL) / tank.calculatedL, LEAST_FACTOR, GREATEST_FACTOR),
@@ -70,20 +82,23 @@ export function setLevel(tank: Tank, tankL: number, levelL: number): Tank {
   return { ...tank, levelL: clamp(levelL, 0, tankL), flaw: 'handSet', estimatedL: 0 };
 }
 
-/** The tank after the skipper has changed its size or the consumption points. */
-export function refit(tank: Tank, before: FuelSystem, after: FuelSystem): Tank {
-  const resized = { ...tank, levelL: Math.min(tank.levelL, after.tankL) };
-  const sameCurve = (['displacement', 'planing'] as const).every(
+/** The room in the tank stays when its size is corrected, unless the level was given in litres. */
+export function resized(tank: Tank, beforeL: number, tankL: number): Tank {
+  const grownL = tank.flaw === 'handSet' ? 0 : tankL - beforeL;
+  return { ...tank, levelL: Math.max(0, tank.levelL + grownL) };
+}
+
+export function isSameCurve(one: FuelSystem, other: FuelSystem): boolean {
+  return (['displacement', 'planing'] as const).every(
     (point) =>
-      before[point]?.speedKn === after[point]?.speedKn && before[point]?.lph === after[point]?.lph,
+      one[point]?.speedKn === other[point]?.speedKn && one[point]?.lph === other[point]?.lph,
   );
-  if (sameCurve) return resized;
-  // The factor corrected the old points, and would falsify the new ones.
-  return {
-    ...resized,
-    calibrationFactor: 1,
-    flaw: tank.flaw ?? (tank.calculatedL > 0 ? 'curveChanged' : null),
-  };
+}
+
+/** The factor corrected the old consumption points, and would falsify the new ones. */
+export function withNewCurve(tank: Tank): Tank {
+  const flaw = tank.flaw ?? (tank.calculatedL > 0 ? 'curveChanged' : null);
+  return { ...tank, calibrationFactor: 1, flaw };
 }
 
 export function isLowFuel(share: number | null): boolean {

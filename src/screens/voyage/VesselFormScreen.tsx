@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,11 +8,13 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { Button, Screen, useLeaveGuard } from '../../ui';
 
-export function VesselFormScreen(): ReactNode {
+type Props = StaticScreenProps<{ setUp?: 'fuel' } | undefined>;
+
+export function VesselFormScreen({ route }: Props): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const isNew = useStore(useServices().ownVessel.state, ({ vessel }) => vessel === null);
-  const form = useVesselForm();
+  const form = useVesselForm(route.params?.setUp === 'fuel');
   const guard = useLeaveGuard(form.unsaved);
 
   function leave(): void {

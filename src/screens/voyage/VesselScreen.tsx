@@ -6,6 +6,8 @@ import { CalibrationCard } from '../../features/vessel/fuel/CalibrationCard';
 import { ConsumptionCard } from '../../features/vessel/fuel/ConsumptionCard';
 import { EngineSwitch } from '../../features/vessel/fuel/EngineSwitch';
 import { LevelRow } from '../../features/vessel/fuel/LevelRow';
+import { OfferCards } from '../../features/vessel/fuel/OfferCards';
+import { RefuelList } from '../../features/vessel/fuel/RefuelList';
 import { RefuelSheet } from '../../features/vessel/fuel/RefuelSheet';
 import { TankCard } from '../../features/vessel/fuel/TankCard';
 import { VesselCard } from '../../features/vessel/VesselCard';
@@ -26,6 +28,8 @@ export function VesselScreen(_: Props): ReactNode {
   const [refuelling, setRefuelling] = useState(false);
 
   const edit = (): void => navigation.navigate('Voyage', { screen: 'VesselForm' });
+  const setUpFuel = (): void =>
+    navigation.navigate('Voyage', { screen: 'VesselForm', params: { setUp: 'fuel' } });
   const frame = {
     title: t('vessel.title'),
     onBack: navigation.goBack,
@@ -53,7 +57,7 @@ export function VesselScreen(_: Props): ReactNode {
           icon="gas-station-outline"
           title={t('vessel.noFuel.title')}
           text={t('vessel.noFuel.text')}
-          action={{ label: t('vessel.noFuel.setUp'), onPress: edit }}
+          action={{ label: t('vessel.noFuel.setUp'), onPress: setUpFuel }}
         />
       </Screen>
     );
@@ -74,6 +78,7 @@ export function VesselScreen(_: Props): ReactNode {
     >
       <Columns minWidth={widths.sidePane}>
         <>
+          <OfferCards factor={tank.calibrationFactor} />
           <TankCard tank={tank} tankL={tankL} />
           <Card list>
             <EngineSwitch />
@@ -82,11 +87,12 @@ export function VesselScreen(_: Props): ReactNode {
           <VesselCard vessel={vessel} onEdit={edit} />
         </>
         <>
+          <RefuelList tankL={tankL} />
           <ConsumptionCard system={vessel.fuel} factor={tank.calibrationFactor} />
           <CalibrationCard tank={tank} />
         </>
       </Columns>
-      {refuelling && <RefuelSheet tank={tank} tankL={tankL} onClose={() => setRefuelling(false)} />}
+      {refuelling && <RefuelSheet tankL={tankL} onClose={() => setRefuelling(false)} />}
     </Screen>
   );
 }

@@ -85,6 +85,7 @@ export async function openExchange(
   async function store(page: SyncPage): Promise<void> {
     const { cursor, more } = page;
     await inbox.receive(page);
+    base.pulledPages.emit(page);
     if (cursor !== ledger.place().cursor) ledger.move({ cursor });
     if (!more) await finishPull();
     await ledger.save();

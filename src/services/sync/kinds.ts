@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import {
   crewMemberSchema,
   folderSchema,
+  fuelEntrySchema,
+  fuelUseSchema,
   logEntrySchema,
   markSchema,
   routeSchema,
@@ -63,15 +65,17 @@ export function syncedKinds(stores: Stores): Kinds {
     schema: vesselSchema,
     onJoin(own, shared) {
       const joined = joinVessels(own, shared);
-      const { reportId } = stores.fuelCount.state.getState();
-      // A first run's full tank would be the newest level too, so it goes with its vessel.
+      const { setUpId } = stores.fuelCount.state.getState();
+      // A first run's level is a guess too, so it goes with its vessel.
       const gaveWay =
         joined.fuel !== own.fuel && Date.parse(own.updatedAt) > Date.parse(shared.updatedAt);
-      if (gaveWay && reportId) stores.tankReports.remove(reportId);
+      if (gaveWay && setUpId) stores.fuelEntries.remove(setUpId);
       return joined;
     },
   });
   add('tank', { store: stores.tankReports, schema: tankReportSchema });
+  add('fuelEntry', { store: stores.fuelEntries, schema: fuelEntrySchema });
+  add('fuelUse', { store: stores.fuelUse, schema: fuelUseSchema });
   add('folder', { store: stores.folders, schema: folderSchema });
   add('route', { store: stores.routes, schema: routeSchema });
   add('mark', { store: stores.marks, schema: markSchema });

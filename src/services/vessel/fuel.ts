@@ -1,183 +1,226 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { FuelSystem, Tank, Track, Vessel } from '../../../contract/records';
+import type {
+  FuelEntry,
+  FuelSystem,
+  PackedRun,
+  Tank,
+  Track,
+  Vessel,
+} from '../../../contract/records';
 import { reviveFix, type Fix } from '../../lib/fix';
+import { statesLevel } from '../../lib/fuel/entries';
 import { fuelFigures, type FuelFigures } from '../../lib/fuel/figures';
-import { charged, fitted, isOnlySetUp, openLedger } from '../../lib/fuel/ledger';
-import { fuelBetween, isRunning } from '../../lib/fuel/stretch';
-import { fullTank, refuel, setLevel, type Refuel } from '../../lib/fuel/tank';
-import { isoTime, MINUTE_MS } from '../../lib/measures';
+import { fuelBetween, isRunning, outrunsBoat } from '../../lib/fuel/stretch';
+import { isSameCurve, LEAST_SHOWN_L, type Refuel } from '../../lib/fuel/tank';
+import { distanceNm } from '../../lib/geo/sphere';
+import { MINUTE_MS } from '../../lib/measures';
+import type { Collection } from '../../store/collection';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
 import type { Logbook } from '../logbook/logbook';
 import type { Recorder } from '../logbook/recorder';
 import type { Position } from '../receivers/position';
-import type { Helm } from '../steering/helm';
-import { createTankReports } from './tankReports';
+import { createGauge } from './gauge';
+import { reportReleasedCount } from './releasedCount';
 import type { OwnVessel } from './vessel';
 
 const SAVE_COUNT_MS = 10_000;
-/** A smaller estimate would be announced as 0.0 litres. */
-const LEAST_ANNOUNCED_L = 0.05;
+/** With no use to save, the fix is saved once it is this far off or this old. */
+const SAVE_FIX_NM = 0.1;
+const SAVE_FIX_MS = 4 * MINUTE_MS;
 /** The longest that a receiver takes to find its position. */
 const FIRST_FIX_MS = 5 * MINUTE_MS;
+/** A car is slower than the boat for no longer than this. */
+const IN_TRAFFIC_MS = 5 * MINUTE_MS;
+/** A stop at a lock or a bridge does not end a trip. */
+const STOPOVER_MS = 30 * MINUTE_MS;
 
 export type FuelState = FuelFigures & {
   vessel: Vessel | null;
-  /** Null until the vessel has a fuel system. */
+  /** Null while the vessel has no fuel system. */
   tank: Tank | null;
   engineSwitch: boolean;
   /** By the switch, or because a motor boat was making way when its speed was last known. */
   engineRunning: boolean;
+  /** The device goes too fast to be aboard the motor boat, and nothing says that it is. */
+  ashore: boolean;
+  /** A motor boat is on a trip, whose fuel must be counted with the screen locked too. */
+  motoring: boolean;
+  /** Estimates for journeys that the boat may or may not have made. */
+  offers: readonly PackedRun[];
 };
 
 export type Fuel = {
   state: Readable<FuelState>;
+  entries: Collection<FuelEntry>['state'];
   /** A newly described tank is full, unless this follows. */
   setFirstLevel(levelL: number): void;
   setEngine(on: boolean): void;
-  /** `calibrate` in lib/fuel/tank tells beforehand what this does to the factor. */
-  refuel(taken: Refuel): void;
+  /** Gives the entry's id. `calibrate` tells beforehand what it does to the factor. */
+  refuel(taken: Refuel): string;
   setLevel(levelL: number): void;
+  /** Null while the fuel log is being read. */
+  tankBefore(entryId: string): Tank | null;
+  correct(entry: FuelEntry, taken: Refuel): void;
+  remove(entryId: string): void;
+  restore(entryId: string): void;
+  answer(offer: PackedRun, accepted: boolean): void;
 };
+
+const systemOf = (vessel: Vessel | null): FuelSystem | undefined =>
+  vessel?.fuel ?? vessel?.keptFuel;
 
 export function createFuel(
   base: Base,
   position: Position,
   recorder: Recorder,
   logbook: Logbook,
-  helm: Helm,
   ownVessel: OwnVessel,
 ): Fuel {
   const { stores, pulse, announcements } = base;
+  const { fuelCount, fuelEntries } = stores;
   const { clock } = base.device;
-  const reports = createTankReports(base);
-  const saved = stores.fuelCount.state.getState();
-  let { ledger, engineSwitch } = saved;
+  const vessel = (): Vessel | null => ownVessel.state.getState().vessel;
+  reportReleasedCount(base, vessel());
+
+  const saved = fuelCount.state.getState();
+  const gauge = createGauge(base, () => systemOf(vessel())?.tankL, saveAndShow);
+  let { engineSwitch } = saved;
   let countedTo = saved.countedTo && reviveFix(saved.countedTo, clock);
   // An engine stopped during a gap in the fixes still ran for part of it.
   let switchedOnSinceCount = engineSwitch;
   // A motor boat's engine does not stop with the fixes, nor with a quick restart.
   let lastSogKn =
     countedTo && clock.monotonic() - countedTo.at < FIRST_FIX_MS ? countedTo.sogKn : null;
+  let [aboardAt, tooFastAt, underPowerAt] = [-Infinity, -Infinity, -Infinity];
 
-  const vessel = (): Vessel | null => ownVessel.state.getState().vessel;
+  const isAshore = (): boolean =>
+    !engineSwitch && tooFastAt > Math.max(aboardAt, clock.monotonic() - IN_TRAFFIC_MS);
 
   function snapshot(): FuelState {
     const boat = vessel();
-    const gauged = boat?.fuel && ledger ? ledger.tank : null;
+    const tank = boat?.fuel ? gauge.tank() : null;
     const sogKn = position.liveFix()?.sogKn ?? null;
     const engine = { type: boat?.type ?? 'sail', switchedOn: engineSwitch };
-    const engineRunning = isRunning(engine, sogKn ?? lastSogKn);
+    const ashore = isAshore();
+    const engineRunning = !ashore && isRunning(engine, sogKn ?? lastSogKn);
     return {
       vessel: boat,
-      tank: gauged,
+      tank,
       engineSwitch,
       engineRunning,
-      ...fuelFigures(boat, gauged, engineRunning, sogKn),
+      ashore,
+      motoring: tank !== null && clock.monotonic() - underPowerAt < STOPOVER_MS,
+      offers: gauge.offers(),
+      ...fuelFigures(boat, tank, engineRunning, sogKn),
     };
   }
 
   const state = createStore(snapshot);
   const show = (): void => state.setState(snapshot());
-  const save = (): void => stores.fuelCount.update({ ledger, engineSwitch, countedTo });
+  const save = (): void => fuelCount.update({ ...gauge.toSave(), engineSwitch, countedTo });
 
-  /** Makes this the device that publishes the level. */
-  function claim(): void {
-    const boat = vessel();
-    if (boat?.fuel && ledger) reports.claim(ledger, boat);
+  function saveAndShow(): void {
     save();
     show();
   }
 
-  function keepUp(settled: boolean): void {
-    const boat = vessel();
-    if (boat?.fuel && ledger) reports.keepUp(ledger, boat, settled);
+  function enter(event: FuelEntry['event']): string {
+    // A level that the skipper states already holds whatever was burnt in a gap.
+    if (statesLevel(event) || event.kind === 'setUp') countedTo = position.liveFix();
+    const { id } = gauge.enter(event);
+    saveAndShow();
+    return id;
   }
 
-  /** Brings the count in line with the vessel and the other devices' reports. */
-  function reconcile(): void {
-    const boat = vessel();
-    if (boat?.fuel) {
-      const taken = reports.takeIn(ledger && fitted(ledger, boat.fuel), boat);
-      ledger = taken && fitted(taken, boat.fuel);
-    }
-    show();
-  }
-
-  function reconcileAndSave(): void {
-    reconcile();
-    save();
-  }
-
-  /** A level that the skipper states already holds whatever was burnt in a gap. */
-  function countFrom(tank: Tank, system: FuelSystem): void {
-    countedTo = position.liveFix();
-    ledger = openLedger(ledger, tank, system, clock.now(), countedTo);
+  function amend(change: () => void): void {
+    change();
+    gauge.refresh();
   }
 
   /** A skipper who opens the app at the berth may end the track before the first fix has come. */
   function trackUpTo({ t }: Fix): Track | null {
-    const justEnded = ({ endedAt }: Track): boolean =>
-      endedAt !== null && Math.abs(t - Date.parse(endedAt)) < FIRST_FIX_MS;
+    const last = stores.tracks.state.getState().items.at(-1);
+    const justEnded = last?.endedAt && Math.abs(t - Date.parse(last.endedAt)) < FIRST_FIX_MS;
+    return recorder.state.getState().track ?? (justEnded ? last : null);
+  }
+
+  /** Only a motor boat's speed starts its engine, so only there can a car be taken for it. */
+  function judgeWhereabouts({ at, sogKn, source }: Fix, boat: Vessel): void {
+    if (boat.type !== 'motor' || !boat.fuel) return;
+    if (engineSwitch || source === 'gateway' || recorder.state.getState().track) {
+      aboardAt = at;
+    } else if (sogKn !== null && outrunsBoat(boat.fuel, sogKn)) {
+      const wasAshore = isAshore();
+      [tooFastAt, underPowerAt] = [at, -Infinity];
+      if (!wasAshore) gauge.takeBack(Math.max(aboardAt, at - IN_TRAFFIC_MS));
+    }
+    if (!isAshore() && isRunning({ type: 'motor', switchedOn: false }, sogKn)) underPowerAt = at;
+  }
+
+  function count(fix: Fix, { fuel: system, type }: Vessel): void {
+    const [from, before] = [countedTo, gauge.tank()];
+    const engine = { type, switchedOn: switchedOnSinceCount };
+    const counts = system && from && before && !isAshore();
+    const use = counts ? fuelBetween(from, fix, system, engine, trackUpTo(fix)) : undefined;
+    if (use === null) return;
+    countedTo = fix;
+    switchedOnSinceCount = engineSwitch;
+    if (!use || !counts) return;
+    gauge.charge(use, [from.at, fix.at]);
+    const litres = (gauge.tank()?.estimatedL ?? 0) - before.estimatedL;
+    if (litres >= LEAST_SHOWN_L) announcements.emit({ kind: 'fuelEstimated', litres });
+  }
+
+  function isFixUnsaved(): boolean {
+    const last = fuelCount.state.getState().countedTo;
+    if (!countedTo || !last) return countedTo !== last;
     return (
-      recorder.state.getState().track ??
-      stores.tracks.state.getState().items.find(justEnded) ??
-      null
+      Math.abs(countedTo.t - last.t) >= SAVE_FIX_MS || distanceNm(last, countedTo) >= SAVE_FIX_NM
     );
   }
 
-  function count(fix: Fix): void {
-    const boat = vessel();
-    if (boat?.fuel && ledger && countedTo) {
-      const engine = { type: boat.type, switchedOn: switchedOnSinceCount };
-      const use = fuelBetween(countedTo, fix, boat.fuel, engine, trackUpTo(fix));
-      if (!use) return;
-      const before = ledger.tank;
-      ledger = charged(ledger, use, countedTo, fix);
-      const litres = ledger.tank.estimatedL - before.estimatedL;
-      if (litres >= LEAST_ANNOUNCED_L) announcements.emit({ kind: 'fuelEstimated', litres });
-    }
-    countedTo = fix;
-    switchedOnSinceCount = engineSwitch;
+  function noteFigures(before: Vessel | null, system: FuelSystem): void {
+    const earlier = systemOf(before);
+    if (!gauge.tank()) return void enter({ kind: 'setUp', levelL: null });
+    // Release 1.0 kept no figures while it was off, so the tank has just been described anew.
+    if (!earlier) enter({ kind: 'level', levelL: system.tankL });
+    else if (!before?.fuel) enter({ kind: 'resumed' });
+    if (!earlier || !isSameCurve(earlier, system)) enter({ kind: 'curveChanged' });
   }
 
-  reconcile();
-  stores.vessels.onEdit(({ fuel: system }) => {
-    const wasDescribed = state.getState().tank !== null;
-    if (!system || wasDescribed) return reconcileAndSave();
-    countFrom(fullTank(system.tankL, 1, isoTime(clock.now())), system);
-    claim();
+  gauge.refresh();
+  ownVessel.onSave(({ before, after }) => {
+    gauge.publish('now');
+    if (after.fuel) noteFigures(before, after.fuel);
+    saveAndShow();
   });
-  stores.vessels.onPull(reconcileAndSave);
-  stores.tankReports.onPull(reconcileAndSave);
-  // Joining withdraws the report of a vessel that gives way to the shared one.
-  stores.tankReports.onEdit(({ deleted }) => {
-    if (deleted && ledger && isOnlySetUp(ledger)) ledger = null;
-  });
-  helm.onActivate(claim);
+  stores.vessels.onPull(show);
   position.onFix((fix) => {
-    const wasRunning = state.getState().engineRunning;
+    const boat = vessel();
     lastSogKn = fix.sogKn ?? lastSogKn;
-    count(fix);
+    if (boat) judgeWhereabouts(fix, boat);
+    if (boat) count(fix, boat);
     show();
-    // A motor boat starts its engine by getting under way. A phone in a car must not speak for it.
-    const aboard = fix.source === 'gateway' || recorder.state.getState().track !== null;
-    if (aboard && !wasRunning && state.getState().engineRunning && !reports.isPublishing()) claim();
   });
   position.onStale(show);
   pulse.every(SAVE_COUNT_MS, () => {
-    if (ledger && countedTo?.t !== stores.fuelCount.state.getState().countedTo?.t) save();
-    keepUp(false);
+    if (!state.getState().tank) return;
+    gauge.publish('ifDue');
+    if (gauge.hasUnsaved() || isFixUnsaved()) save();
+    if (state.getState().motoring || state.getState().ashore) show();
   });
 
   return {
     state,
+    entries: fuelEntries.state,
     setFirstLevel(levelL) {
-      if (!ledger || levelL >= ledger.system.tankL) return;
-      const tank = setLevel(ledger.tank, ledger.system.tankL, levelL);
-      ledger = { ...ledger, tank: { ...tank, lastRefuelAt: null } };
-      claim();
+      const { setUpId } = fuelCount.state.getState();
+      const entry = setUpId && fuelEntries.get(setUpId);
+      if (levelL >= (vessel()?.fuel?.tankL ?? 0)) return;
+      if (entry) amend(() => fuelEntries.save({ ...entry, event: { kind: 'setUp', levelL } }));
+      else enter({ kind: 'level', levelL });
     },
     setEngine(on) {
       // The skipper's word outranks a speed that is only remembered.
@@ -185,23 +228,17 @@ export function createFuel(
       if (on === engineSwitch) return show();
       engineSwitch = on;
       switchedOnSinceCount ||= on;
-      save();
-      show();
-      if (on) claim();
-      else keepUp(true);
+      if (!on) gauge.publish('now');
+      saveAndShow();
       logbook.add({ type: 'manoeuvre', manoeuvre: on ? 'engineOn' : 'engineOff' });
     },
-    refuel(taken) {
-      if (!ledger) return;
-      const tank = refuel(ledger.tank, ledger.system.tankL, taken, isoTime(clock.now()));
-      if (taken.toFull) countFrom(tank, ledger.system);
-      else ledger = { ...ledger, tank };
-      claim();
-    },
-    setLevel(levelL) {
-      if (!ledger) return;
-      countFrom(setLevel(ledger.tank, ledger.system.tankL, levelL), ledger.system);
-      claim();
-    },
+    refuel: (taken) => enter({ kind: 'refuel', ...taken }),
+    setLevel: (levelL) => void enter({ kind: 'level', levelL }),
+    tankBefore: gauge.tankBefore,
+    correct: (entry, taken) =>
+      amend(() => fuelEntries.save({ ...entry, event: { kind: 'refuel', ...taken } })),
+    remove: (entryId) => amend(() => fuelEntries.remove(entryId)),
+    restore: (entryId) => amend(() => fuelEntries.restore(entryId)),
+    answer: gauge.answer,
   };
 }

@@ -27,6 +27,12 @@ walk('vessel', [
   },
   { name: 'refuel sheet', path, steps: REFUEL, shows: 'vessel.refuel.levelAfter' },
   {
+    name: 'correcting a refuel',
+    path,
+    steps: [...REFUEL, 'vessel.refuel.save', 'vessel.refuels.full'],
+    shows: 'vessel.refuels.correct',
+  },
+  {
     name: 'discard question',
     path,
     steps: [...REFUEL, 'common.close'],

@@ -100,6 +100,27 @@ function useBackgroundNotices(): Notice[] {
   }));
 }
 
+function useFuelNotices(): Notice[] {
+  const { t } = useWording();
+  const { openVessel } = useOpenScreen();
+  const asks = useStore(
+    useServices().fuel.state,
+    ({ tank, offers }) => !!tank && offers.length > 0,
+  );
+  if (!asks) return [];
+  return [
+    {
+      id: 'fuelOffer',
+      icon: 'gas-station-outline',
+      color: 'warning',
+      title: t('vessel.offer.title'),
+      detail: t('vessel.offer.notice'),
+      actionIcon: 'chevron-right',
+      onPress: openVessel,
+    },
+  ];
+}
+
 function useStorageNotices(): Notice[] {
   const wording = useWording();
   const { t } = wording;
@@ -123,7 +144,12 @@ function useStorageNotices(): Notice[] {
 /** Most pressing first. Blocked sound leads, since it would silence the next alarm. */
 export function useNotices(): Notice[] {
   const sound = useSoundNotices();
-  const others = [...useAcknowledgedAlarms(), ...useBackgroundNotices(), ...useStorageNotices()];
+  const others = [
+    ...useAcknowledgedAlarms(),
+    ...useBackgroundNotices(),
+    ...useStorageNotices(),
+    ...useFuelNotices(),
+  ];
   const low = useWindowDimensions().height < ROOM_UNDER_BANNER_FROM_HEIGHT;
   return useSounding() && low ? sound : [...sound, ...others];
 }

@@ -8,8 +8,9 @@ import { SwitchRow } from '../../../ui';
 export function EngineSwitch(): ReactNode {
   const { t } = useWording();
   const { fuel } = useServices();
-  const reason = useStore(fuel.state, ({ engineSwitch, engineRunning }) => {
+  const reason = useStore(fuel.state, ({ engineSwitch, engineRunning, ashore }) => {
     if (engineSwitch) return 'on';
+    if (ashore) return 'ashore';
     return engineRunning ? 'makingWay' : 'off';
   });
   return (

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Tank } from '../../../../contract/records';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
-import { isLowFuel, levelPercent, LOW_FUEL_SHARE } from '../../../lib/fuel/tank';
+import { isLowFuel, LEAST_SHOWN_L, levelPercent, LOW_FUEL_SHARE } from '../../../lib/fuel/tank';
 import { space } from '../../../theme';
 import { Card, Columns, Figure, Gauge, Note, Text } from '../../../ui';
 
@@ -54,7 +54,7 @@ export function TankCard({ tank, tankL }: Props): ReactNode {
           text={t('vessel.tank.low', { share: format.percent(LOW_FUEL_SHARE * 100).text })}
         />
       )}
-      {tank.estimatedL > 0 && (
+      {tank.estimatedL >= LEAST_SHOWN_L && (
         <Note
           tone="warning"
           text={t('vessel.tank.estimated', { volume: format.volume(tank.estimatedL).text })}

@@ -70,7 +70,7 @@ export const sync: Translation<'sync'> = {
   },
   privacy: {
     title: 'Was der Server lesen kann',
-    sent: 'Bei aktivem Abgleich speichert er Routen, Markierungen, beendete Fahrten samt Einträgen, Crew, Wachplan, Schiffsdaten und den Tankinhalt mit der Schiffsposition zu diesem Zeitpunkt.',
+    sent: 'Bei aktivem Abgleich speichert er Routen, Markierungen, beendete Fahrten samt Einträgen, Crew, Wachplan, Schiffsdaten, Betankungen sowie Zeiten, Strecken und Verbrauch unter Motor.',
     readable: 'Die Daten liegen dort unverschlüsselt. Wer den Server betreibt, kann sie lesen.',
     kept: 'Die laufende Trackaufzeichnung, AIS-Ziele, gespeicherte Karten und Einstellungen bleiben auf diesem Gerät.',
   },

@@ -69,6 +69,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'An: Verbrauch wird berechnet',
     off: 'Aus: kein Verbrauch',
+    ashore:
+      'Zu schnell für dieses Schiff, daher kein Verbrauch. Schalten Sie ein, wenn Sie an Bord sind.',
     makingWay: 'Solange ein Motorboot Fahrt macht, gilt der Motor als eingeschaltet',
   },
   level: {
@@ -90,6 +92,23 @@ export const vessel: Translation<'vessel'> = {
     lastRefuel: 'Zuletzt getankt',
     how: 'Bei jedem Volltanken passt dieser Faktor die Berechnung an den tatsächlichen Verbrauch an.',
   },
+  offer: {
+    title: 'War das eine Fahrt mit dem Schiff?',
+    notice: 'Der Tankinhalt ist vielleicht zu hoch.',
+    text: 'Dieses Gerät hat ohne GPS-Position %{distance} zurückgelegt (bis %{date}). Unter Motor sind das etwa %{volume}.',
+    accept: 'Ja, abziehen',
+    decline: 'Nein',
+  },
+  refuels: {
+    title: 'Tankbuch',
+    full: 'Vollgetankt: %{volume}',
+    part: 'Nachgetankt: %{volume}',
+    level: 'Inhalt auf %{volume} gesetzt',
+    earlier: 'Frühere Einträge zeigen',
+    correct: 'Betankung korrigieren',
+    corrected: 'Betankung korrigiert',
+    deleted: 'Eintrag gelöscht',
+  },
   refuel: {
     title: 'Tanken',
     amount: 'Getankte Menge',
@@ -109,7 +128,9 @@ export const vessel: Translation<'vessel'> = {
       handSet:
         'Der Faktor bleibt bei %{factor}: Sie haben den Tankinhalt seit dem letzten Volltanken korrigiert.',
       estimatedGap:
-        'Der Faktor bleibt bei %{factor}: Ein Teil des Verbrauchs wurde ohne GPS-Position geschätzt.',
+        'Der Faktor bleibt bei %{factor}: Mehr als ein Zehntel des Verbrauchs wurde ohne GPS-Position geschätzt.',
+      paused:
+        'Der Faktor bleibt bei %{factor}: Die Kraftstoffberechnung war seit dem letzten Volltanken zeitweise aus.',
       curveChanged:
         'Der Faktor bleibt bei %{factor}: Sie haben die Verbrauchswerte seit dem letzten Volltanken geändert.',
     },

@@ -64,7 +64,7 @@ export const sync = {
   },
   privacy: {
     title: 'What the server can read',
-    sent: 'With sync on, it stores your routes, marks, saved trips with their log entries, crew, watch schedule, vessel details, and the fuel level with the boat’s position at that time.',
+    sent: 'With sync on, it stores your routes, marks, saved trips with their log entries, crew, watch schedule, vessel details, refuellings, and the times, distances and fuel used under engine.',
     readable: 'They are not encrypted there, so whoever runs the server can read them.',
     kept: 'The track being recorded, AIS targets, stored charts and settings stay on this device.',
   },

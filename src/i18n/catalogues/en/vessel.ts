@@ -64,6 +64,7 @@ export const vessel = {
     title: 'Engine',
     on: 'On: fuel use is being calculated',
     off: 'Off: no fuel is being used',
+    ashore: 'Too fast for this boat, so no fuel is counted. Switch on if you are aboard.',
     makingWay: 'A motor boat’s engine is taken to be on while it makes way',
   },
   level: {
@@ -85,6 +86,23 @@ export const vessel = {
     lastRefuel: 'Last refuelled',
     how: 'Each time you fill up, this factor adjusts the calculation to what the engine really used.',
   },
+  offer: {
+    title: 'Did the boat make this trip?',
+    notice: 'The fuel level may be too high.',
+    text: 'By %{date} this device had moved %{distance} without a GPS fix. Under engine, that is about %{volume}.',
+    accept: 'Yes, deduct it',
+    decline: 'No',
+  },
+  refuels: {
+    title: 'Refuelling log',
+    full: 'Filled up: %{volume}',
+    part: 'Topped up: %{volume}',
+    level: 'Level set to %{volume}',
+    earlier: 'Show earlier entries',
+    correct: 'Correct refuelling',
+    corrected: 'Refuelling corrected',
+    deleted: 'Entry deleted',
+  },
   refuel: {
     title: 'Refuel',
     amount: 'Fuel taken on',
@@ -103,7 +121,9 @@ export const vessel = {
       handSet:
         'The factor stays at %{factor}: you have corrected the level since the tank was last full.',
       estimatedGap:
-        'The factor stays at %{factor}: part of the use was estimated while there was no GPS fix.',
+        'The factor stays at %{factor}: over a tenth of the use was estimated while there was no GPS fix.',
+      paused:
+        'The factor stays at %{factor}: the fuel calculation has been off since the tank was last full.',
       curveChanged:
         'The factor stays at %{factor}: you have changed the fuel figures since the tank was last full.',
     },

@@ -69,7 +69,7 @@ export const sync: Translation<'sync'> = {
   },
   privacy: {
     title: 'Qué puede leer el servidor',
-    sent: 'Al sincronizar, el servidor guarda tus rutas, marcas, salidas terminadas con sus anotaciones, tripulación, turnos de guardia, datos del barco y el nivel de combustible con la posición del barco en ese momento.',
+    sent: 'Al sincronizar, el servidor guarda tus rutas, marcas, salidas terminadas con sus anotaciones, tripulación, turnos de guardia, datos del barco, repostajes y las horas, distancias y consumos a motor.',
     readable: 'Allí no están cifrados, así que quien gestiona el servidor puede leerlos.',
     kept: 'El track que se está grabando, los blancos AIS, las cartas guardadas y los ajustes se quedan en este dispositivo.',
   },

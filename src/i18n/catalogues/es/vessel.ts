@@ -67,6 +67,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'En marcha: se calcula el consumo',
     off: 'Parado: no consume combustible',
+    ashore:
+      'Demasiado rápido para este barco: no se calcula el consumo. Actívalo si estás a bordo.',
     makingWay: 'En un barco a motor, se considera en marcha mientras haya arrancada',
   },
   level: {
@@ -88,6 +90,23 @@ export const vessel: Translation<'vessel'> = {
     lastRefuel: 'Último repostaje',
     how: 'Cada vez que llenas el depósito, este factor ajusta el cálculo al consumo real del motor.',
   },
+  offer: {
+    title: '¿Hizo el barco este trayecto?',
+    notice: 'El nivel indicado puede ser excesivo.',
+    text: 'Este dispositivo recorrió %{distance} sin posición GPS (hasta el %{date}). A motor son unos %{volume}.',
+    accept: 'Sí, descontar',
+    decline: 'No',
+  },
+  refuels: {
+    title: 'Repostajes',
+    full: 'Llenado: %{volume}',
+    part: 'Parcial: %{volume}',
+    level: 'Nivel corregido a %{volume}',
+    earlier: 'Ver los anteriores',
+    correct: 'Corregir repostaje',
+    corrected: 'Repostaje corregido',
+    deleted: 'Anotación eliminada',
+  },
   refuel: {
     title: 'Repostar',
     amount: 'Cantidad repostada',
@@ -106,7 +125,10 @@ export const vessel: Translation<'vessel'> = {
         'El factor sigue en %{factor}: se ha consumido demasiado poco desde el último llenado completo.',
       handSet:
         'El factor sigue en %{factor}: has corregido el nivel después del último llenado completo.',
-      estimatedGap: 'El factor sigue en %{factor}: parte del consumo se estimó sin posición GPS.',
+      estimatedGap:
+        'El factor sigue en %{factor}: más de una décima parte del consumo se estimó sin posición GPS.',
+      paused:
+        'El factor sigue en %{factor}: el cálculo de combustible estuvo desactivado después del último llenado completo.',
       curveChanged:
         'El factor sigue en %{factor}: has cambiado los datos de consumo después del último llenado completo.',
     },

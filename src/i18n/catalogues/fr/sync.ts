@@ -69,7 +69,7 @@ export const sync: Translation<'sync'> = {
   },
   privacy: {
     title: 'Ce que le serveur peut lire',
-    sent: 'Quand la synchronisation est activée, il conserve vos routes, vos repères, vos sorties enregistrées et leur journal, l’équipage, le tableau des quarts, les données du bateau, ainsi que le niveau de carburant et la position du bateau à ce moment-là.',
+    sent: 'Quand la synchronisation est activée, il conserve vos routes, vos repères, vos sorties enregistrées et leur journal, l’équipage, le tableau des quarts, les données du bateau, les ravitaillements, ainsi que les heures, distances et consommations au moteur.',
     readable: 'Ces données n’y sont pas chiffrées\u00a0: l’exploitant du serveur peut les lire.',
     kept: 'La trace en cours, les cibles AIS, les cartes enregistrées et les réglages restent sur cet appareil.',
   },

@@ -68,6 +68,7 @@ export const vessel: Translation<'vessel'> = {
     title: 'Moteur',
     on: 'En marche\u00a0: la consommation est calculée',
     off: 'Arrêté\u00a0: aucune consommation',
+    ashore: 'Trop rapide pour ce bateau\u00a0: rien n’est décompté. Activez si vous êtes à bord.',
     makingWay: 'Sur un bateau à moteur qui fait route, le moteur est supposé en marche',
   },
   level: {
@@ -89,6 +90,23 @@ export const vessel: Translation<'vessel'> = {
     lastRefuel: 'Dernier ravitaillement',
     how: 'À chaque plein, ce facteur ajuste le calcul à la consommation réelle du moteur.',
   },
+  offer: {
+    title: 'Le bateau a-t-il fait ce trajet\u00a0?',
+    notice: 'Le niveau est peut-être surestimé.',
+    text: 'Cet appareil a parcouru %{distance} sans position GPS (jusqu’au %{date}). Au moteur, cela fait environ %{volume}.',
+    accept: 'Oui, déduire',
+    decline: 'Non',
+  },
+  refuels: {
+    title: 'Ravitaillements',
+    full: 'Plein\u00a0: %{volume}',
+    part: 'Appoint\u00a0: %{volume}',
+    level: 'Niveau corrigé à %{volume}',
+    earlier: 'Voir les précédents',
+    correct: 'Corriger le ravitaillement',
+    corrected: 'Ravitaillement corrigé',
+    deleted: 'Entrée supprimée',
+  },
   refuel: {
     title: 'Ajouter du carburant',
     amount: 'Quantité ajoutée',
@@ -107,7 +125,9 @@ export const vessel: Translation<'vessel'> = {
       handSet:
         'Le facteur reste à %{factor}\u00a0: vous avez corrigé le niveau depuis le dernier plein.',
       estimatedGap:
-        'Le facteur reste à %{factor}\u00a0: une partie de la consommation a été estimée sans position GPS.',
+        'Le facteur reste à %{factor}\u00a0: plus d’un dixième de la consommation a été estimé sans position GPS.',
+      paused:
+        'Le facteur reste à %{factor}\u00a0: le calcul du carburant a été désactivé depuis le dernier plein.',
       curveChanged:
         'Le facteur reste à %{factor}\u00a0: vous avez modifié les valeurs de consommation depuis le dernier plein.',
     },

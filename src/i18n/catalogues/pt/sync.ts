@@ -69,7 +69,7 @@ export const sync: Translation<'sync'> = {
   },
   privacy: {
     title: 'O que o servidor pode ler',
-    sent: 'Com a sincronização ligada, o servidor guarda as suas rotas, marcas, saídas terminadas com os registos, tripulação, escala de quartos, dados da embarcação e o nível de combustível, com a posição do barco nesse momento.',
+    sent: 'Com a sincronização ligada, o servidor guarda as suas rotas, marcas, saídas terminadas com os registos, tripulação, escala de quartos, dados da embarcação, abastecimentos e as horas, distâncias e consumos a motor.',
     readable: 'Os dados não ficam cifrados, pelo que quem gere o servidor os pode ler.',
     kept: 'O trajeto em gravação, os alvos AIS, as cartas guardadas e as definições ficam neste dispositivo.',
   },

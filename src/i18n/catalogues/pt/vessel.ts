@@ -67,6 +67,8 @@ export const vessel: Translation<'vessel'> = {
     title: 'Motor',
     on: 'Ligado: a calcular o consumo',
     off: 'Desligado: não há consumo',
+    ashore:
+      'Demasiado rápido para este barco: o consumo não é calculado. Ligue se estiver a bordo.',
     makingWay: 'Num barco a motor, considera-se ligado enquanto houver seguimento',
   },
   level: {
@@ -88,6 +90,23 @@ export const vessel: Translation<'vessel'> = {
     lastRefuel: 'Último abastecimento',
     how: 'Sempre que atesta, este fator ajusta o cálculo ao que o motor realmente consumiu.',
   },
+  offer: {
+    title: 'O barco fez este percurso?',
+    notice: 'O nível indicado pode ser excessivo.',
+    text: 'Este dispositivo percorreu %{distance} sem posição GPS (até %{date}). A motor, são cerca de %{volume}.',
+    accept: 'Sim, descontar',
+    decline: 'Não',
+  },
+  refuels: {
+    title: 'Abastecimentos',
+    full: 'Atestado: %{volume}',
+    part: 'Parcial: %{volume}',
+    level: 'Nível corrigido para %{volume}',
+    earlier: 'Ver os anteriores',
+    correct: 'Corrigir abastecimento',
+    corrected: 'Abastecimento corrigido',
+    deleted: 'Registo eliminado',
+  },
   refuel: {
     title: 'Abastecer',
     amount: 'Quantidade abastecida',
@@ -106,7 +125,9 @@ export const vessel: Translation<'vessel'> = {
         'O fator mantém-se em %{factor}: consumiu-se muito pouco desde que o depósito foi atestado.',
       handSet: 'O fator mantém-se em %{factor}: corrigiu o nível desde a última vez que atestou.',
       estimatedGap:
-        'O fator mantém-se em %{factor}: parte do consumo foi estimada sem posição GPS.',
+        'O fator mantém-se em %{factor}: mais de um décimo do consumo foi estimado sem posição GPS.',
+      paused:
+        'O fator mantém-se em %{factor}: o cálculo de combustível esteve desligado desde que o depósito foi atestado.',
       curveChanged:
         'O fator mantém-se em %{factor}: alterou os consumos desde a última vez que atestou.',
     },

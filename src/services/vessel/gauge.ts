@@ -1,0 +1,146 @@
+import type { FuelEntry, FuelEvent, PackedRun, Tank } from '../../../contract/records';
+import type { FuelCount } from '../../lib/fuel/count';
+import { afterEntry, NO_TANK, statesLevel } from '../../lib/fuel/entries';
+import { packed, unpacked, type Run } from '../../lib/fuel/runs';
+import { MOVED_ON_NM, type Use } from '../../lib/fuel/stretch';
+import { burn, resized } from '../../lib/fuel/tank';
+import { isoTime } from '../../lib/measures';
+import type { Base } from '../base';
+import { CLOCK_DOUBT_MS, createFuelClock } from './fuelClock';
+import { createLogReader } from './logReader';
+import { createOwnUse } from './ownUse';
+
+const MAX_OFFERS = 3;
+/** Less is not worth a write. A boat that swings at anchor with the engine on burns as little. */
+const LEAST_SAVED_L = 0.002;
+
+/** Two moments on the monotonic clock. */
+type Stretch = [fromMs: number, toMs: number];
+
+/**
+ * Writes this device's facts into the fuel log, and holds what the log comes to. A new fact moves
+ * the tank at once, so the gauge is right while a long log is still being read.
+ */
+export type Gauge = {
+  tank(): Tank | null;
+  offers(): readonly PackedRun[];
+  tankBefore(entryId: string): Tank | null;
+  charge(use: Use, stretch: Stretch): void;
+  /** Takes back the unpublished use since this moment on the monotonic clock. */
+  takeBack(sinceMs: number): void;
+  answer(offer: PackedRun, accepted: boolean): void;
+  enter(event: FuelEvent): FuelEntry;
+  refresh(): void;
+  /** Sends the use to the other devices: now, or only if it is time. */
+  publish(when: 'now' | 'ifDue'): void;
+  hasUnsaved(): boolean;
+  toSave(): Partial<FuelCount>;
+};
+
+/** `onChange` follows every change but that by a measured use. */
+export function createGauge(
+  base: Base,
+  tankL: () => number | undefined,
+  onChange: () => void,
+): Gauge {
+  const { fuelCount, fuelEntries } = base.stores;
+  const clock = createFuelClock(base);
+  const ownUse = createOwnUse(base);
+  let { tank, tankL: sizedL, offers, loggedTo, setUpId } = fuelCount.state.getState();
+  let enteredAt = 0;
+
+  const reader = createLogReader(base, ownUse, tankL, (log) => {
+    [tank, sizedL] = [log.tank(), tankL() ?? sizedL];
+    // Another device may have counted the trip, or given a level since.
+    const open = offers.filter((offer) => log.shareDue(unpacked(offer)) > 0);
+    if (open.length < offers.length) offers = open;
+    onChange();
+  });
+  const lastEntryAt = (): number => Math.max(enteredAt, reader.lastEntryAt());
+  const lastFactAt = (): number => Math.max(loggedTo, reader.lastFactAt());
+
+  /** No clock can put new use before an entry that is known, or on top of this device's own. */
+  function placed({ calculatedL, runNm, basis }: Use, [fromMs, toMs]: Stretch): Run {
+    const ms = Math.max(1, Math.floor(toMs - fromMs));
+    const estimated = basis !== 'measured';
+    const earliest = estimated ? lastFactAt() + 1 : Math.max(loggedTo, lastEntryAt()) + ms;
+    const to = Math.max(clock.timeOf(toMs), earliest, reader.lastFactAt());
+    return { from: Math.max(to - ms, loggedTo), to, calculatedL, runNm, estimated };
+  }
+
+  function fitted(): Tank | null {
+    const sizeL = tankL() ?? sizedL;
+    if (tank && sizeL !== sizedL) tank = resized(tank, sizedL, sizeL);
+    if (tank && tank.levelL > sizeL) tank = { ...tank, levelL: sizeL };
+    sizedL = sizeL;
+    return tank;
+  }
+
+  function add(run: Run): void {
+    ownUse.add(run, lastEntryAt());
+    loggedTo = Math.max(loggedTo, run.to);
+    tank &&= burn(tank, run.calculatedL, run.estimated);
+  }
+
+  function publish(): void {
+    if (ownUse.unpublished().length > 0) setUpId = undefined;
+    ownUse.publish();
+    reader.refresh();
+  }
+
+  return {
+    tank: fitted,
+    offers: () => offers,
+    tankBefore: reader.tankBefore,
+    charge(use, stretch) {
+      if (use.calculatedL === 0) return;
+      const run = placed(use, stretch);
+      if (use.basis === 'doubtful') offers = [...offers, packed(run)].slice(-MAX_OFFERS);
+      else add(run);
+      // The app may have been opened only for a look.
+      if (run.runNm > MOVED_ON_NM) publish();
+      else if (run.estimated) reader.refresh();
+    },
+    takeBack(sinceMs) {
+      ownUse.dropAfter(clock.timeOf(sinceMs));
+      reader.refresh();
+    },
+    answer(offer, accepted) {
+      if (!offers.includes(offer)) return;
+      offers = offers.filter((each) => each !== offer);
+      if (accepted) add(unpacked(offer));
+      publish();
+      onChange();
+    },
+    enter(event) {
+      ownUse.publish();
+      loggedTo = enteredAt = Math.max(clock.now(), lastFactAt() + 1);
+      const time = isoTime(base.device.clock.now());
+      const entry = fuelEntries.save({ at: enteredAt, time, event });
+      tank = afterEntry({ ...NO_TANK, tank: fitted() }, entry, sizedL).tank;
+      setUpId = event.kind === 'setUp' ? entry.id : undefined;
+      if (statesLevel(event)) offers = [];
+      reader.refresh();
+      return entry;
+    },
+    refresh: reader.refresh,
+    publish: (when) => void ((when === 'now' || ownUse.isDue()) && publish()),
+    hasUnsaved() {
+      const saved = fuelCount.state.getState();
+      return (
+        Math.abs((tank?.calculatedL ?? 0) - (saved.tank?.calculatedL ?? 0)) >= LEAST_SAVED_L ||
+        Math.abs(clock.skewMs() - saved.skewMs) > CLOCK_DOUBT_MS ||
+        ownUse.unwritten().length < saved.runs.length
+      );
+    },
+    toSave: () => ({
+      tank,
+      tankL: sizedL,
+      offers,
+      setUpId,
+      loggedTo,
+      runs: ownUse.unwritten(),
+      skewMs: clock.skewMs(),
+    }),
+  };
+}
