@@ -84,12 +84,12 @@ export function VesselScreen(_: Props): ReactNode {
             <EngineSwitch />
             <LevelRow tankL={tankL} />
           </Card>
-          <VesselCard vessel={vessel} onEdit={edit} />
+          <RefuelList tankL={tankL} />
         </>
         <>
-          <RefuelList tankL={tankL} />
           <ConsumptionCard system={vessel.fuel} factor={tank.calibrationFactor} />
           <CalibrationCard tank={tank} />
+          <VesselCard vessel={vessel} onEdit={edit} />
         </>
       </Columns>
       {refuelling && <RefuelSheet tankL={tankL} onClose={() => setRefuelling(false)} />}
