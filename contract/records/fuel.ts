@@ -41,18 +41,24 @@ export const fuelEntrySchema = stampSchema.extend({
 });
 export type FuelEntry = z.infer<typeof fuelEntrySchema>;
 
-/** Start, length in ms, litres before calibration, miles, and whether it is an estimate. */
-export const packedRunSchema = z.tuple([
-  z.number(),
-  z.number().positive(),
-  litresSchema,
-  z.number().min(0),
-  z.boolean(),
-]);
-export type PackedRun = z.infer<typeof packedRunSchema>;
+/** The litres are before calibration. */
+export type PackedRun = [from: number, ms: number, litres: number, nm: number, estimated: boolean];
+
+const isAmount = (value: unknown): boolean =>
+  typeof value === 'number' && value >= 0 && value < Infinity;
+
+function isPackedRun(run: unknown): boolean {
+  if (!Array.isArray(run) || typeof run[4] !== 'boolean') return false;
+  return isAmount(run[0]) && isAmount(run[1]) && run[1] > 0 && isAmount(run[2]) && isAmount(run[3]);
+}
+
+/** Checked in a plain loop, since years of them are read at each launch. */
+export const packedRunsSchema = z.custom<PackedRun[]>(
+  (runs) => Array.isArray(runs) && runs.every(isPackedRun),
+);
 
 /** Use that one device counted itself, in runs that end on one UTC day. No other device edits it. */
-export const fuelUseSchema = stampSchema.extend({ runs: z.array(packedRunSchema) });
+export const fuelUseSchema = stampSchema.extend({ runs: packedRunsSchema });
 export type FuelUse = z.infer<typeof fuelUseSchema>;
 
 const spanSchema = z.object({ from: z.number(), to: z.number() });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { packedRunSchema, tankReportSchema, tankSchema } from '../../../contract/records';
+import { packedRunsSchema, tankReportSchema, tankSchema } from '../../../contract/records';
 import { pastFixSchema } from '../fix';
 
 /** This device's own count. Use and fix are saved together, so a restart charges no mile twice. */
@@ -9,9 +9,9 @@ export const fuelCountSchema = z.object({
   warningArmed: z.boolean(),
   countedTo: pastFixSchema.nullable(),
   /** Use that may not be in a record on disk yet. */
-  runs: z.array(packedRunSchema).default([]),
+  runs: packedRunsSchema.default([]),
   /** Estimates that wait for the skipper's word. */
-  offers: z.array(packedRunSchema).default([]),
+  offers: packedRunsSchema.default([]),
   /** What the gauge shows until the fuel log has been read, and the size that it holds for. */
   tank: tankSchema.nullable().default(null),
   tankL: z.number().default(0),
