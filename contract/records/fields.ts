@@ -18,7 +18,7 @@ export const stampSchema = z.object({
   id: z.string().regex(/^[\w-]{1,80}$/),
   updatedAt: timeSchema,
   deleted: z.boolean(),
-  /** For each field: the stamp of its last edit, and the time on that device's clock. */
-  edits: z.record(z.string(), z.tuple([z.number(), z.number()])).optional(),
+  /** For each field: the stamp of its last edit, that device's time, and an earlier edit's time. */
+  edits: z.record(z.string(), z.tuple([z.number(), z.number(), z.number().optional()])).optional(),
 });
 export type Stamp = z.infer<typeof stampSchema>;

@@ -1,4 +1,6 @@
-import { MINUTE_MS, SECOND_MS } from '../lib/measures';
+import type { Stamp } from '../../contract/records';
+import { stampMs } from '../../contract/sync';
+import { isoTime, MINUTE_MS, SECOND_MS } from '../lib/measures';
 import type { Base } from './base';
 
 /** Well after the offer to undo has gone. */
@@ -9,11 +11,16 @@ const CHECK_EVERY_MS = 10 * SECOND_MS;
 export function startPurging({ stores, pulse }: Base): void {
   const { tracks, logEntries } = stores;
 
-  function removeEntries(trips: readonly { id: string }[]): void {
+  /** Stamped with the trip's deletion, so that an edit which outdates that outdates these too. */
+  function removeEntries(trips: readonly Stamp[]): void {
     if (trips.length === 0) return;
-    const tripIds = new Set(trips.map(({ id }) => id));
-    const entries = logEntries.state.getState().items.filter(({ trackId }) => tripIds.has(trackId));
-    logEntries.removeAll(entries.map(({ id }) => id));
+    const deletedMs = new Map(trips.map(({ id, updatedAt }) => [id, stampMs(updatedAt)]));
+    const removed = logEntries.state.getState().items.flatMap(({ id, trackId, updatedAt }) => {
+      const tripMs = deletedMs.get(trackId);
+      if (tripMs === undefined) return [];
+      return { id, updatedAt: isoTime(Math.max(tripMs, stampMs(updatedAt) + 1)), deleted: true };
+    });
+    logEntries.takeIn(removed);
   }
 
   pulse.every(CHECK_EVERY_MS, () => {

@@ -44,7 +44,6 @@ export type Collection<T extends Stamp> = {
   /** For more new records than can be checked in one turn. */
   batch(): Batch<T>;
   remove(id: string): void;
-  removeAll(ids: readonly string[]): void;
   /** Undoes `remove`, until the record is purged. */
   restore(id: string): void;
   /** The records that are deleted. Each one's `updatedAt` tells since when. */
@@ -186,7 +185,6 @@ export function openCollection<T extends Stamp>(
       };
     },
     remove: (id) => void write(withContents([id]), true),
-    removeAll: (ids) => void write(withContents(ids), true),
     restore: (id) => void write(withContents([id]), false),
     removed: () => [...file.all().values()].filter(({ deleted }) => deleted),
     purge,

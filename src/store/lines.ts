@@ -62,11 +62,15 @@ export async function readLines<T>(
   return { values, condition: whole ? 'whole' : 'damaged' };
 }
 
-/** The value of the last line that holds `part`, found without reading the others. */
+/** The value of the last readable line that holds `part`, found without reading the others. */
 export function lastLineWith<T>(text: string, part: string, schema: z.ZodType<T>): T | undefined {
-  const at = text.lastIndexOf(part);
-  if (at < 0 || isNewer(text)) return undefined;
-  return readLine(text.slice(text.lastIndexOf('\n', at) + 1, endOfLine(text, at + 1)), schema);
+  if (isNewer(text)) return undefined;
+  for (let at = text.lastIndexOf(part); at > 0; at = text.lastIndexOf(part, at - 1)) {
+    const line = text.slice(text.lastIndexOf('\n', at) + 1, endOfLine(text, at + 1));
+    const value = readLine(line, schema);
+    if (value !== undefined) return value;
+  }
+  return undefined;
 }
 
 /** Whether a rewrite got as far as the end of its last line. */

@@ -95,6 +95,14 @@ export function createStoredFile<T>(
     await files.move(draftPath, path);
   }
 
+  async function shorten(values: readonly T[]): Promise<boolean> {
+    if (await succeeds(rewrite(values))) return true;
+    // At the next start, a finished draft would replace the lines appended from now on.
+    if (await exists(path)) await succeeds(files.remove(draftPath));
+    else replacement ??= values;
+    return false;
+  }
+
   async function finishInterruptedWrite(): Promise<void> {
     const draft = await files.read(draftPath);
     if (draft === null) return;
@@ -205,9 +213,7 @@ export function createStoredFile<T>(
       if (additions.push(value) === 1 || queuedCount === 0) void flush();
     },
     compact: (current) =>
-      inTurn(
-        async () => !protectedFromWrites && (await tryWriting()) && succeeds(rewrite(current())),
-      ),
+      inTurn(async () => !protectedFromWrites && (await tryWriting()) && shorten(current())),
     flush,
   };
 }

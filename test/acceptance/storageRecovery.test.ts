@@ -1,7 +1,8 @@
+import { routeSchema } from '../../contract/records';
 import { HOUR_MS } from '../../src/lib/measures';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings';
 import { storedSubjects } from '../../src/presenters/storageText';
-import { headerLine, unwrittenPart, valueLines } from '../../src/store/lines';
+import { headerLine, lastLineWith, unwrittenPart, valueLines } from '../../src/store/lines';
 import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
 import { LEG, makeTrip } from '../fakes/fleet';
@@ -25,6 +26,36 @@ async function untilRead(app) {
   await settle();
   return app;
 }
+
+test.each([
+  ['leaves the file', () => {}],
+  ['has deleted the file', (texts, to) => texts.delete(to)],
+])('a shortening whose last move fails and %s loses nothing saved later', async (_, harm) => {
+  const app = await launch();
+  const { files } = app.device;
+  const { move } = files;
+  app.saveRoute(LEG, 'Earlier');
+  app.routes.remove(app.saveRoute(LEG, 'Deleted').id);
+  await app.disk.flush();
+  files.move = async (from, to) => {
+    if (to !== 'routes.jsonl') return move(from, to);
+    files.move = move;
+    harm(files.texts, to);
+    throw new Error('full');
+  };
+  app.wait(70);
+  await app.disk.flush();
+  expect(files.move).toBe(move);
+  app.saveRoute(LEG, 'Later');
+  const { items } = (await app.restart()).routes.state.getState();
+  expect(items.map(({ name }) => name)).toEqual(['Earlier', 'Later']);
+});
+
+test('a torn line does not hide the version before it while a long file is read', async () => {
+  const route = (await launch()).saveRoute(LEG);
+  const text = headerLine() + valueLines([route, { ...route, name: 'Torn' }]).slice(0, -9);
+  expect(lastLineWith(text, `\n{"id":"${route.id}"`, routeSchema)).toEqual(route);
+});
 
 test('a torn file that is met on a full disk is written to again once there is room', async () => {
   const first = await launch();
@@ -199,6 +230,14 @@ describe('with years of records', () => {
       expect([entries[0].text, entries[2001]]).toMatchObject(['Before', { trackId: track.id }]);
       expect(each.routes.state.getState().items[0].name).toBe('Hurst');
     }
+  });
+
+  test('a logbook that is printed before they have been read has its entries', async () => {
+    const { app, track } = await relaunched();
+    const render = jest.spyOn(app.device.pdf, 'render').mockResolvedValue(new Uint8Array());
+    expect(app.logbook.state.getState().loading).toBe(true);
+    await app.pdfExport.logbook(track);
+    expect(JSON.stringify(render.mock.lastCall)).toContain('Before');
   });
 
   test('a save writes one record', async () => {

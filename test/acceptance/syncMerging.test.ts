@@ -30,6 +30,15 @@ async function sharing(clockErrorsMs = [0, 0]) {
   return { ...shared, apart };
 }
 
+/** Gives the server the clock of this device. */
+function tellTime(server, { clock }) {
+  const { pull } = server;
+  server.pull = async (...asked) => {
+    const answer = await pull(...asked);
+    return { ...answer, value: answer.value && { ...answer.value, now: isoTime(clock.now()) } };
+  };
+}
+
 describe.each([
   ['the earlier', (apps) => apps],
   ['the later', (apps) => [...apps].reverse()],
@@ -62,6 +71,28 @@ describe.each([
       expect(vesselOf(app)).toMatchObject({ personsOnBoard: 5, callSign: 'MABC7' });
   });
 
+  test('a trip that is renamed after it was deleted elsewhere keeps its log and points', async () => {
+    const { apps, apart } = await sharing();
+    const trip = makeTrip(apps[0]);
+    const line = await apps[0].trips.readLine(trip);
+    await exchange(...apps);
+    apart();
+    for (const app of apps) app.link.offline = true;
+    apps[0].trips.remove(trip.id);
+    apart(30);
+    apps[1].trips.rename(trip.id, 'Regatta');
+    await apps[0].idle(80);
+    expect(apps[0].logbook.state.getState().items).toEqual([]);
+
+    for (const app of apps) app.link.offline = false;
+    await meet(apps);
+    for (const app of apps) {
+      expect(app.savedTrips()).toMatchObject([{ name: 'Regatta' }]);
+      expect(app.logbook.state.getState().items).toMatchObject([{ text: 'Dolphins' }]);
+      expect(await app.trips.readLine(trip)).toEqual(line);
+    }
+  });
+
   test('a mark that both have moved is at one of the two places', async () => {
     const { apps, apart } = await sharing();
     const fields = {
@@ -81,13 +112,28 @@ describe.each([
     for (const app of apps) expect(app.marks.get(mark.id)).toMatchObject({ lat: 50, lon: -2 });
   });
 
+  test.each([TEN_YEARS_MS, -TEN_YEARS_MS])(
+    'with a clock %d ms out, edits outlast a server that is restored from a backup',
+    async (errorMs) => {
+      const { apps, apart, server } = await sharing([errorMs, 0]);
+      tellTime(server, apps[1]);
+      const restore = server.backUp();
+      edit(apps[1], { name: 'Hurst' });
+      await exchange(apps[1], apps[0]);
+      apart();
+      restore();
+      for (const name of ['Shingles', 'Bridge']) edit(apps[0], { name });
+      edit(apps[1], { plannedSpeedKn: 7 });
+      await meet(apps);
+      await meet(apps);
+      for (const app of apps)
+        expect(routeOf(app)).toMatchObject({ name: 'Bridge', plannedSpeedKn: 7 });
+    },
+  );
+
   test('an edit on a clock that is ten years fast loses to a later one, and later ones keep their order', async () => {
     const { apps, apart, server } = await sharing();
-    const { pull } = server;
-    server.pull = async (...asked) => {
-      const answer = await pull(...asked);
-      return { ...answer, value: { ...answer.value, now: isoTime(apps[1].clock.now()) } };
-    };
+    tellTime(server, apps[1]);
     apps[0].clock.setNow(START + TEN_YEARS_MS);
     edit(apps[0], { name: 'From the future', plannedSpeedKn: 7 });
     apart();
@@ -115,6 +161,17 @@ test('an edit that another overwrote on the server in the same moment is sent ag
   await exchange(helm, desk, helm);
   for (const app of apps)
     expect(routeOf(app)).toMatchObject({ name: 'Hurst', waypoints: [{}, {}, ADDED] });
+});
+
+test('a correction begun before another arrived keeps both', async () => {
+  const { apps } = await sharing();
+  makeTrip(apps[0]);
+  await exchange(...apps);
+  const [opened] = apps[0].logbook.state.getState().items;
+  apps[1].logbook.correct(opened, { ...opened, text: 'Porpoises' });
+  await exchange(apps[1], apps[0]);
+  apps[0].logbook.correct(opened, { ...opened, sogKn: 4 });
+  expect(apps[0].logbook.state.getState().items).toMatchObject([{ text: 'Porpoises', sogKn: 4 }]);
 });
 
 test("a stamp at the calendar's end freezes nothing", async () => {

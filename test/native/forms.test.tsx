@@ -3,9 +3,19 @@ import { BackHandler } from 'react-native';
 import { z } from 'zod';
 
 import { fuelSystemSchema, latLonSchema } from '../../contract/records';
+import { MarkForm } from '../../src/features/places/MarkForm';
+import { useVesselForm } from '../../src/features/vessel/useVesselForm';
+import { VesselFields } from '../../src/features/vessel/VesselFields';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { startServices } from '../../src/services/startServices';
-import { FormSheet, PositionField, QuantityField, SheetHost, useSchemaForm } from '../../src/ui';
+import {
+  Button,
+  FormSheet,
+  PositionField,
+  QuantityField,
+  SheetHost,
+  useSchemaForm,
+} from '../../src/ui';
 import { fakeDevice } from '../fakes/device';
 
 jest.mock(
@@ -107,4 +117,50 @@ test('the back button acts on the top sheet only', async () => {
   await back();
   await press('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+function VesselForm() {
+  const form = useVesselForm();
+  return (
+    <>
+      <VesselFields control={form.control} />
+      <Button label="Save" onPress={() => form.save(() => {})} />
+    </>
+  );
+}
+
+/** Types into the form, and saves it after the record has been changed behind it. */
+async function saveAfter(services, form, label, change) {
+  await renderAsync(
+    <ServicesContext value={services}>
+      <SheetHost>{form}</SheetHost>
+    </ServicesContext>,
+  );
+  await type(label, 'Typed');
+  await act(async () => void change());
+  await press('Save');
+}
+
+test('the vessel form keeps what another device changed while it was open', async () => {
+  const services = await startServices(fakeDevice());
+  const { ownVessel } = services;
+  const fuel = { tankL: 90, displacement: { speedKn: 6, lph: 2.5 }, planing: null };
+  const boat = { name: 'Tern', type: 'sail', callSign: null, mmsi: null, personsOnBoard: 2, fuel };
+  const change = { personsOnBoard: 5, fuel: { ...fuel, tankL: 120 } };
+  ownVessel.save(boat);
+  await saveAfter(services, <VesselForm />, 'Vessel name', () =>
+    ownVessel.save({ ...boat, ...change }),
+  );
+  expect(ownVessel.state.getState().vessel).toMatchObject({ ...change, name: 'Typed' });
+});
+
+test('so does the mark form', async () => {
+  const services = await startServices(fakeDevice());
+  const { marks } = services;
+  const fields = { kind: 'free', name: 'Pots', symbol: 'pin', receivedAt: null, beacon: null };
+  const mark = marks.save({ ...fields, note: '', lat: 50, lon: -1 });
+  const change = { note: 'Two buoys', lat: 51 };
+  const form = <MarkForm draft={{ ...mark, position: mark }} onClose={() => {}} />;
+  await saveAfter(services, form, /^Name/, () => marks.save({ ...mark, ...change }));
+  expect(marks.get(mark.id)).toMatchObject({ ...change, name: 'Typed' });
 });

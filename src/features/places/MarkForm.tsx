@@ -6,6 +6,7 @@ import { latLonSchema, markSchema, type LatLon } from '../../../contract/records
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { MARK_SYMBOLS, OWN_KINDS, symbolOf, type OwnKind } from '../../lib/marks';
+import { withTyped } from '../../lib/records/edits';
 import { FormSheet, PositionField, Segmented, TextField, useSchemaForm } from '../../ui';
 import { SymbolChoice } from './SymbolChoice';
 
@@ -40,7 +41,8 @@ export function MarkForm({ draft, onClose }: Props): ReactNode {
   }
 
   function save({ position, ...values }: Values): void {
-    marks.save({ ...values, ...position, id, receivedAt: null, beacon: null });
+    const typed = { ...values, ...position, id, receivedAt: null, beacon: null };
+    marks.save(withTyped(id ? marks.get(id) : null, draft, typed));
   }
 
   return (

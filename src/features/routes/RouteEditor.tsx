@@ -4,7 +4,8 @@ import type { Route } from '../../../contract/records';
 import { useCommand } from '../../hooks/useCommand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { canSave, hasChanges } from '../../lib/route/draft';
+import { withTyped } from '../../lib/records/edits';
+import { canSave, hasChanges, namedWaypoints } from '../../lib/route/draft';
 import type { ChartCamera } from '../../map/camera';
 import type { Draft } from '../../store/collection';
 import { IconButton, Note, useLeaveGuard } from '../../ui';
@@ -46,7 +47,9 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
   useCommand('reverseRoute', canSave(draft) && (() => editing.edit({ type: 'reverse' })));
 
   function save(): void {
-    routes.save({ ...route, id: routeId, name: draft.current.name, waypoints });
+    const opened = { name: draft.opened.name, waypoints: namedWaypoints(draft.opened.points) };
+    const typed = withTyped(routes.get(routeId), opened, { name: draft.current.name, waypoints });
+    routes.save({ ...route, ...typed, id: routeId });
     guard.release();
     onLeave();
   }

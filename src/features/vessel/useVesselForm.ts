@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { useServices } from '../../hooks/useServices';
+import { withTyped } from '../../lib/records/edits';
 import { useSchemaForm } from '../../ui';
 import { fromFormValues, toFormValues, vesselFormSchema, type VesselValues } from './vesselForm';
 
@@ -14,17 +16,15 @@ export type VesselForm = {
 /** `setUpFuel` opens it with the fuel calculation switched on. */
 export function useVesselForm(setUpFuel = false): VesselForm {
   const { ownVessel, fuel } = useServices();
-  const form = useSchemaForm(
-    vesselFormSchema,
-    toFormValues(ownVessel.state.getState().vessel, setUpFuel),
-  );
+  const [opened] = useState(ownVessel.state.getState().vessel);
+  const form = useSchemaForm(vesselFormSchema, toFormValues(opened, setUpFuel));
   return {
     control: form.control,
     unsaved: form.formState.isDirty,
     save: (onSaved) =>
       void form.handleSubmit((values) => {
         const { vessel, levelL } = fromFormValues(values);
-        ownVessel.save(vessel);
+        ownVessel.save(withTyped(ownVessel.state.getState().vessel, opened, vessel));
         if (levelL !== undefined) fuel.setFirstLevel(levelL);
         onSaved();
       })(),

@@ -1,25 +1,24 @@
 import type { Stamp } from '../../../contract/records';
 import { stampMs } from '../../../contract/sync';
-import { DAY_MS, isoTime } from '../measures';
-import { differ, editOf, editsAfter, fieldsOf, valueOf, type Edit } from './edits';
-
-/** More than a clock that was set in the wrong time zone is out. */
-const FAR_AHEAD_MS = DAY_MS;
+import { isoTime } from '../measures';
+import { differ, editOf, editsAfter, FAR_AHEAD_MS, fieldsOf, valueOf, type Edit } from './edits';
 
 export type MergeContext = {
   /** The stamp of the version that was pulled before this one. Edits after it are concurrent. */
   knownMs: number;
-  /** The present, by each clock at hand: the server's and this device's. */
-  nowsMs: readonly number[];
+  /** By the server's clock, if it has told that. */
+  nowMs: number;
 };
 
 /** Positive if our edit is the later one, negative if theirs is, and 0 for a tie. */
-function leadOf(ours: Edit, theirs: Edit, { knownMs, nowsMs }: MergeContext): number {
-  const doubts = (ms: number): number => nowsMs.filter((now) => ms > now + FAR_AHEAD_MS).length;
+function leadOf(ours: Edit, theirs: Edit, { knownMs, nowMs }: MergeContext): number {
+  const isFarAhead = (ms: number): boolean => ms > nowMs + FAR_AHEAD_MS;
   const concurrent = ours[0] > knownMs && theirs[0] > knownMs;
-  if (!concurrent || doubts(ours[0]) + doubts(theirs[0]) === 0) return ours[0] - theirs[0];
+  if (!concurrent || !isFarAhead(Math.max(ours[0], theirs[0]))) return ours[0] - theirs[0];
   // One wrong clock lifts all later stamps of the record, which then no longer tell the time.
-  return doubts(theirs[1]) - doubts(ours[1]) || ours[1] - theirs[1];
+  const timeOf = ([, clockMs, afterMs = 0]: Edit): number =>
+    isFarAhead(clockMs) ? afterMs + 1 : clockMs;
+  return timeOf(ours) - timeOf(theirs) || ours[0] - theirs[0];
 }
 
 /** A deleted record is sent without its `edits`, so every device must judge it by its stamp. */
@@ -58,8 +57,8 @@ export function merged(own: Stamp, pulled: Stamp, context: MergeContext): Stamp 
 
   const base = whole ? own : pulled;
   const edits = carried.map((field): [string, Edit] => {
-    const [editMs, clockMs] = lastEditOf(own, field);
-    return [field, [Math.max(editMs, lastEditOf(pulled, field)[0] + 1), clockMs]];
+    const [editMs, ...times] = lastEditOf(own, field);
+    return [field, [Math.max(editMs, lastEditOf(pulled, field)[0] + 1), ...times]];
   });
   return {
     ...base,

@@ -2,6 +2,7 @@ import type { Track } from '../../../contract/records';
 import type { Printout } from '../../lib/printout';
 import { logbookPrintout } from '../../presenters/pdf/logbookPrintout';
 import { planPrintout, type SketchedPlan } from '../../presenters/pdf/planPrintout';
+import { untilLoaded } from '../../store/openStores';
 import type { Base } from '../base';
 import type { Recorder } from '../logbook/recorder';
 import type { OwnVessel } from '../vessel/vessel';
@@ -35,6 +36,7 @@ export function createPdfExport(
       return print(planPrintout(shown, vessel, device.clock.now(), wording.state.getState()));
     },
     async logbook(track) {
+      await untilLoaded(stores);
       const trip = {
         track,
         totals: recorder.totals(track),

@@ -1,6 +1,7 @@
 import type { LogEntry, LogEvent } from '../../../contract/records';
 import { hourBefore } from '../../lib/log/times';
 import { isoTime, MINUTE_MS } from '../../lib/measures';
+import { withTyped } from '../../lib/records/edits';
 import type { Collection, Draft } from '../../store/collection';
 import type { Base } from '../base';
 import type { Position } from '../receivers/position';
@@ -15,6 +16,7 @@ type Correction = Pick<LogEntry, 't' | 'event' | 'text' | 'position' | 'sogKn' |
 export type Logbook = Pick<Collection<LogEntry>, 'state' | 'remove' | 'restore'> & {
   /** Stamps the event with the boat's figures and the forecast wind. With no track running, it starts one. */
   add(event: LogEvent, text?: string): LogEntry;
+  /** Changes only the fields that differ from `entry`, which may be an earlier version. */
   correct(entry: LogEntry, correction: Correction): void;
 };
 
@@ -61,6 +63,9 @@ export function createLogbook(
     remove: logEntries.remove,
     restore: logEntries.restore,
     add: (event, text) => logEntries.save(stamped(event, text)),
-    correct: (entry, correction) => logEntries.save({ ...entry, ...correction, corrected: true }),
+    correct(entry, correction) {
+      const typed = withTyped(logEntries.get(entry.id), entry, correction);
+      logEntries.save({ ...entry, ...typed, corrected: true });
+    },
   };
 }

@@ -30,7 +30,7 @@ export type Trips = Pick<Collection<Track>, 'remove' | 'restore'> & {
 };
 
 export function createTrips({ device: { clock, newId }, stores, pulse }: Base): Trips {
-  const { disk, tracks } = stores;
+  const { disk, tracks, logEntries } = stores;
   const saved = (): Track[] =>
     tracks.state
       .getState()
@@ -64,7 +64,14 @@ export function createTrips({ device: { clock, newId }, stores, pulse }: Base): 
     restore: tracks.restore,
     rename(id, name) {
       const track = tracks.get(id);
-      if (track) tracks.save({ ...track, name });
+      if (!track) return;
+      tracks.save({ ...track, name });
+      // This outdates a delete made elsewhere, so the trip's log must outdate it too.
+      logEntries.whenLoaded(() =>
+        logEntries.saveAll(
+          logEntries.state.getState().items.filter(({ trackId }) => trackId === id),
+        ),
+      );
     },
     show: (shownId) => state.setState({ shownId }),
     readLine,

@@ -14,7 +14,7 @@ export type DistressPositions = {
 };
 
 export function createDistressPositions(
-  { device: { clock }, stores: { marks } }: Base,
+  { device: { clock }, stores: { marks, logEntries } }: Base,
   logbook: Logbook,
 ): DistressPositions {
   /** Two calls can give the same position, so the time decides between them. */
@@ -26,6 +26,16 @@ export function createDistressPositions(
       .items.filter(({ event }) => event.type === 'distress' && !event.beacon && isAt(event, mark))
       .sort((a, b) => apartMs(a) - apartMs(b))
       .at(0);
+  }
+
+  function correctEntry(mark: Mark, { position, name }: Heard): void {
+    const entry = entryOf(mark);
+    if (!entry) return;
+    // Remarks that the crew has written there since are kept.
+    const text = entry.text === (mark.name ?? '') ? (name ?? '') : entry.text;
+    const event = { type: 'distress', beacon: null, at: position } as const;
+    if (text !== entry.text || !isAt(event, mark))
+      logbook.correct(entry, { ...entry, event, text });
   }
 
   return {
@@ -44,13 +54,7 @@ export function createDistressPositions(
     },
     correct(mark, { position, name, note }) {
       marks.save({ ...mark, ...position, name, note });
-      const entry = entryOf(mark);
-      if (!entry) return;
-      // Remarks that the crew has written there since are kept.
-      const text = entry.text === (mark.name ?? '') ? (name ?? '') : entry.text;
-      const event = { type: 'distress', beacon: null, at: position } as const;
-      if (text !== entry.text || !isAt(event, mark))
-        logbook.correct(entry, { ...entry, event, text });
+      logEntries.whenLoaded(() => correctEntry(mark, { position, name, note }));
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Stamp, Track } from '../../../contract/records';
 import { stampMs, supersedes, type SyncPage, type SyncRecord } from '../../../contract/sync';
-import { haveSameOrigin } from '../../lib/records/edits';
+import { haveSameOrigin, originOf } from '../../lib/records/edits';
 import { merged } from '../../lib/records/merge';
 import { readRecord } from '../../lib/records/unknownFields';
 import { refOf, versionOf, type SyncLedger } from '../../store/syncLedger';
@@ -29,7 +29,7 @@ export function createInbox(
 ): Inbox {
   /** Of the held records, the good trips that wait for their parts. */
   const arriving = new WeakMap<SyncRecord, Track>();
-  let serverNowsMs: number[] = [];
+  let serverNowMs: number | null = null;
 
   function hold(wire: SyncRecord): void {
     ledger.hold(wire);
@@ -59,8 +59,10 @@ export function createInbox(
     if (kind.onJoin && isBrought && !pulled.deleted && !haveSameOrigin(own, pulled)) {
       return [kind.onJoin(own, pulled)];
     }
-    const knownMs = ledger.onServer.get(refOf(name, own.id))?.atMs ?? -Infinity;
-    const result = merged(own, pulled, { knownMs, nowsMs: [...serverNowsMs, clock.now()] });
+    // The version that both descend from is known even if the server has forgotten it.
+    const originMs = haveSameOrigin(own, pulled) ? originOf(own) : -Infinity;
+    const knownMs = Math.max(originMs, ledger.onServer.get(refOf(name, own.id))?.atMs ?? -Infinity);
+    const result = merged(own, pulled, { knownMs, nowMs: serverNowMs ?? clock.now() });
     if (result === own) return [];
     // Fields that are sound in each version may not be so together.
     const checked = result === pulled ? pulled : readRecord(kind.schema, result);
@@ -81,7 +83,7 @@ export function createInbox(
 
   return {
     async receive({ records, now }) {
-      serverNowsMs = now ? [Date.parse(now)] : [];
+      serverNowMs = now ? Date.parse(now) : null;
       const arrivals: Arrival[] = [];
       for (const [index, wire] of records.entries()) {
         if (wire.kind !== TRACK_PART) arrivals.push(...admit(wire));

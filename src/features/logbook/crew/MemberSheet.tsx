@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { CREW_ROLES, crewMemberSchema, type CrewMember } from '../../../../contract/records';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
+import { withTyped } from '../../../lib/records/edits';
 import { FormSheet, RadioList, TextField, useSchemaForm } from '../../../ui';
 import { useSchedule } from './useSchedule';
 
@@ -26,7 +27,9 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
     <FormSheet
       title={t(member ? 'crew.members.edit' : 'crew.members.add')}
       form={form}
-      onSave={(values) => crew.save({ ...values, id: member?.id })}
+      onSave={(values) =>
+        crew.save(withTyped(member && crew.get(member.id), member, { ...values, id: member?.id }))
+      }
       onClose={onClose}
     >
       <TextField

@@ -5,6 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { nextFreeSpan } from '../../../lib/crew/cover';
 import type { Turn } from '../../../lib/crew/schedule';
+import { withTyped } from '../../../lib/records/edits';
 import { toHHMM } from '../../../lib/timeOfDay';
 import { Columns, FormSheet, Text, TimeOfDayField, useSchemaForm } from '../../../ui';
 import { CrewChoice } from './CrewChoice';
@@ -21,6 +22,7 @@ type Props = {
 export function SlotSheet({ turn, onClose }: Props): ReactNode {
   const { t } = useWording();
   const { watchSlots } = useServices();
+  const slot = turn?.slot;
   const { turns } = useSchedule();
   const [{ startMin, lengthMin }] = useState(() => turn ?? nextFreeSpan(turns));
   const form = useSchemaForm(schema, {
@@ -33,7 +35,11 @@ export function SlotSheet({ turn, onClose }: Props): ReactNode {
     <FormSheet
       title={t(turn ? 'crew.watches.edit' : 'crew.watches.add')}
       form={form}
-      onSave={(values) => watchSlots.save({ ...values, id: turn?.slot.id })}
+      onSave={(values) =>
+        watchSlots.save(
+          withTyped(slot && watchSlots.get(slot.id), slot, { ...values, id: slot?.id }),
+        )
+      }
       onClose={onClose}
     >
       <Columns>

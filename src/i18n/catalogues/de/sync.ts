@@ -95,8 +95,7 @@ export const sync: Translation<'sync'> = {
     decline: 'Bisherige behalten',
   },
   editor: {
-    changed:
-      'Ein anderes Gerät hat diese Route geändert. Speichern ersetzt dessen Fassung durch Ihre.',
+    changed: 'Ein anderes Gerät hat diese Route geändert. Ihre Änderungen hier haben Vorrang.',
     deleted: 'Ein anderes Gerät hat diese Route gelöscht. Speichern stellt sie wieder her.',
   },
 };

@@ -89,7 +89,7 @@ export const sync = {
     decline: 'Keep this one',
   },
   editor: {
-    changed: 'Another device has changed this route. Saving replaces its version with yours.',
+    changed: 'Another device has changed this route. Your changes here take priority.',
     deleted: 'Another device has deleted this route. Saving brings it back.',
   },
 } as const;

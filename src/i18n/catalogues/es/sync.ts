@@ -94,7 +94,7 @@ export const sync: Translation<'sync'> = {
     decline: 'Mantener esta',
   },
   editor: {
-    changed: 'Otro dispositivo ha cambiado esta ruta. Al guardar, tu versión sustituye a la suya.',
+    changed: 'Otro dispositivo ha cambiado esta ruta. Tus cambios aquí tienen prioridad.',
     deleted: 'Otro dispositivo ha eliminado esta ruta. Al guardar se recupera.',
   },
 };

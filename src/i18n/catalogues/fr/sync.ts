@@ -94,8 +94,7 @@ export const sync: Translation<'sync'> = {
     decline: 'Garder celle-ci',
   },
   editor: {
-    changed:
-      'Un autre appareil a modifié cette route. Enregistrer remplace sa version par la vôtre.',
+    changed: 'Un autre appareil a modifié cette route. Vos modifications ici sont prioritaires.',
     deleted: 'Un autre appareil a supprimé cette route. Enregistrer la rétablit.',
   },
 };

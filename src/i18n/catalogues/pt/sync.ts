@@ -94,7 +94,7 @@ export const sync: Translation<'sync'> = {
     decline: 'Manter esta',
   },
   editor: {
-    changed: 'Outro dispositivo alterou esta rota. Ao guardar, fica a sua versão.',
+    changed: 'Outro dispositivo alterou esta rota. As alterações feitas aqui prevalecem.',
     deleted: 'Outro dispositivo eliminou esta rota. Ao guardar, é reposta.',
   },
 };
