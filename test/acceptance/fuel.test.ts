@@ -325,11 +325,43 @@ describe('a motor boat with no track', () => {
   );
 
   test.each([
-    ['faster than the boat', 1200, 10],
+    ['faster than any boat', 600, 10],
     ['farther than the tank lasts', 10 * 3600, 60],
   ])('is neither charged nor offered a journey %s', async (_, seconds, runNm) => {
     const app = await reopened(0, seconds, runNm);
     expect(stateOf(app)).toMatchObject({ tank: { levelL: 1000 }, offers: [] });
+  });
+
+  test.each([
+    ['to full', true, 2, { levelL: 1000, calibrationFactor: 1 }],
+    ['in part', false, 2, { levelL: expect.closeTo(940, 0) }],
+    [
+      'to full, half way through a gap',
+      true,
+      3600,
+      { levelL: expect.closeTo(820, 0), calibrationFactor: 1 },
+    ],
+  ])('a fill %s before the first fix follows the unseen trip', async (_, toFull, laterS, tank) => {
+    const before = await afloat();
+    burn(before, 30);
+    before.sail(20, { sogKn: 0 });
+    const atPump = await before.restart(3600);
+    atPump.fuel.refuel({ litres: toFull ? 390 : 330, toFull });
+    const app = await atPump.restart(laterS);
+    app.fix({ lat: 6 / 60.04, lon: 0.5 / 60.04 });
+    for (const offer of stateOf(app).offers) app.fuel.answer(offer, true);
+    expect([tankOf(app), tankOf(await app.restart())]).toMatchObject([tank, tank]);
+  });
+
+  test.each([
+    [20, [expect.closeTo(1, 1)]],
+    [50, []],
+  ])('with no planing point, a run at up to %d kn is offered as %j NM', async (topKn, offered) => {
+    const app = await afloat();
+    for (const sogKn of [6, 20, topKn]) app.sail(sogKn === 6 ? 5 : 90, { sogKn, cogDeg: 0 });
+    app.sail(310, { sogKn: 0 });
+    expect(tankOf(app).levelL).toBe(1000);
+    expect(stateOf(app).offers.map((offer) => offer[3])).toEqual(offered);
   });
 
   test('burns nothing while the phone is in a car, unless the switch is on', async () => {

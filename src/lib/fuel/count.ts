@@ -21,6 +21,8 @@ export const fuelCountSchema = z.object({
   loggedTo: z.number().default(0),
   /** The entry made when the tank was described here, until anything follows it. */
   setUpId: z.string().optional(),
+  /** A refuel or level that was entered after `countedTo` with no fix, and `loggedTo` before it. */
+  enteredInGap: z.object({ id: z.string(), from: z.number() }).optional(),
   /** These two are the count of release 1.0, until it has become a tank report. */
   reportId: z.string().nullish(),
   ledger: tankReportSchema

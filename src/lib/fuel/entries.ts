@@ -6,7 +6,7 @@ export type Carried = { kind: 'carried'; tank: Tank; tankL: number; setUp: boole
 
 export type Entry = Pick<FuelEntry, 'id' | 'at' | 'time'> & { event: FuelEvent | Carried };
 
-export type Standing = {
+export type TankState = {
   /** Null until the tank is described. */
   tank: Tank | null;
   /** When the skipper last gave the level. */
@@ -15,7 +15,7 @@ export type Standing = {
   setUp: boolean;
 };
 
-export const NO_TANK: Standing = { tank: null, statedAt: -Infinity, setUp: true };
+export const NO_TANK: TankState = { tank: null, statedAt: -Infinity, setUp: true };
 
 export function statesLevel(event: Entry['event']): boolean {
   return event.kind === 'refuel' ? event.toFull : event.kind === 'level';
@@ -37,7 +37,11 @@ function tankAfter(tank: Tank, event: FuelEvent, time: string, tankL: number): T
 }
 
 /** `tankL` is the size as it is given now: a corrected size holds for the past as well. */
-export function afterEntry(before: Standing, { at, time, event }: Entry, tankL: number): Standing {
+export function afterEntry(
+  before: TankState,
+  { at, time, event }: Entry,
+  tankL: number,
+): TankState {
   if (event.kind === 'carried') {
     return { tank: resized(event.tank, event.tankL, tankL), statedAt: at, setUp: event.setUp };
   }

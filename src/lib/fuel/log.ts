@@ -1,6 +1,6 @@
 import type { PackedRun, Tank } from '../../../contract/records';
 import { HOUR_MS } from '../measures';
-import { afterEntry, NO_TANK, type Entry, type Standing } from './entries';
+import { afterEntry, NO_TANK, type Entry, type TankState } from './entries';
 import {
   dayOf,
   endOf,
@@ -26,7 +26,7 @@ type Day = {
   runs: Map<string, readonly PackedRun[]>;
   entries: Map<string, Entry>;
   /** These three hold once the day is folded. The estimates are what was left to charge of each. */
-  after: Standing;
+  after: TankState;
   measured: { runNm: number; ms: number };
   estimates: Run[];
 };
@@ -112,12 +112,12 @@ export function createFuelLog(): FuelLog {
     const entries = [...day.entries.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
     const timeOf = (step: Run | Entry): number => ('event' in step ? step.at : step.to);
     const steps = [...estimates, ...entries].sort((a, b) => timeOf(a) - timeOf(b));
-    let standing = days[index - 1]?.after ?? NO_TANK;
+    let state = days[index - 1]?.after ?? NO_TANK;
     let from = -Infinity;
 
     function charge(calculatedL: number, estimated: boolean): void {
-      const { tank } = standing;
-      standing = { ...standing, tank: tank && burn(tank, calculatedL, estimated) };
+      const { tank } = state;
+      state = { ...state, tank: tank && burn(tank, calculatedL, estimated) };
     }
 
     day.estimates = [];
@@ -125,21 +125,21 @@ export function createFuelLog(): FuelLog {
       charge(totalsIn(measured, { from, to: timeOf(step) }).calculatedL, false);
       from = timeOf(step);
       if ('event' in step) {
-        tanksBefore.set(step.id, standing.tank);
-        standing = afterEntry(standing, step, foldedTankL);
+        tanksBefore.set(step.id, state.tank);
+        state = afterEntry(state, step, foldedTankL);
         continue;
       }
-      const share = shareDue(step, standing.statedAt, index, measured);
+      const share = shareDue(step, state.statedAt, index, measured);
       charge(step.calculatedL * share, true);
       if (share > 0) day.estimates.push({ ...step, runNm: step.runNm * share });
     }
     charge(totalsIn(measured, { from, to: Infinity }).calculatedL, false);
-    day.after = standing;
+    day.after = state;
     day.measured = totalsIn(measured, ALWAYS);
     return 1 + measured.length + steps.length;
   }
 
-  const latest = (): Standing => days.at(-1)?.after ?? NO_TANK;
+  const latest = (): TankState => days.at(-1)?.after ?? NO_TANK;
 
   return {
     putRuns(source, runs) {

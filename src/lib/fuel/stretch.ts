@@ -1,7 +1,7 @@
 import type { FuelSystem, Track, Vessel } from '../../../contract/records';
 import { isPoor, LOST_FIX_MS, type Fix } from '../fix';
 import { distanceNm } from '../geo/sphere';
-import { HOUR_MS } from '../measures';
+import { HOUR_MS, MINUTE_MS } from '../measures';
 import { isHop, jumpedBetween } from '../position/reach';
 import { curveLimitKn, curveLph } from './curve';
 
@@ -13,6 +13,10 @@ export const MOVED_ON_NM = 0.5;
 const CRUISING_KN = 4;
 /** Full throttle, against the usual speed on the plane. */
 const FLAT_OUT = 1.5;
+/** A boat whose planing point was left out may still go this fast. */
+const PLANING_KN = 40;
+/** The longest that a receiver takes to find its position. */
+export const FIRST_FIX_MS = 5 * MINUTE_MS;
 /** Without a speed, positions must be this far apart in time before their jitter averages out. */
 const IMPLIED_SPEED_MS = 10_000;
 
@@ -28,10 +32,16 @@ export function outrunsBoat(system: FuelSystem, speedKn: number): boolean {
   return speedKn > (system.planing ? system.planing.speedKn * FLAT_OUT : curveLimitKn(system));
 }
 
+export function isSurelyCar(system: FuelSystem, speedKn: number): boolean {
+  return outrunsBoat(system, speedKn) && (system.planing !== null || speedKn > PLANING_KN);
+}
+
 /** With no track recording: the boat's own receiver saw both ends, or a cruise simply went on. */
-function isPlainlyAboard(from: Fix, to: Fix, impliedKn: number): boolean {
+function isPlainlyAboard(from: Fix, to: Fix, impliedKn: number, tooFast: boolean): boolean {
   if (from.source === 'gateway' && to.source === 'gateway') return true;
-  return from.sogKn !== null && from.sogKn >= CRUISING_KN && impliedKn >= from.sogKn / 2;
+  return (
+    !tooFast && from.sogKn !== null && from.sogKn >= CRUISING_KN && impliedKn >= from.sogKn / 2
+  );
 }
 
 export function isRunning({ type, switchedOn }: Engine, sogKn: number | null): boolean {
@@ -64,22 +74,23 @@ export function fuelBetween(
   }
 
   const fastestKn = Math.max(from.sogKn ?? 0, impliedKn);
+  const topKn = Math.max(fastestKn, to.sogKn ?? 0);
   if (recording) {
     // The device came without the boat if the track began in the gap, too late to get this far.
     const recordedMs = to.t - Date.parse(recording.startedAt);
     const reachNm = (curveLimitKn(system) * recordedMs) / HOUR_MS;
     if (recordedMs < to.t - from.t && runNm > reachNm) return NOTHING;
-  } else if (engine.type === 'sail' || outrunsBoat(system, Math.max(fastestKn, to.sogKn ?? 0))) {
+  } else if (engine.type === 'sail' || isSurelyCar(system, topKn)) {
     return NOTHING;
   }
   // A gap that began at the berth implies a crawl, however fast the boat has gone since it left.
-  const seenRunning = isRunning(engine, Math.max(fastestKn, to.sogKn ?? 0));
+  const seenRunning = isRunning(engine, topKn);
   // From one berth to another no speed tells of the run, but a motor boat has no other way there.
   const movedOn = engine.type === 'motor' && runNm > MOVED_ON_NM;
   if (!seenRunning && !movedOn) return NOTHING;
   const speedKn = Math.max(fastestKn, system.displacement.speedKn);
   const calculatedL = (curveLph(system, speedKn) * runNm) / speedKn;
-  if (recording || isPlainlyAboard(from, to, impliedKn))
+  if (recording || isPlainlyAboard(from, to, impliedKn, outrunsBoat(system, topKn)))
     return { calculatedL, runNm, basis: 'plain' };
   return movedOn && calculatedL <= system.tankL
     ? { calculatedL, runNm, basis: 'doubtful' }

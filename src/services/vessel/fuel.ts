@@ -9,9 +9,14 @@ import type {
   Vessel,
 } from '../../../contract/records';
 import { reviveFix, type Fix } from '../../lib/fix';
-import { statesLevel } from '../../lib/fuel/entries';
 import { fuelFigures, type FuelFigures } from '../../lib/fuel/figures';
-import { fuelBetween, isRunning, outrunsBoat } from '../../lib/fuel/stretch';
+import {
+  FIRST_FIX_MS,
+  fuelBetween,
+  isRunning,
+  isSurelyCar,
+  outrunsBoat,
+} from '../../lib/fuel/stretch';
 import { isSameCurve, LEAST_SHOWN_L, type Refuel } from '../../lib/fuel/tank';
 import { distanceNm } from '../../lib/geo/sphere';
 import { MINUTE_MS } from '../../lib/measures';
@@ -29,8 +34,6 @@ const SAVE_COUNT_MS = 10_000;
 /** With no use to save, the fix is saved once it is this far off or this old. */
 const SAVE_FIX_NM = 0.1;
 const SAVE_FIX_MS = 4 * MINUTE_MS;
-/** The longest that a receiver takes to find its position. */
-const FIRST_FIX_MS = 5 * MINUTE_MS;
 /** A car is slower than the boat for no longer than this. */
 const IN_TRAFFIC_MS = 5 * MINUTE_MS;
 /** A stop at a lock or a bridge does not end a trip. */
@@ -127,9 +130,8 @@ export function createFuel(
   }
 
   function enter(event: FuelEntry['event']): string {
-    // A level that the skipper states already holds whatever was burnt in a gap.
-    if (statesLevel(event) || event.kind === 'setUp') countedTo = position.liveFix();
-    const { id } = gauge.enter(event);
+    if (event.kind === 'setUp') countedTo = position.liveFix();
+    const { id } = gauge.enter(event, countedTo !== null && !position.liveFix());
     saveAndShow();
     return id;
   }
@@ -161,14 +163,20 @@ export function createFuel(
 
   function count(fix: Fix, { fuel: system, type }: Vessel): void {
     const [from, before] = [countedTo, gauge.tank()];
+    if (system && isAshore()) {
+      // It may be a planing boat after all. Held as a gap, the stretch is offered when it ends.
+      const held = outrunsBoat(system, from?.sogKn ?? 0);
+      if (held && !isSurelyCar(system, fix.sogKn ?? 0)) return;
+    }
     const engine = { type, switchedOn: switchedOnSinceCount };
     const counts = system && from && before && !isAshore();
     const use = counts ? fuelBetween(from, fix, system, engine, trackUpTo(fix)) : undefined;
     if (use === null) return;
     countedTo = fix;
     switchedOnSinceCount = engineSwitch;
-    if (!use || !counts) return;
+    if (!use || !counts) return gauge.endGap();
     gauge.charge(use, [from.at, fix.at]);
+    gauge.endGap();
     const litres = (gauge.tank()?.estimatedL ?? 0) - before.estimatedL;
     if (litres >= LEAST_SHOWN_L) announcements.emit({ kind: 'fuelEstimated', litres });
   }

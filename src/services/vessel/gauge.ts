@@ -2,9 +2,9 @@ import type { FuelEntry, FuelEvent, PackedRun, Tank } from '../../../contract/re
 import type { FuelCount } from '../../lib/fuel/count';
 import { afterEntry, NO_TANK, statesLevel } from '../../lib/fuel/entries';
 import { packed, unpacked, type Run } from '../../lib/fuel/runs';
-import { MOVED_ON_NM, type Use } from '../../lib/fuel/stretch';
+import { FIRST_FIX_MS, MOVED_ON_NM, type Use } from '../../lib/fuel/stretch';
 import { burn, resized } from '../../lib/fuel/tank';
-import { isoTime } from '../../lib/measures';
+import { clamp, isoTime } from '../../lib/measures';
 import type { Base } from '../base';
 import { CLOCK_DOUBT_MS, createFuelClock } from './fuelClock';
 import { createLogReader } from './logReader';
@@ -29,7 +29,9 @@ export type Gauge = {
   /** Takes back the unpublished use since this moment on the monotonic clock. */
   takeBack(sinceMs: number): void;
   answer(offer: PackedRun, accepted: boolean): void;
-  enter(event: FuelEvent): FuelEntry;
+  /** `inGap` if the boat may have made a trip that the next fix will tell of. */
+  enter(event: FuelEvent, inGap: boolean): FuelEntry;
+  endGap(): void;
   refresh(): void;
   /** Sends the use to the other devices: now, or only if it is time. */
   publish(when: 'now' | 'ifDue'): void;
@@ -46,7 +48,7 @@ export function createGauge(
   const { fuelCount, fuelEntries } = base.stores;
   const clock = createFuelClock(base);
   const ownUse = createOwnUse(base);
-  let { tank, tankL: sizedL, offers, loggedTo, setUpId } = fuelCount.state.getState();
+  let { tank, tankL: sizedL, offers, loggedTo, setUpId, enteredInGap } = fuelCount.state.getState();
   let enteredAt = 0;
 
   const reader = createLogReader(base, ownUse, tankL, (log) => {
@@ -76,10 +78,39 @@ export function createGauge(
     return tank;
   }
 
-  function add(run: Run): void {
+  function add(run: Run, inStatedLevel = false): void {
     ownUse.add(run, lastEntryAt());
     loggedTo = Math.max(loggedTo, run.to);
-    tank &&= burn(tank, run.calculatedL, run.estimated);
+    if (!inStatedLevel) tank &&= burn(tank, run.calculatedL, run.estimated);
+  }
+
+  function take(run: Run, { basis }: Use): void {
+    if (basis === 'doubtful') offers = [...offers, packed(run)].slice(-MAX_OFFERS);
+    else add(run);
+  }
+
+  /** Takes the share of an estimate that came before an entry in its gap, and gives the rest. */
+  function takeEarlierShare(use: Use, gapMs: number): Use {
+    const entry = enteredInGap && fuelEntries.get(enteredInGap.id);
+    if (!enteredInGap || !entry || use.basis === 'measured') return use;
+    const sinceMs = clamp(base.device.clock.now() - Date.parse(entry.time), 0, gapMs);
+    // A fix that soon shows where the entry was made.
+    const share = sinceMs < FIRST_FIX_MS ? 1 : 1 - sinceMs / gapMs;
+    if (share === 0) return use;
+    const from = Math.min(
+      Math.max(Math.round(entry.at - gapMs + sinceMs), enteredInGap.from),
+      entry.at - 1,
+    );
+    const part = (of: number): Use => ({
+      ...use,
+      calculatedL: use.calculatedL * of,
+      runNm: use.runNm * of,
+    });
+    const run = { ...part(share), from, to: entry.at, estimated: true };
+    // Before a given level it only bears on the calibration, so there is nothing to ask.
+    if (statesLevel(entry.event)) add(run, true);
+    else take(run, use);
+    return part(1 - share);
   }
 
   function publish(): void {
@@ -94,12 +125,11 @@ export function createGauge(
     tankBefore: reader.tankBefore,
     charge(use, stretch) {
       if (use.calculatedL === 0) return;
-      const run = placed(use, stretch);
-      if (use.basis === 'doubtful') offers = [...offers, packed(run)].slice(-MAX_OFFERS);
-      else add(run);
+      const rest = takeEarlierShare(use, stretch[1] - stretch[0]);
+      if (rest.calculatedL > 0) take(placed(rest, stretch), rest);
       // The app may have been opened only for a look.
-      if (run.runNm > MOVED_ON_NM) publish();
-      else if (run.estimated) reader.refresh();
+      if (use.runNm > MOVED_ON_NM) publish();
+      else if (use.basis !== 'measured') reader.refresh();
     },
     takeBack(sinceMs) {
       ownUse.dropAfter(clock.timeOf(sinceMs));
@@ -112,17 +142,21 @@ export function createGauge(
       publish();
       onChange();
     },
-    enter(event) {
+    enter(event, inGap) {
       ownUse.publish();
+      const from = enteredInGap?.from ?? loggedTo;
       loggedTo = enteredAt = Math.max(clock.now(), lastFactAt() + 1);
       const time = isoTime(base.device.clock.now());
       const entry = fuelEntries.save({ at: enteredAt, time, event });
       tank = afterEntry({ ...NO_TANK, tank: fitted() }, entry, sizedL).tank;
       setUpId = event.kind === 'setUp' ? entry.id : undefined;
       if (statesLevel(event)) offers = [];
+      if (inGap && (statesLevel(event) || (event.kind === 'refuel' && !enteredInGap)))
+        enteredInGap = { id: entry.id, from };
       reader.refresh();
       return entry;
     },
+    endGap: () => (enteredInGap = undefined),
     refresh: reader.refresh,
     publish: (when) => void ((when === 'now' || ownUse.isDue()) && publish()),
     hasUnsaved() {
@@ -138,6 +172,7 @@ export function createGauge(
       tankL: sizedL,
       offers,
       setUpId,
+      enteredInGap,
       loggedTo,
       runs: ownUse.unwritten(),
       skewMs: clock.skewMs(),

@@ -103,18 +103,17 @@ function useBackgroundNotices(): Notice[] {
 function useFuelNotices(): Notice[] {
   const { t } = useWording();
   const { openVessel } = useOpenScreen();
-  const asks = useStore(
-    useServices().fuel.state,
-    ({ tank, offers }) => !!tank && offers.length > 0,
-  );
-  if (!asks) return [];
+  const { fuel } = useServices();
+  const asks = useStore(fuel.state, ({ tank, offers }) => !!tank && offers.length > 0);
+  const ashore = useStore(fuel.state, (now) => !!now.tank && now.ashore);
+  if (!asks && !ashore) return [];
   return [
     {
-      id: 'fuelOffer',
+      id: ashore ? 'fuelAshore' : 'fuelOffer',
       icon: 'gas-station-outline',
       color: 'warning',
-      title: t('vessel.offer.title'),
-      detail: t('vessel.offer.notice'),
+      title: t(ashore ? 'vessel.engine.title' : 'vessel.offer.title'),
+      detail: t(ashore ? 'vessel.engine.ashore' : 'vessel.offer.notice'),
       actionIcon: 'chevron-right',
       onPress: openVessel,
     },
