@@ -1,6 +1,9 @@
 import type { PlainKey } from '../i18n/keys';
 import type { Wording } from '../i18n/wording';
 
+/** More would take the chart's room, as when a browser blocks all storage. */
+const MAX_NAMED = 3;
+
 /** By the start of a file's path. The others hold the state of steering, alarms or sync. */
 const SUBJECTS: [start: RegExp, subject: PlainKey][] = [
   [/^(routes|folders)/, 'routes.title'],
@@ -21,5 +24,6 @@ export function storedSubjects(paths: readonly string[], { t }: Wording): string
   const subjects = paths.map(
     (path) => SUBJECTS.find(([start]) => start.test(path))?.[1] ?? 'shell.storage.navigation',
   );
-  return [...new Set(subjects)].map((subject) => t(subject)).join(', ');
+  const names = [...new Set(subjects)].map((subject) => t(subject));
+  return (names.length > MAX_NAMED ? [...names.slice(0, MAX_NAMED), '…'] : names).join(', ');
 }

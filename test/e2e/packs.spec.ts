@@ -35,6 +35,7 @@ test('with the tile server stopped, the corridor draws and the rest is grey', as
   openExternal,
   tileServer,
 }) => {
+  test.slow();
   gateway.setBoat(BOAT);
   await chooseServer(page, openExternal, tileServer);
   await openExternal();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { chartListSchema } from '../../../contract/charts';
-import { latLonSchema, type LatLon } from '../../../contract/records';
+import type { LatLon } from '../../../contract/records';
 import { pathLengthNm } from '../geo/sphere';
 import { cellsNear, CORRIDOR_NM, GAPLESS_RADIUS_NM, stepsAlong } from './corridor';
 import {
@@ -19,9 +19,21 @@ import {
 /** More than a voyage round the world. Merely walking a longer route would stall the app. */
 export const MAX_PACK_ROUTE_NM = 40_000;
 
+function isPosition(point: LatLon | null): boolean {
+  return (
+    typeof point?.lat === 'number' &&
+    typeof point.lon === 'number' &&
+    Math.abs(point.lat) <= 90 &&
+    Math.abs(point.lon) <= 180
+  );
+}
+
 /** Says which tiles a pack has. The defaults are for the packs of release 1.0. */
 export const extentSchema = z.object({
-  path: z.array(latLonSchema).min(1),
+  // Checked in a plain loop, since the paths of all packs are checked at each change of one.
+  path: z.custom<LatLon[]>(
+    (path) => Array.isArray(path) && path.length > 0 && path.every(isPosition),
+  ),
   /** The whole corridor is held up to this zoom. */
   zoomMax: z.number().int().min(PACK_MIN_ZOOM).max(PACK_MAX_ZOOM),
   /** The layers that come from their tile addresses. */
