@@ -58,7 +58,11 @@ export const packedRunsSchema = z.custom<PackedRun[]>(
 );
 
 /** Use that one device counted itself, in runs that end on one UTC day. No other device edits it. */
-export const fuelUseSchema = stampSchema.extend({ runs: packedRunsSchema });
+export const fuelUseSchema = stampSchema.extend({
+  runs: packedRunsSchema,
+  /** How far the fuel log's time must lead the server's, to lie after all its facts. The greatest holds. */
+  leadMs: z.number().min(0).optional(),
+});
 export type FuelUse = z.infer<typeof fuelUseSchema>;
 
 const spanSchema = z.object({ from: z.number(), to: z.number() });

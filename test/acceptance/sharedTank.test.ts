@@ -218,3 +218,54 @@ test('a pulled vessel changes the gauges', async () => {
   await sync(tablet, phone);
   expect(levels(tablet, phone)).toEqual([360, 360]);
 });
+
+test.each([
+  ['the tank was set up on a clock 1,000 days fast', 1000 * DAY_MS, 0],
+  ["the server's clock is 90 days slow", 0, -90 * DAY_MS],
+])('trips add up, and count once, although %s', async (_, phoneFastMs, serverFastMs) => {
+  const memory = createMemorySyncBackend();
+  async function pull(...args) {
+    const { value } = await memory.pull(...args);
+    const now = new Date(tablet.clock.now() + serverFastMs).toISOString();
+    return { ok: true, value: { ...value, now } };
+  }
+  const tablet = await aboard({ ...memory, pull });
+  const phone = await aboard({ ...memory, pull }, { now: START + phoneFastMs });
+  phone.ownVessel.save(VESSEL);
+  await phone.sync.createKey();
+  await exchange(phone);
+  for (const app of [phone, tablet]) app.wait(200);
+  await tablet.sync.join(phone.syncState().key);
+  await sync(phone, tablet);
+
+  motor(18, [tablet], [phone]);
+  motor(12, [phone], [tablet]);
+  await sync(phone, tablet);
+  expect(levels(tablet, phone)).toEqual([170, 170]);
+  motor(20, [phone, tablet]);
+  await sync(phone, tablet);
+  // Each of the three stops costs 0.18 L, while the damped speed falls.
+  for (const app of [tablet, phone]) expect(tankOf(app).levelL).toBeCloseTo(149.46, 1);
+});
+
+test.each(['fuel-use.jsonl', 'fuel-entries.jsonl'])(
+  'a damaged %s keeps the level',
+  async (path) => {
+    const first = await aboard(createMemorySyncBackend());
+    first.ownVessel.save(VESSEL);
+    motor(29, [first]);
+    await first.disk.flush();
+    first.wait(10);
+    await first.disk.flush();
+
+    const app = await first.kill((texts) =>
+      texts.set(path, texts.get(path).replaceAll('"id"', '\0')),
+    );
+    await app.idle(1);
+    expect(levels(app)).toEqual([171]);
+    const { lat, lon } = first.position.state.getState().fix;
+    app.fix({ lat, lon });
+    motor(10, [app]);
+    expect(levels(await app.restart())).toEqual([161]);
+  },
+);

@@ -17,6 +17,8 @@ export const fuelCountSchema = z.object({
   tankL: z.number().default(0),
   /** How far the fuel log's time is ahead of this device's clock. */
   skewMs: z.number().default(0),
+  /** How far it is ahead of the server's. */
+  leadMs: z.number().default(0),
   /** In the fuel log's time: the end of this device's last use, or the last entry if later. */
   loggedTo: z.number().default(0),
   /** The entry made when the tank was described here, until anything follows it. */

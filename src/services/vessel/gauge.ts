@@ -13,6 +13,10 @@ import { createOwnUse } from './ownUse';
 const MAX_OFFERS = 3;
 /** Less is not worth a write. A boat that swings at anchor with the engine on burns as little. */
 const LEAST_SAVED_L = 0.002;
+/** More than two devices can differ by, or they would raise the lead in turn. */
+const LEAST_LEAD_MS = 3 * CLOCK_DOUBT_MS;
+const LEAST_LOST_L = 0.5;
+const LOG_FILE = /^(fuel-|tank-)/;
 
 /** Two moments on the monotonic clock. */
 type Stretch = [fromMs: number, toMs: number];
@@ -45,13 +49,18 @@ export function createGauge(
   tankL: () => number | undefined,
   onChange: () => void,
 ): Gauge {
-  const { fuelCount, fuelEntries } = base.stores;
+  const { fuelCount, fuelEntries, fuelUse, disk } = base.stores;
   const clock = createFuelClock(base);
   const ownUse = createOwnUse(base);
   let { tank, tankL: sizedL, offers, loggedTo, setUpId, enteredInGap } = fuelCount.state.getState();
   let enteredAt = 0;
+  let folded = false;
 
   const reader = createLogReader(base, ownUse, tankL, (log) => {
+    const isFirst = !folded;
+    folded = true;
+    clock.raiseLead(reader.leadMs());
+    if (isFirst && tank && hasLostFacts(tank, log.tank())) return keepLevel(tank);
     [tank, sizedL] = [log.tank(), tankL() ?? sizedL];
     // Another device may have counted the trip, or given a level since.
     const open = offers.filter((offer) => log.shareDue(unpacked(offer)) > 0);
@@ -60,6 +69,32 @@ export function createGauge(
   });
   const lastEntryAt = (): number => Math.max(enteredAt, reader.lastEntryAt());
   const lastFactAt = (): number => Math.max(loggedTo, reader.lastFactAt());
+
+  // Otherwise a fact from a fast clock would have all later use stacked up behind it.
+  base.pulledPages.listen(({ now, more }) => {
+    const aheadMs = lastFactAt() - clock.now();
+    if (!now || more || !folded || aheadMs < LEAST_LEAD_MS) return;
+    clock.raiseLead(clock.leadMs() + aheadMs);
+    fuelUse.save({ runs: [], leadMs: clock.leadMs() });
+    onChange();
+  });
+
+  function hasLostFacts(shown: Tank, read: Tank | null): boolean {
+    const { troubles } = disk.state.getState();
+    const damaged = troubles.some(
+      ({ trouble, path }) => trouble === 'damaged' && LOG_FILE.test(path),
+    );
+    return damaged && (!read || Math.abs(read.levelL - shown.levelL) > LEAST_LOST_L);
+  }
+
+  /** It follows the last known fact, so that what other devices have counted since still counts. */
+  function keepLevel({ levelL }: Tank): void {
+    ownUse.publish();
+    loggedTo = enteredAt = lastFactAt() + 1;
+    const time = isoTime(base.device.clock.now());
+    fuelEntries.save({ at: enteredAt, time, event: { kind: 'level', levelL } });
+    reader.refresh();
+  }
 
   /** No clock can put new use before an entry that is known, or on top of this device's own. */
   function placed({ calculatedL, runNm, basis }: Use, [fromMs, toMs]: Stretch): Run {
@@ -176,6 +211,7 @@ export function createGauge(
       loggedTo,
       runs: ownUse.unwritten(),
       skewMs: clock.skewMs(),
+      leadMs: clock.leadMs(),
     }),
   };
 }

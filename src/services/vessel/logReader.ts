@@ -14,6 +14,7 @@ export type LogReader = {
   /** The time of the last entry read so far, and of the last fact of any kind. */
   lastEntryAt(): number;
   lastFactAt(): number;
+  leadMs(): number;
   tankBefore: FuelLog['tankBefore'];
 };
 
@@ -25,7 +26,7 @@ export function createLogReader(
 ): LogReader {
   const { fuelEntries, fuelUse, tankReports, vessels } = stores;
   const log = createFuelLog();
-  let [lastEntryAt, lastUseAt] = [0, 0];
+  let [lastEntryAt, lastUseAt, leadMs] = [0, 0, 0];
   /** The records that have still to be put into the log, in order. */
   const changes: Iterator<FuelEntry | FuelUse>[] = [];
   let [opened, working, pulled] = [false, false, false];
@@ -34,6 +35,7 @@ export function createLogReader(
     if ('runs' in record) {
       log.putRuns(record.id, record.deleted ? [] : record.runs);
       lastUseAt = record.runs.reduce((last, run) => Math.max(last, endOf(run)), lastUseAt);
+      leadMs = Math.max(leadMs, record.leadMs ?? 0);
     } else {
       log.putEntry(record.id, record.deleted ? null : record);
       lastEntryAt = Math.max(lastEntryAt, record.at);
@@ -105,6 +107,7 @@ export function createLogReader(
     refresh,
     lastEntryAt: () => lastEntryAt,
     lastFactAt: () => Math.max(lastEntryAt, lastUseAt),
+    leadMs: () => leadMs,
     tankBefore: log.tankBefore,
   };
 }
