@@ -175,7 +175,7 @@ test('a pack that returns after its tiles were erased is not done', async () => 
   const { app, route } = await storing();
   const undo = app.packs.remove(route.id);
   await store(app, routeAt(app, -3));
-  await settle();
+  await pass(app);
   undo();
   expect(packsOf(app).map(({ status }) => status)).toEqual(['done', 'failed']);
 });
@@ -183,7 +183,7 @@ test('a pack that returns after its tiles were erased is not done', async () => 
 test('storing an edited route fetches what is new and erases what is left behind', async () => {
   const { app, source, route } = await storing();
   await store(app, { ...routeAt(app, -1.3), id: route.id });
-  await settle();
+  await pass(app);
   expect(packsOf(app)).toMatchObject([{ status: 'done' }]);
   expect(storedKeys(app)).toEqual(keysOf(packOf(app)));
   expect(new Set(source.asked).size).toBe(source.asked.length);

@@ -16,7 +16,8 @@ export async function pass(app, seconds = 1) {
   await settle();
   for (let second = 0; second < seconds; second++) {
     app.wait(1);
-    await settle();
+    // Erasing goes in turns.
+    for (let turn = 0; turn < 5; turn++) await settle();
   }
 }
 
