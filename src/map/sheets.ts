@@ -3,7 +3,8 @@ import type { Bbox } from '../../contract/wind';
 import { TILES_MAX_ZOOM } from '../lib/charts/tile';
 import type { Credit } from '../lib/ports';
 import { overlaps } from '../lib/wind/area';
-import { positionAt, worldPx, type Size, type Viewpoint } from './mercator';
+import type { Size, Viewpoint } from './mercator';
+import { boxInView } from './viewArea';
 
 /** An overview is magnified 16 times at most, or its blur would hide the public map and the coast. */
 const MOST_ZOOMS_MAGNIFIED = 4;
@@ -34,15 +35,7 @@ export function sheetsOf({ layer, credit, cover }: Chart, stored: boolean): Shee
 export function sheetsInView(sheets: readonly Sheet[], viewpoint: Viewpoint, size: Size): Sheet[] {
   // The map's zoom counts in tiles of 512 px, and it takes the nearest zoom of our 256 px ones.
   const tileZoom = Math.round(viewpoint.zoom + 1);
-  const halfDeg = (180 * size.width) / worldPx(viewpoint.zoom);
-  const latAt = (y: number): number => positionAt(viewpoint, { x: 0, y }).lat;
-  const { lon } = viewpoint.centre;
-  const view: Bbox = [
-    lon - halfDeg,
-    latAt(size.height / 2),
-    lon + halfDeg,
-    latAt(-size.height / 2),
-  ];
+  const view = boxInView({ viewpoint, size });
   return sheets.filter(
     ({ zoom, shownUpTo, bbox }) =>
       zoom <= tileZoom && tileZoom <= shownUpTo && overlaps(view, bbox),

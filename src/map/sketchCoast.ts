@@ -4,7 +4,8 @@ import type { BBox, MultiLineString, MultiPolygon, Position } from 'geojson';
 import { mercatorY } from '../../contract/mercator';
 import { type CoastPiece, landPolygons, shoreLines } from '../lib/coast/piece';
 import type { Frame } from './crop';
-import { type Pixels, positionAt, worldPx } from './mercator';
+import { type Pixels, worldPx } from './mercator';
+import { boxInView } from './viewArea';
 
 /** The rings of the land and the lines of its shore within a view, from the view's middle. */
 export function coastInFrame(
@@ -12,18 +13,15 @@ export function coastInFrame(
   { viewpoint, size }: Frame,
 ): { land: Pixels[][]; shores: Pixels[][] } {
   const { centre, zoom } = viewpoint;
-  const [north, south] = [-1, 1].map(
-    (side) => positionAt(viewpoint, { x: 0, y: (side * size.height) / 2 }).lat,
-  );
-  const halfDeg = (180 * size.width) / worldPx(zoom);
+  const [west, south, east, north] = boxInView({ viewpoint, size });
 
   function cut(geometry: MultiPolygon | MultiLineString): Pixels[][] {
     // Across 180°, the same view lies a whole turn to the east or west.
-    const middles = [-360, 0, 360].map((turn) => centre.lon + turn);
-    return middles
-      .filter((middle) => Math.abs(middle) - halfDeg < 180)
-      .flatMap((middle) => {
-        const box: BBox = [middle - halfDeg, south, middle + halfDeg, north];
+    return [-360, 0, 360]
+      .filter((turn) => west + turn < 180 && east + turn > -180)
+      .flatMap((turn) => {
+        const middle = centre.lon + turn;
+        const box: BBox = [west + turn, south, east + turn, north];
         return pathsOf(bboxClip(geometry, box).geometry).map((path) =>
           path.map(([lon, lat]) => ({
             x: ((lon - middle) / 360) * worldPx(zoom),

@@ -1,11 +1,20 @@
+import type { Bbox } from '../../contract/wind';
 import { mercatorY } from '../../contract/mercator';
 import { type Area, COAST_MAX_ZOOM } from '../lib/coast/archive';
 import { clamp } from '../lib/measures';
 import type { Frame } from './crop';
-import { worldPx } from './mercator';
+import { positionAt, worldPx } from './mercator';
 
 /** Around a chart's view, so that a pan finds the land already there. */
 export const COAST_MARGIN_PX = 128;
+
+/** West and east may run past 180°. */
+export function boxInView({ viewpoint, size }: Frame): Bbox {
+  const halfDeg = (180 * size.width) / worldPx(viewpoint.zoom);
+  const latAt = (y: number): number => positionAt(viewpoint, { x: 0, y }).lat;
+  const { lon } = viewpoint.centre;
+  return [lon - halfDeg, latAt(size.height / 2), lon + halfDeg, latAt(-size.height / 2)];
+}
 
 /** The tiles of zoom `z` that a view touches, with a margin around it. */
 export function areaInView({ viewpoint, size }: Frame, z: number, marginPx = 0): Area {

@@ -35,7 +35,7 @@ function endOfLine(text: string, from: number): number {
 const headerOf = (text: string): z.infer<typeof headerSchema> | undefined =>
   readLine(text.slice(0, endOfLine(text, 0)), headerSchema);
 
-export const isNewer = (text: string): boolean => (headerOf(text)?.format ?? 0) > FORMAT;
+const isNewer = (text: string): boolean => (headerOf(text)?.format ?? 0) > FORMAT;
 
 /** A long text is read in steps, with `nextTurn` awaited between them. */
 export async function readLines<T>(

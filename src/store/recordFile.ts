@@ -89,7 +89,7 @@ export function openRecordFile<T extends Stamp>(
       file.append(record);
       if (++lineCount > 2 * records.size + SPARE_LINES && unread === null) void compact();
     },
-    wasDamaged: file.hasBackup,
+    wasDamaged: file.wasDamaged,
     compact,
   };
 }

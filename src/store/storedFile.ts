@@ -14,7 +14,7 @@ export type FileTrouble = 'damaged' | 'newer' | 'unreadable';
 export type StoredFile<T> = {
   exists(): Promise<boolean>;
   /** Whether it has ever been found damaged. */
-  hasBackup(): Promise<boolean>;
+  wasDamaged(): Promise<boolean>;
   /** Gives what can be read, setting a damaged file aside. */
   read(): Promise<T[]>;
   /** The same with turns for the alarms, so start-up must not wait for it. `onText` is called first. */
@@ -200,7 +200,7 @@ export function createStoredFile<T>(
   return {
     erase: () => inTurn(() => succeeds(erase())),
     exists: () => inTurn(() => exists(path, draftPath)),
-    hasBackup: () => inTurn(async () => salvaged !== null || exists(backupPath(1))),
+    wasDamaged: () => inTurn(async () => salvaged !== null || exists(backupPath(1))),
     read: () => inTurn(() => read(async () => {})),
     readInSteps: (onText) => inTurn(() => read(clock.nextTurn, onText)),
     replace(values) {

@@ -87,12 +87,16 @@ export function createGauge(
     return damaged && (!read || Math.abs(read.levelL - shown.levelL) > LEAST_LOST_L);
   }
 
+  /** Places it after every known fact. */
+  function saveEntry(event: FuelEvent, earliestAt: number): FuelEntry {
+    ownUse.publish();
+    loggedTo = enteredAt = Math.max(earliestAt, lastFactAt() + 1);
+    return fuelEntries.save({ at: enteredAt, time: isoTime(base.device.clock.now()), event });
+  }
+
   /** It follows the last known fact, so that what other devices have counted since still counts. */
   function keepLevel({ levelL }: Tank): void {
-    ownUse.publish();
-    loggedTo = enteredAt = lastFactAt() + 1;
-    const time = isoTime(base.device.clock.now());
-    fuelEntries.save({ at: enteredAt, time, event: { kind: 'level', levelL } });
+    saveEntry({ kind: 'level', levelL }, 0);
     reader.refresh();
   }
 
@@ -178,11 +182,8 @@ export function createGauge(
       onChange();
     },
     enter(event, inGap) {
-      ownUse.publish();
       const from = enteredInGap?.from ?? loggedTo;
-      loggedTo = enteredAt = Math.max(clock.now(), lastFactAt() + 1);
-      const time = isoTime(base.device.clock.now());
-      const entry = fuelEntries.save({ at: enteredAt, time, event });
+      const entry = saveEntry(event, clock.now());
       tank = afterEntry({ ...NO_TANK, tank: fitted() }, entry, sizedL).tank;
       setUpId = event.kind === 'setUp' ? entry.id : undefined;
       if (statesLevel(event)) offers = [];
