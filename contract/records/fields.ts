@@ -4,6 +4,7 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
 
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 export const timeSchema = z.iso.datetime();
 export const mmsiSchema = z.string().regex(/^\d{9}$/);
 

@@ -20,7 +20,8 @@ export function gateTarget({ lat, lon, gate }: GatePoint): TideTarget {
 
 /** The same for gates that are set alike. */
 export function gateKey(gate: Gate | undefined): string {
-  return gate ? [gate.reference, gate.hoursBefore, gate.hoursAfter, gate.stationId].join() : '';
+  if (!gate) return '';
+  return [gate.reference, gate.hoursBefore, gate.hoursAfter, gate.stationId, gate.reversed].join();
 }
 
 /** Nearest first. One that several routes share is given once. */
