@@ -5,7 +5,7 @@ import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import type { PlanGate } from '../../lib/plan/gate';
-import { gateText, turnTexts } from '../../presenters/planText';
+import { gateText, turnTexts } from '../../presenters/gateText';
 import { stationText } from '../../presenters/tideText';
 import { space } from '../../theme';
 import { Text } from '../../ui';

@@ -6,7 +6,8 @@ import { useWording } from '../../hooks/useWording';
 import { automaticName, type DraftPoint } from '../../lib/route/draft';
 import { Card, FormSheet, PositionField, Row, SwitchRow, TextField, useSchemaForm } from '../../ui';
 import { GateFields } from './GateFields';
-import { NEW_GATE, waypointFormSchema, type WaypointValues } from './waypointForm';
+import { NEW_GATE } from './gateForm';
+import { waypointFormSchema, type WaypointValues } from './waypointForm';
 
 type TypedPoint = LatLon & Pick<DraftPoint, 'name' | 'gate'>;
 

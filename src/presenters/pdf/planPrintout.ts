@@ -10,15 +10,8 @@ import type {
   PrintedTable,
   Printout,
 } from '../../lib/printout';
-import {
-  adviceText,
-  fuelTitle,
-  fuelVerdict,
-  gateText,
-  lightText,
-  planWindText,
-  turnTexts,
-} from '../planText';
+import { gateText, turnTexts } from '../gateText';
+import { adviceText, fuelTitle, fuelVerdict, lightText, planWindText } from '../planText';
 import { ruleText, stationText } from '../tideText';
 import { sourceText } from '../windText';
 import { moment, vesselFacts } from './printoutText';
