@@ -9,6 +9,7 @@ import {
   namedWaypoints,
   openDraft,
   undoEdit,
+  type PointDetails,
   type RouteDraft,
   type RouteEdit,
 } from '../../lib/route/draft';
@@ -25,7 +26,7 @@ export type DraftEditing = {
   /** Whether one more waypoint fits. If not, the user is told the limit. */
   checkRoom(): boolean;
   /** At the end, unless an index is given. */
-  insert(at: LatLon & { name?: string | null }, index?: number): void;
+  insert(at: LatLon & Partial<PointDetails>, index?: number): void;
   undo(): void;
 };
 
@@ -53,10 +54,10 @@ export function useRouteDraft(route: Pick<Route, 'name' | 'waypoints'>): DraftEd
     select,
     edit,
     checkRoom,
-    insert({ lat, lon, name = null }, index) {
+    insert({ lat, lon, name = null, gate, stopHours, speedKn, note }, index) {
       if (!checkRoom()) return;
       const id = newId();
-      edit({ type: 'insert', index, point: { id, name, lat, lon } });
+      edit({ type: 'insert', index, point: { id, name, lat, lon, gate, stopHours, speedKn, note } });
       select(id);
     },
     undo: () => setDraft(undoEdit),

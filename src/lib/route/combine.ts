@@ -1,6 +1,6 @@
-import type { Route, Waypoint } from '../../../contract/records';
+import { MAX_NOTE_LENGTH, type Route, type Waypoint } from '../../../contract/records';
 import { distanceNm } from '../geo/sphere';
-import { namedWaypoints, openDraft, type DraftPoint } from './draft';
+import { namedWaypoints, openDraft, reversedPoints, type DraftPoint } from './draft';
 
 /** About a boat's length. Plotters round the same buoy differently, but by less than this. */
 const SAME_PLACE_NM = 0.01;
@@ -16,9 +16,9 @@ export type Combination = {
   linkNm: number;
 };
 
-function pointsOf({ route, reversed }: Part): DraftPoint[] {
-  const points = [...openDraft(route).current.points];
-  return reversed ? points.reverse() : points;
+function pointsOf({ route, reversed }: Part): readonly DraftPoint[] {
+  const { points } = openDraft(route).current;
+  return reversed ? reversedPoints(points) : points;
 }
 
 /** Numbered waypoints count from the new start. */
@@ -35,15 +35,25 @@ function linkNmOf([first, second]: Pair): number {
   return gapNm < SAME_PLACE_NM ? 0 : gapNm;
 }
 
+/** The end of one route and the start of the next, as one waypoint. */
+function merged(end: DraftPoint, start: DraftPoint): DraftPoint {
+  const notes = [...new Set([end.note, start.note])].filter(Boolean);
+  return {
+    ...end,
+    name: end.name ?? start.name,
+    gate: end.gate ?? start.gate,
+    stopHours: end.stopHours ?? start.stopHours,
+    note: notes.join('\n').slice(0, MAX_NOTE_LENGTH) || undefined,
+  };
+}
+
 export function combine(pair: Pair): Combination {
   const [first, second] = pair.map(pointsOf);
   const linkNm = linkNmOf(pair);
-  const lastIndex = first.length - 1;
-  const meet = linkNm === 0;
-  const last = first[lastIndex];
-  const end = { ...last, name: last.name ?? second[0].name, gate: last.gate ?? second[0].gate };
   const waypoints = namedWaypoints(
-    meet ? [...first.slice(0, -1), end, ...second.slice(1)] : [...first, ...second],
+    linkNm === 0
+      ? [...first.slice(0, -1), merged(first[first.length - 1], second[0]), ...second.slice(1)]
+      : [...first, ...second],
   );
   return {
     waypoints,

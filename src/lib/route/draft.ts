@@ -12,6 +12,8 @@ const UNDO_STEPS = 200;
 /** A waypoint in the editor. Without a name of its own, it is named after its place in the route. */
 export type DraftPoint = Omit<Waypoint, 'name'> & { name: string | null };
 
+export type PointDetails = Omit<DraftPoint, 'id' | keyof LatLon>;
+
 type Version = { name: string; points: readonly DraftPoint[] };
 
 /** Versions share the points that did not change, so a long history of a long route stays small. */
@@ -20,7 +22,7 @@ export type RouteDraft = { opened: Version; earlier: readonly Version[]; current
 export type RouteEdit =
   | { type: 'rename'; name: string }
   | { type: 'insert'; point: DraftPoint; index?: number }
-  | { type: 'change'; id: string; to: LatLon & Partial<Pick<DraftPoint, 'name' | 'gate'>> }
+  | { type: 'change'; id: string; to: LatLon & Partial<PointDetails> }
   | { type: 'move'; id: string; index: number }
   | { type: 'reverse' }
   | { type: 'remove'; id: string };
@@ -41,6 +43,17 @@ export function openDraft({ name, waypoints }: Pick<Route, 'name' | 'waypoints'>
 
 export function namedWaypoints(points: readonly DraftPoint[]): Waypoint[] {
   return points.map((point, index) => ({ ...point, name: point.name ?? automaticName(index) }));
+}
+
+/** A speed stays with its leg. A gate's hours hold for one direction only. */
+export function reversedPoints(points: readonly DraftPoint[]): DraftPoint[] {
+  return points
+    .map(({ gate, ...point }, index) => ({
+      ...point,
+      speedKn: points[index + 1]?.speedKn,
+      gate: gate && { ...gate, reversed: gate.reversed ? undefined : (true as const) },
+    }))
+    .reverse();
 }
 
 export function isFull({ current }: RouteDraft): boolean {
@@ -77,7 +90,9 @@ function edited({ name, points }: Version, edit: RouteEdit): Version {
     case 'rename':
       return { name: edit.name, points };
     case 'insert': {
-      const { point, index = points.length } = edit;
+      const { index = points.length } = edit;
+      // Both halves of a split leg keep its speed.
+      const point = { ...edit.point, speedKn: edit.point.speedKn ?? points[index]?.speedKn };
       return { name, points: [...points.slice(0, index), point, ...points.slice(index)] };
     }
     case 'change':
@@ -91,14 +106,14 @@ function edited({ name, points }: Version, edit: RouteEdit): Version {
       return { name, points: others };
     }
     case 'reverse':
-      return { name, points: [...points].reverse() };
+      return { name, points: reversedPoints(points) };
     case 'remove':
       return { name, points: points.filter(({ id }) => id !== edit.id) };
   }
 }
 
 function isSamePoint(a: DraftPoint, b: DraftPoint): boolean {
-  const plain = ['id', 'name', 'lat', 'lon'] as const;
+  const plain = ['id', 'name', 'lat', 'lon', 'stopHours', 'speedKn', 'note'] as const;
   return (
     a === b || (plain.every((key) => a[key] === b[key]) && gateKey(a.gate) === gateKey(b.gate))
   );
