@@ -1,12 +1,14 @@
 import type { Station } from '@neaps/tide-database';
+import Spherical from 'geodesy/latlon-spherical.js';
 
 import { METRES_PER_NM } from '../../contract/measures';
 import type { LatLon } from '../../contract/records';
 import { MAX_STATION_DISTANCE_NM, type TideQuery } from '../../contract/tides';
 import { ApiError } from '../errors';
+import { corrected } from './corrections';
+import { handicapNm } from './standing';
 
-const KM_PER_NM = METRES_PER_NM / 1000;
-const REACH_KM = MAX_STATION_DISTANCE_NM * KM_PER_NM;
+const NM_PER_DEGREE = 60;
 
 type Found = { station: Station; datum: string; distanceNm: number };
 
@@ -20,25 +22,44 @@ function isUsable(station: Station): boolean {
   );
 }
 
-/** The station with the given id at any distance, or else the nearest. */
-export async function findStation({ lat, lon, station: id }: TideQuery): Promise<Found> {
+let usable: Promise<Station[]> | undefined;
+
+/** All that can be predicted. The database's own searches know only its uncorrected records. */
+export function usableStations(): Promise<Station[]> {
   // Loaded on first use, as it is larger than all the rest of the server.
-  const { nearest } = await import('@neaps/tide-database');
-  const found = id
-    ? nearest({ lat, lon, filter: (station) => station.id === id && isUsable(station) })
-    : nearest({ lat, lon, filter: isUsable, maxDistance: REACH_KM });
-  if (!found) {
+  usable ??= import('@neaps/tide-database').then(({ stations }) =>
+    stations.filter(isUsable).map(corrected),
+  );
+  return usable;
+}
+
+export function distanceToNm({ latitude, longitude }: Station, { lat, lon }: LatLon): number {
+  return new Spherical(lat, lon).distanceTo(new Spherical(latitude, longitude)) / METRES_PER_NM;
+}
+
+/** The stations in reach, the best for that place first. */
+export async function stationsAround(place: LatLon, maxResults: number): Promise<Station[]> {
+  return (await usableStations())
+    .filter(
+      ({ latitude }) => Math.abs(latitude - place.lat) * NM_PER_DEGREE <= MAX_STATION_DISTANCE_NM,
+    )
+    .map((station) => ({ station, awayNm: distanceToNm(station, place) }))
+    .filter(({ awayNm }) => awayNm <= MAX_STATION_DISTANCE_NM)
+    .map(({ station, awayNm }) => ({ station, rank: awayNm + handicapNm(station) }))
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, maxResults)
+    .map(({ station }) => station);
+}
+
+/** The station with the given id at any distance, or else the best for the place. */
+export async function findStation({ lat, lon, station: id }: TideQuery): Promise<Found> {
+  const station = id
+    ? (await usableStations()).find((each) => each.id === id)
+    : (await stationsAround({ lat, lon }, 1)).at(0);
+  if (!station) {
     throw id
       ? new ApiError(404, 'unknownStation', 'No tide station has that id.')
       : new ApiError(404, 'noStation', `No tide station is within ${MAX_STATION_DISTANCE_NM} NM.`);
   }
-  const [station, distanceKm] = found;
-  return { station, datum: station.chart_datum!, distanceNm: distanceKm / KM_PER_NM };
-}
-
-/** The stations in reach, nearest first. */
-export async function stationsAround({ lat, lon }: LatLon, maxResults: number): Promise<Station[]> {
-  const { near } = await import('@neaps/tide-database');
-  const found = near({ lat, lon, filter: isUsable, maxDistance: REACH_KM, maxResults });
-  return found.map(([station]) => station);
+  return { station, datum: station.chart_datum!, distanceNm: distanceToNm(station, { lat, lon }) };
 }
