@@ -53,6 +53,8 @@ export const settingsSchema = z.object({
   chartLayer: z.enum(['base', 'satellite']),
   seamarksOnSatellite: z.boolean(),
   windOnChart: z.boolean(),
+  /** Whether the active route's plan is worked out from the boat. */
+  livePlan: z.boolean(),
   ownSources: z.object({ base: ownSourceSchema.nullable(), seamarks: ownSourceSchema.nullable() }),
   gatewayOn: z.boolean(),
   gateway: gatewayAddressSchema,
@@ -71,6 +73,7 @@ export const DEFAULT_SETTINGS: Settings = {
   chartLayer: 'base',
   seamarksOnSatellite: true,
   windOnChart: false,
+  livePlan: false,
   ownSources: { base: null, seamarks: null },
   gatewayOn: false,
   gateway: { protocol: 'tcp', host: '', port: 10110 },

@@ -3,10 +3,12 @@ import type { Wording } from '../i18n/wording';
 import { LOW_FUEL_SHARE } from '../lib/fuel/tank';
 import type { Advice } from '../lib/plan/advice';
 import type { PlanFuel } from '../lib/plan/fuel';
-import type { Plan } from '../lib/plan/plan';
+import type { PlanLegs } from '../lib/plan/legs';
+import type { Plan, PlanRow } from '../lib/plan/plan';
 import type { LightPhase } from '../lib/sun';
 import type { Wind } from '../lib/wind/wind';
 import { isSameDayAndOffset } from '../lib/zone';
+import { sourceText } from './windText';
 
 export function lightText(light: LightPhase | null, { t }: Wording): string {
   return light ? t(`plan.light.${light}`) : UNKNOWN;
@@ -25,10 +27,44 @@ export function newDayText(plan: Plan, index: number, { format }: Wording): stri
   return `${format.date(etaMs)}, ${format.utcOffset(etaMs)}`;
 }
 
-export function adviceText(advice: Advice, { t, format }: Wording): string {
-  return 'byMs' in advice
-    ? t(`plan.advice.${advice.kind}`, { duration: format.duration(advice.byMs).text })
-    : t(`plan.advice.${advice.kind}`);
+export function adviceText(found: Advice, { t, format }: Wording): string {
+  const { stage } = found;
+  const advice =
+    'byMs' in found
+      ? t(`plan.advice.${found.kind}`, { duration: format.duration(found.byMs).text })
+      : t(`plan.advice.${found.kind}`);
+  return stage
+    ? t('plan.advice.stage', { from: stage.from.name, to: stage.to.name, advice })
+    : advice;
+}
+
+/** "Stop for 14 h 00 min, leaving 10 Oct 2027, 08:00". */
+export function stopText({ etaMs, stopMs }: PlanRow, wording: Wording): string | null {
+  const { t, format } = wording;
+  if (stopMs === 0) return null;
+  const duration = format.duration(stopMs).text;
+  if (etaMs === null) return t('plan.untimedStop', { duration });
+  const leaveMs = etaMs + stopMs;
+  const moment = `${momentText(leaveMs, wording)} ${format.utcOffset(leaveMs)}`;
+  return t('plan.stop', { duration, moment });
+}
+
+/** Only for a leg that is not sailed at the plan's speed. */
+export function legSpeedText({ leg }: PlanRow, plan: Plan, { t, format }: Wording): string | null {
+  if (!leg?.speedKn || leg.speedKn === plan.speedKn) return null;
+  return t('plan.legSpeed', { speed: format.speed(leg.speedKn).text });
+}
+
+export function durationTitle({ rows }: PlanLegs | Plan, { t }: Wording): string {
+  return t(rows.some(({ stopMs }) => stopMs > 0) ? 'plan.withStops' : 'plan.time');
+}
+
+/** Each kind of source once, with the age of its oldest part. */
+export function windSourceTexts({ rows }: Plan, nowMs: number, wording: Wording): string[] {
+  const grids = [...new Set(rows.flatMap(({ wind }) => wind?.grid ?? []))];
+  const newestFirst = grids.sort((a, b) => b.runMs - a.runMs);
+  const oldest = new Map(newestFirst.map((grid) => [grid.origin.kind, grid]));
+  return [...oldest.values()].map((grid) => sourceText(grid, nowMs, wording));
 }
 
 export function fuelTitle({ ifMotoring }: PlanFuel, { t }: Wording): string {

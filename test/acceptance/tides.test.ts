@@ -132,7 +132,10 @@ describe('a tidal gate', () => {
     ]);
     const joined = combine([before, route].map((each) => ({ route: each, reversed: false })));
     expect(joined.waypoints.map(({ gate }) => gate)).toEqual([undefined, GATE, undefined]);
-    expect(reversedWaypoints(route).map(({ gate }) => gate)).toEqual([undefined, GATE]);
+    expect(reversedWaypoints(route).map(({ gate }) => gate)).toEqual([
+      undefined,
+      { ...GATE, reversed: true },
+    ]);
   });
 
   test.each([GATE, { ...GATE, stationId: null }])(

@@ -7,8 +7,14 @@ import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
 import type { Plan } from '../../lib/plan/plan';
-import { lightText, newDayText, planWindText } from '../../presenters/planText';
-import { iconSize, space } from '../../theme';
+import {
+  legSpeedText,
+  lightText,
+  newDayText,
+  planWindText,
+  stopText,
+} from '../../presenters/planText';
+import { iconSize, space, touch } from '../../theme';
 import { Icon, Text } from '../../ui';
 import { LegFigure, LegHead, LegRow, useFigureColumn } from '../routes/LegRow';
 import { GateDetails } from './GateDetails';
@@ -79,7 +85,13 @@ export const PlanLine = memo(function PlanLine({
   const newDay = newDayText(plan, index, wording);
   const eta = format.time(row.etaMs);
   const fuel = plan.fuel && row.leg && format.volume(row.fuelL);
+  const stop = stopText(row, wording);
   const forecast = row.wind && planWindText(row.wind, wording);
+  const remarks = [
+    wind === 'below' && forecast && `${t('plan.wind')} ${forecast}`,
+    legSpeedText(row, plan, wording),
+    row.waypoint.note,
+  ].filter(Boolean);
 
   return (
     <>
@@ -115,12 +127,19 @@ export const PlanLine = memo(function PlanLine({
           )}
         </LegRow>
       </View>
-      {wind === 'below' && forecast && (
-        <Text
-          variant="caption"
-          color="muted"
-          style={styles.below}
-        >{`${t('plan.wind')} ${forecast}`}</Text>
+      {(stop || remarks.length > 0) && (
+        <View style={[styles.below, Boolean(grip) && styles.pastGrip]}>
+          {remarks.length > 0 && (
+            <Text variant="caption" color="muted">
+              {remarks.join('\n')}
+            </Text>
+          )}
+          {stop && (
+            <Text testID="plan-stop" variant="captionStrong">
+              {stop}
+            </Text>
+          )}
+        </View>
       )}
       {row.gate && <GateDetails gate={row.gate} place={row.waypoint} />}
     </>

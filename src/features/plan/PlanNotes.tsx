@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import type { Route } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
-import { DAY_MS, MINUTE_MS } from '../../lib/measures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/measures';
 import type { Plan } from '../../lib/plan/plan';
 import { adviceText, momentText } from '../../presenters/planText';
 import { TIDE_REACH_DAYS } from '../../services/weather/tides';
 import { Note } from '../../ui';
+import { useChangeWaypoint } from './useChangeWaypoint';
 import { useSetDeparture } from './useSetDeparture';
 
 type Props = { route: Route; plan: Plan };
@@ -17,12 +18,20 @@ export function PlanNotes({ route, plan }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const setDeparture = useSetDeparture(route);
+  const changeWaypoint = useChangeWaypoint(route);
   const nowMs = useNow(MINUTE_MS);
   const { boat, departureMs, speedKn, rows, advice } = plan;
   const beyondTides = rows.some(
     ({ gate, etaMs }) =>
       gate?.state === 'noData' && (etaMs ?? 0) > nowMs + TIDE_REACH_DAYS * DAY_MS,
   );
+
+  function leaveAt(utcMs: number): void {
+    const stage = advice?.stage;
+    if (!stage?.stoppedMs) return setDeparture(utcMs);
+    changeWaypoint(stage.from.id, { stopHours: (utcMs - stage.stoppedMs) / HOUR_MS });
+  }
+
   return (
     <>
       {!boat && departureMs < nowMs && (
@@ -44,7 +53,7 @@ export function PlanNotes({ route, plan }: Props): ReactNode {
                   label: t('plan.advice.apply', {
                     moment: momentText(advice.departureMs, wording),
                   }),
-                  onPress: () => setDeparture(advice.departureMs),
+                  onPress: () => leaveAt(advice.departureMs),
                 }
               : undefined
           }

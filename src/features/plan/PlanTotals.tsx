@@ -3,23 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import type { PlanLegs } from '../../lib/plan/legs';
-import { fuelTitle } from '../../presenters/planText';
+import type { Plan } from '../../lib/plan/plan';
+import { durationTitle, fuelTitle } from '../../presenters/planText';
 import { space } from '../../theme';
 import { Card, Figure, Text } from '../../ui';
 
-type Props = { legs: Pick<PlanLegs, 'distanceNm' | 'durationMs' | 'fuel'> };
+type Props = { legs: PlanLegs | Plan };
 
-export function PlanTotals({ legs: { distanceNm, durationMs, fuel } }: Props): ReactNode {
+export function PlanTotals({ legs }: Props): ReactNode {
+  const { distanceNm, durationMs, fuel } = legs;
   const wording = useWording();
   const { t, format } = wording;
   const distance = format.distance(distanceNm, 1);
   const duration = format.duration(durationMs);
+  const time = durationTitle(legs, wording);
   return (
     <Card testID="plan-totals" style={styles.card}>
       <Figure label={t('routes.figures.distance')} value={distance.value} unit={distance.unit} />
-      <View accessible role="group" aria-label={`${t('plan.time')} ${duration.spoken}`}>
+      <View accessible role="group" aria-label={`${time} ${duration.spoken}`}>
         <Text variant="label" color="muted">
-          {t('plan.time')}
+          {time}
         </Text>
         <View aria-hidden style={styles.parts}>
           {duration.parts.map(({ value, unit }) => (

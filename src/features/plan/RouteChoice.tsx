@@ -6,12 +6,14 @@ import { useWording } from '../../hooks/useWording';
 import { Row, Sheet } from '../../ui';
 import { RouteChoices } from '../routes/library/RouteChoices';
 import { RouteThumbnail } from '../routes/RouteThumbnail';
+import { useRouteSize } from '../routes/useRouteSize';
 
 type Props = { route: Route; onChoose: (route: Route) => void };
 
 export function RouteChoice({ route, onChoose }: Props): ReactNode {
   const routes = useRoutes();
   const { t } = useWording();
+  const size = useRouteSize(route.waypoints);
   const [open, setOpen] = useState(false);
 
   function choose(chosen: Route): void {
@@ -24,7 +26,7 @@ export function RouteChoice({ route, onChoose }: Props): ReactNode {
       <Row
         testID="plan-route"
         title={route.name}
-        subtitle={t('cockpit.chooseRoute')}
+        subtitle={size.line}
         leading={<RouteThumbnail waypoints={route.waypoints} />}
         onPress={() => setOpen(true)}
       />

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import type { Route } from '../../../contract/records';
@@ -8,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../theme';
-import { Button, Card, Note, Screen, SwitchRow } from '../../ui';
+import { Button, Card, IconButton, Note, Screen, SwitchRow } from '../../ui';
 import { useActiveRouteId } from '../routes/useActiveRouteId';
 import { useRouteLinks } from '../routes/useRouteLinks';
 import { FuelCard } from './FuelCard';
@@ -20,6 +19,7 @@ import { RouteChoice } from './RouteChoice';
 import { usePlan } from './usePlan';
 import { usePlanExport } from './usePlanExport';
 import { usePlanSheets } from './usePlanSheets';
+import { useWaypointSheet } from './useWaypointSheet';
 
 type Props = { route: Route; onChoose: (route: Route) => void; onBack: () => void };
 
@@ -28,12 +28,12 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
   const { split } = useLayout();
   const { toRoute } = useRouteLinks();
   const active = useActiveRouteId() === route.id;
-  const [wantsLive, setWantsLive] = useState(false);
-  const live = active && wantsLive;
-  const start = useStore(useServices().progress, (state) => (live ? state.start : null));
+  const { settings, progress } = useServices();
+  const live = useStore(settings.state, ({ livePlan }) => livePlan) && active;
+  const start = useStore(progress, (state) => (live ? state.start : null));
   const plan = usePlan(route, start);
   const exportPdf = usePlanExport(route.name, plan);
-  const openRoute = useLatestCallback(() => toRoute(route.id));
+  const waypointSheet = useWaypointSheet(route);
   const planSheets = usePlanSheets(route, plan);
 
   const choices = (
@@ -45,7 +45,7 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
             title={t('plan.live.title')}
             subtitle={t('plan.live.about')}
             value={live}
-            onChange={setWantsLive}
+            onChange={(livePlan) => settings.update({ livePlan })}
           />
         )}
       </Card>
@@ -60,6 +60,13 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
     <Screen
       title={t('plan.title')}
       onBack={onBack}
+      actions={
+        <IconButton
+          icon="map-outline"
+          label={t('plan.showRoute')}
+          onPress={() => toRoute(route.id)}
+        />
+      }
       scroll={false}
       wide={split}
       footer={<Button testID="plan-export" {...exportPdf} />}
@@ -77,7 +84,7 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
           <PlanTable
             plan={plan}
             wind={split ? 'beside' : 'below'}
-            onPress={openRoute}
+            onPress={waypointSheet.open}
             above={
               <>
                 {!split && choices}
@@ -89,6 +96,7 @@ export function RoutePlan({ route, onChoose, onBack }: Props): ReactNode {
         </View>
       </View>
       {planSheets.view}
+      {waypointSheet.view}
     </Screen>
   );
 }

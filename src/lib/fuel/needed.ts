@@ -2,11 +2,6 @@ import type { Tank, Vessel } from '../../../contract/records';
 import type { FuelFigures } from './figures';
 import { isLowFuel } from './tank';
 
-/** The fuel for a run under engine, where both figures are known. */
-export function fuelNeededL(runNm: number | null, litresPerNm: number | null): number | null {
-  return runNm === null || litresPerNm === null ? null : runNm * litresPerNm;
-}
-
 export type FuelOutlook = {
   neededL: number;
   /** Zero when the tank holds enough. */
@@ -27,8 +22,8 @@ export function fuelOutlook(
     underSail,
   }: FuelFigures & { vessel: Vessel | null; tank: Tank | null },
 ): FuelOutlook | null {
-  const neededL = fuelNeededL(runNm, litresPerNm);
-  if (!vessel?.fuel || !tank || neededL === null) return null;
+  if (!vessel?.fuel || !tank || runNm === null || litresPerNm === null) return null;
+  const neededL = runNm * litresPerNm;
   const shortL = Math.max(0, neededL - tank.levelL);
   const shareLeft = Math.max(0, tank.levelL - neededL) / vessel.fuel.tankL;
   const warning = shortL > 0 ? 'short' : isLowFuel(shareLeft) ? 'low' : null;

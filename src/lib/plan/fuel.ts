@@ -16,15 +16,18 @@ export type PlanFuel = {
   /** The first waypoint that the fuel does not reach. */
   emptyBy: Waypoint | null;
   ifMotoring: boolean;
-  /** The speed lies so far beyond the consumption points that the figures are a guess. */
+  /** A speed lies so far beyond the consumption points that the figures are a guess. */
   beyondCurve: boolean;
 };
 
 export function planFuel(
-  rows: readonly { waypoint: Waypoint; fuelL: number | null }[],
+  rows: readonly {
+    waypoint: Waypoint;
+    leg: { speedKn: number | null } | null;
+    fuelL: number | null;
+  }[],
   { type, fuel: system }: Vessel,
   { levelL }: Pick<Tank, 'levelL'>,
-  speedKn: number,
 ): PlanFuel | null {
   const neededL = rows.at(-1)?.fuelL ?? null;
   if (!system || neededL === null) return null;
@@ -40,6 +43,6 @@ export function planFuel(
     lowBy: firstUnder(reserveL),
     emptyBy: firstUnder(0),
     ifMotoring: type === 'sail',
-    beyondCurve: speedKn > curveLimitKn(system),
+    beyondCurve: rows.some(({ leg }) => (leg?.speedKn ?? 0) > curveLimitKn(system)),
   };
 }

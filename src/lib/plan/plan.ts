@@ -32,13 +32,12 @@ export type Plan = Omit<PlanLegs, 'rows'> & {
 
 export function computePlan(legs: PlanLegs, conditions: Conditions): Plan {
   const { departureMs, nowMs, tides, grids } = conditions;
-  const rows = legs.rows.map(({ waypoint, leg, runMs, fuelL }): PlanRow => {
+  const rows = legs.rows.map(({ runMs, ...row }): PlanRow => {
     const etaMs = runMs === null ? null : departureMs + runMs;
+    const { waypoint } = row;
     const { gate } = waypoint;
     return {
-      waypoint,
-      leg,
-      fuelL,
+      ...row,
       etaMs,
       light: etaMs === null ? null : sunAt(waypoint, etaMs).phase,
       wind: etaMs === null ? null : readWind(grids, waypoint, etaMs),

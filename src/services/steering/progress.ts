@@ -13,7 +13,7 @@ const AVERAGE_MS = 10 * MINUTE_MS;
 const REFRESH_MS = 5000;
 
 /** What is left of the active route, from the boat, at the speed that it has been making. */
-export type LiveStart = Pick<LegsInput, 'boat' | 'waypoints' | 'speedKn'> & {
+export type LiveStart = Pick<LegsInput, 'boat' | 'waypoints' | 'measuredKn'> & {
   departureMs: number;
 };
 
@@ -47,7 +47,7 @@ export function followProgress({ pulse }: Base, position: Position, helm: Helm):
       boat: fix,
       waypoints: passage.waypoints.slice(passage.toIndex),
       departureMs: fix.t,
-      speedKn: meanSogKn(fix),
+      measuredKn: meanSogKn(fix),
     };
   }
 

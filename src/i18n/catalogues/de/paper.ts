@@ -6,6 +6,9 @@ export const paper: Translation<'paper'> = {
   failed: 'Das PDF ließ sich nicht erstellen. Versuchen Sie es erneut.',
   made: 'Erstellt mit Alidade am %{moment}.',
   plan: {
+    ports: 'Hoch- und Niedrigwasser',
+    departure: 'Abfahrt',
+    noTide: 'Für diesen Ort und diese Zeit sind keine Gezeitendaten gespeichert.',
     number: 'Nr.',
     bearing: 'Kurs',
     leg: 'Abschnitt',
@@ -17,7 +20,7 @@ export const paper: Translation<'paper'> = {
     coast:
       'Die Küste in der Skizze ist nur ein Umriss: Felsen und kleine Inseln fehlen. Küste: © OpenStreetMap-Mitwirkende, ODbL.',
     legend:
-      'Die Kurse sind rechtweisend und gelten für den Abschnitt zum jeweiligen Wegpunkt. Der Kraftstoff ist ab der Abfahrt aufsummiert. Ein Ring in der Skizze markiert eine gezeitenabhängige Passage.',
+      'Die Kurse sind rechtweisend und gelten für den Abschnitt zum jeweiligen Wegpunkt. Ein Ring in der Skizze markiert eine gezeitenabhängige Passage.',
     tides:
       'Die Gezeiten sind vorausberechnet und keine amtliche Tafel. Wind und Luftdruck ändern Zeiten und Höhen.',
     disclaimer:

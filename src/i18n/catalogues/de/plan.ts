@@ -6,6 +6,11 @@ export const plan: Translation<'plan'> = {
   needsRoute: 'Für einen Törnplan ist eine Route nötig. Legen Sie zuerst eine an.',
   export: 'PDF erstellen',
   time: 'Dauer',
+  withStops: 'Dauer mit Stopps',
+  showRoute: 'Route anzeigen',
+  stop: 'Aufenthalt %{duration}, Abfahrt %{moment}',
+  untimedStop: 'Aufenthalt %{duration}',
+  legSpeed: '%{speed} bis hierher',
   speed: 'Fahrt',
   plannedSpeed: 'Geplante Fahrt',
   eta: 'ETA',
@@ -45,6 +50,7 @@ export const plan: Translation<'plan'> = {
       'Die Gezeitendaten reichen nur %{days}\u00a0Tage voraus. Prüfen Sie die Tidenfenster kurz vor dem Törn erneut.',
   },
   advice: {
+    stage: '%{from} bis %{to}: %{advice}',
     earlier: 'Legen Sie %{duration} früher ab, dann passen alle Tidenfenster.',
     later: 'Legen Sie %{duration} später ab, dann passen alle Tidenfenster.',
     none: 'Bei dieser Geschwindigkeit passt keine Abfahrtszeit innerhalb eines Tages zu allen Tidenfenstern.',
@@ -53,6 +59,7 @@ export const plan: Translation<'plan'> = {
     apply: 'Abfahrt %{moment}',
   },
   fuel: {
+    addsUp: 'Der Kraftstoff ist ab der Abfahrt aufsummiert.',
     title: 'Kraftstoff',
     ifMotoring: 'Verbrauch unter Motor',
     motoring: 'Unter Motor',

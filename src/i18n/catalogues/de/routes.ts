@@ -52,6 +52,10 @@ export const routes: Translation<'routes'> = {
     showList: 'Wegpunktliste anzeigen',
   },
   waypoint: {
+    stop: 'Aufenthalt in Stunden',
+    speed: 'Fahrt bis hierher',
+    note: 'Notiz',
+    optional: 'Ohne Angabe geht es mit der geplanten Geschwindigkeit weiter.',
     new: 'Neuer Wegpunkt',
     add: 'Wegpunkt hinzufügen',
     insertBefore: 'Wegpunkt davor einfügen',

@@ -4,6 +4,9 @@ export const paper = {
   failed: 'The PDF could not be made. Try again.',
   made: 'Made with Alidade on %{moment}.',
   plan: {
+    ports: 'High and low water',
+    departure: 'Departure',
+    noTide: 'No tide data is stored for that place and time.',
     number: 'No.',
     bearing: 'Course',
     leg: 'Leg',
@@ -14,8 +17,7 @@ export const paper = {
     window: 'Passage window',
     coast:
       'The coast in the sketch is an outline only: rocks and small islands are missing. Coast: © OpenStreetMap contributors, ODbL.',
-    legend:
-      'Courses are true, for the leg to that waypoint. Fuel is the total since departure. A ring in the sketch is a tidal gate.',
+    legend: 'Courses are true, for the leg to that waypoint. A ring in the sketch is a tidal gate.',
     tides:
       'The tides are a prediction, not an official table. Wind and air pressure change times and heights.',
     disclaimer:

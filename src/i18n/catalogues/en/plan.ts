@@ -4,6 +4,11 @@ export const plan = {
   needsRoute: 'A passage plan needs a route. Create one first.',
   export: 'Export PDF',
   time: 'Time',
+  withStops: 'Time with stops',
+  showRoute: 'Show the route',
+  stop: 'Stop for %{duration}, leaving %{moment}',
+  untimedStop: 'Stop for %{duration}',
+  legSpeed: '%{speed} on the leg to here',
   speed: 'Speed',
   plannedSpeed: 'Planned speed',
   eta: 'ETA',
@@ -43,6 +48,7 @@ export const plan = {
     tooFar: 'Tide data goes only %{days}\u00a0days ahead. Check the gates again nearer the time.',
   },
   advice: {
+    stage: '%{from} to %{to}: %{advice}',
     earlier: 'Leave %{duration} earlier to catch every tidal gate.',
     later: 'Leave %{duration} later to catch every tidal gate.',
     none: 'At this speed, no departure within a day catches every tidal gate.',
@@ -50,6 +56,7 @@ export const plan = {
     apply: 'Leave %{moment}',
   },
   fuel: {
+    addsUp: 'Fuel is the total since departure.',
     title: 'Fuel',
     ifMotoring: 'Fuel if motoring',
     motoring: 'If motoring',

@@ -49,6 +49,10 @@ export const routes = {
     showList: 'Show the waypoint list',
   },
   waypoint: {
+    stop: 'Stop here, in hours',
+    speed: 'Speed to here',
+    note: 'Note',
+    optional: 'Leave these empty to sail on at the planned speed.',
     new: 'New waypoint',
     add: 'Add waypoint',
     insertBefore: 'Insert a waypoint before',

@@ -6,6 +6,9 @@ export const paper: Translation<'paper'> = {
   failed: 'No se pudo crear el PDF. Vuelve a intentarlo.',
   made: 'Creado con Alidade el %{moment}.',
   plan: {
+    ports: 'Pleamar y bajamar',
+    departure: 'Salida',
+    noTide: 'No hay datos de marea guardados para ese lugar y esa hora.',
     number: 'N.º',
     bearing: 'Rumbo',
     leg: 'Tramo',
@@ -17,7 +20,7 @@ export const paper: Translation<'paper'> = {
     coast:
       'La costa del croquis es solo un contorno: faltan rocas e islotes. Costa: © colaboradores de OpenStreetMap, ODbL.',
     legend:
-      'Los rumbos son verdaderos y corresponden al tramo que llega a ese waypoint. El combustible es el total desde la salida. Un círculo en el croquis es un paso condicionado por la marea.',
+      'Los rumbos son verdaderos y corresponden al tramo que llega a ese waypoint. Un círculo en el croquis es un paso condicionado por la marea.',
     tides:
       'Las mareas son una predicción, no una tabla oficial. El viento y la presión cambian las horas y las alturas.',
     disclaimer:

@@ -6,6 +6,11 @@ export const plan: Translation<'plan'> = {
   needsRoute: 'Para un plan de travesía hace falta una ruta. Crea una primero.',
   export: 'Exportar PDF',
   time: 'Duración',
+  withStops: 'Tiempo con escalas',
+  showRoute: 'Ver la ruta',
+  stop: 'Escala de %{duration}, salida el %{moment}',
+  untimedStop: 'Escala de %{duration}',
+  legSpeed: '%{speed} en el tramo hasta aquí',
   speed: 'Velocidad',
   plannedSpeed: 'Velocidad prevista',
   eta: 'ETA',
@@ -46,6 +51,7 @@ export const plan: Translation<'plan'> = {
       'Los datos de marea solo cubren los próximos %{days}\u00a0días. Vuelve a comprobar los pasos cuando se acerque la fecha.',
   },
   advice: {
+    stage: 'De %{from} a %{to}: %{advice}',
     earlier: 'Sal %{duration} antes para llegar con marea a todos los pasos.',
     later: 'Sal %{duration} más tarde para llegar con marea a todos los pasos.',
     none: 'A esta velocidad, ninguna hora de salida en un margen de un día permite llegar con marea a todos los pasos.',
@@ -54,6 +60,7 @@ export const plan: Translation<'plan'> = {
     apply: 'Salir el %{moment}',
   },
   fuel: {
+    addsUp: 'El combustible es el total desde la salida.',
     title: 'Combustible',
     ifMotoring: 'Consumo a motor',
     motoring: 'A motor',

@@ -52,6 +52,10 @@ export const routes: Translation<'routes'> = {
     showList: 'Mostrar la lista de waypoints',
   },
   waypoint: {
+    stop: 'Escala, en horas',
+    speed: 'Velocidad hasta aquí',
+    note: 'Nota',
+    optional: 'Déjalos vacíos para seguir a la velocidad prevista.',
     new: 'Nuevo waypoint',
     add: 'Añadir waypoint',
     insertBefore: 'Insertar un waypoint antes',

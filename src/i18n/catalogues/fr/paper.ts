@@ -6,6 +6,9 @@ export const paper: Translation<'paper'> = {
   failed: 'Le PDF n’a pas pu être créé. Réessayez.',
   made: 'Créé avec Alidade le %{moment}.',
   plan: {
+    ports: 'Pleine mer et basse mer',
+    departure: 'Départ',
+    noTide: 'Aucune donnée de marée n’est enregistrée pour ce lieu et cette heure.',
     number: 'Nº',
     bearing: 'Route',
     leg: 'Segment',
@@ -17,7 +20,7 @@ export const paper: Translation<'paper'> = {
     coast:
       'La côte du croquis n’est qu’un contour\u00a0: roches et îlots sont absents. Côte\u00a0: © les contributeurs d’OpenStreetMap, ODbL.',
     legend:
-      'La route indiquée est la route vraie du segment menant au waypoint. Le carburant est cumulé depuis le départ. Sur le croquis, un cercle signale un passage soumis à la marée.',
+      'La route indiquée est la route vraie du segment menant au waypoint. Sur le croquis, un cercle signale un passage soumis à la marée.',
     tides:
       'Les marées sont des prédictions et ne remplacent pas l’annuaire officiel. Le vent et la pression modifient heures et hauteurs.',
     disclaimer:

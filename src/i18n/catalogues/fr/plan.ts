@@ -6,6 +6,11 @@ export const plan: Translation<'plan'> = {
   needsRoute: 'Il faut une route pour établir un plan de traversée. Commencez par en créer une.',
   export: 'Export PDF',
   time: 'Durée',
+  withStops: 'Durée, escales comprises',
+  showRoute: 'Voir la route',
+  stop: 'Escale de %{duration}, départ le %{moment}',
+  untimedStop: 'Escale de %{duration}',
+  legSpeed: '%{speed} sur le segment jusqu’ici',
   speed: 'Vitesse',
   plannedSpeed: 'Vitesse prévue',
   eta: 'ETA',
@@ -47,6 +52,7 @@ export const plan: Translation<'plan'> = {
       'Les données de marée ne vont pas au-delà de %{days}\u00a0jours. Revérifiez les passages à l’approche du départ.',
   },
   advice: {
+    stage: 'De %{from} à %{to}\u00a0: %{advice}',
     earlier: 'Partez %{duration} plus tôt pour respecter tous les créneaux de marée.',
     later: 'Partez %{duration} plus tard pour respecter tous les créneaux de marée.',
     none: 'À cette vitesse, aucun départ, à un jour près, ne respecte tous les créneaux de marée.',
@@ -55,6 +61,7 @@ export const plan: Translation<'plan'> = {
     apply: 'Partir le %{moment}',
   },
   fuel: {
+    addsUp: 'Le carburant est cumulé depuis le départ.',
     title: 'Carburant',
     ifMotoring: 'Consommation au moteur',
     motoring: 'Au moteur',

@@ -52,6 +52,10 @@ export const routes: Translation<'routes'> = {
     showList: 'Afficher la liste des waypoints',
   },
   waypoint: {
+    stop: 'Escale, en heures',
+    speed: 'Vitesse jusqu’ici',
+    note: 'Note',
+    optional: 'Laissez vide pour continuer à la vitesse prévue.',
     new: 'Nouveau waypoint',
     add: 'Ajouter le waypoint',
     insertBefore: 'Insérer un waypoint avant',

@@ -6,6 +6,9 @@ export const paper: Translation<'paper'> = {
   failed: 'Não foi possível criar o PDF. Tente de novo.',
   made: 'Criado com o Alidade: %{moment}.',
   plan: {
+    ports: 'Preia-mar e baixa-mar',
+    departure: 'Largada',
+    noTide: 'Não há dados de maré guardados para esse local e essa hora.',
     number: 'N.º',
     bearing: 'Rumo',
     leg: 'Pernada',
@@ -17,7 +20,7 @@ export const paper: Translation<'paper'> = {
     coast:
       'A costa do esboço é só um contorno: faltam rochas e ilhotas. Costa: © colaboradores do OpenStreetMap, ODbL.',
     legend:
-      'Os rumos são verdadeiros e referem-se à pernada até esse waypoint. O combustível é o total desde a largada. Um círculo no esboço é uma passagem condicionada pela maré.',
+      'Os rumos são verdadeiros e referem-se à pernada até esse waypoint. Um círculo no esboço é uma passagem condicionada pela maré.',
     tides:
       'As marés são uma previsão, não uma tabela oficial. O vento e a pressão alteram as horas e as alturas.',
     disclaimer:

@@ -6,6 +6,11 @@ export const plan: Translation<'plan'> = {
   needsRoute: 'Um plano de viagem precisa de uma rota. Crie uma primeiro.',
   export: 'Exportar PDF',
   time: 'Duração',
+  withStops: 'Tempo com escalas',
+  showRoute: 'Ver a rota',
+  stop: 'Escala de %{duration}, largada: %{moment}',
+  untimedStop: 'Escala de %{duration}',
+  legSpeed: '%{speed} na pernada até aqui',
   speed: 'Velocidade',
   plannedSpeed: 'Velocidade prevista',
   eta: 'ETA',
@@ -46,6 +51,7 @@ export const plan: Translation<'plan'> = {
       'Os dados de maré cobrem os próximos %{days}\u00a0dias. Verifique as passagens mais perto da data.',
   },
   advice: {
+    stage: 'De %{from} a %{to}: %{advice}',
     earlier: 'Largue %{duration} mais cedo para encontrar todas as passagens abertas.',
     later: 'Largue %{duration} mais tarde para encontrar todas as passagens abertas.',
     none: 'A esta velocidade, não há hora de largada, no espaço de um dia, com todas as passagens abertas.',
@@ -54,6 +60,7 @@ export const plan: Translation<'plan'> = {
     apply: 'Largar: %{moment}',
   },
   fuel: {
+    addsUp: 'O combustível é o total desde a largada.',
     title: 'Combustível',
     ifMotoring: 'Consumo a motor',
     motoring: 'A motor',

@@ -52,6 +52,10 @@ export const routes: Translation<'routes'> = {
     showList: 'Mostrar a lista de waypoints',
   },
   waypoint: {
+    stop: 'Escala, em horas',
+    speed: 'Velocidade até aqui',
+    note: 'Nota',
+    optional: 'Deixe em branco para seguir à velocidade prevista.',
     new: 'Novo waypoint',
     add: 'Adicionar waypoint',
     insertBefore: 'Inserir um waypoint antes',
