@@ -10,7 +10,12 @@ export type PrintedColumn = {
 };
 
 /** A strong row stands out, also on a black-and-white printer. */
-export type PrintedRow = { cells: string[]; strong: boolean };
+export type PrintedRow = {
+  cells: string[];
+  strong: boolean;
+  /** Runs under the row, from its second column to the edge. */
+  remark?: string;
+};
 
 /** The caption and the column heads repeat on each page that the table reaches. */
 export type PrintedTable = { caption: string; columns: PrintedColumn[]; rows: PrintedRow[] };

@@ -1,6 +1,7 @@
+import type { TideCache } from '../../contract/tides';
 import type { Wording } from '../i18n/wording';
-import type { JudgedGate, PlanGate } from '../lib/plan/gate';
-import { isNegligible } from '../lib/tide/prediction';
+import type { PlanGate } from '../lib/plan/gate';
+import { isNegligible, turnsAround } from '../lib/tide/prediction';
 
 /** A time near an arrival, with its own offset if the clocks change between the two. */
 function timeNear(utcMs: number, arrivalMs: number, { format }: Wording): string {
@@ -24,10 +25,10 @@ export function gateText(gate: PlanGate, wording: Wording): string {
 }
 
 /** "HW 18:40 · 2.6 m" and "LW 00:55 · 0.7 m". */
-export function turnTexts({ tide, turns, arrivalMs }: JudgedGate, wording: Wording): string[] {
+export function turnTexts(tide: TideCache, arrivalMs: number, wording: Wording): string[] {
   const { t, format } = wording;
   if (isNegligible(tide)) return [t('tides.negligible')];
-  return turns.map(({ kind, atMs, heightM }) => {
+  return turnsAround(tide, arrivalMs).map(({ kind, atMs, heightM }) => {
     const time = timeNear(atMs, arrivalMs, wording);
     return `${t(`tides.short.${kind}`)} ${time} · ${format.height(heightM).text}`;
   });

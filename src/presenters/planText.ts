@@ -33,9 +33,8 @@ export function adviceText(found: Advice, { t, format }: Wording): string {
     'byMs' in found
       ? t(`plan.advice.${found.kind}`, { duration: format.duration(found.byMs).text })
       : t(`plan.advice.${found.kind}`);
-  return stage
-    ? t('plan.advice.stage', { from: stage.from.name, to: stage.to.name, advice })
-    : advice;
+  if (!stage) return advice;
+  return `${t('plan.advice.stage', { from: stage.from.name, to: stage.to.name })} ${advice}`;
 }
 
 /** "Stop for 14 h 00 min, leaving 10 Oct 2027, 08:00". */

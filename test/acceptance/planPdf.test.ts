@@ -90,6 +90,8 @@ test('a gate at a station whose high water jumps says so, and is not called open
   const tide = {
     stationId: 'quay',
     name: 'Quay',
+    lat: 0,
+    lon: 0,
     validUntil: until,
     curve: [from, until].map((t, heightM) => ({ t, heightM })),
     events: [{ t: '2027-10-09T12:00:00Z', heightM: 1, kind: 'HW' }],

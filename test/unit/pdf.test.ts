@@ -46,6 +46,13 @@ test('a head never stands at the foot of a page without a row', async () => {
   for (const { text } of pages) expect(text).not.toMatch(/Row Remark (?!#0)/);
 });
 
+test('the closing notes never stand alone on a page', async () => {
+  for (const count of [33, 34, 35, 36, 37]) {
+    const pages = await print(tableOf(numbered(count)));
+    expect(pages.at(-1).text).toMatch(/word\d+ The end\./);
+  }
+}, 30_000);
+
 test('a remark that is taller than a page runs on to the next', async () => {
   expect(wordsOn(await print(tableOf([numbered(200).join('\n')])))).toEqual(numbered(200));
 });

@@ -24,7 +24,8 @@ function keepHeadWithFirstRow(doc: jsPDF, { cursor, table }: HookData): void {
     (sum, row) => sum + row.height,
     0,
   );
-  if (cursor.y + neededMm <= doc.internal.pageSize.getHeight() - MARGIN.bottom) return;
+  if (cursor.y + neededMm <= doc.internal.pageSize.getHeight() - table.settings.margin.bottom)
+    return;
   doc.addPage();
   cursor.y = MARGIN.top;
 }
@@ -91,12 +92,32 @@ function tableBlock(
       [cell(doc, caption, STYLES.caption, columns.length)],
       columns.map(({ head, align }) => cell(doc, head, { ...STYLES.head, halign: align })),
     ],
-    body: rows.map(({ cells, strong }) =>
-      cells.map((text, index) =>
-        cell(doc, text, { halign: columns[index].align, fontStyle: strong ? 'bold' : 'normal' }),
-      ),
-    ),
+    body: rows.flatMap(({ cells, strong, remark }) => {
+      const line = cells.map((text, index) =>
+        cell(doc, text, {
+          halign: columns[index].align,
+          fontStyle: strong ? 'bold' : 'normal',
+          ...(remark && index > 0 && STYLES.remarked),
+        }),
+      );
+      if (!remark) return [line];
+      // A cell that spans both rows keeps them on one page.
+      line[0].rowSpan = 2;
+      return [line, [cell(doc, remark, STYLES.remark, columns.length - 1)]];
+    }),
   };
+}
+
+function notesBlock(doc: jsPDF, notes: string[]): UserOptions {
+  return { body: notes.map((note) => [cell(doc, note, STYLES.note)]) };
+}
+
+/** Measured on a sheet of its own, which is thrown away. */
+function heightOf(doc: jsPDF, block: UserOptions): number {
+  doc.addPage();
+  const heightMm = place(doc, MARGIN.top, block) - MARGIN.top;
+  doc.deletePage(doc.getNumberOfPages());
+  return heightMm;
 }
 
 function columnWidths(shares: number[], widthMm: number): UserOptions['columnStyles'] {
@@ -133,13 +154,17 @@ export async function renderPdf(printout: Printout, fonts: FontFiles): Promise<U
   doc.setLanguage(printout.language);
   doc.setDocumentProperties({ title: name });
 
+  const notes = notesBlock(doc, printout.notes);
+  // The last table leaves room for the notes, so that they never stand alone on a page.
+  const lastMargin = { ...MARGIN, bottom: MARGIN.bottom + heightOf(doc, notes) };
   let topMm = placeHeading(doc, printout, widthMm);
   for (const each of printout.tables) {
     // Fixes and alarms share this thread, and must not wait for a long document.
     await new Promise((resolve) => setTimeout(resolve));
-    topMm = place(doc, topMm, tableBlock(doc, each, widthMm));
+    const margin = each === printout.tables.at(-1) ? lastMargin : MARGIN;
+    topMm = place(doc, topMm, { ...tableBlock(doc, each, widthMm), margin });
   }
-  place(doc, topMm, { body: printout.notes.map((note) => [cell(doc, note, STYLES.note)]) });
+  place(doc, topMm, notes);
   numberPages(doc, name, printout.pageNumber);
   return new Uint8Array(doc.output('arraybuffer'));
 }

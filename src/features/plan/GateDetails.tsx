@@ -32,7 +32,7 @@ export function GateDetails({ gate, place }: Props): ReactNode {
         </Text>
         {gate.tide && (
           <Text variant="caption" color="muted" style={styles.turns}>
-            {turnTexts(gate, wording).join('\n')}
+            {turnTexts(gate.tide, gate.arrivalMs, wording).join('\n')}
           </Text>
         )}
       </View>

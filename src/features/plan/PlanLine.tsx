@@ -149,6 +149,7 @@ export const PlanLine = memo(function PlanLine({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   airy: { paddingTop: space.xs },
+  pastGrip: { paddingLeft: touch.normal },
   day: { paddingHorizontal: space.lg, paddingTop: space.sm },
   light: { width: iconSize.sm, marginRight: -space.sm },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },

@@ -26,11 +26,16 @@ export function usePlan(route: Route, live: LiveStart | null): Plan {
   const tides = useStore(useServices().tides.state).stored;
   const { grids } = useWindGrids(useMemo(() => areaOf(route.waypoints), [route.waypoints]));
 
-  const untilMs = departureMs + (durationMs ?? 0) + TIDE_MARGIN_MS;
-  useTides(gatesOf(waypoints).map((gate) => ({ ...gateTarget(gate), untilMs })));
-
-  return useMemo(
+  const plan = useMemo(
     () => computePlan(legs, { departureMs, nowMs, tides, grids }),
     [legs, departureMs, nowMs, tides, grids],
   );
+
+  const untilMs = departureMs + (durationMs ?? 0) + TIDE_MARGIN_MS;
+  const places = [
+    ...gatesOf(waypoints).map(gateTarget),
+    ...plan.calls.map((call) => call.waypoint),
+  ];
+  useTides(places.map((place) => ({ ...place, untilMs })));
+  return plan;
 }

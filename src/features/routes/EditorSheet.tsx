@@ -53,8 +53,8 @@ export function EditorSheet({ task, editing, onPlace, onNext }: Props): ReactNod
     <WaypointSheet
       key={kind}
       index={index}
-      existing={{
-        point,
+      point={point}
+      reshape={{
         onInsertBefore: () => onNext(checkRoom() ? { kind: 'add', index } : null),
         onDelete() {
           close();

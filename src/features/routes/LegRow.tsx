@@ -10,7 +10,7 @@ import { Icon, Text, Touchable } from '../../ui';
 
 const FIGURE_WIDTH = 42;
 
-/** Known beforehand, so that a list of thousands can jump to any row. */
+/** That of most rows, so that a list of thousands can jump to any one. */
 export function useLegRowHeight(): number {
   return Math.ceil(touch.normal * Math.max(1, useWindowDimensions().fontScale));
 }
@@ -30,16 +30,18 @@ export function LegHead({ gripped, children }: Pick<Props, 'gripped' | 'children
   const column = useFigureColumn();
   return (
     <View aria-hidden style={[styles.row, styles.head, gripped && styles.headPastGrip]}>
-      <Text variant="label" color="muted" style={styles.fill}>
+      <Text variant="label" color="muted" style={styles.name}>
         {t('routes.legs.waypoint')}
       </Text>
-      <Text variant="small" color="muted" style={column}>
-        {t('routes.legs.bearing', { true: t('units.degreesTrue.symbol') })}
-      </Text>
-      <Text variant="small" color="muted" style={column}>
-        {format.unit('distance')}
-      </Text>
-      {children}
+      <View style={styles.figures}>
+        <Text variant="small" color="muted" style={column}>
+          {t('routes.legs.bearing', { true: t('units.degreesTrue.symbol') })}
+        </Text>
+        <Text variant="small" color="muted" style={column}>
+          {format.unit('distance')}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }
@@ -68,7 +70,7 @@ export function LegRow({
   spokenMore = '',
 }: Props): ReactNode {
   const { t, format } = useWording();
-  const height = useLegRowHeight();
+  const minHeight = useLegRowHeight();
   const leg = from && {
     bearing: format.bearing(bearingDeg(from, to)),
     distance: format.distance(distanceNm(from, to), 1),
@@ -84,27 +86,48 @@ export function LegRow({
       aria-label={joined(spoken, spokenMore, to.gate !== undefined && t('tides.form.gate'))}
       aria-current={selected}
       onPress={() => onPress(to)}
-      style={[styles.row, styles.fill, { height }, gripped && styles.pastGrip]}
+      style={[styles.row, styles.fill, { minHeight }, gripped && styles.pastGrip]}
     >
-      <Text variant="strong" numberOfLines={2} style={styles.fill}>
+      <Text variant="strong" style={styles.name}>
         {name}
       </Text>
-      {to.gate && !children && <Icon name="waves" size="sm" color="accent" />}
-      {leg && (
-        <>
-          <LegFigure value={leg.bearing.value} />
-          <LegFigure value={leg.distance.value} />
-        </>
-      )}
-      {children}
+      <View style={styles.figures}>
+        {to.gate && !children && <Icon name="waves" size="sm" color="accent" />}
+        {leg && (
+          <>
+            <LegFigure value={leg.bearing.value} />
+            <LegFigure value={leg.distance.value} />
+          </>
+        )}
+        {children}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg },
+  // Where a name leaves too little room, the figures move under it, so that neither is cut.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  name: { flexShrink: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   head: { paddingVertical: space.sm },
   pastGrip: { paddingLeft: 0 },
   headPastGrip: { paddingLeft: touch.normal },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

@@ -1,34 +1,48 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { automaticName, type DraftPoint } from '../../lib/route/draft';
-import { Card, FormSheet, PositionField, Row, SwitchRow, TextField, useSchemaForm } from '../../ui';
+import {
+  Card,
+  Columns,
+  FormSheet,
+  PositionField,
+  QuantityField,
+  Row,
+  SwitchRow,
+  Text,
+  TextField,
+  useSchemaForm,
+} from '../../ui';
 import { GateFields } from './GateFields';
 import { NEW_GATE } from './gateForm';
 import { waypointFormSchema, type WaypointValues } from './waypointForm';
 
-type TypedPoint = LatLon & Pick<DraftPoint, 'name' | 'gate'>;
+type TypedPoint = Omit<DraftPoint, 'id'>;
 
 type Props = {
   /** The waypoint's place in the route. */
   index: number;
   /** Left out for a waypoint that is still to be added. */
-  existing?: { point: DraftPoint; onInsertBefore: () => void; onDelete: () => void };
+  point?: DraftPoint;
+  /** Left out where the route's shape is not being edited. */
+  reshape?: { onInsertBefore: () => void; onDelete: () => void };
   onSave: (point: TypedPoint) => void;
   onClose: () => void;
 };
 
-/** A waypoint's name and position as text, so that a route can be made without the chart. */
-export function WaypointSheet({ index, existing, onSave, onClose }: Props): ReactNode {
+/** A waypoint as text, so that a route can be made without the chart. */
+export function WaypointSheet({ index, point, reshape, onSave, onClose }: Props): ReactNode {
   const { t } = useWording();
-  const point = existing?.point;
   const position = point && { lat: point.lat, lon: point.lon };
   const openedGate = point?.gate ?? NEW_GATE;
   const form = useSchemaForm(waypointFormSchema, {
     name: point?.name ?? null,
     position,
+    stopHours: point?.stopHours ?? null,
+    speedKn: point?.speedKn ?? null,
+    note: point?.note ?? null,
     isGate: point?.gate !== undefined,
     gate: openedGate,
   });
@@ -36,7 +50,14 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
   // Taken when the gate is switched on, so that typing does not ask for a tide at each key.
   const [gateAt, setGateAt] = useState(position);
   const save = (typed: WaypointValues): void =>
-    onSave({ ...typed.position, name: typed.name, gate: typed.isGate ? typed.gate : undefined });
+    onSave({
+      ...typed.position,
+      name: typed.name,
+      stopHours: typed.stopHours || undefined,
+      speedKn: typed.speedKn ?? undefined,
+      note: typed.note ?? undefined,
+      gate: typed.isGate ? typed.gate : undefined,
+    });
 
   async function switchGate(on: boolean): Promise<void> {
     if (on) {
@@ -51,7 +72,7 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
 
   const saveAndInsert = form.handleSubmit((values) => {
     save(values);
-    existing?.onInsertBefore();
+    reshape?.onInsertBefore();
   });
 
   return (
@@ -76,6 +97,34 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
         label={t('common.position')}
         autoFocus={!point}
       />
+      {index > 0 && (
+        <>
+          <Columns>
+            <QuantityField
+              control={form.control}
+              name="speedKn"
+              measure="speed"
+              label={t('routes.waypoint.speed')}
+            />
+            <QuantityField
+              control={form.control}
+              name="stopHours"
+              label={t('routes.waypoint.stop')}
+            />
+          </Columns>
+          <Text variant="caption" color="muted">
+            {t('routes.waypoint.optional')}
+          </Text>
+        </>
+      )}
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('routes.waypoint.note')}
+        multiline
+        optional
+        clean={(text) => text.trim()}
+      />
       <Card list>
         <SwitchRow
           icon="waves"
@@ -85,7 +134,7 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
         />
       </Card>
       {isGate.value && gateAt && <GateFields form={form} position={gateAt} />}
-      {existing && (
+      {reshape && (
         <Card list>
           <Row
             icon="map-marker-plus-outline"
@@ -97,7 +146,7 @@ export function WaypointSheet({ index, existing, onSave, onClose }: Props): Reac
             color="port"
             title={t('routes.waypoint.delete')}
             trailing={false}
-            onPress={existing.onDelete}
+            onPress={reshape.onDelete}
           />
         </Card>
       )}

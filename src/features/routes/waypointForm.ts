@@ -1,11 +1,20 @@
 import { z } from 'zod';
 
-import { latLonSchema, nameSchema } from '../../../contract/records';
+import {
+  latLonSchema,
+  nameSchema,
+  noteSchema,
+  plannedSpeedSchema,
+  stopHoursSchema,
+} from '../../../contract/records';
 import { gateFormSchema } from './gateForm';
 
 export const waypointFormSchema = z.object({
   name: nameSchema.nullable(),
   position: latLonSchema,
+  stopHours: stopHoursSchema.nullable(),
+  speedKn: plannedSpeedSchema.nullable(),
+  note: noteSchema.nullable(),
   isGate: z.boolean(),
   gate: gateFormSchema,
 });

@@ -1,7 +1,7 @@
 import type { Gate } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
 import { gateStateAt, gateTarget, gateWindows, isUnsteady, type GatePoint } from '../tide/gates';
-import { spanOf, turnsIn, type Span, type Turn } from '../tide/prediction';
+import type { Span } from '../tide/prediction';
 import { findTide, type StoredTide } from '../tide/stored';
 
 export type JudgedGate = {
@@ -11,8 +11,6 @@ export type JudgedGate = {
   arrivalMs: number;
   /** The one that the boat arrives in, or else the next. Null if that lies beyond the data. */
   window: Span | null;
-  /** The high or low water before the arrival, and the one after. */
-  turns: Turn[];
 };
 
 export type PlanGate =
@@ -36,16 +34,11 @@ export function planGate(
   const state = tide && gateStateAt(point.gate, tide, arrivalMs);
   if (!tide || !state) return { state: 'noData', tide: null };
 
-  const turns = turnsIn(tide, spanOf(tide));
   return {
     state,
     rule: point.gate,
     tide,
     arrivalMs,
     window: gateWindows(point.gate, tide).find(({ toMs }) => toMs >= arrivalMs) ?? null,
-    turns: [
-      ...turns.filter(({ atMs }) => atMs <= arrivalMs).slice(-1),
-      ...turns.filter(({ atMs }) => atMs > arrivalMs).slice(0, 1),
-    ],
   };
 }

@@ -5,6 +5,7 @@ import { readWind, type WindReading } from '../wind/outlook';
 import { adviseDeparture, type Advice } from './advice';
 import { planGate, type PlanGate } from './gate';
 import type { LegsRow, PlanLegs } from './legs';
+import { portCalls, type PortCall } from './ports';
 
 export type Conditions = {
   departureMs: number;
@@ -26,6 +27,7 @@ export type PlanRow = Omit<LegsRow, 'runMs'> & {
 export type Plan = Omit<PlanLegs, 'rows'> & {
   departureMs: number;
   rows: PlanRow[];
+  calls: PortCall[];
   /** Only when a gate is closed and the boat has yet to leave. */
   advice: Advice | null;
 };
@@ -45,5 +47,5 @@ export function computePlan(legs: PlanLegs, conditions: Conditions): Plan {
     };
   });
   const advice = legs.boat ? null : adviseDeparture(rows, departureMs, nowMs);
-  return { ...legs, departureMs, rows, advice };
+  return { ...legs, departureMs, rows, calls: portCalls(legs.rows, departureMs, tides), advice };
 }

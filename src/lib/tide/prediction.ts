@@ -57,6 +57,15 @@ export function nextTurn(tide: TideCache, fromMs: number): Turn | null {
   return turnsIn(tide, { fromMs, toMs: Infinity }).at(0) ?? null;
 }
 
+/** The high or low water before a moment, and the one after. */
+export function turnsAround(tide: TideCache, atMs: number): Turn[] {
+  const turns = turnsIn(tide, spanOf(tide));
+  return [
+    ...turns.filter((turn) => turn.atMs <= atMs).slice(-1),
+    ...turns.filter((turn) => turn.atMs > atMs).slice(0, 1),
+  ];
+}
+
 export function rangeOf(levels: readonly { heightM: number }[]): { lowM: number; highM: number } {
   const heightsM = levels.map(({ heightM }) => heightM);
   return { lowM: Math.min(...heightsM), highM: Math.max(...heightsM) };

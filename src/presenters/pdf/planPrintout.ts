@@ -11,9 +11,18 @@ import type {
   Printout,
 } from '../../lib/printout';
 import { gateText, turnTexts } from '../gateText';
-import { adviceText, fuelTitle, fuelVerdict, lightText, planWindText } from '../planText';
+import {
+  adviceText,
+  durationTitle,
+  fuelTitle,
+  fuelVerdict,
+  legSpeedText,
+  lightText,
+  planWindText,
+  stopText,
+  windSourceTexts,
+} from '../planText';
 import { ruleText, stationText } from '../tideText';
-import { sourceText } from '../windText';
 import { moment, vesselFacts } from './printoutText';
 
 /** A table is set in one piece, during which no alarm can sound. */
@@ -43,7 +52,7 @@ function planFacts(plan: Plan, vessel: Vessel | null, wording: Wording): Printed
     boat ? [fact('common.position', format.position(boat))] : [],
     [
       fact('routes.figures.distance', format.distance(plan.distanceNm, 1).text),
-      fact('trips.duration', format.duration(plan.durationMs).text),
+      { label: durationTitle(plan, wording), value: format.duration(plan.durationMs).text },
     ],
     fuel ? [{ label: fuelTitle(fuel, wording), value: fuelVerdict(fuel, wording) }] : [],
     advice ? [fact('tides.gates.title', adviceText(advice, wording))] : [],
@@ -127,7 +136,12 @@ function waypointTables(plan: Plan, wording: Wording): PrintedTable[] {
       etaMs === null
         ? t('routes.figures.waypoints')
         : `${format.date(etaMs)} · ${format.utcOffset(etaMs)}`;
-    const printed = { cells: columns.map(({ text }) => text(row, index)), strong: gate !== null };
+    const remarks = [legSpeedText(row, plan, wording), row.waypoint.note, stopText(row, wording)];
+    const printed = {
+      cells: columns.map(({ text }) => text(row, index)),
+      strong: gate !== null,
+      remark: remarks.filter(Boolean).join('\n'),
+    };
     const last = tables.at(-1);
     if (last?.caption === caption && last.rows.length < MAX_TABLE_ROWS) last.rows.push(printed);
     else tables.push({ caption, columns, rows: [printed] });
@@ -152,7 +166,7 @@ function gateTable({ rows }: Plan, wording: Wording): PrintedTable {
         [format.number(index + 1)],
         [waypoint.name, etaMs === null ? UNKNOWN : moment(etaMs, wording)],
         [gateText(gate, wording), ruleText(waypoint.gate, wording)],
-        gate.tide ? turnTexts(gate, wording) : [UNKNOWN],
+        gate.tide ? turnTexts(gate.tide, gate.arrivalMs, wording) : [UNKNOWN],
         gate.tide ? [gate.tide.name, stationText(gate.tide, waypoint, wording)] : [UNKNOWN],
       ];
       return { cells: cells.map((lines) => lines.join('\n')), strong: gate.state !== 'open' };
@@ -160,14 +174,38 @@ function gateTable({ rows }: Plan, wording: Wording): PrintedTable {
   };
 }
 
-function sourceNotes({ rows }: Plan, nowMs: number, wording: Wording): string[] {
+function portTable({ calls }: Plan, wording: Wording): PrintedTable {
   const { t } = wording;
-  const tides = new Set(rows.flatMap(({ gate }) => gate?.tide?.attribution ?? []));
-  const grids = new Set(rows.flatMap(({ wind }) => wind?.grid ?? []));
+  return {
+    caption: t('paper.plan.ports'),
+    columns: [
+      { head: t('routes.legs.waypoint'), share: 46, align: 'left' },
+      { head: t('paper.logbook.columns.time'), share: 44, align: 'left' },
+      { head: t('tides.table'), share: 44, align: 'left' },
+      { head: t('tides.form.station'), share: 50, align: 'left' },
+    ],
+    rows: calls.map(({ waypoint, kind, atMs, tide }) => {
+      const cells = [
+        [waypoint.name],
+        [t(`paper.plan.${kind}`), moment(atMs, wording)],
+        tide ? turnTexts(tide, atMs, wording) : [UNKNOWN],
+        tide ? [tide.name, stationText(tide, waypoint, wording)] : [t('paper.plan.noTide')],
+      ];
+      return { cells: cells.map((lines) => lines.join('\n')), strong: false };
+    }),
+  };
+}
+
+function sourceNotes(plan: Plan, nowMs: number, wording: Wording): string[] {
+  const { t } = wording;
+  const timed = [...plan.rows.map(({ gate }) => gate), ...plan.calls];
+  const tides = new Set(timed.flatMap((each) => each?.tide?.attribution ?? []));
+  const winds = windSourceTexts(plan, nowMs, wording);
   return [
-    ...[...grids].map((grid) => `${t('wind.caution')} ${sourceText(grid, nowMs, wording)}.`),
-    ...(tides.size > 0 ? [t('paper.plan.tides')] : []),
-    ...[...tides].map((source) => t('tides.source', { source })),
+    ...(winds.length > 0 ? [t('wind.caution'), `${winds.join('; ')}.`] : []),
+    ...(tides.size > 0
+      ? [t('paper.plan.tides'), t('tides.source', { source: [...tides].join('; ') })]
+      : []),
   ];
 }
 
@@ -184,15 +222,23 @@ export function planPrintout(
     title: name,
     facts: planFacts(plan, vessel, wording),
     sketch,
-    tables: [...waypointTables(plan, wording), gateTable(plan, wording)].filter(
-      ({ rows }) => rows.length > 0,
-    ),
+    tables: [
+      ...waypointTables(plan, wording),
+      gateTable(plan, wording),
+      portTable(plan, wording),
+    ].filter(({ rows }) => rows.length > 0),
     notes: [
-      `${t('plan.noStreams')} ${t('paper.plan.legend')}`,
-      t('paper.plan.coast'),
-      t('paper.plan.disclaimer'),
-      ...sourceNotes(plan, nowMs, wording),
-      t('paper.made', { moment: moment(nowMs, wording) }),
+      [
+        t('plan.noStreams'),
+        t('paper.plan.legend'),
+        ...(plan.fuel ? [t('plan.fuel.addsUp')] : []),
+        t('paper.plan.disclaimer'),
+      ].join(' '),
+      [
+        ...sourceNotes(plan, nowMs, wording),
+        t('paper.plan.coast'),
+        t('paper.made', { moment: moment(nowMs, wording) }),
+      ].join(' '),
     ],
     pageNumber: (page, pages) => t('paper.page', { page, pages }),
   };

@@ -16,6 +16,7 @@ const INJECTED = [
   ['Clipped text', '<input style="width: 60px; height: 48px" value="Longer than its field">'],
   ['Broken word', '<div style="width: 80px; overflow-wrap: anywhere">Kollisionsgefahr</div>'],
   ['Overlapping text', '<div>Port</div><div style="margin-top: -14px">Starboard</div>'],
+  ['Touching figures', '<div style="display: flex; gap: 4px"><p>067°</p><p>1076</p></div>'],
   [
     'Sideways scrolling',
     '<div style="overflow-x: auto"><div style="width: 900px">Wide</div></div>',

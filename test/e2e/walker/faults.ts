@@ -6,6 +6,8 @@ const LIMITS = {
   touchPx: 48,
   /** For rounding. */
   slackPx: 1,
+  /** Two figures that are closer read as one. */
+  figureGapPx: 6,
   /** No word is longer. What is, such as a key or a typed name, may break anywhere. */
   wordLetters: 32,
   unworded: [
@@ -15,7 +17,7 @@ const LIMITS = {
 };
 
 /** Runs in the page, so it holds all that it needs. */
-async function inspect({ touchPx, slackPx, wordLetters, unworded }) {
+async function inspect({ touchPx, slackPx, figureGapPx, wordLetters, unworded }) {
   const CONTROLS = `button, a[href], input, textarea, select, [role=button], [role=link], [role=tab],
     [role=switch], [role=radio], [role=checkbox], [role=slider], [role=menuitem]`;
   const AXES = [
@@ -103,6 +105,13 @@ async function inspect({ touchPx, slackPx, wordLetters, unworded }) {
     meet(a.bounds, b.bounds) &&
     a.words.some((word) => b.words.some((other) => meet(word, other)));
 
+  const runsInto = (a, b) =>
+    a.plane === b.plane &&
+    /[\d°]$/.test(a.content) &&
+    /^\d/.test(b.content) &&
+    !isHalo(a, b) &&
+    meet({ ...a.bounds, left: a.bounds.right, right: a.bounds.right + figureGapPx }, b.bounds);
+
   // Views that measure themselves take a frame to do so, and another to follow.
   await document.fonts.ready;
   await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
@@ -114,8 +123,11 @@ async function inspect({ touchPx, slackPx, wordLetters, unworded }) {
 
   texts.forEach((text, place) => {
     if (AXES.some((axis) => isClipped(text, axis))) report('Clipped text', text.content);
-    for (const other of texts.slice(place + 1))
-      if (overlap(text, other)) report('Overlapping text', `${text.content} / ${other.content}`);
+    for (const other of texts.slice(place + 1)) {
+      const both = `${text.content} / ${other.content}`;
+      if (overlap(text, other)) report('Overlapping text', both);
+      else if (runsInto(text, other)) report('Touching figures', both);
+    }
   });
 
   for (const element of shown) {

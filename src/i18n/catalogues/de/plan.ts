@@ -50,7 +50,7 @@ export const plan: Translation<'plan'> = {
       'Die Gezeitendaten reichen nur %{days}\u00a0Tage voraus. Prüfen Sie die Tidenfenster kurz vor dem Törn erneut.',
   },
   advice: {
-    stage: '%{from} bis %{to}: %{advice}',
+    stage: '%{from} – %{to}:',
     earlier: 'Legen Sie %{duration} früher ab, dann passen alle Tidenfenster.',
     later: 'Legen Sie %{duration} später ab, dann passen alle Tidenfenster.',
     none: 'Bei dieser Geschwindigkeit passt keine Abfahrtszeit innerhalb eines Tages zu allen Tidenfenstern.',

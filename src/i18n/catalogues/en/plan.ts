@@ -48,7 +48,7 @@ export const plan = {
     tooFar: 'Tide data goes only %{days}\u00a0days ahead. Check the gates again nearer the time.',
   },
   advice: {
-    stage: '%{from} to %{to}: %{advice}',
+    stage: '%{from} – %{to}:',
     earlier: 'Leave %{duration} earlier to catch every tidal gate.',
     later: 'Leave %{duration} later to catch every tidal gate.',
     none: 'At this speed, no departure within a day catches every tidal gate.',

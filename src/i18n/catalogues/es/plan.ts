@@ -51,7 +51,7 @@ export const plan: Translation<'plan'> = {
       'Los datos de marea solo cubren los próximos %{days}\u00a0días. Vuelve a comprobar los pasos cuando se acerque la fecha.',
   },
   advice: {
-    stage: 'De %{from} a %{to}: %{advice}',
+    stage: '%{from} – %{to}:',
     earlier: 'Sal %{duration} antes para llegar con marea a todos los pasos.',
     later: 'Sal %{duration} más tarde para llegar con marea a todos los pasos.',
     none: 'A esta velocidad, ninguna hora de salida en un margen de un día permite llegar con marea a todos los pasos.',

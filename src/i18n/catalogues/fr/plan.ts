@@ -52,7 +52,7 @@ export const plan: Translation<'plan'> = {
       'Les données de marée ne vont pas au-delà de %{days}\u00a0jours. Revérifiez les passages à l’approche du départ.',
   },
   advice: {
-    stage: 'De %{from} à %{to}\u00a0: %{advice}',
+    stage: '%{from} – %{to}\u00a0:',
     earlier: 'Partez %{duration} plus tôt pour respecter tous les créneaux de marée.',
     later: 'Partez %{duration} plus tard pour respecter tous les créneaux de marée.',
     none: 'À cette vitesse, aucun départ, à un jour près, ne respecte tous les créneaux de marée.',

@@ -51,7 +51,7 @@ export const plan: Translation<'plan'> = {
       'Os dados de maré cobrem os próximos %{days}\u00a0dias. Verifique as passagens mais perto da data.',
   },
   advice: {
-    stage: 'De %{from} a %{to}: %{advice}',
+    stage: '%{from} – %{to}:',
     earlier: 'Largue %{duration} mais cedo para encontrar todas as passagens abertas.',
     later: 'Largue %{duration} mais tarde para encontrar todas as passagens abertas.',
     none: 'A esta velocidade, não há hora de largada, no espaço de um dia, com todas as passagens abertas.',
