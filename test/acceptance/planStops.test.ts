@@ -101,11 +101,11 @@ test('the printout has stops, speeds, notes, and the tide where the boat leaves 
   ]);
   const tides = expect.stringMatching(new RegExp(`HW ${at(0)}.*\nLW ${at(6)}`));
   expect(
-    tables.at(-1).rows.map(({ cells }) => [cells[0], cells[1].split('\n')[0], cells[2]]),
+    tables.at(-1).rows.map(({ cells }) => [cells[1].split('\n')[0], cells[2], cells[3]]),
   ).toEqual([
     ['A', 'Departure', tides],
-    ['B', 'Arrival', '—'],
-    ['B', 'Departure', '—'],
+    ['B', expect.stringMatching(/^Arrival\nNo tide data/), '—'],
+    ['B', expect.stringMatching(/^Departure\nNo tide data/), '—'],
     ['C', 'Arrival', tides],
   ]);
 });

@@ -10,11 +10,11 @@ const RULE = '#d3dde8';
 const TINT = '#e9eff6';
 
 /** The left margin leaves room for a hole punch. */
-export const MARGIN = { top: 16, right: 14, bottom: 20, left: 18 };
+export const MARGIN = { top: 14, right: 14, bottom: 17, left: 18 };
 /** From the foot of the sheet up to the line with the page number. */
-export const FOOTER_MM = 15;
+export const FOOTER_MM = 14;
 export const LINE_HEIGHT = 1.25;
-export const BLOCK_GAP_MM = 5;
+export const BLOCK_GAP_MM = 4;
 
 /** Dots and rings are given by their radius. */
 export const SKETCH = {
@@ -46,10 +46,10 @@ export const STYLES = {
     lineColor: INK,
     lineWidth: { bottom: 0.5 },
   },
-  factLabel: { fontSize: 7.5, textColor: MUTED, cellPadding: padding(2.2, 0.5) },
+  factLabel: { fontSize: 7.5, textColor: MUTED, cellPadding: padding(1.5, 0.4) },
   factValue: {
     fontSize: 10,
-    cellPadding: padding(0, 2.2),
+    cellPadding: padding(0, 1.5),
     lineColor: RULE,
     lineWidth: { bottom: 0.2 },
   },

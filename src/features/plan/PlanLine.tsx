@@ -151,12 +151,9 @@ const styles = StyleSheet.create({
   airy: { paddingTop: space.xs },
   pastGrip: { paddingLeft: touch.normal },
   day: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  light: { width: iconSize.sm, marginRight: -space.sm },
+  light: { width: iconSize.sm, marginLeft: -space.xs },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
-  // The negative margin closes the gap that the waypoint's touch target leaves under its text.
   below: {
-    marginTop: -space.xs,
-    pointerEvents: 'none',
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },

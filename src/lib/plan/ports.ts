@@ -6,6 +6,8 @@ import type { LegsRow } from './legs';
 /** A departure or an arrival: at an end of the passage, or at a stop. */
 export type PortCall = {
   waypoint: Waypoint;
+  /** The waypoint's row in the plan. */
+  index: number;
   kind: 'departure' | 'arrival';
   atMs: number;
   /** The nearest station's, if it is stored. */
@@ -21,7 +23,7 @@ export function portCalls(
     if (runMs === null) return [];
     const call = (kind: PortCall['kind'], atMs: number): PortCall => {
       const found = findTide(stored, waypoint, atMs);
-      return { waypoint, kind, atMs, tide: found && !found.substitute ? found.tide : null };
+      return { waypoint, index, kind, atMs, tide: found && !found.substitute ? found.tide : null };
     };
     const etaMs = departureMs + runMs;
     return [

@@ -10,7 +10,6 @@ import type {
   PrintedTable,
   Printout,
 } from '../../lib/printout';
-import { gateText, turnTexts } from '../gateText';
 import {
   adviceText,
   durationTitle,
@@ -22,7 +21,7 @@ import {
   stopText,
   windSourceTexts,
 } from '../planText';
-import { ruleText, stationText } from '../tideText';
+import { tideTable } from './tideTable';
 import { moment, vesselFacts } from './printoutText';
 
 /** A table is set in one piece, during which no alarm can sound. */
@@ -149,53 +148,6 @@ function waypointTables(plan: Plan, wording: Wording): PrintedTable[] {
   return tables;
 }
 
-function gateTable({ rows }: Plan, wording: Wording): PrintedTable {
-  const { t, format } = wording;
-  return {
-    caption: t('tides.gates.title'),
-    columns: [
-      { head: t('paper.plan.number'), share: 11, align: 'right' },
-      { head: t('routes.legs.waypoint'), share: 35, align: 'left' },
-      { head: t('paper.plan.window'), share: 54, align: 'left' },
-      { head: t('tides.table'), share: 34, align: 'left' },
-      { head: t('tides.form.station'), share: 50, align: 'left' },
-    ],
-    rows: rows.flatMap(({ waypoint, etaMs, gate }, index) => {
-      if (!gate || !waypoint.gate) return [];
-      const cells = [
-        [format.number(index + 1)],
-        [waypoint.name, etaMs === null ? UNKNOWN : moment(etaMs, wording)],
-        [gateText(gate, wording), ruleText(waypoint.gate, wording)],
-        gate.tide ? turnTexts(gate.tide, gate.arrivalMs, wording) : [UNKNOWN],
-        gate.tide ? [gate.tide.name, stationText(gate.tide, waypoint, wording)] : [UNKNOWN],
-      ];
-      return { cells: cells.map((lines) => lines.join('\n')), strong: gate.state !== 'open' };
-    }),
-  };
-}
-
-function portTable({ calls }: Plan, wording: Wording): PrintedTable {
-  const { t } = wording;
-  return {
-    caption: t('paper.plan.ports'),
-    columns: [
-      { head: t('routes.legs.waypoint'), share: 46, align: 'left' },
-      { head: t('paper.logbook.columns.time'), share: 44, align: 'left' },
-      { head: t('tides.table'), share: 44, align: 'left' },
-      { head: t('tides.form.station'), share: 50, align: 'left' },
-    ],
-    rows: calls.map(({ waypoint, kind, atMs, tide }) => {
-      const cells = [
-        [waypoint.name],
-        [t(`paper.plan.${kind}`), moment(atMs, wording)],
-        tide ? turnTexts(tide, atMs, wording) : [UNKNOWN],
-        tide ? [tide.name, stationText(tide, waypoint, wording)] : [t('paper.plan.noTide')],
-      ];
-      return { cells: cells.map((lines) => lines.join('\n')), strong: false };
-    }),
-  };
-}
-
 function sourceNotes(plan: Plan, nowMs: number, wording: Wording): string[] {
   const { t } = wording;
   const timed = [...plan.rows.map(({ gate }) => gate), ...plan.calls];
@@ -222,11 +174,9 @@ export function planPrintout(
     title: name,
     facts: planFacts(plan, vessel, wording),
     sketch,
-    tables: [
-      ...waypointTables(plan, wording),
-      gateTable(plan, wording),
-      portTable(plan, wording),
-    ].filter(({ rows }) => rows.length > 0),
+    tables: [...waypointTables(plan, wording), tideTable(plan, wording)].filter(
+      ({ rows }) => rows.length > 0,
+    ),
     notes: [
       [
         t('plan.noStreams'),

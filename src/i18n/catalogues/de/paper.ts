@@ -6,7 +6,7 @@ export const paper: Translation<'paper'> = {
   failed: 'Das PDF ließ sich nicht erstellen. Versuchen Sie es erneut.',
   made: 'Erstellt mit Alidade am %{moment}.',
   plan: {
-    ports: 'Hoch- und Niedrigwasser',
+    tideTable: 'Gezeiten und Tidenfenster',
     departure: 'Abfahrt',
     noTide: 'Für diesen Ort und diese Zeit sind keine Gezeitendaten gespeichert.',
     number: 'Nr.',

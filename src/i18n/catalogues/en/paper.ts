@@ -4,7 +4,7 @@ export const paper = {
   failed: 'The PDF could not be made. Try again.',
   made: 'Made with Alidade on %{moment}.',
   plan: {
-    ports: 'High and low water',
+    tideTable: 'Tides and tidal gates',
     departure: 'Departure',
     noTide: 'No tide data is stored for that place and time.',
     number: 'No.',

@@ -6,7 +6,7 @@ export const paper: Translation<'paper'> = {
   failed: 'No se pudo crear el PDF. Vuelve a intentarlo.',
   made: 'Creado con Alidade el %{moment}.',
   plan: {
-    ports: 'Pleamar y bajamar',
+    tideTable: 'Mareas y pasos',
     departure: 'Salida',
     noTide: 'No hay datos de marea guardados para ese lugar y esa hora.',
     number: 'N.º',

@@ -6,7 +6,7 @@ export const paper: Translation<'paper'> = {
   failed: 'Le PDF n’a pas pu être créé. Réessayez.',
   made: 'Créé avec Alidade le %{moment}.',
   plan: {
-    ports: 'Pleine mer et basse mer',
+    tideTable: 'Marées et créneaux de passage',
     departure: 'Départ',
     noTide: 'Aucune donnée de marée n’est enregistrée pour ce lieu et cette heure.',
     number: 'Nº',

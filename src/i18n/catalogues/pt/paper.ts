@@ -6,7 +6,7 @@ export const paper: Translation<'paper'> = {
   failed: 'Não foi possível criar o PDF. Tente de novo.',
   made: 'Criado com o Alidade: %{moment}.',
   plan: {
-    ports: 'Preia-mar e baixa-mar',
+    tideTable: 'Marés e passagens',
     departure: 'Largada',
     noTide: 'Não há dados de maré guardados para esse local e essa hora.',
     number: 'N.º',
