@@ -10,6 +10,8 @@ const PROJECT = path.resolve(__dirname, '..');
 const EXPO_SETTINGS = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  // A late part lies outside dev/, the server's root, and so has no address of its own.
+  EXPO_NO_METRO_LAZY: '1',
   // The root's tsconfig.json covers this folder.
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   // Otherwise Expo downloads a debugger for phones and announces itself on the network.
