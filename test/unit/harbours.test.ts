@@ -13,6 +13,15 @@ test.each([
   ['malaga', 'Málaga', 'port', 'ES'],
   ['camaret sur mer', 'Camaret-sur-Mer', 'town', 'FR'],
   ['marstal', 'Marstal', 'town', 'DK'],
+  ['Yarmouth', 'Yarmouth', 'town', 'GB'],
+  ['Cherbourg', 'Cherbourg', 'town', 'FR'],
+  ['St Peter Port', 'Saint Peter Port', 'town', 'GG'],
+  ['St. Peter Port', 'Saint Peter Port', 'town', 'GG'],
+  ['Saint Peter Port', 'Saint Peter Port', 'town', 'GG'],
+  ['st-malo', 'Saint-Malo', 'town', 'FR'],
+  ['Saint Ives', 'St Ives', 'town', 'GB'],
+  ['St. Peter-Ording', 'Sankt Peter-Ording', 'town', 'DE'],
+  ['Ste Maxime', 'Sainte-Maxime', 'town', 'FR'],
   ['laboe', 'Laboe', 'town', 'DE'],
 ])('"%s" finds %s, a %s', (query, name, type, country) => {
   const [found] = harbours.search(query, SOLENT, 5);

@@ -29,13 +29,21 @@ function directionOf(lat: number, lon: number): Direction {
   return [fromAxis * Math.cos(lonRad), fromAxis * Math.sin(lonRad), Math.sin(latRad)];
 }
 
+/** Spells "Saint" both in full and short, since the sources and pilot books have either. */
+function withSaints(folded: string): string {
+  return folded
+    .replace(/\b(?:st|saint)\b/g, 'saint st')
+    .replace(/\b(?:sankt|sint)\b/g, '$& st')
+    .replace(/\b(?:ste|sainte)\b/g, 'sainte ste');
+}
+
 /** Runs on first use, to keep the file out of start-up. */
 function loadIndex(): Index {
   const file: HarbourFile = require('../../../assets/harbours.json');
   return {
     file,
     names: file.names.split(NAME_SEPARATOR),
-    keys: fold(file.names).split(NAME_SEPARATOR),
+    keys: withSaints(fold(file.names)).split(NAME_SEPARATOR),
     directions: file.lats.map((lat, row) =>
       directionOf(lat / STEPS_PER_DEGREE, file.lons[row] / STEPS_PER_DEGREE),
     ),
@@ -58,6 +66,7 @@ const bestFirst = (a: Ranked, b: Ranked): number => b.rank - a.rank;
 function bestRows(index: Index, query: string, near: LatLon | null, limit: number): number[] {
   const { keys, directions } = index;
   const wanted = fold(query).trim();
+  const wholeName = withSaints(wanted);
   const [firstWord, ...otherWords] = wanted.split(' ');
   const [x, y, z] = directionOf(near?.lat ?? 0, near?.lon ?? 0);
   const namesakes: Ranked[] = [];
@@ -70,7 +79,7 @@ function bestRows(index: Index, query: string, near: LatLon | null, limit: numbe
     if (!key.includes(firstWord)) continue;
     const to = directions[row];
     const rank = near ? x * to[0] + y * to[1] + z * to[2] : -key.length;
-    if (key === wanted) namesakes.push({ row, rank });
+    if (key === wholeName) namesakes.push({ row, rank });
     if (rank <= rankToBeat || !otherWords.every((word) => key.includes(word))) continue;
     if (best.push({ row, rank }) < 2 * limit) continue;
     best.sort(bestFirst).splice(limit);
