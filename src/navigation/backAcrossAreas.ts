@@ -8,6 +8,7 @@ import type {
 import { Platform } from 'react-native';
 
 import type { OriginParams } from '../hooks/useOpenScreen';
+import { hasTypedSheet } from '../ui';
 
 type StackScreen = {
   route: { key: string; params?: OriginParams };
@@ -34,7 +35,8 @@ export function backAcrossAreas({
       const byBrowser = Platform.OS === 'web' && source === undefined;
       const cameBackByTab = visits() > (firstShownAt.get(route.key) ?? Infinity);
       if (byBrowser && cameBackByTab) event.preventDefault();
-      if ((byBrowser && cameBackByTab) || route.params?.from) tabs?.goBack();
+      const toOrigin = route.params?.from && !hasTypedSheet(route.key);
+      if ((byBrowser && cameBackByTab) || toOrigin) tabs?.goBack();
     },
   };
 }

@@ -18,6 +18,7 @@ export { SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
 export { TimeOfDayField } from './forms/TimeOfDayField';
 export { useLeaveGuard } from './forms/useLeaveGuard';
+export { hasTypedSheet } from './forms/useSheetGuard';
 export { useSchemaForm } from './forms/useSchemaForm';
 export { Gauge } from './Gauge';
 export { gripStyle } from './grips/grip';

@@ -6,7 +6,7 @@ import { Button } from '../Button';
 import { Sheet } from '../sheets/Sheet';
 import { DiscardSheet } from './DiscardSheet';
 import { SubmitForm } from './Input';
-import { useUnloadGuard } from './useUnloadGuard';
+import { useSheetGuard } from './useSheetGuard';
 
 type Props<Values extends FieldValues> = {
   title: string;
@@ -39,10 +39,11 @@ export function FormSheet<Values extends FieldValues>({
   const [asking, setAsking] = useState(false);
   // Reading it subscribes to it, and a sheet that closes at once need not render first.
   const attempting = attempt && state.isSubmitting;
-  useUnloadGuard(isDirty);
+  const release = useSheetGuard(isDirty, () => setAsking(true));
 
   const submit = form.handleSubmit(async (values) => {
     if (blocked || (attempt && !(await attempt(values)))) return;
+    release();
     onSave(values);
     onClose();
   });
