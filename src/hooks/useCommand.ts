@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { createStore } from 'zustand/vanilla';
 
@@ -25,4 +25,17 @@ export function useCommand(
     offers.setState((all) => [offer, ...all], true);
     return () => offers.setState((all) => all.filter((other) => other !== offer), true);
   }, [applies, name, checked, run]);
+}
+
+/** Whether the screen in front has an undo history of its own. */
+export const ownUndo = createStore(() => false);
+
+/** Keeps Undo from reaching a toast's, also once the screen's own history has run out. */
+export function useOwnUndo(): void {
+  useFocusEffect(
+    useCallback(() => {
+      ownUndo.setState(true);
+      return () => ownUndo.setState(false);
+    }, []),
+  );
 }

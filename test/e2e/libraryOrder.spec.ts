@@ -114,6 +114,8 @@ test('the longest name can be reversed, and fits a small screen as a title', asy
   await replaceRoutes(page, [{ ...numbered(1, 2)[0], name }]);
   await tap(page, `More actions for ${name}`);
   await tap(page, 'Reverse route');
+  await expect(page.getByRole('heading', { name: /\(reversed\)/ })).toBeVisible();
+  await tap(page, 'Back');
   await expect(shown(page, 'route-row')).toHaveText([/^Von Kiel.*\(reversed\)/, /Havn/]);
 
   await shown(page, 'route-row').last().click();

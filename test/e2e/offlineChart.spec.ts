@@ -89,7 +89,6 @@ test('with default settings, one press stores a chart that shows offline after a
     await page.goto(`${origin}/voyage/routes`);
     await tap(page, 'More actions for Route 1');
     await tap(page, 'Reverse route');
-    await page.getByTestId('route-row').filter({ hasText: 'reversed' }).click();
     await tap(page, 'Store charts');
     await expect(page.getByTestId('pack-standing')).toHaveText('Seamarks ready offline');
   });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDistressMarks } from '../../hooks/useDistressMarks';
+import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { distressName } from '../../presenters/placeNames';
 import { space } from '../../theme';
@@ -30,6 +31,7 @@ type Props = {
 export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
   const wording = useWording();
   const { t, matches } = wording;
+  const { desktop } = useLayout();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [typing, setTyping] = useState(false);
@@ -51,6 +53,8 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
         <SearchField
           label={t('marks.search')}
           placeholder={t('marks.searchFor')}
+          // An on-screen keyboard would cover the nearest places.
+          autoFocus={desktop}
           onChangeText={setQuery}
         />
         <View style={[styles.results, { minHeight: height * STEADY_SHARE }]}>

@@ -85,12 +85,11 @@ export function RouteInspector({ route }: Props): ReactNode {
       onBack={toLibrary}
       actions={
         <>
-          {wide && <IconButton {...edit} />}
+          <IconButton {...(wide ? edit : openPlan)} />
           <MenuButton
             title={name}
             items={[
-              openPlan,
-              ...(wide ? [] : [exportPdf]),
+              exportPdf,
               rename,
               reverse,
               join,
@@ -103,7 +102,7 @@ export function RouteInspector({ route }: Props): ReactNode {
       footer={
         <PlanningButtons
           primary={activate}
-          others={wide ? [charts.action, exportPdf] : [edit, charts.action]}
+          others={wide ? [openPlan, charts.action] : [edit, charts.action]}
         />
       }
       chart={

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWording } from '../../hooks/useWording';
 import { canSave } from '../../lib/route/draft';
 import { Text } from '../../ui';
-import { PlanningButtons } from './PlanningButtons';
+import { PlanningButtons, type PlanningAction } from './PlanningButtons';
 import { RouteFigures } from './RouteFigures';
 import { usePlanningLayout } from './usePlanningLayout';
 import type { DraftEditing } from './useRouteDraft';
@@ -14,6 +14,8 @@ type Props = {
   active: boolean;
   listShown: boolean;
   onToggleList: () => void;
+  /** Left to the title bar where the list's switch needs its room. */
+  search: PlanningAction;
   onAdd: () => void;
   onSave: () => void;
 };
@@ -23,6 +25,7 @@ export function EditorFooter({
   active,
   listShown,
   onToggleList,
+  search,
   onAdd,
   onSave,
 }: Props): ReactNode {
@@ -52,7 +55,7 @@ export function EditorFooter({
           disabled: !ready,
           onPress: onSave,
         }}
-        others={layout === 'stacked' ? [toggle, add] : [add]}
+        others={layout === 'stacked' ? [toggle, add] : [search, add]}
       />
     </>
   );

@@ -5,9 +5,14 @@ import { space } from '../../theme';
 import { Button, Columns, IconButton, type IconName } from '../../ui';
 import { usePlanningLayout } from './usePlanningLayout';
 
-type Action = { label: string; icon: IconName; onPress: () => void; disabled?: boolean };
+export type PlanningAction = {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  disabled?: boolean;
+};
 
-type Props = { primary: Action; others: Action[] };
+type Props = { primary: PlanningAction; others: PlanningAction[] };
 
 /** In a low window the secondary actions are icons, and all buttons are on one line. */
 export function PlanningButtons({ primary, others }: Props): ReactNode {

@@ -13,6 +13,7 @@ import { useBoatOverlay } from '../chart/useBoatOverlay';
 import { useFitButton } from '../chart/useFitButton';
 import { useChartWind } from '../weather/wind/useChartWind';
 import { handleOverlay } from './legHandles';
+import { useMarksBeside } from './useMarksBeside';
 
 type Controls = ComponentProps<typeof ChartControls>;
 
@@ -25,7 +26,7 @@ type Props = Pick<ComponentProps<typeof ChartView>, 'draggable' | 'onPress' | 'o
     undo?: { disabled: boolean; onPress: () => void };
   };
 
-/** One route, the own boat and the ruler. While the ruler is on, the route cannot be changed here. */
+/** One route among marks and harbours. While the ruler is on, the route cannot be changed here. */
 export const RouteChart = memo(function RouteChart({
   camera,
   waypoints,
@@ -41,6 +42,7 @@ export const RouteChart = memo(function RouteChart({
   const spots = gestures.draggable?.between?.handles;
   const route = useMemo(() => routeOverlay(waypoints, { selectedId }), [waypoints, selectedId]);
   const handles = useMemo(() => handleOverlay(spots ?? []), [spots]);
+  const marks = useMarksBeside(waypoints);
   const boat = useBoatOverlay();
   const wind = useChartWind(waypoints);
 
@@ -67,7 +69,8 @@ export const RouteChart = memo(function RouteChart({
       {...ruler.gestures}
       {...wind.props}
       ref={camera}
-      overlays={[...wind.overlays, route, handles, boat, ...ruler.overlays]}
+      withHarbours
+      overlays={[...wind.overlays, marks, route, handles, boat, ...ruler.overlays]}
       initialPoints={subject}
       onUserMove={() => (awaitsBoat.current = false)}
     >

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import type { Route } from '../../../contract/records';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand, useOwnUndo } from '../../hooks/useCommand';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { withTyped } from '../../lib/records/edits';
@@ -30,7 +30,8 @@ type Props = {
 export function RouteEditor({ route, onLeave }: Props): ReactNode {
   const { routes, newId } = useServices();
   const { t } = useWording();
-  const wide = usePlanningLayout() === 'wide';
+  const layout = usePlanningLayout();
+  const wide = layout === 'wide';
   const active = useActiveRouteId() === route.id;
   const editing = useRouteDraft(route);
   const { draft, waypoints } = editing;
@@ -42,6 +43,7 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
   const pulled = usePulledChange(routeId);
   const [task, setTask] = useState<Task | null>(null);
   const [listWanted, setListWanted] = useState(false);
+  useOwnUndo();
   useCommand('saveRoute', canSave(draft) && save);
   useCommand('renameRoute', () => setTask({ kind: 'rename' }));
   useCommand('reverseRoute', canSave(draft) && (() => editing.edit({ type: 'reverse' })));
@@ -63,6 +65,12 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
     if (editing.checkRoom()) setTask({ kind: 'add', index: waypoints.length });
   }
 
+  const search = {
+    icon: 'magnify',
+    label: t('routes.editor.search'),
+    onPress: () => editing.checkRoom() && setTask({ kind: 'search' }),
+  } as const;
+
   // Above a list the chart would be too small to draw on, so only one of the two is shown.
   const listShown = listWanted && waypoints.length > 0;
 
@@ -72,11 +80,14 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
         title={draft.current.name}
         onBack={onLeave}
         actions={
-          <IconButton
-            icon="pencil-outline"
-            label={t('routes.rename')}
-            onPress={() => setTask({ kind: 'rename' })}
-          />
+          <>
+            {layout === 'stacked' && <IconButton {...search} />}
+            <IconButton
+              icon="pencil-outline"
+              label={t('routes.rename')}
+              onPress={() => setTask({ kind: 'rename' })}
+            />
+          </>
         }
         chart={
           <EditorChart
@@ -95,6 +106,7 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
               active={active}
               listShown={listShown}
               onToggleList={() => setListWanted(!listShown)}
+              search={search}
               onAdd={addByCoordinates}
               onSave={save}
             />
@@ -122,6 +134,7 @@ export function RouteEditor({ route, onLeave }: Props): ReactNode {
           task={task}
           editing={editing}
           onPlace={(position) => camera.current?.centre(position)}
+          onShowChart={() => setListWanted(false)}
           onNext={setTask}
         />
       )}

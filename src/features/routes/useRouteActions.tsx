@@ -41,7 +41,7 @@ export function useRouteActions(route: Route): RouteActions {
   function reverse(): void {
     const room = MAX_NAME_LENGTH - t('library.reversedName', { name: '' }).length;
     const name = t('library.reversedName', { name: shortened(route.name, room) });
-    addBeside(route, { name, waypoints: reversedWaypoints(route) });
+    links.toRoute(addBeside(route, { name, waypoints: reversedWaypoints(route) }).id);
   }
 
   function remove(): void {

@@ -25,11 +25,15 @@ function markLayers(ink: ChartColors): OverlayLayer[] {
 export function marksOverlay(
   marks: readonly OwnMark[],
   nameOf: (mark: OwnMark) => string,
+  pressable: (mark: OwnMark) => boolean = () => true,
 ): Overlay {
   return {
     id: 'marks',
     features: marks.map((mark) =>
-      pointFeature(mark, { kind: 'mark', id: mark.id, look: symbolOf(mark) }),
+      pointFeature(mark, {
+        ...(pressable(mark) && { kind: 'mark', id: mark.id }),
+        look: symbolOf(mark),
+      }),
     ),
     labels: marks.map((mark) => ({ position: mark, text: nameOf(mark), ink: 'label' })),
     layers: markLayers,

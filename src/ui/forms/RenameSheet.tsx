@@ -16,7 +16,13 @@ export function RenameSheet({ title, name, onSave, onClose }: Props): ReactNode 
   const form = useSchemaForm(schema, { name });
   return (
     <FormSheet title={title} form={form} onSave={(values) => onSave(values.name)} onClose={onClose}>
-      <TextField control={form.control} name="name" label={t('common.name')} autoFocus />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        autoFocus
+        selectTextOnFocus
+      />
     </FormSheet>
   );
 }

@@ -4,10 +4,20 @@ import { useWording } from '../../hooks/useWording';
 import { IconButton } from '../IconButton';
 import { Input } from './Input';
 
-type Props = { label: string; placeholder?: string; onChangeText: (text: string) => void };
+type Props = {
+  label: string;
+  placeholder?: string;
+  autoFocus?: boolean;
+  onChangeText: (text: string) => void;
+};
 
 /** Narrows a list as it is typed in. It holds its own text, so typing never waits for the list. */
-export function SearchField({ label, onChangeText }: Props): ReactNode {
+export function SearchField({
+  label,
+  placeholder = label,
+  autoFocus,
+  onChangeText,
+}: Props): ReactNode {
   const { t } = useWording();
   const [value, setValue] = useState('');
 
@@ -20,7 +30,8 @@ export function SearchField({ label, onChangeText }: Props): ReactNode {
     <Input
       icon="magnify"
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
+      autoFocus={autoFocus}
       value={value}
       onChangeText={change}
       autoCapitalize="none"

@@ -8,7 +8,10 @@ import { wordError } from './useSchemaForm';
 import { useTypedText } from './useTypedText';
 
 type Props<Values extends FieldValues> = FieldProps<Values> &
-  Pick<TextInputProps, 'autoCapitalize' | 'inputMode' | 'multiline' | 'placeholder'> & {
+  Pick<
+    TextInputProps,
+    'autoCapitalize' | 'inputMode' | 'multiline' | 'placeholder' | 'selectTextOnFocus'
+  > & {
     /** Stores null while the field is empty. */
     optional?: boolean;
     /** Turns what is typed into what is stored, for example by dropping spaces. */

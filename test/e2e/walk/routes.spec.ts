@@ -13,6 +13,18 @@ walk('routes', [
   { name: 'details', path, steps: ['#route-row'], shows: 'routes.activate' },
   { name: 'not found', path: `${path}/gone`, shows: 'routes.missing.title' },
   { name: 'new', path: `${path}/new`, shows: 'routes.editor.needsTwo' },
+  {
+    name: 'harbour search',
+    path: `${path}/new`,
+    steps: ['routes.editor.search', ['marks.search', 'St Peter Port']],
+    shows: 'marks.harbours.title',
+  },
+  {
+    name: 'editor’s chart',
+    path,
+    steps: [MENU, 'routes.edit'],
+    shows: 'routes.editor.backToStart',
+  },
   { name: 'editor', path, steps: TO_WAYPOINTS, shows: 'routes.editor.save' },
   {
     name: 'waypoint sheet',

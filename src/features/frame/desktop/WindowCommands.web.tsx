@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useCommand } from '../../../hooks/useCommand';
+import { ownUndo, useCommand } from '../../../hooks/useCommand';
 import { useServices } from '../../../hooks/useServices';
 import { useToastUndo } from '../../../ui';
 import { useFullExport } from '../../files/gpx/useGpxExports';
@@ -22,12 +22,14 @@ function ExportAllCommand(): ReactNode {
 export function WindowCommands(): ReactNode {
   const { settings } = useServices();
   const night = useStore(settings.state, (state) => state.night);
+  const toastUndo = useToastUndo();
+  const screenUndoes = useStore(ownUndo);
   const [listingKeys, setListingKeys] = useState(false);
 
   useCommandKeys();
   usePlaceCommands();
   useCommand('importGpx', useGpxImport().pick);
-  useCommand('undo', useToastUndo());
+  useCommand('undo', !screenUndoes && toastUndo);
   useCommand('night', () => settings.update({ night: !night }), night);
   useCommand('keys', () => setListingKeys(true));
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,6 +21,7 @@ import { useRouteLinks } from '../useRouteLinks';
 import { LibraryChart } from './LibraryChart';
 import { LibraryList } from './LibraryList';
 import { LibraryMenu } from './LibraryMenu';
+import { useLibrarySearch } from './useLibrarySearch';
 import { useShelves } from './useShelves';
 
 type Props = { onBack: () => void };
@@ -33,8 +34,7 @@ export function RouteLibrary({ onBack }: Props): ReactNode {
   const { toNewRoute } = useRouteLinks();
   const view = useStore(library.view);
   const shelves = useShelves();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed).trim();
+  const { query, fieldKey, onType } = useLibrarySearch(shelves);
   const shown = useMemo(
     () => shownShelves(shelves, view, query, wording),
     [shelves, view, query, wording],
@@ -69,7 +69,7 @@ export function RouteLibrary({ onBack }: Props): ReactNode {
         <>
           <View style={styles.tools}>
             <View style={styles.search}>
-              <SearchField label={t('library.search')} onChangeText={setTyped} />
+              <SearchField key={fieldKey} label={t('library.search')} onChangeText={onType} />
             </View>
             <IconButton
               floating

@@ -44,6 +44,10 @@ export const routes = {
     full: 'A route can have at most %{count} waypoints. Delete one, or continue in a new route.',
     rejoins:
       'This route is active. If you save changes to its waypoints, navigation continues from the nearest leg.',
+    search: 'Find a harbour or mark',
+    backToStart: 'Close as a round trip',
+    approximate:
+      'This position is approximate and may be on land. Drag the waypoint to the harbour entrance.',
     byCoordinates: 'Add by coordinates',
     showChart: 'Show the chart',
     showList: 'Show the waypoint list',

@@ -47,6 +47,10 @@ export const routes: Translation<'routes'> = {
     full: 'Una ruta admite como máximo %{count} waypoints. Elimina uno o continúa en una ruta nueva.',
     rejoins:
       'Esta ruta está activa. Si guardas cambios en sus waypoints, la navegación continúa desde el tramo más cercano.',
+    search: 'Buscar puerto o marca',
+    backToStart: 'Cerrar la ruta en la salida',
+    approximate:
+      'La posición es aproximada y puede estar en tierra. Arrastra el waypoint a la bocana.',
     byCoordinates: 'Añadir por coordenadas',
     showChart: 'Mostrar la carta',
     showList: 'Mostrar la lista de waypoints',

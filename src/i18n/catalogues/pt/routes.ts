@@ -47,6 +47,10 @@ export const routes: Translation<'routes'> = {
     full: 'Uma rota pode ter no máximo %{count} waypoints. Elimine um ou continue numa nova rota.',
     rejoins:
       'Esta rota está ativa. Se guardar alterações aos waypoints, a navegação continua na pernada mais próxima.',
+    search: 'Procurar porto ou marca',
+    backToStart: 'Fechar a rota na partida',
+    approximate:
+      'A posição é aproximada e pode ficar em terra. Arraste o waypoint para a entrada do porto.',
     byCoordinates: 'Adicionar por coordenadas',
     showChart: 'Mostrar a carta',
     showList: 'Mostrar a lista de waypoints',
