@@ -8,6 +8,9 @@ type Area = keyof ReactNavigation.RootParamList;
 /** The area that a screen was opened from, if not its own. Going back returns there. */
 export type OriginParams = { from?: string };
 
+/** Each new `openedMs` returns the screen to the present. */
+export type WeatherParams = OriginParams & { atBoat?: boolean; openedMs?: number };
+
 type ScreenOpeners = Record<
   | 'openMob'
   | 'openDistress'
@@ -25,6 +28,7 @@ type ScreenOpeners = Record<
 > & {
   openEmergency: (nature?: NatureOfDistress) => void;
   openTarget: (mmsi: string) => void;
+  openTideAtBoat: (nowMs: number) => void;
 };
 
 /** Keeps the area's first screen underneath, and returns to a screen that is open already. */
@@ -41,8 +45,12 @@ export function useOpenScreen(): ScreenOpeners {
     return from === area ? {} : { from };
   }
 
-  function openVoyage(screen: 'Routes' | 'Marks' | 'Weather' | 'Vessel'): void {
-    navigation.navigate('Voyage', { screen, params: origin('Voyage'), ...INTO_AREA });
+  function openVoyage(
+    screen: 'Routes' | 'Marks' | 'Weather' | 'Vessel',
+    request?: WeatherParams,
+  ): void {
+    const params = { ...origin('Voyage'), ...request };
+    navigation.navigate('Voyage', { screen, params, ...INTO_AREA });
   }
 
   function openSafety(
@@ -64,6 +72,7 @@ export function useOpenScreen(): ScreenOpeners {
     openRoutes: () => openVoyage('Routes'),
     openMarks: () => openVoyage('Marks'),
     openWeather: () => openVoyage('Weather'),
+    openTideAtBoat: (openedMs) => openVoyage('Weather', { atBoat: true, openedMs }),
     openVessel: () => openVoyage('Vessel'),
     openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
     openChartSettings: () => openSettings('charts'),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MobButton } from '../features/safety/mob/MobButton';
@@ -9,11 +9,15 @@ import { space, touch, useTheme } from '../theme';
 import { TABBED_AREAS, type AreaChoice } from './areas';
 import { AreaTab } from './AreaTab';
 
+/** In less height than this, the tabs close up to leave room for the tide. */
+const ROOMY_FROM_HEIGHT = 680;
+
 export function Rail(choice: AreaChoice): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const narrow = useLayout().navigation === 'narrowRail';
-  const margin = narrow ? space.xs : space.sm;
+  const low = useWindowDimensions().height - insets.top - insets.bottom < ROOMY_FROM_HEIGHT;
+  const margin = narrow || low ? space.xs : space.sm;
   const ground = {
     backgroundColor: colors.surface,
     borderColor: colors.line,
@@ -32,7 +36,7 @@ export function Rail(choice: AreaChoice): ReactNode {
             {...choice}
             area={area}
             nameVariant={narrow ? undefined : 'captionStrong'}
-            style={narrow ? styles.narrowTab : styles.tab}
+            style={narrow ? styles.narrowTab : [styles.tab, !low && styles.tall]}
           />
         ))}
       </View>
@@ -48,7 +52,8 @@ export function Rail(choice: AreaChoice): ReactNode {
 const styles = StyleSheet.create({
   // Above the screens, which the MOB button's ring reaches over.
   rail: { borderRightWidth: 1, zIndex: 1 },
-  tab: { width: 92, minHeight: touch.hurried + space.md },
+  tab: { width: 92, minHeight: touch.hurried },
+  tall: { minHeight: touch.hurried + space.md },
   narrowTab: { minWidth: touch.hurried },
   foot: { marginTop: 'auto' },
 });

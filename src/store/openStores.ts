@@ -43,6 +43,7 @@ import { chosenGoToSchema, placeSchema } from '../lib/route/goTo';
 import { passageSchema } from '../lib/route/passage';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../lib/settings';
 import { storedTideSchema } from '../lib/tide/stored';
+import { downloadSchema } from '../lib/wind/downloads';
 import { gridHeadSchema } from '../lib/wind/grid';
 import { openAnchorTrail, type AnchorTrailFile } from './anchorTrail';
 import { openCollection, type Collection } from './collection';
@@ -54,7 +55,12 @@ const lastFixSchema = z.object({ fix: pastFixSchema.nullable() });
 const navigationSchema = z.object({ passage: passageSchema.nullable() });
 const goToSchema = z.object({ chosen: chosenGoToSchema.nullable() });
 const tidesSchema = z.object({ stored: z.array(storedTideSchema) });
-const weatherPlaceSchema = z.object({ last: placeSchema.nullable() });
+const weatherPlaceSchema = z.object({
+  last: placeSchema.nullable(),
+  /** Whether `last` is shown even though the boat's position is known. */
+  isChosen: z.boolean().default(false),
+  downloads: z.array(downloadSchema).default([]),
+});
 const mobSchema = z.object({ event: mobEventSchema.nullable() });
 const beaconsSchema = z.object({ unacknowledged: z.array(heardBeaconSchema) });
 const engineMeterSchema = z.object({
@@ -157,7 +163,11 @@ export async function openStores(device: Device): Promise<Stores> {
       origin: null,
     }),
     tides: openDocument(disk, 'tides.jsonl', tidesSchema, { stored: [] }),
-    weatherPlace: openDocument(disk, 'weather-place.jsonl', weatherPlaceSchema, { last: null }),
+    weatherPlace: openDocument(disk, 'weather-place.jsonl', weatherPlaceSchema, {
+      last: null,
+      isChosen: false,
+      downloads: [],
+    }),
     anchorWatch: openDocument(disk, 'anchor.jsonl', anchorWatchSchema, NO_ANCHOR_WATCH),
     anchorTrail: openAnchorTrail(disk),
     fuelCount: openDocument(disk, 'fuel.jsonl', fuelCountSchema, NO_FUEL_COUNT),

@@ -2,6 +2,7 @@ import { failingBackend } from '../../src/lib/backend';
 import { DAY_MS, HOUR_MS, KNOTS_PER_MPS } from '../../src/lib/measures';
 import { areaOf } from '../../src/lib/wind/area';
 import { outlookAt, outlookOver, placeWithWind } from '../../src/lib/wind/outlook';
+import { areaText } from '../../src/presenters/windText';
 import { launch, settle } from '../fakes/app';
 import { fakeDevice, START } from '../fakes/device';
 import { windGrid } from '../fakes/wind';
@@ -98,6 +99,15 @@ describe('reading a grid', () => {
     ).toBe(expected);
   });
 
+  test('today’s import leads an old forecast in a view that it does not fill', async () => {
+    const app = await online({ runMs: RUN - 4 * DAY_MS, hours: [96, 108, 120] });
+    const view = [-6, 48, 1, 52];
+    await app.wind.ensure(view);
+    await pick(app, answer());
+    const [now] = outlookOver(app.wind.state.getState().grids, view, START);
+    expect(now.grid.origin.kind).toBe('import');
+  });
+
   test.each([
     [false, 'forecast'],
     [true, 'import'],
@@ -150,6 +160,32 @@ describe('forecasts', () => {
     expect([mps(app, 51, -1), mps(app, 0, 10), mps(app, 0, 105)]).toEqual([5, null, 5]);
   });
 
+  test('a downloaded one outlasts any number of glances, until it runs out', async () => {
+    const before = await online();
+    const cherbourg = { lat: 49.65, lon: -1.62, id: null, name: 'Cherbourg' };
+    expect(await before.wind.download(cherbourg)).toEqual({ untilMs: RUN + 30 * HOUR_MS });
+    const app = await before.restart();
+    app.device.backend.wind = before.device.backend.wind;
+    for (let lon = 10; lon < 110; lon += 5) await app.wind.ensure(areaOf([{ lat: 0, lon }]));
+    await app.wind.load(areaOf([cherbourg]));
+    expect([heads(app).length, mps(app, 49.65, -1.62)]).toEqual([13, 5]);
+    app.device.clock.skip(2 * DAY_MS);
+    await app.wind.ensure(areaOf([{ lat: 20, lon: 20 }]));
+    expect([heads(app).length, mps(app, 49.65, -1.62)]).toEqual([12, null]);
+  });
+
+  test('a shorter one does not erase the downloaded days, and a past one is no download', async () => {
+    const app = await online();
+    const solent = { ...SOLENT, id: null, name: null };
+    await app.wind.download(solent);
+    app.device.clock.skip(2 * HOUR_MS);
+    app.device.backend.wind = async ({ bbox }) => answer({ bbox, hours: [0, 12] });
+    expect(await app.wind.download(solent)).toEqual({ untilMs: RUN + 30 * HOUR_MS });
+    expect(app.weatherPlace.state.getState().downloads).toHaveLength(1);
+    app.device.clock.skip(2 * DAY_MS);
+    expect(await app.wind.download(solent)).toEqual({ problem: 'noForecast' });
+  });
+
   test('a damaged part gives no wind, and the rest stands', async () => {
     const before = await imported({ columns: 100, rows: 100 });
     before.device.files.texts.set(before.filesIn('wind')[0], '{"format":1,"count":1}\n[0,-5');
@@ -200,6 +236,7 @@ describe('GRIB import', () => {
     ['overSize', answer(), { size: 50 * 2 ** 20 + 1, arrayBuffer: unread }],
     ['unreadable', answer(), { arrayBuffer: unread }],
     ['empty', answer(), { arrayBuffer: async () => new ArrayBuffer(0) }],
+    ['zipped', answer(), { arrayBuffer: async () => Uint8Array.of(80, 75, 3, 4, 20).buffer }],
     ['gribCut', { ok: false, problem: 'gribCut' }, {}],
     ['unreachable', { ok: false, problem: 'unreachable' }, {}],
   ])('%s is named, and nothing is stored', async (refusal, reply, file) => {
@@ -232,9 +269,24 @@ describe('GRIB import', () => {
     expect(next.filesIn('wind')).toEqual([]);
   });
 
+  test('the same file twice is one import, also renamed and after a restart', async () => {
+    const app = await (await imported()).restart();
+    await pick(app, answer(), { name: 'wind (1).grb' });
+    expect(heads(app)).toMatchObject([{ origin: { fileName: 'wind (1).grb' } }]);
+    expect([job(app).stage, app.filesIn('wind').length]).toEqual(['imported', 1]);
+  });
+
+  test.each([
+    [[-180, -90, 180, 90], 'All round the world (90° S – 90° N)'],
+    [[0, -60, 270, 75], 'All round the world (60° S – 75° N)'],
+  ])('the area %j reads "%s"', async (bbox, text) => {
+    const app = await imported({ bbox });
+    expect(areaText(heads(app)[0], app.wording.state.getState()).replace(/\s/g, ' ')).toBe(text);
+  });
+
   test('an eleventh is refused, and pushes none out', async () => {
     const app = await online();
-    for (let count = 0; count < 11; count++) await pick(app, answer());
+    for (let count = 0; count < 11; count++) await pick(app, answer({ wind: () => [count, 0] }));
     expect([job(app).refusal, heads(app).length]).toEqual(['tooMany', 10]);
   });
 });

@@ -14,6 +14,7 @@ test('an import that lies elsewhere is shown in the table and on the chart', asy
   await expect(page.getByText('The file does not cover the chosen place')).toBeVisible();
   await page.getByRole('button', { name: 'Show in the table' }).click();
   await expect(page.getByTestId('wind-row').first()).toHaveText(/000°T9\.73$/);
+  await expect(page.getByTestId('wind-row').first()).toBeInViewport();
 
   await page.getByText('biscay.grb2').click();
   const bar = page.getByTestId('wind-bar');

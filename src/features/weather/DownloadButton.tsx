@@ -1,23 +1,28 @@
 import { useState, type ReactNode } from 'react';
 
-import type { LatLon } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import type { Wording } from '../../i18n/wording';
 import type { BackendProblem } from '../../lib/backend';
-import { areaOf } from '../../lib/wind/area';
+import type { Place } from '../../lib/route/goTo';
 import { backendText } from '../../presenters/backendText';
+import type { WindOutcome } from '../../services/weather/wind';
 import { Button, useToast } from '../../ui';
 
-function outcomeText([tide, wind]: (BackendProblem | null)[], wording: Wording): string {
-  const { t } = wording;
-  const problem = tide ?? wind;
-  if (!problem) return t('tides.download.both');
-  const reason = backendText(problem, wording);
-  return tide && wind ? reason : t(`tides.download.${tide ? 'windOnly' : 'tideOnly'}`, { reason });
+function outcomeText(tide: BackendProblem | null, wind: WindOutcome, wording: Wording): string {
+  const { t, format } = wording;
+  if ('problem' in wind) {
+    const reason = backendText(tide ?? wind.problem, wording);
+    return tide ? reason : t('tides.download.tideOnly', { reason });
+  }
+  const stored = tide
+    ? t('tides.download.windOnly', { reason: backendText(tide, wording) })
+    : t('tides.download.both');
+  const end = { date: format.date(wind.untilMs), time: format.time(wind.untilMs) };
+  return `${stored} ${t('wind.stored.ends', end)}`;
 }
 
-type Props = { place: LatLon };
+type Props = { place: Place };
 
 export function DownloadButton({ place }: Props): ReactNode {
   const wording = useWording();
@@ -28,9 +33,9 @@ export function DownloadButton({ place }: Props): ReactNode {
 
   async function download(): Promise<void> {
     setBusy(true);
-    const problems = await Promise.all([tides.download(place), wind.ensure(areaOf([place]))]);
+    const outcomes = await Promise.all([tides.download(place), wind.download(place)]);
     setBusy(false);
-    toast({ text: outcomeText(problems, wording) });
+    toast({ text: outcomeText(...outcomes, wording) });
   }
 
   return (

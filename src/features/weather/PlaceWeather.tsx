@@ -20,12 +20,14 @@ import { WindCard } from './wind/WindCard';
 
 type Props = {
   place: LatLon;
+  /** The wind was asked for, and leads: under a tide that is still loading it would slip away. */
+  windFirst: boolean;
   /** Comes last. */
   children: ReactNode;
 };
 
 /** Tide, gates and wind at one place. */
-export function PlaceWeather({ place, children }: Props): ReactNode {
+export function PlaceWeather({ place, windFirst, children }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { tides } = useServices();
@@ -45,6 +47,7 @@ export function PlaceWeather({ place, children }: Props): ReactNode {
     <>
       <View style={[styles.stack, split && styles.beside]}>
         <View style={[styles.stack, split && styles.main]}>
+          {windFirst && <WindCard place={place} />}
           {substitute && problem && (
             <Note tone="warning" text={t('tides.substitute')} action={retry} />
           )}
@@ -62,11 +65,11 @@ export function PlaceWeather({ place, children }: Props): ReactNode {
               />
             </Card>
           )}
-          {split && <WindCard place={place} />}
+          {split && !windFirst && <WindCard place={place} />}
         </View>
         <View style={[styles.stack, split && styles.side]}>
           <GateList gates={gates} days={days} />
-          {!split && <WindCard place={place} />}
+          {!split && !windFirst && <WindCard place={place} />}
           {tide && <TurnTable tide={tide} span={days.span} />}
           {children}
         </View>

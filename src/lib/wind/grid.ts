@@ -56,6 +56,13 @@ export function coverOf(head: GridHead): Bbox {
   return closesCircle(head) ? [west, south, west + 360, north] : head.bbox;
 }
 
+/** Whether two hold the same wind, whatever their files were called. */
+export function isSameWind(a: Grid, b: Grid): boolean {
+  const shape = ({ runMs, bbox, columns, rows, timesMs }: GridHead): string =>
+    [runMs, bbox, columns, rows, timesMs].join();
+  return shape(a) === shape(b) && a.values.every((value, index) => value === b.values[index]);
+}
+
 type Weighted = [index: number, weight: number][];
 
 function around(place: number): Weighted {

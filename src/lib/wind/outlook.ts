@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../contract/records';
 import type { Bbox } from '../../../contract/wind';
 import { DAY_MS } from '../measures';
-import { contains, onDiagonal, overlaps } from './area';
+import { onDiagonal, overlaps } from './area';
 import { coverOf, coversTime, endMs, NO_VALUE, windAt, type Grid, type GridHead } from './grid';
 import type { Wind } from './wind';
 
@@ -50,12 +50,9 @@ export function outlookAt(grids: readonly Grid[], at: LatLon, fromMs: number): W
   return fromNowOn(grids, fromMs, (utcMs) => readWind(grids, at, utcMs));
 }
 
-/** A chart draws one grid at a time, so those that fill the whole area come first. */
+/** The times that can be shown for an area, each with the best grid that reaches into it. */
 export function outlookOver(grids: readonly Grid[], area: Bbox, fromMs: number): Moment[] {
-  const near = [
-    ...grids.filter((grid) => contains(coverOf(grid), area)),
-    ...grids.filter((grid) => overlaps(coverOf(grid), area)),
-  ];
+  const near = grids.filter((grid) => overlaps(coverOf(grid), area));
   return fromNowOn(near, fromMs, (utcMs) => {
     const grid = near.find((each) => coversTime(each, utcMs));
     return grid ? { utcMs, grid } : null;

@@ -1,49 +1,70 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { LatLon } from '../../../contract/records';
 import { PlaceChooser } from '../../features/places/PlaceChooser';
 import { DownloadButton } from '../../features/weather/DownloadButton';
 import { PlaceCard } from '../../features/weather/PlaceCard';
 import { PlacePicker } from '../../features/weather/PlacePicker';
 import { PlaceWeather } from '../../features/weather/PlaceWeather';
+import { StoredPlaces } from '../../features/weather/StoredPlaces';
 import { useBoatPlace } from '../../features/weather/tides/useBoatPlace';
 import { GribCard } from '../../features/weather/wind/GribCard';
-import type { OriginParams } from '../../hooks/useOpenScreen';
+import type { WeatherParams } from '../../hooks/useOpenScreen';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import type { Place } from '../../lib/route/goTo';
 import { EmptyState, IconButton, Screen } from '../../ui';
 
-type Props = StaticScreenProps<OriginParams | undefined>;
+type Props = StaticScreenProps<WeatherParams | undefined>;
 
-export function WeatherScreen(_: Props): ReactNode {
+const unnamed = ({ lat, lon }: LatLon): Place => ({ lat, lon, id: null, name: null });
+
+export function WeatherScreen({ route: { params } }: Props): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const { weatherPlace } = useServices();
-  const { last } = useStore(weatherPlace.state);
+  const { last, isChosen } = useStore(weatherPlace.state);
   const boat = useBoatPlace();
-  const [chosen, setChosen] = useState<Place | null>(null);
+  const chosen = isChosen && !params?.atBoat ? last : null;
+  /** A new `turn` starts the screen afresh: at its top, and on the present. */
+  const [view, setView] = useState({ turn: 0, windFirst: false });
+  const [openedMs, setOpenedMs] = useState(params?.openedMs);
+  if (openedMs !== params?.openedMs) {
+    setOpenedMs(params?.openedMs);
+    setView({ turn: view.turn + 1, windFirst: false });
+  }
   const [asking, setAsking] = useState<'list' | 'chart' | null>(null);
   const place = chosen ?? boat ?? last;
   const ask = { label: t('tides.place.choose'), onPress: () => setAsking('list') };
 
   function choose(picked: Place): void {
-    setChosen(picked);
-    weatherPlace.update({ last: picked });
+    weatherPlace.update({ last: picked, isChosen: true });
+    navigation.dispatch(CommonActions.setParams({ atBoat: undefined }));
     setAsking(null);
+    setView({ turn: view.turn + 1, windFirst: false });
+  }
+
+  function showTable(elsewhere: LatLon | null): void {
+    if (elsewhere) choose(unnamed(elsewhere));
+    setView({ turn: view.turn + 1, windFirst: true });
   }
 
   if (asking === 'chart') {
     return <PlacePicker near={place} onPick={choose} onCancel={() => setAsking(null)} />;
   }
 
-  const imports = (
-    <GribCard place={place} onPlace={(at) => choose({ ...at, id: null, name: null })} />
+  const stored = (
+    <>
+      <StoredPlaces onChoose={choose} />
+      <GribCard place={place} onTable={showTable} />
+    </>
   );
 
   return (
     <Screen
+      key={view.turn}
       wide
       title={t('tides.title')}
       onBack={navigation.goBack}
@@ -53,18 +74,20 @@ export function WeatherScreen(_: Props): ReactNode {
             <IconButton
               icon="crosshairs-gps"
               label={t('tides.place.toBoat')}
-              onPress={() => setChosen(null)}
+              onPress={() => weatherPlace.update({ isChosen: false })}
             />
           )}
           {place && <IconButton icon="magnify" {...ask} />}
         </>
       }
-      footer={place && <DownloadButton place={place} />}
+      footer={place && <DownloadButton place={{ ...unnamed(place), ...place }} />}
     >
       {place ? (
         <>
           <PlaceCard place={place} onPress={ask.onPress} />
-          <PlaceWeather place={place}>{imports}</PlaceWeather>
+          <PlaceWeather place={place} windFirst={view.windFirst}>
+            {stored}
+          </PlaceWeather>
         </>
       ) : (
         <>
@@ -74,7 +97,7 @@ export function WeatherScreen(_: Props): ReactNode {
             text={t('tides.place.needed')}
             action={ask}
           />
-          {imports}
+          {stored}
         </>
       )}
       {asking === 'list' && (

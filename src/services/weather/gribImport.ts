@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { MAX_GRIB_BYTES } from '../../../contract/wind';
 import type { PickedFile } from '../../lib/ports';
-import { headOf, type GridHead } from '../../lib/wind/grid';
+import { headOf, isSameWind, type GridHead } from '../../lib/wind/grid';
 import { MAX_IMPORTS, type GribRefusal } from '../../lib/wind/refusal';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
@@ -11,6 +11,13 @@ import type { WindCache } from './windCache';
 /** How much of the whole is done when each stage begins. */
 const SENDING_FROM = 0.2;
 const STORING_FROM = 0.7;
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+function isZip(bytes: ArrayBuffer): boolean {
+  const start = new Uint8Array(bytes);
+  return ZIP_SIGNATURE.every((byte, index) => start[index] === byte);
+}
 
 type Stage =
   | { stage: 'reading' | 'sending' | 'storing'; done: number }
@@ -33,6 +40,17 @@ export function createGribImport({ device }: Base, cache: WindCache): GribImport
     state.setState({ job: null });
   }
 
+  async function eraseEarlierCopies({ id, bbox }: GridHead): Promise<void> {
+    await cache.load(bbox);
+    const imports = cache.state.getState().grids.filter(({ origin }) => origin.kind === 'import');
+    const added = imports.find((grid) => grid.id === id);
+    const copies = imports.filter((grid) => added && grid !== added && isSameWind(grid, added));
+    const heads = cache.state
+      .getState()
+      .heads.filter((head) => copies.some((copy) => copy.id === head.id));
+    await Promise.all(heads.map(cache.erase));
+  }
+
   async function importFile(file: PickedFile, signal: AbortSignal): Promise<void> {
     const fileName = file.name;
     function show(stage: Stage): boolean {
@@ -46,6 +64,7 @@ export function createGribImport({ device }: Base, cache: WindCache): GribImport
     const bytes = await file.arrayBuffer().catch(() => null);
     if (!bytes) return refuse('unreadable');
     if (bytes.byteLength === 0) return refuse('empty');
+    if (isZip(bytes)) return refuse('zipped');
 
     if (!show({ stage: 'sending', done: SENDING_FROM })) return;
     const answer = await device.backend.grib(bytes, { signal });
@@ -59,7 +78,9 @@ export function createGribImport({ device }: Base, cache: WindCache): GribImport
     const added = await cache.add(head, answer.value, (done) =>
       show({ stage: 'storing', done: STORING_FROM + done * (1 - STORING_FROM) }),
     );
-    if (added) show({ stage: 'imported', head });
+    if (!added) return;
+    await eraseEarlierCopies(head);
+    show({ stage: 'imported', head });
   }
 
   function refuseUnpicked(refusal: GribRefusal): void {

@@ -4,7 +4,9 @@ import type { LatLon } from '../../../contract/records';
 import type { Bbox } from '../../../contract/wind';
 import type { BackendProblem } from '../../lib/backend';
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../../lib/measures';
+import type { Place } from '../../lib/route/goTo';
 import { areaOf, contains, overlaps, widened } from '../../lib/wind/area';
+import { longestForecast, withPlace } from '../../lib/wind/downloads';
 import { endMs, headOf, type GridHead } from '../../lib/wind/grid';
 import { readWind, type WindReading } from '../../lib/wind/outlook';
 import type { Base } from '../base';
@@ -21,6 +23,8 @@ const LOOK_BACK_MS = 6 * HOUR_MS;
 const LOOK_AHEAD_MS = 7 * DAY_MS;
 const MAX_FORECASTS = 12;
 
+export type WindOutcome = { untilMs: number } | { problem: BackendProblem };
+
 export type WindService = Pick<WindCache, 'state' | 'load' | 'remove' | 'restore'> & {
   /** An import that the table and the chart show alone. `at` takes no notice of it. */
   choice: StoreApi<{ id: string | null }>;
@@ -28,11 +32,14 @@ export type WindService = Pick<WindCache, 'state' | 'load' | 'remove' | 'restore
   at(place: LatLon, utcMs: number): WindReading | null;
   /** Reads what is stored for an area and fetches its forecast if due. Resolves to why that failed. */
   ensure(area: Bbox): Promise<BackendProblem | null>;
+  /** As `ensure`, and keeps the forecast until it runs out. Resolves to when that is. */
+  download(place: Place): Promise<WindOutcome>;
   grib: GribImport;
 };
 
 export function createWind(base: Base, position: Position, recorder: Recorder): WindService {
   const { clock, backend, newId } = base.device;
+  const { weatherPlace } = base.stores;
   const cache = createWindCache(base);
   const fetching = new Map<string, Promise<BackendProblem | null>>();
   let followed = { reason: '', at: 0 };
@@ -51,10 +58,13 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
   }
 
   function outdatedBy(id: string, asked: Bbox): GridHead[] {
+    const { heads } = cache.state.getState();
+    const { downloads } = weatherPlace.state.getState();
+    const kept = downloads.map(({ place }) => longestForecast(heads, place, clock.now()));
     const replaced: GridHead[] = [];
     const others: GridHead[] = [];
-    for (const head of cache.state.getState().heads) {
-      if (head.id === id || head.origin.kind === 'import') continue;
+    for (const head of heads) {
+      if (head.id === id || head.origin.kind === 'import' || kept.includes(head)) continue;
       (contains(asked, head.origin.asked) ? replaced : others).push(head);
     }
     const needed = others.filter(isNeeded);
@@ -86,6 +96,15 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
     return running;
   }
 
+  async function download(place: Place): Promise<WindOutcome> {
+    const { downloads } = weatherPlace.state.getState();
+    weatherPlace.update({ downloads: withPlace(downloads, place, clock.now()) });
+    const problem = await ensure(areaOf([place]));
+    if (problem) return { problem };
+    const forecast = longestForecast(cache.state.getState().heads, place, clock.now());
+    return forecast ? { untilMs: endMs(forecast) } : { problem: 'noForecast' };
+  }
+
   // A log entry reads the wind at once, so the grid at the boat is kept loaded.
   function followBoat(): void {
     const fix = position.liveFix();
@@ -107,6 +126,7 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
     choice: createStore<{ id: string | null }>(() => ({ id: null })),
     at: (place, utcMs) => readWind(cache.state.getState().grids, place, utcMs),
     ensure,
+    download,
     grib: createGribImport(base, cache),
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LatLon } from '../../../../contract/records';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
 import { distanceNm } from '../../../lib/geo/sphere';
@@ -16,18 +17,21 @@ import { useBoatPlace } from './useBoatPlace';
 import { useTides } from './useTides';
 
 const CURVE_HEIGHT = 40;
-const NEEDED_HEIGHT = 156;
+/** Of the words alone, with the warning. The curve is added where there is room. */
+const WORDS_HEIGHT = 120;
 
-function BoatTide({ boat }: { boat: LatLon }): ReactNode {
+function BoatTide({ boat, withCurve }: { boat: LatLon; withCurve: boolean }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { colors } = useTheme();
-  const { openWeather } = useOpenScreen();
+  const { clock } = useServices();
+  const { openTideAtBoat } = useOpenScreen();
   const nowMs = useNow(MINUTE_MS);
-  const [{ tide, problem }] = useTides([boat]);
+  const [{ tide, substitute, problem }] = useTides([boat]);
+  const isStandIn = substitute && problem !== null;
   const button = {
-    onPress: openWeather,
-    style: [styles.window, { borderColor: colors.line }],
+    onPress: () => openTideAtBoat(clock.now()),
+    style: [styles.window, { borderColor: isStandIn ? colors.warning : colors.line }],
     testID: 'tide-window',
   };
 
@@ -48,6 +52,7 @@ function BoatTide({ boat }: { boat: LatLon }): ReactNode {
   const [turn, height] = nextTurnTexts(tide, nowMs, wording);
   const spoken = joined(
     t('tides.at', { station: tide.name }),
+    isStandIn ? t('tides.substitute') : undefined,
     turn,
     height,
     stationText(tide, boat, wording),
@@ -60,10 +65,19 @@ function BoatTide({ boat }: { boat: LatLon }): ReactNode {
   ];
   return (
     <Touchable {...button} aria-label={spoken}>
-      <Text variant="small" color="muted" numberOfLines={1} style={styles.centred}>
-        {tide.name}
-      </Text>
-      <SmallCurve tide={tide} atMs={nowMs} height={CURVE_HEIGHT} />
+      <View>
+        {isStandIn && (
+          <Fitted centred>
+            <Text variant="small" color="warning">
+              {t('tides.standIn')}
+            </Text>
+          </Fitted>
+        )}
+        <Text variant="small" color="muted" numberOfLines={1} style={styles.centred}>
+          {tide.name}
+        </Text>
+      </View>
+      {withCurve && <SmallCurve tide={tide} atMs={nowMs} height={CURVE_HEIGHT} />}
       <View>
         <Fitted centred>
           <Text style={figureStyles.xs}>{turn}</Text>
@@ -85,9 +99,10 @@ export function TideWindow(): ReactNode {
   const boat = useBoatPlace();
   const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(0);
+  const spare = room - WORDS_HEIGHT * fontScale;
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-      {boat && room >= NEEDED_HEIGHT * fontScale && <BoatTide boat={boat} />}
+      {boat && spare >= 0 && <BoatTide boat={boat} withCurve={spare >= CURVE_HEIGHT + space.xs} />}
     </View>
   );
 }
@@ -102,7 +117,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     gap: space.xs,
     paddingHorizontal: space.xs,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.sm,
   },

@@ -10,16 +10,16 @@ import { Card, Row, useToast } from '../../../ui';
 import { GribSheet } from './GribSheet';
 import { useShowImport } from './useShowImport';
 
-type Props = { place: LatLon | null; onPlace: (place: LatLon) => void };
+type Props = { place: LatLon | null; onTable: (elsewhere: LatLon | null) => void };
 
 /** The imported files, and the way to another. */
-export function GribCard({ place, onPlace }: Props): ReactNode {
+export function GribCard({ place, onTable }: Props): ReactNode {
   const { wind } = useServices();
   const wording = useWording();
   const { t } = wording;
   const toast = useToast();
   const heads = useStore(wind.state, (state) => state.heads);
-  const show = useShowImport(place, onPlace);
+  const show = useShowImport(place, onTable);
 
   function remove(head: GridHead): void {
     wind.remove(head);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../../../hooks/useWording';
+import type { GridHead } from '../../../lib/wind/grid';
 import type { Moment } from '../../../lib/wind/outlook';
 import { sourceText } from '../../../presenters/windText';
 import { space, useTheme } from '../../../theme';
@@ -13,6 +14,8 @@ import type { lackOf } from './useWindGrids';
 type Props = {
   moments: Moment[];
   index: number;
+  /** Those that the barbs in view come from, the best first. */
+  sources: GridHead[];
   nowMs: number;
   /** What to say if there are no moments. */
   lack: ReturnType<typeof lackOf>;
@@ -20,7 +23,7 @@ type Props = {
 };
 
 /** Says for when and from where the chart's barbs are, and moves them through time. */
-export function WindBar({ moments, index, nowMs, lack, onPick }: Props): ReactNode {
+export function WindBar({ moments, index, sources, nowMs, lack, onPick }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { colors } = useTheme();
@@ -49,11 +52,11 @@ export function WindBar({ moments, index, nowMs, lack, onPick }: Props): ReactNo
           <Text variant="captionStrong" color={moment && moment.utcMs < nowMs ? 'warning' : 'text'}>
             {title}
           </Text>
-          {moment && (
-            <Text variant="small" color="muted">
-              {sourceText(moment.grid, nowMs, wording)}
+          {[...new Set(sources.map((head) => sourceText(head, nowMs, wording)))].map((source) => (
+            <Text key={source} variant="small" color="muted">
+              {source}
             </Text>
-          )}
+          ))}
         </View>
         {moments.length > 1 && (
           <SliderTrack

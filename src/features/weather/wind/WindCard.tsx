@@ -44,6 +44,7 @@ export function WindCard({ place }: Props): ReactNode {
   }
 
   const stored = readings.find(({ grid }) => grid.origin.kind !== 'import')?.grid;
+  const lastMs = readings[readings.length - 1].utcMs;
   const past = readings[0].utcMs < nowMs;
   return (
     <Card title={t('wind.title')} testID="wind">
@@ -61,6 +62,9 @@ export function WindCard({ place }: Props): ReactNode {
         />
       )}
       <WindTable key={chosen?.id} readings={readings} lat={place.lat} nowMs={nowMs} />
+      <Text variant="captionStrong" testID="wind-reach">
+        {t('wind.stored.wind', { date: format.date(lastMs), time: format.time(lastMs) })}
+      </Text>
       <Text variant="caption" color="muted">
         {t('wind.caution')}
       </Text>

@@ -10,11 +10,14 @@ export type ShowImport = {
   /** Whether it has wind at the screen's place. */
   coversPlace(head: GridHead): boolean;
   onChart(head: GridHead): void;
-  /** Moves the screen's place into the import's area, if it is not there. */
+  /** Asks for the table, at a place in the import's area if the screen's is not there. */
   inTable(head: GridHead): Promise<void>;
 };
 
-export function useShowImport(place: LatLon | null, onPlace: (place: LatLon) => void): ShowImport {
+export function useShowImport(
+  place: LatLon | null,
+  onTable: (elsewhere: LatLon | null) => void,
+): ShowImport {
   const navigation = useNavigation();
   const { wind, settings } = useServices();
   const gridOf = ({ id }: GridHead): Grid | undefined =>
@@ -42,7 +45,7 @@ export function useShowImport(place: LatLon | null, onPlace: (place: LatLon) => 
     async inTable(head) {
       await choose(head);
       const grid = gridOf(head);
-      if (grid && !coversPlace(head)) onPlace(placeWithWind(grid));
+      onTable(grid && !coversPlace(head) ? placeWithWind(grid) : null);
     },
   };
 }

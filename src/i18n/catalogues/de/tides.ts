@@ -30,6 +30,7 @@ export const tides: Translation<'tides'> = {
   },
   negligible: 'Kaum Gezeiten',
   negligibleRange: 'Kaum Gezeiten: Der Tidenhub liegt unter %{range}.',
+  standIn: 'Ersatzstation',
   unofficial: 'Nicht amtlich',
   notOfficial:
     'Eine Vorausberechnung, keine amtliche Gezeitentafel. Wind und Luftdruck verändern Zeiten und Höhen.',

@@ -23,6 +23,13 @@ export const wind: Translation<'wind'> = {
   importInstead: 'Wählen Sie einen anderen Ort oder importieren Sie eine GRIB-Datei.',
   notRenewed: 'Die Vorhersage ließ sich nicht aktualisieren. Diese wurde %{age} gespeichert.',
   showLatest: 'Neuesten Wind zeigen',
+  stored: {
+    title: 'Gespeicherte Orte',
+    tide: 'Gezeiten bis %{date}, %{time}',
+    wind: 'Wind bis %{date}, %{time}',
+    noWind: 'Keine Winddaten',
+    ends: 'Die Windvorhersage reicht bis %{date}, %{time}.',
+  },
   chart: {
     hint: 'Halbe Fieder 5\u00a0kn, ganze 10, Wimpel 50',
     now: 'Wind jetzt',
@@ -40,6 +47,7 @@ export const wind: Translation<'wind'> = {
     imported: 'Wind importiert',
     area: 'Gebiet',
     corners: 'Von %{from} bis %{to}',
+    worldwide: 'Rund um die Erde (%{from} – %{to})',
     times: 'Zeitraum',
     past: 'Diese Datei ist veraltet: Ihr Zeitraum liegt in der Vergangenheit.',
     alone: 'Nur die gewählte GRIB-Datei wird gezeigt.',
@@ -49,6 +57,8 @@ export const wind: Translation<'wind'> = {
     remove: 'Import entfernen',
     removed: 'Der Import wurde entfernt.',
     empty: 'Die Datei ist leer. Laden Sie sie erneut herunter.',
+    zipped:
+      'Das ist ein ZIP-Archiv. Entpacken Sie es und importieren Sie dann die GRIB-Datei darin.',
     overSize:
       'Die Datei überschreitet die Grenze von %{limit}\u00a0MB. Fordern Sie ein kleineres Gebiet oder weniger Tage an.',
     tooMany: 'Dieses Gerät speichert höchstens %{limit} GRIB-Dateien. Entfernen Sie zuerst eine.',

@@ -27,6 +27,7 @@ export const tides = {
   },
   negligible: 'Negligible tide',
   negligibleRange: 'Negligible tide: the range is under %{range}.',
+  standIn: 'Substitute',
   unofficial: 'Unofficial',
   notOfficial:
     'A prediction, not an official table. Wind and air pressure change times and heights.',

@@ -21,6 +21,13 @@ export const wind = {
   importInstead: 'Choose another place, or import a GRIB file.',
   notRenewed: 'The forecast could not be updated. This one was stored %{age}.',
   showLatest: 'Show the latest wind',
+  stored: {
+    title: 'Stored places',
+    tide: 'Tide until %{date}, %{time}',
+    wind: 'Wind until %{date}, %{time}',
+    noWind: 'No wind data',
+    ends: 'The wind forecast ends on %{date}, %{time}.',
+  },
   chart: {
     hint: 'A half feather is 5\u00a0kn, a whole one 10, a pennant 50',
     now: 'Wind now',
@@ -38,6 +45,7 @@ export const wind = {
     imported: 'Wind imported',
     area: 'Area',
     corners: 'From %{from} to %{to}',
+    worldwide: 'All round the world (%{from} – %{to})',
     times: 'Period',
     past: 'This file is out of date: all its times are in the past.',
     alone: 'Only the chosen GRIB file is shown.',
@@ -47,6 +55,7 @@ export const wind = {
     remove: 'Remove import',
     removed: 'The import was removed.',
     empty: 'The file is empty. Download it again.',
+    zipped: 'This is a ZIP archive. Unpack it, then import the GRIB file that is in it.',
     overSize:
       'The file is over the limit of %{limit}\u00a0MB. Request a smaller area or fewer days.',
     tooMany: 'This device keeps at most %{limit} GRIB files. Remove one first.',

@@ -30,6 +30,7 @@ export const tides: Translation<'tides'> = {
   },
   negligible: 'Marea inapreciable',
   negligibleRange: 'Marea inapreciable: la amplitud es inferior a %{range}.',
+  standIn: 'Otra estación',
   unofficial: 'No oficial',
   notOfficial:
     'Es una predicción, no una tabla oficial. El viento y la presión alteran horas y alturas.',

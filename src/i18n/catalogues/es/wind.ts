@@ -23,6 +23,13 @@ export const wind: Translation<'wind'> = {
   importInstead: 'Elige otro lugar o importa un archivo GRIB.',
   notRenewed: 'No se pudo actualizar la previsión. Esta se guardó %{age}.',
   showLatest: 'Ver el viento más reciente',
+  stored: {
+    title: 'Lugares guardados',
+    tide: 'Marea hasta el %{date}, %{time}',
+    wind: 'Viento hasta el %{date}, %{time}',
+    noWind: 'Sin datos de viento',
+    ends: 'La previsión de viento termina el %{date}, %{time}.',
+  },
   chart: {
     hint: 'Media barba son 5\u00a0kn; una entera, 10; un banderín, 50',
     now: 'Viento ahora',
@@ -40,6 +47,7 @@ export const wind: Translation<'wind'> = {
     imported: 'Viento importado',
     area: 'Zona',
     corners: 'De %{from} a %{to}',
+    worldwide: 'Alrededor del mundo (%{from} – %{to})',
     times: 'Periodo',
     past: 'Este archivo ha caducado: todo su periodo ya ha pasado.',
     alone: 'Solo se muestra el archivo GRIB elegido.',
@@ -48,6 +56,7 @@ export const wind: Translation<'wind'> = {
     remove: 'Quitar importación',
     removed: 'Se ha quitado la importación.',
     empty: 'El archivo está vacío. Vuelve a descargarlo.',
+    zipped: 'Es un archivo ZIP. Descomprímelo e importa el archivo GRIB que contiene.',
     overSize:
       'El archivo supera el límite de %{limit}\u00a0MB. Pide una zona más pequeña o menos días.',
     tooMany: 'Este dispositivo guarda como máximo %{limit} archivos GRIB. Quita uno primero.',

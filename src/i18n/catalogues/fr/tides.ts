@@ -30,6 +30,7 @@ export const tides: Translation<'tides'> = {
   },
   negligible: 'Marée négligeable',
   negligibleRange: 'Marée négligeable\u00a0: le marnage est inférieur à %{range}.',
+  standIn: 'Autre station',
   unofficial: 'Non officiel',
   notOfficial:
     'Cette prédiction ne remplace pas l’annuaire officiel. Le vent et la pression modifient heures et hauteurs.',

@@ -23,6 +23,13 @@ export const wind: Translation<'wind'> = {
   importInstead: 'Choisissez un autre lieu ou importez un fichier GRIB.',
   notRenewed: 'La prévision n’a pas pu être actualisée. Celle-ci a été enregistrée %{age}.',
   showLatest: 'Voir le vent le plus récent',
+  stored: {
+    title: 'Lieux enregistrés',
+    tide: 'Marée jusqu’au %{date} à %{time}',
+    wind: 'Vent jusqu’au %{date} à %{time}',
+    noWind: 'Aucune donnée de vent',
+    ends: 'La prévision de vent s’arrête le %{date} à %{time}.',
+  },
   chart: {
     hint: 'Une demi-barbule vaut 5\u00a0nd, une entière 10, un fanion 50',
     now: 'Vent actuel',
@@ -40,6 +47,7 @@ export const wind: Translation<'wind'> = {
     imported: 'Vent importé',
     area: 'Zone',
     corners: 'De %{from} à %{to}',
+    worldwide: 'Tout autour du globe (%{from} – %{to})',
     times: 'Période',
     past: 'Ce fichier est périmé\u00a0: toute sa période est passée.',
     alone: 'Seul le fichier GRIB choisi est affiché.',
@@ -49,6 +57,8 @@ export const wind: Translation<'wind'> = {
     remove: 'Retirer l’import',
     removed: 'L’import a été retiré.',
     empty: 'Le fichier est vide. Téléchargez-le à nouveau.',
+    zipped:
+      'C’est une archive ZIP. Décompressez-la, puis importez le fichier GRIB qu’elle contient.',
     overSize:
       'Le fichier dépasse la limite de %{limit}\u00a0Mo. Demandez une zone plus petite ou moins de jours.',
     tooMany: 'Cet appareil garde au plus %{limit} fichiers GRIB. Retirez-en un d’abord.',

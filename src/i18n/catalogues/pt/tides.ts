@@ -30,6 +30,7 @@ export const tides: Translation<'tides'> = {
   },
   negligible: 'Maré insignificante',
   negligibleRange: 'Maré insignificante: a amplitude é inferior a %{range}.',
+  standIn: 'Outra estação',
   unofficial: 'Não oficial',
   notOfficial:
     'É uma previsão, não uma tabela oficial. O vento e a pressão alteram horas e alturas.',

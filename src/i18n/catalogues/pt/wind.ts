@@ -23,6 +23,13 @@ export const wind: Translation<'wind'> = {
   importInstead: 'Escolha outro local ou importe um ficheiro GRIB.',
   notRenewed: 'Não foi possível atualizar a previsão. Esta foi guardada %{age}.',
   showLatest: 'Ver o vento mais recente',
+  stored: {
+    title: 'Locais guardados',
+    tide: 'Maré até %{date}, %{time}',
+    wind: 'Vento até %{date}, %{time}',
+    noWind: 'Sem dados de vento',
+    ends: 'A previsão de vento vai até %{date}, %{time}.',
+  },
   chart: {
     hint: 'Meia barbela são 5\u00a0nós, uma inteira 10, um galhardete 50',
     now: 'Vento agora',
@@ -40,6 +47,7 @@ export const wind: Translation<'wind'> = {
     imported: 'Vento importado',
     area: 'Zona',
     corners: 'De %{from} a %{to}',
+    worldwide: 'À volta do mundo (%{from} – %{to})',
     times: 'Período',
     past: 'Este ficheiro expirou: todo o seu período já passou.',
     alone: 'Só é mostrado o ficheiro GRIB escolhido.',
@@ -49,6 +57,7 @@ export const wind: Translation<'wind'> = {
     remove: 'Remover importação',
     removed: 'A importação foi removida.',
     empty: 'O ficheiro está vazio. Transfira-o de novo.',
+    zipped: 'É um ficheiro ZIP. Descompacte-o e importe o ficheiro GRIB que contém.',
     overSize: 'O ficheiro excede o limite de %{limit}\u00a0MB. Peça uma zona menor ou menos dias.',
     tooMany: 'Este dispositivo guarda no máximo %{limit} ficheiros GRIB. Remova primeiro um.',
     unreachable:
