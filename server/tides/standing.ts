@@ -1,7 +1,7 @@
 import type { Station } from '@neaps/tide-database';
 
-/** A research gauge's heights count from a datum of its own making, and not from the chart's. */
-const RESEARCH_NM = 3;
+/** Gauges this close measure one tide, and the national one counts from the chart's datum. */
+const SAME_HARBOUR_NM = 3;
 /** A river, marsh or canal may have little of the tide that runs just outside it. */
 const INLAND_NM = 10;
 
@@ -47,9 +47,21 @@ function networkOf(id: string): string {
   return id.startsWith('ticon/') ? id.slice(id.lastIndexOf('-') + 1) : id.split('/')[0];
 }
 
-/** By how much a station must be nearer than the national authority's to be chosen instead. */
-export function handicapNm({ id, country_code: country }: Station): number {
-  const network = networkOf(id);
-  if (INLAND_NETWORKS.includes(network) || SHUT_IN.includes(id)) return INLAND_NM;
-  return NATIONAL[network]?.includes(country) ? 0 : RESEARCH_NM;
+function isNational({ id, country_code: country }: Station): boolean {
+  return NATIONAL[networkOf(id)]?.includes(country) ?? false;
+}
+
+/** By how much a station must be nearer than the others around it to be chosen. */
+export function handicapNm(
+  station: Station,
+  around: readonly Station[],
+  apartNm: (a: Station, b: Station) => number,
+): number {
+  const { id } = station;
+  if (INLAND_NETWORKS.includes(networkOf(id)) || SHUT_IN.includes(id)) return INLAND_NM;
+  if (isNational(station)) return 0;
+  const isDoubled = around.some(
+    (other) => isNational(other) && apartNm(station, other) < SAME_HARBOUR_NM,
+  );
+  return isDoubled ? SAME_HARBOUR_NM : 0;
 }

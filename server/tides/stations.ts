@@ -37,15 +37,21 @@ export function distanceToNm({ latitude, longitude }: Station, { lat, lon }: Lat
   return new Spherical(lat, lon).distanceTo(new Spherical(latitude, longitude)) / METRES_PER_NM;
 }
 
+const apartNm = (a: Station, b: Station): number =>
+  distanceToNm(a, { lat: b.latitude, lon: b.longitude });
+
 /** The stations in reach, the best for that place first. */
 export async function stationsAround(place: LatLon, maxResults: number): Promise<Station[]> {
-  return (await usableStations())
-    .filter(
-      ({ latitude }) => Math.abs(latitude - place.lat) * NM_PER_DEGREE <= MAX_STATION_DISTANCE_NM,
-    )
-    .map((station) => ({ station, awayNm: distanceToNm(station, place) }))
-    .filter(({ awayNm }) => awayNm <= MAX_STATION_DISTANCE_NM)
-    .map(({ station, awayNm }) => ({ station, rank: awayNm + handicapNm(station) }))
+  const around = (await usableStations()).filter(
+    (station) =>
+      Math.abs(station.latitude - place.lat) * NM_PER_DEGREE <= MAX_STATION_DISTANCE_NM &&
+      distanceToNm(station, place) <= MAX_STATION_DISTANCE_NM,
+  );
+  return around
+    .map((station) => ({
+      station,
+      rank: distanceToNm(station, place) + handicapNm(station, around, apartNm),
+    }))
     .sort((a, b) => a.rank - b.rank)
     .slice(0, maxResults)
     .map(({ station }) => station);

@@ -57,6 +57,10 @@ test('no American gauge beats a NOAA station within 3 NM of it', async () => {
   for (const { lat, lon } of beside) expect((await at(lat, lon)).id).toMatch(/^noaa|-can-meds$/);
 }, 60_000);
 
+test('a research gauge with no national one beside it counts as any other', async () => {
+  expect((await at(50.7, -1.5)).name).toBe('Southampton');
+});
+
 test('a gate that was stored with a research gauge keeps it', async () => {
   const id = 'ticon/monterey_ca-555a-usa-uhslc_rq';
   expect((await at(36.605, -121.888, id)).id).toBe(id);

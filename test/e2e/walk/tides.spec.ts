@@ -11,6 +11,7 @@ async function restartBeforeWideDate({ page }) {
 walk('tides', [
   { name: 'at the boat', path, shows: '#tide-curve', changesFrame: true },
   { name: 'wide date at the edge', path, steps: [restartBeforeWideDate], shows: '#tide-curve' },
+  { name: 'stored place', path, steps: ['tides.download.start'], shows: '#stored-place' },
   { name: 'no place', path, start: 'empty', shows: 'tides.place.none', changesFrame: true },
   {
     name: 'gate fields',
