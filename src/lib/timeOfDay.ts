@@ -1,5 +1,11 @@
+import { z } from 'zod';
+
 export const HOUR_MIN = 60;
 export const DAY_MIN = 24 * HOUR_MIN;
+export const END_OF_DAY = '24:00';
+
+/** "HH:MM" on a given day, whose end is not its start. */
+export const timeOnDaySchema = z.iso.time({ precision: -1, abort: true }).or(z.literal(END_OF_DAY));
 
 /** A part of every day, counted from midnight. It may run on past the next one. */
 export type DaySpan = { startMin: number; lengthMin: number };

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { logEntrySchema, timeOfDaySchema, type LogEntry } from '../../../contract/records';
+import { logEntrySchema, type LogEntry } from '../../../contract/records';
 import type { PlainKey } from '../../i18n/keys';
 import { movedTo } from '../../lib/log/times';
+import { timeOnDaySchema } from '../../lib/timeOfDay';
 
 const MAX_SOG_KN = 100;
 const { event, position, text } = logEntrySchema.shape;
@@ -23,7 +24,7 @@ export function correctionSchema(
     event,
     position,
     text: entry.event.type === 'custom' ? noteSchema : text.trim(),
-    time: timeOfDaySchema.refine(hasPassed, { error: 'logbook.entry.future' satisfies PlainKey }),
+    time: timeOnDaySchema.refine(hasPassed, { error: 'logbook.entry.future' satisfies PlainKey }),
     sogKn: z.number().min(0).max(MAX_SOG_KN).nullable(),
     cogDeg: z.number().min(0).max(360).nullable(),
   });

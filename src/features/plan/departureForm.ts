@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { PlainKey } from '../../i18n/keys';
-import { fromHHMM, minuteOfDay, toHHMM } from '../../lib/timeOfDay';
+import { DAY_MIN, fromHHMM, minuteOfDay, timeOnDaySchema, toHHMM } from '../../lib/timeOfDay';
 
 /** `dayMs` is any moment of the day, and `time` is on the device's clock. */
 export type DepartureValues = { dayMs: number; time: string };
@@ -17,8 +17,8 @@ export function departureOf({ dayMs, time }: DepartureValues): number {
 }
 
 export const departureSchema = z
-  .object({ dayMs: z.number(), time: z.iso.time({ precision: -1, abort: true }) })
-  .refine((values) => minuteOfDay(departureOf(values)) === fromHHMM(values.time), {
+  .object({ dayMs: z.number(), time: timeOnDaySchema })
+  .refine((values) => minuteOfDay(departureOf(values)) === fromHHMM(values.time) % DAY_MIN, {
     error: 'plan.departure.skipped' satisfies PlainKey,
     path: ['time'],
   });

@@ -1,4 +1,5 @@
 import { latLonSchema, type LatLon } from '../../../contract/records';
+import { positionInLink, type LinkProblem } from './positionLink';
 import {
   hasOpenSeconds,
   positionTokens,
@@ -17,7 +18,9 @@ type Problem =
   | 'minutesRange'
   | 'secondsOrDecimals'
   | 'latitudeRange'
-  | 'longitudeRange';
+  | 'longitudeRange'
+  | 'otherDatum'
+  | LinkProblem;
 
 /** With an "O" the field must ask: both readings are given, and the language decides nothing. */
 export type ParsedPosition =
@@ -26,6 +29,9 @@ export type ParsedPosition =
 
 /** 50,1,5 is 50.1 and 5, or 50 and 1.5. */
 const AMBIGUOUS_COMMAS = /^\W*\d+,\d+,\d+\W*$/;
+const OWN_DATUM = /[([]?(?:datum:? )?WGS[ -]?(?:19)?84[)\]]?[.:]?/i;
+/** Those of older charts and pilot books, which put a position up to 200 m off. */
+const OTHER_DATUM = /\b(?:ED|OSGB|NAD)[ -]?(?:19)?(?:50|36|27)\b/i;
 
 const isLetter = (token: Token): token is Letter => typeof token === 'string';
 const isFigure = (token: Token): token is Figure => !isLetter(token);
@@ -74,10 +80,7 @@ function findMissing(figures: Figure[], letters: Letter[]): Problem | null {
   return letters.length === 0 && signsTell ? null : 'hemispheres';
 }
 
-/** Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds, in any language. */
-export function parsePosition(typed: string): ParsedPosition {
-  const text = tidy(typed);
-  if (text === '') return refuse('required');
+function readPosition(text: string): ParsedPosition {
   const tokens = text.length <= MAX_TYPED_LENGTH && positionTokens(text);
   if (!tokens || AMBIGUOUS_COMMAS.test(text)) return refuse('notAPosition');
 
@@ -101,4 +104,14 @@ export function parsePosition(typed: string): ParsedPosition {
 
   if (!letters.includes('O')) return { ok: true, value: { lat, lon } };
   return { ...refuse('eastOrWest'), ask: { east: { lat, lon }, west: { lat, lon: negated(lon) } } };
+}
+
+/** Reads degrees, with or without minutes and seconds, in any language, or a link to a map. */
+export function parsePosition(typed: string): ParsedPosition {
+  const text = tidy(typed);
+  if (text === '') return refuse('required');
+  const linked = positionInLink(text);
+  if (linked) return linked.ok ? readPosition(linked.value) : linked;
+  if (OTHER_DATUM.test(text)) return refuse('otherDatum');
+  return readPosition(text.replace(OWN_DATUM, '').trim());
 }

@@ -22,6 +22,9 @@ const HEMISPHERES: [Letter, RegExp][] = [
 const PLACE_SIGNS = `°'"`;
 // A sign must touch its figure: the dash in "54.5 - 10.2" may only part the halves.
 const TOKEN = /([+-])?(\d+)(?:[.,](\d+))? ?([°'"])?|([A-ZÜ]+)\.?|[ ,;:/()[\]]/g;
+/** Both halves must run together alike, since the 123.1 in "5045.6N 123.1W" could be degrees. */
+const JOINED_MINUTES = /^(\D*\d\d)(\d\d(?:[.,]\d+)?[^\d.]+\d{2,3})(\d\d(?:[.,]\d+)?\D*)$/;
+const JOINED_SECONDS = /^(\D*\d\d)(\d\d)(\d\d(?:[.,]\d+)?[^\d.]+\d{3})(\d\d)(\d\d(?:[.,]\d+)?\D*)$/;
 
 /** Brings the many ways of writing a position to one set of signs. */
 function normalise(text: string): string {
@@ -45,8 +48,13 @@ function normalise(text: string): string {
     .replace(/(\d)'(?:(\d+)'|(\d{3})(?= ?(?:[A-Z]|$)))/g, `$1.$2$3'`)
     // Charts and pilot books put the minute sign before the decimals: 45'.6
     .replace(/'([.,]\d+)(?![\d.,]* ?[°\d])/g, `$1'`);
-  // Navigational warnings write 50-45.6N. Without letters, that hyphen could be a minus.
-  return /[A-Z]/.test(signed) ? signed.replace(/([\d°])-(?=\d)| - /g, '$1 ') : signed;
+  // Without letters, a hyphen could be a minus, and a long figure anything.
+  if (!/[A-Z]/.test(signed)) return signed;
+  // Navigational warnings write 50-45.6N or 504536N, and receivers 5045.6N.
+  return signed
+    .replace(/([\d°])-(?=\d)| - /g, '$1 ')
+    .replace(JOINED_MINUTES, '$1 $2 $3')
+    .replace(JOINED_SECONDS, '$1 $2 $3 $4 $5');
 }
 
 /** 45'30 without a closing sign is 30 seconds to some skippers and 45.30 minutes to others. */
@@ -66,7 +74,7 @@ export function positionTokens(text: string): Token[] | null {
       if (!hemisphere) return null;
       tokens.push(hemisphere[0]);
     } else if (whole) {
-      // Degrees and minutes run together, as in 00123.1, would pass for 123.1°.
+      // Degrees and minutes that are still joined, as in 00123.1, would pass for 123.1°.
       if (whole.length > 3) return null;
       tokens.push({
         size: Number(`${whole}.${decimals ?? 0}`),

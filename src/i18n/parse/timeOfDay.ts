@@ -1,4 +1,4 @@
-import { DAY_MIN, HOUR_MIN, toHHMM } from '../../lib/timeOfDay';
+import { DAY_MIN, END_OF_DAY, HOUR_MIN, toHHMM } from '../../lib/timeOfDay';
 import { refuse, tidy, type Parsed } from './typed';
 
 export type ParsedTimeOfDay = Parsed<string, 'required' | 'notATime'>;
@@ -7,7 +7,7 @@ export type ParsedTimeOfDay = Parsed<string, 'required' | 'notATime'>;
 const TIME = /^(\d{1,2}?)(?: ?[:.,h]? ?([0-5]\d))? ?(?:h|hrs|uhr|([ap])\.? ?m\.?)?$/;
 const HALF_DAY_HOURS = 12;
 
-/** Reads "8", "800", "8.30", "8h30", "8 pm" and the like as "HH:MM". "24:00" is midnight. */
+/** Reads "8", "800", "8.30", "8h30", "8 pm" and the like as "HH:MM". "24:00" stays as it is. */
 export function parseTimeOfDay(text: string): ParsedTimeOfDay {
   const typed = tidy(text).toLowerCase();
   if (typed === '') return refuse('required');
@@ -21,5 +21,6 @@ export function parseTimeOfDay(text: string): ParsedTimeOfDay {
     hours = (hours % HALF_DAY_HOURS) + (half === 'p' ? HALF_DAY_HOURS : 0);
   }
   const minute = hours * HOUR_MIN + Number(minutes);
-  return minute > DAY_MIN ? refuse('notATime') : { ok: true, value: toHHMM(minute) };
+  if (minute > DAY_MIN) return refuse('notATime');
+  return { ok: true, value: minute === DAY_MIN ? END_OF_DAY : toHHMM(minute) };
 }

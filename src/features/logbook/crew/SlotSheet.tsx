@@ -43,8 +43,13 @@ export function SlotSheet({ turn, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <Columns>
-        <TimeOfDayField control={form.control} name="startHHMM" label={t('crew.watches.start')} />
-        <TimeOfDayField control={form.control} name="endHHMM" label={t('crew.watches.end')} />
+        <TimeOfDayField
+          control={form.control}
+          name="startHHMM"
+          daily
+          label={t('crew.watches.start')}
+        />
+        <TimeOfDayField control={form.control} name="endHHMM" daily label={t('crew.watches.end')} />
       </Columns>
       <Text variant="caption" color="muted">
         {t('crew.watches.daily')}

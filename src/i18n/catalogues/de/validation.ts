@@ -16,6 +16,12 @@ export const validation: Translation<'validation'> = {
   notATime: 'Geben Sie eine Uhrzeit von 00:00 bis 24:00 ein, etwa 8 oder 0830.',
   notAPosition:
     'Schreiben Sie die Position im Format 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W oder 50,76 -1,385.',
+  shortLink:
+    'Ein Kurzlink enthält keine Position. Öffnen Sie ihn und kopieren Sie die volle Adresse oder die Koordinaten.',
+  linkWithoutPosition:
+    'Aus diesem Link lässt sich keine Position lesen. Kopieren Sie stattdessen die Koordinaten.',
+  otherDatum:
+    'Diese Position ist nicht in WGS 84 angegeben. Rechnen Sie sie zuerst nach dem Hinweis in der Seekarte um.',
   halfAPosition: 'Geben Sie Breite und Länge ein.',
   hemispheres: 'Geben Sie die Breite mit N oder S und die Länge mit E oder W an.',
   signAndLetter: 'Verwenden Sie Vorzeichen oder Himmelsrichtung, nicht beides.',

@@ -11,6 +11,10 @@ export const validation = {
   notATime: 'Enter a time from 00:00 to 24:00, such as 8 or 0830.',
   notAPosition:
     'Write the position like 50°\u00a045.6′\u00a0N 001°\u00a023.1′\u00a0W, or like 50.76 -1.385.',
+  shortLink:
+    'A short link holds no position. Open it, then copy the full address or the coordinates.',
+  linkWithoutPosition: 'No position can be read from this link. Copy the coordinates instead.',
+  otherDatum: 'This position is not in WGS 84. Convert it first, as the note on the chart says.',
   halfAPosition: 'Enter both latitude and longitude.',
   hemispheres: 'Give the latitude N or S, and the longitude E or W.',
   signAndLetter: 'Use either a sign or a hemisphere letter, not both.',

@@ -16,6 +16,10 @@ export const validation: Translation<'validation'> = {
   notATime: 'Escribe una hora entre 00:00 y 24:00, como 8 o 0830.',
   notAPosition:
     'Escribe la posición como 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W o como 50,76 -1,385.',
+  shortLink:
+    'Un enlace corto no contiene la posición. Ábrelo y copia la dirección completa o las coordenadas.',
+  linkWithoutPosition: 'No se puede leer ninguna posición en este enlace. Copia las coordenadas.',
+  otherDatum: 'Esta posición no está en WGS 84. Conviértela primero según la nota de la carta.',
   halfAPosition: 'Introduce la latitud y la longitud.',
   hemispheres: 'Indica la latitud con N o S y la longitud con E o W.',
   signAndLetter: 'Usa el signo o la letra del hemisferio, pero no ambos.',

@@ -16,6 +16,11 @@ export const validation: Translation<'validation'> = {
   notATime: 'Saisissez une heure entre 00:00 et 24:00, comme 8 ou 0830.',
   notAPosition:
     'Écrivez la position sous la forme 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W ou 50,76 -1,385.',
+  shortLink:
+    'Un lien court ne contient pas de position. Ouvrez-le, puis copiez l’adresse complète ou les coordonnées.',
+  linkWithoutPosition: 'Aucune position n’est lisible dans ce lien. Copiez plutôt les coordonnées.',
+  otherDatum:
+    'Cette position n’est pas en WGS 84. Convertissez-la d’abord selon la note de la carte.',
   halfAPosition: 'Saisissez la latitude et la longitude.',
   hemispheres: 'Indiquez la latitude avec N ou S et la longitude avec E ou W.',
   signAndLetter: 'Utilisez le signe ou la lettre de l’hémisphère, pas les deux.',

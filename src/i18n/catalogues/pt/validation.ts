@@ -13,6 +13,10 @@ export const validation: Translation<'validation'> = {
   notATime: 'Introduza uma hora entre 00:00 e 24:00, como 8 ou 0830.',
   notAPosition:
     'Escreva a posição como 50°\u00a045,6′\u00a0N 001°\u00a023,1′\u00a0W ou como 50,76 -1,385.',
+  shortLink:
+    'Uma ligação curta não contém a posição. Abra-a e copie o endereço completo ou as coordenadas.',
+  linkWithoutPosition: 'Não é possível ler uma posição nesta ligação. Copie antes as coordenadas.',
+  otherDatum: 'Esta posição não está em WGS 84. Converta-a primeiro, segundo a nota da carta.',
   halfAPosition: 'Introduza a latitude e a longitude.',
   hemispheres: 'Indique a latitude com N ou S e a longitude com E ou W.',
   signAndLetter: 'Use o sinal ou a letra do hemisfério, mas não ambos.',
