@@ -17,7 +17,11 @@ export async function inspectGpx(file: string, print: (row: object) => void): Pr
   const { routes, tracks, marks } = job.plan;
   for (const text of problemTexts(job.plan, wording.state.getState())) console.error(text);
   print({
-    routes: routes.map(({ name, waypoints }) => ({ name, waypoints })),
+    routes: routes.map(({ name, plannedSpeedKn, waypoints }) => ({
+      name,
+      plannedSpeedKn,
+      waypoints,
+    })),
     tracks: tracks.map(({ name, points }) => ({
       name,
       points: points.map(([t, lat, lon, , , segment]) => ({

@@ -57,6 +57,7 @@ function valuesFor(
     callSign: 'MZQX7',
     date,
     datum: 'LAT',
+    details: t('gpx.update.detail.notes'),
     direction: 'SW',
     distance: format.distance(count).text,
     duration,

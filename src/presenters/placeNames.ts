@@ -17,7 +17,7 @@ export function distressAge(mark: Mark, nowMs: number, { t, format }: Wording): 
   return t(mark.beacon ? 'distress.received' : 'distress.entered', { age });
 }
 
-export function markName(mark: OwnMark, { t }: Wording): string {
+export function markName(mark: Pick<OwnMark, 'name' | 'kind' | 'symbol'>, { t }: Wording): string {
   return mark.name ?? t(`marks.symbols.${symbolOf(mark)}`);
 }
 

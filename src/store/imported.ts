@@ -1,10 +1,13 @@
 import type { Track, Waypoint } from '../../contract/records';
 import type { Plan, PlannedRoute, PlannedTrack } from '../lib/gpx/plan';
+import type { Update } from '../lib/gpx/updates';
 import { isoTime } from '../lib/measures';
 import type { Device } from '../lib/ports';
+import { withTyped } from '../lib/records/edits';
 import { eachInSteps, type EachInSteps, type Steps } from '../lib/steps';
 import type { Draft } from './collection';
 import type { Stores } from './openStores';
+import { renameTrack } from './renameTrack';
 import { createPointWriter, eraseParts } from './trackPoints';
 
 function trackDraft(track: PlannedTrack, partCount: number, nowMs: number): Draft<Track> {
@@ -30,15 +33,35 @@ function* prepareRoutes(
     stores.folders.state.getState().items.map(({ name, id }) => [name, id]),
   );
   // The library lists the newest on top, so this keeps the file's order.
-  for (const { name, folder, waypoints: points } of [...planned].reverse()) {
-    if (folder && !folderIds.has(folder)) folderIds.set(folder, folders.add({ name: folder }).id);
+  for (const name of [...new Set(planned.map(({ folder }) => folder))].reverse()) {
+    if (name && !folderIds.has(name)) folderIds.set(name, folders.add({ name }).id);
+  }
+  for (const { name, folder, plannedSpeedKn, waypoints: points } of [...planned].reverse()) {
     const waypoints: Waypoint[] = [];
     yield* each(points, (point) => waypoints.push({ ...point, id: newId() }));
-    routes.add({ name, folderId: folderIds.get(folder), waypoints });
+    routes.add({ name, folderId: folderIds.get(folder), plannedSpeedKn, waypoints });
   }
   return () => {
     folders.save();
     routes.save();
+  };
+}
+
+/** Gives the function that saves them. A record that was deleted meanwhile stays deleted. */
+function* prepareUpdates(stores: Stores, updates: Update[], each: EachInSteps): Steps<() => void> {
+  const [routes, marks] = [stores.routes.batch(), stores.marks.batch()];
+  yield* each(updates, ({ kind, stored, updated }) => {
+    const latest = stores[kind].get(stored.id);
+    if (!latest) return;
+    if (kind === 'marks') marks.add(withTyped(latest, stored, updated));
+    if (kind === 'routes') routes.add(withTyped(latest, stored, updated));
+  });
+  return () => {
+    routes.save();
+    marks.save();
+    for (const { kind, updated } of updates) {
+      if (kind === 'tracks') renameTrack(stores, updated.id, updated.name);
+    }
   };
 }
 
@@ -59,11 +82,17 @@ export async function clearUpImport(stores: Stores, trackIds: string[]): Promise
 }
 
 /** The records are saved in the last step, so that breaking off earlier leaves nothing behind. */
-export function* storeImported(device: Device, stores: Stores, plan: Plan): Steps<void> {
+export function* storeImported(
+  device: Device,
+  stores: Stores,
+  plan: Plan,
+  updates: Update[],
+): Steps<void> {
   const each = eachInSteps(
     plan.tracks.reduce((sum, { points }) => sum + points.length, 0) +
       plan.routes.reduce((sum, { waypoints }) => sum + waypoints.length, 0) +
-      plan.marks.length,
+      plan.marks.length +
+      updates.length,
   );
   const [tracks, marks] = [stores.tracks.batch(), stores.marks.batch()];
   const trackIds = plan.tracks.map(() => device.newId());
@@ -81,6 +110,8 @@ export function* storeImported(device: Device, stores: Stores, plan: Plan): Step
     }
     const saveRoutes = yield* prepareRoutes(device, stores, plan.routes, each);
     yield* each(plan.marks, (mark) => marks.add({ ...mark, receivedAt: null, beacon: null }));
+    const saveUpdates = yield* prepareUpdates(stores, updates, each);
+    saveUpdates();
     tracks.save();
     saveRoutes();
     marks.save();

@@ -1,5 +1,5 @@
 import type { Mark } from '../../../contract/records';
-import { MARK_SYMBOLS, OWN_KINDS, type MarkSymbol, type OwnMark } from '../marks';
+import { MARK_SYMBOLS, OWN_KINDS, type MarkSymbol, type OwnKind, type OwnMark } from '../marks';
 
 /** The first name is written, and is Garmin's where it has one, since most plotters know those. */
 const SYMS: Record<MarkSymbol, string[]> = {
@@ -26,6 +26,11 @@ export function symOf({ symbol }: Mark): string {
   return SYM_BY_SYMBOL.get(symbol) ?? symbol;
 }
 
+/** Only Alidade's exports give a mark such a type. */
+export function isOwnType(type: string): type is OwnKind {
+  return OWN_KINDS.some((kind) => kind === type);
+}
+
 /** A symbol that the app does not draw is kept by name, and so survives an export. */
 export function lookOf({
   sym,
@@ -36,6 +41,6 @@ export function lookOf({
 }): Pick<OwnMark, 'kind' | 'symbol'> {
   const symbol = SYMBOL_BY_SYM.get(sym.toLowerCase()) ?? sym;
   const inHarbour = MARK_SYMBOLS.harbourEntry.some((each) => each === symbol);
-  const kind = OWN_KINDS.find((each) => each === type) ?? (inHarbour ? 'harbourEntry' : 'free');
+  const kind = isOwnType(type) ? type : inHarbour ? 'harbourEntry' : 'free';
   return { kind, symbol: symbol || MARK_SYMBOLS[kind][0] };
 }

@@ -2,13 +2,17 @@ import {
   gateSchema,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  plannedSpeedSchema,
+  stopHoursSchema,
   type Gate,
   type LatLon,
 } from '../../../contract/records';
+import { roundTo } from '../measures';
 import { shortened } from '../names';
 
 const TIME =
   /^((?:19|20)\d\d-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
+const MOST_DECIMALS = 10;
 
 function decimalOf(text = ''): number {
   const plain = text.replace(',', '.');
@@ -19,7 +23,9 @@ function decimalOf(text = ''): number {
 
 export function positionOf(attributes: Record<string, string>): LatLon | null {
   const lat = decimalOf(attributes.lat);
-  const lon = decimalOf(attributes.lon);
+  const east = decimalOf(attributes.lon);
+  // Weather routers, and plotters in the Pacific, count on eastwards to 360.
+  const lon = east > 180 && east <= 360 ? roundTo(east - 360, MOST_DECIMALS) : east;
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
 
@@ -29,12 +35,21 @@ export function magnitudeOf(text?: string): number | null {
   return value >= 0 && Number.isFinite(value) ? value : null;
 }
 
+export function plannedSpeedOf(text?: string): number | undefined {
+  return text ? plannedSpeedSchema.safeParse(decimalOf(text)).data : undefined;
+}
+
+export function stopHoursOf(text?: string): number | undefined {
+  return text ? stopHoursSchema.safeParse(decimalOf(text)).data : undefined;
+}
+
 export function gateOf(attributes: Record<string, string>, station = ''): Gate | undefined {
   return gateSchema.safeParse({
     stationId: station.trim() || null,
     reference: attributes.reference,
     hoursBefore: decimalOf(attributes.before),
     hoursAfter: decimalOf(attributes.after),
+    ...(attributes.reversed === 'true' && { reversed: true }),
   }).data;
 }
 
@@ -48,6 +63,11 @@ export function utcMsOf(text: string): number | null {
 
 export function noteOf(text: string): string {
   return shortened(text.trim(), MAX_NOTE_LENGTH);
+}
+
+/** A file's name, without its folder and its extension. */
+export function titleOf(fileName: string): string {
+  return nameOf(fileName.replace(/^.*\/|(\.(gpx|xml|txt))+$/gi, ''));
 }
 
 /** On one line. Empty where the file gives none. */

@@ -1,4 +1,4 @@
-import type { Gate, Mark, Route, TrackPoint } from '../../../contract/records';
+import type { Gate, Mark, Route, TrackPoint, Waypoint } from '../../../contract/records';
 import { isoTime } from '../measures';
 import { inOneSegment } from '../track/sampling';
 import { symOf } from './symbols';
@@ -11,7 +11,7 @@ const ILLEGAL = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 /** Smaller numbers are written with an exponent, which GPX does not allow. */
 const LEAST_PLAIN_DEG = 1e-6;
 
-function textElement(tag: string, text: string | null): string {
+function textElement(tag: string, text?: string | null): string {
   if (!text) return '';
   const escaped = text
     .replace(ILLEGAL, '')
@@ -34,27 +34,29 @@ export function markElement(mark: Mark): string {
   return pointElement('wpt', mark.lat, mark.lon, content.join('')).trimEnd();
 }
 
-function gateExtension(gate: Gate | undefined): string {
-  if (!gate) return '';
-  const hours = `reference="${gate.reference}" before="${gate.hoursBefore}" after="${gate.hoursAfter}"`;
-  const station = textElement('alidade:station', gate.stationId);
-  return `<extensions><alidade:gate ${hours}>${station}</alidade:gate></extensions>`;
+function gateElement({ reference, hoursBefore, hoursAfter, reversed, stationId }: Gate): string {
+  const hours = `reference="${reference}" before="${hoursBefore}" after="${hoursAfter}"`;
+  const station = textElement('alidade:station', stationId);
+  return `<alidade:gate ${hours}${reversed ? ' reversed="true"' : ''}>${station}</alidade:gate>`;
 }
 
-/** GPX has no folders or tidal gates, so they travel in extensions that other programs pass over. */
-export function routeElement({ name, waypoints }: Route, folder?: string): string {
-  const extensions = folder
-    ? `<extensions>${textElement('alidade:folder', folder)}</extensions>\n`
-    : '';
-  const points = waypoints.map((point) =>
-    pointElement(
-      'rtept',
-      point.lat,
-      point.lon,
-      textElement('name', point.name) + gateExtension(point.gate),
-    ),
-  );
-  return `<rte>\n${textElement('name', name)}\n${extensions}${points.join('')}</rte>`;
+function waypointElement({ lat, lon, name, note, gate, stopHours, speedKn }: Waypoint): string {
+  const own = [
+    gate ? gateElement(gate) : '',
+    stopHours === undefined ? '' : `<alidade:stop hours="${stopHours}"/>`,
+    speedKn === undefined ? '' : `<alidade:leg kn="${speedKn}"/>`,
+  ].join('');
+  const texts = textElement('name', name) + textElement('desc', note);
+  return pointElement('rtept', lat, lon, own ? `${texts}<extensions>${own}</extensions>` : texts);
+}
+
+/** What GPX has no word for travels in extensions that other programs pass over. */
+export function routeElement({ name, waypoints, plannedSpeedKn }: Route, folder?: string): string {
+  // It is written without a speed too: it tells an import that nothing was left out.
+  const plan = `<alidade:plan kn="${plannedSpeedKn ?? ''}"/>`;
+  const extensions = `<extensions>${textElement('alidade:folder', folder)}${plan}</extensions>`;
+  const points = waypoints.map(waypointElement).join('');
+  return `<rte>\n${textElement('name', name)}\n${extensions}\n${points}</rte>`;
 }
 
 /** With speeds and courses, a file of more track points would be too large to import again. */

@@ -10,7 +10,7 @@ import {
   routeElement,
   trackElement,
 } from '../../lib/gpx/write';
-import { inOrder } from '../../lib/library/order';
+import { shelve } from '../../lib/library/entries';
 import { tripName } from '../../presenters/tripName';
 import type { Readable } from '../../store/readable';
 import { readPart } from '../../store/trackPoints';
@@ -50,8 +50,9 @@ export function createGpxExport({ device, stores }: Base, wording: CurrentWordin
     const run = ++latestRun;
     const elements = [
       ...marks.map(markElement),
-      ...inOrder(routes).map((route) =>
-        routeElement(route, stores.folders.get(route.folderId ?? '')?.name),
+      // Folder by folder, since an import takes the folders' order from the file.
+      ...shelve(stores.folders.state.getState().items, routes).flatMap((shelf) =>
+        shelf.routes.map((route) => routeElement(route, shelf.folder?.name)),
       ),
     ];
     const partCount = tracks.reduce((sum, track) => sum + partsOf(track), 0);

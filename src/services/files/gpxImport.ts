@@ -3,9 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import { planImport, type Plan } from '../../lib/gpx/plan';
 import type { readGpx } from '../../lib/gpx/read';
 import { GpxRefused, MAX_FILE_MB, type Refusal } from '../../lib/gpx/refusal';
+import type { Update } from '../../lib/gpx/updates';
+import { titleOf } from '../../lib/gpx/values';
 import { createLatePart } from '../../lib/latePart';
+import { isOwnMark } from '../../lib/marks';
 import type { PickedFile } from '../../lib/ports';
 import { between, type Steps } from '../../lib/steps';
+import { tripName } from '../../presenters/tripName';
 import { clearUpImport, storeImported } from '../../store/imported';
 import { untilLoaded } from '../../store/openStores';
 import type { Readable } from '../../store/readable';
@@ -28,8 +32,8 @@ export type GpxImport = {
   pick(): Promise<void>;
   /** Reads a file as far as its summary. While another is open, it waits its turn. */
   importFile(file: PickedFile): Promise<void>;
-  /** Stores the summary's plan, or a part of it. Resolves to false if it was cancelled. */
-  add(plan: Plan): Promise<boolean>;
+  /** Stores the plan or a part of it, and the chosen updates. Resolves to false if cancelled. */
+  add(plan: Plan, updates?: Update[]): Promise<boolean>;
   /** Cancels or dismisses the open job. */
   close(): void;
 };
@@ -63,14 +67,18 @@ export function createGpxImport(
 
   function* summarise(reading: ReturnType<typeof readGpx>): Steps<void> {
     const contents = yield* between(0, READING_SHARE, reading);
-    const { t } = wording.state.getState();
+    contents.name ||= titleOf(queue[0].file.name);
+    const words = wording.state.getState();
     const stored = {
       routes: stores.routes.state.getState().items,
-      tracks: stores.tracks.state.getState().items,
-      marks: stores.marks.state.getState().items,
+      // An export gives an unnamed trip the name that it is shown by.
+      tracks: stores.tracks.state
+        .getState()
+        .items.map((trip) => ({ ...trip, name: tripName(trip, words) })),
+      marks: stores.marks.state.getState().items.filter(isOwnMark),
     };
     const planning = planImport(contents, stored, (kind, number) =>
-      t(`gpx.numbered.${kind}`, { number }),
+      words.t(`gpx.numbered.${kind}`, { number }),
     );
     show({ stage: 'summary', plan: yield* between(READING_SHARE, 1, planning) });
   }
@@ -120,10 +128,10 @@ export function createGpxImport(
       const file = await device.pickFile().catch(unreadable);
       if (file) await importFile(file);
     },
-    async add(plan) {
+    async add(plan, updates = []) {
       if (state.getState().job?.stage !== 'summary') return false;
       show({ stage: 'storing', done: 0 });
-      const added = await work('storing', storeImported(device, stores, plan));
+      const added = await work('storing', storeImported(device, stores, plan, updates));
       if (added) close();
       return added;
     },

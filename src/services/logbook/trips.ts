@@ -5,9 +5,11 @@ import { HOUR_MS } from '../../lib/measures';
 import { hasContents } from '../../lib/records/edits';
 import { namedWaypoints } from '../../lib/route/draft';
 import { routeAlong, type Line } from '../../lib/track/line';
+import { createSailedLine } from '../../lib/track/sailed';
 import type { Collection } from '../../store/collection';
 import type { Readable } from '../../store/readable';
-import { eraseParts, tallyParts } from '../../store/trackPoints';
+import { renameTrack } from '../../store/renameTrack';
+import { eraseParts, readPart, tallyParts } from '../../store/trackPoints';
 import type { Base } from '../base';
 
 /** Long after the offer to undo has gone. */
@@ -30,7 +32,7 @@ export type Trips = Pick<Collection<Track>, 'remove' | 'restore'> & {
 };
 
 export function createTrips({ device: { clock, newId }, stores, pulse }: Base): Trips {
-  const { disk, tracks, logEntries } = stores;
+  const { disk, tracks } = stores;
   const saved = (): Track[] =>
     tracks.state
       .getState()
@@ -62,21 +64,15 @@ export function createTrips({ device: { clock, newId }, stores, pulse }: Base): 
     state,
     remove: tracks.remove,
     restore: tracks.restore,
-    rename(id, name) {
-      const track = tracks.get(id);
-      if (!track) return;
-      tracks.save({ ...track, name });
-      // This outdates a delete made elsewhere, so the trip's log must outdate it too.
-      logEntries.whenLoaded(() =>
-        logEntries.saveAll(
-          logEntries.state.getState().items.filter(({ trackId }) => trackId === id),
-        ),
-      );
-    },
+    rename: (id, name) => renameTrack(stores, id, name),
     show: (shownId) => state.setState({ shownId }),
     readLine,
-    async makeRoute(track, name) {
-      const path = routeAlong(await readLine(track));
+    async makeRoute({ id, summary }, name) {
+      const sailed = createSailedLine();
+      for (let part = 0; part < (summary?.partCount ?? 0); part++) {
+        (await readPart(disk, id, part)).forEach(sailed.add);
+      }
+      const path = routeAlong(sailed.line());
       if (path.length < MIN_WAYPOINTS) return null;
       const points = path.map((position) => ({ ...position, id: newId(), name: null }));
       return stores.routes.save({ name, waypoints: namedWaypoints(points) });

@@ -6,14 +6,16 @@ const picking =
   (text) =>
   ({ page }) =>
     pickGpx(page, text);
-const withMark = (text) => text.replace('<gpx>', '<gpx><wpt lat="50" lon="-1"/>');
+const CHANGES = '<name>Wilhelmshaven Nassauhafen</name><desc>VHF 11</desc>';
+const withMark = (text, details = '') =>
+  text.replace('<gpx>', `<gpx><wpt lat="50" lon="-1">${details}</wpt>`);
 
 walk('gpx', [
   {
     name: 'summary',
     path,
-    steps: [picking(withMark('<gpx></gpx>')), 'gpx.add', picking(withMark(PLOTTER_FILE))],
-    shows: 'gpx.skipKnown',
+    steps: [picking(withMark('<gpx></gpx>')), 'gpx.add', picking(withMark(PLOTTER_FILE, CHANGES))],
+    shows: 'gpx.update.title',
   },
   { name: 'refusal', path, steps: [picking(BROKEN_FILE)], shows: 'gpx.refused.bareAmpersand' },
   {

@@ -7,6 +7,7 @@ import type { Kind, Plan } from '../../../lib/gpx/plan';
 import { symbolOf } from '../../../lib/marks';
 import { GLYPHS } from '../../../map/icons/glyphs';
 import { Thumbnail } from '../../../map/Thumbnail';
+import { markName } from '../../../presenters/placeNames';
 import { Card, Row } from '../../../ui';
 
 const MAX_ROWS = 4;
@@ -14,11 +15,13 @@ const MAX_ROWS = 4;
 type Item = Plan[Kind][number];
 type Props = { kind: Kind; items: Item[] };
 
-function details(item: Item, { t, format }: Wording): Partial<ComponentProps<typeof Row>> {
+function details(item: Item, wording: Wording): ComponentProps<typeof Row> {
+  const { t, format } = wording;
   if ('waypoints' in item) {
     const { waypoints } = item;
     const length = format.distance(pathLengthNm(waypoints), 1).text;
     return {
+      title: item.name,
       leading: <Thumbnail paths={[waypoints]} />,
       subtitle: `${length} · ${t('routes.waypointCount', { count: waypoints.length })}`,
     };
@@ -27,11 +30,16 @@ function details(item: Item, { t, format }: Wording): Partial<ComponentProps<typ
     const { outline, distanceNm, pointCount } = item.summary;
     const length = format.distance(distanceNm, 1).text;
     return {
+      title: item.name,
       leading: <Thumbnail paths={outline} />,
       subtitle: `${length} · ${t('gpx.pointCount', { count: pointCount })}`,
     };
   }
-  return { icon: GLYPHS[symbolOf(item)], subtitle: format.position(item) };
+  return {
+    title: markName(item, wording),
+    icon: GLYPHS[symbolOf(item)],
+    subtitle: format.position(item),
+  };
 }
 
 /** The first few routes, tracks or marks that an import will add. */
@@ -44,7 +52,7 @@ export function PlannedCard({ kind, items }: Props): ReactNode {
   return (
     <Card list title={t(`gpx.count.${kind}`, { count: items.length })}>
       {listed.map((item, index) => (
-        <Row key={index} title={item.name} {...details(item, wording)} />
+        <Row key={index} {...details(item, wording)} />
       ))}
       {count > 0 && <Row color="muted" title={t('gpx.more', { count })} />}
     </Card>

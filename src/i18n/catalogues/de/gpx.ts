@@ -40,9 +40,35 @@ export const gpx: Translation<'gpx'> = {
     one: '%{count} Objekt hinzufügen',
     other: '%{count} Objekte hinzufügen',
   },
-  added: {
+  addDone: {
     one: '%{count} Objekt wurde hinzugefügt.',
     other: '%{count} Objekte wurden hinzugefügt.',
+  },
+  updateOnly: {
+    one: '%{count} Objekt aktualisieren',
+    other: '%{count} Objekte aktualisieren',
+  },
+  updateOnlyDone: {
+    one: '%{count} Objekt wurde aktualisiert.',
+    other: '%{count} Objekte wurden aktualisiert.',
+  },
+  addAndUpdate: 'Hinzufügen und aktualisieren',
+  addAndUpdateDone: 'Die Auswahl wurde importiert.',
+  update: {
+    title: 'In dieser Datei anders',
+    all: 'Alle aktualisieren',
+    choose: 'Änderungen auswählen',
+    renames: 'Neuer Name: „%{name}“',
+    changes: 'Ändert: %{details}',
+    removes: 'Entfernt: %{details}',
+    detail: {
+      waypointNames: 'Wegpunktnamen',
+      notes: 'Notizen',
+      gates: 'Tidenfenster',
+      stops: 'Aufenthalte',
+      speeds: 'Geschwindigkeiten',
+      symbol: 'Symbol',
+    },
   },
   notImported: 'Nichts importiert',
   notExported: 'Nichts exportiert',
@@ -71,6 +97,8 @@ export const gpx: Translation<'gpx'> = {
     shortRoute: 'Die Route „%{name}“ wird ausgelassen: Sie hat weniger als zwei Wegpunkte.',
     longRoute:
       'Die Route „%{name}“ wird ausgelassen: Sie überschreitet die Grenze von %{count} Wegpunkten.',
+    thinnedRoute:
+      'Die Route „%{name}“ wird auf höchstens %{count} Wegpunkte ausgedünnt und kann bis zu %{distance} vom Original abweichen. Prüfen Sie ihre Abschnitte auf der Karte.',
     faultyRoute:
       'Die Route „%{name}“ wird ausgelassen: Der Wegpunkt in Zeile %{line} hat keine gültige Position.',
     emptyTrack: 'Der Track „%{name}“ wird ausgelassen: Er hat keine Punkte.',

@@ -38,9 +38,35 @@ export const gpx = {
     one: 'Add %{count} item',
     other: 'Add %{count} items',
   },
-  added: {
+  addDone: {
     one: '%{count} item was added.',
     other: '%{count} items were added.',
+  },
+  updateOnly: {
+    one: 'Update %{count} item',
+    other: 'Update %{count} items',
+  },
+  updateOnlyDone: {
+    one: '%{count} item was updated.',
+    other: '%{count} items were updated.',
+  },
+  addAndUpdate: 'Add and update',
+  addAndUpdateDone: 'Everything chosen was imported.',
+  update: {
+    title: 'Different in this file',
+    all: 'Update all',
+    choose: 'Choose what to update',
+    renames: 'New name: ‘%{name}’',
+    changes: 'Changes: %{details}',
+    removes: 'Removes: %{details}',
+    detail: {
+      waypointNames: 'waypoint names',
+      notes: 'notes',
+      gates: 'tidal gates',
+      stops: 'stops',
+      speeds: 'speeds',
+      symbol: 'symbol',
+    },
   },
   notImported: 'Nothing was imported',
   notExported: 'Nothing was exported',
@@ -60,6 +86,8 @@ export const gpx = {
   problem: {
     shortRoute: 'The route ‘%{name}’ is left out: it has fewer than two waypoints.',
     longRoute: 'The route ‘%{name}’ is left out: it is over the limit of %{count} waypoints.',
+    thinnedRoute:
+      'The route ‘%{name}’ is thinned to fit the limit of %{count} waypoints, and may lie up to %{distance} from the original. Check its legs on the chart.',
     faultyRoute:
       'The route ‘%{name}’ is left out: the waypoint on line %{line} has no valid position.',
     emptyTrack: 'The track ‘%{name}’ is left out: it has no points.',

@@ -40,9 +40,35 @@ export const gpx: Translation<'gpx'> = {
     one: 'Añadir %{count} elemento',
     other: 'Añadir %{count} elementos',
   },
-  added: {
+  addDone: {
     one: '%{count} elemento añadido.',
     other: '%{count} elementos añadidos.',
+  },
+  updateOnly: {
+    one: 'Actualizar %{count} elemento',
+    other: 'Actualizar %{count} elementos',
+  },
+  updateOnlyDone: {
+    one: '%{count} elemento actualizado.',
+    other: '%{count} elementos actualizados.',
+  },
+  addAndUpdate: 'Añadir y actualizar',
+  addAndUpdateDone: 'Se ha importado la selección.',
+  update: {
+    title: 'Distinto en este archivo',
+    all: 'Actualizar todo',
+    choose: 'Elige qué actualizar',
+    renames: 'Nuevo nombre: «%{name}»',
+    changes: 'Cambia: %{details}',
+    removes: 'Quita: %{details}',
+    detail: {
+      waypointNames: 'nombres de waypoints',
+      notes: 'notas',
+      gates: 'pasos de marea',
+      stops: 'escalas',
+      speeds: 'velocidades',
+      symbol: 'símbolo',
+    },
   },
   notImported: 'No se ha importado nada',
   notExported: 'No se ha exportado nada',
@@ -67,6 +93,8 @@ export const gpx: Translation<'gpx'> = {
   problem: {
     shortRoute: 'Se omite la ruta «%{name}»: tiene menos de dos waypoints.',
     longRoute: 'Se omite la ruta «%{name}»: supera el límite de %{count} waypoints.',
+    thinnedRoute:
+      'La ruta «%{name}» se simplifica para no superar los %{count} waypoints y puede apartarse hasta %{distance} de la original. Comprueba sus tramos en la carta.',
     faultyRoute:
       'Se omite la ruta «%{name}»: el waypoint de la línea %{line} no tiene una posición válida.',
     emptyTrack: 'Se omite el track «%{name}»: no tiene puntos.',

@@ -40,9 +40,35 @@ export const gpx: Translation<'gpx'> = {
     one: 'Ajouter %{count} élément',
     other: 'Ajouter %{count} éléments',
   },
-  added: {
+  addDone: {
     one: '%{count} élément ajouté.',
     other: '%{count} éléments ajoutés.',
+  },
+  updateOnly: {
+    one: 'Mettre à jour %{count} élément',
+    other: 'Mettre à jour %{count} éléments',
+  },
+  updateOnlyDone: {
+    one: '%{count} élément mis à jour.',
+    other: '%{count} éléments mis à jour.',
+  },
+  addAndUpdate: 'Ajouter et mettre à jour',
+  addAndUpdateDone: 'La sélection a été importée.',
+  update: {
+    title: 'Différent dans ce fichier',
+    all: 'Tout mettre à jour',
+    choose: 'Choisissez les mises à jour',
+    renames: 'Nouveau nom\u00a0: «\u00a0%{name}\u00a0»',
+    changes: 'Modifie\u00a0: %{details}',
+    removes: 'Supprime\u00a0: %{details}',
+    detail: {
+      waypointNames: 'noms des waypoints',
+      notes: 'notes',
+      gates: 'passages à marée',
+      stops: 'escales',
+      speeds: 'vitesses',
+      symbol: 'symbole',
+    },
   },
   notImported: 'Rien n’a été importé',
   notExported: 'Rien n’a été exporté',
@@ -69,6 +95,8 @@ export const gpx: Translation<'gpx'> = {
     shortRoute: 'La route «\u00a0%{name}\u00a0» est écartée\u00a0: elle a moins de deux waypoints.',
     longRoute:
       'La route «\u00a0%{name}\u00a0» est écartée\u00a0: elle dépasse la limite de %{count} waypoints.',
+    thinnedRoute:
+      'La route «\u00a0%{name}\u00a0» est simplifiée pour ne pas dépasser %{count} waypoints et peut s’écarter de %{distance} de l’originale. Vérifiez ses segments sur la carte.',
     faultyRoute:
       'La route «\u00a0%{name}\u00a0» est écartée\u00a0: le waypoint de la ligne %{line} n’a pas de position valide.',
     emptyTrack: 'La trace «\u00a0%{name}\u00a0» est écartée\u00a0: elle n’a aucun point.',

@@ -40,9 +40,35 @@ export const gpx: Translation<'gpx'> = {
     one: 'Adicionar %{count} item',
     other: 'Adicionar %{count} itens',
   },
-  added: {
+  addDone: {
     one: '%{count} item adicionado.',
     other: '%{count} itens adicionados.',
+  },
+  updateOnly: {
+    one: 'Atualizar %{count} item',
+    other: 'Atualizar %{count} itens',
+  },
+  updateOnlyDone: {
+    one: '%{count} item atualizado.',
+    other: '%{count} itens atualizados.',
+  },
+  addAndUpdate: 'Adicionar e atualizar',
+  addAndUpdateDone: 'A seleção foi importada.',
+  update: {
+    title: 'Diferente neste ficheiro',
+    all: 'Atualizar tudo',
+    choose: 'Escolha o que atualizar',
+    renames: 'Novo nome: «%{name}»',
+    changes: 'Altera: %{details}',
+    removes: 'Remove: %{details}',
+    detail: {
+      waypointNames: 'nomes de waypoints',
+      notes: 'notas',
+      gates: 'passagens com maré',
+      stops: 'escalas',
+      speeds: 'velocidades',
+      symbol: 'símbolo',
+    },
   },
   notImported: 'Nada foi importado',
   notExported: 'Nada foi exportado',
@@ -66,6 +92,8 @@ export const gpx: Translation<'gpx'> = {
   problem: {
     shortRoute: 'A rota «%{name}» fica de fora: tem menos de dois waypoints.',
     longRoute: 'A rota «%{name}» fica de fora: excede o limite de %{count} waypoints.',
+    thinnedRoute:
+      'A rota «%{name}» é simplificada para não exceder %{count} waypoints e pode afastar-se até %{distance} da original. Verifique as pernadas na carta.',
     faultyRoute:
       'A rota «%{name}» fica de fora: o waypoint da linha %{line} não tem posição válida.',
     emptyTrack: 'O trajeto «%{name}» fica de fora: não tem pontos.',
