@@ -4,6 +4,8 @@ import { latLonSchema, timeSchema } from './records';
 
 /** A station farther off says nothing about the tide at a place. */
 export const MAX_STATION_DISTANCE_NM = 100;
+/** A station that is proposed in place of the nearest lies no farther off than this. */
+export const MAX_PROPOSAL_DISTANCE_NM = 20;
 const DEFAULT_DAYS = 7;
 export const MAX_TIDE_DAYS = 31;
 
@@ -19,7 +21,11 @@ export type TideSample = z.infer<typeof tideSampleSchema>;
 
 export const TIDE_KINDS = ['HW', 'LW'] as const;
 
-const tideEventSchema = tideSampleSchema.extend({ kind: z.enum(TIDE_KINDS) });
+const tideEventSchema = tideSampleSchema.extend({
+  kind: z.enum(TIDE_KINDS),
+  /** How far off a gate's window by this turn may be; 0 if it is sure. Version 1.0 did not say. */
+  doubtMin: z.number().min(0).optional(),
+});
 export type TideEvent = z.infer<typeof tideEventSchema>;
 
 /** One station's prediction. `lat` and `lon` are the station's. */
@@ -36,11 +42,11 @@ export const tideCacheSchema = latLonSchema.extend({
   validUntil: timeSchema,
   /** In order of time, HW and LW by turns. A double tide is given once. */
   events: z.array(tideEventSchema),
-  /** Present where the time of a high or low water jumps from day to day, so it can time no gate. */
+  /** Present where high or low waters are in doubt: often, or on one of these days. */
   unsteady: z
     .object({
       kinds: z.array(z.enum(TIDE_KINDS)),
-      /** The nearest station at which neither jumps. */
+      /** If they often are, a station close by with the same tide at which they seldom are. */
       steadyStationId: z.string().min(1).nullable(),
     })
     .optional(),
@@ -75,3 +81,19 @@ export const tideQuerySchema = z.object({
   station: z.string().min(1).optional(),
 });
 export type TideQuery = z.infer<typeof tideQuerySchema>;
+
+export const MAX_STATION_QUERY_LENGTH = 100;
+
+/** The place ranks the stations that match equally well. */
+export const stationQuerySchema = tideQuerySchema
+  .pick({ lat: true, lon: true })
+  .extend({ name: z.string().trim().min(1).max(MAX_STATION_QUERY_LENGTH) });
+export type StationQuery = z.infer<typeof stationQuerySchema>;
+
+const tideStationSchema = tideCacheSchema
+  .pick({ stationId: true, name: true, lat: true, lon: true })
+  .extend({ /** ISO 3166, two letters. */ country: z.string().optional() });
+export type TideStation = z.infer<typeof tideStationSchema>;
+
+export const stationListSchema = z.object({ stations: z.array(tideStationSchema) });
+export type StationList = z.infer<typeof stationListSchema>;

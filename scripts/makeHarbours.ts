@@ -6,7 +6,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { MAX_NAME_LENGTH, type LatLon } from '../contract/records';
-import { fold } from '../src/i18n/search';
+import { fold } from '../contract/search';
 import { wrap180 } from '../src/lib/geo/angles';
 import { distanceNm } from '../src/lib/geo/sphere';
 import { NAME_SEPARATOR, STEPS_PER_DEGREE, type HarbourFile } from '../src/lib/harbour';

@@ -5,7 +5,7 @@ import { latLonSchema, nameSchema, noteSchema, stampSchema, timeSchema } from '.
 export const MIN_WAYPOINTS = 2;
 export const MAX_WAYPOINTS = 2000;
 
-const MAX_GATE_HOURS = 12;
+export const MAX_GATE_HOURS = 12;
 const gateHoursSchema = z.number().min(-MAX_GATE_HOURS).max(MAX_GATE_HOURS);
 
 /** A tidal gate is open for some hours around each high or low water at a station. */

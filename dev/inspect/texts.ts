@@ -48,6 +48,7 @@ function valuesFor(
     ...each('after before factor force seconds size step steps zoom', count),
     ...each('volume capacity left level needed', format.volume(count).text),
     ...each('length range least', length),
+    ...each('opens closes', `${t('tides.short.HW')}\u00a0+4`),
     ...each('percent reserve share', format.percent(15).text),
     ...each('degrees minutes tenths', t('emergency.digit.one')),
     age: format.age(count * MINUTE_MS),
@@ -63,6 +64,7 @@ function valuesFor(
     duration,
     entry: t('logbook.manoeuvre.reef'),
     example: format.bearing(80).text,
+    field: t('common.name'),
     hemisphere: t('emergency.hemisphere.W'),
     job: t('watch.fault.jobs.anchor'),
     key: '7K3M-Q9XD',
@@ -74,6 +76,7 @@ function valuesFor(
     reason: t('backend.busy'),
     speed: format.speed(count).text,
     text: 'SART ACTIVE',
+    turn: t('tides.short.HW'),
     time,
     times: `${time}–${later}`,
     toFull: t('vessel.refuel.toFull'),
@@ -92,6 +95,7 @@ function valuesFor(
     'packs.holds.charts': { names: 'Rudee Inlet, Le Havre' },
     'packs.list.extent': each('from to', count),
     'plan.gate.open': { from: time, to: later },
+    'plan.gate.uncertain': { from: time, to: later },
     'wind.grib.corners': each('from to', position),
   };
   return (key) => ({ ...usual, ...unusual[key] });

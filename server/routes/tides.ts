@@ -1,15 +1,26 @@
 import { Router } from 'express';
 
 import { isoTime, roundTo } from '../../contract/measures';
-import { type TideCache, tideQuerySchema } from '../../contract/tides';
+import {
+  stationQuerySchema,
+  type StationList,
+  type TideCache,
+  tideQuerySchema,
+} from '../../contract/tides';
 import type { Clock } from '../clock';
 import { parseInput } from '../errors';
 import { predictTide } from '../tides/predict';
+import { searchStations } from '../tides/search';
 import { findStation } from '../tides/stations';
 import { judgeSteadiness } from '../tides/steadiness';
 
 export function tideRoutes(clock: Clock): Router {
-  return Router().get('/tides', async (request, response) => {
+  const router = Router();
+  router.get('/tides/stations', async (request, response) => {
+    const query = parseInput(stationQuerySchema, request.query);
+    response.json({ stations: await searchStations(query) } satisfies StationList);
+  });
+  return router.get('/tides', async (request, response) => {
     const query = parseInput(tideQuerySchema, request.query);
     const nowMs = clock.now();
     const { station, datum, distanceNm } = await findStation(query);
@@ -25,7 +36,7 @@ export function tideRoutes(clock: Clock): Router {
       attribution: station.attribution,
       fetchedAt: isoTime(nowMs),
       ...prediction,
-      unsteady: await judgeSteadiness(station, prediction.events, query),
+      ...(await judgeSteadiness(station, prediction, query)),
     };
     response.json(tide);
   });

@@ -37,7 +37,7 @@ export function distanceToNm({ latitude, longitude }: Station, { lat, lon }: Lat
   return new Spherical(lat, lon).distanceTo(new Spherical(latitude, longitude)) / METRES_PER_NM;
 }
 
-const apartNm = (a: Station, b: Station): number =>
+export const apartNm = (a: Station, b: Station): number =>
   distanceToNm(a, { lat: b.latitude, lon: b.longitude });
 
 /** The stations in reach, the best for that place first. */

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { chartListSchema } from '../../contract/charts';
 import { errorBodySchema } from '../../contract/errors';
 import { SYNC_STATUS, syncPageSchema, syncReceiptSchema } from '../../contract/sync';
-import { tideCacheSchema } from '../../contract/tides';
+import { stationListSchema, tideCacheSchema } from '../../contract/tides';
 import { windGridSchema } from '../../contract/wind';
 import {
   failingBackend,
@@ -70,6 +70,7 @@ export function createBackend(baseURL: string | undefined): Backend {
     address: baseURL.replace(/\/+$/, ''),
     charts: () => ask(chartListSchema, { url: '/charts' }, NO_CHARTS),
     tides: (params) => ask(tideCacheSchema, { url: '/tides', params }),
+    tideStations: (params) => ask(stationListSchema, { url: '/tides/stations', params }),
     wind: ({ bbox, ...times }) =>
       ask(windGridSchema, {
         url: '/wind',

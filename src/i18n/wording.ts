@@ -1,3 +1,4 @@
+import { matches } from '../../contract/search';
 import type { Language, Units } from '../lib/settings';
 import { createFormat, type Format } from './format';
 import type { Translate } from './keys';
@@ -6,7 +7,6 @@ import { createNumerals } from './numerals';
 import { parseNumber, type ParsedNumber } from './parse/number';
 import { parsePosition, type ParsedPosition } from './parse/position';
 import { parseTimeOfDay, type ParsedTimeOfDay } from './parse/timeOfDay';
-import { matches } from './search';
 import { createTranslate } from './translate';
 import { shownUnits, UNITS, type Measure } from './units';
 

@@ -2,7 +2,7 @@ import type { ChartList } from '../../contract/charts';
 import type { ErrorCode } from '../../contract/errors';
 import type { LatLon } from '../../contract/records';
 import type { SyncPage, SyncReceipt, SyncRecord } from '../../contract/sync';
-import type { TideCache } from '../../contract/tides';
+import type { StationList, StationQuery, TideCache } from '../../contract/tides';
 import type { Bbox, WindGrid } from '../../contract/wind';
 
 /** What a proxy in front of the server says in its place. */
@@ -24,6 +24,7 @@ export type Backend = {
   tides(
     query: LatLon & { from: string; days: number; station?: string },
   ): Promise<Answer<TideCache>>;
+  tideStations(query: StationQuery): Promise<Answer<StationList>>;
   wind(query: { bbox: Bbox; from: string; to: string }): Promise<Answer<WindGrid>>;
   grib(
     file: ArrayBuffer,
@@ -53,6 +54,7 @@ export function failingBackend(problem: BackendProblem): Backend {
     address: '',
     charts: fail,
     tides: fail,
+    tideStations: fail,
     wind: fail,
     grib: fail,
     register: fail,

@@ -3,25 +3,30 @@ import type { Wording } from '../i18n/wording';
 import type { PlanGate } from '../lib/plan/gate';
 import { isNegligible, turnsAround } from '../lib/tide/prediction';
 
-/** A time near an arrival, with its own offset if the clocks change between the two. */
-function timeNear(utcMs: number, arrivalMs: number, { format }: Wording): string {
-  const offset = format.utcOffset(utcMs);
-  return format.time(utcMs) + (offset === format.utcOffset(arrivalMs) ? '' : ` ${offset}`);
+/** A time near another, with its own offset and date where those differ. */
+export function timeNear(utcMs: number, nearMs: number, { format }: Wording): string {
+  const [offset, day] = [format.utcOffset(utcMs), format.dayAndMonth(utcMs)];
+  return [
+    format.time(utcMs),
+    offset !== format.utcOffset(nearMs) && offset,
+    day !== format.dayAndMonth(nearMs) && `(${day})`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** "Gate open 17:40–22:40". */
 export function gateText(gate: PlanGate, wording: Wording): string {
   const { t } = wording;
-  if (gate.state === 'unsteady') {
-    return t(`tides.unsteady.${gate.reference}`, { station: gate.station });
-  }
+  if (gate.state === 'reversed') return t('tides.gates.reversed');
   if (!gate.tide) return t(`plan.gate.${gate.state}`);
   if (!gate.window) return t('plan.gate.closed');
   const from = timeNear(gate.window.fromMs, gate.arrivalMs, wording);
   const to = timeNear(gate.window.toMs, gate.arrivalMs, wording);
-  return gate.state === 'open'
-    ? t('plan.gate.open', { from, to })
-    : t('plan.gate.closedUntil', { time: from });
+  if (gate.state !== 'closed') return t(`plan.gate.${gate.state}`, { from, to });
+  return t(gate.window.doubtMs ? 'plan.gate.closedUntilAbout' : 'plan.gate.closedUntil', {
+    time: from,
+  });
 }
 
 /** "HW 18:40 · 2.6 m" and "LW 00:55 · 0.7 m". */

@@ -1,5 +1,6 @@
 import type { Gate, LatLon } from '../../contract/records';
 import type { TideCache } from '../../contract/tides';
+import { MINUS, NO_BREAK, padded } from '../i18n/numerals';
 import type { Wording } from '../i18n/wording';
 import type { BackendProblem } from '../lib/backend';
 import { distanceNm } from '../lib/geo/sphere';
@@ -35,9 +36,19 @@ export function offsetText({ fromMs, toMs }: Span, { format }: Wording): string 
   return [...new Set([fromMs, toMs].map(format.utcOffset))].join(' / ');
 }
 
-export function ruleText(gate: Gate, { t, format }: Wording): string {
-  return t(`tides.gates.rule.${gate.reference}`, {
-    before: format.number(gate.hoursBefore),
-    after: format.number(gate.hoursAfter),
-  });
+/** "+4", "−1:30" and "0". */
+export function signedHours(hours: number): string {
+  const minutes = Math.round(Math.abs(hours) * 60);
+  if (minutes === 0) return '0';
+  const part = minutes % 60 === 0 ? '' : `:${padded(minutes % 60, 2)}`;
+  return `${hours < 0 ? MINUS : '+'}${Math.floor(minutes / 60)}${part}`;
+}
+
+/** "HW −1 to HW +4:30", as a pilot book has it. */
+export function ruleText({ reference, hoursBefore, hoursAfter }: Gate, { t }: Wording): string {
+  const turn = t(`tides.short.${reference}`);
+  const [opens, closes] = [-hoursBefore, hoursAfter]
+    .map(signedHours)
+    .map((hours) => (hours === '0' ? turn : turn + NO_BREAK + hours));
+  return t('tides.gates.rule', { opens, closes });
 }

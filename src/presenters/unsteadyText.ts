@@ -3,7 +3,7 @@ import type { TideCache } from '../../contract/tides';
 import type { Wording } from '../i18n/wording';
 import { isUnsteady } from '../lib/tide/gates';
 
-/** Why a station's high or low water cannot time a gate. Null if nothing speaks against it. */
+/** Why some of a station's high or low waters cannot time a gate. Null if all can. */
 export function unsteadyText(
   reference: Gate['reference'],
   tide: TideCache | null,

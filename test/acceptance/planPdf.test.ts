@@ -102,7 +102,7 @@ test('a gate at a station whose high water jumps says so, and is not called open
     tides: [{ tide, squares: [] }],
   });
 
-  expect(text).toContain('At Quay the time of high water jumps');
+  expect(text).toContain('Uncertain: the gate may be open about');
   expect(text).not.toMatch(/Gate (open|closed)/);
 });
 

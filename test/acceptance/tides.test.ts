@@ -95,6 +95,7 @@ describe('a tidal gate', () => {
     expect(gateWindows({ ...GATE, reference: 'LW' }, tide)[0]).toEqual({
       fromMs: hours(5),
       toMs: hours(10.5),
+      doubtMs: 0,
     });
     expect(gateWindows({ ...GATE, hoursBefore: 8 }, tide)).toHaveLength(1);
   });

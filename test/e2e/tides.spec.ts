@@ -40,7 +40,10 @@ test(
   },
 );
 
-test('a waypoint becomes a tidal gate at the proposed station', async ({ page, openExternal }) => {
+test('a waypoint becomes a tidal gate at a station found by name', async ({
+  page,
+  openExternal,
+}) => {
   await openExternal('/voyage/routes');
   await page.getByTestId('route-row').filter({ hasText: 'Lymington' }).click();
   for (const key of [
@@ -54,16 +57,18 @@ test('a waypoint becomes a tidal gate at the proposed station', async ({ page, o
   const steady = page.getByRole('radio', { name: /Nearest with regular tides/ });
   await expect(steady).toBeChecked();
   await page.getByRole('radio', { name: /Nearest tide station.+away/ }).click();
-  await expect(page.getByText(/time of high water jumps from day to day/)).toBeVisible();
-  await steady.click();
+  await expect(page.getByText(/some high waters are double or flat/)).toBeVisible();
+  await field(page, 'Find a station by name').fill('dover');
+  await page.getByRole('radio', { name: /^Dover.+GB/ }).click();
   await page.getByRole('radio', { name: 'Low water' }).click();
-  await field(page, 'Hours after').fill('13');
+  await field(page, 'Closes at LW').fill('13');
   await tap(page, 'Done');
-  await expect(field(page, 'Hours after')).toHaveAttribute('aria-invalid', 'true');
-  await field(page, 'Hours after').fill('2,5');
+  await expect(field(page, 'Closes at LW')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Closes at LW').fill('2,5');
+  await tap(page, 'Opens at LW: before or after');
   await tap(page, 'Done');
   await locate(page, 'routes.editor.save').click();
-  await untilStored(page, '","reference":"LW","hoursBefore":1,"hoursAfter":2.5');
+  await untilStored(page, 'gbr-bodc","reference":"LW","hoursBefore":-1,"hoursAfter":2.5');
 });
 
 test('a typed waypoint can be a gate at once, with a station near the typed position', async ({

@@ -1,5 +1,5 @@
 import { latLonSchema, nameSchema } from '../../contract/records';
-import { matches } from '../../src/i18n/search';
+import { matches } from '../../contract/search';
 import { distanceNm } from '../../src/lib/geo/sphere';
 import { createHarbours } from '../../src/services/library/harbours';
 

@@ -1,48 +1,59 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LatLon } from '../../../contract/records';
+import type { Waypoint } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import type { PlanGate } from '../../lib/plan/gate';
 import { gateText, turnTexts } from '../../presenters/gateText';
-import { stationText } from '../../presenters/tideText';
+import { ruleText, stationText } from '../../presenters/tideText';
 import { space } from '../../theme';
 import { Text } from '../../ui';
-import { SmallCurve } from '../weather/tides/SmallCurve';
+import { GateCurve } from './GateCurve';
+import { MissingTide } from './MissingTide';
 
-const CURVE_HEIGHT = 52;
 const COLORS = {
   open: 'starboard',
   closed: 'port',
   noData: 'warning',
-  unsteady: 'warning',
+  uncertain: 'warning',
+  reversed: 'warning',
   noEta: 'muted',
 } as const;
 
-type Props = { gate: PlanGate; place: LatLon };
+type Props = { gate: PlanGate; place: Waypoint };
 
 export function GateDetails({ gate, place }: Props): ReactNode {
   const wording = useWording();
   return (
     <View testID="plan-gate" style={styles.details}>
       <View style={styles.line}>
-        <Text variant="captionStrong" color={COLORS[gate.state]} style={styles.fill}>
+        <Text variant="captionStrong" color={COLORS[gate.state]} style={styles.text}>
           {gateText(gate, wording)}
         </Text>
         {gate.tide && (
-          <Text variant="caption" color="muted" style={styles.turns}>
+          <Text variant="caption" color="muted" style={styles.text}>
             {turnTexts(gate.tide, gate.arrivalMs, wording).join('\n')}
           </Text>
         )}
       </View>
       {gate.tide && (
         <>
-          <SmallCurve tide={gate.tide} atMs={gate.arrivalMs} height={CURVE_HEIGHT} />
+          <GateCurve gate={gate} />
           <Text variant="caption" color="muted">
-            {joined(gate.tide.name, stationText(gate.tide, place, wording))}
+            {joined(
+              ruleText(gate.rule, wording),
+              gate.tide.name,
+              stationText(gate.tide, place, wording),
+            )}
           </Text>
         </>
+      )}
+      {gate.state === 'noData' && (
+        <MissingTide
+          target={{ lat: place.lat, lon: place.lon, stationId: place.gate?.stationId }}
+          atMs={gate.arrivalMs}
+        />
       )}
     </View>
   );
@@ -50,7 +61,11 @@ export function GateDetails({ gate, place }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   details: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
-  line: { flexDirection: 'row', gap: space.sm },
-  fill: { flex: 1 },
-  turns: { textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+  },
+  text: { flexShrink: 1 },
 });

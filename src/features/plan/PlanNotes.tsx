@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import type { Route } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../hooks/useWording';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/measures';
+import { HOUR_MS, MINUTE_MS } from '../../lib/measures';
 import type { Plan } from '../../lib/plan/plan';
 import { adviceText, momentText } from '../../presenters/planText';
-import { TIDE_REACH_DAYS } from '../../services/weather/tides';
 import { Note } from '../../ui';
 import { useChangeWaypoint } from './useChangeWaypoint';
 import { useSetDeparture } from './useSetDeparture';
@@ -20,11 +19,7 @@ export function PlanNotes({ route, plan }: Props): ReactNode {
   const setDeparture = useSetDeparture(route);
   const changeWaypoint = useChangeWaypoint(route);
   const nowMs = useNow(MINUTE_MS);
-  const { boat, departureMs, speedKn, rows, advice } = plan;
-  const beyondTides = rows.some(
-    ({ gate, etaMs }) =>
-      gate?.state === 'noData' && (etaMs ?? 0) > nowMs + TIDE_REACH_DAYS * DAY_MS,
-  );
+  const { boat, departureMs, speedKn, advice } = plan;
 
   function leaveAt(utcMs: number): void {
     const stage = advice?.stage;
@@ -59,7 +54,6 @@ export function PlanNotes({ route, plan }: Props): ReactNode {
           }
         />
       )}
-      {beyondTides && <Note text={t('plan.gate.tooFar', { days: TIDE_REACH_DAYS })} />}
     </>
   );
 }

@@ -20,6 +20,8 @@ export type TimeFormat = {
   /** For the radio: "13:44 UTC". */
   utcTime(utcMs: number): string;
   date(utcMs: number | null): string;
+  /** "1 Jun", beside a date that has the year. */
+  dayAndMonth(utcMs: number): string;
   /** The offset in force at that moment: "UTC+1". */
   utcOffset(utcMs: number): string;
   /** Always with units, so that a time to go cannot be read as a time of day. */
@@ -40,14 +42,14 @@ function wallClock(utcMs: number | null): Date | null {
   return isKnown(shifted.getTime()) ? shifted : null;
 }
 
-function createDateWriter({ language, tag }: Locale): (day: Date) => string {
+function createDateWriter({ language, tag }: Locale, year?: 'numeric'): (day: Date) => string {
   // Portugal's own short pattern is all figures, which a mixed crew reads in two ways.
   const borrowsBrazilian = language === 'pt' && tag !== 'pt-BR';
   // In UTC, because a formatter keeps the zone that it was made in, and a boat does not.
   const dates = new Intl.DateTimeFormat(borrowsBrazilian ? 'pt-BR' : tag, {
     day: 'numeric',
     month: 'short',
-    year: 'numeric',
+    year,
     timeZone: 'UTC',
   });
   return (day) => {
@@ -58,7 +60,8 @@ function createDateWriter({ language, tag }: Locale): (day: Date) => string {
 }
 
 export function createTimeFormat(t: Translate, locale: Locale): TimeFormat {
-  const writeDate = createDateWriter(locale);
+  const writeDate = createDateWriter(locale, 'numeric');
+  const writeDay = createDateWriter(locale);
   const part = (name: UnitName, count: number, digits = 1): Quantity =>
     quantity(t, name, count, padded(count, digits));
 
@@ -105,6 +108,7 @@ export function createTimeFormat(t: Translate, locale: Locale): TimeFormat {
       const clock = wallClock(utcMs);
       return clock ? writeDate(clock) : UNKNOWN;
     },
+    dayAndMonth: (utcMs) => writeDay(new Date(wallMs(utcMs))),
     utcOffset(utcMs) {
       const offset = offsetMin(utcMs);
       if (offset === 0) return 'UTC';

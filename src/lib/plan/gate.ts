@@ -1,44 +1,52 @@
 import type { Gate } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
-import { gateStateAt, gateTarget, gateWindows, isUnsteady, type GatePoint } from '../tide/gates';
-import type { Span } from '../tide/prediction';
+import {
+  doubtfulWindowAt,
+  gateStateAt,
+  gateTarget,
+  gateWindows,
+  type GatePoint,
+  type GateWindow,
+} from '../tide/gates';
 import { findTide, type StoredTide } from '../tide/stored';
 
 export type JudgedGate = {
-  state: 'open' | 'closed';
+  state: 'open' | 'closed' | 'uncertain';
   rule: Gate;
   tide: TideCache;
   arrivalMs: number;
-  /** The one that the boat arrives in, or else the next. Null if that lies beyond the data. */
-  window: Span | null;
+  /** The one that the boat arrives in or is unsure of, or else the next. Null beyond the data. */
+  window: GateWindow | null;
 };
 
 export type PlanGate =
   | JudgedGate
-  | { state: 'noData' | 'noEta'; tide: null }
-  | { state: 'unsteady'; tide: null; station: string; reference: Gate['reference'] };
+  | { state: 'noData'; tide: null; arrivalMs: number }
+  | { state: 'noEta' | 'reversed'; tide: null };
 
 export function planGate(
   point: GatePoint,
   arrivalMs: number | null,
   stored: readonly StoredTide[],
 ): PlanGate {
+  if (point.gate.reversed) return { state: 'reversed', tide: null };
   if (arrivalMs === null) return { state: 'noEta', tide: null };
   const found = findTide(stored, gateTarget(point), arrivalMs);
   // Another station's tide would give wrong hours.
-  const tide = found && !found.substitute ? found.tide : null;
-  const { reference } = point.gate;
-  if (tide && isUnsteady(reference, tide)) {
-    return { state: 'unsteady', tide: null, station: tide.name, reference };
-  }
-  const state = tide && gateStateAt(point.gate, tide, arrivalMs);
-  if (!tide || !state) return { state: 'noData', tide: null };
+  if (!found || found.substitute) return { state: 'noData', tide: null, arrivalMs };
+  const { tide } = found;
+  const windows = gateWindows(point.gate, tide);
+  const state = gateStateAt(point.gate, tide, arrivalMs);
+  const window = state
+    ? windows.find(({ toMs, doubtMs }) => toMs >= arrivalMs && (state === 'closed' || !doubtMs))
+    : doubtfulWindowAt(windows, arrivalMs);
+  if (!state && !window) return { state: 'noData', tide: null, arrivalMs };
 
   return {
-    state,
+    state: state ?? 'uncertain',
     rule: point.gate,
     tide,
     arrivalMs,
-    window: gateWindows(point.gate, tide).find(({ toMs }) => toMs >= arrivalMs) ?? null,
+    window: window ?? null,
   };
 }

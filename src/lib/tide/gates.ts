@@ -1,7 +1,7 @@
 import type { Gate, LatLon, Route, Waypoint } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
 import { distanceNm } from '../geo/sphere';
-import { HOUR_MS } from '../measures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../measures';
 import { isWithin, spanOf, turnsIn, type Span } from './prediction';
 import type { TideTarget } from './stored';
 
@@ -33,27 +33,47 @@ export function gatesNear(routes: readonly Route[], place: LatLon): GatePoint[] 
   return [...distinct.values()].sort((a, b) => distanceNm(place, a) - distanceNm(place, b));
 }
 
-/** At a double or flat tide the time of a turn jumps by hours, while the stream's does not. */
+/** Whether some of a station's high or low waters are in doubt. */
 export function isUnsteady(reference: Gate['reference'], { unsteady }: TideCache): boolean {
   return unsteady?.kinds.includes(reference) ?? false;
 }
 
-/** When the gate is known to be open, in order. Windows that run into each other are one. */
-export function gateWindows(gate: Gate, tide: TideCache): Span[] {
-  if (isUnsteady(gate.reference, tide)) return [];
-  const windows: Span[] = [];
-  for (const { kind, atMs } of turnsIn(tide, spanOf(tide))) {
+/** An uncertain window may lie `doubtMs` earlier or later. */
+export type GateWindow = Span & { doubtMs: number };
+
+/** In order. Sure windows that run into each other are one. */
+export function gateWindows(gate: Gate, tide: TideCache): GateWindow[] {
+  if (gate.reversed) return [];
+  // Version 1.0 stored only that some turns jump, so any of them may.
+  const unjudgedMs = isUnsteady(gate.reference, tide) ? DAY_MS : 0;
+  const windows: GateWindow[] = [];
+  for (const { kind, atMs, doubtMin } of turnsIn(tide, spanOf(tide))) {
     if (kind !== gate.reference) continue;
     const fromMs = atMs - gate.hoursBefore * HOUR_MS;
     const toMs = atMs + gate.hoursAfter * HOUR_MS;
+    const doubtMs = doubtMin === undefined ? unjudgedMs : doubtMin * MINUTE_MS;
     const last = windows.at(-1);
-    if (last && fromMs <= last.toMs) last.toMs = toMs;
-    else windows.push({ fromMs, toMs });
+    if (last && !last.doubtMs && !doubtMs && fromMs <= last.toMs) last.toMs = toMs;
+    else windows.push({ fromMs, toMs, doubtMs });
   }
   return windows;
 }
 
-/** Null where it cannot be told: near the data's ends, a tide beyond them could open the gate. */
+/** The time in which an uncertain window leaves the gate neither open nor closed. */
+export function doubtSpan({ fromMs, toMs, doubtMs }: GateWindow): Span {
+  return { fromMs: fromMs - doubtMs, toMs: toMs + doubtMs };
+}
+
+/** The part of the data in which no tide beyond its ends could open the gate. */
+export function knownSpan({ hoursBefore, hoursAfter }: Gate, tide: TideCache): Span {
+  const { fromMs, toMs } = spanOf(tide);
+  return {
+    fromMs: fromMs + Math.max(0, hoursAfter) * HOUR_MS,
+    toMs: toMs - Math.max(0, hoursBefore) * HOUR_MS,
+  };
+}
+
+/** Null where it cannot be told: near the data's ends, around an uncertain window, or reversed. */
 type GateState = 'open' | 'closed' | null;
 
 type GateStates = {
@@ -64,23 +84,29 @@ type GateStates = {
 
 /** Works the windows out once, for asking about many moments. */
 export function gateStates(gate: Gate, tide: TideCache): GateStates {
-  if (isUnsteady(gate.reference, tide)) return { stateAt: () => null, edgesMs: [] };
+  if (gate.reversed) return { stateAt: () => null, edgesMs: [] };
   const windows = gateWindows(gate, tide);
-  const stored = spanOf(tide);
-  const certain = {
-    fromMs: stored.fromMs + gate.hoursAfter * HOUR_MS,
-    toMs: stored.toMs - gate.hoursBefore * HOUR_MS,
-  };
+  const sure = windows.filter(({ doubtMs }) => !doubtMs);
+  const doubtful = windows.filter(({ doubtMs }) => doubtMs).map(doubtSpan);
+  const [stored, known] = [spanOf(tide), knownSpan(gate, tide)];
   return {
     stateAt(atMs) {
-      if (!isWithin(stored, atMs)) return null;
-      if (windows.some((open) => isWithin(open, atMs))) return 'open';
-      return isWithin(certain, atMs) ? 'closed' : null;
+      const holds = (span: Span): boolean => isWithin(span, atMs);
+      if (!holds(stored)) return null;
+      if (sure.some(holds)) return 'open';
+      return holds(known) && !doubtful.some(holds) ? 'closed' : null;
     },
-    edgesMs: [stored, certain, ...windows].flatMap(({ fromMs, toMs }) => [fromMs, toMs]),
+    edgesMs: [stored, known, ...sure, ...doubtful].flatMap(({ fromMs, toMs }) => [fromMs, toMs]),
   };
 }
 
 export function gateStateAt(gate: Gate, tide: TideCache, atMs: number): GateState {
   return gateStates(gate, tide).stateAt(atMs);
+}
+
+/** The uncertain window, if any, because of which the gate is neither open nor closed then. */
+export function doubtfulWindowAt(windows: readonly GateWindow[], atMs: number): GateWindow | null {
+  const apartMs = ({ fromMs, toMs }: Span): number => Math.max(fromMs - atMs, atMs - toMs);
+  const around = windows.filter((open) => open.doubtMs && apartMs(open) <= open.doubtMs);
+  return around.sort((a, b) => apartMs(a) - apartMs(b)).at(0) ?? null;
 }

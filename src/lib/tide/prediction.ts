@@ -5,7 +5,7 @@ export const NEGLIGIBLE_RANGE_M = 0.3;
 
 export type Span = { fromMs: number; toMs: number };
 export type Level = { atMs: number; heightM: number };
-export type Turn = Level & Pick<TideEvent, 'kind'>;
+export type Turn = Level & Pick<TideEvent, 'kind' | 'doubtMin'>;
 
 export function spanOf({ curve, validUntil }: TideCache): Span {
   return { fromMs: Date.parse(curve[0].t), toMs: Date.parse(validUntil) };
@@ -49,7 +49,7 @@ export function levelsIn(tide: TideCache, span: Span): Level[] {
 /** High and low waters. */
 export function turnsIn(tide: TideCache, span: Span): Turn[] {
   return tide.events
-    .map(({ t, heightM, kind }) => ({ atMs: Date.parse(t), heightM, kind }))
+    .map(({ t, ...turn }) => ({ atMs: Date.parse(t), ...turn }))
     .filter(({ atMs }) => isWithin(span, atMs));
 }
 

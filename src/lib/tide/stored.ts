@@ -38,6 +38,11 @@ export function targetKey(target: TideTarget): string {
   return target.stationId ?? `${lat},${lon}`;
 }
 
+/** From version 1.0, which did not say which of a station's turns jump. */
+export function isOutdated({ unsteady, events }: TideCache): boolean {
+  return unsteady !== undefined && events.some(({ doubtMin }) => doubtMin === undefined);
+}
+
 /** The stored stations in reach, nearest first. */
 export function stationsNear(stored: readonly StoredTide[], place: LatLon): TideCache[] {
   return stored

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../../contract/records';
-import { fold } from '../../i18n/search';
+import { fold } from '../../../contract/search';
 import {
   NAME_SEPARATOR,
   STEPS_PER_DEGREE,

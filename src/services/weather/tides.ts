@@ -1,13 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LatLon } from '../../../contract/records';
-import { MAX_TIDE_DAYS } from '../../../contract/tides';
-import type { BackendProblem } from '../../lib/backend';
+import { MAX_STATION_QUERY_LENGTH, MAX_TIDE_DAYS, type StationList } from '../../../contract/tides';
+import type { Answer, BackendProblem } from '../../lib/backend';
 import { clamp, DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '../../lib/measures';
+import { shortened } from '../../lib/names';
 import { gatesNear, gatesOf, gateTarget } from '../../lib/tide/gates';
 import { spanOf } from '../../lib/tide/prediction';
 import {
   findTide,
+  isOutdated,
   roundedPosition,
   targetKey,
   withTide,
@@ -35,6 +37,8 @@ export type Tides = {
   want(target: TideTarget): void;
   /** As `want`, but at once. */
   retry(target: TideTarget): void;
+  /** The server's stations of that name, the best first. */
+  search(name: string, place: LatLon): Promise<Answer<StationList>>;
   /** Stores seven days for a place, the gates near it and those on the active route. */
   download(place: LatLon): Promise<BackendProblem | null>;
 };
@@ -67,14 +71,16 @@ export function createTides({ device: { backend, clock }, stores }: Base): Tides
 
   function fetchIfLacking(target: TideTarget, pauseMs: number): void {
     const last = attempts.getState()[targetKey(target)];
-    const aheadMs = (target.untilMs ?? 0) - clock.now();
+    const found = findTide(tides.state.getState().stored, target, clock.now());
+    const own = found && !found.substitute ? found.tide : null;
+    // A shorter one would not replace it.
+    const outdatedUntilMs = own && isOutdated(own) ? spanOf(own).toMs : 0;
+    const aheadMs = Math.max(target.untilMs ?? 0, outdatedUntilMs) - clock.now();
     const untilMs = clock.now() + clamp(aheadMs, NEEDED_AHEAD_MS, TIDE_REACH_DAYS * DAY_MS);
     const days = Math.ceil((untilMs - startMs()) / DAY_MS);
     if (last?.loading) return;
     if (last && days <= last.days && clock.monotonic() - last.at < pauseMs) return;
-    const found = findTide(tides.state.getState().stored, target, clock.now());
-    const enough = found && spanOf(found.tide).toMs >= untilMs;
-    if (!enough || found.substitute) void fetchDays(target, days);
+    if (!own || outdatedUntilMs || spanOf(own).toMs < untilMs) void fetchDays(target, days);
   }
 
   return {
@@ -82,6 +88,11 @@ export function createTides({ device: { backend, clock }, stores }: Base): Tides
     attempts,
     want: (target) => fetchIfLacking(target, RETRY_MS),
     retry: (target) => fetchIfLacking(target, 0),
+    search: (name, place) =>
+      backend.tideStations({
+        name: shortened(name, MAX_STATION_QUERY_LENGTH),
+        ...roundedPosition(place),
+      }),
     async download(place) {
       const gates = [
         ...gatesNear(routes.state.getState().items, place),

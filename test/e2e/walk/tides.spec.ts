@@ -1,6 +1,13 @@
 import { walk } from '../walker';
 
 const path = '/voyage/weather';
+const toGate = [
+  'common.moreFor',
+  'routes.edit',
+  'routes.editor.showList',
+  '#route-waypoint',
+  'tides.form.gate',
+];
 
 /** Puts a midnight with one of the widest dates, "30. März 2020", near the curve's right edge. */
 async function restartBeforeWideDate({ page }) {
@@ -13,16 +20,11 @@ walk('tides', [
   { name: 'wide date at the edge', path, steps: [restartBeforeWideDate], shows: '#tide-curve' },
   { name: 'stored place', path, steps: ['tides.download.start'], shows: '#stored-place' },
   { name: 'no place', path, start: 'empty', shows: 'tides.place.none', changesFrame: true },
+  { name: 'gate fields', path: '/voyage/routes', steps: toGate, shows: 'tides.form.reference' },
   {
-    name: 'gate fields',
+    name: 'no such station',
     path: '/voyage/routes',
-    steps: [
-      'common.moreFor',
-      'routes.edit',
-      'routes.editor.showList',
-      '#route-waypoint',
-      'tides.form.gate',
-    ],
-    shows: 'tides.form.reference',
+    steps: [...toGate, ['tides.form.search', 'Atlantis']],
+    shows: 'tides.form.noMatch',
   },
 ]);

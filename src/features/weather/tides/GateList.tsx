@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
-import { gateStateAt, gateWindows, NEAR_GATE_NM } from '../../../lib/tide/gates';
+import { doubtfulWindowAt, gateStateAt, gateWindows, NEAR_GATE_NM } from '../../../lib/tide/gates';
 import { overlap, spanOf } from '../../../lib/tide/prediction';
 import { backendText } from '../../../presenters/backendText';
+import { timeNear } from '../../../presenters/gateText';
 import { lackText, ruleText } from '../../../presenters/tideText';
 import { unsteadyText } from '../../../presenters/unsteadyText';
 import { figureStyles, space } from '../../../theme';
@@ -18,11 +19,12 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
   const { t, format } = wording;
   const { span, nowMs } = days;
   const state = tide && gateStateAt(point.gate, tide, nowMs);
-  const windows = (tide ? gateWindows(point.gate, tide) : []).filter(
-    (open) => open.toMs >= nowMs && overlap(open, span),
-  );
+  const stored = tide ? gateWindows(point.gate, tide) : [];
+  const doubtful = state ? null : doubtfulWindowAt(stored, nowMs);
+  const windows = stored.filter((open) => open.toMs >= nowMs && overlap(open, span));
   const endMs = tide ? spanOf(tide).toMs : Infinity;
-  const unsteady = unsteadyText(point.gate.reference, tide, wording);
+  const inDoubt = doubtful !== null || windows.some(({ doubtMs }) => doubtMs);
+  const unsteady = inDoubt && unsteadyText(point.gate.reference, tide, wording);
 
   return (
     <View style={styles.gate} testID="tide-gate">
@@ -35,14 +37,28 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
             {t(`tides.gates.${state}`)}
           </Text>
         )}
+        {doubtful && (
+          <Text variant="captionStrong" color="warning">
+            {t('tides.gates.uncertainNow')}
+          </Text>
+        )}
       </View>
       <Text variant="caption" color="muted">
         {joined(ruleText(point.gate, wording), tide && tide.name)}
       </Text>
-      {windows.map(({ fromMs, toMs }) => (
+      {windows.map(({ fromMs, toMs, doubtMs }) => (
         <View key={fromMs} accessible style={styles.line}>
-          <Text style={styles.fill}>{format.date(fromMs)}</Text>
-          <Text style={figureStyles.xs}>{[fromMs, toMs].map(format.time).join('–')}</Text>
+          <View style={styles.fill}>
+            <Text>{format.dayAndMonth(fromMs)}</Text>
+            {doubtMs > 0 && (
+              <Text variant="captionStrong" color="warning">
+                {t('tides.gates.uncertain')}
+              </Text>
+            )}
+          </View>
+          <Text color={doubtMs ? 'warning' : 'text'} style={[figureStyles.xs, styles.times]}>
+            {`${format.time(fromMs)}–${timeNear(toMs, fromMs, wording)}`}
+          </Text>
         </View>
       ))}
       {endMs < span.toMs && (
@@ -53,6 +69,11 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
       {unsteady && (
         <Text variant="captionStrong" color="warning">
           {unsteady}
+        </Text>
+      )}
+      {point.gate.reversed && (
+        <Text variant="captionStrong" color="warning">
+          {t('tides.gates.reversed')}
         </Text>
       )}
       {!tide && (
@@ -90,4 +111,5 @@ const styles = StyleSheet.create({
   gate: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
+  times: { flexShrink: 1, textAlign: 'right' },
 });

@@ -6,7 +6,7 @@ import type { TideCache } from '../../../../contract/tides';
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
 import { MINUTE_MS } from '../../../lib/measures';
-import { gateWindows } from '../../../lib/tide/gates';
+import { gateWindows, knownSpan } from '../../../lib/tide/gates';
 import { isNegligible, NEGLIGIBLE_RANGE_M, overlap, spanOf } from '../../../lib/tide/prediction';
 import { offsetText, stationText } from '../../../presenters/tideText';
 import { space } from '../../../theme';
@@ -25,9 +25,12 @@ export function TideCard({ tide, place, gates, days }: Props): ReactNode {
   const { t, format } = wording;
   const { span, nowMs } = days;
   const lanes = gates.flatMap(({ point, tide: own }) => {
-    const known = own && overlap(spanOf(own), span);
+    const known = own && !point.gate.reversed && overlap(knownSpan(point.gate, own), span);
     if (!known) return [];
-    const windows = gateWindows(point.gate, own).flatMap((open) => overlap(open, known) ?? []);
+    const windows = gateWindows(point.gate, own).flatMap((open) => {
+      const shown = overlap(open, span);
+      return shown ? { ...open, ...shown } : [];
+    });
     return { name: point.name, known, windows };
   });
   const ageMs = nowMs - Date.parse(tide.fetchedAt);

@@ -6,12 +6,14 @@ import type { LatLon } from '../../../../contract/records';
 import type { TideCache } from '../../../../contract/tides';
 import { useWording } from '../../../hooks/useWording';
 import { clamp } from '../../../lib/measures';
+import type { GateWindow } from '../../../lib/tide/gates';
 import { isNegligible, isWithin, levelAt, turnsIn, type Span } from '../../../lib/tide/prediction';
 import { space, useTheme } from '../../../theme';
 import { PlotLabel } from '../../../ui';
 import { plotTide } from './plot';
 import { PlotGround } from './PlotGround';
 import { Water } from './Water';
+import { windowPaint } from './windowPaint';
 
 export const AXIS_WIDTH = 28;
 const TOP = 24;
@@ -24,7 +26,7 @@ const LANES_TOP = FLOOR + space.xl;
 const LANE_HEIGHT = 34;
 
 /** A gate, with the part of the span that its tide covers and the times at which it is open. */
-export type Lane = { name: string; known: Span; windows: Span[] };
+export type Lane = { name: string; known: Span; windows: GateWindow[] };
 
 export function plotHeight(laneCount: number): number {
   return LANES_TOP + laneCount * LANE_HEIGHT;
@@ -86,7 +88,7 @@ export function TidePlot({ width, tide, place, span, lanes, nowMs, cursorMs }: P
             />
             <Rect {...bar} {...across(known)} fill={colors.raised} />
             {windows.map((open) => (
-              <Rect key={open.fromMs} {...bar} {...across(open)} fill={colors.starboard} />
+              <Rect key={open.fromMs} {...bar} {...across(open)} {...windowPaint(open, colors)} />
             ))}
           </G>
         );

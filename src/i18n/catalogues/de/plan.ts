@@ -43,6 +43,10 @@ export const plan: Translation<'plan'> = {
     open: 'Passierbar %{from}–%{to}',
     closed: 'Nicht passierbar',
     closedUntil: 'Nicht passierbar bis %{time}',
+    closedUntilAbout: 'Nicht passierbar bis etwa %{time} (unsicher)',
+    uncertain:
+      'Unsicher: vielleicht etwa %{from}–%{to} passierbar, doch diese Tide hat keine eindeutige Zeit.',
+    past: 'Die Zeit an dieser Passage ist vorbei. Wählen Sie eine spätere Abfahrt.',
     noData: 'Für diese Passage und Zeit sind keine Gezeitendaten gespeichert.',
     noEta: 'Ohne Ankunftszeit lässt sich diese Passage nicht prüfen.',
     predicted: 'Vorausberechnung, keine amtliche Gezeitentafel.',

@@ -57,27 +57,46 @@ export const tides: Translation<'tides'> = {
     lane: 'Tidenfenster: %{name}',
     open: 'Jetzt passierbar',
     closed: 'Nicht passierbar',
-    rule: {
-      HW: 'Von %{before}\u00a0h vor bis %{after}\u00a0h nach HW',
-      LW: 'Von %{before}\u00a0h vor bis %{after}\u00a0h nach NW',
-    },
+    uncertainNow: 'Jetzt unsicher',
+    uncertain: 'Unsicher',
+    reversed:
+      'Die Route wurde umgekehrt. Geben Sie im Routeneditor die Stunden für diese Richtung ein.',
+    rule: '%{opens} bis %{closes}',
   },
   unsteady: {
-    HW: 'Am Pegel %{station} springt die Hochwasserzeit von Tag zu Tag, weil das Hochwasser doppelt auftritt oder die Kurve flach verläuft. Daraus ergibt sich kein verlässliches Tidenfenster. Wählen Sie eine andere Station.',
-    LW: 'Am Pegel %{station} springt die Niedrigwasserzeit von Tag zu Tag, weil das Niedrigwasser doppelt auftritt oder die Kurve flach verläuft. Daraus ergibt sich kein verlässliches Tidenfenster. Wählen Sie eine andere Station.',
+    HW: 'Am Pegel %{station} sind manche Hochwasser doppelt oder flach und haben keine eindeutige Zeit. Ihre Tidenfenster sind als unsicher gekennzeichnet.',
+    LW: 'Am Pegel %{station} sind manche Niedrigwasser doppelt oder flach und haben keine eindeutige Zeit. Ihre Tidenfenster sind als unsicher gekennzeichnet.',
   },
   form: {
     gate: 'Gezeitenabhängige Passage',
-    reference: 'Passierbar rund um',
-    before: 'Stunden davor',
-    after: 'Stunden danach',
-    neverOpen: 'Stunden davor oder danach eingeben, sonst gibt es kein Tidenfenster.',
+    reference: 'Bezogen auf',
+    opens: 'Ab %{turn}',
+    closes: 'Bis %{turn}',
+    sign: '%{field}: davor oder danach',
+    before: {
+      HW: '%{duration} vor Hochwasser',
+      LW: '%{duration} vor Niedrigwasser',
+    },
+    after: {
+      HW: '%{duration} nach Hochwasser',
+      LW: '%{duration} nach Niedrigwasser',
+    },
+    notHours: 'Stunden wie −1, +4:30 oder 4,5 eingeben.',
+    tooMany: 'Höchstens %{limit}\u00a0Stunden davor oder danach.',
+    neverOpen: 'Das Ende muss nach dem Beginn liegen. Vorzeichen prüfen.',
+    reversed:
+      'Diese Stunden gelten für die Gegenrichtung. Bis Sie sie ändern oder bestätigen, wird kein Tidenfenster berechnet.',
+    confirm: 'Gilt für diese Richtung',
+    search: 'Station nach Namen suchen',
+    searching: 'Suche läuft…',
+    noMatch:
+      'Keine Station heißt so. Versuchen Sie die örtliche Schreibweise oder einen größeren Hafen in der Nähe.',
+    storedOnly: 'Nur die auf diesem Gerät gespeicherten Stationen wurden durchsucht. %{reason}',
     station: 'Pegelstation',
     nearest: 'Nächstgelegene Pegelstation',
     steady: 'Nächstgelegene mit regelmäßiger Tide',
     awaited: 'Wird gewählt, sobald der Server erreichbar ist',
     saved: 'Gespeicherte Pegelstation',
-    advice:
-      'Die Stunden müssen zu dieser Station und Ihrer Fahrtrichtung passen. Für eine andere Station rufen Sie zuerst deren Hafen unter „Wetter und Gezeiten“ auf.',
+    advice: 'Übernehmen Sie Station und Stunden für Ihre Fahrtrichtung aus dem Revierführer.',
   },
 };

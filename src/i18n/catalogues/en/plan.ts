@@ -42,6 +42,10 @@ export const plan = {
     open: 'Gate open %{from}–%{to}',
     closed: 'Gate closed',
     closedUntil: 'Gate closed until %{time}',
+    closedUntilAbout: 'Gate closed until about %{time} (uncertain)',
+    uncertain:
+      'Uncertain: the gate may be open about %{from}–%{to}, but this tide has no clear time.',
+    past: 'The time at this gate has passed. Choose a later departure.',
     noData: 'No tide data is stored for this gate at that time.',
     noEta: 'Without an ETA, this tidal gate cannot be checked.',
     predicted: 'Tides are predictions, not an official table.',

@@ -57,27 +57,46 @@ export const tides: Translation<'tides'> = {
     lane: 'Ventanas de paso: %{name}',
     open: 'Abierto ahora',
     closed: 'Cerrado ahora',
-    rule: {
-      HW: 'De %{before}\u00a0h antes a %{after}\u00a0h después de la PM',
-      LW: 'De %{before}\u00a0h antes a %{after}\u00a0h después de la BM',
-    },
+    uncertainNow: 'Dudoso ahora',
+    uncertain: 'Dudosa',
+    reversed:
+      'La ruta se ha invertido. Indica en el editor de rutas las horas de este paso para este sentido.',
+    rule: 'De %{opens} a %{closes}',
   },
   unsteady: {
-    HW: 'En %{station} la hora de la pleamar cambia bruscamente de un día a otro, porque la marea es doble o plana. No sirve para saber cuándo se abre un paso: elige otra estación.',
-    LW: 'En %{station} la hora de la bajamar cambia bruscamente de un día a otro, porque la marea es doble o plana. No sirve para saber cuándo se abre un paso: elige otra estación.',
+    HW: '%{station}: algunas pleamares son dobles o planas y no tienen una hora clara. Sus ventanas se marcan como dudosas.',
+    LW: '%{station}: algunas bajamares son dobles o planas y no tienen una hora clara. Sus ventanas se marcan como dudosas.',
   },
   form: {
     gate: 'Paso condicionado por la marea',
-    reference: 'Abierto en torno a',
-    before: 'Horas antes',
-    after: 'Horas después',
-    neverOpen: 'Indica horas antes o después, o el paso nunca estará abierto.',
+    reference: 'Referido a',
+    opens: 'Abre a %{turn}',
+    closes: 'Cierra a %{turn}',
+    sign: '%{field}: antes o después',
+    before: {
+      HW: '%{duration} antes de la pleamar',
+      LW: '%{duration} antes de la bajamar',
+    },
+    after: {
+      HW: '%{duration} después de la pleamar',
+      LW: '%{duration} después de la bajamar',
+    },
+    notHours: 'Escribe horas como −1, +4:30 o 4,5.',
+    tooMany: 'Como máximo %{limit}\u00a0horas antes o después.',
+    neverOpen: 'El paso debe cerrar después de abrir. Revisa los signos.',
+    reversed:
+      'Estas horas son del sentido contrario. Hasta que las cambies o las confirmes, el paso no figura ni abierto ni cerrado.',
+    confirm: 'Valen para este sentido',
+    search: 'Buscar estación por nombre',
+    searching: 'Buscando…',
+    noMatch:
+      'Ninguna estación se llama así. Prueba con el nombre local o con un puerto mayor cercano.',
+    storedOnly: 'Solo se ha buscado entre las estaciones guardadas en este dispositivo. %{reason}',
     station: 'Estación de mareas',
     nearest: 'Estación de mareas más cercana',
     steady: 'La más cercana con marea regular',
     awaited: 'Se elegirá cuando responda el servidor',
     saved: 'Estación de mareas guardada',
-    advice:
-      'Las horas deben corresponder a esta estación y a tu sentido de navegación. Para otra estación, consulta antes su puerto en «Meteo y mareas».',
+    advice: 'Toma la estación y las horas de tu derrotero, para tu sentido de navegación.',
   },
 };

@@ -45,6 +45,10 @@ export const plan: Translation<'plan'> = {
     open: 'Passage ouvert %{from}–%{to}',
     closed: 'Passage fermé',
     closedUntil: 'Passage fermé jusqu’à %{time}',
+    closedUntilAbout: 'Passage fermé jusque vers %{time} (incertain)',
+    uncertain:
+      'Incertain\u00a0: créneau possible vers %{from}–%{to}, mais cette marée n’a pas d’heure nette.',
+    past: 'L’heure de ce passage est dépassée. Choisissez un départ plus tardif.',
     noData: 'Aucune donnée de marée enregistrée pour ce passage à cette heure.',
     noEta: 'Sans heure d’arrivée, ce passage ne peut pas être vérifié.',
     predicted: 'Les marées sont des prédictions et ne remplacent pas l’annuaire officiel.',

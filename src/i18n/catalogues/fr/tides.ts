@@ -57,27 +57,47 @@ export const tides: Translation<'tides'> = {
     lane: 'Créneaux de passage\u00a0: %{name}',
     open: 'Ouvert en ce moment',
     closed: 'Fermé en ce moment',
-    rule: {
-      HW: 'De %{before}\u00a0h avant à %{after}\u00a0h après la PM',
-      LW: 'De %{before}\u00a0h avant à %{after}\u00a0h après la BM',
-    },
+    uncertainNow: 'Incertain en ce moment',
+    uncertain: 'Incertain',
+    reversed:
+      'La route a été inversée. Indiquez les heures de ce passage pour ce sens dans l’éditeur de routes.',
+    rule: 'De %{opens} à %{closes}',
   },
   unsteady: {
-    HW: '%{station}\u00a0: l’heure de la pleine mer est très irrégulière d’un jour à l’autre, car la marée est double ou plate. Elle ne permet pas de prévoir un créneau de passage. Choisissez une autre station.',
-    LW: '%{station}\u00a0: l’heure de la basse mer est très irrégulière d’un jour à l’autre, car la marée est double ou plate. Elle ne permet pas de prévoir un créneau de passage. Choisissez une autre station.',
+    HW: '%{station}\u00a0: certaines pleines mers sont doubles ou plates et n’ont pas d’heure nette. Leurs créneaux sont signalés comme incertains.',
+    LW: '%{station}\u00a0: certaines basses mers sont doubles ou plates et n’ont pas d’heure nette. Leurs créneaux sont signalés comme incertains.',
   },
   form: {
     gate: 'Passage soumis à la marée',
-    reference: 'Ouvert autour de',
-    before: 'Heures avant',
-    after: 'Heures après',
-    neverOpen: 'Indiquez une durée avant ou après, sinon le passage n’est jamais ouvert.',
+    reference: 'Par rapport à',
+    opens: 'Ouvre à %{turn}',
+    closes: 'Ferme à %{turn}',
+    sign: '%{field}\u00a0: avant ou après',
+    before: {
+      HW: '%{duration} avant la pleine mer',
+      LW: '%{duration} avant la basse mer',
+    },
+    after: {
+      HW: '%{duration} après la pleine mer',
+      LW: '%{duration} après la basse mer',
+    },
+    notHours: 'Saisissez des heures comme −1, +4:30 ou 4,5.',
+    tooMany: 'Au plus %{limit}\u00a0heures avant ou après.',
+    neverOpen: 'La fermeture doit suivre l’ouverture. Vérifiez les signes.',
+    reversed:
+      'Ces heures valent pour l’autre sens. Tant que vous ne les avez pas modifiées ou confirmées, le passage n’est ni ouvert ni fermé.',
+    confirm: 'Valables dans ce sens',
+    search: 'Chercher une station par nom',
+    searching: 'Recherche…',
+    noMatch:
+      'Aucune station ne porte ce nom. Essayez son orthographe locale ou un port voisin plus important.',
+    storedOnly: 'Seules les stations enregistrées sur cet appareil ont été consultées. %{reason}',
     station: 'Station de marée',
     nearest: 'Station de marée la plus proche',
     steady: 'La plus proche à marée régulière',
     awaited: 'Choisie dès que le serveur sera joignable',
     saved: 'Station de marée enregistrée',
     advice:
-      'Les heures doivent correspondre à cette station et à votre sens de passage. Pour une autre station, consultez d’abord son port dans «\u00a0Météo et marée\u00a0».',
+      'Reprenez la station et les heures de votre guide nautique, pour votre sens de passage.',
   },
 };

@@ -28,3 +28,12 @@ export function matches(text: string, query: string): boolean {
     .split(' ')
     .every((word) => folded.includes(word));
 }
+
+/** 2 if each word of the query begins a word of the name, 1 if it is only in there, or else 0. */
+export function stationNameFit(name: string, query: string): number {
+  // Pilot books and gauges do not agree on how to write a saint.
+  const words = ` ${fold(name).replace(/\b(st|saint)\b/, 'st saint')}`;
+  const wanted = fold(query).split(' ').filter(Boolean);
+  if (wanted.length === 0 || !wanted.every((word) => words.includes(word))) return 0;
+  return wanted.every((word) => words.includes(` ${word}`)) ? 2 : 1;
+}
