@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
 import { nameSchema } from '../../../contract/records';
@@ -14,6 +15,11 @@ type Props = { title: string; name: string; onSave: (name: string) => void; onCl
 export function RenameSheet({ title, name, onSave, onClose }: Props): ReactNode {
   const { t } = useWording();
   const form = useSchemaForm(schema, { name });
+  // In a browser `selectTextOnFocus` waits for a timer, which quick typing overtakes.
+  const [selection, setSelection] = useState<TextInputProps['selection']>({
+    start: 0,
+    end: name.length,
+  });
   return (
     <FormSheet title={title} form={form} onSave={(values) => onSave(values.name)} onClose={onClose}>
       <TextField
@@ -21,7 +27,8 @@ export function RenameSheet({ title, name, onSave, onClose }: Props): ReactNode 
         name="name"
         label={t('common.name')}
         autoFocus
-        selectTextOnFocus
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
       />
     </FormSheet>
   );

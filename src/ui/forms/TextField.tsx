@@ -10,7 +10,7 @@ import { useTypedText } from './useTypedText';
 type Props<Values extends FieldValues> = FieldProps<Values> &
   Pick<
     TextInputProps,
-    'autoCapitalize' | 'inputMode' | 'multiline' | 'placeholder' | 'selectTextOnFocus'
+    'autoCapitalize' | 'inputMode' | 'multiline' | 'placeholder' | 'selection' | 'onSelectionChange'
   > & {
     /** Stores null while the field is empty. */
     optional?: boolean;

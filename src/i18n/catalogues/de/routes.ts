@@ -47,7 +47,7 @@ export const routes: Translation<'routes'> = {
     full: 'Eine Route kann höchstens %{count} Wegpunkte haben. Löschen Sie einen oder legen Sie eine weitere Route an.',
     rejoins:
       'Diese Route ist aktiv. Wenn Sie geänderte Wegpunkte speichern, geht die Navigation am nächstgelegenen Abschnitt weiter.',
-    search: 'Hafen oder Markierung suchen',
+    search: 'Ort suchen',
     backToStart: 'Zum Rundtörn schließen',
     approximate:
       'Die Position ist nur ungefähr und liegt vielleicht an Land. Ziehen Sie den Wegpunkt auf die Hafeneinfahrt.',

@@ -47,7 +47,7 @@ export const routes: Translation<'routes'> = {
     full: 'Une route compte au plus %{count} waypoints. Supprimez-en un ou continuez dans une nouvelle route.',
     rejoins:
       'Cette route est active. Si vous enregistrez un autre tracé, la navigation reprend au segment le plus proche.',
-    search: 'Chercher un port ou un repère',
+    search: 'Chercher un lieu',
     backToStart: 'Boucler la route',
     approximate:
       'Position approximative, peut-être à terre. Faites glisser le waypoint sur l’entrée du port.',
