@@ -31,7 +31,6 @@ test('menus work by keyboard, and act on the route in view', async ({ page, open
   await item(page, 'Edit').click();
   await item(page, 'Rename route').click();
   await expect(field(page, 'Name')).toBeFocused();
-  await page.keyboard.press('Control+a');
   await page.keyboard.type('near 1-2?\n');
   await expect(page.getByRole('heading', { name: 'near 1-2?' })).toBeVisible();
   const download = page.waitForEvent('download');
@@ -50,7 +49,13 @@ test('menus work by keyboard, and act on the route in view', async ({ page, open
   await page.keyboard.press('Escape');
 
   await item(page, 'Edit').click();
+  await item(page, 'Reverse route').click();
+  await item(page, 'Edit').click();
   await item(page, 'Edit route').click();
+  // The reversal's toast is still there, but lies before the edit.
+  await item(page, 'Edit').click();
+  await expect(item(page, 'Undo')).toBeDisabled();
+  await page.keyboard.press('Escape');
   await item(page, 'File').click();
   await expect(item(page, 'Save route')).toBeEnabled();
   await expect(item(page, 'New route')).toBeDisabled();

@@ -51,7 +51,12 @@ export function RouteInspector({ route }: Props): ReactNode {
     icon: 'timetable',
     onPress: () => toPlan(route.id),
   } as const;
-  const wide = usePlanningLayout() === 'wide';
+  // The plan is one tap away in each layout. A low window has no room beside the title.
+  const { inTitle, inFooter, inMenu } = {
+    wide: { inTitle: edit, inFooter: [openPlan, charts.action], inMenu: [] },
+    stacked: { inTitle: openPlan, inFooter: [edit, charts.action], inMenu: [] },
+    low: { inTitle: null, inFooter: [edit, openPlan], inMenu: [charts.action] },
+  }[usePlanningLayout()];
   const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
   const [selectedId, select] = useState<string | null>(null);
@@ -85,10 +90,11 @@ export function RouteInspector({ route }: Props): ReactNode {
       onBack={toLibrary}
       actions={
         <>
-          <IconButton {...(wide ? edit : openPlan)} />
+          {inTitle && <IconButton {...inTitle} />}
           <MenuButton
             title={name}
             items={[
+              ...inMenu,
               exportPdf,
               rename,
               reverse,
@@ -99,12 +105,7 @@ export function RouteInspector({ route }: Props): ReactNode {
           />
         </>
       }
-      footer={
-        <PlanningButtons
-          primary={activate}
-          others={wide ? [openPlan, charts.action] : [edit, charts.action]}
-        />
-      }
+      footer={<PlanningButtons primary={activate} others={inFooter} />}
       chart={
         <RouteChart
           camera={camera}
