@@ -122,7 +122,10 @@ test('an export reads back the same elsewhere, and is known where it was made', 
 
 test('another plotter’s fuel symbol makes a harbour entry', async () => {
   const app = await launch();
-  await importAll(app, '<gpx><wpt lat="1" lon="2"><cmt>Diesel</cmt><sym>fuel</sym></wpt></gpx>');
+  await importAll(
+    app,
+    '<gpx><wpt lat="1" lon="2"><cmt>Diesel</cmt><sym>gas\u00a0station</sym></wpt></gpx>',
+  );
   expect(items(app.marks)).toMatchObject([
     { kind: 'harbourEntry', symbol: 'fuelDock', note: 'Diesel' },
   ]);

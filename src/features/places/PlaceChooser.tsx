@@ -37,7 +37,7 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
   const [typing, setTyping] = useState(false);
   const searching = query.trim() !== '';
   const maxRows = searching ? MAX_FOUND : MAX_NEAREST;
-  const { marks, harbours, position, complete } = useFoundPlaces(query, maxRows);
+  const { marks, harbours, position, complete, notFound } = useFoundPlaces(query, maxRows);
   const casualties = useDistressMarks().filter((mark) =>
     matches(`${distressName(mark, wording)} ${t('distress.title')} ${mark.note}`, query),
   );
@@ -112,7 +112,7 @@ export function PlaceChooser({ title, onChoose, onClose }: Props): ReactNode {
           )}
           <HarboursFailure />
           {searching && complete && !position && marks.length + harbours.length === 0 && (
-            <Note text={t('marks.notFound')} />
+            <Note text={notFound} />
           )}
         </View>
       </Sheet>

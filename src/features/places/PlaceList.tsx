@@ -32,7 +32,7 @@ export function PlaceList({
   const { t } = useWording();
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
-  const { marks, harbours, position, complete } = useFoundPlaces(query, MAX_HARBOURS);
+  const { marks, harbours, position, complete, notFound } = useFoundPlaces(query, MAX_HARBOURS);
   const ground = { backgroundColor: colors.surface, borderColor: colors.line };
   const sections = [
     ...OWN_KINDS.map((key) => ({
@@ -51,8 +51,7 @@ export function PlaceList({
         </Card>
       );
     }
-    if (query.trim() !== '')
-      return complete && sections.length === 0 && <Note text={t('marks.notFound')} />;
+    if (query.trim() !== '') return complete && sections.length === 0 && <Note text={notFound} />;
     const text = t('marks.empty.text');
     if (sections.length > 0) return marks.length === 0 && <Note text={text} />;
     return (

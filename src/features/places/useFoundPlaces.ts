@@ -6,6 +6,7 @@ import { useLatePart } from '../../hooks/useLatePart';
 import { useOwnMarks } from '../../hooks/useOwnMarks';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { pastedProblem } from '../../i18n/parse/position';
 import { distanceNm } from '../../lib/geo/sphere';
 import type { Harbour } from '../../lib/harbour';
 import { symbolOf, type OwnMark } from '../../lib/marks';
@@ -20,6 +21,8 @@ type Found = {
   harbours: Harbour[];
   /** The query itself, if it reads as a position. */
   position: LatLon | null;
+  /** What to say if nothing is found. */
+  notFound: string;
   /** False until the harbours have loaded. */
   complete: boolean;
 };
@@ -57,10 +60,12 @@ export function useFoundPlaces(typed: string, maxHarbours: number): Found {
 
   return useMemo(() => {
     const reading = wording.parse.position(query);
+    const problem = pastedProblem(reading);
     return {
       marks: ordered.filter(({ words }) => wording.matches(words, query)).map(({ mark }) => mark),
       harbours: harbours?.search(query, origin, maxHarbours) ?? [],
       complete: harbours !== null,
+      notFound: wording.t(problem ? `validation.${problem}` : 'marks.notFound'),
       position: reading.ok ? reading.value : null,
     };
   }, [harbours, maxHarbours, ordered, origin, query, wording]);

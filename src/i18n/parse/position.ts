@@ -1,5 +1,5 @@
 import { latLonSchema, type LatLon } from '../../../contract/records';
-import { positionInLink, type LinkProblem } from './positionLink';
+import { positionInLink } from './positionLink';
 import {
   hasOpenSeconds,
   positionTokens,
@@ -8,6 +8,8 @@ import {
   type Token,
 } from './positionTokens';
 import { MAX_TYPED_LENGTH, refuse, tidy, type Parsed } from './typed';
+
+const PASTED_PROBLEMS = ['shortLink', 'linkWithoutPosition', 'otherDatum'] as const;
 
 type Problem =
   | 'required'
@@ -19,13 +21,19 @@ type Problem =
   | 'secondsOrDecimals'
   | 'latitudeRange'
   | 'longitudeRange'
-  | 'otherDatum'
-  | LinkProblem;
+  | (typeof PASTED_PROBLEMS)[number];
 
 /** With an "O" the field must ask: both readings are given, and the language decides nothing. */
 export type ParsedPosition =
   | Parsed<LatLon, Problem>
   | { ok: false; problem: 'eastOrWest'; ask: { east: LatLon; west: LatLon } };
+
+/** Why a pasted position cannot be used. Unlike a half-typed one, more typing will not mend it. */
+export function pastedProblem(
+  parsed: ParsedPosition,
+): (typeof PASTED_PROBLEMS)[number] | undefined {
+  return PASTED_PROBLEMS.find((problem) => !parsed.ok && parsed.problem === problem);
+}
 
 /** 50,1,5 is 50.1 and 5, or 50 and 1.5. */
 const AMBIGUOUS_COMMAS = /^\W*\d+,\d+,\d+\W*$/;

@@ -1,6 +1,6 @@
 import { refuse, type Parsed } from './typed';
 
-export type LinkProblem = 'shortLink' | 'linkWithoutPosition';
+type LinkProblem = 'shortLink' | 'linkWithoutPosition';
 
 /** Shared text may have a place's name before the link. */
 const LINK = /\b(?:geo:|https?:\/\/|(?:www|maps)\.(?=goo|app)|goo(?:gle\.[a-z.]+|\.gl)\/).*/i;

@@ -39,7 +39,7 @@ export function lookOf({
   sym: string;
   type: string;
 }): Pick<OwnMark, 'kind' | 'symbol'> {
-  const symbol = SYMBOL_BY_SYM.get(sym.toLowerCase()) ?? sym;
+  const symbol = SYMBOL_BY_SYM.get(sym.toLowerCase().replace(/\s/g, ' ')) ?? sym;
   const inHarbour = MARK_SYMBOLS.harbourEntry.some((each) => each === symbol);
   const kind = isOwnType(type) ? type : inHarbour ? 'harbourEntry' : 'free';
   return { kind, symbol: symbol || MARK_SYMBOLS[kind][0] };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LatLon } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
+import { pastedProblem } from '../../i18n/parse/position';
 import { space } from '../../theme';
 import { Button } from '../Button';
 import { Columns } from '../Columns';
@@ -33,7 +34,7 @@ export function PositionField<Values extends FieldValues>({
   const sides = !parsed.ok && parsed.problem === 'eastOrWest' ? parsed.ask : null;
   const hint = parsed.ok
     ? t('common.readAs', { position: write(parsed.value) })
-    : t(sides ? 'validation.eastOrWest' : 'validation.notAPosition');
+    : t(`validation.${sides ? 'eastOrWest' : (pastedProblem(parsed) ?? 'notAPosition')}`);
 
   return (
     <View style={styles.field}>

@@ -24,7 +24,8 @@ export function SummarySheet({ fileName, plan }: Props): ReactNode {
   const count = countPlanned(chosen);
   // Duplicates that are not skipped are added as copies, which leaves nothing to update.
   const offered = skipKnown ? plan.updates : [];
-  const updates = skipKnown ? chosenUpdates : [];
+  const switchedOn = new Set(chosenUpdates);
+  const updates = offered.filter((update) => switchedOn.has(update));
   const total = count + updates.length;
   const action = updates.length === 0 ? 'add' : count === 0 ? 'updateOnly' : 'addAndUpdate';
 

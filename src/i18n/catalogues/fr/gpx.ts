@@ -64,7 +64,7 @@ export const gpx: Translation<'gpx'> = {
     detail: {
       waypointNames: 'noms des waypoints',
       notes: 'notes',
-      gates: 'passages à marée',
+      gates: 'créneaux de passage',
       stops: 'escales',
       speeds: 'vitesses',
       symbol: 'symbole',
