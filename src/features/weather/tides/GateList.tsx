@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
-import { doubtfulWindowAt, gateStateAt, gateWindows, NEAR_GATE_NM } from '../../../lib/tide/gates';
+import {
+  doubtfulWindowAt,
+  gateStateAt,
+  gateTarget,
+  gateWindows,
+  NEAR_GATE_NM,
+} from '../../../lib/tide/gates';
 import { overlap, spanOf } from '../../../lib/tide/prediction';
 import { backendText } from '../../../presenters/backendText';
 import { timeNear } from '../../../presenters/gateText';
-import { lackText, ruleText } from '../../../presenters/tideText';
+import { ruleText } from '../../../presenters/tideText';
 import { unsteadyText } from '../../../presenters/unsteadyText';
 import { figureStyles, space } from '../../../theme';
 import { Card, Note, Text } from '../../../ui';
@@ -17,6 +24,7 @@ import type { ShownDays } from './useShownDays';
 function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
+  const { tides } = useServices();
   const { span, nowMs } = days;
   const state = tide && gateStateAt(point.gate, tide, nowMs);
   const stored = tide ? gateWindows(point.gate, tide) : [];
@@ -76,12 +84,13 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
           {t('tides.gates.reversed')}
         </Text>
       )}
-      {!tide && (
-        <Text variant="captionStrong" color="warning">
-          {problem && problem !== 'unreachable'
-            ? backendText(problem, wording)
-            : lackText(problem, wording)}
-        </Text>
+      {!tide && !problem && <Note text={t('tides.loading')} />}
+      {!tide && problem && (
+        <Note
+          tone="warning"
+          text={backendText(problem, wording)}
+          action={{ label: t('common.retry'), onPress: () => tides.retry(gateTarget(point)) }}
+        />
       )}
     </View>
   );
