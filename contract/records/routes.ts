@@ -24,7 +24,7 @@ export type Gate = z.infer<typeof gateSchema>;
 
 export const plannedSpeedSchema = z.number().min(0.5).max(80);
 
-const MAX_STOP_HOURS = 30 * 24;
+export const MAX_STOP_HOURS = 30 * 24;
 export const stopHoursSchema = z.number().min(0).max(MAX_STOP_HOURS);
 
 export const waypointSchema = latLonSchema.extend({

@@ -38,10 +38,14 @@ export function offsetText({ fromMs, toMs }: Span, { format }: Wording): string 
 
 /** "+4", "−1:30" and "0". */
 export function signedHours(hours: number): string {
-  const minutes = Math.round(Math.abs(hours) * 60);
-  if (minutes === 0) return '0';
-  const part = minutes % 60 === 0 ? '' : `:${padded(minutes % 60, 2)}`;
-  return `${hours < 0 ? MINUS : '+'}${Math.floor(minutes / 60)}${part}`;
+  const size = hoursText(Math.abs(hours));
+  return size === '0' ? size : `${hours < 0 ? MINUS : '+'}${size}`;
+}
+
+/** "4", or "4:30". */
+export function hoursText(hours: number): string {
+  const minutes = Math.round(hours * 60);
+  return `${Math.floor(minutes / 60)}${minutes % 60 === 0 ? '' : `:${padded(minutes % 60, 2)}`}`;
 }
 
 /** "HW −1 to HW +4:30", as a pilot book has it. */

@@ -1,4 +1,4 @@
-import { parseGateHours } from '../../src/i18n/parse/gateHours';
+import { parseGateHours } from '../../src/i18n/parse/hours';
 import { createWording } from '../../src/i18n/wording';
 import { HOUR_MS, isoTime } from '../../src/lib/measures';
 import { planGate } from '../../src/lib/plan/gate';

@@ -1,3 +1,4 @@
+import { parseHours } from '../../src/i18n/parse/hours';
 import { HOUR_MS, isoTime } from '../../src/lib/measures';
 import { combine, reversedWaypoints } from '../../src/lib/route/combine';
 import { applyEdit, hasChanges, openDraft } from '../../src/lib/route/draft';
@@ -109,6 +110,16 @@ test('the printout has stops, speeds, notes, and the tide where the boat leaves 
     ['C', 'Arrival', tides],
   ]);
 });
+
+test.each([
+  ['14', 14],
+  ['120', 120],
+  ['1,5 h', 1.5],
+  ['13:45', 13.75],
+  ['2h30', 2.5],
+  ['1.30', null],
+  ['-2', null],
+])('a stop typed as %s is %s hours', (typed, read) => expect(parseHours(typed)).toBe(read));
 
 describe('editing', () => {
   const out = {

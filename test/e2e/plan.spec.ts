@@ -51,7 +51,7 @@ test('a new departure reaches the rows out of view, their labels and the screens
   await expect(rows.first()).toHaveAccessibleName(/ETA 21:00/);
   await expect(rows.last()).toHaveAccessibleName(/ETA 22:30/);
 
-  await rows.first().click();
+  await tap(page, 'Show the route');
   await expect(shown(page, 'chart')).toBeVisible();
   await leaveAt('2010');
   await tap(page, 'Back');

@@ -53,9 +53,9 @@ export function RouteInspector({ route }: Props): ReactNode {
   } as const;
   // The plan is one tap away in each layout. A low window has no room beside the title.
   const { inTitle, inFooter, inMenu } = {
-    wide: { inTitle: edit, inFooter: [openPlan, charts.action], inMenu: [] },
-    stacked: { inTitle: openPlan, inFooter: [edit, charts.action], inMenu: [] },
-    low: { inTitle: null, inFooter: [edit, openPlan], inMenu: [charts.action] },
+    wide: { inTitle: [openPlan, edit], inFooter: [charts.action, exportPdf], inMenu: [] },
+    stacked: { inTitle: [openPlan], inFooter: [edit, charts.action], inMenu: [exportPdf] },
+    low: { inTitle: [], inFooter: [edit, openPlan], inMenu: [charts.action, exportPdf] },
   }[usePlanningLayout()];
   const ruler = useRuler();
   const camera = useRef<ChartCamera>(null);
@@ -90,12 +90,13 @@ export function RouteInspector({ route }: Props): ReactNode {
       onBack={toLibrary}
       actions={
         <>
-          {inTitle && <IconButton {...inTitle} />}
+          {inTitle.map((action) => (
+            <IconButton key={action.label} {...action} />
+          ))}
           <MenuButton
             title={name}
             items={[
               ...inMenu,
-              exportPdf,
               rename,
               reverse,
               join,

@@ -3,7 +3,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 
 import { MAX_GATE_HOURS } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
-import { parseGateHours } from '../../i18n/parse/gateHours';
+import { parseGateHours } from '../../i18n/parse/hours';
 import { HOUR_MS } from '../../lib/measures';
 import { signedHours } from '../../presenters/tideText';
 import { IconButton, Input, useTypedText } from '../../ui';

@@ -16,6 +16,7 @@ import {
   useSchemaForm,
 } from '../../ui';
 import { GateFields } from './GateFields';
+import { StopField } from './StopField';
 import { NEW_GATE } from './gateForm';
 import { waypointFormSchema, type WaypointValues } from './waypointForm';
 
@@ -106,11 +107,7 @@ export function WaypointSheet({ index, point, reshape, onSave, onClose }: Props)
               measure="speed"
               label={t('routes.waypoint.speed')}
             />
-            <QuantityField
-              control={form.control}
-              name="stopHours"
-              label={t('routes.waypoint.stop')}
-            />
+            <StopField control={form.control} />
           </Columns>
           <Text variant="caption" color="muted">
             {t('routes.waypoint.optional')}

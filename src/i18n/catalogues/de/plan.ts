@@ -54,12 +54,12 @@ export const plan: Translation<'plan'> = {
       'Die Gezeitendaten reichen nur %{days}\u00a0Tage voraus. Prüfen Sie die Tidenfenster kurz vor dem Törn erneut.',
   },
   advice: {
+    unknown:
+      'Ein Tidenfenster wird verpasst. Über die Passagen und ihre Gezeiten ist zu wenig bekannt, um eine bessere Abfahrt zu finden.',
     stage: '%{from} – %{to}:',
     earlier: 'Legen Sie %{duration} früher ab, dann passen alle Tidenfenster.',
     later: 'Legen Sie %{duration} später ab, dann passen alle Tidenfenster.',
     none: 'Bei dieser Geschwindigkeit passt keine Abfahrtszeit innerhalb eines Tages zu allen Tidenfenstern.',
-    unknown:
-      'Ein Tidenfenster wird verpasst. Die gespeicherten Gezeitendaten reichen nicht, um eine bessere Abfahrt zu finden.',
     apply: 'Abfahrt %{moment}',
   },
   fuel: {

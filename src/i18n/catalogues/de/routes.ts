@@ -56,6 +56,7 @@ export const routes: Translation<'routes'> = {
     showList: 'Wegpunktliste anzeigen',
   },
   waypoint: {
+    notHours: 'Geben Sie Stunden ein, etwa 14, 1,5 oder 13:25.',
     stop: 'Aufenthalt in Stunden',
     speed: 'Fahrt bis hierher',
     note: 'Notiz',

@@ -52,11 +52,12 @@ export const plan = {
     tooFar: 'Tide data goes only %{days}\u00a0days ahead. Check the gates again nearer the time.',
   },
   advice: {
+    unknown:
+      'A gate is closed. Too little is known about the gates and their tides to find a better departure.',
     stage: '%{from} – %{to}:',
     earlier: 'Leave %{duration} earlier to catch every tidal gate.',
     later: 'Leave %{duration} later to catch every tidal gate.',
     none: 'At this speed, no departure within a day catches every tidal gate.',
-    unknown: 'A gate is closed. The stored tide data is not enough to find a better departure.',
     apply: 'Leave %{moment}',
   },
   fuel: {

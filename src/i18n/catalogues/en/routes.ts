@@ -53,6 +53,7 @@ export const routes = {
     showList: 'Show the waypoint list',
   },
   waypoint: {
+    notHours: 'Type hours such as 14, 1.5 or 13:25.',
     stop: 'Stop here, in hours',
     speed: 'Speed to here',
     note: 'Note',

@@ -54,12 +54,12 @@ export const plan: Translation<'plan'> = {
       'Los datos de marea solo cubren los próximos %{days}\u00a0días. Vuelve a comprobar los pasos cuando se acerque la fecha.',
   },
   advice: {
+    unknown:
+      'Hay un paso cerrado. No se sabe lo suficiente de los pasos y sus mareas para proponer otra hora de salida.',
     stage: '%{from} – %{to}:',
     earlier: 'Sal %{duration} antes para llegar con marea a todos los pasos.',
     later: 'Sal %{duration} más tarde para llegar con marea a todos los pasos.',
     none: 'A esta velocidad, ninguna hora de salida en un margen de un día permite llegar con marea a todos los pasos.',
-    unknown:
-      'Hay un paso cerrado. Los datos de marea guardados no bastan para proponer otra hora de salida.',
     apply: 'Salir el %{moment}',
   },
   fuel: {

@@ -56,6 +56,7 @@ export const routes: Translation<'routes'> = {
     showList: 'Mostrar la lista de waypoints',
   },
   waypoint: {
+    notHours: 'Escribe las horas, como 14, 1,5 o 13:25.',
     stop: 'Escala, en horas',
     speed: 'Velocidad hasta aquí',
     note: 'Nota',

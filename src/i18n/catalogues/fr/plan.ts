@@ -56,12 +56,12 @@ export const plan: Translation<'plan'> = {
       'Les données de marée ne vont pas au-delà de %{days}\u00a0jours. Revérifiez les passages à l’approche du départ.',
   },
   advice: {
+    unknown:
+      'Un passage est fermé. Les passages et leurs marées sont trop mal connus pour trouver un meilleur départ.',
     stage: '%{from} – %{to}\u00a0:',
     earlier: 'Partez %{duration} plus tôt pour respecter tous les créneaux de marée.',
     later: 'Partez %{duration} plus tard pour respecter tous les créneaux de marée.',
     none: 'À cette vitesse, aucun départ, à un jour près, ne respecte tous les créneaux de marée.',
-    unknown:
-      'Un passage est fermé. Les données de marée enregistrées ne suffisent pas à trouver un meilleur départ.',
     apply: 'Partir le %{moment}',
   },
   fuel: {

@@ -56,6 +56,7 @@ export const routes: Translation<'routes'> = {
     showList: 'Afficher la liste des waypoints',
   },
   waypoint: {
+    notHours: 'Saisissez des heures, comme 14, 1,5 ou 13:25.',
     stop: 'Escale, en heures',
     speed: 'Vitesse jusqu’ici',
     note: 'Note',

@@ -54,12 +54,12 @@ export const plan: Translation<'plan'> = {
       'Os dados de maré cobrem os próximos %{days}\u00a0dias. Verifique as passagens mais perto da data.',
   },
   advice: {
+    unknown:
+      'Há uma passagem fechada. Não se sabe o suficiente sobre as passagens e as suas marés para sugerir outra hora de largada.',
     stage: '%{from} – %{to}:',
     earlier: 'Largue %{duration} mais cedo para encontrar todas as passagens abertas.',
     later: 'Largue %{duration} mais tarde para encontrar todas as passagens abertas.',
     none: 'A esta velocidade, não há hora de largada, no espaço de um dia, com todas as passagens abertas.',
-    unknown:
-      'Há uma passagem fechada. Os dados de maré guardados não bastam para sugerir outra hora de largada.',
     apply: 'Largar: %{moment}',
   },
   fuel: {

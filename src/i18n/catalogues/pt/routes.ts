@@ -56,6 +56,7 @@ export const routes: Translation<'routes'> = {
     showList: 'Mostrar a lista de waypoints',
   },
   waypoint: {
+    notHours: 'Escreva as horas, como 14, 1,5 ou 13:25.',
     stop: 'Escala, em horas',
     speed: 'Velocidade até aqui',
     note: 'Nota',

@@ -1,7 +1,7 @@
 import { tidy } from './typed';
 
 const TURN_SIGN_SIZE = /^([a-z]{2})? ?([+-])? ?(.*?)(?: ?(?:h|hrs?|std)\.?)?$/i;
-const WITH_MINUTES = /^(\d{1,2})(?: ?[:h] ?)?([0-5]\d)$/i;
+const WITH_MINUTES = /^(\d{1,3})(?: ?[:h] ?)?([0-5]\d)$/i;
 const DECIMAL = /^(\d{1,2}|\d{0,2}[.,]\d{1,3}|\d{1,2}[.,])$/;
 const WITH_FRACTION = /^(\d{0,2}) ?([¼½¾])$/;
 const FRACTIONS: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
@@ -25,4 +25,11 @@ export function parseGateHours(typed: string, turnNames: readonly string[]): num
   if (turn && !turnNames.includes(turn.toUpperCase())) return null;
   const hours = turn && !sign && size === '' ? 0 : readSize(size);
   return hours && sign === '-' ? -hours : hours;
+}
+
+/** A length of time, from "14", "1,5", "13:25" or "2h30". Unlike a gate's, "120" is so many hours. */
+export function parseHours(typed: string): number | null {
+  const [, turn, sign, size] = TURN_SIGN_SIZE.exec(tidy(typed)) ?? [];
+  if (turn || sign) return null;
+  return /^\d+$/.test(size) ? Number(size) : readSize(size);
 }
