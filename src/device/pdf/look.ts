@@ -37,7 +37,7 @@ function padding(top: number, bottom: number): Styles['cellPadding'] {
 }
 
 export const STYLES = {
-  base: { font: FONT, fontSize: 8.5, textColor: INK, cellPadding: padding(1.4, 1.4) },
+  base: { font: FONT, fontSize: 8.5, textColor: INK, cellPadding: padding(1.2, 1.2) },
   kind: { fontSize: 11, fontStyle: 'bold', textColor: ACCENT, cellPadding: padding(0, 1) },
   title: {
     fontSize: 20,
@@ -56,7 +56,7 @@ export const STYLES = {
   caption: { fontSize: 11, fontStyle: 'bold', cellPadding: padding(1.5, 2) },
   head: { fontSize: 7.5, fontStyle: 'bold', textColor: MUTED, fillColor: TINT, valign: 'bottom' },
   row: { lineColor: RULE, lineWidth: { bottom: 0.2 } },
-  remarked: { lineWidth: 0, cellPadding: padding(1.4, 0.6) },
+  remarked: { lineWidth: 0, cellPadding: padding(1.2, 0.6) },
   remark: { cellPadding: padding(0, 1.4) },
   note: { fontSize: 7, textColor: MUTED, cellPadding: padding(0.6, 0.6) },
 } satisfies Record<string, Partial<Styles>>;

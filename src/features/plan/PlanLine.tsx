@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
   airy: { paddingTop: space.xs },
   pastGrip: { paddingLeft: touch.normal },
   day: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  light: { width: iconSize.sm, marginLeft: -space.xs },
+  light: { width: iconSize.sm },
   wind: { minWidth: WIND_WIDTH, textAlign: 'right' },
   below: {
     paddingHorizontal: space.lg,

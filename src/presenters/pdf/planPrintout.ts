@@ -185,9 +185,9 @@ export function planPrintout(
         t('paper.plan.disclaimer'),
       ].join(' '),
       [
-        ...sourceNotes(plan, nowMs, wording),
-        t('paper.plan.coast'),
         t('paper.made', { moment: moment(nowMs, wording) }),
+        t('paper.plan.coast'),
+        ...sourceNotes(plan, nowMs, wording),
       ].join(' '),
     ],
     pageNumber: (page, pages) => t('paper.page', { page, pages }),

@@ -1,5 +1,6 @@
 import type { Waypoint } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
+import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
 import type { Wording } from '../../i18n/wording';
 import type { Plan } from '../../lib/plan/plan';
@@ -38,11 +39,11 @@ export function tideTable(plan: Plan, wording: Wording): PrintedTable {
   return {
     caption: t('paper.plan.tideTable'),
     columns: [
-      { head: t('paper.plan.number'), share: 11, align: 'right' },
+      { head: t('paper.plan.number'), share: 10, align: 'right' },
       { head: t('routes.legs.waypoint'), share: 42, align: 'left' },
-      { head: t('paper.plan.window'), share: 50, align: 'left' },
-      { head: t('tides.table'), share: 38, align: 'left' },
-      { head: t('tides.form.station'), share: 56, align: 'left' },
+      { head: t('paper.plan.window'), share: 46, align: 'left' },
+      { head: t('tides.table'), share: 47, align: 'left' },
+      { head: t('tides.form.station'), share: 52, align: 'left' },
     ],
     rows: linesOf(plan, wording).map(({ index, waypoint, atMs, tide, about, strong }) => {
       const cells = [
@@ -50,7 +51,7 @@ export function tideTable(plan: Plan, wording: Wording): PrintedTable {
         [waypoint.name, atMs === null ? UNKNOWN : moment(atMs, wording)],
         about,
         tide && atMs !== null ? turnTexts(tide, atMs, wording) : [UNKNOWN],
-        tide ? [tide.name, stationText(tide, waypoint, wording)] : [UNKNOWN],
+        tide ? [joined(tide.name, stationText(tide, waypoint, wording))] : [UNKNOWN],
       ];
       return { cells: cells.map((lines) => lines.join('\n')), strong };
     }),
