@@ -65,9 +65,10 @@ export function guideGoTo(goTo: GoTo, fix: Fix): Guidance | null {
 export function guide(passage: Passage, fix: Fix): Guidance {
   const onLeg = guideAlong(activeLeg(passage), fix);
   const { correction, toWaypoint } = onLeg;
+  const { lengthNm, stopsMs } = onward(passage);
   return {
     ...onLeg,
-    toDestination: run(toWaypoint.distanceNm + onwardNm(passage), fix),
+    toDestination: run(toWaypoint.distanceNm + lengthNm, fix, stopsMs),
     cutsTurn: correction !== null && correction.deg > 90 && isOnNextLeg(passage, fix),
   };
 }
@@ -79,20 +80,27 @@ export function nextCourseDeg(passage: Passage): number | null {
   return nextIndex === null ? null : bearingDeg(waypoints[toIndex], waypoints[nextIndex]);
 }
 
-function run(runNm: number, { sogKn, t }: Fix): Run {
+function run(runNm: number, { sogKn, t }: Fix, stopsMs = 0): Run {
   if (sogKn === null || sogKn < STEERAGE_KN) return { distanceNm: runNm, ttgMs: null, eta: null };
-  const ttgMs = (runNm / sogKn) * HOUR_MS;
+  const ttgMs = (runNm / sogKn) * HOUR_MS + stopsMs;
   return { distanceNm: runNm, ttgMs, eta: t + ttgMs };
 }
 
-// Measured once for each leg, not at each fix: a route may have 2,000 waypoints.
-const onwardLengths = new WeakMap<Passage, number>();
+type Onward = { lengthNm: number; stopsMs: number };
 
-function onwardNm(passage: Passage): number {
-  const lengthNm =
-    onwardLengths.get(passage) ?? pathLengthNm(passage.waypoints.slice(passage.toIndex));
-  onwardLengths.set(passage, lengthNm);
-  return lengthNm;
+// Measured once for each leg, not at each fix: a route may have 2,000 waypoints.
+const measured = new WeakMap<Passage, Onward>();
+
+/** From the active waypoint to the end. */
+function onward(passage: Passage): Onward {
+  let found = measured.get(passage);
+  if (!found) {
+    const ahead = passage.waypoints.slice(passage.toIndex);
+    const stopHours = ahead.slice(0, -1).reduce((sum, each) => sum + (each.stopHours ?? 0), 0);
+    found = { lengthNm: pathLengthNm(ahead), stopsMs: stopHours * HOUR_MS };
+    measured.set(passage, found);
+  }
+  return found;
 }
 
 function isOnNextLeg(passage: Passage, fix: Fix): boolean {
