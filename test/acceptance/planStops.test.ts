@@ -2,6 +2,7 @@ import { parseHours } from '../../src/i18n/parse/hours';
 import { HOUR_MS, isoTime } from '../../src/lib/measures';
 import { combine, reversedWaypoints } from '../../src/lib/route/combine';
 import { applyEdit, hasChanges, openDraft } from '../../src/lib/route/draft';
+import { guide } from '../../src/lib/route/guidance';
 import { planPrintout } from '../../src/presenters/pdf/planPrintout';
 import { adviceText } from '../../src/presenters/planText';
 import { START } from '../fakes/device';
@@ -83,6 +84,24 @@ describe('the advice with a stop', () => {
     expect(states(plan(overnight(stopHours)))).toEqual(['open', 'open']);
   });
 
+  test('checks a sill on the way out too, and times the stop by it', () => {
+    const overSill = (stopHours) =>
+      plan(route({}, { stopHours, gate: GATE }, {}), { departureMs: hours(-1) });
+    const made = overSill(6);
+    expect(made.rows[1]).toMatchObject({ gate: { state: 'open' }, exitGate: { state: 'closed' } });
+    expect(adviceText(made.advice, wording)).toMatch(/^B – C: Leave 5\sh\s1[56]\smin/);
+    const { tables } = planPrintout({ name: 'Out', plan: made }, null, START, wording);
+    expect(tables.at(-1).rows.map(({ cells }) => /^(Gate )?\w+/.exec(cells[2])[0])).toEqual([
+      'Departure',
+      'Gate open',
+      'Arrival',
+      'Gate closed',
+      'Departure',
+      'Arrival',
+    ]);
+    expect(overSill(12)).toMatchObject({ advice: null });
+  });
+
   test('is about the stop once the boat has left', () => {
     const { advice } = plan(route({}, { stopHours: 14 }, { gate: GATE }), { nowMs: hours(12) });
     expect(advice).toMatchObject({ kind: 'later', stage: { from: { name: 'B' } } });
@@ -109,6 +128,22 @@ test('the printout has stops, speeds, notes, and the tide where the boat leaves 
     ['B', expect.stringMatching(/^Departure\nNo tide data/), '—'],
     ['C', 'Arrival', tides],
   ]);
+});
+
+test('the printout leaves out the hours of a reversed gate', () => {
+  const made = plan(route({}, { gate: { ...GATE, reversed: true }, stopHours: 2 }, {}));
+  const { tables } = planPrintout({ name: 'Back', plan: made }, null, START, wording);
+  const gates = tables.at(-1).rows.filter(({ strong }) => strong);
+  expect(gates.map(({ cells }) => cells[2])).toEqual([wording.t('tides.gates.reversed')]);
+});
+
+test('the cockpit’s ETA at the destination counts the stops ahead, as the live plan does', () => {
+  const waypoints = route({ stopHours: 5 }, { stopHours: 14 }, {}, { stopHours: 5 });
+  const fix = { lat: 0, lon: 0, sogKn: 6, cogDeg: 90, t: START };
+  const { toWaypoint, toDestination } = guide({ waypoints, toIndex: 1, stage: 'steering' }, fix);
+  expect(toWaypoint.ttgMs / HOUR_MS).toBeCloseTo(1);
+  expect((toDestination.eta - START) / HOUR_MS).toBeCloseTo(17);
+  expect(etas(plan(waypoints.slice(1), { boat: fix, measuredKn: 6 }))).toEqual([1, 16, 17]);
 });
 
 test.each([
@@ -145,6 +180,17 @@ describe('editing', () => {
     ]);
     const to = { lat: 0, lon: 0, note: 'Ch 12' };
     expect(hasChanges(applyEdit(openDraft(out), { type: 'change', id: '0', to }))).toBe(true);
+  });
+
+  test('the link between joined routes has no speed of its own', () => {
+    const on = {
+      waypoints: [
+        { lat: 1, lon: 1, speedKn: 9 },
+        { lat: 2, lon: 1, speedKn: 4 },
+      ],
+    };
+    const { waypoints } = combine([out, on].map((each) => ({ route: each, reversed: false })));
+    expect(waypoints.slice(-2).map(({ speedKn }) => speedKn)).toEqual([undefined, 4]);
   });
 
   test('joined routes keep the stop and both notes where they meet', () => {

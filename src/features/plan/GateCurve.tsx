@@ -24,12 +24,14 @@ const BAR_HEIGHT = 6;
 const HEIGHT = 92;
 /** Room for the dot at low water. */
 const INSET = 6;
-const HALF_ARRIVAL_WIDTH = 32;
+const HALF_ARRIVAL_WIDTH = 52;
 /** Of a time with its date. */
 const LABEL_WIDTH = 100;
 
+type Props = { gate: JudgedGate; leaving: boolean };
+
 /** The tide around the arrival, with the gate's windows under it. The words above say the same. */
-export function GateCurve({ gate }: { gate: JudgedGate }): ReactNode {
+export function GateCurve({ gate, leaving }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { colors } = useTheme();
@@ -80,7 +82,7 @@ export function GateCurve({ gate }: { gate: JudgedGate }): ReactNode {
             x={clamp(arrivalX, HALF_ARRIVAL_WIDTH, width - HALF_ARRIVAL_WIDTH)}
             y={ARRIVAL_BASELINE}
             color="text"
-            text={`${t('plan.eta')} ${format.time(arrivalMs)}`}
+            text={`${t(leaving ? 'paper.plan.departure' : 'plan.eta')} ${format.time(arrivalMs)}`}
           />
           {named && (
             <PlotLabel

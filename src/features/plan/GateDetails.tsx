@@ -21,9 +21,9 @@ const COLORS = {
   noEta: 'muted',
 } as const;
 
-type Props = { gate: PlanGate; place: Waypoint };
+type Props = { gate: PlanGate; place: Waypoint; leaving?: boolean };
 
-export function GateDetails({ gate, place }: Props): ReactNode {
+export function GateDetails({ gate, place, leaving = false }: Props): ReactNode {
   const wording = useWording();
   return (
     <View testID="plan-gate" style={styles.details}>
@@ -39,7 +39,7 @@ export function GateDetails({ gate, place }: Props): ReactNode {
       </View>
       {gate.tide && (
         <>
-          <GateCurve gate={gate} />
+          <GateCurve gate={gate} leaving={leaving} />
           <Text variant="caption" color="muted">
             {joined(
               ruleText(gate.rule, wording),

@@ -92,6 +92,7 @@ export const PlanLine = memo(function PlanLine({
     legSpeedText(row, plan, wording),
     row.waypoint.note,
   ].filter(Boolean);
+  const below = [styles.below, Boolean(grip) && styles.pastGrip];
 
   return (
     <>
@@ -127,21 +128,18 @@ export const PlanLine = memo(function PlanLine({
           )}
         </LegRow>
       </View>
-      {(stop || remarks.length > 0) && (
-        <View style={[styles.below, Boolean(grip) && styles.pastGrip]}>
-          {remarks.length > 0 && (
-            <Text variant="caption" color="muted">
-              {remarks.join('\n')}
-            </Text>
-          )}
-          {stop && (
-            <Text testID="plan-stop" variant="captionStrong">
-              {stop}
-            </Text>
-          )}
-        </View>
+      {remarks.length > 0 && (
+        <Text variant="caption" color="muted" style={below}>
+          {remarks.join('\n')}
+        </Text>
       )}
       {row.gate && <GateDetails gate={row.gate} place={row.waypoint} />}
+      {stop && (
+        <Text testID="plan-stop" variant="captionStrong" style={below}>
+          {stop}
+        </Text>
+      )}
+      {row.exitGate && <GateDetails gate={row.exitGate} place={row.waypoint} leaving />}
     </>
   );
 });

@@ -6,7 +6,13 @@ import type { PlanGate } from './gate';
 /** How far inside each window the boat should arrive. The first that can be kept is taken. */
 const MARGINS_MS = [15, 10, 5, 0].map((minutes) => minutes * MINUTE_MS);
 
-type Row = { waypoint: Waypoint; etaMs: number | null; stopMs: number; gate: PlanGate | null };
+type Row = {
+  waypoint: Waypoint;
+  etaMs: number | null;
+  stopMs: number;
+  gate: PlanGate | null;
+  exitGate: PlanGate | null;
+};
 
 type Finding =
   /** The nearest time to leave that finds the gates open. */
@@ -32,13 +38,14 @@ function stagesOf(rows: readonly Row[], departureMs: number): Stage[] {
   const stages: Stage[] = [
     { from: start, to: start, stoppedMs: null, leaveMs: departureMs, gates: [] },
   ];
-  for (const { waypoint, etaMs, stopMs, gate } of rows) {
+  for (const { waypoint, etaMs, stopMs, gate, exitGate } of rows) {
     const stage = stages[stages.length - 1];
     stage.to = waypoint;
     if (gate) stage.gates.push(gate);
     if (stopMs === 0 || etaMs === null) continue;
     const leaveMs = etaMs + stopMs;
-    stages.push({ from: waypoint, to: waypoint, stoppedMs: etaMs, leaveMs, gates: [] });
+    const gates = exitGate ? [exitGate] : [];
+    stages.push({ from: waypoint, to: waypoint, stoppedMs: etaMs, leaveMs, gates });
   }
   return stages;
 }

@@ -22,6 +22,8 @@ export type PlanRow = Omit<LegsRow, 'runMs'> & {
   light: LightPhase | null;
   wind: WindReading | null;
   gate: PlanGate | null;
+  /** The same gate on leaving a stop, since a sill or lock is passed twice. */
+  exitGate: PlanGate | null;
 };
 
 export type Plan = Omit<PlanLegs, 'rows'> & {
@@ -36,14 +38,19 @@ export function computePlan(legs: PlanLegs, conditions: Conditions): Plan {
   const { departureMs, nowMs, tides, grids } = conditions;
   const rows = legs.rows.map(({ runMs, ...row }): PlanRow => {
     const etaMs = runMs === null ? null : departureMs + runMs;
-    const { waypoint } = row;
+    const { waypoint, stopMs } = row;
     const { gate } = waypoint;
+    const gateAt = (atMs: number | null): PlanGate | null =>
+      gate ? planGate({ ...waypoint, gate }, atMs, tides) : null;
+    const entry = gateAt(etaMs);
+    const leaves = stopMs > 0 && etaMs !== null && entry?.state !== 'reversed';
     return {
       ...row,
       etaMs,
       light: etaMs === null ? null : sunAt(waypoint, etaMs).phase,
       wind: etaMs === null ? null : readWind(grids, waypoint, etaMs),
-      gate: gate ? planGate({ ...waypoint, gate }, etaMs, tides) : null,
+      gate: entry,
+      exitGate: leaves ? gateAt(etaMs + stopMs) : null,
     };
   });
   const advice = legs.boat ? null : adviseDeparture(rows, departureMs, nowMs);

@@ -18,7 +18,9 @@ export type Combination = {
 
 function pointsOf({ route, reversed }: Part): readonly DraftPoint[] {
   const { points } = openDraft(route).current;
-  return reversed ? reversedPoints(points) : points;
+  if (reversed) return reversedPoints(points);
+  // A speed that is left over from a deleted first leg must not time the link.
+  return [{ ...points[0], speedKn: undefined }, ...points.slice(1)];
 }
 
 /** Numbered waypoints count from the new start. */

@@ -3,6 +3,7 @@ import type { TideCache } from '../../../contract/tides';
 import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
 import type { Wording } from '../../i18n/wording';
+import type { PlanGate } from '../../lib/plan/gate';
 import type { Plan } from '../../lib/plan/plan';
 import type { PrintedTable } from '../../lib/printout';
 import { gateText, turnTexts } from '../gateText';
@@ -21,17 +22,24 @@ type Line = {
 /** Gates, departures and arrivals, in the order that the boat meets them. */
 function linesOf({ rows, calls }: Plan, wording: Wording): Line[] {
   const { t } = wording;
-  const gates = rows.flatMap(({ waypoint, etaMs, gate }, index) => {
+  function gateLines(index: number, gate: PlanGate | null, atMs: number | null): Line[] {
+    const { waypoint } = rows[index];
     if (!gate || !waypoint.gate) return [];
-    const about = [gateText(gate, wording), ruleText(waypoint.gate, wording)];
-    return { index, waypoint, atMs: etaMs, tide: gate.tide, about, strong: gate.state !== 'open' };
-  });
+    // On paper the other direction's hours would be taken for this one's.
+    const rule = waypoint.gate.reversed ? [] : [ruleText(waypoint.gate, wording)];
+    const about = [gateText(gate, wording), ...rule];
+    return [{ index, waypoint, atMs, tide: gate.tide, about, strong: gate.state !== 'open' }];
+  }
+  const gates = rows.flatMap(({ etaMs, stopMs, gate, exitGate }, index) => [
+    ...gateLines(index, gate, etaMs),
+    ...gateLines(index, exitGate, etaMs && etaMs + stopMs),
+  ]);
   const ports = calls.map((call) => ({
     ...call,
     about: [t(`paper.plan.${call.kind}`), ...(call.tide ? [] : [t('paper.plan.noTide')])],
     strong: false,
   }));
-  return [...gates, ...ports].sort((a, b) => a.index - b.index);
+  return [...gates, ...ports].sort((a, b) => a.index - b.index || (a.atMs ?? 0) - (b.atMs ?? 0));
 }
 
 export function tideTable(plan: Plan, wording: Wording): PrintedTable {

@@ -12,7 +12,14 @@ const OCEAN = {
   plannedSpeedKn: 8,
   waypoints: [
     { name: 'Brunsbüttel', lat: 53.89, lon: 9.13 },
-    { name: 'Wilhelmshaven', lat: 53.51, lon: 8.15, stopHours: 14, note: 'Nassauhafen, Kanal 11' },
+    {
+      name: 'Wilhelmshaven',
+      lat: 53.51,
+      lon: 8.15,
+      stopHours: 14,
+      note: 'Nassauhafen, Kanal 11',
+      gate: { stationId: null, reference: 'HW', hoursBefore: 3, hoursAfter: 3 },
+    },
     { name: 'Saint-Gilles-Croix-de-Vie', lat: 46.69, lon: -1.94, speedKn: 10.5 },
     { name: 'Las Palmas de Gran Canaria', lat: 28.13, lon: -15.42 },
   ].map((waypoint, n) => ({ ...waypoint, id: `w${n}` })),

@@ -59,8 +59,7 @@ export const tides: Translation<'tides'> = {
     closed: 'Nicht passierbar',
     uncertainNow: 'Jetzt unsicher',
     uncertain: 'Unsicher',
-    reversed:
-      'Die Route wurde umgekehrt. Geben Sie im Routeneditor die Stunden für diese Richtung ein.',
+    reversed: 'Die Route wurde umgekehrt. Die Stunden für diese Richtung fehlen noch.',
     rule: '%{opens} bis %{closes}',
   },
   unsteady: {
@@ -83,7 +82,8 @@ export const tides: Translation<'tides'> = {
     },
     notHours: 'Stunden wie −1, +4:30 oder 4,5 eingeben.',
     tooMany: 'Höchstens %{limit}\u00a0Stunden davor oder danach.',
-    neverOpen: 'Das Ende muss nach dem Beginn liegen. Vorzeichen prüfen.',
+    neverOpen:
+      'Das Ende muss nach dem Beginn liegen. Vorzeichen prüfen oder 12:25 addieren, wenn es zur nächsten Tide gehört.',
     reversed:
       'Diese Stunden gelten für die Gegenrichtung. Bis Sie sie ändern oder bestätigen, wird kein Tidenfenster berechnet.',
     confirm: 'Gilt für diese Richtung',

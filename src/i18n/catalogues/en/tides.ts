@@ -56,8 +56,7 @@ export const tides = {
     closed: 'Closed now',
     uncertainNow: 'Uncertain now',
     uncertain: 'Uncertain',
-    reversed:
-      'The route was reversed. Give this gate its hours for this direction in the route editor.',
+    reversed: 'The route was reversed. This gate needs its hours for this direction.',
     rule: '%{opens} to %{closes}',
   },
   unsteady: {
@@ -80,7 +79,8 @@ export const tides = {
     },
     notHours: 'Type hours such as −1, +4:30 or 4.5.',
     tooMany: 'At most %{limit}\u00a0hours before or after.',
-    neverOpen: 'The gate must close after it opens. Check the signs.',
+    neverOpen:
+      'The gate must close after it opens. Check the signs, or add 12:25 if it closes on the next tide.',
     reversed:
       'These hours are for the other direction. Until you change or confirm them, the gate is neither open nor closed.',
     confirm: 'They suit this direction',

@@ -59,8 +59,7 @@ export const tides: Translation<'tides'> = {
     closed: 'Cerrado ahora',
     uncertainNow: 'Dudoso ahora',
     uncertain: 'Dudosa',
-    reversed:
-      'La ruta se ha invertido. Indica en el editor de rutas las horas de este paso para este sentido.',
+    reversed: 'La ruta se ha invertido. Faltan las horas de este paso para este sentido.',
     rule: 'De %{opens} a %{closes}',
   },
   unsteady: {
@@ -83,7 +82,8 @@ export const tides: Translation<'tides'> = {
     },
     notHours: 'Escribe horas como −1, +4:30 o 4,5.',
     tooMany: 'Como máximo %{limit}\u00a0horas antes o después.',
-    neverOpen: 'El paso debe cerrar después de abrir. Revisa los signos.',
+    neverOpen:
+      'El paso debe cerrar después de abrir. Revisa los signos, o suma 12:25 si cierra con la marea siguiente.',
     reversed:
       'Estas horas son del sentido contrario. Hasta que las cambies o las confirmes, el paso no figura ni abierto ni cerrado.',
     confirm: 'Valen para este sentido',

@@ -59,8 +59,7 @@ export const tides: Translation<'tides'> = {
     closed: 'Fermé en ce moment',
     uncertainNow: 'Incertain en ce moment',
     uncertain: 'Incertain',
-    reversed:
-      'La route a été inversée. Indiquez les heures de ce passage pour ce sens dans l’éditeur de routes.',
+    reversed: 'La route a été inversée. Il manque les heures de ce passage pour ce sens.',
     rule: 'De %{opens} à %{closes}',
   },
   unsteady: {
@@ -83,7 +82,8 @@ export const tides: Translation<'tides'> = {
     },
     notHours: 'Saisissez des heures comme −1, +4:30 ou 4,5.',
     tooMany: 'Au plus %{limit}\u00a0heures avant ou après.',
-    neverOpen: 'La fermeture doit suivre l’ouverture. Vérifiez les signes.',
+    neverOpen:
+      'La fermeture doit suivre l’ouverture. Vérifiez les signes, ou ajoutez 12:25 si elle se rapporte à la marée suivante.',
     reversed:
       'Ces heures valent pour l’autre sens. Tant que vous ne les avez pas modifiées ou confirmées, le passage n’est ni ouvert ni fermé.',
     confirm: 'Valables dans ce sens',

@@ -59,8 +59,7 @@ export const tides: Translation<'tides'> = {
     closed: 'Fechada agora',
     uncertainNow: 'Incerta agora',
     uncertain: 'Incerta',
-    reversed:
-      'A rota foi invertida. Indique no editor de rotas as horas desta passagem para este sentido.',
+    reversed: 'A rota foi invertida. Faltam as horas desta passagem para este sentido.',
     rule: 'De %{opens} a %{closes}',
   },
   unsteady: {
@@ -83,7 +82,8 @@ export const tides: Translation<'tides'> = {
     },
     notHours: 'Escreva horas como −1, +4:30 ou 4,5.',
     tooMany: 'No máximo %{limit}\u00a0horas antes ou depois.',
-    neverOpen: 'A passagem tem de fechar depois de abrir. Verifique os sinais.',
+    neverOpen:
+      'A passagem tem de fechar depois de abrir. Verifique os sinais, ou some 12:25 se fechar na maré seguinte.',
     reversed:
       'Estas horas são do sentido contrário. Até as alterar ou confirmar, a passagem não está aberta nem fechada.',
     confirm: 'Servem para este sentido',
