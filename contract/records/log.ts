@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { latLonSchema, MAX_NOTE_LENGTH, nameSchema, stampSchema, timeSchema } from './fields';
+import { latLonSchema, nameSchema, noteSchema, stampSchema, timeSchema } from './fields';
 import { beaconSchema } from './marks';
 
 export const MANOEUVRES = [
@@ -9,8 +9,10 @@ export const MANOEUVRES = [
   'reef',
   'engineOn',
   'engineOff',
-  'anchor',
+  'castOff',
   'moored',
+  'anchor',
+  'anchorUp',
 ] as const;
 export type Manoeuvre = (typeof MANOEUVRES)[number];
 
@@ -19,6 +21,7 @@ const logEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('manoeuvre'), manoeuvre: z.enum(MANOEUVRES) }),
   z.object({ type: z.literal('hourly') }),
   z.object({ type: z.literal('custom') }),
+  z.object({ type: z.literal('refuel'), litres: z.number().min(0), toFull: z.boolean() }),
   /** Those who take over, by name, so that the entry outlives the crew list. */
   z.object({ type: z.literal('watchChange'), names: z.array(nameSchema).min(1) }),
   z.object({
@@ -40,14 +43,17 @@ export const logEntrySchema = stampSchema.extend({
   t: timeSchema,
   event: logEventSchema,
   /** The crew's own words, if any. */
-  text: z.string().max(MAX_NOTE_LENGTH),
+  text: noteSchema,
   position: latLonSchema.nullable(),
   sogKn: z.number().nullable(),
   cogDeg: z.number().nullable(),
+  /** Since the track began. Where it is missing, it is read from the track's points. */
+  runNm: z.number().min(0).optional(),
   /** The forecast wind and where it blows from. Null where no forecast covers the entry. */
   windKn: z.number().nullable(),
   windDirDeg: z.number().nullable(),
   /** Changed by hand after it was made. */
   corrected: z.boolean(),
+  addedLater: z.literal(true).optional(),
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;

@@ -38,7 +38,7 @@ export type PrintedSketch = {
   /** Rings, of which one inside another is water. */
   land: SketchPoint[][];
   shores: SketchPoint[][];
-  line: SketchPoint[];
+  lines: SketchPoint[][];
   marks: SketchMark[];
   scale: { text: string; lengthMm: number };
 };

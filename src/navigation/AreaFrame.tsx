@@ -47,6 +47,7 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
         {railed && <Rail current={current} onChoose={choose} />}
         <InsetsTaken left={railed} bottom={!railed}>
           <AlarmFrame
+            titled={current !== 'Chart'}
             underBanner={<NoticeBar onWatch={current === 'Chart' || current === 'Safety'} />}
           >
             {children}

@@ -24,6 +24,7 @@ import { createLibrary, type Library } from './library/library';
 import { createLogbook, type Logbook } from './logbook/logbook';
 import { rebuildLostTrips } from './logbook/lostTrips';
 import { openRecorder, type Recorder } from './logbook/recorder';
+import { logRefuels } from './logbook/refuels';
 import { createTrips, type Trips } from './logbook/trips';
 import { createPulse } from './pulse';
 import { startPurging } from './purge';
@@ -116,6 +117,7 @@ export async function startServices(device: Device): Promise<Services> {
   const recorder = await openRecorder(...inputsFor('log'));
   const wind = createWind(...inputsFor('downloads'), recorder);
   const logbook = createLogbook(...inputsFor('log'), recorder, wind);
+  logRefuels(base, recorder, logbook);
   const helm = createHelm(...inputsFor('steering'), recorder);
   const ownVessel = createOwnVessel(base);
   const fuel = createFuel(...inputsFor('fuel'), recorder, logbook, ownVessel);
@@ -180,7 +182,7 @@ export async function startServices(device: Device): Promise<Services> {
     fuel,
     serverCharts,
     packs: startPacks(baseFor('downloads'), serverCharts),
-    pdfExport: createPdfExport(base, wording, recorder, ownVessel),
+    pdfExport: createPdfExport(base, wording, recorder, logbook, ownVessel),
     gpxImport: createGpxImport(base, wording),
     gpxExport: createGpxExport(base, wording),
     harbourMode,

@@ -79,11 +79,18 @@ export async function readLastPoint(
   return last ?? null;
 }
 
+export async function visitPoints(
+  disk: Disk,
+  trackId: string,
+  partCount: number,
+  visit: (point: TrackPoint) => void,
+): Promise<void> {
+  for (let part = 0; part < partCount; part++) (await readPart(disk, trackId, part)).forEach(visit);
+}
+
 export async function tallyParts(disk: Disk, trackId: string, partCount: number): Promise<Tally> {
   const tally = createTally();
-  for (let part = 0; part < partCount; part++) {
-    (await readPart(disk, trackId, part)).forEach(tally.add);
-  }
+  await visitPoints(disk, trackId, partCount, tally.add);
   return tally;
 }
 

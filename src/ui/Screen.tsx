@@ -13,6 +13,8 @@ import { Text } from './Text';
 const MAX_TITLE_LENGTH = 21;
 const MAX_HEADING_LENGTH = 36;
 
+export const TITLE_HEIGHT = touch.normal + space.lg;
+
 function variantFor({ length }: string): TextVariant {
   if (length <= MAX_TITLE_LENGTH) return 'title';
   return length <= MAX_HEADING_LENGTH ? 'heading' : 'strong';
@@ -94,7 +96,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: touch.normal + space.lg,
+    minHeight: TITLE_HEIGHT,
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },

@@ -1,5 +1,5 @@
+import { momentOf } from '../../src/features/logbook/entryForm';
 import { logLines } from '../../src/lib/log/lines';
-import { movedTo } from '../../src/lib/log/times';
 import { entryText } from '../../src/presenters/entryText';
 import { launch } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
@@ -119,12 +119,16 @@ test('a corrected entry is marked, moves to its new time and outlives a restart'
 
 test.each([
   ['keeps its seconds if unchanged', '2027-03-27T10:05:42Z', '11:05', '2027-03-27T10:05:42Z'],
-  ['stays on its day', '2027-03-27T22:00Z', '09:00', '2027-03-27T08:00Z'],
-  ['crosses a near midnight', '2027-03-26T23:10Z', '23:50', '2027-03-26T22:50Z'],
+  ['stays within the trip', '2027-03-27T22:00Z', '09:00', '2027-03-27T08:00Z'],
+  ['goes back to the evening before', '2027-03-27T01:30Z', '22:30', '2027-03-26T21:30Z'],
+  ['may lie just before the trip', '2027-03-26T20:10Z', '20:50', '2027-03-26T19:50Z'],
   ['crosses a change of the clocks', '2027-03-28T01:10Z', '01:50', '2027-03-28T00:50Z'],
 ])('a corrected time %s', (_, made, minute, expected) => {
   setZone(60, 120, '2027-03-28T01:00Z');
-  expect(movedTo(Date.parse(made), minute)).toBe(Date.parse(expected));
+  const trip = { fromMs: Date.parse('2027-03-26T20:00Z'), toMs: Date.parse('2027-03-28T02:00Z') };
+  expect(momentOf({ time: minute, days: null }, { oldMs: Date.parse(made), trip })).toBe(
+    Date.parse(expected),
+  );
 });
 
 test('a MOB is worded with the place of the fall, newest first', async () => {

@@ -118,7 +118,11 @@ test('the sketch crosses 180° the short way, north up and true to its scale', a
     [0, -179],
     [1, -179],
   ].map(([lat, lon]) => ({ name: 'Mark', lat, lon }));
-  const { line, marks, scale } = (await shown(await launch(), corners, '2027-10-09T12:00Z')).sketch;
+  const {
+    lines: [line],
+    marks,
+    scale,
+  } = (await shown(await launch(), corners, '2027-10-09T12:00Z')).sketch;
   const [west, east, north] = marks;
   const nmPerMm = parseFloat(scale.text) / scale.lengthMm;
 

@@ -53,7 +53,7 @@ export function drawSketch(doc: jsPDF, sketch: PrintedSketch, corner: SketchPoin
     .rect(corner.x, corner.y, width, height);
 
   doc.setDrawColor(SKETCH.route).setLineWidth(SKETCH.routeMm);
-  trace(sketch.line);
+  sketch.lines.forEach(trace);
   doc.stroke();
 
   doc.setDrawColor(SKETCH.ink).setFillColor(SKETCH.ink).setLineWidth(SKETCH.thinMm);

@@ -54,12 +54,12 @@ function gapMm(mark: SketchPoint, label: SketchPoint, widthMm: number): number {
 
 /** A label covers nothing, and lies nearest to its own mark. A mark with no room goes without. */
 export function placeLabels(
-  { line, marks }: PrintedSketch,
+  { lines, marks }: PrintedSketch,
   widthOf: (text: string) => number,
 ): Label[] {
   const labelled = marks.filter(({ labels }) => labels.length > 0);
   const taken = new Set([
-    ...line.slice(1).flatMap((to, index) => cellsAlong(line[index], to)),
+    ...lines.flatMap((line) => line.slice(1).flatMap((to, index) => cellsAlong(line[index], to))),
     ...labelled.flatMap(({ x, y }) => cellsUnder({ x: x - HALF_LINE_MM, y }, 2 * HALF_LINE_MM)),
   ]);
   return labelled

@@ -11,7 +11,7 @@ import { Fitted, Pill } from '../../ui';
 import { useAisSummary } from '../ais/useAisSummary';
 import { ShownTripPill } from '../logbook/trips/ShownTripPill';
 import { AnchorPill } from '../safety/anchor/AnchorPill';
-import { useSetEngine } from '../vessel/fuel/useSetEngine';
+import { useLogManoeuvre } from '../logbook/useLogManoeuvre';
 
 type Props = { brief: boolean };
 
@@ -52,7 +52,7 @@ function TrackPill({ brief }: Props): ReactNode {
 function EnginePill({ brief }: Props): ReactNode {
   const { t } = useWording();
   const { fuel } = useServices();
-  const setEngine = useSetEngine();
+  const log = useLogManoeuvre('cockpit');
   const running = useStore(fuel.state, ({ engineRunning }) => engineRunning);
   const words = running ? 'cockpit.engineOn' : 'cockpit.engineOff';
   return (
@@ -62,7 +62,7 @@ function EnginePill({ brief }: Props): ReactNode {
       icon={running ? 'engine-outline' : 'engine-off-outline'}
       color={running ? 'text' : 'muted'}
       checked={running}
-      onPress={() => setEngine(!running)}
+      onPress={() => log(running ? 'engineOff' : 'engineOn')}
       testID="pill-engine"
     />
   );

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '../../../contract/records';
 import { useWording } from '../../hooks/useWording';
 import type { Wording } from '../../i18n/wording';
-import { entryText } from '../../presenters/entryText';
+import { amendmentOf, entryText } from '../../presenters/entryText';
 import { figureStyles, space } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
-import { ENTRY_ICONS } from './entryIcons';
+import { iconOf } from './entryIcons';
 
-type Props = { entry: LogEntry; onOpen: (entry: LogEntry) => void };
+type Props = { entry: LogEntry; runNm: number | null; onOpen: (entry: LogEntry) => void };
 
 function boatFigures(
   { position, sogKn, cogDeg, windKn, windDirDeg }: LogEntry,
@@ -26,31 +26,35 @@ function boatFigures(
   return [...figures, t('logbook.wind', wind)];
 }
 
-export const EntryRow = memo(function EntryRow({ entry, onOpen }: Props): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, runNm, onOpen }: Props): ReactNode {
   const wording = useWording();
   const { event } = entry;
   const { title, details } = entryText(entry, wording);
+  const amended = amendmentOf(entry);
+  const run = wording.format.distance(runNm, 1);
   const grave = event.type === 'mob' || event.type === 'distress';
   return (
     <Touchable testID="log-entry" onPress={() => onOpen(entry)} style={styles.row}>
       <View style={styles.margin}>
         <Text style={figureStyles.xs}>{wording.format.time(Date.parse(entry.t))}</Text>
-        <Icon
-          name={ENTRY_ICONS[event.type === 'manoeuvre' ? event.manoeuvre : event.type]}
-          size="sm"
-          color={grave ? 'port' : 'muted'}
-        />
+        <Icon name={iconOf(event)} size="sm" color={grave ? 'port' : 'muted'} />
       </View>
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" color={grave ? 'port' : 'text'} style={styles.part}>
+          <Text variant="strong" color={grave ? 'port' : 'text'} style={styles.title}>
             {title}
           </Text>
-          {entry.corrected && (
+          {amended && (
             <Text variant="captionStrong" color="warning">
-              {wording.t('logbook.corrected')}
+              {wording.t(`logbook.${amended}`)}
             </Text>
           )}
+          <Text
+            variant="captionStrong"
+            aria-label={wording.t('logbook.run', { distance: run.spoken })}
+          >
+            {run.text}
+          </Text>
         </View>
         {details.length > 0 && <Text>{details.join('\n')}</Text>}
         <View style={styles.line}>
@@ -78,8 +82,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: space.md,
   },
-  part: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // Of one width, so that rows line up whether or not they have a wind.
+  part: { flexShrink: 1, minWidth: 188 },
 });

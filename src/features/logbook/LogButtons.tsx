@@ -2,65 +2,39 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Manoeuvre } from '../../../contract/records';
+import type { Manoeuvre, Vessel } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
+import { isEngine } from '../../lib/log/engine';
 import { space } from '../../theme';
-import { useToast } from '../../ui';
-import { useAnchorOffer } from '../safety/anchor/useAnchorOffer';
-import { useSetEngine } from '../vessel/fuel/useSetEngine';
 import { LogButton } from './LogButton';
 import type { LogSheet } from './LogSheets';
+import { useLogManoeuvre } from './useLogManoeuvre';
+
+const BUTTONS: Record<Vessel['type'], Manoeuvre[]> = {
+  sail: ['sailsUp', 'reef', 'sailsDown', 'engineOn', 'engineOff', 'anchor', 'moored'],
+  motor: ['engineOn', 'castOff', 'anchorUp', 'engineOff', 'moored', 'anchor'],
+};
 
 type Props = { onOpen: (sheet: LogSheet) => void };
 
-function ManoeuvreButton({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactNode {
-  const { t, format } = useWording();
-  const { logbook } = useServices();
-  const toast = useToast();
-  const anchorOffer = useAnchorOffer();
-  const label = t(`logbook.manoeuvre.${manoeuvre}`);
-
-  function log(): void {
-    const entry = logbook.add({ type: 'manoeuvre', manoeuvre });
-    toast({
-      text: t('logbook.logged', { time: format.time(Date.parse(entry.t)), entry: label }),
-      onUndo: () => logbook.remove(entry.id),
-      offer: manoeuvre === 'anchor' ? anchorOffer : undefined,
-      // Lower down, its undo would lie over a button on a small phone.
-      atTop: true,
-    });
-  }
-
-  return <LogButton kind={manoeuvre} label={label} onPress={log} />;
-}
-
-function EngineButton({ on }: { on: boolean }): ReactNode {
-  const { t } = useWording();
-  const running = useStore(useServices().fuel.state, ({ engineRunning }) => engineRunning);
-  const setEngine = useSetEngine();
-  const kind = on ? 'engineOn' : 'engineOff';
-  return (
-    <LogButton
-      kind={kind}
-      label={t(`logbook.manoeuvre.${kind}`)}
-      checked={on === running}
-      onPress={() => setEngine(on)}
-    />
-  );
-}
-
 export function LogButtons({ onOpen }: Props): ReactNode {
   const { t } = useWording();
+  const { fuel } = useServices();
+  const type = useStore(fuel.state, ({ vessel }) => vessel?.type ?? 'sail');
+  const running = useStore(fuel.state, ({ engineRunning }) => engineRunning);
+  const log = useLogManoeuvre('logbook');
   return (
     <View style={styles.grid}>
-      <ManoeuvreButton manoeuvre="sailsUp" />
-      <ManoeuvreButton manoeuvre="reef" />
-      <ManoeuvreButton manoeuvre="sailsDown" />
-      <EngineButton on />
-      <EngineButton on={false} />
-      <ManoeuvreButton manoeuvre="anchor" />
-      <ManoeuvreButton manoeuvre="moored" />
+      {BUTTONS[type].map((manoeuvre) => (
+        <LogButton
+          key={manoeuvre}
+          kind={manoeuvre}
+          label={t(`logbook.manoeuvre.${manoeuvre}`)}
+          checked={isEngine(manoeuvre) ? running === (manoeuvre === 'engineOn') : undefined}
+          onPress={() => log(manoeuvre)}
+        />
+      ))}
       <LogButton
         kind="watchChange"
         label={t('logbook.watchChange')}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useServices } from '../../hooks/useServices';
@@ -13,12 +13,13 @@ type Props = { onClose: () => void };
 export function NoteSheet({ onClose }: Props): ReactNode {
   const { t } = useWording();
   const { logbook } = useServices();
+  const [tapped] = useState(logbook.stamp);
   const form = useSchemaForm(schema, { text: '' });
   return (
     <FormSheet
       title={t('logbook.custom')}
       form={form}
-      onSave={({ text }) => logbook.add({ type: 'custom' }, text)}
+      onSave={({ text }) => logbook.add({ type: 'custom' }, text, tapped)}
       onClose={onClose}
     >
       <TextField

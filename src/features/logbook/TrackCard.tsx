@@ -54,7 +54,7 @@ export function TrackCard({ onEnd }: Props): ReactNode {
           <Button
             icon="record-circle-outline"
             label={t('logbook.track.start')}
-            onPress={recorder.start}
+            onPress={() => recorder.start()}
             testID="log-start"
           />
         </>

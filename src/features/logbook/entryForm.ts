@@ -1,31 +1,58 @@
 import { z } from 'zod';
 
-import { logEntrySchema, type LogEntry } from '../../../contract/records';
+import { logEntrySchema, type LogEvent } from '../../../contract/records';
 import type { PlainKey } from '../../i18n/keys';
-import { movedTo } from '../../lib/log/times';
+import { movedTo, proposedDays } from '../../lib/log/times';
+import type { Span } from '../../lib/tide/prediction';
 import { timeOnDaySchema } from '../../lib/timeOfDay';
+import { namesProblem } from './crew/watchChangeForm';
 
 const MAX_SOG_KN = 100;
-const { event, position, text } = logEntrySchema.shape;
+const { position, text } = logEntrySchema.shape;
 
 export const noteSchema = text.trim().min(1);
 
-export type EntryValues = Pick<LogEntry, 'event' | 'text' | 'position' | 'sogKn' | 'cogDeg'> & {
-  time: string;
-};
+const fieldsSchema = z.object({
+  event: z.custom<LogEvent>(),
+  /** Of a watch change, with commas between them. */
+  names: z.string(),
+  position,
+  text: text.trim(),
+  time: timeOnDaySchema,
+  /** Counted from the entry's old day. Null until the skipper chooses one. */
+  days: z.number().nullable(),
+  sogKn: z.number().min(0).max(MAX_SOG_KN).nullable(),
+  cogDeg: z.number().min(0).max(360).nullable(),
+});
+export type EntryValues = z.infer<typeof fieldsSchema>;
 
-export function correctionSchema(
-  entry: LogEntry,
+/** The time that the entry had, and the trip that it belongs to. */
+export type EntryTimes = { oldMs: number; trip: Span };
+
+export function daysOf(
+  { time, days }: Pick<EntryValues, 'time' | 'days'>,
+  { oldMs, trip }: EntryTimes,
+): number {
+  return days ?? (timeOnDaySchema.safeParse(time).success ? proposedDays(oldMs, time, trip) : 0);
+}
+
+export function momentOf(values: Pick<EntryValues, 'time' | 'days'>, times: EntryTimes): number {
+  return movedTo(times.oldMs, values.time, daysOf(values, times));
+}
+
+export function entrySchema(
+  times: EntryTimes,
   now: () => number,
 ): z.ZodType<EntryValues, EntryValues> {
-  const madeMs = Date.parse(entry.t);
-  const hasPassed = (time: string): boolean => movedTo(madeMs, time) <= Math.max(madeMs, now());
-  return z.object({
-    event,
-    position,
-    text: entry.event.type === 'custom' ? noteSchema : text.trim(),
-    time: timeOnDaySchema.refine(hasPassed, { error: 'logbook.entry.future' satisfies PlainKey }),
-    sogKn: z.number().min(0).max(MAX_SOG_KN).nullable(),
-    cogDeg: z.number().min(0).max(360).nullable(),
+  return fieldsSchema.superRefine((values, context) => {
+    const { type } = values.event;
+    const problems: Record<string, PlainKey | false | null> = {
+      time: momentOf(values, times) > Math.max(times.oldMs, now()) && 'logbook.entry.future',
+      text: type === 'custom' && values.text === '' && ('validation.required' satisfies PlainKey),
+      names: type === 'watchChange' && namesProblem(values.names, 0),
+    };
+    for (const [field, message] of Object.entries(problems)) {
+      if (message) context.addIssue({ code: 'custom', path: [field], message });
+    }
   });
 }

@@ -7,7 +7,10 @@ export const ENTRY_ICONS: Record<Manoeuvre | Exclude<LogEvent['type'], 'manoeuvr
   sailsDown: 'arrow-collapse-down',
   engineOn: 'engine-outline',
   engineOff: 'engine-off-outline',
+  castOff: 'ferry',
   anchor: 'anchor',
+  anchorUp: 'arrow-collapse-up',
+  refuel: 'gas-station-outline',
   moored: 'pier',
   watchChange: 'account-switch-outline',
   custom: 'pencil-outline',
@@ -15,3 +18,7 @@ export const ENTRY_ICONS: Record<Manoeuvre | Exclude<LogEvent['type'], 'manoeuvr
   distress: 'alert-outline',
   mob: 'lifebuoy',
 };
+
+export function iconOf(event: LogEvent): IconName {
+  return ENTRY_ICONS[event.type === 'manoeuvre' ? event.manoeuvre : event.type];
+}

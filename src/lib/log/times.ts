@@ -1,22 +1,41 @@
+import type { Track } from '../../../contract/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../measures';
+import type { Span } from '../tide/prediction';
 import { fromHHMM } from '../timeOfDay';
 import { offsetMin, wallMs } from '../zone';
 
-/** A corrected time this close to the old one may lie on the other side of midnight. */
-const ACROSS_MIDNIGHT_MS = 3 * HOUR_MS;
+/** An engine is started before the track is, and stopped after it. */
+const BESIDE_MS = HOUR_MS;
 
 /** The last whole hour of the local clock, which in some zones is none of UTC's. */
 export function hourBefore(utcMs: number): number {
   return utcMs - (wallMs(utcMs) % HOUR_MS);
 }
 
-/** The moment meant when the time of day of an entry is corrected. */
-export function movedTo(utcMs: number, timeHHMM: string): number {
-  const minute = fromHHMM(timeHHMM);
+/** A running track reaches to the present. */
+export function spanOfTrack({ startedAt, endedAt }: Track, nowMs: number): Span {
+  return { fromMs: Date.parse(startedAt), toMs: endedAt ? Date.parse(endedAt) : nowMs };
+}
+
+/** That time of day, so many days after the day of a moment. Its own minute keeps its seconds. */
+export function movedTo(utcMs: number, timeHHMM: string, days: number): number {
   const shownMinute = Math.floor((wallMs(utcMs) % DAY_MS) / MINUTE_MS);
-  if (minute === shownMinute) return utcMs;
-  let shiftMs = (minute - shownMinute) * MINUTE_MS;
-  if (DAY_MS - Math.abs(shiftMs) <= ACROSS_MIDNIGHT_MS) shiftMs -= Math.sign(shiftMs) * DAY_MS;
+  const shiftMs = (fromHHMM(timeHHMM) - shownMinute) * MINUTE_MS + days * DAY_MS;
+  if (shiftMs === 0) return utcMs;
   const movedMs = utcMs - (utcMs % MINUTE_MS) + shiftMs;
   return movedMs - (offsetMin(movedMs) - offsetMin(utcMs)) * MINUTE_MS;
+}
+
+/** The day that puts a time within the trip, or next to it. Of several, the nearest to the old time. */
+export function proposedDays(utcMs: number, timeHHMM: string, { fromMs, toMs }: Span): number {
+  if (movedTo(utcMs, timeHHMM, 0) === utcMs) return 0;
+  const nearest = Math.round((Math.min(Math.max(utcMs, fromMs), toMs) - utcMs) / DAY_MS);
+  const [best] = [-1, 0, 1]
+    .map((step) => {
+      const atMs = movedTo(utcMs, timeHHMM, nearest + step);
+      const outsideMs = Math.max(0, fromMs - BESIDE_MS - atMs, atMs - toMs - BESIDE_MS);
+      return { days: nearest + step, outsideMs, movedMs: Math.abs(atMs - utcMs) };
+    })
+    .sort((a, b) => a.outsideMs - b.outsideMs || a.movedMs - b.movedMs);
+  return best.days;
 }

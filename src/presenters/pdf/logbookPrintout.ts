@@ -2,16 +2,22 @@ import type { Aboard, LogEntry, Track, TrackSummary } from '../../../contract/re
 import { NO_BREAK, UNKNOWN } from '../../i18n/numerals';
 import type { Wording } from '../../i18n/wording';
 import { logLines } from '../../lib/log/lines';
-import type { PrintedFact, PrintedRow, PrintedTable, Printout } from '../../lib/printout';
+import type {
+  PrintedFact,
+  PrintedRow,
+  PrintedSketch,
+  PrintedTable,
+  Printout,
+} from '../../lib/printout';
 import { isUntimed } from '../../lib/track/untimed';
-import { entryText } from '../entryText';
+import { amendmentOf, entryText } from '../entryText';
 import { tripName } from '../tripName';
 import { moment, vesselFacts } from './printoutText';
 
 type LoggedTrip = Aboard & {
   track: Track;
   totals: Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
-  /** Those of other tracks are left out. */
+  sketch?: PrintedSketch;
   entries: LogEntry[];
 };
 
@@ -46,15 +52,15 @@ function crewFacts({ crew }: LoggedTrip, { t }: Wording): PrintedFact[] {
 function entryRow(entry: LogEntry, wording: Wording): PrintedRow {
   const { t, format } = wording;
   const { title, details } = entryText(entry, wording);
+  const amended = amendmentOf(entry);
   const { event, windKn, windDirDeg } = entry;
   return {
     strong: event.type === 'mob' || event.type === 'distress',
     cells: [
       format.time(Date.parse(entry.t)),
-      [entry.corrected ? t('paper.logbook.corrected', { entry: title }) : title, ...details].join(
-        '\n',
-      ),
+      [amended ? t(`paper.logbook.${amended}`, { entry: title }) : title, ...details].join('\n'),
       format.position(entry.position),
+      format.distance(entry.runNm ?? null, 1).value,
       format.speed(entry.sogKn).value,
       format.bearing(entry.cogDeg).value,
       windKn === null
@@ -70,9 +76,14 @@ function dayTables({ entries, track }: LoggedTrip, wording: Wording): PrintedTab
   const unit = format.unit('speed');
   const columns: PrintedTable['columns'] = [
     { head: t('paper.logbook.columns.time'), share: 13, align: 'left' },
-    { head: t('paper.logbook.columns.entry'), share: 65, align: 'left' },
+    { head: t('paper.logbook.columns.entry'), share: 52, align: 'left' },
     { head: t('common.position'), share: 45, align: 'left' },
-    { head: t('paper.logbook.columns.sog', { unit }), share: 20, align: 'right' },
+    {
+      head: t('paper.logbook.columns.run', { unit: format.unit('distance') }),
+      share: 18,
+      align: 'right',
+    },
+    { head: t('paper.logbook.columns.sog', { unit }), share: 16, align: 'right' },
     { head: t('paper.logbook.columns.cog'), share: 12, align: 'right' },
     { head: t('paper.logbook.columns.wind', { unit }), share: 23, align: 'right' },
   ];
@@ -91,19 +102,25 @@ function dayTables({ entries, track }: LoggedTrip, wording: Wording): PrintedTab
 export function logbookPrintout(trip: LoggedTrip, nowMs: number, wording: Wording): Printout {
   const { t, language } = wording;
   const tables = dayTables(trip, wording);
+  const vessel = vesselFacts(trip.vessel, wording);
+  const totals = totalFacts(trip.totals, wording);
   return {
     language,
     kind: t('logbook.title'),
     title: tripName(trip.track, wording),
     facts: [
-      vesselFacts(trip.vessel, wording),
+      vessel.slice(0, 1),
+      vessel.slice(1),
       timeFacts(trip.track, wording),
-      totalFacts(trip.totals, wording),
+      totals.slice(0, 2),
+      totals.slice(2),
       crewFacts(trip, wording),
     ].filter((row) => row.length > 0),
+    sketch: trip.sketch,
     tables,
     notes: [
       t(tables.length > 0 ? 'paper.logbook.legend' : 'paper.logbook.empty'),
+      ...(trip.sketch ? [t('paper.plan.coast')] : []),
       t('paper.made', { moment: moment(nowMs, wording) }),
     ],
     pageNumber: (page, pages) => t('paper.page', { page, pages }),

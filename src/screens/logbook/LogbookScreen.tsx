@@ -11,11 +11,13 @@ import { TrackCard } from '../../features/logbook/TrackCard';
 import { useOpenTrack } from '../../features/logbook/useOpenTrack';
 import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
+import { tripName } from '../../presenters/tripName';
 import { space, widths } from '../../theme';
 import { EmptyState, Screen } from '../../ui';
 
 export function LogbookScreen(): ReactNode {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { navigation, split } = useLayout();
   const track = useOpenTrack();
   const [sheet, setSheet] = useState<LogSheet | null>(null);
@@ -48,7 +50,8 @@ export function LogbookScreen(): ReactNode {
           </View>
         )}
         <EntryList
-          trackId={track?.id}
+          track={track}
+          name={track && tripName(track, wording)}
           header={!split && controls}
           empty={
             <EmptyState

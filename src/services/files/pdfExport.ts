@@ -1,9 +1,10 @@
 import type { Track } from '../../../contract/records';
-import type { Printout } from '../../lib/printout';
+import type { PrintedSketch, Printout } from '../../lib/printout';
 import { logbookPrintout } from '../../presenters/pdf/logbookPrintout';
 import { planPrintout, type SketchedPlan } from '../../presenters/pdf/planPrintout';
 import { untilLoaded } from '../../store/openStores';
 import type { Base } from '../base';
+import type { Logbook } from '../logbook/logbook';
 import type { Recorder } from '../logbook/recorder';
 import type { OwnVessel } from '../vessel/vessel';
 import type { CurrentWording } from '../wording';
@@ -13,7 +14,7 @@ export type NamedPdf = { name: string; content: Uint8Array };
 
 /** The documents that the app prints, in its present language. */
 export type PdfExport = {
-  logbook(track: Track): Promise<NamedPdf>;
+  logbook(track: Track, sketch?: PrintedSketch): Promise<NamedPdf>;
   plan(shown: SketchedPlan): Promise<NamedPdf>;
 };
 
@@ -21,6 +22,7 @@ export function createPdfExport(
   { device, stores }: Base,
   wording: CurrentWording,
   recorder: Recorder,
+  logbook: Logbook,
   ownVessel: OwnVessel,
 ): PdfExport {
   async function print(printout: Printout): Promise<NamedPdf> {
@@ -35,12 +37,16 @@ export function createPdfExport(
       const { vessel } = ownVessel.state.getState();
       return print(planPrintout(shown, vessel, device.clock.now(), wording.state.getState()));
     },
-    async logbook(track) {
+    async logbook(track, sketch) {
       await untilLoaded(stores);
+      await logbook.settled();
+      const logged = logbook.state.getState().items.filter(({ trackId }) => trackId === track.id);
+      const runs = await logbook.measure(logged);
       const trip = {
         track,
         totals: recorder.totals(track),
-        entries: stores.logEntries.state.getState().items,
+        sketch,
+        entries: logged.map((entry) => ({ ...entry, runNm: entry.runNm ?? runs.get(entry.id) })),
         ...recorder.aboard(track),
       };
       return print(logbookPrintout(trip, device.clock.now(), wording.state.getState()));

@@ -6,7 +6,12 @@ import type { Position } from '../receivers/position';
 const SAVE_EVERY_MS = 10_000;
 
 /** The engine's running time on the present track. It goes on through a restart. */
-export type EngineMeter = { start(): void; stop(): void; readMs(): number };
+export type EngineMeter = {
+  start(): void;
+  stop(): void;
+  readMs(): number;
+  setMs(ms: number): void;
+};
 
 export function createEngineMeter(
   { device: { clock }, stores, pulse }: Base,
@@ -41,6 +46,12 @@ export function createEngineMeter(
     engineMeter.update({ ranMs, countedTo: clock.now(), ended: !counting });
   }
 
+  function setMs(ms: number): void {
+    count();
+    ranMs = ms;
+    save();
+  }
+
   pulse.onBeat(count);
   pulse.every(SAVE_EVERY_MS, () => {
     if (counting && ranMs !== engineMeter.state.getState().ranMs) save();
@@ -51,11 +62,10 @@ export function createEngineMeter(
 
   return {
     readMs,
+    setMs,
     start() {
-      count();
       counting = true;
-      ranMs = 0;
-      save();
+      setMs(0);
     },
     stop() {
       counting = false;

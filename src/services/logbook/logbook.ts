@@ -1,71 +1,164 @@
-import type { LogEntry, LogEvent } from '../../../contract/records';
-import { hourBefore } from '../../lib/log/times';
-import { isoTime, MINUTE_MS } from '../../lib/measures';
-import { withTyped } from '../../lib/records/edits';
-import type { Collection, Draft } from '../../store/collection';
+import type { LogEntry, LogEvent, Track, TrackPoint } from '../../../contract/records';
+import { engineMarks, type EngineMark } from '../../lib/log/engine';
+import { DAY_MS, HOUR_MS } from '../../lib/measures';
+import { differ, withTyped } from '../../lib/records/edits';
+import { createSignal, type Signal } from '../../lib/signal';
+import { lastSailed } from '../../lib/track/lastSailed';
+import type { Collection } from '../../store/collection';
 import type { Base } from '../base';
 import type { Position } from '../receivers/position';
 import type { WindService } from '../weather/wind';
+import { recountEngine } from './engineHours';
+import { logHours } from './hourly';
 import type { Recorder } from './recorder';
+import { addLateWind, loggedWind, stampNow, type Stamp } from './stamps';
+import { readTrackAt } from './trackReadings';
 
-/** A later fix is no longer where the boat was on the hour. */
-const ON_THE_HOUR_MS = MINUTE_MS;
+/** So long after its end, a trip still takes the entries that close it. */
+const CLOSING_MS = DAY_MS;
+/** An entry that is moved by less keeps its wind if the forecast is gone. */
+const SAME_WIND_MS = HOUR_MS;
 
-type Correction = Pick<LogEntry, 't' | 'event' | 'text' | 'position' | 'sogKn' | 'cogDeg'>;
+export type Typed = Pick<LogEntry, 't' | 'event' | 'text' | 'position' | 'sogKn' | 'cogDeg'>;
 
 export type Logbook = Pick<Collection<LogEntry>, 'state' | 'remove' | 'restore'> & {
-  /** Stamps the event with the boat's figures and the forecast wind. With no track running, it starts one. */
-  add(event: LogEvent, text?: string): LogEntry;
+  /** For an entry that is typed now and added later. */
+  stamp(): Stamp;
+  /** With no track running, it starts one. */
+  add(event: LogEvent, text?: string, more?: Partial<Stamp> & { id?: string }): LogEntry;
+  /** As `add`, but with no track running it goes to the trip just ended. Null if there is none. */
+  addClosing(event: LogEvent): LogEntry | null;
+  /** Takes back an entry just made, and the track if it began with that entry. */
+  undo(entry: LogEntry): void;
+  /** An entry that was forgotten. What is left blank is taken from the track. */
+  addLater(trackId: string, typed: Typed): void;
   /** Changes only the fields that differ from `entry`, which may be an earlier version. */
-  correct(entry: LogEntry, correction: Correction): void;
+  correct(entry: LogEntry, typed: Typed): void;
+  /** Gives the distance run, by id, for those of one track's entries that were stored without it. */
+  measure(entries: readonly LogEntry[]): Promise<Map<string, number>>;
+  /** Resolves once every change has reached the entry's figures and the trip's engine hours. */
+  settled(): Promise<void>;
+  /** A change to the running track's entries now has the engine on, or off. */
+  engineAmended: Signal<boolean>;
 };
 
+type Figures = Pick<Typed, 'position' | 'sogKn' | 'cogDeg'>;
+const BLANK: Figures = { position: null, sogKn: null, cogDeg: null };
+
+function figuresOf([, lat, lon, sogKn, cogDeg]: TrackPoint): Figures {
+  return { position: { lat, lon }, sogKn, cogDeg };
+}
+
+function figuresChanged(before: Figures, typed: Figures): Partial<Figures> {
+  const changed = (Object.keys(BLANK) as (keyof Figures)[]).filter((key) =>
+    differ(before[key], typed[key]),
+  );
+  return Object.fromEntries(changed.map((key) => [key, typed[key]]));
+}
+
 export function createLogbook(
-  { device, stores: { logEntries } }: Base,
+  base: Base,
   position: Position,
   recorder: Recorder,
   wind: WindService,
 ): Logbook {
-  let loggedHourMs: number | null = null;
+  const { disk, logEntries, tracks } = base.stores;
+  const engineAmended = createSignal<boolean>();
+  const stamp = (): Stamp => stampNow(base, position, recorder, wind);
+  const running = (): Track | null => recorder.state.getState().track;
+  let following = Promise.resolve();
 
-  function stamped(event: LogEvent, text = ''): Draft<LogEntry> {
-    const fix = position.liveFix();
-    const forecast = fix && wind.at(fix, device.clock.now());
-    return {
-      trackId: recorder.start().id,
-      t: isoTime(device.clock.now()),
-      event,
-      text,
-      position: fix,
-      sogKn: fix && fix.sogKn,
-      cogDeg: fix && fix.cogDeg,
-      windKn: forecast && forecast.speedKn,
-      windDirDeg: forecast && forecast.fromDeg,
-      corrected: false,
-    };
+  /** One after the other, since each recount starts from the last one's result. */
+  function follow(task: () => Promise<void>): void {
+    following = following.then(task, task);
   }
 
-  position.onFix(() => {
-    const { track } = recorder.state.getState();
-    if (!track) return;
-    const nowMs = Math.floor(device.clock.now());
-    const hourMs = hourBefore(nowMs);
-    const due = nowMs - hourMs < ON_THE_HOUR_MS && Date.parse(track.startedAt) < hourMs;
-    if (!due || hourMs === loggedHourMs) return;
-    loggedHourMs = hourMs;
-    // Named after its hour, so that neither a restart nor a clock set back can double it.
-    const id = `${track.id}-${hourMs}`;
-    if (!logEntries.get(id)) logEntries.save({ ...stamped({ type: 'hourly' }), id });
-  });
+  /** Makes a change to a track's entries, and has its engine hours follow. */
+  function amend<Result>(trackId: string, change: () => Result, movesSwitch = true): Result {
+    const marks = (): EngineMark[] => engineMarks(logEntries.state.getState().items, trackId);
+    const [before, result, after] = [marks(), change(), marks()];
+    if (logEntries.state.getState().loading || !differ(before, after)) return result;
+    follow(async () => {
+      const on = await recountEngine(base, recorder, trackId, [before, after]);
+      if (on !== null && movesSwitch && running()?.id === trackId) engineAmended.emit(on);
+    });
+    return result;
+  }
+
+  /** Gives an entry the figures that the track has for its time, but for those that were typed. */
+  function placeOnTrack({ id, trackId, t }: LogEntry, kept: Partial<Figures>): void {
+    follow(async () => {
+      const atMs = Date.parse(t);
+      const { runNm, point } = (await readTrackAt(disk, trackId, [atMs])).get(atMs)!;
+      const entry = logEntries.get(id);
+      if (entry?.t !== t) return;
+      const placed = { ...entry, ...(point && figuresOf(point)), ...kept };
+      const forecast = loggedWind(wind, placed.position, atMs);
+      logEntries.save({ ...placed, runNm, ...(forecast.windKn !== null && forecast) });
+    });
+  }
+
+  function add(event: LogEvent, text = '', more: Partial<Stamp> = {}): LogEntry {
+    const entry = { ...stamp(), event, text, corrected: false, ...more };
+    return logEntries.save({ ...entry, trackId: recorder.start(Date.parse(entry.t)).id });
+  }
+
+  logHours(base, position, recorder, stamp);
+  addLateWind(base, recorder, wind);
 
   return {
     state: logEntries.state,
-    remove: logEntries.remove,
-    restore: logEntries.restore,
-    add: (event, text) => logEntries.save(stamped(event, text)),
-    correct(entry, correction) {
-      const typed = withTyped(logEntries.get(entry.id), entry, correction);
-      logEntries.save({ ...entry, ...typed, corrected: true });
+    stamp,
+    add,
+    engineAmended,
+    settled: () => following,
+    addClosing(event) {
+      if (running()) return add(event);
+      const trip = lastSailed(tracks.state.getState().items);
+      if (!trip?.endedAt || base.device.clock.now() - Date.parse(trip.endedAt) > CLOSING_MS)
+        return null;
+      const runNm = trip.summary?.distanceNm ?? undefined;
+      const entry = { ...stamp(), runNm, trackId: trip.id, event, text: '', corrected: false };
+      return amend(trip.id, () => logEntries.save(entry));
+    },
+    undo({ id, trackId }) {
+      amend(trackId, () => logEntries.remove(id), false);
+      if (running()?.id === trackId) recorder.undoStart();
+    },
+    remove(id) {
+      const entry = logEntries.get(id);
+      if (entry) amend(entry.trackId, () => logEntries.remove(id));
+    },
+    restore(id) {
+      const removed = logEntries.versions().get(id);
+      if (removed && 'trackId' in removed) amend(removed.trackId, () => logEntries.restore(id));
+    },
+    addLater(trackId, typed) {
+      const blank = { trackId, windKn: null, windDirDeg: null, corrected: false };
+      const entry = amend(trackId, () => logEntries.save({ ...blank, ...typed, addedLater: true }));
+      placeOnTrack(entry, figuresChanged(BLANK, typed));
+    },
+    correct(entry, typed) {
+      const movedMs = Math.abs(Date.parse(typed.t) - Date.parse(entry.t));
+      const corrected = {
+        ...entry,
+        ...withTyped(logEntries.get(entry.id), entry, typed),
+        ...(movedMs > 0 && { runNm: undefined }),
+        ...(movedMs > SAME_WIND_MS && { windKn: null, windDirDeg: null }),
+        corrected: true,
+      };
+      const saved = amend(entry.trackId, () => logEntries.save(corrected));
+      if (movedMs > 0) placeOnTrack(saved, figuresChanged(entry, typed));
+    },
+    async measure(entries) {
+      const lacking = entries.filter(({ runNm }) => runNm === undefined);
+      if (lacking.length === 0) return new Map();
+      const readings = await readTrackAt(
+        disk,
+        lacking[0].trackId,
+        lacking.map(({ t }) => Date.parse(t)),
+      );
+      return new Map(lacking.map(({ id, t }) => [id, readings.get(Date.parse(t))!.runNm]));
     },
   };
 }

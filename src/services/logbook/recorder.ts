@@ -29,8 +29,11 @@ type TrackTotals = Pick<TrackSummary, 'distanceNm' | 'durationMs' | 'engineMs'>;
 export type Recorder = {
   state: Readable<RecorderState>;
   /** Gives the running track, starting one if there is none. */
-  start(): Track;
+  start(sinceMs?: number): Track;
+  /** Takes back one `start`. A track that nothing else has asked for is removed. */
+  undoStart(): void;
   stop(): void;
+  setEngineMs(track: Track, engineMs: number): void;
   /** Of a saved track, or of the running one up to now. */
   totals(track: Track): TrackTotals;
   /** As a saved track ended, or as they are now on the running one. */
@@ -45,6 +48,7 @@ type Recording = {
   /** The latest fix, whether it got a point or not. */
   seenAt: number;
   segment: number;
+  starts: number;
   /** The points since a restart, for as long as those before it are being read. */
   sinceRestart: TrackPoint[] | null;
 };
@@ -89,6 +93,7 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
       writtenFix,
       seenAt: writtenFix?.at ?? clock.monotonic(),
       segment: last?.[5] ?? 0,
+      starts: 1,
       sinceRestart: null,
     };
     state.setState({ ...IDLE, track });
@@ -155,13 +160,16 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
     state,
     totals,
     aboard,
-    start() {
+    start(sinceMs) {
       followClock();
-      if (recording) return recording.track;
+      if (recording) {
+        recording.starts++;
+        return recording.track;
+      }
       engine.start();
       const track = tracks.save({
         name: null,
-        startedAt: isoTime(clock.now()),
+        startedAt: isoTime(sinceMs ?? clock.now()),
         endedAt: null,
         status: 'recording',
         summary: null,
@@ -169,6 +177,18 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
       begin(track, 0, null);
       record(position.liveFix());
       return track;
+    },
+    undoStart() {
+      if (!recording || --recording.starts > 0) return;
+      tracks.remove(recording.track.id);
+      recording = null;
+      engine.stop();
+      state.setState(IDLE);
+    },
+    setEngineMs(track, engineMs) {
+      const { summary } = track;
+      if (summary) tracks.save({ ...track, summary: { ...summary, engineMs } });
+      else engine.setMs(engineMs);
     },
     stop() {
       followClock();

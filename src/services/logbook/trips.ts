@@ -9,7 +9,7 @@ import { createSailedLine } from '../../lib/track/sailed';
 import type { Collection } from '../../store/collection';
 import type { Readable } from '../../store/readable';
 import { renameTrack } from '../../store/renameTrack';
-import { eraseParts, readPart, tallyParts } from '../../store/trackPoints';
+import { countParts, eraseParts, readPart, tallyParts } from '../../store/trackPoints';
 import type { Base } from '../base';
 
 /** Long after the offer to undo has gone. */
@@ -57,7 +57,8 @@ export function createTrips({ device: { clock, newId }, stores, pulse }: Base): 
   pulse.every(ERASE_AFTER_MS, eraseDeleted);
 
   async function readLine({ id, summary }: Track): Promise<Line> {
-    return (await tallyParts(disk, id, summary?.partCount ?? 0)).line();
+    const partCount = summary?.partCount ?? (await countParts(disk, id));
+    return (await tallyParts(disk, id, partCount)).line();
   }
 
   return {

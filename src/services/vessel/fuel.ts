@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type {
   FuelEntry,
   FuelSystem,
+  LogEntry,
   PackedRun,
   Tank,
   Track,
@@ -59,7 +60,8 @@ export type Fuel = {
   entries: Collection<FuelEntry>['state'];
   /** A newly described tank is full, unless this follows. */
   setFirstLevel(levelL: number): void;
-  setEngine(on: boolean): void;
+  /** Always logged, unless it is switched off with no trip to log that in. */
+  setEngine(on: boolean): { entry: LogEntry | null; undo(): void };
   /** Gives the entry's id. `calibrate` tells beforehand what it does to the factor. */
   refuel(taken: Refuel): string;
   setLevel(levelL: number): void;
@@ -127,6 +129,16 @@ export function createFuel(
   function saveAndShow(): void {
     save();
     show();
+  }
+
+  function turnSwitch(on: boolean): void {
+    // The skipper's word outranks a speed that is only remembered.
+    lastSogKn = null;
+    if (on === engineSwitch) return show();
+    engineSwitch = on;
+    switchedOnSinceCount ||= on;
+    if (!on) gauge.publish('now');
+    saveAndShow();
   }
 
   function enter(event: FuelEntry['event']): string {
@@ -205,6 +217,7 @@ export function createFuel(
     saveAndShow();
   });
   stores.vessels.onPull(show);
+  logbook.engineAmended.listen(turnSwitch);
   position.onFix((fix) => {
     const boat = vessel();
     lastSogKn = fix.sogKn ?? lastSogKn;
@@ -231,14 +244,18 @@ export function createFuel(
       else enter({ kind: 'level', levelL });
     },
     setEngine(on) {
-      // The skipper's word outranks a speed that is only remembered.
-      lastSogKn = null;
-      if (on === engineSwitch) return show();
-      engineSwitch = on;
-      switchedOnSinceCount ||= on;
-      if (!on) gauge.publish('now');
-      saveAndShow();
-      logbook.add({ type: 'manoeuvre', manoeuvre: on ? 'engineOn' : 'engineOff' });
+      const wasOn = engineSwitch;
+      turnSwitch(on);
+      const entry = on
+        ? logbook.add({ type: 'manoeuvre', manoeuvre: 'engineOn' })
+        : logbook.addClosing({ type: 'manoeuvre', manoeuvre: 'engineOff' });
+      return {
+        entry,
+        undo() {
+          turnSwitch(wasOn);
+          if (entry) logbook.undo(entry);
+        },
+      };
     },
     refuel: (taken) => enter({ kind: 'refuel', ...taken }),
     setLevel: (levelL) => void enter({ kind: 'level', levelL }),

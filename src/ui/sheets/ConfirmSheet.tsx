@@ -15,6 +15,7 @@ type Props = {
   onConfirm: () => void;
   /** Called whichever way the question is answered. */
   onClose: () => void;
+  children?: ReactNode;
 };
 
 export function ConfirmSheet({
@@ -25,6 +26,7 @@ export function ConfirmSheet({
   destructive,
   onConfirm,
   onClose,
+  children,
 }: Props): ReactNode {
   const { t } = useWording();
 
@@ -49,6 +51,7 @@ export function ConfirmSheet({
       }
     >
       <Text color="muted">{text}</Text>
+      {children}
     </Sheet>
   );
 }

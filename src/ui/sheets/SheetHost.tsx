@@ -3,17 +3,22 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
+import { TITLE_HEIGHT } from '../Screen';
 import { Layer } from './Layer';
 import { useSheetOpen } from './sheetStack';
 import { ShowToast, Toast, ToastHeight, ToastUndo, type ToastMessage } from './Toast';
 
-type Props = { children: ReactNode };
+type Props = {
+  /** The screen in front has a title line, which a toast leaves free. */
+  titled?: boolean;
+  children: ReactNode;
+};
 
 /**
  * Sheets and toasts opened by its children cover exactly its area. A system modal would also cover
  * the alarm banner and the MOB button, and escape the night dimming.
  */
-export function SheetHost({ children }: Props): ReactNode {
+export function SheetHost({ titled, children }: Props): ReactNode {
   const sheetOpen = useSheetOpen();
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [aside, setAside] = useState<ToastMessage | null>(null);
@@ -24,6 +29,7 @@ export function SheetHost({ children }: Props): ReactNode {
   );
   // At the foot it would lie over a sheet's buttons.
   const toastAtTop = toast !== null && (toast.atTop || sheetOpen);
+  const top = titled && !sheetOpen ? TITLE_HEIGHT - space.md : 0;
 
   function undo(): void {
     setToast(null);
@@ -44,7 +50,7 @@ export function SheetHost({ children }: Props): ReactNode {
       {toast && (
         <Toast
           message={toast}
-          top={toastAtTop ? 0 : null}
+          top={toastAtTop ? top : null}
           onHeight={setToastHeight}
           onDone={() => setToast(null)}
         />
@@ -52,7 +58,7 @@ export function SheetHost({ children }: Props): ReactNode {
       {aside && (
         <Toast
           message={aside}
-          top={toastAtTop ? toastHeight + space.sm : 0}
+          top={top + (toastAtTop ? toastHeight + space.sm : 0)}
           onDone={() => setAside(null)}
         />
       )}

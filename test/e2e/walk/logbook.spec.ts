@@ -12,6 +12,12 @@ walk('logbook', [
     shows: 'logbook.corrected',
   },
   { name: 'correction sheet', path, steps: OPEN_ENTRY, shows: 'logbook.entry.correct' },
+  {
+    name: 'forgotten entry',
+    path,
+    steps: ['#log-add', 'logbook.watchChange'],
+    shows: '#entry-date',
+  },
   { name: 'note sheet', path, steps: ['#log-custom'], shows: 'logbook.entry.what' },
   { name: 'end question', path, steps: ['#log-end'], shows: 'logbook.track.endQuestion' },
 ]);

@@ -8,10 +8,10 @@ import { AlarmBanner } from './AlarmBanner';
 import { Announcer } from './Announcer';
 import { useSounding } from './useSounding';
 
-type Props = { underBanner?: ReactNode; children: ReactNode };
+type Props = { underBanner?: ReactNode; titled?: boolean; children: ReactNode };
 
 /** Keeps the alarm banner above its children and above any sheet that they open. */
-export function AlarmFrame({ underBanner, children }: Props): ReactNode {
+export function AlarmFrame({ underBanner, titled, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const underStatusBar = useSounding() ? colors.alarm : colors.background;
@@ -21,7 +21,7 @@ export function AlarmFrame({ underBanner, children }: Props): ReactNode {
       <InsetsTaken top>
         <AlarmBanner />
         {underBanner}
-        <SheetHost>
+        <SheetHost titled={titled}>
           {children}
           <Announcer />
         </SheetHost>

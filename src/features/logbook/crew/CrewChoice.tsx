@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import type { CrewMember } from '../../../../contract/records';
 import { useWording } from '../../../hooks/useWording';
 import { space } from '../../../theme';
 import { Card, CheckRow, Text } from '../../../ui';
-import { useSchedule } from './useSchedule';
 
 type Props<Values extends FieldValues> = {
+  crew: readonly CrewMember[];
   control: Control<Values>;
   name: FieldPath<Values>;
   label: string;
@@ -17,13 +18,13 @@ type Props<Values extends FieldValues> = {
 
 /** A field that holds the ids of the ticked crew members. */
 export function CrewChoice<Values extends FieldValues>({
+  crew,
   control,
   name,
   label,
   affects,
 }: Props<Values>): ReactNode {
   const { t } = useWording();
-  const { crew } = useSchedule();
   const { field, fieldState } = useController({ control, name, rules: { deps: affects } });
   const chosen: string[] = field.value;
 

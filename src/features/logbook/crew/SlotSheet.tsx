@@ -23,7 +23,7 @@ export function SlotSheet({ turn, onClose }: Props): ReactNode {
   const { t } = useWording();
   const { watchSlots } = useServices();
   const slot = turn?.slot;
-  const { turns } = useSchedule();
+  const { crew, turns } = useSchedule();
   const [{ startMin, lengthMin }] = useState(() => turn ?? nextFreeSpan(turns));
   const form = useSchemaForm(schema, {
     startHHMM: toHHMM(startMin),
@@ -54,7 +54,7 @@ export function SlotSheet({ turn, onClose }: Props): ReactNode {
       <Text variant="caption" color="muted">
         {t('crew.watches.daily')}
       </Text>
-      <CrewChoice control={form.control} name="crewIds" label={t('crew.watches.who')} />
+      <CrewChoice crew={crew} control={form.control} name="crewIds" label={t('crew.watches.who')} />
     </FormSheet>
   );
 }

@@ -16,7 +16,9 @@ type Props = { onClose: () => void };
 export function WatchChangeSheet({ onClose }: Props): ReactNode {
   const { t, format } = useWording();
   const { clock, logbook } = useServices();
-  const { crew, turns } = useSchedule();
+  // As it was on opening, so that someone who is deleted on another device stays ticked.
+  const [{ crew, turns }] = useState(useSchedule());
+  const [tapped] = useState(logbook.stamp);
   const [relief] = useState(() => likelyRelief(turns, minuteOfDay(clock.now())));
   const form = useSchemaForm(watchChangeSchema, {
     crewIds: relief?.members.map(({ id }) => id) ?? [],
@@ -26,7 +28,7 @@ export function WatchChangeSheet({ onClose }: Props): ReactNode {
 
   function log({ crewIds, others }: WatchChange): void {
     const ticked = crew.filter(({ id }) => crewIds.includes(id)).map(({ name }) => name);
-    logbook.add({ type: 'watchChange', names: [...ticked, ...splitNames(others)] });
+    logbook.add({ type: 'watchChange', names: [...ticked, ...splitNames(others)] }, '', tapped);
   }
 
   return (
@@ -47,6 +49,7 @@ export function WatchChangeSheet({ onClose }: Props): ReactNode {
       )}
       {listed && (
         <CrewChoice
+          crew={crew}
           control={form.control}
           name="crewIds"
           affects="others"

@@ -10,14 +10,17 @@ export function splitNames(text: string): string[] {
     .filter(Boolean);
 }
 
+/** What is wrong with names that were typed beside so many ticked ones. */
+export function namesProblem(typed: string, ticked: number): PlainKey | null {
+  const names = splitNames(typed);
+  if (ticked + names.length === 0) return 'crew.change.needsName';
+  return nameSchema.array().safeParse(names).success ? null : 'crew.change.nameTooLong';
+}
+
 export const watchChangeSchema = z
   .object({ crewIds: z.array(z.string()), others: z.string() })
-  .refine(({ crewIds, others }) => crewIds.length + splitNames(others).length > 0, {
-    path: ['others'],
-    error: 'crew.change.needsName' satisfies PlainKey,
-  })
-  .refine(({ others }) => nameSchema.array().safeParse(splitNames(others)).success, {
-    path: ['others'],
-    error: 'crew.change.nameTooLong' satisfies PlainKey,
+  .superRefine(({ crewIds, others }, context) => {
+    const message = namesProblem(others, crewIds.length);
+    if (message) context.addIssue({ code: 'custom', path: ['others'], message });
   });
 export type WatchChange = z.infer<typeof watchChangeSchema>;

@@ -43,7 +43,7 @@ export function TripInspector({ trip }: Props): ReactNode {
     >
       <View style={styles.entries}>
         <EntryList
-          trackId={trip.id}
+          track={trip}
           header={
             <>
               <TripFigures trip={trip} />

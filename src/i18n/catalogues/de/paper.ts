@@ -33,6 +33,7 @@ export const paper: Translation<'paper'> = {
     running: 'Aufzeichnung läuft',
     crew: 'Crew',
     columns: {
+      run: 'Strecke (%{unit})',
       time: 'Zeit',
       entry: 'Eintrag',
       sog: 'SOG (%{unit})',
@@ -40,6 +41,7 @@ export const paper: Translation<'paper'> = {
       wind: 'Wind (%{unit})',
     },
     corrected: '%{entry} (korrigiert)',
+    addedLater: '%{entry} (nachgetragen)',
     empty: 'Es gibt keine Einträge.',
     legend:
       'SOG ist die Fahrt über Grund, COG der rechtweisende Kurs über Grund. Der Wind ist eine Vorhersage, keine Messung.',

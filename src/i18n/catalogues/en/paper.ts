@@ -30,6 +30,7 @@ export const paper = {
     running: 'Still recording',
     crew: 'Crew',
     columns: {
+      run: 'Run (%{unit})',
       time: 'Time',
       entry: 'Entry',
       sog: 'SOG (%{unit})',
@@ -37,6 +38,7 @@ export const paper = {
       wind: 'Wind (%{unit})',
     },
     corrected: '%{entry} (corrected)',
+    addedLater: '%{entry} (added later)',
     empty: 'There are no log entries.',
     legend:
       'SOG is the speed over ground, and COG the true course over ground. The wind is a forecast, not a measurement.',

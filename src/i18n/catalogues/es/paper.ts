@@ -33,6 +33,7 @@ export const paper: Translation<'paper'> = {
     running: 'Grabación en curso',
     crew: 'Tripulación',
     columns: {
+      run: 'Recorrido (%{unit})',
       time: 'Hora',
       entry: 'Anotación',
       sog: 'SOG (%{unit})',
@@ -40,6 +41,7 @@ export const paper: Translation<'paper'> = {
       wind: 'Viento (%{unit})',
     },
     corrected: '%{entry} (anotación corregida)',
+    addedLater: '%{entry} (añadida después)',
     empty: 'No hay anotaciones.',
     legend:
       'SOG es la velocidad sobre el fondo y COG el rumbo verdadero sobre el fondo. El viento es una previsión, no una medición.',

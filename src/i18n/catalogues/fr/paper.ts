@@ -33,6 +33,7 @@ export const paper: Translation<'paper'> = {
     running: 'Enregistrement en cours',
     crew: 'Équipage',
     columns: {
+      run: 'Parcouru (%{unit})',
       time: 'Heure',
       entry: 'Entrée',
       sog: 'SOG (%{unit})',
@@ -40,6 +41,7 @@ export const paper: Translation<'paper'> = {
       wind: 'Vent (%{unit})',
     },
     corrected: '%{entry} (entrée corrigée)',
+    addedLater: '%{entry} (ajoutée après coup)',
     empty: 'Rien n’a été noté au journal.',
     legend:
       'SOG est la vitesse fond et COG la route fond vraie. Le vent est une prévision, non une mesure.',

@@ -33,6 +33,7 @@ export const paper: Translation<'paper'> = {
     running: 'Gravação em curso',
     crew: 'Tripulação',
     columns: {
+      run: 'Percorrido (%{unit})',
       time: 'Hora',
       entry: 'Registo',
       sog: 'SOG (%{unit})',
@@ -40,6 +41,7 @@ export const paper: Translation<'paper'> = {
       wind: 'Vento (%{unit})',
     },
     corrected: '%{entry} (registo corrigido)',
+    addedLater: '%{entry} (acrescentado depois)',
     empty: 'Não há registos.',
     legend:
       'SOG é a velocidade e COG o rumo verdadeiro, ambos em relação ao fundo. O vento é uma previsão, não uma medição.',
