@@ -1,19 +1,11 @@
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { createStore } from 'zustand/vanilla';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+// First, for its mocks.
+import { press, show, type } from './tapping';
 
 import { ChartView } from '../../src/map/ChartView';
 import { hitAt } from '../../src/map/hit';
-import { Root } from '../../src/shell/Root';
 import { launchWithGateway } from '../fakes/watch';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
-jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
-jest.useFakeTimers();
 
 const MARK = { kind: 'free', symbol: 'pin', note: '', receivedAt: null, beacon: null };
 const FAIRWAY = { name: 'Fairway', note: 'Leave to port', lat: 50.637, lon: -1.65 };
@@ -23,23 +15,10 @@ const beside = ({ lat, lon }) => ({ lat: lat + 0.001, lon });
 
 async function open(path) {
   const services = await launchWithGateway();
-  services.settings.update({ firstRunDone: true });
   services.marks.save({ ...MARK, ...FAIRWAY });
   services.marks.save({ ...MARK, ...WRECK, symbol: 'hazard' });
-  await renderAsync(<Root progress={createStore(() => ({ stage: 'running', services }))} />);
-  await follow(path);
+  await show(services, path);
   return services;
-}
-
-const follow = (path) =>
-  act(async () =>
-    jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url: `alidade://${path}` }),
-  );
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
-
-async function press(name) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-  await act(async () => jest.advanceTimersByTime(600));
 }
 
 async function tapChart(position) {

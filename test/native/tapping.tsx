@@ -1,0 +1,31 @@
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { Root } from '../../src/shell/Root';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
+jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
+jest.useFakeTimers();
+
+/** Shows the whole app on these services, past the first run. */
+export async function show(services, path) {
+  services.settings.update({ firstRunDone: true });
+  await renderAsync(<Root progress={createStore(() => ({ stage: 'running', services }))} />);
+  await follow(path);
+}
+
+const follow = (path) =>
+  act(async () =>
+    jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url: `alidade://${path}` }),
+  );
+export const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+export async function press(name) {
+  await fireEventAsync.press(screen.getByRole('button', { name }));
+  await act(async () => jest.advanceTimersByTime(600));
+}
