@@ -53,6 +53,10 @@ const zones = [
 const missingInHermes = [
   { property: 'toSorted', message: 'Hermes lacks it: copy, then sort.' },
   { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+  ...['getTimezoneOffset', 'getHours', 'setHours', 'getDate', 'getDay'].map((property) => ({
+    property,
+    message: 'Hermes keeps the zone that the app started in: use src/lib/zone.ts.',
+  })),
   ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map(
     (property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' }),
   ),

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { DAY_MS, MINUTE_MS } from './measures';
+import { wallMs } from './zone';
+import { offsetMin } from './zoneOffset';
+
 export const HOUR_MIN = 60;
 export const DAY_MIN = 24 * HOUR_MIN;
 export const END_OF_DAY = '24:00';
@@ -12,13 +16,20 @@ export type DaySpan = { startMin: number; lengthMin: number };
 
 /** On the device's own clock. */
 export function minuteOfDay(utcMs: number): number {
-  const local = new Date(utcMs);
-  return local.getHours() * HOUR_MIN + local.getMinutes();
+  return Math.floor((wallMs(utcMs) % DAY_MS) / MINUTE_MS);
 }
 
 export function fromHHMM(time: string): number {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * HOUR_MIN + minutes;
+}
+
+/** That time of day, so many days after the day of a moment. Its own minute keeps its seconds. */
+export function movedTo(utcMs: number, timeHHMM: string, days: number): number {
+  const shiftMs = (fromHHMM(timeHHMM) - minuteOfDay(utcMs)) * MINUTE_MS + days * DAY_MS;
+  if (shiftMs === 0) return utcMs;
+  const movedMs = utcMs - (utcMs % MINUTE_MS) + shiftMs;
+  return movedMs - (offsetMin(movedMs) - offsetMin(utcMs)) * MINUTE_MS;
 }
 
 /** Wraps at midnight, which is "00:00". */

@@ -1,9 +1,9 @@
 import type { Quantity } from '../i18n/format/quantity';
 import type { Wording } from '../i18n/wording';
 import type { Fix } from '../lib/fix';
-import { DAY_MS } from '../lib/measures';
 import type { Depth } from '../lib/nmea/messages';
 import type { Passage } from '../lib/route/passage';
+import { localDay } from '../lib/zone';
 
 /** "±4 m" as the device measures it, "≈6 m" as estimated from the gateway's HDOP, or "±?". */
 export function accuracyReadout({ accuracyM, source }: Fix, { t, format }: Wording): Quantity {
@@ -40,14 +40,11 @@ export function crossTrackReadout(
   return { ...distance, side, spoken: `${distance.spoken}, ${t(`cockpit.offLeg.${side}.spoken`)}` };
 }
 
-const localMidnight = (utcMs: number): number => new Date(utcMs).setHours(0, 0, 0, 0);
-
 /** The time of day, with "+2 d" for its unit when that is not today. */
 export function etaReadout(eta: number | null, now: number, { t, format }: Wording): Quantity {
   const value = format.time(eta);
   if (eta === null) return { value, unit: '', text: value, spoken: t('units.unknown') };
-  // Rounded, because a day on which the clocks change has 23 or 25 hours.
-  const days = Math.round((localMidnight(eta) - localMidnight(now)) / DAY_MS);
+  const days = localDay(eta) - localDay(now);
   if (days < 1) return { value, unit: '', text: value, spoken: value };
   const dated = `${format.date(eta)}, ${value}`;
   return { value, unit: t('cockpit.daysLater', { days }), text: dated, spoken: dated };

@@ -3,8 +3,8 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
-import { movedTo } from '../../lib/log/times';
 import { DAY_MS } from '../../lib/measures';
+import { movedTo } from '../../lib/timeOfDay';
 import { radius, space, useTheme } from '../../theme';
 import { IconButton, Text } from '../../ui';
 import { daysOf, type EntryTimes, type EntryValues } from './entryForm';

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { logEntrySchema, type LogEvent } from '../../../contract/records';
 import type { PlainKey } from '../../i18n/keys';
-import { movedTo, proposedDays } from '../../lib/log/times';
+import { proposedDays } from '../../lib/log/times';
 import type { Span } from '../../lib/tide/prediction';
-import { timeOnDaySchema } from '../../lib/timeOfDay';
+import { movedTo, timeOnDaySchema } from '../../lib/timeOfDay';
 import { namesProblem } from './crew/watchChangeForm';
 
 const MAX_SOG_KN = 100;

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import type { PlainKey } from '../../i18n/keys';
-import { DAY_MIN, fromHHMM, minuteOfDay, timeOnDaySchema, toHHMM } from '../../lib/timeOfDay';
+import {
+  DAY_MIN,
+  fromHHMM,
+  minuteOfDay,
+  movedTo,
+  timeOnDaySchema,
+  toHHMM,
+} from '../../lib/timeOfDay';
 
 /** `dayMs` is any moment of the day, and `time` is on the device's clock. */
 export type DepartureValues = { dayMs: number; time: string };
@@ -11,9 +18,7 @@ export function departureValues(utcMs: number): DepartureValues {
 }
 
 export function departureOf({ dayMs, time }: DepartureValues): number {
-  // When the clocks go back an hour occurs twice, so an unedited time keeps its original instant.
-  if (minuteOfDay(dayMs) === fromHHMM(time)) return dayMs;
-  return new Date(dayMs).setHours(0, fromHHMM(time), 0, 0);
+  return movedTo(dayMs, time, 0);
 }
 
 export const departureSchema = z

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '../../lib/measures';
 import { DAY_MIN, toHHMM, type DaySpan } from '../../lib/timeOfDay';
-import { offsetMin, wallMs } from '../../lib/zone';
+import { wallMs } from '../../lib/zone';
+import { offsetMin } from '../../lib/zoneOffset';
 import type { Translate } from '../keys';
 import type { Locale } from '../locale';
 import { isKnown, MINUS, NO_BREAK, padded, UNKNOWN } from '../numerals';

@@ -5,13 +5,15 @@ import { decodeAis } from './decode';
 
 /** A receiver sends the parts back to back. Ids repeat, so a late part is another message's. */
 const FRAGMENT_LIFE_MS = 5 * SECOND_MS;
+/** Android may hand over two datagrams the wrong way round, but only if they came together. */
+const EARLY_LIFE_MS = SECOND_MS / 4;
 /** Ten ids on two channels, from a few receivers. */
 const MAX_UNFINISHED = 100;
 /** The count is a single digit. */
 const MAX_FRAGMENTS = 9;
 const MAX_FILL_BITS = 5;
 
-type Unfinished = { payload: string; fragments: number; at: number };
+type Unfinished = { parts: Map<number, Sentence>; at: number };
 
 function readFillBits(field: string): number {
   const bits = Number(field);
@@ -24,33 +26,35 @@ export function createAisReader(
 ): (fields: Sentence, own: boolean) => AisMessage | null {
   const unfinished = new Map<string, Unfinished>();
 
-  /** The whole payload, once this is its last part. */
-  function join(fields: Sentence): string | null {
+  /** All the parts in order, once this is the last to come. */
+  function join(fields: Sentence): Sentence[] | null {
     const count = Number(fields[1]);
     const number = Number(fields[2]);
-    if (!(number <= count && count <= MAX_FRAGMENTS)) return null;
+    if (!(number >= 1 && number <= count && count <= MAX_FRAGMENTS)) return null;
 
     const key = `${fields[0]},${count},${fields[3]},${fields[4]}`;
     const at = monotonic();
-    let payload = fields[5];
-    if (number !== 1) {
-      const earlier = unfinished.get(key);
-      if (earlier?.fragments !== number - 1 || at - earlier.at > FRAGMENT_LIFE_MS) return null;
-      payload = earlier.payload + payload;
-    }
-    if (number === count) {
+    const earlier = unfinished.get(key);
+    const lifeMs = earlier?.parts.has(1) ? FRAGMENT_LIFE_MS : EARLY_LIFE_MS;
+    const belongs = earlier && at - earlier.at <= lifeMs && !earlier.parts.has(number);
+    const parts = (belongs ? earlier.parts : new Map<number, Sentence>()).set(number, fields);
+    if (parts.size === count) {
       unfinished.delete(key);
-      return payload;
+      return [...parts].sort(([a], [b]) => a - b).map(([, part]) => part);
     }
     if (unfinished.size >= MAX_UNFINISHED) unfinished.clear();
-    unfinished.set(key, { payload, fragments: number, at });
+    unfinished.set(key, { parts, at });
     return null;
   }
 
   return (fields, own) => {
     // More fields are fine: Navico GoFree gateways add one.
     if (fields.length < 7) return null;
-    const payload = fields[1] === '1' && fields[2] === '1' ? fields[5] : join(fields);
-    return payload === null ? null : decodeAis(payload, readFillBits(fields[6]), own);
+    if (fields[1] === '1' && fields[2] === '1')
+      return decodeAis(fields[5], readFillBits(fields[6]), own);
+    const parts = join(fields);
+    if (!parts) return null;
+    const payload = parts.map((part) => part[5]).join('');
+    return decodeAis(payload, readFillBits(parts[parts.length - 1][6]), own);
   };
 }

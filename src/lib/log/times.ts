@@ -1,8 +1,8 @@
 import type { Track } from '../../../contract/records';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../measures';
+import { DAY_MS, HOUR_MS } from '../measures';
 import type { Span } from '../tide/prediction';
-import { fromHHMM } from '../timeOfDay';
-import { offsetMin, wallMs } from '../zone';
+import { movedTo } from '../timeOfDay';
+import { wallMs } from '../zone';
 
 /** An engine is started before the track is, and stopped after it. */
 const BESIDE_MS = HOUR_MS;
@@ -15,15 +15,6 @@ export function hourBefore(utcMs: number): number {
 /** A running track reaches to the present. */
 export function spanOfTrack({ startedAt, endedAt }: Track, nowMs: number): Span {
   return { fromMs: Date.parse(startedAt), toMs: endedAt ? Date.parse(endedAt) : nowMs };
-}
-
-/** That time of day, so many days after the day of a moment. Its own minute keeps its seconds. */
-export function movedTo(utcMs: number, timeHHMM: string, days: number): number {
-  const shownMinute = Math.floor((wallMs(utcMs) % DAY_MS) / MINUTE_MS);
-  const shiftMs = (fromHHMM(timeHHMM) - shownMinute) * MINUTE_MS + days * DAY_MS;
-  if (shiftMs === 0) return utcMs;
-  const movedMs = utcMs - (utcMs % MINUTE_MS) + shiftMs;
-  return movedMs - (offsetMin(movedMs) - offsetMin(utcMs)) * MINUTE_MS;
 }
 
 /** The day that puts a time within the trip, or next to it. Of several, the nearest to the old time. */

@@ -1,13 +1,12 @@
 import * as fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS } from '../../../src/lib/measures';
+import { setZone } from '../../fakes/zone';
 import { METRIC_AND_US, SEEDED, visible, wordingFor } from './support';
 
 const { format } = wordingFor('en-GB');
 const FIRST_OF_JUNE = Date.UTC(2025, 5, 1, 12, 7);
 
-const inZone = (offsetMin) =>
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-offsetMin);
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -21,7 +20,7 @@ test.each([
   ['pt-BR', '6,4_nós 2,49_MN 3,1_L/h 72% 080°v 1_de_jun._de_2025 há 12_s'],
   ['fr-FR', '6,4_nd 2,49_MN 3,1_L/h 72_% 080°v 1er_juin_2025 il y a 12_s'],
 ])('%s writes figures its own way', (tag, expected) => {
-  inZone(0);
+  setZone(0);
   const { format } = wordingFor(tag);
   const quantities = [
     format.speed(6.4),
@@ -128,7 +127,7 @@ test.each([
   [-210, '1_Jun_2025 08:37 UTC−3:30'],
   [720, '2_Jun_2025 00:07 UTC+12'],
 ])('times follow the device into a zone %d minutes from UTC', (offsetMin, expected) => {
-  inZone(offsetMin);
+  setZone(offsetMin);
   const texts = [format.date, format.time, format.utcOffset].map((write) => write(FIRST_OF_JUNE));
   expect(visible(texts.join(' '))).toBe(expected);
 });
