@@ -141,3 +141,47 @@ test('Android gives up its map behind another screen, and the view is kept', asy
   await act(async () => {});
   expect(lastCall('setStop').at(-1)).toMatchObject({ center, zoom });
 });
+
+describe('when iOS swallows the end of a pinch', () => {
+  const [boat] = waypoints;
+  const report = (event, zoom) =>
+    fireEvent(nativeMap(), event, {
+      nativeEvent: { center: [-1.4, 50.7], zoom, userInteraction: true },
+    });
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+  async function pinch() {
+    const [onUserMove, onRest] = [jest.fn(), jest.fn()];
+    await open({ follow: boat, onUserMove, onRest });
+    fireEvent(nativeMap(), 'touchStart');
+    report('regionWillChange', 8);
+    report('regionIsChanging', 9);
+    calls.length = 0;
+    return { onUserMove, onRest };
+  }
+
+  test('a tap in its drift leaves the chart following, at the new zoom', async () => {
+    const { onUserMove, onRest } = await pinch();
+    fireEvent(nativeMap(), 'touchEnd');
+    for (const zoom of [9.1, 9.2, 9.3]) {
+      await wait(200);
+      report('regionIsChanging', zoom);
+    }
+    fireEvent(nativeMap(), 'touchStart');
+    fireEvent(nativeMap(), 'touchEnd');
+    expect(lastCall('setStop')).toBeUndefined();
+    await wait(300);
+    expect(lastCall('setStop').at(-1)).toMatchObject({
+      center: [expect.closeTo(boat.lon), expect.closeTo(boat.lat)],
+      zoom: 9.3,
+    });
+    expect(onRest.mock.lastCall[0].zoom).toBe(9.3);
+    expect(onUserMove).not.toHaveBeenCalled();
+  });
+
+  test('fingers that only rest keep the chart', async () => {
+    await pinch();
+    await wait(5000);
+    expect(lastCall('setStop')).toBeUndefined();
+  });
+});

@@ -25,6 +25,7 @@ import type { Overlay } from '../overlay';
 import { backgroundLayer, EMPTY_STYLE, sourcesOf } from '../scene';
 import { Grips } from './Grips';
 import type { CanvasProps } from './props';
+import { useRest } from './useRest';
 
 // OpenStreetMap's tile policy asks every app to name itself, from its first request on.
 TransformRequestManager.addHeader({
@@ -64,6 +65,7 @@ function LiveMap(props: CanvasProps & { fontUrl: string | null | undefined }): R
   const [mapStyle] = useState(() => styleWithFont(props.fontUrl));
   const [first] = useState(() => camera.state.getState().viewpoint);
   const [loaded, setLoaded] = useState(false);
+  const touches = useRest(camera);
 
   useEffect(() => {
     if (!loaded) return;
@@ -76,6 +78,7 @@ function LiveMap(props: CanvasProps & { fontUrl: string | null | undefined }): R
   return (
     <>
       <Map
+        {...touches}
         mapStyle={mapStyle}
         accessibilityLabel={props.label}
         // A surface view shows black through screen transitions.
