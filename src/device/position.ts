@@ -2,9 +2,11 @@ import * as Location from 'expo-location';
 import { AppState, Linking, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { LOST_FIX_MS } from '../lib/fix';
 import { SECOND_MS } from '../lib/measures';
 import type { Access, BackgroundLimit, PositionSource } from '../lib/ports';
-import { createLocationTask, EVERY_FIX, type LocationTask } from './locationTask';
+import { createFixStream } from './fixStream';
+import { createLocationTask, type LocationTask } from './locationTask';
 import { doubtZeros, toReading } from './reading';
 
 type Subscriber = Parameters<PositionSource['subscribe']>[0];
@@ -21,6 +23,12 @@ function limitOf(access: Access, { ios, android }: Permission): BackgroundLimit 
   if (access !== 'granted') return 'location';
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'precision' : null;
 }
+
+/**
+ * Only the location task keeps iOS from suspending the app, and nothing promises that it does so
+ * without fixes. An iPad without mobile data has no GPS, which shows only in its lack of a speed.
+ */
+const mayLackGps = (): boolean => Platform.OS === 'ios' && Platform.isPad;
 
 async function accessOf({ granted, status }: Permission): Promise<Access> {
   if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
@@ -43,27 +51,25 @@ function follow(
   onLimit: (limit: BackgroundLimit | null) => void,
 ): { recheck(): Promise<void>; stop(): void } {
   let access: Access | null = null;
-  let stream: Location.LocationSubscription | null = null;
-  let streamFailed = false;
   let stopped = false;
   let cogDeg: number | null = null;
   let timestamps: number[] = [];
   let checks = Promise.resolve();
+  let hasGps = !mayLackGps();
+  let permittedForMs = 0;
+  const stream = createFixStream(onLocation);
 
   function onLocation({ coords, timestamp }: Location.LocationObject): void {
     // On iOS a negative accuracy means that the position itself is void.
     if (stopped || (coords.accuracy ?? 0) < 0) return;
-    // In sight, the stream and the task both bring each fix. Times cannot order them, as clocks get set.
+    // The stream and the task bring the same fixes. Times cannot order them, as clocks get set.
     if (timestamps.includes(timestamp)) return;
     timestamps = [...timestamps, timestamp].slice(-REMEMBERED_FIXES);
     const given = toReading(coords);
     const reading = Platform.OS === 'android' ? doubtZeros(given, cogDeg) : given;
     cogDeg = reading.cogDeg;
+    hasGps ||= reading.sogKn !== null;
     subscriber.onReading(reading, Math.max(0, Date.now() - timestamp));
-  }
-
-  function onFailure(): void {
-    streamFailed = true;
   }
 
   async function check(): Promise<void> {
@@ -72,26 +78,29 @@ function follow(
     access = await accessOf(permission);
     if (!stopped && access !== previous) subscriber.onAccess(access);
 
-    const wanted = !stopped && access === 'granted';
-    const refused = await task.settle(wanted);
-    onLimit(limitOf(access, permission) ?? refused);
-
-    if (streamFailed || !wanted) {
-      stream?.remove();
-      stream = null;
-      streamFailed = false;
-    }
-    if (wanted) stream ??= await Location.watchPositionAsync(EVERY_FIX, onLocation, onFailure);
+    const permitted = !stopped && access === 'granted';
+    const refused = await task.settle(permitted);
+    const noGps = !hasGps && permittedForMs >= LOST_FIX_MS ? 'noGps' : null;
+    onLimit(limitOf(access, permission) ?? refused ?? noGps);
+    await stream.settle(permitted, task.isWanted());
   }
 
   /** Checks take turns, or two of them could each open a stream. */
   function recheck(): Promise<void> {
-    checks = checks.then(check).catch(onFailure);
+    // What one fails to do, the next tries again.
+    checks = checks.then(check).catch(() => {});
     return checks;
   }
 
-  const timer = setInterval(recheck, RECHECK_MS);
-  const appState = AppState.addEventListener('change', recheck);
+  const timer = setInterval(() => {
+    if (access === 'granted') permittedForMs += RECHECK_MS;
+    stream.onInterval();
+    void recheck();
+  }, RECHECK_MS);
+  const appState = AppState.addEventListener('change', () => {
+    stream.onAppState();
+    void recheck();
+  });
   const leaveTask = task.onLocation(onLocation);
   void recheck();
 

@@ -30,8 +30,8 @@ export type Access = 'unasked' | 'granted' | 'denied';
 
 export type NotificationText = { title: string; body: string };
 
-/** No location, only an approximate one, or a system that would not start background mode. */
-export type BackgroundLimit = 'location' | 'precision' | 'refused';
+/** No location, only an approximate one, a system that refuses, or an iPad without its own GPS. */
+export type BackgroundLimit = 'location' | 'precision' | 'refused' | 'noGps';
 
 /** Keeps the app running and the readings coming while the screen is locked. */
 type Background = {

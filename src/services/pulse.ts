@@ -6,7 +6,7 @@ import { createSignal, type Listen } from '../lib/signal';
 const TIMER_SLACK_MS = 100;
 
 /**
- * The once-a-second check of every deadline. Android pauses timers in the background, so inputs
+ * The once-a-second check of every deadline. A system may hold timers back out of sight, so inputs
  * drive it as well.
  */
 export type Pulse = {

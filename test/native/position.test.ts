@@ -156,11 +156,14 @@ describe('with the screen locked', () => {
     const { send, onReading } = await startWatching();
     const now = Date.now();
     send({}, now);
-    const locations = [now, now + 1000, now - 3_600_000].map((timestamp) => ({
-      coords: COORDS,
-      timestamp,
-    }));
-    await runTask({ data: { locations }, error: null });
+    const bring = (...timestamps) =>
+      void runTask({
+        data: { locations: timestamps.map((timestamp) => ({ coords: COORDS, timestamp })) },
+        error: null,
+      });
+    bring(now, now + 1000);
+    jest.setSystemTime(now - 3_600_000);
+    bring(now - 3_600_000);
     await runTask({ data: null, error: { code: 0, message: 'Location unknown' } });
     expect(onReading).toHaveBeenCalledTimes(3);
     expect(send({}, now + 1000)).toBeUndefined();

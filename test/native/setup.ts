@@ -11,3 +11,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.requireActual(
   '@react-native/jest-preset/jest/MockNativeMethods',
 ).default.getBoundingClientRect = () => ({ left: 0, top: 0, right: 360, bottom: 740 });
+
+// The app's own Android module, in modules/stay-awake.
+globalThis.expo.modules.StayAwake = { hold: async () => {}, release: async () => {} };

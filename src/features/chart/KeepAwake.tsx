@@ -19,13 +19,14 @@ function WakeLock(): ReactNode {
 }
 
 /**
- * Keeps the screen on over the chart, and on every screen while the helm is being guided or an
- * anchor watch would stop without it.
+ * Keeps the screen on over the chart, and on every screen while the helm is being guided or a
+ * watch might stop without it.
  */
 export function KeepAwake(): ReactNode {
   const focused = useIsFocused();
   const { helm, anchor, backgroundMode } = useServices();
   const anchored = useStore(anchor.state, ({ point }) => point !== null);
+  const needsScreen = useStore(backgroundMode.state, (state) => state.needsScreen);
   const sailing = useStore(
     helm.state,
     ({ passage, goTo }) => isUnderWay(goTo) || passage?.stage === 'steering',
@@ -35,7 +36,6 @@ export function KeepAwake(): ReactNode {
     subscribeToAppState,
     () => AppState.currentState !== 'background',
   );
-  return (
-    inFront && (focused || sailing || (anchored && !backgroundMode.worksLocked)) && <WakeLock />
-  );
+  const watching = needsScreen || (anchored && !backgroundMode.worksLocked);
+  return inFront && (focused || sailing || watching) && <WakeLock />;
 }

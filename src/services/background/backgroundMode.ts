@@ -10,13 +10,21 @@ import type { Duties } from './duties';
 
 type Limit = BackgroundLimit | 'notifications';
 
+type State = {
+  /** What background mode lacks. Empty while it is off, and in a browser. */
+  limits: Limit[];
+  /** An alarm depends on a watch that may stop if the screen locks. */
+  needsScreen: boolean;
+};
+
 export type BackgroundMode = {
   /** False in a browser. */
   worksLocked: boolean;
-  /** The permissions that background mode lacks. Empty while it is off, and in a browser. */
-  state: Readable<{ limits: Limit[] }>;
+  state: Readable<State>;
   /** Shows the system's prompt while it still has one, and its settings after that. */
   lift(limit: Limit): void;
+  /** Puts away a limit that no setting lifts, until the next watch. */
+  accept(limit: Limit): void;
 };
 
 /** Keeps the app running with the screen locked for as long as something needs it. */
@@ -28,8 +36,9 @@ export function startBackgroundMode(
 ): BackgroundMode {
   const { notifications } = device;
   const { background } = device.position;
-  const state = createStore<{ limits: Limit[] }>(() => ({ limits: [] }));
+  const state = createStore<State>(() => ({ limits: [], needsScreen: false }));
   const asked = new Set<Limit>();
+  let accepted: Limit | null = null;
   let backgroundLimit: BackgroundLimit | null = null;
   let notificationAccess: Access = 'granted';
   let prompts = Promise.resolve();
@@ -49,18 +58,23 @@ export function startBackgroundMode(
 
   function review(): void {
     const limits: Limit[] = [];
-    if (background && duties.getState().needsBackground) {
-      if (backgroundLimit) limits.push(backgroundLimit);
+    const { guarding, needsBackground } = duties.getState();
+    if (background && needsBackground) {
+      if (backgroundLimit && backgroundLimit !== accepted) limits.push(backgroundLimit);
       if (notificationAccess !== 'granted') limits.push('notifications');
     }
     if (!shallow(limits, state.getState().limits)) state.setState({ limits });
+    const needsScreen = guarding && backgroundLimit !== null;
+    if (needsScreen !== state.getState().needsScreen) state.setState({ needsScreen });
     limits.filter((limit) => !asked.has(limit)).forEach(ask);
   }
 
   function keep(): void {
     const { t } = wording.state.getState();
     const text = { title: t('watch.running.title'), body: t('watch.running.body') };
-    background?.keepRunning(duties.getState().needsBackground ? text : null);
+    const { needsBackground } = duties.getState();
+    if (!needsBackground) accepted = null;
+    background?.keepRunning(needsBackground ? text : null);
     review();
   }
 
@@ -80,5 +94,9 @@ export function startBackgroundMode(
     worksLocked: background !== null,
     state,
     lift: (limit) => (promptFor(limit) ? ask(limit) : position.openSettings?.()),
+    accept(limit) {
+      accepted = limit;
+      review();
+    },
   };
 }

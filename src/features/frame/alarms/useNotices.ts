@@ -95,8 +95,9 @@ function useBackgroundNotices(): Notice[] {
     color: 'warning',
     title: t(`watch.limits.${limit}.title`),
     detail: t(`watch.limits.${limit}.text`),
-    actionIcon: 'chevron-right',
-    onPress: () => backgroundMode.lift(limit),
+    ...(limit === 'noGps'
+      ? { actionIcon: 'close', onPress: () => backgroundMode.accept(limit) }
+      : { actionIcon: 'chevron-right', onPress: () => backgroundMode.lift(limit) }),
   }));
 }
 

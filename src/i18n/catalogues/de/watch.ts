@@ -28,6 +28,10 @@ export const watch: Translation<'watch'> = {
       title: 'System blockiert Überwachung im Hintergrund',
       text: 'Lassen Sie den Bildschirm an und prüfen Sie die App-Einstellungen.',
     },
+    noGps: {
+      title: 'Bildschirm anlassen',
+      text: 'Dieses iPad hat keine eigene GPS-Position. Ist es gesperrt, können Alarme ausfallen.',
+    },
     notifications: {
       title: 'Alarme können unbemerkt bleiben',
       text: 'Erlauben Sie Mitteilungen mit Ton.',

@@ -26,6 +26,10 @@ export const watch = {
       title: 'The system has blocked background monitoring',
       text: 'Keep the screen on and check the app’s settings.',
     },
+    noGps: {
+      title: 'Keep the screen on',
+      text: 'This iPad has no GPS fix of its own. Alarms may stop when it is locked.',
+    },
     notifications: {
       title: 'Alarms may be missed on the lock screen',
       text: 'Allow notifications with sound.',

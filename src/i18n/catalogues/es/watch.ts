@@ -28,6 +28,10 @@ export const watch: Translation<'watch'> = {
       title: 'El sistema impide vigilar en segundo plano',
       text: 'Deja la pantalla encendida y revisa los ajustes de la aplicación.',
     },
+    noGps: {
+      title: 'Deja la pantalla encendida',
+      text: 'Este iPad no tiene posición GPS propia. Si se bloquea, las alarmas pueden detenerse.',
+    },
     notifications: {
       title: 'Las alarmas pueden pasar inadvertidas',
       text: 'Permite las notificaciones con sonido.',

@@ -28,6 +28,10 @@ export const watch: Translation<'watch'> = {
       title: 'Surveillance en arrière-plan bloquée',
       text: 'Gardez l’écran allumé et vérifiez les réglages de l’application.',
     },
+    noGps: {
+      title: 'Gardez l’écran allumé',
+      text: 'Cet iPad n’a pas sa propre position GPS. S’il est verrouillé, les alarmes peuvent s’arrêter.',
+    },
     notifications: {
       title: 'Des alarmes peuvent passer inaperçues',
       text: 'Autorisez les notifications sonores.',

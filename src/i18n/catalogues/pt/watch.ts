@@ -28,6 +28,10 @@ export const watch: Translation<'watch'> = {
       title: 'O sistema bloqueou os alarmes em segundo plano',
       text: 'Mantenha o ecrã ligado e verifique as definições da aplicação.',
     },
+    noGps: {
+      title: 'Mantenha o ecrã ligado',
+      text: 'Este iPad não tem posição GPS própria. Se for bloqueado, os alarmes podem parar.',
+    },
     notifications: {
       title: 'Os alarmes podem passar despercebidos',
       text: 'Permita as notificações com som.',
