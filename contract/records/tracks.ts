@@ -37,6 +37,8 @@ export const trackSchema = stampSchema.extend({
   summary: trackSummarySchema.nullable(),
   /** The vessel and the crew as they were when it ended. An imported track has none. */
   aboard: aboardSchema.optional(),
+  /** Set once its engine hours are counted from its entries: whether the engine ran before the first. */
+  engineAtStart: z.boolean().optional(),
 });
 export type Track = z.infer<typeof trackSchema>;
 

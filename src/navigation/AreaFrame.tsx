@@ -33,6 +33,12 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
   const rescuing =
     useStore(useServices().mob.state, ({ event }) => event !== null) && current === 'Safety';
 
+  function keptFree(): 'title' | 'top' | 'foot' | undefined {
+    // A MOB's figures fill the top of a narrow screen. A wide one has its position at the foot.
+    if (rescuing) return layout.split ? 'foot' : 'top';
+    return current === 'Chart' ? undefined : 'title';
+  }
+
   function choose(area: Area): void {
     if (area !== current) return navigation.navigate(area);
     // On this event the area's stack returns to its first screen.
@@ -47,7 +53,7 @@ export function AreaFrame({ state, navigation, children }: Props): ReactNode {
         {railed && <Rail current={current} onChoose={choose} />}
         <InsetsTaken left={railed} bottom={!railed}>
           <AlarmFrame
-            titled={current !== 'Chart'}
+            keptFree={keptFree()}
             underBanner={<NoticeBar onWatch={current === 'Chart' || current === 'Safety'} />}
           >
             {children}

@@ -4,6 +4,7 @@ import { entryText } from '../../src/presenters/entryText';
 import { tripName } from '../../src/presenters/tripName';
 import { launch, settle } from '../fakes/app';
 import { fakeDevice } from '../fakes/device';
+import { exchange, fleet } from '../fakes/fleet';
 import { windGrid } from '../fakes/wind';
 import { setZone } from '../fakes/zone';
 import format1 from '../stored/format1.json';
@@ -88,7 +89,7 @@ test('a night passage is corrected next morning, and its PDF agrees with itself'
       .filter((cells) => !cells[1].startsWith('Hourly'))
       .map((cells) => [cells[0], cells[1], cells[3]]),
   ).toEqual([
-    ['21:30', 'Sails up', '0.00'],
+    ['21:30', 'Sails up', '0.0'],
     ['22:00', 'Engine on', '3.0'],
     ['23:45', 'Engine off (corrected)', '13.5'],
     ['01:00', 'Watch change (corrected)\nOn watch: Bo, Cy', '21.0'],
@@ -123,11 +124,44 @@ describe('engine hours', () => {
     const app = await aboard();
     app.fuel.setEngine(true);
     app.recorder.stop();
+    app.device.clock.skip(1);
     app.recorder.start();
     app.run(2);
     const off = app.fuel.setEngine(false).entry;
-    app.logbook.correct(off, { ...off, t: after(0.5) });
-    expect(await engineHours(app)).toBe(0.5);
+    app.logbook.correct(off, { ...off, t: after(-0.5) });
+    expect(await engineHours(app)).toBe(0);
+    app.recorder.stop();
+    const later = await app.restart();
+    later.logbook.correct(off, { ...off, t: after(0.5) });
+    expect(await engineHours(later)).toBe(0.5);
+  });
+
+  test('match the minutes shown, once one end has been typed', async () => {
+    const app = await aboard();
+    app.device.clock.skip(50_000);
+    app.fuel.setEngine(true);
+    app.run(2);
+    const off = app.fuel.setEngine(false).entry;
+    app.logbook.correct(off, { ...off, t: after(1.75) });
+    expect(await engineHours(app)).toBe(1.75);
+  });
+
+  test('follow both of two devices that each correct another entry', async () => {
+    const { apps } = await fleet();
+    const [helm, desk] = apps;
+    const on = helm.fuel.setEngine(true).entry;
+    apps.forEach(({ device }) => device.clock.skip(5 * HOUR_MS));
+    const off = helm.fuel.setEngine(false).entry;
+    helm.recorder.stop();
+    await exchange(helm, desk);
+
+    const moved = (entry, hours) => ({ ...entry, t: isoTime(Date.parse(on.t) + hours * HOUR_MS) });
+    helm.logbook.correct(on, moved(on, 1));
+    desk.logbook.correct(off, moved(off, 3));
+    expect(await Promise.all(apps.map(engineHours))).toEqual([4, 3]);
+    await exchange(helm, desk, helm, desk);
+    expect(await Promise.all(apps.map(engineHours))).toEqual([2, 2]);
+    expect(apps.map((app) => app.syncState().waitingCount)).toEqual([0, 0]);
   });
 
   test('of a motor boat keep the time that it was making way', async () => {
@@ -143,6 +177,28 @@ describe('engine hours', () => {
     app.logbook.correct(on, { ...on, t: after(0.5) });
     expect(await engineHours(app)).toBeCloseTo(2.5, 1);
   });
+});
+
+test('an entry that is moved into a gap in the track loses its old position', async () => {
+  const app = await aboard();
+  app.recorder.start();
+  app.device.clock.skip(HOUR_MS);
+  app.run(1);
+  const reef = app.logbook.add(manoeuvre('reef'));
+  app.logbook.correct(reef, { ...reef, t: after(0.5) });
+  await app.logbook.settled();
+  expect(entriesOf(app).at(-1)).toMatchObject({ position: null, sogKn: null, runNm: 0 });
+});
+
+test('the distance run goes on through a restart, and keeps its tenths beyond 100 NM', async () => {
+  const first = await aboard();
+  first.recorder.start();
+  first.run(5, 20.5);
+  const app = await first.restart();
+  app.logbook.add(manoeuvre('reef'));
+  await app.pdfExport.logbook(running(app));
+  const { cells } = app.device.pdf.printouts.at(-1).tables.at(-1).rows.at(-1);
+  expect([cells[1], cells[3]]).toEqual(['Reefed', '102.5']);
 });
 
 describe('closing entries', () => {

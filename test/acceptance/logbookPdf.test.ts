@@ -116,11 +116,7 @@ describe('the real PDF', () => {
   const pagesOf = async (app) => readPdf((await app.pdfExport.logbook(running(app))).content);
 
   test.each([
-    [
-      'en',
-      '12:15 Sails up Génois déroulé 54° 30.00′ N, 010° 15.00′ E 0.00 6.0 000°',
-      'Page 1 of 1',
-    ],
+    ['en', '12:15 Sails up Génois déroulé 54° 30.00′ N, 010° 15.00′ E 0.0 6.0 000°', 'Page 1 of 1'],
     ['de', '12:15 Segel gesetzt Génois déroulé 54° 30,00′ N', 'Seite 1 von 1'],
     ['es', '12:15 Velas izadas Génois déroulé 54° 30,00′ N', 'Página 1 de 1'],
     ['pt', '12:15 Velas içadas Génois déroulé 54° 30,00′ N', 'Página 1 de 1'],

@@ -1,7 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { Toast } from '../../src/ui/sheets/Toast';
 import { launchWithGateway } from '../fakes/watch';
-import { press, show, type } from './tapping';
+import { follow, press, show, type } from './tapping';
 
 const eventsOf = ({ logbook }) => logbook.state.getState().items.map(({ event }) => event);
 
@@ -40,4 +41,16 @@ test('ending a track stops the engine, and an import does not displace that trip
   };
   await act(async () => app.trips.state.setState(({ saved }) => ({ saved: [imported, ...saved] })));
   expect(screen.getByTestId('log-trip')).toHaveTextContent(/^Trip on/);
+});
+
+test('a message moves to the foot, clear of the distance to a MOB', async () => {
+  const app = await launchWithGateway();
+  await show(app, 'logbook');
+  await press('Reefed');
+  const place = () => screen.UNSAFE_getByType(Toast).props;
+  expect(place().atTop).toBe(true);
+
+  await act(async () => app.mob.start(app.mob.pinpoint()));
+  await follow('safety/mob');
+  expect(place().atTop).toBe(false);
 });

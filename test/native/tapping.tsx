@@ -19,7 +19,7 @@ export async function show(services, path) {
   await follow(path);
 }
 
-const follow = (path) =>
+export const follow = (path) =>
   act(async () =>
     jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url: `alidade://${path}` }),
   );

@@ -31,7 +31,7 @@ export const EntryRow = memo(function EntryRow({ entry, runNm, onOpen }: Props):
   const { event } = entry;
   const { title, details } = entryText(entry, wording);
   const amended = amendmentOf(entry);
-  const run = wording.format.distance(runNm, 1);
+  const run = wording.format.run(runNm);
   const grave = event.type === 'mob' || event.type === 'distress';
   return (
     <Touchable testID="log-entry" onPress={() => onOpen(entry)} style={styles.row}>

@@ -10,6 +10,8 @@ export type MeasureFormat = {
   speed(speedKn: number | null): Quantity;
   /** 2.49, 14.3, 178. Lists and pills pass 1 for a calmer 2.5. */
   distance(distanceNm: number | null, mostDecimals?: 1 | 2): Quantity;
+  /** In the log: always to a tenth, as dead reckoning works with the differences. */
+  run(distanceNm: number | null): Quantity;
   /** In metres or feet at close range, otherwise as `distance`. */
   shortDistance(distanceNm: number | null): Quantity;
   length(lengthM: number | null): Quantity;
@@ -87,6 +89,7 @@ export function createMeasureFormat(
   return {
     speed: (speedKn) => measured(speedKn, 'speed', () => 1),
     distance,
+    run: (distanceNm) => measured(distanceNm, 'distance', () => 1),
     shortDistance: (distanceNm) =>
       isKnown(distanceNm) && Math.abs(distanceNm) < CLOSE_RANGE_NM
         ? length(distanceNm * METRES_PER_NM)

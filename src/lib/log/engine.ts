@@ -1,4 +1,5 @@
 import type { LogEntry, Manoeuvre } from '../../../contract/records';
+import { MINUTE_MS } from '../measures';
 import type { Span } from '../tide/prediction';
 
 /** The meter and the entries' times differ by no more than this. */
@@ -28,6 +29,13 @@ export function engineMarks(entries: readonly LogEntry[], trackId: string): Engi
     .sort((a, b) => a.atMs - b.atMs);
 }
 
+/** A typed time has no seconds. The other end then counts without its own, as the log shows it. */
+function runBetween(fromMs: number, toMs: number): Span {
+  const [fromOddMs, toOddMs] = [fromMs % MINUTE_MS, toMs % MINUTE_MS];
+  const typed = fromOddMs === 0 || toOddMs === 0;
+  return typed ? { fromMs: fromMs - fromOddMs, toMs: toMs - toOddMs } : { fromMs, toMs };
+}
+
 /** An engine that is never logged off runs to the end of the trip. */
 export function engineMsOf(
   marks: readonly EngineMark[],
@@ -35,9 +43,11 @@ export function engineMsOf(
   { span, underWay }: EngineTrip,
 ): number {
   const all = onAtStart ? [{ atMs: span.fromMs, on: true }, ...marks] : marks;
-  const logged = all.flatMap(({ atMs, on }, index) =>
-    on ? { fromMs: atMs, toMs: all[index + 1]?.atMs ?? span.toMs } : [],
-  );
+  const logged = all.flatMap(({ atMs, on }, index) => {
+    const next = all.at(index + 1);
+    if (!on) return [];
+    return next ? runBetween(atMs, next.atMs) : { fromMs: atMs, toMs: span.toMs };
+  });
   let [totalMs, countedToMs] = [0, -Infinity];
   for (const { fromMs, toMs } of [...logged, ...underWay].sort((a, b) => a.fromMs - b.fromMs)) {
     totalMs += Math.max(0, toMs - Math.max(fromMs, countedToMs));

@@ -60,7 +60,7 @@ function entryRow(entry: LogEntry, wording: Wording): PrintedRow {
       format.time(Date.parse(entry.t)),
       [amended ? t(`paper.logbook.${amended}`, { entry: title }) : title, ...details].join('\n'),
       format.position(entry.position),
-      format.distance(entry.runNm ?? null, 1).value,
+      format.run(entry.runNm ?? null).value,
       format.speed(entry.sogKn).value,
       format.bearing(entry.cogDeg).value,
       windKn === null

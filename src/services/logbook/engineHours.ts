@@ -21,9 +21,11 @@ export async function recountEngine(
   if (!track) return null;
 
   const trip = { span: spanOfTrack(track, clock.now()), underWay };
-  const onAtStart = ranFromStart(before, recorder.totals(track).engineMs ?? 0, trip);
+  const onAtStart =
+    track.engineAtStart ?? ranFromStart(before, recorder.totals(track).engineMs ?? 0, trip);
   const [wasMs, isMs] = [before, after].map((marks) => engineMsOf(marks, onAtStart, trip));
-  if (isMs !== wasMs) recorder.setEngineMs(track, isMs);
+  if (isMs !== wasMs || track.engineAtStart !== undefined)
+    recorder.setEngineHours(track, isMs, onAtStart);
   const [wasOn, isOn] = [before, after].map((marks) => marks.at(-1)?.on ?? onAtStart);
   return isOn === wasOn ? null : isOn;
 }

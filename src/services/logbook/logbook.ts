@@ -1,6 +1,6 @@
 import type { LogEntry, LogEvent, Track, TrackPoint } from '../../../contract/records';
 import { engineMarks, type EngineMark } from '../../lib/log/engine';
-import { DAY_MS, HOUR_MS } from '../../lib/measures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/measures';
 import { differ, withTyped } from '../../lib/records/edits';
 import { createSignal, type Signal } from '../../lib/signal';
 import { lastSailed } from '../../lib/track/lastSailed';
@@ -18,6 +18,8 @@ import { readTrackAt } from './trackReadings';
 const CLOSING_MS = DAY_MS;
 /** An entry that is moved by less keeps its wind if the forecast is gone. */
 const SAME_WIND_MS = HOUR_MS;
+/** An entry that is moved by less keeps its figures if the track has none for the new time. */
+const SAME_PLACE_MS = 10 * MINUTE_MS;
 
 export type Typed = Pick<LogEntry, 't' | 'event' | 'text' | 'position' | 'sogKn' | 'cogDeg'>;
 
@@ -66,6 +68,8 @@ export function createLogbook(
   const engineAmended = createSignal<boolean>();
   const stamp = (): Stamp => stampNow(base, position, recorder, wind);
   const running = (): Track | null => recorder.state.getState().track;
+  const marksOf = (id: string): EngineMark[] => engineMarks(logEntries.state.getState().items, id);
+  const pulledFor = new Set<string>();
   let following = Promise.resolve();
 
   /** One after the other, since each recount starts from the last one's result. */
@@ -75,14 +79,25 @@ export function createLogbook(
 
   /** Makes a change to a track's entries, and has its engine hours follow. */
   function amend<Result>(trackId: string, change: () => Result, movesSwitch = true): Result {
-    const marks = (): EngineMark[] => engineMarks(logEntries.state.getState().items, trackId);
-    const [before, result, after] = [marks(), change(), marks()];
+    const [before, result, after] = [marksOf(trackId), change(), marksOf(trackId)];
     if (logEntries.state.getState().loading || !differ(before, after)) return result;
     follow(async () => {
       const on = await recountEngine(base, recorder, trackId, [before, after]);
       if (on !== null && movesSwitch && running()?.id === trackId) engineAmended.emit(on);
     });
     return result;
+  }
+
+  /** Two devices may each have corrected another entry, and then neither's hours are right. */
+  function followPulled({ trackId, event }: LogEntry): void {
+    if (event.type !== 'manoeuvre' || pulledFor.has(trackId)) return;
+    pulledFor.add(trackId);
+    follow(async () => {
+      pulledFor.delete(trackId);
+      if (tracks.get(trackId)?.engineAtStart === undefined) return;
+      const marks = marksOf(trackId);
+      await recountEngine(base, recorder, trackId, [marks, marks]);
+    });
   }
 
   /** Gives an entry the figures that the track has for its time, but for those that were typed. */
@@ -103,6 +118,7 @@ export function createLogbook(
     return logEntries.save({ ...entry, trackId: recorder.start(Date.parse(entry.t)).id });
   }
 
+  logEntries.onPull(followPulled);
   logHours(base, position, recorder, stamp);
   addLateWind(base, recorder, wind);
 
@@ -140,15 +156,17 @@ export function createLogbook(
     },
     correct(entry, typed) {
       const movedMs = Math.abs(Date.parse(typed.t) - Date.parse(entry.t));
+      const typedFigures = figuresChanged(entry, typed);
       const corrected = {
         ...entry,
         ...withTyped(logEntries.get(entry.id), entry, typed),
         ...(movedMs > 0 && { runNm: undefined }),
+        ...(movedMs > SAME_PLACE_MS && { ...BLANK, ...typedFigures }),
         ...(movedMs > SAME_WIND_MS && { windKn: null, windDirDeg: null }),
         corrected: true,
       };
       const saved = amend(entry.trackId, () => logEntries.save(corrected));
-      if (movedMs > 0) placeOnTrack(saved, figuresChanged(entry, typed));
+      if (movedMs > 0) placeOnTrack(saved, typedFigures);
     },
     async measure(entries) {
       const lacking = entries.filter(({ runNm }) => runNm === undefined);

@@ -4,6 +4,7 @@ import type { Aboard, Track, TrackPoint, TrackSummary } from '../../../contract/
 import { trackClockShift } from '../../lib/clockShift';
 import type { Fix } from '../../lib/fix';
 import { isoTime } from '../../lib/measures';
+import { differ } from '../../lib/records/edits';
 import { fixBehind, isPointDue, pointOf, startsSegment } from '../../lib/track/sampling';
 import { createTally, type Progress, type Tally } from '../../lib/track/tally';
 import type { Readable } from '../../store/readable';
@@ -33,7 +34,7 @@ export type Recorder = {
   /** Takes back one `start`. A track that nothing else has asked for is removed. */
   undoStart(): void;
   stop(): void;
-  setEngineMs(track: Track, engineMs: number): void;
+  setEngineHours(track: Track, engineMs: number, engineAtStart: boolean): void;
   /** Of a saved track, or of the running one up to now. */
   totals(track: Track): TrackTotals;
   /** As a saved track ended, or as they are now on the running one. */
@@ -185,10 +186,13 @@ export async function openRecorder(base: Base, position: Position): Promise<Reco
       engine.stop();
       state.setState(IDLE);
     },
-    setEngineMs(track, engineMs) {
-      const { summary } = track;
-      if (summary) tracks.save({ ...track, summary: { ...summary, engineMs } });
-      else engine.setMs(engineMs);
+    setEngineHours(track, engineMs, engineAtStart) {
+      const summary = track.summary && { ...track.summary, engineMs };
+      const counted = { ...track, summary, engineAtStart };
+      const saved = differ(track, counted) ? tracks.save(counted) : track;
+      if (recording?.track.id !== track.id) return;
+      recording.track = saved;
+      engine.setMs(engineMs);
     },
     stop() {
       followClock();

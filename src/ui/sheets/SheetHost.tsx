@@ -9,8 +9,8 @@ import { useSheetOpen } from './sheetStack';
 import { ShowToast, Toast, ToastHeight, ToastUndo, type ToastMessage } from './Toast';
 
 type Props = {
-  /** The screen in front has a title line, which a toast leaves free. */
-  titled?: boolean;
+  /** What toasts leave free of the screen in front: its title line, or the figures at one end. */
+  keptFree?: 'title' | 'top' | 'foot';
   children: ReactNode;
 };
 
@@ -18,7 +18,7 @@ type Props = {
  * Sheets and toasts opened by its children cover exactly its area. A system modal would also cover
  * the alarm banner and the MOB button, and escape the night dimming.
  */
-export function SheetHost({ titled, children }: Props): ReactNode {
+export function SheetHost({ keptFree, children }: Props): ReactNode {
   const sheetOpen = useSheetOpen();
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [aside, setAside] = useState<ToastMessage | null>(null);
@@ -28,8 +28,9 @@ export function SheetHost({ titled, children }: Props): ReactNode {
     [],
   );
   // At the foot it would lie over a sheet's buttons.
-  const toastAtTop = toast !== null && (toast.atTop || sheetOpen);
-  const top = titled && !sheetOpen ? TITLE_HEIGHT - space.md : 0;
+  const asideAtTop = sheetOpen || keptFree !== 'top';
+  const toastAtTop = sheetOpen || keptFree === 'foot' || (asideAtTop && toast?.atTop === true);
+  const top = keptFree === 'title' && !sheetOpen ? TITLE_HEIGHT - space.md : 0;
 
   function undo(): void {
     setToast(null);
@@ -50,7 +51,8 @@ export function SheetHost({ titled, children }: Props): ReactNode {
       {toast && (
         <Toast
           message={toast}
-          top={toastAtTop ? top : null}
+          atTop={toastAtTop}
+          gap={toastAtTop ? top : 0}
           onHeight={setToastHeight}
           onDone={() => setToast(null)}
         />
@@ -58,7 +60,8 @@ export function SheetHost({ titled, children }: Props): ReactNode {
       {aside && (
         <Toast
           message={aside}
-          top={top + (toastAtTop ? toastHeight + space.sm : 0)}
+          atTop={asideAtTop}
+          gap={top + (toast && toastAtTop === asideAtTop ? toastHeight + space.sm : 0)}
           onDone={() => setAside(null)}
         />
       )}

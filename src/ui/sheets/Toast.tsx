@@ -47,13 +47,14 @@ export const ToastHeight = createContext(0);
 
 type Props = {
   message: ToastMessage;
-  /** The room that it leaves above itself. Null puts it at the foot. */
-  top: number | null;
+  atTop: boolean;
+  /** The room that it leaves towards that edge. */
+  gap: number;
   onHeight?: (height: number) => void;
   onDone: () => void;
 };
 
-export function Toast({ message, top, onHeight, onDone }: Props): ReactNode {
+export function Toast({ message, atTop, gap, onHeight, onDone }: Props): ReactNode {
   const { t, language } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -79,8 +80,9 @@ export function Toast({ message, top, onHeight, onDone }: Props): ReactNode {
     action();
   }
 
-  const edge =
-    top === null ? { bottom: insets.bottom + LIFT } : { top: insets.top + space.md + top };
+  const edge = atTop
+    ? { top: insets.top + space.md + gap }
+    : { bottom: insets.bottom + LIFT + gap };
   return (
     <View style={[styles.place, edge, !pressable && styles.untouchable]}>
       <View

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,10 +8,10 @@ import { AlarmBanner } from './AlarmBanner';
 import { Announcer } from './Announcer';
 import { useSounding } from './useSounding';
 
-type Props = { underBanner?: ReactNode; titled?: boolean; children: ReactNode };
+type Props = ComponentProps<typeof SheetHost> & { underBanner?: ReactNode };
 
 /** Keeps the alarm banner above its children and above any sheet that they open. */
-export function AlarmFrame({ underBanner, titled, children }: Props): ReactNode {
+export function AlarmFrame({ underBanner, keptFree, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const underStatusBar = useSounding() ? colors.alarm : colors.background;
@@ -21,7 +21,7 @@ export function AlarmFrame({ underBanner, titled, children }: Props): ReactNode 
       <InsetsTaken top>
         <AlarmBanner />
         {underBanner}
-        <SheetHost titled={titled}>
+        <SheetHost keptFree={keptFree}>
           {children}
           <Announcer />
         </SheetHost>
