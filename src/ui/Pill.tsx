@@ -14,6 +14,8 @@ type Props = {
   /** A reading in large digits, before the label. */
   figure?: string;
   label: string;
+  /** Shows only the icon. */
+  bare?: boolean;
   /** For screen readers, where the label is shortened. */
   spokenLabel?: string;
   dot?: ColorName;
@@ -30,6 +32,7 @@ type Props = {
 export function Pill({
   figure,
   label,
+  bare,
   spokenLabel = label,
   dot,
   icon,
@@ -48,9 +51,11 @@ export function Pill({
           {figure}
         </Text>
       )}
-      <Text variant="captionStrong" color={color} style={styles.label}>
-        {label}
-      </Text>
+      {!bare && (
+        <Text variant="captionStrong" color={color} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </View>
   );
   return onPress ? (
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm - TRIM,
     paddingHorizontal: space.md - TRIM,
     paddingVertical: space.sm,

@@ -1,11 +1,17 @@
-import { type ComponentProps, type ReactNode, type RefObject, useState } from 'react';
+import {
+  type ComponentProps,
+  createContext,
+  type ReactNode,
+  type RefObject,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCommand } from '../../hooks/useCommand';
 import { useWording } from '../../hooks/useWording';
 import type { ChartCamera } from '../../map/camera';
 import { space, touch } from '../../theme';
-import { IconButton } from '../../ui';
+import { IconButton, MenuSheet } from '../../ui';
 import { LayersSheet } from './LayersSheet';
 
 /** A floating button and the gap after it. */
@@ -16,6 +22,12 @@ const ZOOM_BUTTONS = [
   { icon: 'plus', words: 'chart.zoomIn', levels: 1, testID: 'chart-zoom-in' },
   { icon: 'minus', words: 'chart.zoomOut', levels: -1, testID: 'chart-zoom-out' },
 ] as const;
+
+/** With fewer places for buttons than this, pills on three lines would hide the boat's waters. */
+const LOW_UNDER_PLACES = 4.5;
+
+/** How much room the pills have. Alarms and large text can leave a mere strip of chart. */
+export const PillRoom = createContext<'full' | 'low' | 'strip'>('full');
 
 export type ChartButton = Omit<ComponentProps<typeof IconButton>, 'floating'>;
 
@@ -33,11 +45,12 @@ const drawButton = (button: ChartButton): ReactNode => (
   <IconButton key={button.label} floating {...button} />
 );
 
-/** Goes inside a ChartView. Buttons that do not fit the column join the pills, clear of the boat. */
+/** Goes inside a ChartView. One button too many for the column joins the pills, and more fold into a menu. */
 export function ChartControls({ camera, buttons, withWind = false, children }: Props): ReactNode {
   const { t } = useWording();
   const [height, setHeight] = useState(Infinity);
   const [choosingLayers, setChoosingLayers] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
   useCommand('zoomIn', () => camera.current?.zoomBy(1));
   useCommand('zoomOut', () => camera.current?.zoomBy(-1));
 
@@ -49,7 +62,19 @@ export function ChartControls({ camera, buttons, withWind = false, children }: P
   };
   const needed = [layers, ...buttons];
   const places = (height + space.sm) / BUTTON_PITCH;
-  const spilt = Math.max(0, needed.length - Math.floor(places));
+  const room = places < 2 ? 'strip' : places < LOW_UNDER_PLACES ? 'low' : 'full';
+  const excess = Math.max(0, needed.length - Math.floor(places));
+  const folds = excess > 1 && children !== undefined;
+  // A switch shows a state, so it is the last to go.
+  const outside = [...needed]
+    .sort((a, b) => Number(a.checked !== undefined) - Number(b.checked !== undefined))
+    .slice(0, folds ? excess + 1 : excess);
+  const more: ChartButton = {
+    testID: 'chart-more',
+    icon: 'dots-horizontal',
+    label: t('common.moreFor', { name: t('chart.name') }),
+    onPress: () => setUnfolded(true),
+  };
   const roomy = needed.length + ZOOM_BUTTONS.length <= places * MAX_COLUMN_SHARE;
 
   return (
@@ -59,12 +84,12 @@ export function ChartControls({ camera, buttons, withWind = false, children }: P
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}
     >
       <View style={styles.pills}>
-        {/* An alarm and large text can leave a mere strip of chart. */}
-        {places >= 2 && children}
-        {places >= 1 && needed.slice(0, spilt).map(drawButton)}
+        {places >= 1 && !folds && outside.map(drawButton)}
+        <PillRoom value={room}>{places >= 1 && children}</PillRoom>
       </View>
       <View style={styles.column}>
-        {needed.slice(spilt).map(drawButton)}
+        {places >= 1 && folds && drawButton(more)}
+        {needed.filter((button) => !outside.includes(button)).map(drawButton)}
         {roomy &&
           ZOOM_BUTTONS.map(({ words, levels, ...button }) => (
             <IconButton
@@ -77,6 +102,9 @@ export function ChartControls({ camera, buttons, withWind = false, children }: P
             />
           ))}
       </View>
+      {unfolded && (
+        <MenuSheet title={t('chart.name')} items={outside} onClose={() => setUnfolded(false)} />
+      )}
       {choosingLayers && (
         <LayersSheet withWind={withWind} onClose={() => setChoosingLayers(false)} />
       )}

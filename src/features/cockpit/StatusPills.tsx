@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,9 +9,10 @@ import { useWording } from '../../hooks/useWording';
 import { depthReadout } from '../../presenters/readouts';
 import { Fitted, Pill } from '../../ui';
 import { useAisSummary } from '../ais/useAisSummary';
+import { PillRoom } from '../chart/ChartControls';
 import { ShownTripPill } from '../logbook/trips/ShownTripPill';
-import { AnchorPill } from '../safety/anchor/AnchorPill';
 import { useLogManoeuvre } from '../logbook/useLogManoeuvre';
+import { AnchorPill } from '../safety/anchor/AnchorPill';
 
 type Props = { brief: boolean };
 
@@ -68,14 +69,13 @@ function EnginePill({ brief }: Props): ReactNode {
   );
 }
 
-function HarbourPill(): ReactNode {
+function HarbourPill({ bare }: { bare: boolean }): ReactNode {
   const { t } = useWording();
   const { openAis } = useOpenScreen();
-  const on = useStore(useServices().harbourMode.state, (state) => state.on);
-  if (!on) return null;
   return (
     <Pill
       label={t('ais.harbourMode.title')}
+      bare={bare}
       icon="bell-sleep-outline"
       color="warning"
       onPress={openAis}
@@ -106,13 +106,19 @@ function DepthPill({ brief }: Props): ReactNode {
 
 export function StatusPills(): ReactNode {
   const brief = useLayout().navigation !== 'rail';
+  const room = use(PillRoom);
+  const { harbourMode, anchor } = useServices();
+  const inHarbour = useStore(harbourMode.state, ({ on }) => on);
+  const anchored = useStore(anchor.state, ({ point }) => point !== null);
+  const crowded = room === 'low' && (inHarbour || anchored);
+  if (room === 'strip') return <DepthPill brief />;
   return (
     <>
       <AisPill />
-      <TrackPill brief={brief} />
+      {!crowded && <TrackPill brief={brief} />}
       <EnginePill brief={brief} />
       <AnchorPill />
-      <HarbourPill />
+      {inHarbour && <HarbourPill bare={crowded} />}
       <ShownTripPill />
       {/* Last, so that a sounder that comes and goes moves no other pill from under a finger. */}
       <DepthPill brief={brief} />

@@ -38,7 +38,10 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
   const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const atBottom = useLayout().navigation === 'tabBar';
+  const { navigation } = useLayout();
+  const atBottom = navigation === 'tabBar';
+  // Under the body, the buttons would leave a phone on its side no room for it.
+  const footerBeside = navigation === 'narrowRail' && Boolean(footer);
   const covered = useCovered();
   const roomForToast = useRoomForToast();
   const heading = useRef<View>(null);
@@ -71,6 +74,7 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
             style={[
               styles.panel,
               shape,
+              footerBeside && styles.wide,
               { backgroundColor: colors.background, borderColor: colors.line },
             ]}
           >
@@ -80,10 +84,16 @@ export function SheetPanel({ title, onClose, footer, testID, children }: Props):
               </View>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-            <Footer>{footer}</Footer>
+            <View style={[styles.parts, footerBeside && styles.sideBySide]}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={footerBeside && styles.rest}
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+              <Footer style={footerBeside && styles.beside}>{footer}</Footer>
+            </View>
           </View>
           {!atBottom && <View style={styles.spacer} />}
         </View>
@@ -102,6 +112,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
   },
   dialog: { maxWidth: widths.dialog, borderWidth: 1, borderRadius: radius.lg },
+  wide: { width: '96%', maxWidth: widths.readable },
+  parts: { flexShrink: 1 },
+  sideBySide: { flexDirection: 'row' },
+  rest: { flex: 1 },
+  beside: { width: 252, justifyContent: 'flex-end', paddingLeft: 0, paddingTop: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -81,3 +81,19 @@ walk('cockpit with text at 130 %', COCKPITS, {
   viewports: { phone: { width: 360, height: 640 } },
   textScale: 1.3,
 });
+
+walk(
+  'cockpit on a low screen',
+  [
+    {
+      name: 'route sheet under an alarm',
+      path,
+      traffic: [DANGEROUS_SHIP],
+      steps: ['#helm-route'],
+      shows: 'cockpit.passage.stop',
+    },
+  ],
+  {
+    viewports: { phone: { width: 640, height: 360 } },
+  },
+);

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
@@ -24,14 +23,12 @@ export function PassageSheet({ onClose }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { passage, guidance } = useStore(useServices().helm.state);
-  // On a phone on its side, pinned buttons would leave no room for the figures.
-  const pinned = useLayout().navigation !== 'narrowRail';
   if (!passage) return null;
   const { name, waypoints, toIndex } = passage;
   const controls = <PassageControls passage={passage} onDone={onClose} />;
 
   return (
-    <Sheet title={name} onClose={onClose} footer={pinned && controls} testID="passage-sheet">
+    <Sheet title={name} onClose={onClose} footer={controls} testID="passage-sheet">
       <Text variant="caption" color="muted">
         {joined(
           passageProgress(passage, wording),
@@ -53,7 +50,6 @@ export function PassageSheet({ onClose }: Props): ReactNode {
       <Text variant="caption" color="muted">
         {t('cockpit.passage.basis')}
       </Text>
-      {!pinned && controls}
     </Sheet>
   );
 }
