@@ -24,6 +24,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     share: { file: async () => {}, text: { openSheet: async () => {} } },
     pdf: { render: () => Promise.reject(new Error('A headless device makes no PDF.')) },
     backend: failingBackend('unreachable'),
+    servers: { at: (address) => ({ ...failingBackend('unreachable'), address }), plainHttp: 'any' },
     tiles: {
       templates: { base: '', seamarks: '', satellite: null },
       credits: { base: [], seamarks: [], satellite: [] },

@@ -51,6 +51,7 @@ function valuesFor(
     ...each('opens closes', `${t('tides.short.HW')}\u00a0+4`),
     ...each('percent reserve share', format.percent(15).text),
     ...each('degrees minutes tenths', t('emergency.digit.one')),
+    address: 'alidade.example.org',
     age: format.age(count * MINUTE_MS),
     angle: format.angle(count).spoken,
     beacon: t('alarms.beacon.mob', { mmsi: format.mmsi('972123456') }),

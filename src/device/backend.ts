@@ -26,6 +26,8 @@ const KNOWN_BY_STATUS = ['unknownKey', 'unknownCursor', 'pushTooLarge'] as const
 
 /** What a proxy means by a page of its own. Harbour WiFi sends its sign-in page with 200 or 511. */
 function problemOfStatus(status: number): BackendProblem | null {
+  // A browser hides the status of a redirect that it did not follow.
+  if (status === 0 || (status >= 300 && status < 400)) return 'redirected';
   if (status === 401 || status === 403) return 'forbidden';
   if (status === 413) return 'tooLargeForProxy';
   if (status === 429) return 'rateLimited';
@@ -33,8 +35,9 @@ function problemOfStatus(status: number): BackendProblem | null {
   return status === 500 ? 'serverError' : null;
 }
 
+/** A redirect is not followed, since it would take the key and the records to another address. */
 function asHolderOf(key: string, method: string, url: string): AxiosRequestConfig {
-  return { method, url, headers: { Authorization: `Bearer ${key}` } };
+  return { method, url, maxRedirects: 0, headers: { Authorization: `Bearer ${key}` } };
 }
 
 /** An older server answers an address that it does not know with 404, or with the app's page. */
@@ -68,6 +71,12 @@ export function createBackend(baseURL: string | undefined): Backend {
   return {
     hasServer: true,
     address: baseURL.replace(/\/+$/, ''),
+    async check() {
+      // Any server may have a /health, but only ours refuses a missing key in these words.
+      const answer = await ask(syncPageSchema, { url: '/sync/records', maxRedirects: 0 });
+      if (answer.ok) return 'badAnswer';
+      return answer.problem === 'unknownKey' ? null : answer.problem;
+    },
     charts: () => ask(chartListSchema, { url: '/charts' }, NO_CHARTS),
     tides: (params) => ask(tideCacheSchema, { url: '/tides', params }),
     tideStations: (params) => ask(stationListSchema, { url: '/tides/stations', params }),

@@ -12,7 +12,7 @@ import { createPdf } from './pdf';
 import { pickFile } from './picker';
 import { createPosition } from './position';
 import { createSecrets } from './secrets';
-import { serverUrl } from './serverUrl';
+import { plainHttp, serverUrl } from './serverUrl';
 import { createShare } from './share';
 import { createSound } from './sound';
 import { tileHeaders } from './tileHeaders';
@@ -33,6 +33,7 @@ export function createDevice(): Device {
     share: createShare(),
     pdf: createPdf(),
     backend: createBackend(serverUrl),
+    servers: { at: createBackend, plainHttp },
     tiles: createTiles({
       baseUrl: process.env.EXPO_PUBLIC_BASE_TILES,
       seamarksUrl: process.env.EXPO_PUBLIC_SEAMARK_TILES,

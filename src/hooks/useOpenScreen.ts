@@ -20,6 +20,7 @@ type ScreenOpeners = Record<
   | 'openVessel'
   | 'openLogbook'
   | 'openChartSettings'
+  | 'openServerSettings'
   | 'openSyncSettings'
   | 'openAis'
   | 'openAnchor'
@@ -61,7 +62,7 @@ export function useOpenScreen(): ScreenOpeners {
     navigation.navigate('Safety', { screen, params, ...INTO_AREA });
   }
 
-  function openSettings(topic: 'charts' | 'sync'): void {
+  function openSettings(topic: 'charts' | 'server' | 'sync'): void {
     const params = { ...origin('Settings'), topic };
     navigation.navigate('Settings', { screen: 'SettingsTopic', params, ...INTO_AREA });
   }
@@ -76,6 +77,7 @@ export function useOpenScreen(): ScreenOpeners {
     openVessel: () => openVoyage('Vessel'),
     openLogbook: () => navigation.navigate('Logbook', { screen: 'LogbookHome', pop: true }),
     openChartSettings: () => openSettings('charts'),
+    openServerSettings: () => openSettings('server'),
     openSyncSettings: () => openSettings('sync'),
     openAis: () => openSafety('Ais'),
     openTarget: (target) => openSafety('Ais', { target }),

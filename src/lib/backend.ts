@@ -6,19 +6,21 @@ import type { StationList, StationQuery, TideCache } from '../../contract/tides'
 import type { Bbox, WindGrid } from '../../contract/wind';
 
 /** What a proxy in front of the server says in its place. */
-type ProxyProblem = 'forbidden' | 'tooLargeForProxy' | 'down';
+type ProxyProblem = 'forbidden' | 'tooLargeForProxy' | 'down' | 'redirected';
 
-/** Besides those: no answer, no address in this build, or an answer off the contract. */
+/** Besides those: no answer, no address, or an answer off the contract. */
 export type BackendProblem = ErrorCode | ProxyProblem | 'unreachable' | 'noServer' | 'badAnswer';
 
 export type Answer<T> = { ok: true; value: T } | { ok: false; problem: BackendProblem };
 
 /** Being offline is normal at sea, so no call rejects, and none is repeated. Times are ISO. */
 export type Backend = {
-  /** False in a build with no server address. */
+  /** False while there is no address. */
   hasServer: boolean;
   /** With no slash at its end. */
   address: string;
+  /** Null if Alidade's server answers at this address. */
+  check(): Promise<BackendProblem | null>;
   /** A server from before it had charts has none. */
   charts(): Promise<Answer<ChartList>>;
   tides(
@@ -52,6 +54,7 @@ export function failingBackend(problem: BackendProblem): Backend {
   return {
     hasServer: problem !== 'noServer',
     address: '',
+    check: async () => problem,
     charts: fail,
     tides: fail,
     tideStations: fail,

@@ -1,6 +1,7 @@
 import type { Backend } from './backend';
 import type { TileSet } from './charts/tile';
 import type { Printout } from './printout';
+import type { PlainHttp } from './serverAddress';
 import type { GatewayAddress } from './settings';
 
 /** Ends a subscription, a timer or a connection. */
@@ -194,7 +195,9 @@ export type Device = {
   pickFile(): Promise<PickedFile | null>;
   share: Share;
   pdf: Pdf;
+  /** The build's server. Services call the one that `Server` gives them. */
   backend: Backend;
+  servers: { at(address: string): Backend; plainHttp: PlainHttp };
   tiles: TileSource;
   tileStore: TileStore;
   /** The bytes of `assets/coast.zip`. */

@@ -56,6 +56,8 @@ export const settingsSchema = z.object({
   /** Whether the active route's plan is worked out from the boat. */
   livePlan: z.boolean(),
   ownSources: z.object({ base: ownSourceSchema.nullable(), seamarks: ownSourceSchema.nullable() }),
+  /** Null follows the build. */
+  serverAddress: z.string().min(1).nullable(),
   gatewayOn: z.boolean(),
   gateway: gatewayAddressSchema,
   aisLimits: aisLimitsSchema,
@@ -75,6 +77,7 @@ export const DEFAULT_SETTINGS: Settings = {
   windOnChart: false,
   livePlan: false,
   ownSources: { base: null, seamarks: null },
+  serverAddress: null,
   gatewayOn: false,
   gateway: { protocol: 'tcp', host: '', port: 10110 },
   aisLimits: AIS_PRESETS.standard,

@@ -28,6 +28,7 @@ export function nextTurnTexts(tide: TideCache, nowMs: number, { t, format }: Wor
 /** In a few words, why there is no curve. */
 export function lackText(problem: BackendProblem | null, { t }: Wording): string {
   if (!problem) return t('tides.loading');
+  if (problem === 'noServer') return t('backend.address.none');
   return t(problem === 'unreachable' ? 'tides.offline' : 'tides.none');
 }
 

@@ -5,11 +5,13 @@ import type { Stores } from '../store/openStores';
 import type { Alarms } from './alarms/alarms';
 import type { Announcements } from './announcements';
 import type { Pulse } from './pulse';
+import type { Server } from './server';
 
 /** What every service is given. */
 export type Base = {
   device: Device;
   stores: Stores;
+  server: Server;
   pulse: Pulse;
   alarms: Alarms;
   announcements: Announcements;

@@ -34,6 +34,7 @@ import { createSounder, type Sounder } from './receivers/sounder';
 import { createAnchor, type Anchor } from './safety/anchor';
 import { createDistressPositions, type DistressPositions } from './safety/distressPositions';
 import { createMob, type Mob } from './safety/mob';
+import { createServer } from './server';
 import { createHelm, type Helm } from './steering/helm';
 import { followProgress, type Progress } from './steering/progress';
 import { openSync } from './sync/openSync';
@@ -55,8 +56,7 @@ export type Services = Pick<
     Stores,
     'disk' | 'reading' | 'settings' | 'routes' | 'folders' | 'marks' | 'crew' | 'watchSlots'
   > &
-  Pick<Base, 'pulse' | 'alarms' | 'announcements'> & {
-    hasServer: boolean;
+  Pick<Base, 'server' | 'pulse' | 'alarms' | 'announcements'> & {
     wording: CurrentWording;
     position: Position;
     recorder: Recorder;
@@ -99,6 +99,7 @@ export async function startServices(device: Device): Promise<Services> {
   const base: Base = {
     device,
     stores,
+    server: createServer(device, stores),
     pulse,
     alarms,
     announcements: createSignal(),
@@ -149,7 +150,7 @@ export async function startServices(device: Device): Promise<Services> {
     clock,
     newId,
     share: device.share,
-    hasServer: device.backend.hasServer,
+    server: base.server,
     tiles,
     tileStore: device.tileStore,
     sound,

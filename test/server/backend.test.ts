@@ -3,7 +3,10 @@ import { once } from 'node:events';
 
 import { LOOPBACK } from '../../dev/addresses';
 import { createBackend } from '../../src/device/backend';
+import { launch } from '../fakes/app';
+import { fakeDevice } from '../fakes/device';
 import { randomKey } from '../fakes/syncRecords';
+import { startServer } from '../startServer';
 
 const QUERY = { lat: 50.8, lon: -1.3, from: '2027-06-01T00:00:00Z', days: 3 };
 
@@ -59,4 +62,29 @@ test.each([
 ])('only an older server has no charts: %i with %s', async (status, type, expected) => {
   const handler = (_, response) => response.writeHead(status, { 'Content-Type': type }).end('{}');
   expect(await answerFrom(handler, (backend) => backend.charts())).toEqual(expected);
+});
+
+test('a redirect takes neither the key nor the check anywhere', async () => {
+  const handler = jest.fn((_, reply) => reply.redirect(307, '/elsewhere'));
+  const answers = await answerFrom(handler, (backend) =>
+    Promise.all([backend.push(randomKey(), [], '0'), backend.check()]),
+  );
+  expect(answers).toEqual([{ ok: false, problem: 'redirected' }, 'redirected']);
+  expect(handler).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['another service', 'badAnswer', (_, reply) => reply.json({ status: 'ok' })],
+  ['a login', 'forbidden', (_, reply) => reply.sendStatus(401)],
+])('%s does not pass for our server', async (_, problem, respond) => {
+  expect(await answerFrom(respond, (backend) => backend.check())).toBe(problem);
+});
+
+test('our server is found from a page of its web app, and under a proxy’s path', async () => {
+  const { origin, stop } = await startServer();
+  const behindProxy = (address) => createBackend(address.replace(/\/boat$/, ''));
+  const { server } = await launch({ ...fakeDevice(), servers: { at: behindProxy } });
+  const found = [await server.find(`${origin}/settings/sync`), await server.find(`${origin}/boat`)];
+  stop();
+  expect(found.map(({ value }) => value)).toEqual([origin, `${origin}/boat`]);
 });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { MAX_GATE_HOURS } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
+import { useRemedy } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/measures';
@@ -20,15 +21,14 @@ export function MissingTide({ target, atMs }: Props): ReactNode {
   const { tides } = useServices();
   const nowMs = useNow(MINUTE_MS);
   const attempt = useStore(tides.attempts, (attempts) => attempts[targetKey(target)]);
+  const remedy = useRemedy(attempt?.problem, () =>
+    tides.retry({ ...target, untilMs: atMs + DAY_MS }),
+  );
 
   if (atMs < nowMs) return <Note text={t('plan.gate.past')} />;
   if (atMs + MAX_GATE_HOURS * HOUR_MS > nowMs + TIDE_REACH_DAYS * DAY_MS) {
     return <Note text={t('plan.gate.tooFar', { days: TIDE_REACH_DAYS })} />;
   }
   if (!attempt?.problem) return <Note text={t('tides.loading')} />;
-  const retry = {
-    label: t('common.retry'),
-    onPress: () => tides.retry({ ...target, untilMs: atMs + DAY_MS }),
-  };
-  return <Note tone="warning" text={backendText(attempt.problem, wording)} action={retry} />;
+  return <Note tone="warning" text={backendText(attempt.problem, wording)} action={remedy} />;
 }

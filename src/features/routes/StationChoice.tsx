@@ -8,6 +8,7 @@ import {
   type TideCache,
   type TideStation,
 } from '../../../contract/tides';
+import { useRemedy } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
@@ -45,6 +46,7 @@ export function StationChoice({ form: { control, setValue }, position }: Props):
   const [name, setName] = useState('');
   const [picked, setPicked] = useState<TideStation | null>(null);
   const search = useStationSearch(name, position);
+  const remedy = useRemedy(search.problem, search.retry);
   const [nearest, chosen] = useTides([position, { ...position, stationId }]);
   const closest = nearest.substitute ? null : nearest.tide;
   const proposed = useProposal(position, closest);
@@ -100,7 +102,7 @@ export function StationChoice({ form: { control, setValue }, position }: Props):
         <Note
           tone="warning"
           text={t('tides.form.storedOnly', { reason: backendText(search.problem, wording) })}
-          action={{ label: t('common.retry'), onPress: search.retry }}
+          action={remedy}
         />
       )}
       {name !== '' && !search.problem && search.stations.length === 0 && (

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { LatLon } from '../../../contract/records';
 import { stationNameFit } from '../../../contract/search';
 import type { StationList, TideStation } from '../../../contract/tides';
+import { useServer } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import type { Answer, BackendProblem } from '../../lib/backend';
 
@@ -20,8 +21,10 @@ type Search = {
 export function useStationSearch(name: string, { lat, lon }: LatLon): Search {
   const { tides } = useServices();
   const { stored } = useStore(tides.state);
-  const [last, setLast] = useState<{ name: string; answer: Answer<StationList> } | null>(null);
-  const answer = last?.name === name ? last.answer : null;
+  const { address, hasServer } = useServer();
+  const query = `${address} ${name}`;
+  const [last, setLast] = useState<{ query: string; answer: Answer<StationList> } | null>(null);
+  const answer = last?.query === query ? last.answer : null;
   const searching = name !== '' && !answer;
 
   useEffect(() => {
@@ -29,20 +32,21 @@ export function useStationSearch(name: string, { lat, lon }: LatLon): Search {
     let wanted = true;
     const timer = setTimeout(async () => {
       const fresh = await tides.search(name, { lat, lon });
-      if (wanted) setLast({ name, answer: fresh });
+      if (wanted) setLast({ query, answer: fresh });
     }, TYPING_PAUSE_MS);
     return () => {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [tides, searching, name, lat, lon]);
+  }, [tides, searching, query, name, lat, lon]);
 
+  const refusal = answer && !answer.ok ? answer.problem : null;
   return {
     stations: answer?.ok
       ? answer.value.stations
       : stored.map(({ tide }) => tide).filter((tide) => stationNameFit(tide.name, name) > 0),
     searching,
-    problem: answer && !answer.ok ? answer.problem : null,
+    problem: hasServer ? refusal : 'noServer',
     retry: () => setLast(null),
   };
 }

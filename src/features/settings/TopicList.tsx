@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useServer } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { hostOf } from '../../lib/charts/address';
 import { Card, Row } from '../../ui';
 import { useSyncSummary } from './sync/useSyncSummary';
 import { TOPIC_NAMES, TOPICS, type Topic } from './topics';
@@ -22,6 +24,7 @@ export function TopicList({ selected, onOpen }: Props): ReactNode {
     appearance: t(night ? 'settings.night.title' : `settings.appearance.${appearance}`),
     charts: t('settings.charts.summary'),
     alarms: t('settings.alarms.summary'),
+    server: hostOf(useServer().address) ?? t('backend.address.none'),
     sync: useSyncSummary().label,
     help: t('settings.help.summary'),
     about: t('settings.about.summary'),

@@ -7,6 +7,7 @@ import { AlarmTest } from './AlarmTest';
 import { AppearanceChoice } from './AppearanceChoice';
 import { InstrumentHelp } from './InstrumentHelp';
 import { LanguageChoice } from './LanguageChoice';
+import { ServerSettings } from './server/ServerSettings';
 import { SyncSettings } from './sync/SyncSettings';
 import { UnitChoice } from './UnitChoice';
 
@@ -17,6 +18,7 @@ export const TOPICS = {
   appearance: { icon: 'theme-light-dark', Body: AppearanceChoice },
   charts: { icon: 'map-outline', Body: ChartSettings },
   alarms: { icon: 'bell-ring-outline', Body: AlarmTest },
+  server: { icon: 'server-outline', Body: ServerSettings },
   sync: { icon: 'cloud-sync-outline', Body: SyncSettings },
   help: { icon: 'help-circle-outline', Body: InstrumentHelp },
   about: { icon: 'information-outline', Body: About },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LatLon } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
+import { useRemedy } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { gateTarget } from '../../lib/tide/gates';
@@ -38,10 +39,9 @@ export function PlaceWeather({ place, windFirst, children }: Props): ReactNode {
   const attributions = new Set(
     [tide, ...gates.map((gate) => gate.tide)].flatMap((each) => each?.attribution ?? []),
   );
-  const retry = {
-    label: t('common.retry'),
-    onPress: () => [place, ...gates.map(({ point }) => gateTarget(point))].forEach(tides.retry),
-  };
+  const remedy = useRemedy(problem, () =>
+    [place, ...gates.map(({ point }) => gateTarget(point))].forEach(tides.retry),
+  );
 
   return (
     <>
@@ -49,7 +49,7 @@ export function PlaceWeather({ place, windFirst, children }: Props): ReactNode {
         <View style={[styles.stack, split && styles.main]}>
           {windFirst && <WindCard place={place} />}
           {substitute && problem && (
-            <Note tone="warning" text={t('tides.substitute')} action={retry} />
+            <Note tone="warning" text={t('tides.substitute')} action={remedy} />
           )}
           {tide ? (
             <TideCard tide={tide} place={place} gates={gates} days={days} />
@@ -59,9 +59,7 @@ export function PlaceWeather({ place, windFirst, children }: Props): ReactNode {
                 icon="waves"
                 title={lackText(problem, wording)}
                 text={problem ? backendText(problem, wording) : t('tides.asking')}
-                action={
-                  problem && problem !== 'noStation' && problem !== 'noServer' ? retry : undefined
-                }
+                action={problem && problem !== 'noStation' ? remedy : undefined}
               />
             </Card>
           )}

@@ -1,4 +1,5 @@
 import type { ChartList } from '../../../contract/charts';
+import { NO_CHARTS } from '../../lib/backend';
 import type { PackLayer } from '../../lib/charts/tile';
 import { MINUTE_MS } from '../../lib/measures';
 import type { Readable } from '../../store/readable';
@@ -16,14 +17,16 @@ export type ServerCharts = {
   template(layer: PackLayer, version: string): string;
 };
 
-export function createServerCharts({ device, stores, pulse }: Base): ServerCharts {
-  const { backend, clock } = device;
+export function createServerCharts({ device, server, stores, pulse }: Base): ServerCharts {
+  const { clock } = device;
   const { state, update } = stores.serverCharts;
   let asking: Promise<void> | null = null;
   let dueAt = Infinity;
 
   async function ask(): Promise<void> {
+    const backend = server.current();
     const answer = await backend.charts();
+    if (backend !== server.current()) return;
     asking = null;
     dueAt = clock.monotonic() + (answer.ok ? REFRESH_MS : RETRY_MS);
     // A list that is saved again would redraw the chart.
@@ -33,6 +36,10 @@ export function createServerCharts({ device, stores, pulse }: Base): ServerChart
   }
 
   const refresh = (): Promise<void> => (asking ??= ask());
+  server.state.subscribe(() => {
+    update(NO_CHARTS);
+    asking = ask();
+  });
   pulse.onBeat(() => {
     if (clock.monotonic() >= dueAt) void refresh();
   });
@@ -41,6 +48,6 @@ export function createServerCharts({ device, stores, pulse }: Base): ServerChart
     state,
     refresh,
     template: (layer, version) =>
-      `${backend.address}/charts/${layer}/{z}/{x}/{y}?v=${encodeURIComponent(version)}`,
+      `${server.current().address}/charts/${layer}/{z}/{x}/{y}?v=${encodeURIComponent(version)}`,
   };
 }

@@ -7,7 +7,7 @@ import { createInbox } from './inbox';
 import type { Kinds } from './kinds';
 import { createOutbox } from './outbox';
 import { createParts, type Parts } from './parts';
-import type { SyncState } from './types';
+import type { Access, SyncState } from './types';
 import { createUnsent } from './unsent';
 
 /** Healing pulls everything, so a file that keeps failing must not cause it over and over. */
@@ -16,7 +16,7 @@ const ENTRIES_PER_TURN = 3000;
 
 export type Exchange = {
   /** Pulls and pushes in turn until nothing is left, calling `onWork` while much is under way. */
-  run(key: string, signal: AbortSignal, onWork: () => void): Promise<BackendProblem | null>;
+  run(access: Access, signal: AbortSignal, onWork: () => void): Promise<BackendProblem | null>;
   /** Resolves once an aborted run can touch nothing more. It does not wait for the network. */
   atRest(): Promise<void>;
   /** Has the next run exchange everything. */
@@ -92,13 +92,13 @@ export async function openExchange(
   }
 
   return {
-    async run(key, signal, onWork) {
+    async run(access, signal, onWork) {
       const tried = new Set<string>();
       while (!signal.aborted) {
         await (scanned ??= unsent.rescan());
         if (signal.aborted) break;
         const { cursor, pushed } = ledger.place();
-        const page = await device.backend.pull(key, cursor, pushed);
+        const page = await access.backend.pull(access.key, cursor, pushed);
         if (signal.aborted) break;
         if (!page.ok) return page.problem;
         await (storing = store(page.value));
@@ -113,7 +113,7 @@ export async function openExchange(
           const batch = await outbox.nextBatch(tried);
           if (signal.aborted || batch.length === 0) break;
           onWork();
-          const problem = await outbox.send(key, batch, signal);
+          const problem = await outbox.send(access, batch, signal);
           if (problem) return problem;
         }
       }

@@ -7,6 +7,7 @@ import { hasSyncLedger, openSyncLedger, type SyncLedger } from '../../store/sync
 import type { Base } from '../base';
 import { broughtAlong, syncedKinds } from './kinds';
 import { openSchedule, SYNC_OFF, type Schedule } from './schedule';
+import { readBoundKey, writeBoundKey, type BoundKey } from './storedKey';
 import type { Sync, SyncProblem, SyncState } from './types';
 
 const ASK_FOR_KEY_MS = 5 * SECOND_MS;
@@ -14,7 +15,8 @@ const ASK_FOR_KEY_MS = 5 * SECOND_MS;
 type Outcome = Promise<SyncProblem | null>;
 
 export async function openSync(base: Base): Promise<Sync> {
-  const { backend, secrets } = base.device;
+  const { server } = base;
+  const { secrets } = base.device;
   const { disk } = base.stores;
   const wasOn = await hasSyncLedger(disk);
   // An iPhone's keychain outlives the app, so a key alone must not turn sync on.
@@ -35,9 +37,9 @@ export async function openSync(base: Base): Promise<Sync> {
   async function resume(): Promise<void> {
     const { schedule } = await ready;
     if (!isStarting()) return;
-    const key = await secrets.readKey().catch(() => undefined);
-    if (key === undefined || !isStarting()) return;
-    if (key) schedule.start(key);
+    const bound = await readBoundKey(secrets, server.defaultAddress).catch(() => undefined);
+    if (bound === undefined || !isStarting()) return;
+    if (bound) void schedule.start(bound.key, bound.address);
     else await schedule.stop();
   }
 
@@ -57,19 +59,34 @@ export async function openSync(base: Base): Promise<Sync> {
   }
 
   /** The old key goes first and the new one comes last, so no key ever meets another's ledger. */
-  async function turnOn(key: string): Outcome {
+  async function turnOn({ key, address }: BoundKey): Outcome {
     const { ledger, schedule } = await ready;
     await turnOff();
     if (!(await ledger.begin(broughtAlong(kinds)))) return 'storage';
-    await secrets.writeKey(key);
-    schedule.start(key);
+    await writeBoundKey(secrets, { key, address });
+    void schedule.start(key, address);
     return null;
   }
 
-  function withKey(action: (key: string) => Outcome): Outcome {
+  /** The old server's ledger goes first. If a step fails, the key stays with that server. */
+  async function rebind({ key, address }: BoundKey, newAddress: string): Outcome {
+    const { ledger, schedule } = await ready;
+    let boundTo = address;
+    await schedule.start(key, null);
+    try {
+      if (!(await ledger.begin(ledger.place().brought))) return 'storage';
+      await writeBoundKey(secrets, { key, address: newAddress });
+      boundTo = newAddress;
+      return null;
+    } finally {
+      void schedule.start(key, boundTo);
+    }
+  }
+
+  function withKey(action: (bound: BoundKey) => Outcome): Outcome {
     return act(async () => {
-      const { key } = state.getState();
-      return key ? action(key) : 'unknownKey';
+      const { key, address } = state.getState();
+      return key && address !== null ? action({ key, address }) : 'unknownKey';
     });
   }
 
@@ -81,16 +98,18 @@ export async function openSync(base: Base): Promise<Sync> {
     createKey: () =>
       act(async () => {
         const key = makeSyncKey(secrets.randomBytes(SYNC_KEY_LENGTH));
-        const answer = await backend.register(key);
-        return answer.ok ? turnOn(key) : answer.problem;
+        const { register, address } = server.current();
+        const answer = await register(key);
+        return answer.ok ? turnOn({ key, address }) : answer.problem;
       }),
     async join(typed, signal) {
       const key = syncKeySchema.safeParse(typed).data;
       if (!key) return 'notAKey';
+      const { push, address } = server.current();
       // An empty push asks whether the key is known, and changes nothing.
-      const answer = await backend.push(key, [], FIRST_CURSOR);
+      const answer = await push(key, [], FIRST_CURSOR);
       if (!answer.ok) return answer.problem;
-      return act(async () => (signal?.aborted ? 'cancelled' : turnOn(key)));
+      return act(async () => (signal?.aborted ? 'cancelled' : turnOn({ key, address })));
     },
     async retry() {
       const { schedule } = await ready;
@@ -99,16 +118,25 @@ export async function openSync(base: Base): Promise<Sync> {
       return schedule.runNow(status.phase === 'paused' && status.reason === 'unknownCursor');
     },
     registerAgain: () =>
-      withKey(async (key) => {
-        const answer = await backend.register(key);
+      withKey(async ({ key, address }) => {
+        const answer = await server.at(address).register(key);
         if (!answer.ok) return answer.problem;
         void (await ready).schedule.runNow(true);
         return null;
       }),
+    moveKey() {
+      // The skipper agreed to the address in use now, whatever it is when this action's turn comes.
+      const { register, address } = server.current();
+      return withKey(async (bound) => {
+        if (bound.address === address) return null;
+        const answer = await register(bound.key);
+        return answer.ok ? rebind(bound, address) : answer.problem;
+      });
+    },
     stopHere: () => act(turnOff),
     eraseServerCopy: () =>
-      withKey(async (key) => {
-        const answer = await backend.erase(key);
+      withKey(async ({ key, address }) => {
+        const answer = await server.at(address).erase(key);
         // An unknown key has no copy, as after an erasure whose reply was lost.
         return answer.ok || answer.problem === 'unknownKey' ? turnOff() : answer.problem;
       }),

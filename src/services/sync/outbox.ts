@@ -5,7 +5,7 @@ import type { Device } from '../../lib/ports';
 import { refOf, versionOf, type SyncLedger } from '../../store/syncLedger';
 import { toWire, type Kinds } from './kinds';
 import { TRACK_PART, type Parts } from './parts';
-import type { Outgoing } from './types';
+import type { Access, Outgoing } from './types';
 import type { Unsent } from './unsent';
 
 /** A request ends with the record that passes this: far below the limit, for a weak link's sake. */
@@ -23,14 +23,14 @@ export type Outbox = {
   /** Passes over the versions in `tried`, and adds those that it takes. */
   nextBatch(tried: Set<string>): Promise<Loaded[]>;
   /** Gives the problem that ends the exchange, if there is one. */
-  send(key: string, batch: Loaded[], signal: AbortSignal): Promise<BackendProblem | null>;
+  send(access: Access, batch: Loaded[], signal: AbortSignal): Promise<BackendProblem | null>;
   /** Why the server would not take some change that still waits. */
   refusal(): BackendProblem | null;
   forgetRefusals(): void;
 };
 
 export function createOutbox(
-  { backend, clock }: Device,
+  { clock }: Device,
   ledger: SyncLedger,
   kinds: Kinds,
   parts: Parts,
@@ -51,9 +51,9 @@ export function createOutbox(
     yield* parts.waiting();
   }
 
-  const send: Outbox['send'] = async (key, batch, signal) => {
+  const send: Outbox['send'] = async (access, batch, signal) => {
     const records = batch.map(({ record }) => record);
-    const answer = await backend.push(key, records, ledger.place().pushed);
+    const answer = await access.backend.push(access.key, records, ledger.place().pushed);
     if (signal.aborted) return 'unreachable';
     if (answer.ok) {
       ledger.move({ pushed: answer.value.cursor });
@@ -68,7 +68,9 @@ export function createOutbox(
       return null;
     }
     const half = Math.ceil(batch.length / 2);
-    return (await send(key, batch.slice(0, half), signal)) ?? send(key, batch.slice(half), signal);
+    return (
+      (await send(access, batch.slice(0, half), signal)) ?? send(access, batch.slice(half), signal)
+    );
   };
 
   return {

@@ -20,6 +20,7 @@ const SAVE_SYNCED_AT_MS = 5 * MINUTE_MS;
 export const SYNC_OFF: SyncState = {
   status: { phase: 'off' },
   key: null,
+  address: null,
   syncedAt: null,
   waitingCount: 0,
   setAsideCount: 0,
@@ -27,7 +28,8 @@ export const SYNC_OFF: SyncState = {
 
 /** Decides when to exchange, and keeps the state. */
 export type Schedule = {
-  start(key: string): void;
+  /** It stays paused while another address is in use. Resolves as `runNow` does. */
+  start(key: string, address: string | null): Promise<void>;
   stop(): Promise<void>;
   /** Breaks off whatever is under way, and exchanges now. */
   runNow(everything: boolean): Promise<void>;
@@ -67,9 +69,15 @@ export async function openSchedule(
   }
 
   async function run(): Promise<void> {
-    const { key } = state.getState();
+    const { key, address } = state.getState();
     if (!key) return;
     running?.abort();
+    const backend = base.server.current();
+    if (backend.address !== address) {
+      running = null;
+      show({ phase: 'paused', reason: 'otherServer' });
+      return exchange.atRest();
+    }
     running = new AbortController();
     startedMs = clock.monotonic();
     const { signal } = running;
@@ -79,7 +87,7 @@ export async function openSchedule(
     mustStartOver = false;
     edited = false;
     const problem = await exchange
-      .run(key, signal, () => show({ phase: 'syncing' }))
+      .run({ key, backend }, signal, () => show({ phase: 'syncing' }))
       .catch((error: unknown): BackendProblem => {
         // A fault over one answer must not end syncing until the next launch.
         console.error(error);
@@ -118,11 +126,18 @@ export async function openSchedule(
     return run();
   }
 
+  base.server.state.subscribe(() => void runNow(false));
+
   return {
-    start(key) {
+    start(key, address) {
       exchange.rescan();
-      state.setState({ key, status: { phase: 'syncing' }, syncedAt: ledger.place().syncedAt });
-      void runNow(false);
+      state.setState({
+        key,
+        address,
+        syncedAt: ledger.place().syncedAt,
+        status: { phase: 'syncing' },
+      });
+      return runNow(false);
     },
     stop() {
       running?.abort();

@@ -1,5 +1,5 @@
 import type { SyncRecord } from '../../../contract/sync';
-import type { BackendProblem } from '../../lib/backend';
+import type { Backend, BackendProblem } from '../../lib/backend';
 import type { Readable } from '../../store/readable';
 
 export type SyncStatus =
@@ -7,12 +7,14 @@ export type SyncStatus =
   | { phase: 'starting' | 'off' | 'syncing' | 'inSync' }
   /** It tries again by itself. */
   | { phase: 'waiting'; reason: BackendProblem }
-  /** The server's 401 and 409. Nothing is tried until the skipper asks. */
-  | { phase: 'paused'; reason: 'unknownKey' | 'unknownCursor' };
+  /** The server's 401 and 409, or an address that is not the key's. It waits for the skipper. */
+  | { phase: 'paused'; reason: 'unknownKey' | 'unknownCursor' | 'otherServer' };
 
 export type SyncState = {
   status: SyncStatus;
   key: string | null;
+  /** The only server that the key is sent to. */
+  address: string | null;
   /** When the last exchange was completed, in UTC milliseconds. */
   syncedAt: number | null;
   waitingCount: number;
@@ -22,6 +24,9 @@ export type SyncState = {
 
 /** `notAKey` is text of the wrong shape, and `storage` a device that would not keep the change. */
 export type SyncProblem = BackendProblem | 'notAKey' | 'storage';
+
+/** A key with its server, which stay the same throughout an exchange. */
+export type Access = { key: string; backend: Backend };
 
 /** One record in the queue. */
 export type Outgoing = {
@@ -44,6 +49,8 @@ export type Sync = {
   retry(): Promise<void>;
   /** For a key that the server no longer knows. */
   registerAgain(): Promise<SyncProblem | null>;
+  /** Binds the key to the server now in use, registers it there, and exchanges everything. */
+  moveKey(): Promise<SyncProblem | null>;
   /** Forgets the key. This device's data and the server's stay. */
   stopHere(): Promise<SyncProblem | null>;
   /** Also stops syncing here. */

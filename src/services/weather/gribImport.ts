@@ -31,7 +31,7 @@ export type GribImport = {
   close(): void;
 };
 
-export function createGribImport({ device }: Base, cache: WindCache): GribImport {
+export function createGribImport({ device, server }: Base, cache: WindCache): GribImport {
   const state = createStore<ReturnType<GribImport['state']['getState']>>(() => ({ job: null }));
   let running: AbortController | null = null;
 
@@ -67,7 +67,7 @@ export function createGribImport({ device }: Base, cache: WindCache): GribImport
     if (isZip(bytes)) return refuse('zipped');
 
     if (!show({ stage: 'sending', done: SENDING_FROM })) return;
-    const answer = await device.backend.grib(bytes, { signal });
+    const answer = await server.current().grib(bytes, { signal });
     if (!answer.ok) return refuse(answer.problem);
 
     const head = headOf(answer.value, {

@@ -43,13 +43,15 @@ export type Tides = {
   download(place: LatLon): Promise<BackendProblem | null>;
 };
 
-export function createTides({ device: { backend, clock }, stores }: Base): Tides {
+export function createTides({ device: { clock }, server, stores }: Base): Tides {
   const { tides, routes, navigation } = stores;
   const attempts = createStore<Record<string, Attempt | undefined>>(() => ({}));
+  server.state.subscribe(() => attempts.setState({}, true));
 
   const startMs = (): number => Math.floor(clock.now() / HOUR_MS) * HOUR_MS - LOOK_BACK_MS;
 
   async function fetchDays(target: TideTarget, days: number): Promise<BackendProblem | null> {
+    const backend = server.current();
     const note = (loading: boolean, problem: BackendProblem | null): void =>
       attempts.setState({ [targetKey(target)]: { at: clock.monotonic(), days, loading, problem } });
     note(true, null);
@@ -65,7 +67,7 @@ export function createTides({ device: { backend, clock }, stores }: Base): Tides
       tides.update({ stored: withTide(tides.state.getState().stored, target, fresh, clock.now()) });
     }
     const problem = answer.ok ? null : answer.problem;
-    note(false, problem);
+    if (backend === server.current()) note(false, problem);
     return problem;
   }
 
@@ -89,7 +91,7 @@ export function createTides({ device: { backend, clock }, stores }: Base): Tides
     want: (target) => fetchIfLacking(target, RETRY_MS),
     retry: (target) => fetchIfLacking(target, 0),
     search: (name, place) =>
-      backend.tideStations({
+      server.current().tideStations({
         name: shortened(name, MAX_STATION_QUERY_LENGTH),
         ...roundedPosition(place),
       }),

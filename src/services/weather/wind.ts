@@ -38,7 +38,8 @@ export type WindService = Pick<WindCache, 'state' | 'load' | 'remove' | 'restore
 };
 
 export function createWind(base: Base, position: Position, recorder: Recorder): WindService {
-  const { clock, backend, newId } = base.device;
+  const { clock, newId } = base.device;
+  const { server } = base;
   const { weatherPlace } = base.stores;
   const cache = createWindCache(base);
   const fetching = new Map<string, Promise<BackendProblem | null>>();
@@ -73,7 +74,7 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
   }
 
   async function fetchForecast(asked: Bbox): Promise<BackendProblem | null> {
-    const answer = await backend.wind({
+    const answer = await server.current().wind({
       bbox: asked,
       from: isoTime(clock.now() - LOOK_BACK_MS),
       to: isoTime(clock.now() + LOOK_AHEAD_MS),
@@ -90,7 +91,7 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
     const asked = widened(area);
     await cache.load(asked);
     if (cache.state.getState().heads.some((head) => isFreshFor(asked, head))) return null;
-    const key = asked.join();
+    const key = [server.current().address, ...asked].join();
     const running = fetching.get(key) ?? fetchForecast(asked).finally(() => fetching.delete(key));
     fetching.set(key, running);
     return running;
@@ -111,7 +112,7 @@ export function createWind(base: Base, position: Position, recorder: Recorder): 
     if (!fix) return;
     const area = areaOf([fix]);
     const { track } = recorder.state.getState();
-    const reason = [track?.id, ...widened(area)].join();
+    const reason = [server.current().address, track?.id, ...widened(area)].join();
     if (reason === followed.reason && clock.monotonic() - followed.at < ENSURE_WIND_MS) return;
     followed = { reason, at: clock.monotonic() };
     void (track ? ensure(area) : cache.load(widened(area)));

@@ -19,6 +19,12 @@ const redrawRoutes = ({ page }) =>
     return route.continue({ postData: push });
   });
 
+/** The same server, under another name. */
+async function renameServer({ page }) {
+  const field = page.getByRole('textbox');
+  await field.fill((await field.inputValue()).replace('127.0.0.1', 'localhost'));
+}
+
 walk('sync', [
   { name: 'off', path, shows: 'sync.start.create' },
   {
@@ -38,6 +44,22 @@ walk('sync', [
     path,
     steps: [forgetKey, 'sync.start.create'],
     shows: 'sync.registerAgain',
+    changesFrame: true,
+    provokes: /401/,
+  },
+  {
+    name: 'address changed',
+    path: '/settings',
+    steps: [
+      'settings.sync.title',
+      'sync.start.create',
+      'common.back',
+      'settings.server.title',
+      '#server-address',
+      renameServer,
+      'backend.address.check',
+    ],
+    shows: 'sync.problems.otherServer',
     changesFrame: true,
     provokes: /401/,
   },

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useChartSources } from '../../../hooks/useChartSources';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { useEnterAddress, useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { hostOf } from '../../../lib/charts/address';
@@ -21,6 +22,8 @@ export function ChartSettings(): ReactNode {
   const { packs } = useStore(useServices().packs.state);
   const [editing, setEditing] = useState<PackLayer | null>(null);
   const bars = useBars();
+  const { hasServer } = useServer();
+  const enterAddress = useEnterAddress();
 
   return (
     <>
@@ -39,6 +42,7 @@ export function ChartSettings(): ReactNode {
       {bars.map((text) => (
         <Note key={text} tone="info" text={text} />
       ))}
+      {!hasServer && <Note text={t('backend.address.noCharts')} action={enterAddress} />}
       {packs.length === 0 ? (
         <EmptyState
           icon="tray-arrow-down"

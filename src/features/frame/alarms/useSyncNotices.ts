@@ -21,7 +21,7 @@ export function useSyncNotices(): Notice[] {
       color: 'warning',
       title: t('sync.state.paused'),
       detail: `${t(`sync.pause.${pause}`)} · ${waiting}`,
-      // The other two need a decision before a retry can help.
+      // The others need a decision before a retry can help.
       ...(pause === 'unknownCursor'
         ? { actionIcon: 'refresh', onPress: sync.retry }
         : { actionIcon: 'chevron-right', onPress: openSyncSettings }),

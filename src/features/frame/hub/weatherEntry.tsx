@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { LatLon } from '../../../../contract/records';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { useEnterAddress } from '../../../hooks/useServer';
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
 import { MINUTE_MS } from '../../../lib/measures';
@@ -35,7 +36,9 @@ function TideAt({ boat }: { boat: LatLon }): ReactNode {
   const { t, format } = wording;
   const nowMs = useNow(MINUTE_MS);
   const [{ tide, problem }] = useTides([boat]);
-  if (!tide) return <Note text={lackText(problem, wording)} />;
+  const enterAddress = useEnterAddress();
+  const action = problem === 'noServer' ? enterAddress : undefined;
+  if (!tide) return <Note text={lackText(problem, wording)} action={action} />;
   return (
     <Card title={t('tides.at', { station: tide.name })}>
       <Text style={figureStyles.sm}>{joined(...nextTurnTexts(tide, nowMs, wording))}</Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useEnterAddress, useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { Button, Card, Columns, Icon, Note, Text } from '../../../ui';
@@ -9,7 +10,9 @@ type Props = { onJoin: () => void };
 
 export function StartCard({ onJoin }: Props): ReactNode {
   const { t } = useWording();
-  const { sync, hasServer } = useServices();
+  const { sync } = useServices();
+  const { hasServer } = useServer();
+  const enterAddress = useEnterAddress();
   const { busy, run, note } = useSyncTask();
   return (
     <Card>
@@ -38,7 +41,7 @@ export function StartCard({ onJoin }: Props): ReactNode {
           {note}
         </>
       ) : (
-        <Note tone="warning" text={t('sync.problems.noServer')} />
+        <Note tone="warning" text={t('sync.problems.noServer')} action={enterAddress} />
       )}
     </Card>
   );

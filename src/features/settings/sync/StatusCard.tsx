@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useEnterAddress, useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { space } from '../../../theme';
@@ -10,11 +11,15 @@ import { pauseOf, problemText } from './syncWords';
 import { useSyncSummary } from './useSyncSummary';
 import { useSyncTask } from './useSyncTask';
 
+const shortAddress = (address: string): string => address.replace('https://', '');
+
 export function StatusCard(): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { sync } = useServices();
-  const { status, syncedAt, waitingCount, setAsideCount } = useStore(sync.state);
+  const { sync, server } = useServices();
+  const inUse = useServer();
+  const enterAddress = useEnterAddress();
+  const { status, address, syncedAt, waitingCount, setAsideCount } = useStore(sync.state);
   const { icon, label } = useSyncSummary();
   const { busy, run, note } = useSyncTask();
   const pause = pauseOf(status);
@@ -38,7 +43,11 @@ export function StatusCard(): ReactNode {
         </View>
       </View>
       {failed && (
-        <Note tone={pause ? 'warning' : 'info'} text={problemText(status.reason, wording)} />
+        <Note
+          tone={pause ? 'warning' : 'info'}
+          text={problemText(status.reason, wording)}
+          action={inUse.hasServer ? undefined : enterAddress}
+        />
       )}
       {setAsideCount > 0 && <Note text={t('sync.setAside', { count: setAsideCount })} />}
       {pause === 'unknownKey' && (
@@ -51,14 +60,35 @@ export function StatusCard(): ReactNode {
           {note}
         </>
       )}
-      <Button
-        icon="refresh"
-        variant="secondary"
-        label={t(failed ? 'common.retry' : 'sync.now')}
-        disabled={busy || status.phase === 'syncing' || status.phase === 'starting'}
-        onPress={sync.retry}
-        testID="sync-now"
-      />
+      {pause === 'otherServer' ? (
+        <>
+          {inUse.hasServer && (
+            <Button
+              label={t('sync.moveKey', { address: shortAddress(inUse.address) })}
+              disabled={busy}
+              onPress={() => run(sync.moveKey)}
+            />
+          )}
+          {note}
+          {address ? (
+            <Button
+              variant="secondary"
+              label={t('sync.goBack', { address: shortAddress(address) })}
+              disabled={busy}
+              onPress={() => server.choose(address)}
+            />
+          ) : null}
+        </>
+      ) : (
+        <Button
+          icon="refresh"
+          variant="secondary"
+          label={t(failed ? 'common.retry' : 'sync.now')}
+          disabled={busy || status.phase === 'syncing' || status.phase === 'starting'}
+          onPress={sync.retry}
+          testID="sync-now"
+        />
+      )}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { Wording } from '../../../i18n/wording';
 import { backendText } from '../../../presenters/backendText';
 import type { SyncProblem, SyncStatus } from '../../../services/sync/types';
 
-type Pause = 'unknownKey' | 'unknownCursor' | 'quotaFull';
+type Pause = 'unknownKey' | 'unknownCursor' | 'otherServer' | 'quotaFull';
 
 /** Why sync needs the skipper, if it does. Being offline is normal at sea, and needs nobody. */
 export function pauseOf(status: SyncStatus): Pause | null {
@@ -11,12 +11,13 @@ export function pauseOf(status: SyncStatus): Pause | null {
   return status.phase === 'waiting' && status.reason === 'quotaFull' ? status.reason : null;
 }
 
-export function problemText(problem: SyncProblem, wording: Wording): string {
+export function problemText(problem: SyncProblem | Pause, wording: Wording): string {
   const { t, format } = wording;
   switch (problem) {
     case 'notAKey':
     case 'storage':
     case 'noServer':
+    case 'otherServer':
     case 'unknownKey':
     case 'unknownCursor':
       return t(`sync.problems.${problem}`);

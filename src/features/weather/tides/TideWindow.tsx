@@ -25,12 +25,13 @@ function BoatTide({ boat, withCurve }: { boat: LatLon; withCurve: boolean }): Re
   const { t, format } = wording;
   const { colors } = useTheme();
   const { clock } = useServices();
-  const { openTideAtBoat } = useOpenScreen();
+  const { openTideAtBoat, openServerSettings } = useOpenScreen();
   const nowMs = useNow(MINUTE_MS);
   const [{ tide, substitute, problem }] = useTides([boat]);
   const isStandIn = substitute && problem !== null;
   const button = {
-    onPress: () => openTideAtBoat(clock.now()),
+    onPress:
+      !tide && problem === 'noServer' ? openServerSettings : () => openTideAtBoat(clock.now()),
     style: [styles.window, { borderColor: isStandIn ? colors.warning : colors.line }],
     testID: 'tide-window',
   };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../../contract/records';
+import { useEnterAddress, useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import type { GridHead } from '../../../lib/wind/grid';
@@ -18,6 +19,8 @@ export function GribCard({ place, onTable }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const toast = useToast();
+  const { hasServer } = useServer();
+  const enterAddress = useEnterAddress();
   const heads = useStore(wind.state, (state) => state.heads);
   const show = useShowImport(place, onTable);
 
@@ -33,8 +36,8 @@ export function GribCard({ place, onTable }: Props): ReactNode {
           testID="grib-import"
           icon="import"
           title={t('wind.grib.import')}
-          subtitle={t('wind.grib.hint')}
-          onPress={wind.grib.pick}
+          subtitle={t(hasServer ? 'wind.grib.hint' : 'backend.address.none')}
+          onPress={hasServer ? wind.grib.pick : enterAddress.onPress}
         />
         {heads.map(
           (head) =>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useEnterAddress } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { endMs } from '../../../lib/wind/grid';
 import { areaText, gribRefusalText, spanText } from '../../../presenters/windText';
-import { Button, Card, Columns, Note, Row, Sheet, Text } from '../../../ui';
+import { Button, Card, Columns, ConfirmSheet, Note, Row, Sheet, Text } from '../../../ui';
 import { ProgressSheet } from '../../files/gpx/ProgressSheet';
 import { RefusalSheet } from '../../files/gpx/RefusalSheet';
 import type { ShowImport } from './useShowImport';
@@ -19,8 +20,20 @@ export function GribSheet({ show, hasPlace }: Props): ReactNode {
   const { t } = wording;
   const { state, close } = wind.grib;
   const { job } = useStore(state);
+  const enterAddress = useEnterAddress();
 
   if (!job) return null;
+  if (job.stage === 'refused' && job.refusal === 'noServer') {
+    return (
+      <ConfirmSheet
+        title={t('wind.grib.import')}
+        text={t('backend.noServer')}
+        confirmLabel={enterAddress.label}
+        onConfirm={enterAddress.onPress}
+        onClose={close}
+      />
+    );
+  }
   if (job.stage === 'refused') {
     const reasons = [gribRefusalText(job.refusal, wording)];
     return <RefusalSheet importer={wind.grib} fileName={job.fileName} reasons={reasons} />;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useEnterAddress } from '../../../hooks/useServer';
 import { useWording } from '../../../hooks/useWording';
 import type { GridHead } from '../../../lib/wind/grid';
 import type { Moment } from '../../../lib/wind/outlook';
@@ -29,6 +30,7 @@ export function WindBar({ moments, index, sources, nowMs, lack, onPick }: Props)
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const setLayer = useWindLayer();
+  const enterAddress = useEnterAddress();
   const moment = moments.at(index);
   const ground = {
     backgroundColor: colors.surface,
@@ -70,6 +72,7 @@ export function WindBar({ moments, index, sources, nowMs, lack, onPick }: Props)
           />
         )}
       </View>
+      {!moment && lack === 'noServer' && <IconButton icon="cog-outline" {...enterAddress} />}
       <IconButton icon="close" label={t('wind.chart.hide')} onPress={() => setLayer(false)} />
     </View>
   );

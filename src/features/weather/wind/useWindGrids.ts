@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { Bbox } from '../../../../contract/wind';
 import { useNow } from '../../../hooks/useNow';
+import { useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import type { BackendProblem } from '../../../lib/backend';
 import { widened } from '../../../lib/wind/area';
@@ -27,7 +28,8 @@ export function useWindGrids(area: Bbox | null): WindGrids {
   const focused = useIsFocused();
   const round = useNow(ENSURE_WIND_MS);
   const [attempt, setAttempt] = useState(0);
-  const key = area && [attempt, ...widened(area)].join();
+  const { address } = useServer();
+  const key = area && [attempt, address, ...widened(area)].join();
   const [answer, setAnswer] = useState<{ key: string; problem: BackendProblem | null }>();
   const ensure = useLatestCallback(async () => area && wind.ensure(area));
 
@@ -57,8 +59,12 @@ export function useChosenGrid(): Grid | undefined {
 }
 
 /** Names the reason for having no wind to show. */
-export function lackOf({ loading, problem }: WindGrids): 'loading' | 'offline' | 'none' | 'failed' {
+export function lackOf({
+  loading,
+  problem,
+}: WindGrids): 'loading' | 'offline' | 'noServer' | 'none' | 'failed' {
   if (loading) return 'loading';
   if (problem === 'unreachable') return 'offline';
+  if (problem === 'noServer') return problem;
   return problem === null || problem === 'noForecast' ? 'none' : 'failed';
 }

@@ -3,7 +3,9 @@ import type { Translation } from '../../keys';
 export const backend: Translation<'backend'> = {
   unreachable:
     'Der Server ist nicht erreichbar. Versuchen Sie es erneut, sobald Sie Internet haben.',
-  noServer: 'Diese Version der App hat keine Serveradresse.',
+  noServer: 'Es ist kein Server eingetragen. Geben Sie die Adresse in den Einstellungen ein.',
+  redirected:
+    'Der Server leitet auf eine andere Adresse um. Geben Sie diese in den Einstellungen ein. Im Hafen-WLAN ist vielleicht erst eine Anmeldung nötig.',
   badAnswer:
     'Die Antwort des Servers ist nicht lesbar. Im Hafen-WLAN ist vielleicht erst eine Anmeldung nötig.',
   forbidden: 'Der Server verweigert den Zugriff. Wenden Sie sich an den Betreiber.',
@@ -29,4 +31,35 @@ export const backend: Translation<'backend'> = {
   gribTooLarge:
     'Die GRIB-Datei ist größer als %{size}\u00a0MB oder nach dem Entpacken zu groß. Fordern Sie ein kleineres Gebiet oder weniger Tage an.',
   gribOutsideArea: 'Die GRIB-Datei enthält keinen Wind für dieses Gebiet.',
+  address: {
+    title: 'Serveradresse',
+    field: 'Adresse',
+    none: 'Kein Server',
+    enter: 'Adresse eingeben',
+    purpose:
+      'Gezeiten, Wind, GRIB-Import, Abgleich und zusätzliche Karten kommen von einem Alidade-Server. Die Adresse nennt Ihnen sein Betreiber.',
+    hint: 'Zum Beispiel %{example}',
+    check: 'Prüfen und speichern',
+    saveAnyway: 'Trotzdem speichern',
+    found: 'Der Server antwortet. Die Adresse ist gespeichert.',
+    changed: 'Die Serveradresse wurde geändert.',
+    reset: 'Standardadresse verwenden',
+    remove: 'Adresse entfernen',
+    invalid:
+      'Das ist keine Serveradresse. Geben Sie einen Namen oder eine IP-Adresse ein, bei Bedarf mit Port und ohne Passwort.',
+    silent:
+      'Keine Antwort von %{address}. Prüfen Sie die Adresse, Ihre Verbindung und das Zertifikat des Servers. Wenn Sie offline sind, können Sie trotzdem speichern.',
+    foreign:
+      'Unter %{address} antwortet etwas, aber kein Alidade-Server. Im Hafen-WLAN ist vielleicht erst eine Anmeldung nötig.',
+    unencrypted:
+      'Diese Verbindung ist unverschlüsselt. Andere im Netz können Positionen und den Schlüssel mitlesen.',
+    noCharts: 'Ohne Serveradresse gibt es keine Karten vom Server.',
+    plainHttp: {
+      local:
+        'iOS erlaubt unverschlüsseltes http nur im lokalen Netz. Geben Sie eine Adresse mit https:// ein.',
+      loopback:
+        'Der Browser sperrt unverschlüsseltes http auf dieser sicheren Seite. Geben Sie eine Adresse mit https:// ein.',
+      none: 'Android erlaubt kein unverschlüsseltes http. Geben Sie eine Adresse mit https:// ein.',
+    },
+  },
 };

@@ -33,6 +33,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Bernstein auf Schwarz schont die Nachtsicht',
     brightness: 'Helligkeit bei Nacht',
   },
+  server: { title: 'Server' },
   sync: { title: 'Geräteabgleich' },
   charts: {
     title: 'Karten',

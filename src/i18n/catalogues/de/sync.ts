@@ -33,6 +33,7 @@ export const sync: Translation<'sync'> = {
     paused: 'Abgleich pausiert',
   },
   pause: {
+    otherServer: 'Serveradresse geändert',
     unknownKey: 'Schlüssel unbekannt',
     unknownCursor: 'Server zurückgesetzt',
     quotaFull: 'Kein Platz auf dem Server',
@@ -53,12 +54,16 @@ export const sync: Translation<'sync'> = {
   now: 'Jetzt abgleichen',
   busy: 'Einen Moment…',
   registerAgain: 'Schlüssel neu anmelden',
+  moveKey: 'Schlüssel auf %{address} verwenden',
+  goBack: 'Zurück zu %{address}',
   problems: {
     notAKey: 'Ein Schlüssel hat 26 Buchstaben und Ziffern, aber kein U. Prüfen Sie die Eingabe.',
     storage:
       'Das Gerät konnte die Änderung nicht speichern. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
     noServer:
-      'Diese Version der App hat keine Serveradresse und kann daher nicht abgleichen. Routen, Tracks und Markierungen lassen sich als GPX-Dateien weitergeben.',
+      'Der Abgleich braucht eine Serveradresse. Ohne sie lassen sich Routen, Tracks und Markierungen als GPX-Dateien weitergeben.',
+    otherServer:
+      'Die Serveradresse hat sich geändert. Der Schlüssel geht erst dorthin, wenn Sie zustimmen. Dieser Server erhält dann alle abgeglichenen Daten, der alte behält seine Kopie. Ändern Sie die Adresse auch auf Ihren anderen Geräten.',
     unknownKey:
       'Der Server kennt diesen Schlüssel nicht mehr. Vielleicht hat ein anderes Gerät die Serverkopie gelöscht. Ihre Daten sind noch hier und gehen beim Neuanmelden wieder an den Server.',
     unknownCursor:

@@ -15,6 +15,7 @@ export const wind: Translation<'wind'> = {
     import: 'GRIB-Datei, erstellt %{age}',
   },
   lack: {
+    noServer: 'Kein Server',
     loading: 'Vorhersage wird geladen…',
     offline: 'Offline keine Daten',
     none: 'Keine Vorhersage für dieses Gebiet',

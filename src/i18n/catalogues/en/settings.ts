@@ -32,6 +32,7 @@ export const settings = {
     hint: 'Amber on black, to keep your night vision',
     brightness: 'Brightness at night',
   },
+  server: { title: 'Server' },
   sync: { title: 'Sync' },
   charts: {
     title: 'Charts',

@@ -30,6 +30,7 @@ export const sync = {
     paused: 'Sync paused',
   },
   pause: {
+    otherServer: 'Server address changed',
     unknownKey: 'Key not known',
     unknownCursor: 'Server was reset',
     quotaFull: 'No room on the server',
@@ -49,11 +50,15 @@ export const sync = {
   now: 'Sync now',
   busy: 'One moment…',
   registerAgain: 'Register the key again',
+  moveKey: 'Use the key on %{address}',
+  goBack: 'Go back to %{address}',
   problems: {
     notAKey: 'A key has 26 letters and digits, and no U. Check what you entered.',
     storage: 'This device could not save the change. Check that it has free space, and try again.',
     noServer:
-      'This version of the app has no server address, so it cannot sync. You can pass on routes, tracks and marks as GPX files.',
+      'Sync needs a server address. Without one, you can pass on routes, tracks and marks as GPX files.',
+    otherServer:
+      'The server address has changed, and the key is not sent there until you agree. That server then gets all your synced data, and the old one keeps its copy. Change the address on your other devices too.',
     unknownKey:
       'The server no longer knows this key. Its copy may have been erased from another device. Your data is still here, and registering the key again sends it to the server.',
     unknownCursor:

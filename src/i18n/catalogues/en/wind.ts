@@ -13,6 +13,7 @@ export const wind = {
     import: 'GRIB file, issued %{age}',
   },
   lack: {
+    noServer: 'No server address',
     loading: 'Loading the forecast…',
     offline: 'No data offline',
     none: 'No forecast for this area',

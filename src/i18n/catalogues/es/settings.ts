@@ -34,6 +34,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Ámbar sobre negro, para conservar la visión nocturna',
     brightness: 'Brillo de noche',
   },
+  server: { title: 'Servidor' },
   sync: { title: 'Sincronización' },
   charts: {
     title: 'Cartas',

@@ -32,6 +32,7 @@ export const sync: Translation<'sync'> = {
     paused: 'Sincronización en pausa',
   },
   pause: {
+    otherServer: 'Dirección del servidor cambiada',
     unknownKey: 'Clave desconocida',
     unknownCursor: 'Servidor restablecido',
     quotaFull: 'Sin espacio en el servidor',
@@ -52,12 +53,16 @@ export const sync: Translation<'sync'> = {
   now: 'Sincronizar ahora',
   busy: 'Un momento…',
   registerAgain: 'Volver a registrar la clave',
+  moveKey: 'Usar la clave en %{address}',
+  goBack: 'Volver a %{address}',
   problems: {
     notAKey: 'Una clave tiene 26 letras y cifras, y ninguna U. Revisa lo que has escrito.',
     storage:
       'El dispositivo no ha podido guardar el cambio. Comprueba que tiene espacio libre y vuelve a intentarlo.',
     noServer:
-      'Esta versión de la aplicación no tiene dirección de servidor y no puede sincronizar. Puedes pasar rutas, tracks y marcas como archivos GPX.',
+      'La sincronización necesita una dirección de servidor. Sin ella, puedes pasar rutas, tracks y marcas como archivos GPX.',
+    otherServer:
+      'La dirección del servidor ha cambiado y la clave no se envía allí hasta que lo aceptes. Ese servidor recibirá todos tus datos sincronizados y el anterior conserva su copia. Cambia la dirección también en tus otros dispositivos.',
     unknownKey:
       'El servidor ya no conoce esta clave. Puede que su copia se haya borrado desde otro dispositivo. Tus datos siguen aquí y se envían al servidor al registrar de nuevo la clave.',
     unknownCursor:

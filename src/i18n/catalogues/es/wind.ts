@@ -15,6 +15,7 @@ export const wind: Translation<'wind'> = {
     import: 'Archivo GRIB, emitido %{age}',
   },
   lack: {
+    noServer: 'Sin dirección de servidor',
     loading: 'Cargando la previsión…',
     offline: 'Sin conexión ni datos',
     none: 'No hay previsión para esta zona',

@@ -34,6 +34,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Ambre sur noir, pour préserver la vision nocturne',
     brightness: 'Luminosité de nuit',
   },
+  server: { title: 'Serveur' },
   sync: { title: 'Synchronisation' },
   charts: {
     title: 'Cartes',

@@ -32,6 +32,7 @@ export const sync: Translation<'sync'> = {
     paused: 'Synchronisation en pause',
   },
   pause: {
+    otherServer: 'Adresse du serveur modifiée',
     unknownKey: 'Clé inconnue',
     unknownCursor: 'Serveur réinitialisé',
     quotaFull: 'Espace du serveur épuisé',
@@ -52,12 +53,16 @@ export const sync: Translation<'sync'> = {
   now: 'Synchroniser maintenant',
   busy: 'Un instant…',
   registerAgain: 'Réenregistrer la clé',
+  moveKey: 'Utiliser la clé sur %{address}',
+  goBack: 'Revenir à %{address}',
   problems: {
     notAKey: 'Une clé compte 26 lettres et chiffres, sans aucun U. Vérifiez votre saisie.',
     storage:
       'L’appareil n’a pas pu enregistrer la modification. Vérifiez l’espace libre, puis réessayez.',
     noServer:
-      'Cette version de l’application n’a pas d’adresse de serveur et ne peut pas synchroniser. Vous pouvez transmettre routes, traces et repères en fichiers GPX.',
+      'La synchronisation nécessite une adresse de serveur. Sans elle, vous pouvez transmettre routes, traces et repères en fichiers GPX.',
+    otherServer:
+      'L’adresse du serveur a changé, et la clé n’y est envoyée qu’avec votre accord. Ce serveur reçoit alors toutes vos données synchronisées, et l’ancien garde sa copie. Changez aussi l’adresse sur vos autres appareils.',
     unknownKey:
       'Le serveur ne connaît plus cette clé. Sa copie a peut-être été effacée depuis un autre appareil. Vos données sont toujours ici, et réenregistrer la clé les lui renvoie.',
     unknownCursor:

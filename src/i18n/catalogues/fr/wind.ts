@@ -15,6 +15,7 @@ export const wind: Translation<'wind'> = {
     import: 'Fichier GRIB, émis %{age}',
   },
   lack: {
+    noServer: 'Aucune adresse de serveur',
     loading: 'Chargement de la prévision…',
     offline: 'Aucune donnée hors ligne',
     none: 'Aucune prévision pour cette zone',

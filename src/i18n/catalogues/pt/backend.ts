@@ -2,7 +2,9 @@ import type { Translation } from '../../keys';
 
 export const backend: Translation<'backend'> = {
   unreachable: 'Não é possível contactar o servidor. Tente de novo quando tiver internet.',
-  noServer: 'Esta versão da aplicação não tem endereço de servidor.',
+  noServer: 'Não há servidor configurado. Introduza o endereço nas Definições.',
+  redirected:
+    'O servidor redireciona para outro endereço. Introduza esse nas Definições. No Wi-Fi do porto, pode ter de iniciar sessão primeiro.',
   badAnswer:
     'Não foi possível ler a resposta do servidor. No Wi-Fi do porto, pode ter de iniciar sessão primeiro.',
   forbidden: 'O servidor recusou o acesso. Contacte quem o gere.',
@@ -26,4 +28,35 @@ export const backend: Translation<'backend'> = {
   gribTooLarge:
     'O ficheiro GRIB excede %{size}\u00a0MB ou fica demasiado grande ao descomprimir. Peça uma zona menor ou menos dias.',
   gribOutsideArea: 'O ficheiro GRIB não tem vento para esta zona.',
+  address: {
+    title: 'Endereço do servidor',
+    field: 'Endereço',
+    none: 'Sem endereço de servidor',
+    enter: 'Introduzir endereço',
+    purpose:
+      'As marés, o vento, a importação GRIB, a sincronização e as cartas adicionais vêm de um servidor Alidade. Peça o endereço a quem o gere.',
+    hint: 'Por exemplo, %{example}',
+    check: 'Verificar e guardar',
+    saveAnyway: 'Guardar mesmo assim',
+    found: 'O servidor respondeu. O endereço foi guardado.',
+    changed: 'O endereço do servidor foi alterado.',
+    reset: 'Usar o endereço predefinido',
+    remove: 'Remover o endereço',
+    invalid:
+      'Não é um endereço de servidor. Escreva um nome ou um endereço IP, com porta se necessário e sem palavra-passe.',
+    silent:
+      '%{address} não responde. Verifique o endereço, a sua ligação e o certificado do servidor. Se estiver sem ligação, pode guardá-lo mesmo assim.',
+    foreign:
+      'Algo responde em %{address}, mas não é um servidor Alidade. No Wi-Fi do porto, pode ter de iniciar sessão primeiro.',
+    unencrypted:
+      'Esta ligação não é cifrada. Outros na rede podem ler as posições e a chave de sincronização.',
+    noCharts: 'Sem endereço de servidor não há cartas do servidor.',
+    plainHttp: {
+      local:
+        'O iOS só permite http não cifrado na rede local. Escreva um endereço que comece por https://.',
+      loopback:
+        'O navegador bloqueia http não cifrado nesta página segura. Escreva um endereço que comece por https://.',
+      none: 'O Android não permite http não cifrado. Escreva um endereço que comece por https://.',
+    },
+  },
 };

@@ -34,6 +34,7 @@ export const settings: Translation<'settings'> = {
     hint: 'Âmbar sobre preto, para preservar a visão noturna',
     brightness: 'Brilho à noite',
   },
+  server: { title: 'Servidor' },
   sync: { title: 'Sincronização' },
   charts: {
     title: 'Cartas',

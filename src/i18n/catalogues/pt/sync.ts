@@ -32,6 +32,7 @@ export const sync: Translation<'sync'> = {
     paused: 'Sincronização em pausa',
   },
   pause: {
+    otherServer: 'Endereço do servidor alterado',
     unknownKey: 'Chave desconhecida',
     unknownCursor: 'Servidor reposto',
     quotaFull: 'Sem espaço no servidor',
@@ -52,12 +53,16 @@ export const sync: Translation<'sync'> = {
   now: 'Sincronizar agora',
   busy: 'Um momento…',
   registerAgain: 'Voltar a registar a chave',
+  moveKey: 'Usar a chave em %{address}',
+  goBack: 'Voltar a %{address}',
   problems: {
     notAKey: 'Uma chave tem 26 letras e algarismos, e nenhum U. Verifique o que escreveu.',
     storage:
       'O dispositivo não conseguiu guardar a alteração. Verifique se tem espaço livre e tente de novo.',
     noServer:
-      'Esta versão da aplicação não tem endereço de servidor e não pode sincronizar. Pode passar rotas, trajetos e marcas em ficheiros GPX.',
+      'A sincronização precisa de um endereço de servidor. Sem ele, pode passar rotas, trajetos e marcas em ficheiros GPX.',
+    otherServer:
+      'O endereço do servidor mudou, e a chave só segue para lá se concordar. Esse servidor recebe então todos os seus dados sincronizados, e o anterior mantém a sua cópia. Altere o endereço também nos outros dispositivos.',
     unknownKey:
       'O servidor já não conhece esta chave. Outro dispositivo pode ter apagado a cópia do servidor. Os seus dados continuam aqui e seguem para o servidor se voltar a registar a chave.',
     unknownCursor:

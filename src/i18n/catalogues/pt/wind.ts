@@ -15,6 +15,7 @@ export const wind: Translation<'wind'> = {
     import: 'Ficheiro GRIB, emitido %{age}',
   },
   lack: {
+    noServer: 'Sem endereço de servidor',
     loading: 'A carregar a previsão…',
     offline: 'Sem dados offline',
     none: 'Sem previsão para esta zona',
