@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Sound, Tone } from '../lib/ports';
 import { TONE_FILES } from './toneFiles';
 
+/** On Android, the patch to expo-audio makes every player follow the alarm volume. */
 export function createSound(): Sound {
   const players: Partial<Record<Tone, AudioPlayer>> = {};
   const blocked = createStore(() => false);

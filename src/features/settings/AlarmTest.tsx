@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
@@ -20,6 +21,7 @@ export function AlarmTest(): ReactNode {
   return (
     <>
       <Note text={t('settings.alarms.hint')} />
+      {Platform.OS === 'android' && <Note text={t('settings.alarms.androidVolume')} />}
       <Card list>
         {TONES.map(({ tone, icon }) => (
           <Row

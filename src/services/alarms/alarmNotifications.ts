@@ -5,7 +5,7 @@ import { alarmText } from '../../presenters/alarmText';
 import type { Base } from '../base';
 import type { CurrentWording } from '../wording';
 
-/** A notification sounds only once, and may be all that is heard with the media volume down. */
+/** A notification sounds only once, and may be all that is heard if the system silences the app. */
 const REMIND_MS = 15 * SECOND_MS;
 
 /** Keeps one notification for each alarm that nobody has acknowledged. */

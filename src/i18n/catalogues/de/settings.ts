@@ -43,6 +43,8 @@ export const settings: Translation<'settings'> = {
     title: 'Alarmtest',
     summary: 'Alle Töne anhören',
     hint: 'Stellen Sie die Lautstärke vor dem Ablegen so ein, dass Sie jeden Ton trotz Motor und Wind hören.',
+    androidVolume:
+      'Für die Töne gilt die Weckerlautstärke in den Android-Einstellungen, nicht die Medienlautstärke.',
     tones: {
       distress: {
         name: 'Seenot',

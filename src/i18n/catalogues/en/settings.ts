@@ -42,6 +42,8 @@ export const settings = {
     title: 'Alarm test',
     summary: 'Hear each tone',
     hint: 'Before you cast off, set the volume so that you hear each tone over the engine and the wind.',
+    androidVolume:
+      'The tones follow the alarm volume in Android’s sound settings, not the media volume.',
     tones: {
       distress: {
         name: 'Distress',

@@ -44,6 +44,8 @@ export const settings: Translation<'settings'> = {
     title: 'Prueba de alarmas',
     summary: 'Escucha cada tono',
     hint: 'Antes de largar amarras, ajusta el volumen para oír cada tono por encima del motor y del viento.',
+    androidVolume:
+      'Los tonos usan el volumen de alarma de los ajustes de sonido de Android, no el volumen multimedia.',
     tones: {
       distress: {
         name: 'Socorro',

@@ -44,6 +44,8 @@ export const settings: Translation<'settings'> = {
     title: 'Test des alarmes',
     summary: 'Écoutez chaque son',
     hint: 'Avant de larguer les amarres, réglez le volume pour entendre chaque son malgré le moteur et le vent.',
+    androidVolume:
+      'Les sons suivent le volume de l’alarme dans les paramètres d’Android, et non le volume multimédia.',
     tones: {
       distress: {
         name: 'Détresse',

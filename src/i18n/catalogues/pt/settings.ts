@@ -44,6 +44,8 @@ export const settings: Translation<'settings'> = {
     title: 'Teste de alarmes',
     summary: 'Ouça cada som',
     hint: 'Antes de largar amarras, ajuste o volume para ouvir cada som por cima do motor e do vento.',
+    androidVolume:
+      'Os sons seguem o volume do alarme nas definições de som do Android, e não o volume de multimédia.',
     tones: {
       distress: {
         name: 'Socorro',
