@@ -1,10 +1,12 @@
-// Lets this file import the catalogues, which are TypeScript.
+// Lets this file import the catalogues and the plugins, which are TypeScript.
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { description, version } from './package.json';
+import { withAndroidBackup } from './plugins/androidBackup';
+import { DOCUMENT_INFO, FILE_INTENT_FILTER, withFileIntents } from './plugins/openedFiles';
 import { CATALOGUES } from './src/i18n/catalogues';
 import type { Catalogue } from './src/i18n/keys';
 import { ALARM_TONES } from './src/lib/ports';
@@ -66,7 +68,7 @@ function withoutUnusedClaims(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withoutUnusedClaims({
+const config: ExpoConfig = {
   name: 'Alidade',
   slug: 'alidade',
   scheme: 'alidade',
@@ -86,7 +88,7 @@ export default withoutUnusedClaims({
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: permissionTexts(CATALOGUES.en),
+    infoPlist: { ...permissionTexts(CATALOGUES.en), ...DOCUMENT_INFO },
     entitlements: {
       // Most gateways broadcast their UDP.
       'com.apple.developer.networking.multicast': true,
@@ -104,6 +106,7 @@ export default withoutUnusedClaims({
     // expo-task-manager hands over each fix as a persisted job, and Android throws without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    intentFilters: [FILE_INTENT_FILTER],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: START_COLOUR },
   plugins: [
@@ -113,6 +116,8 @@ export default withoutUnusedClaims({
       // Its background option adds a media service for lock-screen controls, which alarms lack.
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // iOS 27 ends an app at launch that has no scenes. Expo SDK 58 has them without this.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: Object.keys(CATALOGUES) }],
     [
       'expo-location',
@@ -133,11 +138,13 @@ export default withoutUnusedClaims({
         sounds: ALARM_TONES.map((tone) => `./assets/sounds/${tone}.wav`),
       },
     ],
-    // Its backup rules would leave the routes and the logbook out of Android's backups.
+    // Its backup rules would leave out the routes and the logbook. Ours leave out its key too.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: START_COLOUR },
     ],
   ],
-});
+};
+
+export default withAndroidBackup(withFileIntents(withoutUnusedClaims(config)));

@@ -21,6 +21,7 @@ export function createHeadlessDevice(clock: Clock): Device {
     files: createMemoryFiles(),
     secrets: createMemorySecrets(),
     pickFile: async () => null,
+    onOpenFile: watchNothing,
     share: { file: async () => {}, text: { openSheet: async () => {} } },
     pdf: { render: () => Promise.reject(new Error('A headless device makes no PDF.')) },
     backend: failingBackend('unreachable'),

@@ -8,6 +8,7 @@ import { createFiles } from './files';
 import { gateway } from './gateway';
 import { locales } from './locales';
 import { createNotifications } from './notifications';
+import { onOpenFile } from './openedFiles';
 import { createPdf } from './pdf';
 import { pickFile } from './picker';
 import { createPosition } from './position';
@@ -30,6 +31,7 @@ export function createDevice(): Device {
     files: createFiles('alidade'),
     secrets: createSecrets('alidade-secrets'),
     pickFile,
+    onOpenFile,
     share: createShare(),
     pdf: createPdf(),
     backend: createBackend(serverUrl),

@@ -193,6 +193,8 @@ export type Device = {
   secrets: Secrets;
   /** Opens the system's file picker. Null if the user closes it. */
   pickFile(): Promise<PickedFile | null>;
+  /** Reports each file that another app opens with this one, also the one that started it. */
+  onOpenFile(listener: (file: PickedFile) => void): Stop;
   share: Share;
   pdf: Pdf;
   /** The build's server. Services call the one that `Server` gives them. */

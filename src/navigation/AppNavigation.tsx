@@ -4,7 +4,8 @@ import {
   useNavigationContainerRef,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
@@ -14,12 +15,13 @@ import { areaTabs } from './areaTabs';
 
 const Navigation = createStaticNavigation(areaTabs);
 
+/** The address of an opened file has another scheme, and so is no route. */
 const LINKING = { enabled: true, prefixes: ['alidade://'] };
 
 export function AppNavigation(): ReactNode {
   const { t } = useWording();
   const { palette, colors } = useTheme();
-  const { mob } = useServices();
+  const { mob, wind } = useServices();
   const root = useNavigationContainerRef();
   // Its grounds show between two screens, and must not flash white at night.
   const theme = useMemo(
@@ -42,8 +44,24 @@ export function AppNavigation(): ReactNode {
     if (type === 'GO_BACK') root.navigate('Chart');
   }
 
-  function reopenMob(): void {
+  /** A GRIB import shows on the weather screen, but never takes the place of a rescue. */
+  const showGribImport = useLatestCallback((): void => {
+    if (!root.isReady() || mob.state.getState().event) return;
+    if (root.getCurrentRoute()?.name === 'Weather') return;
+    root.navigate('Voyage', { screen: 'Weather', initial: false });
+  });
+
+  useEffect(
+    () =>
+      wind.grib.state.subscribe(({ job }, before) => {
+        if (job && !before.job) showGribImport();
+      }),
+    [wind, showGribImport],
+  );
+
+  function openWhatRuns(): void {
     if (mob.state.getState().event) root.navigate('Safety', { screen: 'Mob', initial: false });
+    if (wind.grib.state.getState().job) showGribImport();
   }
 
   return (
@@ -52,7 +70,7 @@ export function AppNavigation(): ReactNode {
       theme={theme}
       linking={LINKING}
       documentTitle={{ formatter: pageTitle }}
-      onReady={reopenMob}
+      onReady={openWhatRuns}
       onUnhandledAction={backToChart}
     />
   );

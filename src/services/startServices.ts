@@ -1,6 +1,6 @@
 import type { Job } from '../lib/alarms/alarm';
 import { createLatePart, type LatePart } from '../lib/latePart';
-import type { Device } from '../lib/ports';
+import type { Device, Stop } from '../lib/ports';
 import { createSignal } from '../lib/signal';
 import { openStores, type Stores } from '../store/openStores';
 import { createHarbourMode, type HarbourMode } from './ais/harbourMode';
@@ -18,6 +18,7 @@ import { startPacks, type Packs } from './charts/packs';
 import { createServerCharts, type ServerCharts } from './charts/serverCharts';
 import { createGpxExport, type GpxExport } from './files/gpxExport';
 import { createGpxImport, type GpxImport } from './files/gpxImport';
+import { openFile } from './files/openFile';
 import { createPdfExport, type PdfExport } from './files/pdfExport';
 import type { Harbours } from './library/harbours';
 import { createLibrary, type Library } from './library/library';
@@ -76,6 +77,8 @@ export type Services = Pick<
     serverCharts: ServerCharts;
     packs: Packs;
     gpxImport: GpxImport;
+    /** Imports the files that other apps open with this one. */
+    receiveFiles(): Stop;
     gpxExport: GpxExport;
     harbourMode: HarbourMode;
     harbours: LatePart<Harbours>;
@@ -145,6 +148,7 @@ export async function startServices(device: Device): Promise<Services> {
   const gateway = startGateway(...inputsFor('ais'), guardedLookout, sounder);
   const serverCharts = createServerCharts(baseFor('downloads'));
   const sync = await openSync(baseFor('sync'));
+  const gpxImport = createGpxImport(base, wording);
 
   return {
     clock,
@@ -184,7 +188,8 @@ export async function startServices(device: Device): Promise<Services> {
     serverCharts,
     packs: startPacks(baseFor('downloads'), serverCharts),
     pdfExport: createPdfExport(base, wording, recorder, logbook, ownVessel),
-    gpxImport: createGpxImport(base, wording),
+    gpxImport,
+    receiveFiles: () => device.onOpenFile((file) => void openFile(file, gpxImport, wind.grib)),
     gpxExport: createGpxExport(base, wording),
     harbourMode,
     harbours: createLatePart(async () => (await import('./library/harbours')).createHarbours()),

@@ -1,10 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AlarmFrame } from '../features/frame/alarms/AlarmFrame';
-import { useSounding } from '../features/frame/alarms/useSounding';
 import { useServices } from '../hooks/useServices';
 import { useWording } from '../hooks/useWording';
 import { AppNavigation } from '../navigation/AppNavigation';
@@ -13,6 +11,7 @@ import { ThemeProvider, type PaletteName } from '../theme';
 import { TapShield } from '../ui';
 import { CrashGuard } from '../ui/CrashGuard';
 import { NightDimming } from './NightDimming';
+import { SystemBars } from './SystemBars';
 import { usePageLanguage } from './usePageLanguage';
 
 type Props = { overlay?: ComponentType };
@@ -27,17 +26,15 @@ function usePalette(): PaletteName {
 
 export function App({ overlay: Overlay }: Props): ReactNode {
   const palette = usePalette();
-  const sounding = useSounding();
   const firstRunDone = useStore(useServices().settings.state, (state) => state.firstRunDone);
   usePageLanguage(useWording().language);
+  const { receiveFiles } = useServices();
+  // With the view, since Android starts a new one for a file while the services run on.
+  useEffect(() => receiveFiles(), [receiveFiles]);
 
   return (
     <ThemeProvider palette={palette}>
-      {/* The system draws its bar over the dimming, at full brightness. */}
-      <StatusBar
-        hidden={palette === 'night'}
-        style={palette === 'day' && !sounding ? 'dark' : 'light'}
-      />
+      <SystemBars />
       <TapShield>
         <CrashGuard frame={AlarmFrame}>
           {firstRunDone ? (

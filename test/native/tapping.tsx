@@ -12,10 +12,13 @@ jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
 jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
 jest.useFakeTimers();
 
+export const mount = (services) =>
+  renderAsync(<Root progress={createStore(() => ({ stage: 'running', services }))} />);
+
 /** Shows the whole app on these services, past the first run. */
 export async function show(services, path) {
   services.settings.update({ firstRunDone: true });
-  await renderAsync(<Root progress={createStore(() => ({ stage: 'running', services }))} />);
+  await mount(services);
   await follow(path);
 }
 

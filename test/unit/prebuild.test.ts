@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { dependencies } from '../../package.json';
 import { CATALOGUES } from '../../src/i18n/catalogues';
@@ -21,7 +21,7 @@ beforeAll(() => {
   // Prebuild writes to these two, so they are copies.
   for (const name of ['package.json', 'app.config.ts'])
     copyFileSync(join(ROOT, name), join(project, name));
-  for (const name of ['node_modules', 'assets', 'src'])
+  for (const name of ['node_modules', 'assets', 'plugins', 'src'])
     symlinkSync(join(ROOT, name), join(project, name), 'junction');
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: project,
@@ -106,4 +106,73 @@ test('both projects share one identifier, and hold each alarm’s sound', () => 
     expect(xcodeProject).toContain(`${tone}.wav in Resources`);
     expect(read(`android/app/src/main/res/raw/${tone}.wav`)).toMatch(/^RIFF/);
   }
+});
+
+test('iOS starts the app from a scene', () => {
+  const { UISceneConfigurations } = plist.parse(
+    read('ios/Alidade/Info.plist'),
+  ).UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+  const delegate = read('ios/Alidade/AppDelegate.swift');
+  expect(delegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
+test('Android builds expo-audio from the source that plays as an alarm', () => {
+  const linker = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking.js');
+  const linked = execFileSync(process.execPath, [linker, 'resolve', '-p', 'android', '--json'], {
+    cwd: ROOT,
+  });
+  expect(JSON.parse(linked).configuration.buildFromSource).toContain('expo-audio');
+  expect(
+    read('node_modules/expo-audio/android/src/main/java/expo/modules/audio/AudioPlayer.kt'),
+  ).toContain('.setUsage(C.USAGE_ALARM)');
+});
+
+test('every Android backs up the folder of records alone, without its wind', async () => {
+  const [{ application }] = await androidManifests();
+  function resource(attribute) {
+    const name = application[0].$[attribute].replace('@', '');
+    return XML.parseXMLAsync(read(`android/app/src/main/res/${name}.xml`));
+  }
+  const older = (await resource('android:fullBackupContent'))['full-backup-content'];
+  const newer = (await resource('android:dataExtractionRules'))['data-extraction-rules'];
+  expect(application[0].$['android:allowBackup']).toBe('true');
+  for (const rules of [older, newer['cloud-backup'][0], newer['device-transfer'][0]]) {
+    expect(rules.include).toEqual([{ $: { domain: 'file', path: 'alidade' } }]);
+    expect(rules.exclude).toContainEqual({ $: { domain: 'file', path: 'alidade/wind' } });
+  }
+  expect(read('src/device/createDevice.ts')).toContain("createFiles('alidade')");
+});
+
+test('Android offers the app for an attachment of a generic type, whatever its path', async () => {
+  const [{ application }] = await androidManifests();
+  const { data, action, category } = application[0].activity[0]['intent-filter'].find((filter) =>
+    filter.data?.some(({ $ }) => $['android:scheme'] === 'content'),
+  );
+  expect([...action, ...category].map(({ $ }) => $['android:name'])).toEqual([
+    'android.intent.action.VIEW',
+    'android.intent.category.DEFAULT',
+  ]);
+  for (const type of ['application/gpx+xml', 'application/octet-stream'])
+    expect(data).toContainEqual({ $: { 'android:scheme': 'content', 'android:mimeType': type } });
+});
+
+test('Android’s activity forgets a repeated intent, and keeps one that comes early', () => {
+  const [, id] = read('android/app/build.gradle').match(/applicationId '(.+)'/);
+  const activity = read(`android/app/src/main/java/${id.replaceAll('.', '/')}/MainActivity.kt`);
+  expect(activity).toMatch(/fun onCreate[^}]+intent\.data = null[^}]+super\.onCreate/);
+  expect(activity).toMatch(/class MainActivity[^}]+fun onNewIntent[^}]+setIntent\(intent\)/);
+});
+
+test('iOS hands over copies of GPX and GRIB files', () => {
+  const info = plist.parse(read('ios/Alidade/Info.plist'));
+  const [{ LSItemContentTypes }] = info.CFBundleDocumentTypes;
+  const extensions = info.UTImportedTypeDeclarations.filter(({ UTTypeIdentifier }) =>
+    LSItemContentTypes.includes(UTTypeIdentifier),
+  ).flatMap((type) => type.UTTypeTagSpecification['public.filename-extension']);
+  expect(extensions).toEqual(['gpx', 'grb', 'grb2', 'grib', 'grib2']);
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
 });

@@ -4,7 +4,7 @@ export const MAX_NESTING = 64;
 
 /** Why a whole file is turned down. */
 export type Refusal =
-  | { reason: 'unreadable' | 'notLoaded' | 'empty' | 'notGpx' }
+  | { reason: 'unreadable' | 'notLoaded' | 'empty' | 'notGpx' | 'notGpxOrGrib' }
   | { reason: 'tooLarge' | 'tooManyPoints' | 'tooDeep'; limit: number }
   | { reason: 'invalidXml' | 'bareAmpersand' | 'cutOff'; line: number };
 

@@ -7,6 +7,7 @@ import type { Update } from '../../lib/gpx/updates';
 import { titleOf } from '../../lib/gpx/values';
 import { createLatePart } from '../../lib/latePart';
 import { isOwnMark } from '../../lib/marks';
+import { unreadableFile } from '../../lib/openedFile';
 import type { PickedFile } from '../../lib/ports';
 import { between, type Steps } from '../../lib/steps';
 import { tripName } from '../../presenters/tripName';
@@ -25,13 +26,16 @@ type Stage =
   | { stage: 'refused'; refusal: Refusal }
   | { stage: 'summary'; plan: Plan };
 
+/** What to say of a file that is not GPX. */
+type OtherKind = 'notGpx' | 'notGpxOrGrib';
+
 type ImportJob = Stage & { fileName: string };
 
 export type GpxImport = {
   state: Readable<{ job: ImportJob | null }>;
   pick(): Promise<void>;
   /** Reads a file as far as its summary. While another is open, it waits its turn. */
-  importFile(file: PickedFile): Promise<void>;
+  importFile(file: PickedFile, otherKind?: OtherKind): Promise<void>;
   /** Stores the plan or a part of it, and the chosen updates. Resolves to false if cancelled. */
   add(plan: Plan, updates?: Update[]): Promise<boolean>;
   /** Cancels or dismisses the open job. */
@@ -45,7 +49,7 @@ export function createGpxImport(
   const state = createStore<{ job: ImportJob | null }>(() => ({ job: null }));
   const reader = createLatePart(async () => (await import('../../lib/gpx/read')).readGpx);
   /** The first is the open one. */
-  const queue: { file: PickedFile }[] = [];
+  const queue: { file: PickedFile; otherKind: OtherKind }[] = [];
   void clearUpImport(stores, stores.importing.state.getState().trackIds);
 
   function show(stage: Stage): void {
@@ -98,14 +102,14 @@ export function createGpxImport(
       await untilLoaded(stores);
       if (queue[0] === turn) await work('reading', summarise(read(bytes)));
     } catch (error) {
-      const refusal: Refusal =
-        error instanceof GpxRefused ? error.refusal : { reason: 'unreadable' };
+      const cause: Refusal = error instanceof GpxRefused ? error.refusal : { reason: 'unreadable' };
+      const refusal = cause.reason === 'notGpx' ? { reason: turn.otherKind } : cause;
       if (queue[0] === turn) show({ stage: 'refused', refusal });
     }
   }
 
-  async function importFile(file: PickedFile): Promise<void> {
-    if (queue.push({ file }) === 1) await readFirst();
+  async function importFile(file: PickedFile, otherKind: OtherKind = 'notGpx'): Promise<void> {
+    if (queue.push({ file, otherKind }) === 1) await readFirst();
   }
 
   function close(): void {
@@ -120,12 +124,7 @@ export function createGpxImport(
     close,
     async pick() {
       // A phone's picker fails on a file that is only in the cloud.
-      const unreadable = (error: unknown): PickedFile => ({
-        name: '',
-        size: 0,
-        arrayBuffer: () => Promise.reject(error),
-      });
-      const file = await device.pickFile().catch(unreadable);
+      const file = await device.pickFile().catch(unreadableFile);
       if (file) await importFile(file);
     },
     async add(plan, updates = []) {

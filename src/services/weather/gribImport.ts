@@ -27,6 +27,8 @@ type Stage =
 export type GribImport = {
   state: Readable<{ job: (Stage & { fileName: string }) | null }>;
   pick(): Promise<void>;
+  /** Takes the place of the open job. */
+  importFile(file: PickedFile): Promise<void>;
   /** Cancels or dismisses the open job. */
   close(): void;
 };
@@ -51,7 +53,7 @@ export function createGribImport({ device, server }: Base, cache: WindCache): Gr
     await Promise.all(heads.map(cache.erase));
   }
 
-  async function importFile(file: PickedFile, signal: AbortSignal): Promise<void> {
+  async function read(file: PickedFile, signal: AbortSignal): Promise<void> {
     const fileName = file.name;
     function show(stage: Stage): boolean {
       if (!signal.aborted) state.setState({ job: { ...stage, fileName } });
@@ -87,18 +89,20 @@ export function createGribImport({ device, server }: Base, cache: WindCache): Gr
     state.setState({ job: { stage: 'refused', refusal, fileName: '' } });
   }
 
+  async function importChosen(choose: () => Promise<PickedFile | null>): Promise<void> {
+    close();
+    const imports = cache.state.getState().heads.filter(({ origin }) => origin.kind === 'import');
+    if (imports.length >= MAX_IMPORTS) return refuseUnpicked('tooMany');
+    const { signal } = (running = new AbortController());
+    // A phone's picker fails on a file that is only in the cloud.
+    const file = await choose().catch(() => refuseUnpicked('unreadable'));
+    if (file) await read(file, signal);
+  }
+
   return {
     state,
     close,
-    async pick() {
-      close();
-      const imports = cache.state.getState().heads.filter(({ origin }) => origin.kind === 'import');
-      if (imports.length >= MAX_IMPORTS) return refuseUnpicked('tooMany');
-      // A phone's picker fails on a file that is only in the cloud.
-      const file = await device.pickFile().catch(() => refuseUnpicked('unreadable'));
-      if (!file) return;
-      running = new AbortController();
-      await importFile(file, running.signal);
-    },
+    pick: () => importChosen(() => device.pickFile()),
+    importFile: (file) => importChosen(async () => file),
   };
 }

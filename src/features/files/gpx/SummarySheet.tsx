@@ -50,7 +50,7 @@ export function SummarySheet({ fileName, plan }: Props): ReactNode {
         </>
       }
     >
-      <Text color="muted">{fileName}</Text>
+      {fileName ? <Text color="muted">{fileName}</Text> : null}
       {problemTexts(plan, wording).map((text, index) => (
         <Note key={index} tone="warning" text={text} />
       ))}

@@ -81,6 +81,8 @@ export const gpx: Translation<'gpx'> = {
     empty: 'Die Datei ist leer. Exportieren Sie sie erneut.',
     notGpx:
       'Das ist keine GPX-Datei. Entpacken Sie sie, falls sie gezippt ist, oder exportieren Sie sie erneut als GPX.',
+    notGpxOrGrib:
+      'Das ist weder eine GPX- noch eine GRIB-Datei. Falls es ein ZIP-Archiv ist, entpacken Sie es zuerst.',
     tooLarge:
       'Die Datei überschreitet die Grenze von %{count}\u00a0MB. Exportieren Sie sie in kleineren Teilen.',
     tooManyPoints:

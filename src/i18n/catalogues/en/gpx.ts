@@ -76,6 +76,7 @@ export const gpx = {
     unreadable: 'The file could not be read. Copy it to this device and try again.',
     empty: 'The file is empty. Export it again.',
     notGpx: 'This is not a GPX file. Unpack it if it is zipped, or export it again as GPX.',
+    notGpxOrGrib: 'This is neither a GPX nor a GRIB file. If it is zipped, unpack it first.',
     tooLarge: 'The file is over the limit of %{count}\u00a0MB. Export it in smaller parts.',
     tooManyPoints: 'The file is over the limit of %{count} points. Export it in smaller parts.',
     tooDeep: 'The file’s XML is nested deeper than the limit of %{count} levels. Export it again.',

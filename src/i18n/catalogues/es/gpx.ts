@@ -80,6 +80,7 @@ export const gpx: Translation<'gpx'> = {
     empty: 'El archivo está vacío. Vuelve a exportarlo.',
     notGpx:
       'No es un archivo GPX. Descomprímelo si está comprimido, o vuelve a exportarlo como GPX.',
+    notGpxOrGrib: 'No es un archivo GPX ni GRIB. Si es un ZIP, descomprímelo primero.',
     tooLarge: 'El archivo supera el límite de %{count}\u00a0MB. Expórtalo en partes más pequeñas.',
     tooManyPoints:
       'El archivo supera el límite de %{count} puntos. Expórtalo en partes más pequeñas.',

@@ -80,6 +80,8 @@ export const gpx: Translation<'gpx'> = {
     empty: 'Le fichier est vide. Exportez-le à nouveau.',
     notGpx:
       'Ce n’est pas un fichier GPX. Décompressez-le s’il est zippé, ou exportez-le à nouveau en GPX.',
+    notGpxOrGrib:
+      'Ce fichier n’est ni un GPX ni un GRIB. S’il s’agit d’un ZIP, décompressez-le d’abord.',
     tooLarge: 'Le fichier dépasse la limite de %{count}\u00a0Mo. Exportez-le en plusieurs parties.',
     tooManyPoints:
       'Le fichier dépasse la limite de %{count} points. Exportez-le en plusieurs parties.',

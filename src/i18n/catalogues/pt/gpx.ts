@@ -80,6 +80,7 @@ export const gpx: Translation<'gpx'> = {
     empty: 'O ficheiro está vazio. Exporte-o de novo.',
     notGpx:
       'Não é um ficheiro GPX. Descomprima-o, se estiver comprimido, ou exporte-o de novo como GPX.',
+    notGpxOrGrib: 'Este ficheiro não é GPX nem GRIB. Se for um ZIP, descompacte-o primeiro.',
     tooLarge: 'O ficheiro excede o limite de %{count}\u00a0MB. Exporte-o em partes mais pequenas.',
     tooManyPoints:
       'O ficheiro excede o limite de %{count} pontos. Exporte-o em partes mais pequenas.',
