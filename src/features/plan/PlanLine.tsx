@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Waypoint } from '../../../contract/records';
-import { useLayout } from '../../hooks/useLayout';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
 import { UNKNOWN } from '../../i18n/numerals';
@@ -24,12 +23,9 @@ const LIGHT_ICONS = {
   twilight: { name: 'weather-sunset', color: 'warning' },
   night: { name: 'weather-night', color: 'muted' },
 } as const;
-const ETA_WIDTH = { tight: 52, roomy: 62 };
+const ETA_WIDTH = 50;
+const FUEL_WIDTH = 34;
 const WIND_WIDTH = 128;
-
-function useEtaWidth(): number {
-  return useLayout().split ? ETA_WIDTH.roomy : ETA_WIDTH.tight;
-}
 
 type Props = {
   plan: Plan;
@@ -47,8 +43,8 @@ export function PlanHead({
   gripped,
 }: Pick<Props, 'plan' | 'wind'> & { gripped: boolean }): ReactNode {
   const { t, format } = useWording();
-  const column = useFigureColumn();
-  const etaColumn = useFigureColumn(useEtaWidth());
+  const column = useFigureColumn(FUEL_WIDTH);
+  const etaColumn = useFigureColumn(ETA_WIDTH);
   const head = { variant: 'small', color: 'muted' } as const;
   return (
     <LegHead gripped={gripped}>
@@ -80,7 +76,6 @@ export const PlanLine = memo(function PlanLine({
 }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const etaWidth = useEtaWidth();
   const row = plan.rows[index];
   const newDay = newDayText(plan, index, wording);
   const eta = format.time(row.etaMs);
@@ -116,11 +111,11 @@ export const PlanLine = memo(function PlanLine({
             wind === 'beside' && forecast && `${t('plan.wind')} ${forecast}`,
           )}
         >
-          <LegFigure value={eta} width={etaWidth} />
+          <LegFigure value={eta} width={ETA_WIDTH} />
           <View style={styles.light}>
             {row.light && <Icon {...LIGHT_ICONS[row.light]} size="sm" />}
           </View>
-          {plan.fuel && <LegFigure value={fuel?.value} />}
+          {plan.fuel && <LegFigure value={fuel?.value} width={FUEL_WIDTH} />}
           {wind === 'beside' && (
             <Text color="muted" style={styles.wind}>
               {forecast ?? UNKNOWN}
