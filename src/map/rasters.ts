@@ -1,5 +1,6 @@
 import type { RasterLayerSpecification } from '@maplibre/maplibre-react-native';
 
+import { CHART_LAYERS, type ChartLayer } from '../../contract/charts';
 import {
   layersAt,
   PACK_MAX_ZOOM,
@@ -8,8 +9,6 @@ import {
   SEAMARKS_MIN_ZOOM,
   serverSet,
   TILES_MAX_ZOOM,
-  PACK_LAYERS,
-  type PackLayer,
 } from '../lib/charts/tile';
 import type { Credit, TileLayer, TileSource, TileStore } from '../lib/ports';
 import type { Settings } from '../lib/settings';
@@ -27,12 +26,12 @@ export type Raster = {
 
 /** The packs on the device: their top zooms for each layer, and a number that changes with their tiles. */
 type Stored = Pick<TileStore, 'template'> & {
-  topZooms: Record<PackLayer, readonly number[]>;
+  topZooms: Record<ChartLayer, readonly number[]>;
   revision: number;
 };
 
 /** The server's charts that are in view. */
-type Server = { template(layer: PackLayer): string; sheets: readonly Sheet[] };
+type Server = { template(layer: ChartLayer): string; sheets: readonly Sheet[] };
 
 /** Tiles from one address and a range of zooms. */
 type Band = {
@@ -56,7 +55,7 @@ const mapZoomLeaving = (tileZoom: number): number => tileZoom - 0.5;
  */
 function baseWithPacks(live: string, stored: Stored, underCharts: boolean): Band[] {
   const { template, topZooms, revision } = stored;
-  const held = PACK_LAYERS.filter((layer) => topZooms[layer].length > 0);
+  const held = CHART_LAYERS.filter((layer) => topZooms[layer].length > 0);
   if (held.length === 0) return [wholeLayer('base', live)];
 
   function liveBand(level: Level, least: number, most: number): Band {
@@ -105,7 +104,7 @@ function wholeLayer(name: TileLayer, template: string): Band {
 }
 
 /** A band for each zoom in view, so that the closest tile there is lies on top, stored or live. */
-function chartBands(name: PackLayer, stored: Stored, server: Server): Band[] {
+function chartBands(name: ChartLayer, stored: Stored, server: Server): Band[] {
   const bands = new Map<string, Band>();
   for (const sheet of server.sheets.filter(({ layer }) => layer === name)) {
     const { zoom, credit } = sheet;
@@ -153,7 +152,7 @@ export function rastersFor(
     };
   }
 
-  const charts = (name: PackLayer): Band[] =>
+  const charts = (name: ChartLayer): Band[] =>
     more ? chartBands(name, more.stored, more.server) : [];
   const seamarks = [wholeLayer('seamarks', templates.seamarks), ...charts('seamarks')];
   if (settings.chartLayer === 'base' || templates.satellite === null) {

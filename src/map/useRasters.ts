@@ -2,15 +2,15 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { ChartLayer } from '../../contract/charts';
 import { useChartSources } from '../hooks/useChartSources';
 import { useServices } from '../hooks/useServices';
 import { extentsOf } from '../lib/charts/pack';
-import type { PackLayer } from '../lib/charts/tile';
 import type { Camera } from './camera';
 import { rastersFor, type Raster } from './rasters';
 import { sheetsInView, sheetsOf, type Sheet } from './sheets';
 
-function useTopZooms(layer: PackLayer): number[] {
+function useTopZooms(layer: ChartLayer): number[] {
   return useStore(
     useServices().packs.state,
     useShallow(({ packs }) =>

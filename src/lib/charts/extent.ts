@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { chartListSchema } from '../../../contract/charts';
+import { CHART_LAYERS, chartListSchema } from '../../../contract/charts';
 import type { LatLon } from '../../../contract/records';
 import { pathLengthNm } from '../geo/sphere';
 import { cellsNear, CORRIDOR_NM, GAPLESS_RADIUS_NM, stepsAlong } from './corridor';
 import {
   layersAt,
-  PACK_LAYERS,
   PACK_MAX_ZOOM,
   PACK_MIN_ZOOM,
   PACK_ZOOMS,
@@ -37,7 +36,7 @@ export const extentSchema = z.object({
   /** The whole corridor is held up to this zoom. */
   zoomMax: z.number().int().min(PACK_MIN_ZOOM).max(PACK_MAX_ZOOM),
   /** The layers that come from their tile addresses. */
-  layers: z.array(z.enum(PACK_LAYERS)).default([...PACK_LAYERS]),
+  layers: z.array(z.enum(CHART_LAYERS)).default([...CHART_LAYERS]),
   /** The server's charts, each with only the part of its cover that is held. */
   charts: chartListSchema.shape.charts.default([]),
 });
@@ -53,7 +52,7 @@ export function* tilesOf({ path, zoomMax, layers, charts }: Extent): Generator<T
     const corridor = z <= zoomMax ? [...cellsNear(steps, GAPLESS_RADIUS_NM, z)] : [];
     for (const layer of layersAt(z, layers)) yield tilesIn(layer, corridor);
 
-    for (const layer of PACK_LAYERS) {
+    for (const layer of CHART_LAYERS) {
       const given = new Set<number>();
       const boxes = charts.flatMap((chart) => (chart.layer === layer ? chart.cover : []));
       for (const { bbox } of boxes.filter(({ zoom }) => zoom === z)) {

@@ -1,8 +1,8 @@
+import { CHART_LAYERS, type ChartLayer } from '../../../contract/charts';
 import type { Credit, TileSource } from '../ports';
 import type { Settings } from '../settings';
 import { barToStoring } from './address';
 import type { ChartPack } from './pack';
-import { PACK_LAYERS, type PackLayer } from './tile';
 
 export type ChartSources = Pick<TileSource, 'templates' | 'credits'>;
 
@@ -10,8 +10,8 @@ export function distinctCredits(credits: Credit[]): Credit[] {
   return [...new Map(credits.map((credit) => [credit.text, credit])).values()];
 }
 
-export function storableLayers(templates: ChartSources['templates']): PackLayer[] {
-  return PACK_LAYERS.filter((layer) => barToStoring(templates[layer]) === null);
+export function storableLayers(templates: ChartSources['templates']): ChartLayer[] {
+  return CHART_LAYERS.filter((layer) => barToStoring(templates[layer]) === null);
 }
 
 /** The build's sources with the skipper's in their place, credited along with the packs' own. */
@@ -20,9 +20,9 @@ export function chartSources(
   own: Settings['ownSources'],
   packCredits: readonly ChartPack['credits'][],
 ): ChartSources {
-  const template = (layer: PackLayer): string => own[layer]?.template ?? build.templates[layer];
+  const template = (layer: ChartLayer): string => own[layer]?.template ?? build.templates[layer];
 
-  function credits(layer: PackLayer): Credit[] {
+  function credits(layer: ChartLayer): Credit[] {
     const text = own[layer]?.credit;
     const url = build.credits[layer].find((credit) => credit.text === text)?.url ?? null;
     const live = text ? [{ text, url }] : build.credits[layer];

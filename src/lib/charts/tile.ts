@@ -1,11 +1,8 @@
-import { CHART_LAYERS, type ChartLayer } from '../../../contract/charts';
-
-export const PACK_LAYERS = CHART_LAYERS;
-export type PackLayer = ChartLayer;
+import type { ChartLayer } from '../../../contract/charts';
 
 /** A layer from its tile address, or from the charts of our own server. Each is stored apart. */
-export type TileSet = PackLayer | `server-${PackLayer}`;
-export const serverSet = (layer: PackLayer): TileSet => `server-${layer}`;
+export type TileSet = ChartLayer | `server-${ChartLayer}`;
+export const serverSet = (layer: ChartLayer): TileSet => `server-${layer}`;
 export const isServerSet = (set: TileSet): boolean => set.startsWith('server-');
 
 export const PACK_ZOOMS = [8, 9, 10, 11, 12, 13, 14];
@@ -22,6 +19,6 @@ export type Tile = { set: TileSet; z: number; x: number; y: number };
 export const tileKey = ({ set, z, x, y }: Tile): string => `${set}/${z}/${x}/${y}`;
 
 /** Those of the layers that have tiles of this zoom. */
-export function layersAt(zoom: number, layers: readonly PackLayer[]): PackLayer[] {
+export function layersAt(zoom: number, layers: readonly ChartLayer[]): ChartLayer[] {
   return layers.filter((layer) => layer === 'base' || zoom >= SEAMARKS_MIN_ZOOM);
 }

@@ -1,16 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { CHART_LAYERS } from '../../../contract/charts';
 import { estimatePack, type Estimate } from '../../lib/charts/estimate';
 import { shareTiles, tilesOf, type Extent } from '../../lib/charts/extent';
 import { dateOf, extentsOf, type ChartPack, type PackRoute } from '../../lib/charts/pack';
 import { chartSources, storableLayers, type ChartSources } from '../../lib/charts/sources';
-import {
-  PACK_LAYERS,
-  PACK_MIN_ZOOM,
-  serverSet,
-  type Tile,
-  type TileSet,
-} from '../../lib/charts/tile';
+import { PACK_MIN_ZOOM, serverSet, type Tile, type TileSet } from '../../lib/charts/tile';
 import { SECOND_MS } from '../../lib/measures';
 import { PACKS_FILE } from '../../store/openStores';
 import type { Readable } from '../../store/readable';
@@ -96,7 +91,7 @@ export function startPacks(base: Base, serverCharts: ServerCharts): Packs {
     const { version } = serverCharts.state.getState();
     return Object.fromEntries([
       ...storableLayers(addresses).map((layer) => [layer, addresses[layer]]),
-      ...PACK_LAYERS.map((layer) => [serverSet(layer), serverCharts.template(layer, version)]),
+      ...CHART_LAYERS.map((layer) => [serverSet(layer), serverCharts.template(layer, version)]),
     ]);
   }
 

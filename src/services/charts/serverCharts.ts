@@ -1,6 +1,5 @@
-import type { ChartList } from '../../../contract/charts';
+import type { ChartLayer, ChartList } from '../../../contract/charts';
 import { NO_CHARTS } from '../../lib/backend';
-import type { PackLayer } from '../../lib/charts/tile';
 import { MINUTE_MS } from '../../lib/measures';
 import type { Readable } from '../../store/readable';
 import type { Base } from '../base';
@@ -14,7 +13,7 @@ export type ServerCharts = {
   /** Asks now, and from then on every so often. */
   refresh(): Promise<void>;
   /** The `{z}/{x}/{y}` address of a layer. */
-  template(layer: PackLayer, version: string): string;
+  template(layer: ChartLayer, version: string): string;
 };
 
 export function createServerCharts({ device, server, stores, pulse }: Base): ServerCharts {

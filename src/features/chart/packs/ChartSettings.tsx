@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { CHART_LAYERS, type ChartLayer } from '../../../../contract/charts';
 import { useChartSources } from '../../../hooks/useChartSources';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useEnterAddress, useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { hostOf } from '../../../lib/charts/address';
-import { PACK_LAYERS, type PackLayer } from '../../../lib/charts/tile';
 import { Card, EmptyState, Note, Row, Text } from '../../../ui';
 import { PackRow } from './PackRow';
 import { SourceSheet } from './SourceSheet';
@@ -20,7 +20,7 @@ export function ChartSettings(): ReactNode {
   const { openRoutes } = useOpenScreen();
   const { templates } = useChartSources();
   const { packs } = useStore(useServices().packs.state);
-  const [editing, setEditing] = useState<PackLayer | null>(null);
+  const [editing, setEditing] = useState<ChartLayer | null>(null);
   const bars = useBars();
   const { hasServer } = useServer();
   const enterAddress = useEnterAddress();
@@ -28,7 +28,7 @@ export function ChartSettings(): ReactNode {
   return (
     <>
       <Card list title={t('chart.sources')}>
-        {PACK_LAYERS.map((layer) => (
+        {CHART_LAYERS.map((layer) => (
           <Row
             key={layer}
             testID={`source-${layer}`}

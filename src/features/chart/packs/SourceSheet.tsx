@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { ChartLayer } from '../../../../contract/charts';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import type { PlainKey } from '../../../i18n/keys';
 import { cleanTemplate, isTemplate } from '../../../lib/charts/address';
-import type { PackLayer } from '../../../lib/charts/tile';
 import { ownSourceSchema, type OwnSource } from '../../../lib/settings';
 import { Button, FormSheet, TextField, useSchemaForm, useToast } from '../../../ui';
 
@@ -16,7 +16,7 @@ const schema = ownSourceSchema.refine(({ template }) => isTemplate(template), {
   error: 'packs.source.addressError' satisfies PlainKey,
 });
 
-type Props = { layer: PackLayer; onClose: () => void };
+type Props = { layer: ChartLayer; onClose: () => void };
 
 export function SourceSheet({ layer, onClose }: Props): ReactNode {
   const { settings, tiles } = useServices();

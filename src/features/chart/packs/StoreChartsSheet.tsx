@@ -1,13 +1,14 @@
 import { type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CHART_LAYERS } from '../../../../contract/charts';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { MAX_PACK_TILES } from '../../../lib/charts/estimate';
 import { MAX_PACK_ROUTE_NM } from '../../../lib/charts/extent';
 import type { PackRoute } from '../../../lib/charts/pack';
-import { PACK_LAYERS, PACK_MAX_ZOOM } from '../../../lib/charts/tile';
+import { PACK_MAX_ZOOM } from '../../../lib/charts/tile';
 import { Thumbnail } from '../../../map/Thumbnail';
 import { space } from '../../../theme';
 import { Button, Card, Gauge, Note, Sheet, Text } from '../../../ui';
@@ -32,7 +33,7 @@ export function StoreChartsSheet({ route, onClose }: Props): ReactNode {
   const pack = outgrown && stored?.status !== 'downloading' ? undefined : stored;
   const estimate = useEstimate(route, !pack);
   const figures = pack ?? estimate;
-  const barred = figures === null && bars.length === PACK_LAYERS.length;
+  const barred = figures === null && bars.length === CHART_LAYERS.length;
   const capped = figures && figures.zoomMax < PACK_MAX_ZOOM;
 
   function toSettings(): void {
