@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { STATIONARY_KN } from '../../lib/ais/approach';
-import { space } from '../../theme';
-import { Card, Dot, Note, Row, SwitchRow } from '../../ui';
-import { LimitPresets } from './LimitPresets';
+import { Card, Dot, Note, Row } from '../../ui';
 import { useAisSummary } from './useAisSummary';
 
 type Props = { onOpenSettings: () => void };
 
-/** All that decides whether a ship can raise an alarm: gateway, limits, own fix, harbour mode. */
+/** Whether a ship can raise an alarm: the gateway, the limits and the boat's own fix. */
 export function AisStatusCards({ onOpenSettings }: Props): ReactNode {
-  const { t, format } = useWording();
-  const { harbourMode, position } = useServices();
+  const { t } = useWording();
   const { status, light, count, summary } = useAisSummary();
-  const inHarbour = useStore(harbourMode.state, ({ on }) => on);
-  const hasFix = useStore(position.state, ({ live }) => live);
+  const hasFix = useStore(useServices().position.state, ({ live }) => live);
 
   return (
     <>
@@ -32,19 +26,6 @@ export function AisStatusCards({ onOpenSettings }: Props): ReactNode {
         />
       </Card>
       {count > 0 && !hasFix && <Note tone="warning" text={t('ais.noOwnFix')} />}
-      <Card list>
-        <View style={styles.presets}>
-          <LimitPresets />
-        </View>
-        <SwitchRow
-          title={t('ais.harbourMode.title')}
-          subtitle={t('ais.harbourMode.text', { speed: format.speed(STATIONARY_KN).text })}
-          value={inHarbour}
-          onChange={harbourMode.set}
-        />
-      </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({ presets: { padding: space.md } });

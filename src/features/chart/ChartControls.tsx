@@ -23,11 +23,11 @@ const ZOOM_BUTTONS = [
   { icon: 'minus', words: 'chart.zoomOut', levels: -1, testID: 'chart-zoom-out' },
 ] as const;
 
-/** With fewer places for buttons than this, pills on three lines would hide the boat's waters. */
-const LOW_UNDER_PLACES = 4.5;
+/** With fewer places for buttons, or less width, all the pills would hide the boat's waters. */
+const SMALL_UNDER = { places: 4.5, width: 320 };
 
 /** How much room the pills have. Alarms and large text can leave a mere strip of chart. */
-export const PillRoom = createContext<'full' | 'low' | 'strip'>('full');
+export const PillRoom = createContext<'full' | 'small' | 'strip'>('full');
 
 export type ChartButton = Omit<ComponentProps<typeof IconButton>, 'floating'>;
 
@@ -48,7 +48,7 @@ const drawButton = (button: ChartButton): ReactNode => (
 /** Goes inside a ChartView. One button too many for the column joins the pills, and more fold into a menu. */
 export function ChartControls({ camera, buttons, withWind = false, children }: Props): ReactNode {
   const { t } = useWording();
-  const [height, setHeight] = useState(Infinity);
+  const [{ width, height }, setSize] = useState({ width: Infinity, height: Infinity });
   const [choosingLayers, setChoosingLayers] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
   useCommand('zoomIn', () => camera.current?.zoomBy(1));
@@ -62,7 +62,8 @@ export function ChartControls({ camera, buttons, withWind = false, children }: P
   };
   const needed = [layers, ...buttons];
   const places = (height + space.sm) / BUTTON_PITCH;
-  const room = places < 2 ? 'strip' : places < LOW_UNDER_PLACES ? 'low' : 'full';
+  const small = places < SMALL_UNDER.places || width < SMALL_UNDER.width;
+  const room = places < 2 ? 'strip' : small ? 'small' : 'full';
   const excess = Math.max(0, needed.length - Math.floor(places));
   const folds = excess > 1 && children !== undefined;
   // A switch shows a state, so it is the last to go.
@@ -81,7 +82,7 @@ export function ChartControls({ camera, buttons, withWind = false, children }: P
     <View
       style={styles.controls}
       // A browser lays a hidden screen out at no size.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
       <View style={styles.pills}>
         {places >= 1 && !folds && outside.map(drawButton)}

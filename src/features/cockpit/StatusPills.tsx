@@ -110,7 +110,7 @@ export function StatusPills(): ReactNode {
   const { harbourMode, anchor } = useServices();
   const inHarbour = useStore(harbourMode.state, ({ on }) => on);
   const anchored = useStore(anchor.state, ({ point }) => point !== null);
-  const crowded = room === 'low' && (inHarbour || anchored);
+  const crowded = room === 'small' && (inHarbour || anchored);
   if (room === 'strip') return <DepthPill brief />;
   return (
     <>

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { AisStatusCards } from '../../features/ais/AisStatusCards';
+import { AlarmCard, AlarmCardButton } from '../../features/ais/AlarmCard';
 import { NoTargets } from '../../features/ais/NoTargets';
 import { TargetList } from '../../features/ais/TargetList';
 import { TargetPane } from '../../features/ais/TargetPane';
@@ -18,7 +19,8 @@ type Props = StaticScreenProps<(OriginParams & { target?: string }) | undefined>
 
 export function AisScreen({ route: { params } }: Props): ReactNode {
   const { t } = useWording();
-  const { split } = useLayout();
+  const { split, navigation: frame } = useLayout();
+  const low = frame === 'narrowRail';
   const navigation = useNavigation();
   const { lookout } = useServices();
   const [tappedMmsi, setTappedMmsi] = useState(params?.target ?? null);
@@ -46,15 +48,23 @@ export function AisScreen({ route: { params } }: Props): ReactNode {
             onBack={navigation.goBack}
             scroll={false}
             actions={
-              <IconButton
-                icon="tune-variant"
-                label={t('ais.settings.title')}
-                onPress={openSettings}
-              />
+              <>
+                {low && <AlarmCardButton />}
+                <IconButton
+                  icon="tune-variant"
+                  label={t('ais.settings.title')}
+                  onPress={openSettings}
+                />
+              </>
             }
           >
             <TargetList
-              header={<AisStatusCards onOpenSettings={openSettings} />}
+              header={
+                <>
+                  <AisStatusCards onOpenSettings={openSettings} />
+                  {!low && <AlarmCard />}
+                </>
+              }
               empty={!split && noTargets}
               onOpen={setTappedMmsi}
             />

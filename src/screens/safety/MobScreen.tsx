@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MobActions } from '../../features/safety/mob/MobActions';
@@ -10,7 +9,6 @@ import { MobRow } from '../../features/safety/mob/MobRow';
 import { RecoverySteps } from '../../features/safety/mob/RecoverySteps';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
-import { space, widths } from '../../theme';
 import { Card, Note, Screen } from '../../ui';
 
 export function MobScreen(): ReactNode {
@@ -30,18 +28,11 @@ export function MobScreen(): ReactNode {
     );
   }
   return (
-    <MobFrame titled={event.acknowledged} footer={<MobActions />}>
-      <View style={styles.figures}>
-        <MobFigures event={event} />
-      </View>
-      <View style={styles.steps}>
-        <RecoverySteps />
-      </View>
-    </MobFrame>
+    <MobFrame
+      titled={event.acknowledged}
+      figures={<MobFigures event={event} />}
+      steps={<RecoverySteps />}
+      footer={<MobActions />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexGrow: 4, flexShrink: 1, flexBasis: widths.sidePane, gap: space.md },
-  steps: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-});

@@ -25,6 +25,6 @@ export function ChannelCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   procedure: { flex: 1 },
 });

@@ -10,15 +10,19 @@ import { Icon, Text } from '../../../ui';
 type Props = {
   /** False while the alarm banner, just above, says the same. */
   titled: boolean;
+  figures: ReactNode;
+  steps: ReactNode;
   footer: ReactNode;
-  children: ReactNode;
 };
 
-export function MobFrame({ titled, footer, children }: Props): ReactNode {
+export function MobFrame({ titled, figures, steps, footer }: Props): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const { right, bottom } = useSafeAreaInsets();
-  const low = useLayout().navigation === 'narrowRail';
+  const { navigation, split } = useLayout();
+  const low = navigation === 'narrowRail';
+  // A phone on its side has the height for one line of figures, which takes its whole width.
+  const beside = split && !low;
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {titled && (
@@ -30,7 +34,18 @@ export function MobFrame({ titled, footer, children }: Props): ReactNode {
         </View>
       )}
       <View style={[styles.fill, { paddingRight: right, paddingBottom: bottom }]}>
-        <ScrollView contentContainerStyle={[styles.column, styles.body]}>{children}</ScrollView>
+        {/* Side by side, each scrolls alone, so that long steps cannot push the figures out of view. */}
+        <View style={[styles.column, styles.panes]}>
+          <ScrollView style={styles.figures} contentContainerStyle={styles.pane}>
+            {figures}
+            {!beside && steps}
+          </ScrollView>
+          {beside && (
+            <ScrollView style={styles.steps} contentContainerStyle={styles.pane}>
+              {steps}
+            </ScrollView>
+          )}
+        </View>
         <View style={styles.column}>{footer}</View>
       </View>
     </View>
@@ -42,12 +57,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   slim: { paddingVertical: space.xs },
   column: { width: '100%', maxWidth: widths.columns, alignSelf: 'center', padding: space.md },
-  body: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'stretch',
-    gap: space.md,
-    paddingBottom: 0,
-  },
+  panes: { flex: 1, flexDirection: 'row', gap: space.md, paddingBottom: 0 },
+  figures: { flexGrow: 4, flexBasis: widths.sidePane },
+  steps: { flexGrow: 1, flexBasis: 300 },
+  pane: { flexGrow: 1, gap: space.md },
 });
