@@ -10,10 +10,17 @@ import { sailPastTrip } from './pastTrip';
 /** Marks the storage as seeded, and holds the gateway port that it was last opened with. */
 const MARKER_PATH = 'scenario-port';
 
-/** `start` is where the boat sets out, if that is known beforehand. */
-type Opening = { port: number; firstRunDone: boolean; start: Reading | null };
+type Opening = {
+  port: number;
+  firstRunDone: boolean;
+  /** Where the boat sets out, if that is known beforehand. */
+  start: Reading | null;
+  /** A capture sails other waters than the demo's route. */
+  replaying?: boolean;
+};
 
-function fitOut({ ownVessel, fuel, folders, routes, helm, newId }: Services): void {
+function fitOut(services: Services, replaying: boolean): void {
+  const { ownVessel, fuel, folders, routes, helm, newId } = services;
   const folderIds = new Map<string | undefined, string>(
     DEMO_FOLDERS.map((name) => [name, folders.save({ name }).id]),
   );
@@ -24,7 +31,7 @@ function fitOut({ ownVessel, fuel, folders, routes, helm, newId }: Services): vo
       waypoints: waypoints.map((point) => ({ ...point, id: newId() })),
     }),
   );
-  helm.activate(demoRoute);
+  if (!replaying) helm.activate(demoRoute);
   ownVessel.save(DEMO_VESSEL);
   fuel.setFirstLevel(DEMO_LEVEL_L);
   fuel.setEngine(true);
@@ -33,7 +40,7 @@ function fitOut({ ownVessel, fuel, folders, routes, helm, newId }: Services): vo
 /** Fills new storage through the app's own services. Resolves to whether it was new. */
 export async function seed(
   device: Device,
-  { port, firstRunDone, start }: Opening,
+  { port, firstRunDone, start, replaying = false }: Opening,
 ): Promise<boolean> {
   const seededPort = await device.files.read(MARKER_PATH);
   if (seededPort === String(port)) return false;
@@ -50,7 +57,7 @@ export async function seed(
   });
   if (seededPort === null) {
     if (start) deliver(start);
-    fitOut(services);
+    fitOut(services, replaying);
     signOnDemoCrew(services);
     dropDemoMarks(services);
     services.settings.update({ firstRunDone });

@@ -48,7 +48,7 @@ export function standInDevice(real: Device, scenario: Scenario, link: Link, port
       const clock = simulatedClock(real.clock, link.simulator);
       const position = simulatedPosition(link.simulator);
       const start = replaying ? null : deviceReading(START);
-      const opening = { port: ports.gatewayTcp, firstRunDone: false, start };
+      const opening = { port: ports.gatewayTcp, firstRunDone: false, start, replaying };
       return withPreparedFiles({ ...device, clock, position }, async (it) => {
         // A newcomer finds the yacht at her start, however long the launcher has run.
         if (await seed(it, opening)) link.command({ type: 'restart' });

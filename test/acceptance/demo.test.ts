@@ -11,3 +11,12 @@ test('every entry in the demo’s log has a position', async () => {
   expect(items.at(-1)).toMatchObject({ event: { manoeuvre: 'engineOn' }, sogKn: 6.4 });
   expect(items.filter(({ position }) => !position)).toEqual([]);
 });
+
+test('a replay starts with the demo’s routes, and none of them active', async () => {
+  const device = fakeDevice();
+  await seed(device, { port: 10110, firstRunDone: false, start: null, replaying: true });
+
+  const { routes, helm } = await launch(device);
+  expect(routes.state.getState().items).toHaveLength(4);
+  expect(helm.state.getState().passage).toBeNull();
+});
