@@ -56,11 +56,11 @@ export function alarmText({ cause, over }: Alarm, wording: Wording): AlarmText {
       return { title, where, figures: [cpa, tcpa] };
     }
     case 'anchor': {
+      if (over) return { title: t('alarms.anchorOver'), figures: [] };
+      const title = t('alarms.anchor');
+      if (cause.distanceM === null) return { title, where: t('alarms.positionLost'), figures: [] };
       const away = t('alarms.fromAnchor', { distance: format.length(cause.distanceM).text });
-      return {
-        title: t(over ? 'alarms.anchorOver' : 'alarms.anchor'),
-        figures: over ? [] : [away],
-      };
+      return { title, figures: [away] };
     }
     case 'anchorAccuracy': {
       const accuracy = `±${format.length(cause.accuracyM).text}`;

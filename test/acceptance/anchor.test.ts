@@ -48,6 +48,18 @@ test.each([
   expect(kinds(app)).toEqual(raised);
 });
 
+test('the alarm gives no distance while the position is lost, and goes on sounding', async () => {
+  const app = await dragging();
+  const shown = () => app.alarms.state.getState().alarms.find(({ key }) => key === 'anchor');
+  app.sail(1);
+  app.device.clock.advance(12_000);
+  expect(shown()).toMatchObject({ over: false, cause: { distanceM: null } });
+  expect(app.device.sound.repeating).toBe('anchor');
+
+  app.fix(north(90));
+  expect(shown().cause.distanceM).toBeCloseTo(90, 0);
+});
+
 test('still outside, it sounds again two minutes after it was acknowledged', async () => {
   const app = await dragging();
   app.sail(60);

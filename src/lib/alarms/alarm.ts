@@ -31,7 +31,7 @@ export type AlarmCause =
   | { kind: 'mob' }
   | DistressCause
   | CollisionCause
-  | { kind: 'anchor'; distanceM: number }
+  | { kind: 'anchor'; distanceM: number | null }
   | { kind: 'anchorAccuracy'; accuracyM: number }
   | { kind: 'positionLost' }
   | { kind: 'fault'; job: Job }

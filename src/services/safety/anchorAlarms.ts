@@ -53,6 +53,11 @@ export function startDraggingAlarm(base: Base, position: Position): void {
     }
   });
 
+  // The last distance would pass for the present one while the boat drifts on.
+  position.state.subscribe(({ live }, before) => {
+    if (raised && before.live && !live) alarms.show([{ ...DRAGGING, distanceM: null }]);
+  });
+
   anchorWatch.state.subscribe(({ point, radiusM }) => {
     const { fix } = position.state.getState();
     if (point && fix && isAdrift(fix, point, radiusM)) return;
