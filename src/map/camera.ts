@@ -26,7 +26,8 @@ export type ChartCamera = {
   /** Shows all the points. `padding` replaces the usual margin on the sides that it names. */
   fit(points: readonly LatLon[], padding?: Partial<Padding>): void;
   centre(position: LatLon): void;
-  closeIn(position: LatLon): void;
+  /** Stopping brings the earlier scale back, unless another has been chosen since. */
+  closeIn(position: LatLon): Stop;
   zoomBy(levels: number): void;
   /** When the chart shrinks, it zooms out rather than lose one of these from view. */
   keepInView(points: () => readonly LatLon[]): Stop;
@@ -128,8 +129,12 @@ export function createCamera(initialPoints: readonly LatLon[]): Camera {
     },
     centre: ({ lat, lon }) => go({ centre: { lat, lon }, zoom: usefulZoom() }, GLIDE_MS),
     closeIn({ lat, lon }) {
+      const before = zoomChosen ? usefulZoom() : COASTAL_ZOOM;
       zoomChosen = true;
       go({ centre: { lat, lon }, zoom: CLOSE_ZOOM }, 0);
+      return () => {
+        if (Math.abs(goal.zoom - CLOSE_ZOOM) <= ZOOM_NOISE) go(viewAt(before), 0);
+      };
     },
     zoomBy(levels) {
       zoomChosen = true;

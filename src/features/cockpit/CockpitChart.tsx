@@ -67,10 +67,10 @@ export function CockpitChart({ request, onShowTarget, children }: Props): ReactN
   });
   useEncounterView(request.target, camera, following.pause, onShowTarget);
 
-  // A MOB brings the chart back to the boat, close enough to see the way back.
+  // A MOB brings the chart back to the boat, close enough to see the way back, until it ends.
   const mobPosition = useStore(mob.state, ({ event }) => event && event.position);
   useEffect(() => {
-    if (mobPosition) camera.current?.closeIn(mobPosition);
+    if (mobPosition) return camera.current?.closeIn(mobPosition);
   }, [mobPosition]);
 
   function select(press: ChartPress): void {

@@ -24,6 +24,27 @@ function mounted(points = []) {
   return { camera, panned, view: () => camera.state.getState().viewpoint };
 }
 
+describe('closing in', () => {
+  test('gives the earlier scale back when it ends', () => {
+    const { camera, view } = mounted();
+    camera.follow(boat);
+    camera.zoomBy(-1);
+    const end = camera.closeIn(boat);
+    camera.follow(later);
+    expect(view().zoom).toBe(14);
+    end();
+    expect(view()).toEqual({ centre: later, zoom: COASTAL_ZOOM - 1 });
+  });
+
+  test('leaves a scale that was chosen meanwhile', () => {
+    const { camera, view } = mounted();
+    const end = camera.closeIn(boat);
+    camera.zoomBy(1);
+    end();
+    expect(view().zoom).toBe(15);
+  });
+});
+
 describe('fitting', () => {
   test('shows every point, anywhere on earth', () => {
     const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
