@@ -23,29 +23,26 @@ export function PlanningFrame({ chart, only, children, ...screen }: Props): Reac
   const layout = usePlanningLayout();
   const paneWidth = useLayout().desktop ? DESKTOP_PANE_WIDTH : widths.sidePane;
   const edge = { borderColor: useTheme().colors.line };
+  const stacked = layout === 'stacked';
+  const pane = [styles.pane, edge, { width: layout === 'low' ? LOW_PANE_WIDTH : paneWidth }];
 
-  if (layout === 'stacked') {
-    return (
-      <Screen {...screen} scroll={false} wide>
-        <View style={[styles.column, styles.toFooter]}>
-          <View style={[styles.chartAbove, edge, only === 'inspector' && styles.hidden]}>
-            <InsetsTaken top right bottom left>
-              {chart}
-            </InsetsTaken>
-          </View>
-          {only !== 'chart' && <View style={styles.column}>{children}</View>}
-        </View>
-      </Screen>
-    );
-  }
-
+  // One tree for all layouts, so that turning the device keeps open sheets and what was typed.
   return (
     <View style={styles.panes}>
-      <InsetsTaken right>{chart}</InsetsTaken>
-      <View style={[styles.pane, edge, { width: layout === 'low' ? LOW_PANE_WIDTH : paneWidth }]}>
-        <InsetsTaken left>
-          <Screen {...screen} scroll={false}>
-            <View style={[styles.column, styles.toFooter]}>{children}</View>
+      {!stacked && <InsetsTaken right>{chart}</InsetsTaken>}
+      <View style={stacked ? styles.column : pane}>
+        <InsetsTaken left={!stacked}>
+          <Screen {...screen} scroll={false} wide={stacked}>
+            <View style={[styles.column, styles.toFooter]}>
+              {stacked && (
+                <View style={[styles.chartAbove, edge, only === 'inspector' && styles.hidden]}>
+                  <InsetsTaken top right bottom left>
+                    {chart}
+                  </InsetsTaken>
+                </View>
+              )}
+              {!(stacked && only === 'chart') && <View style={styles.column}>{children}</View>}
+            </View>
           </Screen>
         </InsetsTaken>
       </View>

@@ -30,9 +30,15 @@ export function SettingsScreen({ route: { params } }: Props): ReactNode {
     else navigation.navigate('Settings', { screen: 'SettingsTopic', params: { topic } });
   }
 
+  function close(): void {
+    if (ownScreen) navigation.goBack();
+    else navigation.dispatch(CommonActions.setParams({ topic: undefined }));
+  }
+
   return (
     <Split
-      detailOpen={ownScreen}
+      // A topic that was opened beside the list stays open when the device is turned upright.
+      detailOpen={ownScreen || params?.topic !== undefined}
       list={
         <Screen
           title={t('settings.title')}
@@ -42,11 +48,7 @@ export function SettingsScreen({ route: { params } }: Props): ReactNode {
         </Screen>
       }
       detail={
-        <Screen
-          key={shown}
-          title={t(`settings.${shown}.title`)}
-          onBack={split ? undefined : navigation.goBack}
-        >
+        <Screen key={shown} title={t(`settings.${shown}.title`)} onBack={split ? undefined : close}>
           <Body />
         </Screen>
       }
