@@ -136,3 +136,33 @@ describe.each([
     await expectSalvage(lines.join('\n'), [whole[0], ...whole.slice(2)]);
   });
 });
+
+describe('after a restart with an active route', () => {
+  async function underWay() {
+    const app = await launch();
+    const route = app.saveRoute([
+      [0, 0],
+      [1, 0],
+    ]);
+    app.helm.activate(route);
+    await app.disk.flush();
+    return app;
+  }
+
+  test('a track that had not reached the disk is started', async () => {
+    const first = await underWay();
+    first.device.files.texts.delete('tracks.jsonl');
+    const { track } = (await first.restart()).recorder.state.getState();
+    expect(track).toMatchObject({ status: 'recording' });
+  });
+
+  test('a track that was ended, or deleted too, is not', async () => {
+    const first = await underWay();
+    const { id } = first.recorder.state.getState().track;
+    first.recorder.stop();
+    const second = await first.restart();
+    expect(second.recorder.state.getState().track).toBeNull();
+    second.trips.remove(id);
+    expect((await second.restart()).recorder.state.getState().track).toBeNull();
+  });
+});

@@ -211,6 +211,17 @@ export function createHelm(
   stores.routes.onPull((route) => takeChange(route, false));
   offerRedrawn();
 
+  /** A restart just after activating can keep the route and lose its track, which is saved later. */
+  function startLostTrack(): void {
+    const { passage } = state.getState();
+    if (!passage || !isUnfinished(passage) || recorder.state.getState().track) return;
+    // A track that the skipper has ended or deleted since then stays so.
+    const tracks = [...stores.tracks.versions().values()];
+    const activatedMs = Date.parse(passage.startedAt);
+    if (tracks.every(({ updatedAt }) => Date.parse(updatedAt) < activatedMs)) recorder.start();
+  }
+  stores.tracks.whenLoaded(startLostTrack);
+
   return {
     state,
     activate({ id, name, waypoints }) {
