@@ -24,8 +24,6 @@ export function readServerAddress(typed: string): string | null {
   return `${protocol}//${host}${port && `:${port}`}${pathname.replace(/\/+$/, '')}`;
 }
 
-export const isPlainHttp = (address: string): boolean => address.startsWith('http:');
-
 export function mayCall(address: string, plainHttp: PlainHttp): boolean {
   const host = hostOf(address) ?? '';
   const allowed = {
@@ -34,5 +32,8 @@ export function mayCall(address: string, plainHttp: PlainHttp): boolean {
     loopback: LOOPBACK_HOST.test(host),
     none: false,
   };
-  return !isPlainHttp(address) || allowed[plainHttp];
+  return !address.startsWith('http:') || allowed[plainHttp];
 }
+
+/** Whether others on the network can read what is sent there. Loopback never leaves the device. */
+export const isExposed = (address: string): boolean => !mayCall(address, 'loopback');

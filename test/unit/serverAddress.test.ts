@@ -1,4 +1,4 @@
-import { mayCall, readServerAddress } from '../../src/lib/serverAddress';
+import { isExposed, mayCall, readServerAddress } from '../../src/lib/serverAddress';
 
 test.each([
   ['alidade.example.org', 'https://alidade.example.org'],
@@ -37,4 +37,13 @@ test.each([
 ])('what may be called where plain http is allowed to %s', (plainHttp, allowed) => {
   const addresses = ['https://a.org', 'http://a.org', 'http://10.0.0.2', 'http://localhost:3000'];
   expect(addresses.map((address) => mayCall(address, plainHttp))).toEqual(allowed);
+});
+
+test.each([
+  ['http://192.168.1.20:3000', true],
+  ['http://localhost:3000', false],
+  ['https://alidade.example.org', false],
+  ['', false],
+])('whether others can read what goes to "%s" is %s', (address, exposed) => {
+  expect(isExposed(address)).toBe(exposed);
 });

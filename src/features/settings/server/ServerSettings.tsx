@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServer } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
-import { isPlainHttp } from '../../../lib/serverAddress';
+import { isExposed } from '../../../lib/serverAddress';
 import { Card, Note, Row, Text, useToast } from '../../../ui';
 import { StatusCard } from '../sync/StatusCard';
 import { pauseOf } from '../sync/syncWords';
@@ -44,7 +44,7 @@ export function ServerSettings(): ReactNode {
           />
         )}
       </Card>
-      {isPlainHttp(address) && <Note tone="warning" text={t('backend.address.unencrypted')} />}
+      {isExposed(address) && <Note tone="warning" text={t('backend.address.unencrypted')} />}
       {hasServer && keyWaits && <StatusCard />}
       {editing && <AddressSheet onClose={() => setEditing(false)} />}
     </>
