@@ -14,13 +14,15 @@ export function PageStyle({ theme: { palette, colors } }: Props): ReactNode {
       caret-color: ${colors.accent};
       scrollbar-color: ${colors.line} transparent;
     }
+    /* Inter would draw a typed "3x8", as in a sync key, as "3×8". */
+    #root :is(input, textarea) { font-variant-ligatures: no-contextual; }
     ::selection { background: ${colors.accent}; color: ${colors.onAccent}; }
     :focus-visible {
       outline: 2px solid ${colors.accent};
       outline-offset: -2px;
       box-shadow: inset 0 0 0 4px ${colors.surface};
     }
-    input:focus-visible, [role='heading']:focus-visible { outline: none; box-shadow: none; }
+    :is(input, textarea, [role='heading']):focus-visible { outline: none; box-shadow: none; }
   `;
   return <style>{css}</style>;
 }

@@ -116,7 +116,13 @@ const styles = StyleSheet.create({
   parts: { flexShrink: 1 },
   sideBySide: { flexDirection: 'row' },
   rest: { flex: 1 },
-  beside: { width: 252, justifyContent: 'flex-end', paddingLeft: 0, paddingTop: 0 },
+  beside: {
+    width: 252,
+    justifyContent: 'flex-end',
+    paddingLeft: 0,
+    paddingTop: 0,
+    paddingBottom: space.lg,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
