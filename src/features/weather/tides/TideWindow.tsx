@@ -80,9 +80,17 @@ function BoatTide({ boat, withCurve }: { boat: LatLon; withCurve: boolean }): Re
       </View>
       {withCurve && <SmallCurve tide={tide} atMs={nowMs} height={CURVE_HEIGHT} />}
       <View>
-        <Fitted centred>
-          <Text style={figureStyles.xs}>{turn}</Text>
-        </Fitted>
+        {height ? (
+          <Fitted centred>
+            <Text style={figureStyles.xs}>{turn}</Text>
+          </Fitted>
+        ) : (
+          turn?.split(' ').map((word) => (
+            <Fitted key={word} centred>
+              <Text variant="captionStrong">{word}</Text>
+            </Fitted>
+          ))
+        )}
         {smallPrint.map((line) => (
           <Fitted key={line} centred>
             <Text variant="small" color="muted">
