@@ -57,7 +57,11 @@ export function useRouteDraft(route: Pick<Route, 'name' | 'waypoints'>): DraftEd
     insert({ lat, lon, name = null, gate, stopHours, speedKn, note }, index) {
       if (!checkRoom()) return;
       const id = newId();
-      edit({ type: 'insert', index, point: { id, name, lat, lon, gate, stopHours, speedKn, note } });
+      edit({
+        type: 'insert',
+        index,
+        point: { id, name, lat, lon, gate, stopHours, speedKn, note },
+      });
       select(id);
     },
     undo: () => setDraft(undoEdit),
