@@ -164,9 +164,9 @@ test('the chart returns after the browser took its graphics away', async ({
   await expectColour(page).toBe(DAY.boat);
 });
 
-for (const [width, height] of [
-  [360, 640],
-  [740, 360],
+for (const [width, height, folded] of [
+  [360, 640, true],
+  [740, 360, false],
 ]) {
   test(`the buttons and the boat show under an alarm at ${width} × ${height}`, async ({
     page,
@@ -178,9 +178,11 @@ for (const [width, height] of [
     gateway.setTraffic(aivdm(BEACON));
     await expect(page.getByTestId('alarm-banner')).toBeVisible();
     await expectColour(page).toBe(DAY.boat);
-    for (const id of ['chart-layers', 'chart-night', 'chart-follow']) {
-      await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
-      await page.getByTestId(id).click({ trial: true });
+    if (folded) await page.getByTestId('chart-more').click();
+    for (const name of [/^Layers/, /^Night mode/, /^Follow/]) {
+      const control = page.getByRole('button', { name }).or(page.getByRole('switch', { name }));
+      await expect(control).toBeInViewport({ ratio: 1 });
+      await control.click({ trial: true });
     }
   });
 }

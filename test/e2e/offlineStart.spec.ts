@@ -73,8 +73,8 @@ test('the production build starts offline on any address', async ({
     }
   });
 
-  // The browser logs each failed request for the list of charts or the plan's wind.
+  // The browser logs each failed request for the list of charts, or the plan's wind and tides.
   const unanswered = (text) =>
-    text.endsWith(`(${origin}/charts)`) || text.includes(`(${origin}/wind?`);
+    ['charts)', 'wind?', 'tides?'].some((path) => text.includes(`(${origin}/${path}`));
   problems.splice(0, Infinity, ...problems.filter((text) => !unanswered(text)));
 });
