@@ -179,7 +179,7 @@ for (const [width, height, folded] of [
     await expect(page.getByTestId('alarm-banner')).toBeVisible();
     await expectColour(page).toBe(DAY.boat);
     if (folded) await page.getByTestId('chart-more').click();
-    for (const name of [/^Layers/, /^Night mode/, /^Follow/]) {
+    for (const name of [/^Chart layers/, /^Night mode/, /^Follow/]) {
       const control = page.getByRole('button', { name }).or(page.getByRole('switch', { name }));
       await expect(control).toBeInViewport({ ratio: 1 });
       await control.click({ trial: true });
