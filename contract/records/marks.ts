@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import {
   latLonSchema,
-  MAX_NOTE_LENGTH,
   mmsiSchema,
   nameSchema,
+  noteSchema,
   stampSchema,
   timeSchema,
 } from './fields';
@@ -18,7 +18,7 @@ export const markSchema = stampSchema.extend({
   /** Null on a mark that the app made: it is worded when shown. */
   name: nameSchema.nullable(),
   symbol: z.string(),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  note: noteSchema,
   receivedAt: timeSchema.nullable(),
   beacon: beaconSchema.nullable(),
 });

@@ -18,7 +18,10 @@ export function useEnterAddress(): Action {
 }
 
 /** The button beside a problem with the server. */
-export function useRemedy(problem: BackendProblem | null | undefined, retry: () => void): Action {
+export function useServerRemedy(
+  problem: BackendProblem | null | undefined,
+  retry: () => void,
+): Action {
   const { t } = useWording();
   const enterAddress = useEnterAddress();
   return problem === 'noServer' ? enterAddress : { label: t('common.retry'), onPress: retry };

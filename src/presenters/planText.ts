@@ -19,6 +19,11 @@ export function momentText(utcMs: number, { format }: Wording): string {
   return `${format.date(utcMs)}, ${format.time(utcMs)}`;
 }
 
+/** "9 Oct 2027, 17:10 UTC+1". */
+export function zonedMomentText(utcMs: number, wording: Wording): string {
+  return `${momentText(utcMs, wording)} ${wording.format.utcOffset(utcMs)}`;
+}
+
 /** "10 Oct 2027, UTC+1", for a row whose date or offset differs from what came before it. */
 export function newDayText(plan: Plan, index: number, { format }: Wording): string | null {
   const { etaMs } = plan.rows[index];
@@ -43,9 +48,7 @@ export function stopText({ etaMs, stopMs }: PlanRow, wording: Wording): string |
   if (stopMs === 0) return null;
   const duration = format.duration(stopMs).text;
   if (etaMs === null) return t('plan.untimedStop', { duration });
-  const leaveMs = etaMs + stopMs;
-  const moment = `${momentText(leaveMs, wording)} ${format.utcOffset(leaveMs)}`;
-  return t('plan.stop', { duration, moment });
+  return t('plan.stop', { duration, moment: zonedMomentText(etaMs + stopMs, wording) });
 }
 
 /** Only for a leg that is not sailed at the plan's speed. */

@@ -1,15 +1,10 @@
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
+import './appMocks';
+
 import { launch } from '../../src/shell/launch';
 import { Root } from '../../src/shell/Root';
 import { fakeDevice } from '../fakes/device';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
-jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
 
 const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);

@@ -2,17 +2,13 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { Linking } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import './appMocks';
+
 import { areaTabs } from '../../src/navigation/areaTabs';
 import { Root } from '../../src/shell/Root';
 import { fakeDevice } from '../fakes/device';
 import { launchWithGateway, MILE } from '../fakes/watch';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
-jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
 // The navigators' own timers would otherwise fire between two steps.
 jest.useFakeTimers();
 

@@ -1,5 +1,7 @@
 import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 
+import './appMocks';
+
 import { launch } from '../../src/shell/launch';
 import { Root } from '../../src/shell/Root';
 import { fakeDevice } from '../fakes/device';
@@ -9,12 +11,6 @@ let mockBroken = null;
 // The navigator's timers would otherwise change its state between two steps of a test.
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
-jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
 jest.mock('../../src/features/cockpit/CockpitChart', () => ({
   CockpitChart({ children }) {
     if (mockBroken === 'chart') throw new Error('The chart broke');

@@ -2,14 +2,10 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { Linking } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import './appMocks';
+
 import { Root } from '../../src/shell/Root';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('../../src/theme/useAppFonts', () => ({ useAppFonts: () => true }));
-jest.mock('../../src/map/canvas/Canvas', () => ({ Canvas: () => null }));
 jest.useFakeTimers();
 
 export const mount = (services) =>

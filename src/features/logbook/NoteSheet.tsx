@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
+import { noteSchema } from '../../../contract/records';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { FormSheet, TextField, useSchemaForm } from '../../ui';
-import { noteSchema } from './entryForm';
 
-const schema = z.object({ text: noteSchema });
+const schema = z.object({ text: noteSchema.trim().min(1) });
 
 type Props = { onClose: () => void };
 

@@ -10,8 +10,6 @@ import { namesProblem } from './crew/watchChangeForm';
 const MAX_SOG_KN = 100;
 const { position, text } = logEntrySchema.shape;
 
-export const noteSchema = text.trim().min(1);
-
 const fieldsSchema = z.object({
   event: z.custom<LogEvent>(),
   /** Of a watch change, with commas between them. */

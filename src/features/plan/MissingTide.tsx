@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { MAX_GATE_HOURS } from '../../../contract/records';
 import { useNow } from '../../hooks/useNow';
-import { useRemedy } from '../../hooks/useServer';
+import { useServerRemedy } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/measures';
@@ -21,7 +21,7 @@ export function MissingTide({ target, atMs }: Props): ReactNode {
   const { tides } = useServices();
   const nowMs = useNow(MINUTE_MS);
   const attempt = useStore(tides.attempts, (attempts) => attempts[targetKey(target)]);
-  const remedy = useRemedy(attempt?.problem, () =>
+  const remedy = useServerRemedy(attempt?.problem, () =>
     tides.retry({ ...target, untilMs: atMs + DAY_MS }),
   );
 

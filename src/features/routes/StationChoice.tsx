@@ -8,7 +8,7 @@ import {
   type TideCache,
   type TideStation,
 } from '../../../contract/tides';
-import { useRemedy } from '../../hooks/useServer';
+import { useServerRemedy } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { joined } from '../../i18n/joined';
@@ -46,7 +46,7 @@ export function StationChoice({ form: { control, setValue }, position }: Props):
   const [name, setName] = useState('');
   const [picked, setPicked] = useState<TideStation | null>(null);
   const search = useStationSearch(name, position);
-  const remedy = useRemedy(search.problem, search.retry);
+  const remedy = useServerRemedy(search.problem, search.retry);
   const [nearest, chosen] = useTides([position, { ...position, stationId }]);
   const closest = nearest.substitute ? null : nearest.tide;
   const proposed = useProposal(position, closest);

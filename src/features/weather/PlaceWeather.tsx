@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LatLon } from '../../../contract/records';
 import { useLayout } from '../../hooks/useLayout';
-import { useRemedy } from '../../hooks/useServer';
+import { useServerRemedy } from '../../hooks/useServer';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { gateTarget } from '../../lib/tide/gates';
@@ -39,7 +39,7 @@ export function PlaceWeather({ place, windFirst, children }: Props): ReactNode {
   const attributions = new Set(
     [tide, ...gates.map((gate) => gate.tide)].flatMap((each) => each?.attribution ?? []),
   );
-  const remedy = useRemedy(problem, () =>
+  const remedy = useServerRemedy(problem, () =>
     [place, ...gates.map(({ point }) => gateTarget(point))].forEach(tides.retry),
   );
 

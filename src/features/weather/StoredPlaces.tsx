@@ -7,7 +7,7 @@ import { useWording } from '../../hooks/useWording';
 import { MINUTE_MS } from '../../lib/measures';
 import type { Place } from '../../lib/route/goTo';
 import { spanOf } from '../../lib/tide/prediction';
-import { findTide } from '../../lib/tide/stored';
+import { findOwnTide } from '../../lib/tide/stored';
 import { longestForecast } from '../../lib/wind/downloads';
 import { endMs } from '../../lib/wind/grid';
 import { Card, Row } from '../../ui';
@@ -28,8 +28,7 @@ export function StoredPlaces({ onChoose }: Props): ReactNode {
   });
 
   const rows = downloads.flatMap(({ place }) => {
-    const found = findTide(stored, place, nowMs);
-    const tide = found?.substitute ? undefined : found?.tide;
+    const tide = findOwnTide(stored, place, nowMs);
     const forecast = longestForecast(heads, place, nowMs);
     if (!tide && !forecast) return [];
     const lines = [

@@ -1,5 +1,5 @@
 import type { Track } from '../../../contract/records';
-import { DAY_MS, HOUR_MS } from '../measures';
+import { clamp, DAY_MS, HOUR_MS } from '../measures';
 import type { Span } from '../tide/prediction';
 import { movedTo } from '../timeOfDay';
 import { wallMs } from '../zone';
@@ -20,7 +20,7 @@ export function spanOfTrack({ startedAt, endedAt }: Track, nowMs: number): Span 
 /** The day that puts a time within the trip, or next to it. Of several, the nearest to the old time. */
 export function proposedDays(utcMs: number, timeHHMM: string, { fromMs, toMs }: Span): number {
   if (movedTo(utcMs, timeHHMM, 0) === utcMs) return 0;
-  const nearest = Math.round((Math.min(Math.max(utcMs, fromMs), toMs) - utcMs) / DAY_MS);
+  const nearest = Math.round((clamp(utcMs, fromMs, toMs) - utcMs) / DAY_MS);
   const [best] = [-1, 0, 1]
     .map((step) => {
       const atMs = movedTo(utcMs, timeHHMM, nearest + step);

@@ -2,13 +2,12 @@ import type { Gate } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
 import {
   doubtfulWindowAt,
-  gateStateAt,
+  gateStates,
   gateTarget,
-  gateWindows,
   type GatePoint,
   type GateWindow,
 } from '../tide/gates';
-import { findTide, type StoredTide } from '../tide/stored';
+import { findOwnTide, type StoredTide } from '../tide/stored';
 
 export type JudgedGate = {
   state: 'open' | 'closed' | 'uncertain';
@@ -31,12 +30,10 @@ export function planGate(
 ): PlanGate {
   if (point.gate.reversed) return { state: 'reversed', tide: null };
   if (arrivalMs === null) return { state: 'noEta', tide: null };
-  const found = findTide(stored, gateTarget(point), arrivalMs);
-  // Another station's tide would give wrong hours.
-  if (!found || found.substitute) return { state: 'noData', tide: null, arrivalMs };
-  const { tide } = found;
-  const windows = gateWindows(point.gate, tide);
-  const state = gateStateAt(point.gate, tide, arrivalMs);
+  const tide = findOwnTide(stored, gateTarget(point), arrivalMs);
+  if (!tide) return { state: 'noData', tide: null, arrivalMs };
+  const { windows, stateAt } = gateStates(point.gate, tide);
+  const state = stateAt(arrivalMs);
   const window = state
     ? windows.find(({ toMs, doubtMs }) => toMs >= arrivalMs && (state === 'closed' || !doubtMs))
     : doubtfulWindowAt(windows, arrivalMs);

@@ -1,6 +1,6 @@
 import type { Waypoint } from '../../../contract/records';
 import type { TideCache } from '../../../contract/tides';
-import { findTide, type StoredTide } from '../tide/stored';
+import { findOwnTide, type StoredTide } from '../tide/stored';
 import type { LegsRow } from './legs';
 
 /** A departure or an arrival: at an end of the passage, or at a stop. */
@@ -21,10 +21,13 @@ export function portCalls(
 ): PortCall[] {
   return rows.flatMap(({ waypoint, leg, runMs, stopMs }, index) => {
     if (runMs === null) return [];
-    const call = (kind: PortCall['kind'], atMs: number): PortCall => {
-      const found = findTide(stored, waypoint, atMs);
-      return { waypoint, index, kind, atMs, tide: found && !found.substitute ? found.tide : null };
-    };
+    const call = (kind: PortCall['kind'], atMs: number): PortCall => ({
+      waypoint,
+      index,
+      kind,
+      atMs,
+      tide: findOwnTide(stored, waypoint, atMs),
+    });
     const etaMs = departureMs + runMs;
     return [
       ...(stopMs > 0 || index === rows.length - 1 ? [call('arrival', etaMs)] : []),

@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH, type Route, type Waypoint } from '../../../contract/records';
 import { distanceNm } from '../geo/sphere';
+import { shortened } from '../names';
 import { namedWaypoints, openDraft, reversedPoints, type DraftPoint } from './draft';
 
 /** About a boat's length. Plotters round the same buoy differently, but by less than this. */
@@ -45,7 +46,7 @@ function merged(end: DraftPoint, start: DraftPoint): DraftPoint {
     name: end.name ?? start.name,
     gate: end.gate ?? start.gate,
     stopHours: end.stopHours ?? start.stopHours,
-    note: notes.join('\n').slice(0, MAX_NOTE_LENGTH) || undefined,
+    note: shortened(notes.join('\n'), MAX_NOTE_LENGTH) || undefined,
   };
 }
 

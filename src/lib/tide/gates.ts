@@ -77,6 +77,7 @@ export function knownSpan({ hoursBefore, hoursAfter }: Gate, tide: TideCache): S
 type GateState = 'open' | 'closed' | null;
 
 type GateStates = {
+  windows: GateWindow[];
   stateAt(atMs: number): GateState;
   /** The state changes at no other moment. */
   edgesMs: number[];
@@ -84,12 +85,13 @@ type GateStates = {
 
 /** Works the windows out once, for asking about many moments. */
 export function gateStates(gate: Gate, tide: TideCache): GateStates {
-  if (gate.reversed) return { stateAt: () => null, edgesMs: [] };
+  if (gate.reversed) return { windows: [], stateAt: () => null, edgesMs: [] };
   const windows = gateWindows(gate, tide);
   const sure = windows.filter(({ doubtMs }) => !doubtMs);
   const doubtful = windows.filter(({ doubtMs }) => doubtMs).map(doubtSpan);
   const [stored, known] = [spanOf(tide), knownSpan(gate, tide)];
   return {
+    windows,
     stateAt(atMs) {
       const holds = (span: Span): boolean => isWithin(span, atMs);
       if (!holds(stored)) return null;

@@ -65,6 +65,16 @@ export function findTide(
   return nearest ? { tide: nearest, substitute: true } : null;
 }
 
+/** As `findTide`, but never another station's, which would give wrong times. */
+export function findOwnTide(
+  stored: readonly StoredTide[],
+  target: TideTarget,
+  atMs: number,
+): TideCache | null {
+  const found = findTide(stored, target, atMs);
+  return found && !found.substitute ? found.tide : null;
+}
+
 /** A tide that was only viewed never shortens a downloaded one, and is evicted before it. */
 export function withTide(
   stored: readonly StoredTide[],

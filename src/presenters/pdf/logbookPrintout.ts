@@ -11,8 +11,9 @@ import type {
 } from '../../lib/printout';
 import { isUntimed } from '../../lib/track/untimed';
 import { amendmentOf, entryText } from '../entryText';
+import { zonedMomentText } from '../planText';
 import { tripName } from '../tripName';
-import { moment, vesselFacts } from './printoutText';
+import { vesselFacts } from './printoutText';
 
 type LoggedTrip = Aboard & {
   track: Track;
@@ -26,10 +27,10 @@ function timeFacts(track: Track, wording: Wording): PrintedFact[] {
   const { startedAt, endedAt } = track;
   const { t } = wording;
   return [
-    { label: t('paper.logbook.start'), value: moment(Date.parse(startedAt), wording) },
+    { label: t('paper.logbook.start'), value: zonedMomentText(Date.parse(startedAt), wording) },
     {
       label: t('paper.logbook.end'),
-      value: endedAt ? moment(Date.parse(endedAt), wording) : t('paper.logbook.running'),
+      value: endedAt ? zonedMomentText(Date.parse(endedAt), wording) : t('paper.logbook.running'),
     },
   ];
 }
@@ -121,7 +122,7 @@ export function logbookPrintout(trip: LoggedTrip, nowMs: number, wording: Wordin
     notes: [
       t(tables.length > 0 ? 'paper.logbook.legend' : 'paper.logbook.empty'),
       ...(trip.sketch ? [t('paper.plan.coast')] : []),
-      t('paper.made', { moment: moment(nowMs, wording) }),
+      t('paper.made', { moment: zonedMomentText(nowMs, wording) }),
     ],
     pageNumber: (page, pages) => t('paper.page', { page, pages }),
   };

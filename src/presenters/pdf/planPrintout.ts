@@ -20,9 +20,10 @@ import {
   planWindText,
   stopText,
   windSourceTexts,
+  zonedMomentText,
 } from '../planText';
 import { tideTable } from './tideTable';
-import { moment, vesselFacts } from './printoutText';
+import { vesselFacts } from './printoutText';
 
 /** A table is set in one piece, during which no alarm can sound. */
 const MAX_TABLE_ROWS = 100;
@@ -45,8 +46,14 @@ function planFacts(plan: Plan, vessel: Vessel | null, wording: Wording): Printed
     identity.slice(0, 2),
     [...identity.slice(2), speed],
     [
-      fact(boat ? 'paper.plan.liveAt' : 'plan.departure.title', moment(plan.departureMs, wording)),
-      fact('paper.plan.arrival', arrivalMs === null ? UNKNOWN : moment(arrivalMs, wording)),
+      fact(
+        boat ? 'paper.plan.liveAt' : 'plan.departure.title',
+        zonedMomentText(plan.departureMs, wording),
+      ),
+      fact(
+        'paper.plan.arrival',
+        arrivalMs === null ? UNKNOWN : zonedMomentText(arrivalMs, wording),
+      ),
     ],
     boat ? [fact('common.position', format.position(boat))] : [],
     [
@@ -185,7 +192,7 @@ export function planPrintout(
         t('paper.plan.disclaimer'),
       ].join(' '),
       [
-        t('paper.made', { moment: moment(nowMs, wording) }),
+        t('paper.made', { moment: zonedMomentText(nowMs, wording) }),
         t('paper.plan.coast'),
         ...sourceNotes(plan, nowMs, wording),
       ].join(' '),

@@ -2,11 +2,6 @@ import type { Aboard } from '../../../contract/records';
 import { UNKNOWN } from '../../i18n/numerals';
 import type { Wording } from '../../i18n/wording';
 import type { PrintedFact } from '../../lib/printout';
-import { momentText } from '../planText';
-
-export function moment(utcMs: number, wording: Wording): string {
-  return `${momentText(utcMs, wording)} ${wording.format.utcOffset(utcMs)}`;
-}
 
 export function vesselFacts(vessel: Aboard['vessel'], { t, format }: Wording): PrintedFact[] {
   if (!vessel) return [];

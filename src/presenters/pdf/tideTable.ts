@@ -7,8 +7,8 @@ import type { PlanGate } from '../../lib/plan/gate';
 import type { Plan } from '../../lib/plan/plan';
 import type { PrintedTable } from '../../lib/printout';
 import { gateText, turnTexts } from '../gateText';
+import { zonedMomentText } from '../planText';
 import { ruleText, stationText } from '../tideText';
-import { moment } from './printoutText';
 
 type Line = {
   index: number;
@@ -56,7 +56,7 @@ export function tideTable(plan: Plan, wording: Wording): PrintedTable {
     rows: linesOf(plan, wording).map(({ index, waypoint, atMs, tide, about, strong }) => {
       const cells = [
         [format.number(index + 1)],
-        [waypoint.name, atMs === null ? UNKNOWN : moment(atMs, wording)],
+        [waypoint.name, atMs === null ? UNKNOWN : zonedMomentText(atMs, wording)],
         about,
         tide && atMs !== null ? turnTexts(tide, atMs, wording) : [UNKNOWN],
         tide ? [joined(tide.name, stationText(tide, waypoint, wording))] : [UNKNOWN],

@@ -9,7 +9,7 @@ import { createSailedLine } from '../../lib/track/sailed';
 import type { Collection } from '../../store/collection';
 import type { Readable } from '../../store/readable';
 import { renameTrack } from '../../store/renameTrack';
-import { countParts, eraseParts, readPart, tallyParts } from '../../store/trackPoints';
+import { countParts, eraseParts, tallyParts, visitPoints } from '../../store/trackPoints';
 import type { Base } from '../base';
 
 /** Long after the offer to undo has gone. */
@@ -70,9 +70,7 @@ export function createTrips({ device: { clock, newId }, stores, pulse }: Base): 
     readLine,
     async makeRoute({ id, summary }, name) {
       const sailed = createSailedLine();
-      for (let part = 0; part < (summary?.partCount ?? 0); part++) {
-        (await readPart(disk, id, part)).forEach(sailed.add);
-      }
+      await visitPoints(disk, id, summary?.partCount ?? 0, sailed.add);
       const path = routeAlong(sailed.line());
       if (path.length < MIN_WAYPOINTS) return null;
       const points = path.map((position) => ({ ...position, id: newId(), name: null }));

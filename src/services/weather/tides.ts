@@ -8,7 +8,7 @@ import { shortened } from '../../lib/names';
 import { gatesNear, gatesOf, gateTarget } from '../../lib/tide/gates';
 import { spanOf } from '../../lib/tide/prediction';
 import {
-  findTide,
+  findOwnTide,
   isOutdated,
   roundedPosition,
   targetKey,
@@ -73,8 +73,7 @@ export function createTides({ device: { clock }, server, stores }: Base): Tides 
 
   function fetchIfLacking(target: TideTarget, pauseMs: number): void {
     const last = attempts.getState()[targetKey(target)];
-    const found = findTide(tides.state.getState().stored, target, clock.now());
-    const own = found && !found.substitute ? found.tide : null;
+    const own = findOwnTide(tides.state.getState().stored, target, clock.now());
     // A shorter one would not replace it.
     const outdatedUntilMs = own && isOutdated(own) ? spanOf(own).toMs : 0;
     const aheadMs = Math.max(target.untilMs ?? 0, outdatedUntilMs) - clock.now();

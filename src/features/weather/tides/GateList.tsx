@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRemedy } from '../../../hooks/useServer';
+import { useServerRemedy } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { joined } from '../../../i18n/joined';
@@ -26,7 +26,7 @@ function GateRow({ point, tide, problem, days }: GateView & Pick<Props, 'days'>)
   const wording = useWording();
   const { t, format } = wording;
   const { tides } = useServices();
-  const remedy = useRemedy(problem, () => tides.retry(gateTarget(point)));
+  const remedy = useServerRemedy(problem, () => tides.retry(gateTarget(point)));
   const { span, nowMs } = days;
   const state = tide && gateStateAt(point.gate, tide, nowMs);
   const stored = tide ? gateWindows(point.gate, tide) : [];

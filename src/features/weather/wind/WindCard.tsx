@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { LatLon } from '../../../../contract/records';
 import { useNow } from '../../../hooks/useNow';
-import { useRemedy } from '../../../hooks/useServer';
+import { useServerRemedy } from '../../../hooks/useServer';
 import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../hooks/useWording';
 import { MINUTE_MS } from '../../../lib/measures';
@@ -23,7 +23,7 @@ export function WindCard({ place }: Props): ReactNode {
   const source = useWindGrids(areaOf([place]));
   const chosen = useChosenGrid();
   const { grids, problem, retry } = source;
-  const remedy = useRemedy(problem, retry);
+  const remedy = useServerRemedy(problem, retry);
   const ofChosen = chosen ? outlookAt([chosen], place, startMs(chosen, nowMs)) : [];
   const readings = ofChosen.length > 0 ? ofChosen : outlookAt(grids, place, nowMs);
 
